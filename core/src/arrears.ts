@@ -1,0 +1,41 @@
+import { type PaidInstalment, unpaidOf } from './allocation';
+import { type Day, daysBetween } from './calendar';
+import { sum } from './money';
+
+/** An account is at risk from the day after it is this many days overdue. */
+export const PAR_DAYS = 30;
+
+export function oldestUnpaid<T extends PaidInstalment>(instalments: readonly T[]): T | undefined {
+  return instalments.find((instalment) => unpaidOf(instalment) > 0);
+}
+
+/** Due today is 0 days overdue. */
+export function daysOverdue(oldestUnpaidDueDate: Day | null | undefined, today: Day): number {
+  return oldestUnpaidDueDate ? Math.max(0, daysBetween(oldestUnpaidDueDate, today)) : 0;
+}
+
+export interface Standing {
+  daysOverdue: number;
+  overdueAmount: number;
+  dueToday: number;
+  /** The first unpaid instalment that is not yet overdue. */
+  nextDueDate: Day | null;
+  nextDueAmount: number;
+  /** What to ask for: everything due up to today, or else the rest of the next instalment. */
+  toCollect: number;
+}
+
+export function standingOf(instalments: readonly PaidInstalment[], today: Day): Standing {
+  const overdueAmount = sum(instalments.filter(({ dueDate }) => dueDate < today).map(unpaidOf));
+  const next = oldestUnpaid(instalments.filter(({ dueDate }) => dueDate >= today));
+  const nextDueAmount = next ? unpaidOf(next) : 0;
+  const dueToday = next?.dueDate === today ? nextDueAmount : 0;
+  return {
+    daysOverdue: daysOverdue(oldestUnpaid(instalments)?.dueDate, today),
+    overdueAmount,
+    dueToday,
+    nextDueDate: next?.dueDate ?? null,
+    nextDueAmount,
+    toCollect: overdueAmount + dueToday || nextDueAmount,
+  };
+}

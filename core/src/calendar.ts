@@ -1,0 +1,64 @@
+import moment from 'moment';
+
+/** A calendar day in the organization's time zone, as `YYYY-MM-DD`. Days compare as strings. */
+export type Day = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+function dayOfUtc(time: number): Day {
+  return new Date(time).toISOString().slice(0, 10);
+}
+
+export function addDays(day: Day, days: number): Day {
+  return dayOfUtc(Date.parse(day) + days * DAY_MS);
+}
+
+/** Clamped to the month's end: 31 January plus one month is 28 February. */
+export function addMonths(day: Day, months: number): Day {
+  return dayOfUtc(moment.utc(Date.parse(day)).add(months, 'months').valueOf());
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** `YYYY-MM` */
+export function monthOf(day: Day): string {
+  return day.slice(0, 7);
+}
+
+export function startOfMonth(day: Day): Day {
+  return `${monthOf(day)}-01`;
+}
+
+export function endOfMonth(day: Day): Day {
+  return addDays(addMonths(startOfMonth(day), 1), -1);
+}
+
+/** "6 Jan 2027" */
+export function formatDay(day: Day): string {
+  return moment.utc(Date.parse(day)).format('D MMM YYYY');
+}
+
+export function dayAtOffset(instant: Date, offsetMinutes: number): Day {
+  return dayOfUtc(instant.getTime() + offsetMinutes * MINUTE_MS);
+}
+
+const offsetFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** Needs full time zone data, so the server calls this and tells the app the result. */
+export function utcOffsetMinutes(instant: Date, timeZone: string): number {
+  let format = offsetFormats.get(timeZone);
+  if (!format) {
+    format = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
+    offsetFormats.set(timeZone, format);
+  }
+  const [, sign, hours = '0', minutes = '0'] = /GMT([+-])(\d\d):(\d\d)/.exec(format.format(instant)) ?? [];
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+}
+
+export function dayIn(instant: Date, timeZone: string): Day {
+  return dayAtOffset(instant, utcOffsetMinutes(instant, timeZone));
+}

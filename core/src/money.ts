@@ -1,0 +1,81 @@
+/** The largest single amount, in minor units. */
+export const MAX_AMOUNT = 1_000_000_000_000;
+
+// ISO 4217's own table, not Intl's: Intl's digits differ between releases, which would rescale stored money.
+const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
+
+export function currencyDigits(currency: string): number {
+  if (NO_DECIMALS.includes(currency)) return 0;
+  return THREE_DECIMALS.includes(currency) ? 3 : 2;
+}
+
+/** Minor units as a plain decimal in major units: 123450 KES is "1234.50". */
+export function toMajor(minor: number, currency: string): string {
+  const digits = currencyDigits(currency);
+  const figures = String(Math.abs(minor)).padStart(digits + 1, '0');
+  const plain = digits === 0 ? figures : `${figures.slice(0, -digits)}.${figures.slice(-digits)}`;
+  return minor < 0 ? `-${plain}` : plain;
+}
+
+/** "1,234.50" */
+export function formatAmount(minor: number, currency: string): string {
+  return toMajor(minor, currency).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+/** "KES 1,234.50", in plain ASCII so that it survives an SMS. */
+export function formatMoney(minor: number, currency: string): string {
+  return `${currency} ${formatAmount(minor, currency)}`;
+}
+
+export type Parsed<T> = { ok: true; value: T } | { ok: false; message: string };
+
+const TYPED_AMOUNT = /^(\d+|[1-9]\d{0,2}(?:[, ]\d{3})+)?(?:\.(\d*))?$/;
+
+/** Reads an amount in major units as people type it ("1,000,000", "1 000", "UGX 500", "500/=") into minor units. */
+export function parseAmount(text: string, currency: string): Parsed<number> {
+  const bare = text
+    .toUpperCase()
+    .replace(currency, '')
+    .replace(/\/[=-]\s*$/, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  if (bare === '') return { ok: false, message: 'Enter an amount' };
+  const [, whole = '', decimals = ''] = TYPED_AMOUNT.exec(bare) ?? [];
+  const digits = currencyDigits(currency);
+  if (whole === '' && decimals === '') {
+    return {
+      ok: false,
+      message: `Write the amount like ${formatAmount(1_250 * 10 ** digits, currency)}`,
+    };
+  }
+  if (decimals.length === 3 && digits < 3 && /^[1-9]\d{0,2}$/.test(whole)) {
+    return {
+      ok: false,
+      message: `"${bare}" could be thousands or decimals. Use a comma for thousands: ${whole},${decimals}`,
+    };
+  }
+  if (/[1-9]/.test(decimals.slice(digits))) {
+    return { ok: false, message: `${currency} has ${digits === 0 ? 'no' : `only ${digits}`} decimal places` };
+  }
+  const value = Number(whole.replace(/\D/g, '') + decimals.slice(0, digits).padEnd(digits, '0'));
+  if (value > MAX_AMOUNT) {
+    return { ok: false, message: `The largest amount is ${formatMoney(MAX_AMOUNT, currency)}` };
+  }
+  return { ok: true, value };
+}
+
+export function sum(amounts: readonly number[]): number {
+  return amounts.reduce((total, amount) => total + amount, 0);
+}
+
+/** `amount × ratePct / 100 × times`, computed exactly and rounded half up once. The rate has up to four decimals. */
+export function percentOf(amount: number, ratePct: number, times = 1): number {
+  const millionths = BigInt(amount) * BigInt(Math.round(ratePct * 10_000)) * BigInt(times);
+  return Number((millionths + BigInt(500_000)) / BigInt(1_000_000));
+}
+
+/** A share from 0 to 100 with two decimals, or null where there is nothing to divide by. */
+export function sharePct(part: number, whole: number): number | null {
+  return whole === 0 ? null : Math.round((part / whole) * 10_000) / 100;
+}

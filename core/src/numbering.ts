@@ -1,0 +1,19 @@
+/** The short numbers that people read aloud, made from a record's serial number. */
+
+const FIRST_ACCOUNT = 10_000;
+const FIRST_RECEIPT = 1_000_000;
+
+export function accountNoOf(number: number): string {
+  return `A${FIRST_ACCOUNT + number}`;
+}
+
+/** The serial number behind a typed account number such as "A10023", or null. */
+export function parseAccountNo(text: string): number | null {
+  const digits = /^\s*a[\s-]?(\d{5,9})\s*$/i.exec(text)?.[1];
+  return digits ? Number(digits) - FIRST_ACCOUNT : null;
+}
+
+/** Seven digits or more, so that a phone never offers one as a six-digit security code. */
+export function receiptNoOf(number: number): string {
+  return `R${FIRST_RECEIPT + number}`;
+}

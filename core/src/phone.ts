@@ -1,0 +1,27 @@
+import { type CountryCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { fieldRefusal } from './refusals';
+
+export function isCountry(code: string): code is CountryCode {
+  return isSupportedCountry(code);
+}
+
+/** The E.164 form of a number as people type it, or null where it cannot be one. */
+export function normalizePhone(text: string, country: string): string | null {
+  const typed = text.trim();
+  const defaultCountry = isCountry(country) ? country : undefined;
+  const readings = [typed, `+${typed}`].map((reading) =>
+    parsePhoneNumberFromString(reading, { defaultCountry, extract: false }),
+  );
+  return readings.find((phone) => phone?.isValid() && !phone.ext)?.number ?? null;
+}
+
+export function requirePhone(text: string, country: string, field = 'phone'): string {
+  const phone = normalizePhone(text, country);
+  if (!phone) throw fieldRefusal(field, 'This is not a full phone number. Check its digits.');
+  return phone;
+}
+
+/** "+256 772 123456" */
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
