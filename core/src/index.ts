@@ -7,6 +7,7 @@ export * from './api/organization';
 export * from './api/route';
 export * from './arrears';
 export * from './calendar';
+export * from './charges';
 export * from './money';
 export * from './numbering';
 export * from './phone';
