@@ -94,7 +94,10 @@ export interface Gateway {
    * or a late success. `pending` then means only that there is no news.
    */
   recheck(transfer: Transfer, tracking: Tracking | null): Promise<TransferReport>;
-  /** Every completed reversal made in the period, oldest first, from all of the provider's pages. */
+  /**
+   * Every completed reversal made in the period, oldest first, from all of the provider's pages. It also looks a few
+   * days before `since`, for reversals that completed late, so the same one comes back from several sweeps.
+   */
   sweepReversals(since: Date, until: Date): Promise<ReversalSweep>;
   /** Tries the address, credentials and account without moving money. Resolves to what is wrong, or null. */
   diagnose(): Promise<string | null>;

@@ -19,6 +19,10 @@ export interface SmsText {
   parts: number;
 }
 
+export function inGsmAlphabet(character: string): boolean {
+  return BASIC.has(character) || EXTENDED.has(character);
+}
+
 function countParts(length: number, alone: number, joined: number): number {
   return length <= alone ? 1 : Math.ceil(length / joined);
 }
@@ -28,7 +32,7 @@ export function prepareSmsText(original: string): SmsText {
   const composed = original.normalize('NFC');
   const plain = LOOK_ALIKES.reduce((text, [pattern, sign]) => text.replace(pattern, sign), composed);
   const characters = [...plain];
-  if (!characters.every((character) => BASIC.has(character) || EXTENDED.has(character))) {
+  if (!characters.every(inGsmAlphabet)) {
     return { text: composed, alphabet: 'ucs2', parts: countParts(composed.length, 70, 67) };
   }
   const places = characters.length + characters.filter((character) => EXTENDED.has(character)).length;
