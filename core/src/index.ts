@@ -15,3 +15,5 @@ export * from './refusals';
 export * from './roles';
 export * from './schedule';
 export * from './text';
+export * from './api/server';
+export * from './demo';

@@ -17,3 +17,9 @@ export function parseAccountNo(text: string): number | null {
 export function receiptNoOf(number: number): string {
   return `R${FIRST_RECEIPT + number}`;
 }
+
+/** What a payment taken offline shows until it has a receipt number, such as "T-4F2A-91C". */
+export function provisionalCodeOf(paymentId: string): string {
+  const end = paymentId.slice(-7).toUpperCase();
+  return `T-${end.slice(0, 4)}-${end.slice(4)}`;
+}

@@ -1,0 +1,28 @@
+import type { Organization, Role } from '@lending/core';
+import type { Scope } from './db/scope';
+
+export interface Actor {
+  kind: 'staff' | 'customer' | 'gateway' | 'system';
+  id: string | null;
+}
+
+/** On whose behalf something is done. */
+export interface Author {
+  organization: Organization;
+  actor: Actor;
+}
+
+/** A signed-in person. */
+export interface Caller extends Author {
+  /** The staff member's or the client's id. */
+  id: string;
+  role: Role;
+  scope: Scope;
+  loginId: string;
+  sessionId: string;
+  passwordEnteredAt: string;
+}
+
+export function automatic(organization: Organization, kind: 'gateway' | 'system' = 'system'): Author {
+  return { organization, actor: { kind, id: null } };
+}

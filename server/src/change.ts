@@ -1,0 +1,33 @@
+import { type Day, dayIn } from '@lending/core';
+import type { Author } from './caller';
+import type { Context } from './context';
+import type { Db } from './db/tables';
+
+/** One transaction, with who is making it and when. */
+export interface Change extends Author {
+  tx: Db;
+  now: string;
+  today: Day;
+  /** Runs a background job as soon as the transaction has committed. */
+  wake(job: string): void;
+}
+
+export function todayOf(context: Context, { organization }: Pick<Author, 'organization'>): Day {
+  return dayIn(context.clock.now(), organization.timezone);
+}
+
+/** A throw rolls everything back. `work` may run twice, so it awaits nothing but `change.tx`. */
+export async function makeChange<T>(
+  context: Context,
+  { organization, actor }: Author,
+  work: (change: Change) => Promise<T>,
+): Promise<T> {
+  const jobs = new Set<string>();
+  const result = await context.store.transact((tx) => {
+    const instant = context.clock.now();
+    const today = dayIn(instant, organization.timezone);
+    return work({ tx, organization, actor, now: instant.toISOString(), today, wake: (job) => jobs.add(job) });
+  });
+  for (const job of jobs) context.wake.emit(job);
+  return result;
+}

@@ -1,0 +1,13 @@
+import { Command } from 'commander';
+import manifest from '../../../package.json';
+import { demoCommand } from './commands/demo';
+import { serveCommand } from './commands/serve';
+
+const program = new Command('lending').description(manifest.description).version(manifest.version);
+program.addCommand(serveCommand);
+program.addCommand(demoCommand);
+
+program.parseAsync().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -1,0 +1,20 @@
+import type { EventEmitter } from 'node:events';
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Store } from './db/store';
+import type { SmsSender } from './providers/sms';
+
+/** Everything a service needs from outside itself. */
+export interface Context {
+  store: Store;
+  clock: Clock;
+  log: Logger;
+  /** Null until the operator connects one. */
+  sms: SmsSender | null;
+  /** Where gateways and people reach this server, without a closing slash. Null means no callbacks. */
+  publicUrl: string | null;
+  /** Set only in the demo. */
+  standInUrl: string | null;
+  /** Emitting a job's name runs it now instead of at its next turn. */
+  wake: EventEmitter;
+}

@@ -1,0 +1,14 @@
+import type { Ddl } from '../../ddl';
+import { createAccessTables } from './access';
+import { createLendingTables } from './lending';
+import { createMoneyTables } from './money';
+import { createPeopleTables } from './people';
+import { createRecordTables } from './records';
+
+export async function firstRelease(ddl: Ddl): Promise<void> {
+  await createPeopleTables(ddl);
+  await createAccessTables(ddl);
+  await createLendingTables(ddl);
+  await createMoneyTables(ddl);
+  await createRecordTables(ddl);
+}

@@ -1,0 +1,103 @@
+import type { Ddl } from '../../ddl';
+
+export async function createLendingTables({ table, index }: Ddl): Promise<void> {
+  await table('applications', {
+    number: 'serial',
+    id: 'text unique',
+    orgId: 'text',
+    branchId: 'text references branches (id)',
+    clientId: 'text references clients (id)',
+    product: 'text',
+    itemDescription: 'text?',
+    principal: 'int check (principal > 0)',
+    termMonths: 'int',
+    monthlyRatePct: 'real',
+    status: 'text',
+    rejectReason: 'text?',
+    walletPhone: 'text?',
+    bankName: 'text?',
+    bankAccountNumber: 'text?',
+    bankAccountName: 'text?',
+    imported: 'bool',
+    createdBy: 'text? references staff (id)',
+    createdAt: 'text',
+    decidedBy: 'text? references staff (id)',
+    decidedAt: 'text?',
+  });
+  await index('applications', ['orgId', 'status', 'number']);
+  await index('applications', ['clientId']);
+
+  await table('accounts', {
+    number: 'serial',
+    id: 'text unique',
+    orgId: 'text',
+    branchId: 'text references branches (id)',
+    clientId: 'text references clients (id)',
+    applicationId: 'text references applications (id)',
+    product: 'text',
+    principal: 'int',
+    termMonths: 'int',
+    monthlyRatePct: 'real',
+    totalDue: 'int',
+    balance: 'int check (balance >= 0)',
+    status: 'text',
+    defaultReason: 'text?',
+    defaultedAt: 'text?',
+    defaultedBy: 'text?',
+    disbursedAt: 'text?',
+    disbursedOn: 'text?',
+    disbursedBranchId: 'text',
+    bookedOn: 'text?',
+    loanNo: 'text?',
+    cancelledAt: 'text?',
+    oldestUnpaidDue: 'text?',
+    createdAt: 'text',
+    changedAt: 'text',
+  });
+  await index('accounts', ['clientId']);
+  await index('accounts', ['branchId', 'number']);
+  await index('accounts', ['applicationId'], { unique: true, where: '"cancelledAt" is null' });
+  await index('accounts', ['orgId', 'loanNo'], { unique: true, where: '"loanNo" is not null' });
+  await index('accounts', ['orgId', 'oldestUnpaidDue', 'number']);
+
+  await table(
+    'instalments',
+    {
+      accountNumber: 'int references accounts (number)',
+      seq: 'int',
+      dueDate: 'text',
+      amountDue: 'int',
+      amountPaid: 'int',
+    },
+    { key: ['accountNumber', 'seq'] },
+  );
+  await index('instalments', ['dueDate', 'accountNumber']);
+
+  await table('defaultPeriods', {
+    accountNumber: 'int references accounts (number)',
+    fromDay: 'text',
+    clearedOn: 'text?',
+  });
+  await index('defaultPeriods', ['accountNumber']);
+
+  await table('checks', {
+    number: 'serial',
+    id: 'text unique',
+    orgId: 'text',
+    clientId: 'text references clients (id)',
+    kind: 'text',
+    result: 'text?',
+    score: 'int?',
+    band: 'text?',
+    providerRef: 'text?',
+    month: 'text',
+    fee: 'int',
+    feePaid: 'bool',
+    feePaymentId: 'text?',
+    feeWaivedReason: 'text?',
+    createdBy: 'text references staff (id)',
+    createdAt: 'text',
+  });
+  await index('checks', ['orgId', 'month']);
+  await index('checks', ['clientId']);
+}

@@ -1,0 +1,40 @@
+import type { Ddl } from '../../ddl';
+
+export async function createRecordTables({ table, index, appendOnly }: Ddl): Promise<void> {
+  await table('audit', {
+    number: 'serial',
+    orgId: 'text',
+    actorKind: 'text',
+    actorId: 'text?',
+    entity: 'text',
+    entityId: 'text',
+    parentId: 'text?',
+    action: 'text',
+    reason: 'text?',
+    before: 'text?',
+    after: 'text?',
+    at: 'text',
+  });
+  await index('audit', ['entityId']);
+  await index('audit', ['parentId'], { where: '"parentId" is not null' });
+  await appendOnly('audit');
+
+  await table('sms', {
+    number: 'serial',
+    orgId: 'text',
+    clientId: 'text?',
+    staffId: 'text?',
+    kind: 'text',
+    phone: 'text',
+    text: 'text?',
+    expiresAt: 'text?',
+    priority: 'int',
+    status: 'text',
+    attempts: 'int',
+    nextAttemptAt: 'text?',
+    failureReason: 'text?',
+    createdAt: 'text',
+  });
+  await index('sms', ['clientId', 'number']);
+  await index('sms', ['priority', 'nextAttemptAt', 'number'], { where: '"nextAttemptAt" is not null' });
+}

@@ -1,0 +1,56 @@
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import type { Store } from './store';
+import type { Db, Tables } from './tables';
+
+const POOL_SIZE = 16;
+const MAX_NAMED_STATEMENTS = 1000;
+const MAX_NAMED_PARAMETERS = 64;
+const ATTEMPTS = 4;
+// A deadlock, a serialization failure or a duplicate key: run again, the work sees what the winner wrote.
+const LOST_RACE = ['40P01', '40001', '23505'];
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+const statementNames = new Map<string, string>();
+
+/** A named statement is planned once per connection. */
+function nameOf(text: string, values: unknown[]): string | undefined {
+  const worthNaming = values.length > 0 && values.length <= MAX_NAMED_PARAMETERS;
+  if (worthNaming && !statementNames.has(text) && statementNames.size < MAX_NAMED_STATEMENTS) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+export function openPostgres(url: string): Store {
+  const pool = new pg.Pool({ connectionString: url, max: POOL_SIZE, connectionTimeoutMillis: 10_000, types });
+  // A dropped connection fails the query that is using it, and the pool opens another. Unheard, it would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect();
+    const query = (text: string, values: unknown[]): Promise<unknown> =>
+      client.query({ name: nameOf(text, values), text, values });
+    return { query: query as PostgresPoolClient['query'], release: () => client.release() };
+  }
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }),
+  });
+
+  async function transact<T>(work: (tx: Db) => Promise<T>): Promise<T> {
+    for (let attempt = 1; ; attempt++) {
+      try {
+        return await db.transaction().execute(work);
+      } catch (error) {
+        const lostRace = error instanceof pg.DatabaseError && LOST_RACE.includes(error.code ?? '');
+        if (!lostRace || attempt === ATTEMPTS) throw error;
+      }
+    }
+  }
+
+  return { engine: 'postgres', db, reader: db, transact, close: () => pool.end() };
+}

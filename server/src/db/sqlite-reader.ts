@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { Worker } from 'node:worker_threads';
+import type { QueryResult } from 'kysely';
+import type { RunSql } from './sqlite-dialect';
+import { createRunner } from './sqlite-runner';
+
+const THREAD = `
+  const { parentPort, workerData } = require('node:worker_threads');
+  const Database = require(workerData.driver);
+  const database = new Database(workerData.file, { readonly: true });
+  database.pragma('temp_store = MEMORY');
+  const run = (${createRunner.toString()})(database);
+  parentPort.on('message', ({ sql, parameters }) => {
+    try {
+      parentPort.postMessage({ result: run(sql, parameters) });
+    } catch (error) {
+      parentPort.postMessage({ failure: error.message });
+    }
+  });
+`;
+
+interface Answer {
+  result: QueryResult<unknown>;
+  failure?: string;
+}
+
+/** A read-only connection on a thread of its own, started at first use. It answers one query at a time. */
+export function openReaderThread(file: string): { run: RunSql; close(): Promise<void> } {
+  let thread: Worker | undefined;
+  const start = (): Worker => {
+    const driver = createRequire(import.meta.url).resolve('better-sqlite3');
+    return new Worker(THREAD, { eval: true, execArgv: [], workerData: { driver, file } }).once('exit', () => {
+      thread = undefined;
+    });
+  };
+
+  return {
+    async run(sql, parameters) {
+      thread ??= start();
+      thread.postMessage({ sql, parameters });
+      const [{ result, failure }] = (await once(thread, 'message')) as [Answer];
+      if (failure) throw new Error(failure);
+      return result;
+    },
+    close: async () => void (await thread?.terminate()),
+  };
+}

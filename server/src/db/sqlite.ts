@@ -1,0 +1,69 @@
+import Database from 'better-sqlite3';
+import { Kysely } from 'kysely';
+import { sqliteDialect } from './sqlite-dialect';
+import { openReaderThread } from './sqlite-reader';
+import { createRunner } from './sqlite-runner';
+import type { Store } from './store';
+import type { Db, Tables } from './tables';
+
+interface Waiting {
+  /** Does the work, and returns how to answer its caller once the commit is safe. */
+  work(tx: Db): Promise<() => void>;
+  reject(error: unknown): void;
+}
+
+export function openSqlite(file: string): Store {
+  const database = new Database(file, { timeout: 10_000 });
+  database.pragma('journal_mode = WAL');
+  // The driver's default in WAL mode can lose the last commits in a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  database.pragma('temp_store = MEMORY');
+
+  const run = createRunner(database);
+  const db = new Kysely<Tables>({ dialect: sqliteDialect(run, 'begin immediate') });
+  const readerThread = openReaderThread(file);
+  const waiting: Waiting[] = [];
+
+  async function runAlone(tx: Db, { work, reject }: Waiting): Promise<() => void> {
+    run('savepoint work', []);
+    try {
+      return await work(tx);
+    } catch (error) {
+      if (!database.inTransaction) throw error;
+      run('rollback to work', []);
+      return () => reject(error);
+    } finally {
+      if (database.inTransaction) run('release work', []);
+    }
+  }
+
+  /** Transactions that arrive together share one sync to disk. Nobody is answered before it. */
+  async function commitWaiting(): Promise<void> {
+    const batch = waiting.splice(0);
+    const answers: (() => void)[] = [];
+    try {
+      await db.transaction().execute(async (tx) => {
+        for (const item of batch) answers.push(await runAlone(tx, item));
+      });
+      for (const answer of answers) answer();
+    } catch (error) {
+      for (const item of batch) item.reject(error);
+    }
+  }
+
+  return {
+    engine: 'sqlite',
+    db,
+    reader: new Kysely<Tables>({ dialect: sqliteDialect(readerThread.run, 'begin') }),
+    transact: (work) =>
+      new Promise((resolve, reject) => {
+        if (waiting.length === 0) setImmediate(commitWaiting);
+        waiting.push({ work: (tx) => work(tx).then((value) => () => resolve(value)), reject });
+      }),
+    async close() {
+      await readerThread.close();
+      database.close();
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import type { Db } from './tables';
+
+export type Engine = 'sqlite' | 'postgres';
+
+export interface Store {
+  engine: Engine;
+  /** For short reads. Never use it inside `transact`: on SQLite it would wait for that transaction. */
+  db: Db;
+  /** For reads that take long, such as reports. They hold up neither payments nor the event loop. */
+  reader: Db;
+  /**
+   * Runs `work` atomically and resolves once it is on disk. `work` may run again after losing a race,
+   * so it must await nothing but `tx`.
+   */
+  transact<T>(work: (tx: Db) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}

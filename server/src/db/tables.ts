@@ -1,0 +1,266 @@
+import type { Day, StaffRole } from '@lending/core';
+import type { Generated, Kysely, Selectable } from 'kysely';
+
+// Instants are ISO strings in UTC, money is in minor units, and a column typed `Json` holds JSON text.
+type Instant = string;
+type Json = string;
+
+/** A nullable column may be left out of an insert. */
+export interface Tables {
+  settings: { key: string; value: string };
+
+  plans: {
+    id: string;
+    name: string;
+    includedChecksPerMonth: number;
+    extraCheckFee: number;
+    checkLimitPerMonth: number;
+  };
+  organizations: {
+    id: string;
+    name: string;
+    country: string;
+    currency: string;
+    timezone: string;
+    planId: string;
+    bankName: string | null;
+    bankAccountNumber: string | null;
+    bankAccountName: string | null;
+    gatewaySettings: Json | null;
+    checkSettings: Json | null;
+    createdAt: Instant;
+  };
+  branches: { id: string; orgId: string; name: string; code: string; active: boolean };
+  staff: {
+    id: string;
+    orgId: string;
+    name: string;
+    phone: string;
+    email: string | null;
+    role: StaffRole;
+    branchIds: Json;
+    active: boolean;
+    createdAt: Instant;
+  };
+  clients: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    branchId: string;
+    fullName: string;
+    searchName: string;
+    phone: string;
+    email: string | null;
+    nationalId: string;
+    dob: Day;
+    address: string;
+    employer: string;
+    reminderSmsOn: boolean;
+    reminderChangedBy: 'customer' | 'staff' | null;
+    reminderChangedAt: Instant | null;
+    createdAt: Instant;
+  };
+
+  logins: {
+    id: string;
+    orgId: string;
+    staffId: string | null;
+    clientId: string | null;
+    passwordHash: string | null;
+  };
+  sessions: {
+    id: string;
+    tokenHash: string;
+    loginId: string;
+    device: string;
+    keepSignedIn: boolean;
+    createdAt: Instant;
+    lastSeenAt: Instant;
+    passwordEnteredAt: Instant;
+    expiresAt: Instant;
+  };
+
+  applications: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    branchId: string;
+    clientId: string;
+    product: 'cash_loan' | 'credit_sale';
+    itemDescription: string | null;
+    principal: number;
+    termMonths: number;
+    monthlyRatePct: number;
+    status: 'draft' | 'submitted' | 'approved' | 'rejected' | 'disbursed';
+    rejectReason: string | null;
+    /** The destination, frozen at approval. */
+    walletPhone: string | null;
+    bankName: string | null;
+    bankAccountNumber: string | null;
+    bankAccountName: string | null;
+    imported: boolean;
+    createdBy: string | null;
+    createdAt: Instant;
+    decidedBy: string | null;
+    decidedAt: Instant | null;
+  };
+  accounts: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    branchId: string;
+    clientId: string;
+    applicationId: string;
+    product: 'cash_loan' | 'credit_sale';
+    principal: number;
+    termMonths: number;
+    monthlyRatePct: number;
+    totalDue: number;
+    balance: number;
+    status: 'active' | 'defaulted' | 'closed';
+    /** Kept when a defaulted account is paid off, so that a reversal returns it to default. */
+    defaultReason: string | null;
+    defaultedAt: Instant | null;
+    defaultedBy: string | null;
+    /** Null while awaiting payout. */
+    disbursedAt: Instant | null;
+    disbursedOn: Day | null;
+    /** The branch that lent it, which a client's move does not change. */
+    disbursedBranchId: string;
+    /** The day it enters reports and starts taking payments: its disbursement or its import. */
+    bookedOn: Day | null;
+    /** The lender's own number for an imported loan; null for any other. */
+    loanNo: string | null;
+    cancelledAt: Instant | null;
+    /** Null when nothing is unpaid. */
+    oldestUnpaidDue: Day | null;
+    createdAt: Instant;
+    changedAt: Instant;
+  };
+  instalments: {
+    accountNumber: number;
+    seq: number;
+    dueDate: Day;
+    amountDue: number;
+    amountPaid: number;
+  };
+  defaultPeriods: { accountNumber: number; fromDay: Day; clearedOn: Day | null };
+  checks: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    clientId: string;
+    kind: 'credit' | 'id';
+    /** Null while the provider is being asked. */
+    result: 'pass' | 'fail' | 'error' | null;
+    score: number | null;
+    band: string | null;
+    providerRef: string | null;
+    month: string;
+    fee: number;
+    feePaid: boolean;
+    feePaymentId: string | null;
+    feeWaivedReason: string | null;
+    createdBy: string;
+    createdAt: Instant;
+  };
+
+  payments: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    /** The branch that took it. */
+    branchId: string;
+    clientId: string;
+    accountId: string;
+    channel: 'cash' | 'bank' | 'mobile_money';
+    source: 'staff' | 'gateway';
+    amount: number;
+    charge: number;
+    feesIncluded: number;
+    /** The checks whose fees it was meant to pay. */
+    feeCheckIds: Json | null;
+    /** The part of `amount` and `feesIncluded` that did not fit and became held money. */
+    held: number;
+    reference: string;
+    status: 'pending' | 'received_verifying' | 'received' | 'failed';
+    failureReason: string | null;
+    gatewayRef: string | null;
+    paidOn: Day;
+    /** Set once the payment counts. */
+    countedAt: Instant | null;
+    balanceAfter: number | null;
+    reversedAt: Instant | null;
+    reversalReason: string | null;
+    recordedBy: string | null;
+    handedInBy: string | null;
+    recordedOffline: boolean;
+    createdAt: Instant;
+  };
+  ledger: {
+    number: Generated<number>;
+    orgId: string;
+    branchId: string;
+    accountNumber: number;
+    paymentId: string | null;
+    kind: 'opening' | 'payment' | 'reversal';
+    /** What it takes off the balance: negative for a reversal. */
+    amount: number;
+    day: Day;
+    createdAt: Instant;
+  };
+  heldMoney: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    clientId: string;
+    paymentId: string;
+    /** Still held. With what was applied and refunded, it adds up to the payment's `held` until a reversal. */
+    amount: number;
+    applied: number;
+    refunded: number;
+    refundReference: string | null;
+    /** What was refunded before the payment was reversed, until the client gives it back. */
+    owedByClient: number;
+    createdAt: Instant;
+  };
+
+  audit: {
+    number: Generated<number>;
+    orgId: string;
+    actorKind: 'staff' | 'customer' | 'gateway' | 'system';
+    actorId: string | null;
+    entity: string;
+    entityId: string;
+    /** The record whose history also shows this entry, such as a payment's account. */
+    parentId: string | null;
+    action: string;
+    reason: string | null;
+    before: Json | null;
+    after: Json | null;
+    at: Instant;
+  };
+  sms: {
+    number: Generated<number>;
+    orgId: string;
+    clientId: string | null;
+    staffId: string | null;
+    kind: 'reminder' | 'receipt' | 'security_code';
+    phone: string;
+    /** Erased from a secret message once it is sent or has expired. */
+    text: string | null;
+    /** Set on a message that holds a secret. */
+    expiresAt: Instant | null;
+    /** Lower goes first. */
+    priority: number;
+    status: 'queued' | 'sent' | 'failed' | 'skipped';
+    attempts: number;
+    /** Null once nothing more will be tried. */
+    nextAttemptAt: Instant | null;
+    failureReason: string | null;
+    createdAt: Instant;
+  };
+}
+
+export type Db = Kysely<Tables>;
+export type Row<T extends keyof Tables> = Selectable<Tables[T]>;

@@ -1,0 +1,39 @@
+import type { Change } from '../../change';
+
+export interface AuditEvent {
+  entity: string;
+  entityId: string;
+  /** The record whose history also shows this entry, such as a payment's account. */
+  parentId?: string;
+  /** A past participle in snake case, such as `recorded` or `default_cleared`. */
+  action: string;
+  reason?: string | null;
+  before?: object;
+  after?: object;
+}
+
+export async function recordAudit(change: Change, ...events: AuditEvent[]): Promise<void> {
+  const rows = events.map(({ before, after, ...event }) => ({
+    ...event,
+    orgId: change.organization.id,
+    actorKind: change.actor.kind,
+    actorId: change.actor.id,
+    before: before ? JSON.stringify(before) : null,
+    after: after ? JSON.stringify(after) : null,
+    at: change.now,
+  }));
+  await change.tx.insertInto('audit').values(rows).execute();
+}
+
+/** The before and after of just the fields that differ, or null where none does. */
+export function differences<T extends object>(
+  record: T,
+  edits: Partial<T>,
+): { before: Partial<T>; after: Partial<T> } | null {
+  const keys = (Object.keys(edits) as (keyof T)[]).filter(
+    (key) => edits[key] !== undefined && edits[key] !== record[key],
+  );
+  const pick = (source: Partial<T>): Partial<T> =>
+    Object.fromEntries(keys.map((key) => [key, source[key]])) as Partial<T>;
+  return keys.length > 0 ? { before: pick(record), after: pick(edits) } : null;
+}

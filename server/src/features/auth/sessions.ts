@@ -1,0 +1,85 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, Refusal } from '@lending/core';
+import type { Caller } from '../../caller';
+import type { Context } from '../../context';
+import type { Db } from '../../db/tables';
+import { hashSecret, newId, newSecret } from '../../ids';
+import { ORGANIZATION_COLUMNS } from '../organization/queries';
+
+const IDLE_MS = 30 * MINUTE_MS;
+const LIFE_MS = 12 * HOUR_MS;
+const KEPT_LIFE_MS = 7 * DAY_MS;
+const RECENT_PASSWORD_MS = 15 * MINUTE_MS;
+// Noting every request would double the writes.
+const SEEN_STEP_MS = MINUTE_MS;
+
+/** Returns the token, which is stored only as a hash. */
+export async function openSession(
+  tx: Db,
+  session: { loginId: string; device: string; keepSignedIn: boolean },
+  now: string,
+): Promise<string> {
+  const token = newSecret();
+  const expiresAt = new Date(Date.parse(now) + (session.keepSignedIn ? KEPT_LIFE_MS : LIFE_MS)).toISOString();
+  await tx
+    .insertInto('sessions')
+    .values({
+      ...session,
+      id: newId(),
+      tokenHash: hashSecret(token),
+      createdAt: now,
+      lastSeenAt: now,
+      passwordEnteredAt: now,
+      expiresAt,
+    })
+    .execute();
+  return token;
+}
+
+/** Reads the person's role and branches afresh, so that a change applies at their next request. */
+export async function authenticate({ store, clock }: Context, token: string): Promise<Caller | null> {
+  const now = clock.now();
+  const row = await store.db
+    .selectFrom('sessions')
+    .innerJoin('logins', 'logins.id', 'sessions.loginId')
+    .innerJoin('organizations', 'organizations.id', 'logins.orgId')
+    .leftJoin('staff', 'staff.id', 'logins.staffId')
+    .select(ORGANIZATION_COLUMNS)
+    .select(['sessions.id as sessionId', 'loginId', 'keepSignedIn', 'lastSeenAt', 'passwordEnteredAt'])
+    .select(['logins.staffId', 'logins.clientId', 'staff.role', 'staff.branchIds', 'staff.active'])
+    .where('tokenHash', '=', hashSecret(token))
+    .where('expiresAt', '>', now.toISOString())
+    .executeTakeFirst();
+  if (!row) return null;
+
+  const { sessionId, loginId, keepSignedIn, lastSeenAt, passwordEnteredAt, ...person } = row;
+  const { staffId, clientId, role, branchIds, active, ...organization } = person;
+  const id = staffId ?? clientId;
+  const idleMs = now.getTime() - Date.parse(lastSeenAt);
+  if (!id || active === false || (!keepSignedIn && idleMs > IDLE_MS)) return null;
+  if (idleMs > SEEN_STEP_MS) {
+    await store.transact((tx) =>
+      tx.updateTable('sessions').set({ lastSeenAt: now.toISOString() }).where('id', '=', sessionId).execute(),
+    );
+  }
+  return {
+    id,
+    role: role ?? 'customer',
+    organization,
+    actor: { kind: staffId ? 'staff' : 'customer', id },
+    scope: {
+      orgId: organization.id,
+      branchIds: role === 'officer' ? (JSON.parse(branchIds ?? '[]') as string[]) : null,
+      clientId,
+    },
+    loginId,
+    sessionId,
+    passwordEnteredAt,
+  };
+}
+
+/** For a route that is sensitive only for some of its fields. Others set `sensitive`. */
+export function requireRecentPassword({ clock }: Context, caller: Caller): void {
+  if (clock.now().getTime() - Date.parse(caller.passwordEnteredAt) > RECENT_PASSWORD_MS) {
+    throw new Refusal('password_required', 'Enter your password to continue');
+  }
+}

@@ -1,0 +1,165 @@
+import { allocate, buildSchedule, type Day, oldestUnpaid, totalDueOf } from '@lending/core';
+import type { Insertable } from 'kysely';
+import type { Change } from '../../change';
+import type { Row, Tables } from '../../db/tables';
+import { newId } from '../../ids';
+import { recordAudit } from '../audit/record';
+import { statusAt } from './balance';
+
+type Lent = Pick<
+  Row<'applications'>,
+  'id' | 'orgId' | 'branchId' | 'clientId' | 'product' | 'principal' | 'termMonths' | 'monthlyRatePct'
+>;
+
+function accountOf(change: Change, application: Lent): Insertable<Tables['accounts']> {
+  const { id, orgId, branchId, clientId, product, principal, termMonths, monthlyRatePct } = application;
+  const totalDue = totalDueOf(application);
+  return {
+    id: newId(),
+    orgId,
+    branchId,
+    clientId,
+    applicationId: id,
+    product,
+    principal,
+    termMonths,
+    monthlyRatePct,
+    totalDue,
+    balance: totalDue,
+    status: 'active',
+    disbursedBranchId: branchId,
+    createdAt: change.now,
+    changedAt: change.now,
+  };
+}
+
+/** The account awaits its payout: it has no due dates and takes no payments until `startAccount`. */
+export async function createAccount(
+  change: Change,
+  application: Lent,
+  id = newId(),
+): Promise<Row<'accounts'>> {
+  const account = await change.tx
+    .insertInto('accounts')
+    .values({ ...accountOf(change, application), id })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const { principal, totalDue } = account;
+  await recordAudit(change, {
+    entity: 'account',
+    entityId: id,
+    action: 'created',
+    after: { principal, totalDue },
+  });
+  return account;
+}
+
+/** The money or the goods have reached the client, so the schedule runs from today. */
+export async function startAccount(change: Change, account: Row<'accounts'>): Promise<Row<'accounts'>> {
+  const { tx, now, today } = change;
+  const instalments = allocate(buildSchedule(account, today), 0);
+  await tx
+    .insertInto('instalments')
+    .values(instalments.map((instalment) => ({ ...instalment, accountNumber: account.number })))
+    .execute();
+  const edits = {
+    disbursedAt: now,
+    disbursedOn: today,
+    bookedOn: today,
+    oldestUnpaidDue: oldestUnpaid(instalments)?.dueDate ?? null,
+    changedAt: now,
+  };
+  await tx.updateTable('accounts').set(edits).where('number', '=', account.number).execute();
+  await recordAudit(change, {
+    entity: 'account',
+    entityId: account.id,
+    action: 'disbursed',
+    after: { disbursedOn: today, balance: account.balance },
+  });
+  return { ...account, ...edits };
+}
+
+/** Closes an account that was never paid out. */
+export async function cancelAccount(change: Change, account: Row<'accounts'>, reason: string): Promise<void> {
+  await change.tx
+    .updateTable('accounts')
+    .set({ status: 'closed', balance: 0, cancelledAt: change.now, changedAt: change.now })
+    .where('number', '=', account.number)
+    .execute();
+  await recordAudit(change, {
+    entity: 'account',
+    entityId: account.id,
+    action: 'cancelled',
+    reason,
+    before: { balance: account.balance },
+    after: { balance: 0 },
+  });
+}
+
+export interface ImportedLoan {
+  application: Lent;
+  loanNo: string;
+  disbursedOn: Day;
+  paidToDate: number;
+}
+
+/** Opens accounts on their original dates, each with one opening entry for what was already paid. Up to 100 a call. */
+export async function openImportedAccounts(change: Change, loans: readonly ImportedLoan[]): Promise<void> {
+  const { tx, now, today } = change;
+  const opened = loans.map(({ application, loanNo, disbursedOn, paidToDate }) => {
+    const instalments = allocate(buildSchedule(application, disbursedOn), paidToDate);
+    const fresh = accountOf(change, application);
+    const balance = fresh.totalDue - paidToDate;
+    const account = {
+      ...fresh,
+      loanNo,
+      balance,
+      status: statusAt(balance, { defaultedAt: null }),
+      // Only the day is known. Noon in UTC falls on that day almost everywhere.
+      disbursedAt: `${disbursedOn}T12:00:00.000Z`,
+      disbursedOn,
+      bookedOn: today,
+      oldestUnpaidDue: oldestUnpaid(instalments)?.dueDate ?? null,
+    };
+    return { account, instalments, paidToDate };
+  });
+  const inserted = await tx
+    .insertInto('accounts')
+    .values(opened.map(({ account }) => account))
+    .returning(['id', 'number'])
+    .execute();
+  const numbers = new Map(inserted.map(({ id, number }) => [id, number]));
+  const numbered = opened.map((loan) => ({ ...loan, accountNumber: numbers.get(loan.account.id) as number }));
+
+  await tx
+    .insertInto('instalments')
+    .values(
+      numbered.flatMap(({ instalments, accountNumber }) =>
+        instalments.map((row) => ({ ...row, accountNumber })),
+      ),
+    )
+    .execute();
+  await tx
+    .insertInto('ledger')
+    .values(
+      numbered.map(({ account: { orgId, branchId }, accountNumber, paidToDate }) => ({
+        orgId,
+        branchId,
+        accountNumber,
+        kind: 'opening' as const,
+        amount: paidToDate,
+        day: today,
+        createdAt: now,
+      })),
+    )
+    .execute();
+  await recordAudit(
+    change,
+    ...opened.map(({ account: { id, loanNo, totalDue, balance } }) => ({
+      entity: 'account',
+      entityId: id,
+      action: 'imported',
+      after: { loanNo, totalDue, balance },
+    })),
+  );
+}

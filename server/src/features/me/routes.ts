@@ -1,0 +1,7 @@
+import { meRoutes } from '@lending/core';
+import { endpoint, type Endpoint } from '../../http/endpoint';
+import { readMe } from './service';
+
+export const meEndpoints: Endpoint[] = [
+  endpoint(meRoutes.get, (context, { caller }) => readMe(context, caller)),
+];

@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { startLender } from '../testing/lender';
+
+test('an officer sees their own branch and a manager sees both, a page at a time', async () => {
+  const { officer, manager, addOrganization } = await startLender();
+  await addOrganization();
+  expect((await officer.get('/branches')).items).toMatchObject([{ name: 'Kampala', active: true }]);
+
+  const first = await manager.get('/branches?limit=1');
+  const second = await manager.get(`/branches?limit=1&cursor=${first.nextCursor}`);
+  expect([first.items[0].name, second.items[0].name, second.nextCursor]).toEqual([
+    'Kampala',
+    'Mbarara',
+    null,
+  ]);
+  expect((await manager.try.get('/branches?cursor=nonsense')).body).toMatchObject({ code: 'invalid' });
+});
+
+test('refusals share one shape', async () => {
+  const { nobody, manager } = await startLender();
+  expect(await nobody.try.get('/me')).toMatchObject({ status: 401, body: { code: 'not_signed_in' } });
+  expect(await nobody.try.get('/nothing')).toMatchObject({ status: 404, body: { code: 'not_found' } });
+  expect(await manager.try.get('/branches?limit=201')).toMatchObject({
+    status: 400,
+    body: { code: 'invalid', fields: { limit: expect.any(String) } },
+  });
+});
+
+test('the OpenAPI document describes the routes', async () => {
+  const { nobody } = await startLender();
+  const { paths } = await nobody.get('/openapi.json');
+  expect(paths['/branches'].get.responses[200].content['application/json'].schema.required).toEqual([
+    'items',
+    'nextCursor',
+  ]);
+});

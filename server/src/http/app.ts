@@ -1,0 +1,94 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import { Refusal } from '@lending/core';
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import manifest from '../../../package.json';
+import type { Context } from '../context';
+import { endpoints } from '../features';
+import { newId } from '../ids';
+import { enforceAccess, PUBLIC } from './access';
+import type { Endpoint } from './endpoint';
+import { sendRefusal } from './refusals';
+import { serveWebApp } from './web-app';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+export interface HttpSettings {
+  /** The browser build's folder. */
+  webDir?: string;
+}
+
+function addEndpoint(app: FastifyInstance, context: Context, { route, handle }: Endpoint): void {
+  const { method, path, summary, roles, params, query, body, reply } = route;
+  app.route({
+    method,
+    url: path,
+    config: { access: route },
+    schema: {
+      summary,
+      description: roles === 'public' ? 'Needs no session.' : `Roles: ${roles.join(', ')}.`,
+      security: roles === 'public' ? [] : [{ session: [] }],
+      ...(params && { params }),
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      ...(route.upload && { consumes: ['multipart/form-data'] }),
+      ...(typeof reply === 'string' ? { produces: [reply] } : { response: { 200: reply } }),
+    },
+    handler(request, response) {
+      response.header('cache-control', 'no-store');
+      if (typeof reply === 'string') response.type(reply);
+      const call = {
+        params: request.params,
+        query: request.query,
+        body: request.body,
+        caller: request.caller,
+      };
+      return handle(context, { ...call, http: { request, reply: response } } as never);
+    },
+  });
+}
+
+/** Scripts often send a JSON content type with no body. That reads as an empty object. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    parse(request, text || '{}', done),
+  );
+}
+
+export async function buildApp(context: Context, settings: HttpSettings): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    genReqId: () => newId(),
+    bodyLimit: BODY_LIMIT_BYTES,
+    frameworkErrors: sendRefusal,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendRefusal);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is nothing at this address');
+  });
+  acceptEmptyJson(app);
+
+  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  await app.register(compress);
+  await app.register(multipart);
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Lending', version: manifest.version },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  enforceAccess(app, context);
+
+  for (const item of endpoints) addEndpoint(app, context, item);
+  app.get('/openapi.json', { config: PUBLIC, schema: { summary: 'This document' } }, () => app.swagger());
+  if (settings.webDir) await serveWebApp(app, settings.webDir);
+  return app;
+}

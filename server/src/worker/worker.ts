@@ -1,0 +1,56 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Context } from '../context';
+import type { Job } from './job';
+
+export interface Worker {
+  /** Runs each job on its timer and whenever it is woken. */
+  start(): void;
+  /** Resolves once everything that is due now has been done. */
+  runDue(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function createWorker(context: Context, jobs: readonly Job[]): Worker {
+  let stopped = false;
+  const timers: NodeJS.Timeout[] = [];
+
+  // Each job has one pass running and at most one waiting, so a slow gateway never holds up an SMS.
+  const lanes = jobs.map((job) => {
+    let last = Promise.resolve();
+    let waiting = false;
+
+    async function drain(): Promise<void> {
+      waiting = false;
+      try {
+        while (!stopped && (await job.run(context))) await nextTurn();
+      } catch (error) {
+        context.log.error({ err: error, job: job.name }, 'background job failed');
+      }
+    }
+
+    function pass(): Promise<void> {
+      if (!waiting) last = last.then(drain);
+      waiting = true;
+      return last;
+    }
+    return { job, pass };
+  });
+
+  return {
+    start() {
+      for (const { job, pass } of lanes) {
+        timers.push(setInterval(pass, job.everyMs));
+        context.wake.on(job.name, pass);
+        void pass();
+      }
+    },
+    async runDue() {
+      for (const { pass } of lanes) await pass();
+    },
+    async stop() {
+      stopped = true;
+      timers.forEach(clearInterval);
+      await Promise.all(lanes.map(({ pass }) => pass()));
+    },
+  };
+}
