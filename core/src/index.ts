@@ -4,6 +4,7 @@ export * from './api/branches';
 export * from './api/fields';
 export * from './api/me';
 export * from './api/organization';
+export * from './api/payouts';
 export * from './api/route';
 export * from './arrears';
 export * from './calendar';

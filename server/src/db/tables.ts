@@ -165,6 +165,38 @@ export interface Tables {
     createdAt: Instant;
   };
 
+  /** One row for each attempt. A credit sale and an imported loan have none. */
+  payouts: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    clientId: string;
+    applicationId: string;
+    accountId: string;
+    channel: 'bank' | 'mobile_money';
+    source: 'gateway' | 'outside';
+    gross: number;
+    charge: number;
+    net: number;
+    status: 'pending' | 'sent' | 'failed';
+    confirmBy: 'staff' | 'customer';
+    /** Null until the customer confirms, and the gateway is asked only after that. */
+    confirmedAt: Instant | null;
+    walletPhone: string | null;
+    bankName: string | null;
+    bankAccountNumber: string | null;
+    bankAccountName: string | null;
+    reference: string | null;
+    failureReason: string | null;
+    /** Something that the gateway reported and a manager must look into. */
+    problem: 'late_success' | 'unexpected_success' | 'reversed' | 'mismatch' | null;
+    problemDetail: string | null;
+    problemSettledAt: Instant | null;
+    createdBy: string;
+    createdAt: Instant;
+    endedAt: Instant | null;
+  };
+
   payments: {
     number: Generated<number>;
     id: string;

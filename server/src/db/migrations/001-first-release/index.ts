@@ -2,6 +2,7 @@ import type { Ddl } from '../../ddl';
 import { createAccessTables } from './access';
 import { createLendingTables } from './lending';
 import { createMoneyTables } from './money';
+import { createPayoutTables } from './payouts';
 import { createPeopleTables } from './people';
 import { createRecordTables } from './records';
 
@@ -9,6 +10,7 @@ export async function firstRelease(ddl: Ddl): Promise<void> {
   await createPeopleTables(ddl);
   await createAccessTables(ddl);
   await createLendingTables(ddl);
+  await createPayoutTables(ddl);
   await createMoneyTables(ddl);
   await createRecordTables(ddl);
 }
