@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ToastHost } from '@/components/base';
+import { Root } from '@/navigation/Root';
+import { store } from '@/store/store';
+import { paperTheme } from '@/theme/libraries';
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <Provider store={store}>
+            <PaperProvider theme={paperTheme}>
+              <StatusBar style="dark" />
+              <Root />
+            </PaperProvider>
+            <ToastHost />
+          </Provider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

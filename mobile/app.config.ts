@@ -1,0 +1,40 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Lending',
+  slug: 'lending',
+  scheme: 'lending',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'org.lending.app' },
+  android: {
+    package: 'org.lending.app',
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#0066D6' },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: '#0066D6' }],
+    ['expo-secure-store', { configureAndroidBackup: false }],
+    ['expo-local-authentication', { faceIDPermission: 'Lending uses Face ID to unlock the app.' }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Lending uses the camera to photograph collateral.',
+        photosPermission: 'Lending lets you choose a photo of collateral.',
+        microphonePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

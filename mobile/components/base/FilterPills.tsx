@@ -1,0 +1,52 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, corners, space } from '@/theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<V> { value: V; label: string }
+
+interface Props<V> {
+  /** What is being filtered, for screen readers. */
+  label: string;
+  options: readonly Option<V>[];
+  value: V;
+  onChange: (value: V) => void;
+}
+
+export function FilterPills<V>({ label, options, value, onChange }: Props<V>): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Record<string, number>>({});
+  const chosenStart = starts[String(value)];
+  useEffect(() => {
+    if (chosenStart !== undefined) scroller.current?.scrollTo({ x: Math.max(0, chosenStart - LEAD_IN) });
+  }, [chosenStart]);
+
+  return (
+    <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+      <View role="radiogroup" aria-label={label} style={styles.pills}>
+        {options.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Touchable key={String(option.value)} role="radio" aria-checked={chosen} onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) => setStarts((known) => ({ ...known, [String(option.value)]: layout.x }))}>
+              <View style={[styles.pill, chosen && styles.chosen]}>
+                <Text variant="label" tone={chosen ? 'accent' : undefined}>{option.label}</Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** How much stays in view before the chosen pill. */
+const LEAD_IN = 120;
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
+  pills: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+  pill: { paddingVertical: space.sm, paddingHorizontal: space.md, borderRadius: corners.round, borderWidth: 2, borderColor: colors.inset, backgroundColor: colors.inset },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.card },
+});

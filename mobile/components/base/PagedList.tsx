@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { usePull } from '@/hooks/usePull';
+import type { Listing, Reading } from '@/hooks/useRead';
+import { colors, corners, shadows, space } from '@/theme';
+import { Button } from './Button';
+import { DividedRows } from './Card';
+import { NotRenewed, Waiting } from './Loaded';
+import { Stack } from './Stack';
+import { EmptyState } from './States';
+import type { EmptyProps } from './States';
+
+interface Props<T> {
+  list: Reading<T[]> & Partial<Pick<Listing<T>, 'hasMore' | 'loadMore'>>;
+  renderItem: (item: T) => ReactElement;
+  /** By default the item's `id`. */
+  keyOf?: (item: T) => string;
+  empty: EmptyProps;
+  /** Scrolls with the list and stays through every state: search, filters, totals. */
+  header?: ReactNode;
+  /** Draws money rows as one card. */
+  joined?: boolean;
+}
+
+/** The body of `<Page scroll={false}>`. */
+export function PagedList<T>({ list, renderItem, keyOf, empty, header, joined }: Props<T>): ReactElement {
+  const pull = usePull([list]);
+  const last = (list.data?.length ?? 0) - 1;
+
+  function draw({ item, index }: { item: T; index: number }): ReactElement {
+    if (!joined) return <View style={styles.apart}>{renderItem(item)}</View>;
+    return (
+      <View style={[styles.joined, index === 0 && styles.first, index === last && styles.last]}>
+        {index === 0 ? <DividedRows>{renderItem(item)}</DividedRows> : renderItem(item)}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      data={list.data}
+      renderItem={draw}
+      keyExtractor={keyOf}
+      ListHeaderComponent={<Stack style={header ? styles.header : undefined}>{header}{list.data && <NotRenewed read={list} />}</Stack>}
+      ListEmptyComponent={list.data ? <EmptyState {...empty} /> : <Waiting read={list} />}
+      ListFooterComponent={list.hasMore ? <Button kind="text" label="Show more" busy={list.fetching} needsConnection onPress={() => list.loadMore?.()} /> : null}
+      onEndReached={() => !list.failure && list.loadMore?.()}
+      windowSize={7}
+      maxToRenderPerBatch={6}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+      {...pull}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
+  header: { marginBottom: space.md },
+  apart: { marginBottom: space.sm },
+  joined: { paddingHorizontal: space.md, backgroundColor: colors.card },
+  first: { borderTopLeftRadius: corners.card, borderTopRightRadius: corners.card },
+  last: { borderBottomLeftRadius: corners.card, borderBottomRightRadius: corners.card, boxShadow: shadows.card },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { colors, space, type Tone } from '@/theme';
+import { Badge } from './Badge';
+import { rowDivider } from './Card';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { toast } from './toast';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  /** Text, or something like a badge. A missing value shows a dash. */
+  value: ReactNode;
+  note?: string;
+  tone?: Tone;
+  /** The bottom line, drawn large. */
+  total?: boolean;
+  dense?: boolean;
+  copyable?: boolean;
+  /** Marks a figure that differs from the one last shown. */
+  changed?: boolean;
+  onPress?: () => void;
+}
+
+/** A label and its value, for `<Card rows>`. */
+export function StatementRow({ label, value, note, tone, total, dense, copyable, changed, onPress }: Props): ReactElement {
+  const shown = value === '' ? '–' : (value ?? '–');
+  const content = (
+    <>
+      <View style={styles.pair}>
+        <View style={styles.label}>
+          <Text variant={total ? 'strong' : 'body'} tone={total ? undefined : 'neutral'}>{label}</Text>
+          {note !== undefined && <Text variant="meta">{note}</Text>}
+          {changed && <Badge label="Changed" tone="warning" icon="swap-vertical" />}
+        </View>
+        <View style={styles.value}>
+          {typeof shown === 'object' ? shown : <Text variant={total ? 'title' : 'strong'} tone={changed ? 'warning' : tone} style={styles.figure}>{shown}</Text>}
+        </View>
+      </View>
+      {onPress && <Icon name="chevron-forward" color={colors.textThird} />}
+    </>
+  );
+  const style = [styles.body, dense && styles.dense];
+  return (
+    <View style={[styles.row, rowDivider]}>
+      {onPress ? <Touchable onPress={() => onPress()} style={style}>{content}</Touchable> : <View style={style}>{content}</View>}
+      {copyable && typeof value === 'string' && value !== '' && (
+        <IconButton icon="copy-outline" size={20} label={`Copy ${label}`} onPress={async () => (await setStringAsync(value)) && toast.success('Copied')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.md },
+  dense: { paddingVertical: space.sm },
+  pair: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: 2 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
+  value: { maxWidth: '100%' },
+  figure: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,12 @@
+export { BranchField, BranchFilter } from './Branches';
+export { ChoiceField } from './ChoiceField';
+export { Choices } from './Choices';
+export { DateField } from './DateField';
+export { DayBox } from './DayBox';
+export { FieldCard, type FieldProps } from './FieldCard';
+export { InputBox } from './InputBox';
+export { AmountField, RateField, WholeNumberField } from './NumberField';
+export { ReasonSheet } from './ReasonSheet';
+export { SaveButton } from './SaveButton';
+export { SwitchField, SwitchRow } from './SwitchRow';
+export { PasswordField, PhoneField, TextField } from './TextField';

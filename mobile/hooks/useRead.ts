@@ -1,0 +1,95 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { SerializedError } from '@reduxjs/toolkit';
+import type { Page, Route, RouteInput, RouteReply } from '@lending/core';
+import type { Failure } from '@/services/failure';
+import { callOf } from '@/services/http';
+import { reads } from '@/store/reads';
+import { useStoreState } from '@/store/store';
+
+export interface Reading<T> {
+  /** The latest answer, which may be a saved one while `failure` is set. */
+  data: T | undefined;
+  failure: Failure | undefined;
+  fetching: boolean;
+  /** By this device's clock. */
+  fetchedAt: number | undefined;
+  refresh: () => Promise<unknown>;
+}
+
+export interface Listing<T, P = unknown> extends Reading<T[]> {
+  /** For what a list's reply carries beside its items, such as totals. */
+  firstPage: P | undefined;
+  hasMore: boolean;
+  loadMore: () => void;
+}
+
+interface ReadOptions {
+  skip?: boolean;
+  pollMs?: number;
+}
+
+/** Reads again after a write and on coming back to the screen, but only while the screen is in front. */
+function useKeptFresh(active: boolean, fetching: boolean, refresh: () => unknown): void {
+  const revision = useStoreState((state) => state.network.revision);
+  const focused = useIsFocused();
+  const readAt = useRef<number | null>(revision);
+  useEffect(() => {
+    if (!focused) readAt.current = null;
+    else if (!active) readAt.current = revision;
+    else if (!fetching && readAt.current !== revision) {
+      readAt.current = revision;
+      refresh();
+    }
+  });
+}
+
+function failureIn(error: Failure | SerializedError | undefined): Failure | undefined {
+  return !error || 'kind' in error ? error : { kind: 'network', message: 'Something went wrong. Try again.' };
+}
+
+export function useRead<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  { skip = false, pollMs = 0 }: ReadOptions = {},
+): Reading<RouteReply<R>> {
+  const pollingInterval = useIsFocused() ? pollMs : 0;
+  const query = reads.useOneQuery(callOf(route, input), { skip, pollingInterval });
+  const refresh = async (): Promise<unknown> => query.isUninitialized || query.refetch();
+  useKeptFresh(!query.isUninitialized, query.isFetching, refresh);
+  return {
+    data: query.currentData?.reply as RouteReply<R> | undefined,
+    failure: query.currentData?.refused ?? failureIn(query.error),
+    fetching: query.isFetching,
+    fetchedAt: query.fulfilledTimeStamp,
+    refresh,
+  };
+}
+
+type ItemOf<R extends Route> = RouteReply<R> extends Page<infer T> ? T : never;
+
+export function useList<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  { skip = false, pollMs = 0 }: ReadOptions = {},
+): Listing<ItemOf<R>, RouteReply<R>> {
+  const pollingInterval = useIsFocused() ? pollMs : 0;
+  const query = reads.usePagesInfiniteQuery(callOf(route, input), { skip, pollingInterval });
+  // Every loaded page is read again, so that the list keeps its place.
+  const refresh = async (): Promise<unknown> => query.isUninitialized || query.refetch({ refetchCachedPages: true });
+  useKeptFresh(!query.isUninitialized, query.isFetching, refresh);
+
+  const pages = query.currentData?.pages;
+  const refused = pages?.find((page) => page.refused)?.refused;
+  const items = useMemo(() => pages?.flatMap((page) => page.reply?.items ?? []), [pages]);
+  return {
+    data: refused ? undefined : (items as ItemOf<R>[] | undefined),
+    firstPage: pages?.[0]?.reply as RouteReply<R> | undefined,
+    failure: refused ?? failureIn(query.error),
+    fetching: query.isFetching,
+    fetchedAt: query.fulfilledTimeStamp,
+    refresh,
+    hasMore: query.hasNextPage,
+    loadMore: () => void (query.hasNextPage && !query.isFetching && query.fetchNextPage()),
+  };
+}

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { watchConnectivity } from '@/store/connectivity';
+import { networkSlice } from '@/store/networkSlice';
+import { resumeSession } from '@/store/session';
+import { store, useStoreState } from '@/store/store';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Restores the session, and says when there is something to draw. */
+export function useStartUp(): boolean {
+  const ready = useStoreState((state) => state.session.status !== 'starting');
+  useFonts(Ionicons.font);
+
+  useEffect(() => {
+    void resumeSession();
+    const stopWatching = watchConnectivity();
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state === 'active') store.dispatch(networkSlice.actions.readsOutdated());
+    });
+    return () => {
+      stopWatching();
+      foreground.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  return ready;
+}

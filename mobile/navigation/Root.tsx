@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Opening } from '@/components/session/Opening';
+import { useFreshIdentity } from '@/hooks/useFreshIdentity';
+import { useStartUp } from '@/hooks/useStartUp';
+import { useStoreState } from '@/store/store';
+import { Navigator } from './Navigator';
+import type { ScreenTable } from './screen';
+import { screenTable } from './table';
+
+export function Root({ table = screenTable }: { table?: ScreenTable }): ReactElement | null {
+  const ready = useStartUp();
+  const signedIn = useStoreState((state) => state.session.status === 'signedIn');
+  const me = useStoreState((state) => (signedIn ? state.session.me : null));
+  const { failure, refresh, refreshIfOld } = useFreshIdentity(signedIn);
+  if (!ready) return null;
+  if (signedIn && !me) return <Opening failure={failure} onRetry={refresh} />;
+  // The key drops every open screen and form when the person or their role changes.
+  return <Navigator key={`${me?.id} ${me?.role}`} table={table} role={me?.role} onMove={refreshIfOld} />;
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { selectionAsync } from 'expo-haptics';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/base';
+import { colors, space } from '@/theme';
+import type { Layout } from './layout';
+
+const Bar = createBottomTabNavigator();
+const BAR_HEIGHT = 60;
+
+export function Tabs({ tabs }: Pick<Layout, 'tabs'>): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Bar.Navigator
+      screenListeners={{ tabPress: () => Platform.OS === 'ios' && void selectionAsync() }}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSecond,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: space.xs },
+      }}
+    >
+      {tabs.map(({ name, component, label, icon }) => (
+        <Bar.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: label,
+            tabBarAccessibilityLabel: label,
+            tabBarIcon: ({ color }) => <Icon name={icon} color={color} size={26} />,
+          }}
+        />
+      ))}
+    </Bar.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ label: { fontSize: 11, lineHeight: 14, fontWeight: '500' } });

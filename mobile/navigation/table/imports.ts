@@ -1,0 +1,8 @@
+import type { ScreenTable } from '../screen';
+
+declare module '../screen' {
+ interface ScreenParams {
+Import: undefined;
+}}
+
+export const importsScreens: ScreenTable = {};

@@ -1,0 +1,25 @@
+import { STAFF } from '@lending/core';
+import { AddMenuScreen } from '@/screens/menu/AddMenuScreen';
+import { MoreScreen } from '@/screens/menu/MoreScreen';
+import type { ScreenTable } from '../screen';
+import { accessScreens } from './access';
+import { accountsScreens } from './accounts';
+import { checkoutScreens } from './checkout';
+import { clientsScreens } from './clients';
+import { importsScreens } from './imports';
+import { offlineScreens } from './offline';
+import { payoutsScreens } from './payouts';
+import { reportsScreens } from './reports';
+
+export const screenTable: ScreenTable = {
+Add: { component: AddMenuScreen, path: 'add', roles: STAFF },
+More: { component: MoreScreen, path: 'more', roles: STAFF },
+...accessScreens,
+...accountsScreens,
+...checkoutScreens,
+...clientsScreens,
+...importsScreens,
+...offlineScreens,
+...payoutsScreens,
+...reportsScreens,
+};

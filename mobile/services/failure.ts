@@ -1,0 +1,20 @@
+import type { RefusalBody, RefusalCode } from '@lending/core';
+
+/** After `network` and `timeout` nobody knows whether a write was stored. */
+export type Failure =
+  | { kind: 'network' | 'timeout'; message: string }
+  | (RefusalBody & { kind: 'refusal'; status: number });
+
+export type Outcome<T> = { ok: true; reply: T } | { ok: false; failure: Failure };
+
+export function isRefusal(
+  failure: Failure | undefined,
+  code: RefusalCode,
+): boolean {
+  return failure?.kind === 'refusal' && failure.code === code;
+}
+
+/** The record is gone or no longer the caller's, so no saved copy of it may be shown. */
+export function isOutOfReach(failure: Failure): boolean {
+  return failure.kind === 'refusal' && (failure.code === 'forbidden' || failure.code === 'not_found');
+}

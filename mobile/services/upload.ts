@@ -1,0 +1,8 @@
+/** A picked file or photo. `file` is what the pickers add in a browser. */
+export interface Upload {
+  uri: string;
+  name: string;
+  mimeType?: string;
+  file?: Blob;
+}
+

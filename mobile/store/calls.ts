@@ -1,0 +1,66 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
+import { type Me, meRoutes } from '@lending/core';
+import { type Failure, isOutOfReach, isRefusal, type Outcome } from '@/services/failure';
+import { type Call, callOf, connection, exchange } from '@/services/http';
+import { secretStorage } from '@/services/storage';
+import { networkSlice } from './networkSlice';
+import { cacheWiped, sessionSlice, type SessionState } from './sessionSlice';
+
+export const TOKEN_KEY = 'token';
+
+interface StoreAccess {
+  dispatch: Dispatch;
+  getState: () => unknown;
+}
+
+const session = sessionSlice.actions;
+const SESSION_CHANGED: Failure = { kind: 'network', message: 'You were signed out. Sign in and try again.' };
+
+/** Every request goes through here, so that each one keeps the session and the Offline banner true. */
+export async function perform(store: StoreAccess, call: Call): Promise<Outcome<unknown>> {
+  const { token } = connection;
+  const outcome = await exchange(call);
+  // A late answer must not reach, or sign out, the next person to use this device.
+  if (token && token !== connection.token) return { ok: false, failure: SESSION_CHANGED };
+  store.dispatch(networkSlice.actions.reached(outcome.ok || outcome.failure.kind === 'refusal'));
+  if (outcome.ok || !token) return outcome;
+
+  const { failure } = outcome;
+  if (isRefusal(failure, 'not_signed_in')) await forgetSession(store, { expired: true });
+  if (isOutOfReach(failure) && call.path !== meRoutes.get.path) void identify(store);
+  if (isRefusal(failure, 'password_required') && (await askPassword(store))) return perform(store, call);
+  return outcome;
+}
+
+export async function identify(store: StoreAccess): Promise<Outcome<unknown>> {
+  const outcome = await perform(store, callOf(meRoutes.get));
+  if (!outcome.ok) return outcome;
+  const { serverTime, ...me } = outcome.reply as Me;
+  const before = (store.getState() as { session: SessionState }).session.me;
+  store.dispatch(session.identified({ me, clockSkewMs: Date.parse(serverTime) - Date.now() }));
+  if (before && (before.id !== me.id || before.role !== me.role || !isEqual(before.branchIds, me.branchIds))) {
+    store.dispatch(cacheWiped());
+  }
+  return outcome;
+}
+
+export async function forgetSession(store: StoreAccess, how: { expired: boolean }): Promise<void> {
+  connection.token = null;
+  answerPassword(store, false);
+  store.dispatch(session.signedOut(how));
+  store.dispatch(cacheWiped());
+  await secretStorage.removeItem(TOKEN_KEY);
+}
+
+const waitingForPassword: ((confirmed: boolean) => void)[] = [];
+
+function askPassword(store: StoreAccess): Promise<boolean> {
+  store.dispatch(session.passwordAsked(true));
+  return new Promise((resolve) => waitingForPassword.push(resolve));
+}
+
+export function answerPassword(store: StoreAccess, confirmed: boolean): void {
+  store.dispatch(session.passwordAsked(false));
+  for (const resume of waitingForPassword.splice(0)) resume(confirmed);
+}

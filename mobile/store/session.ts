@@ -1,0 +1,51 @@
+import { Platform } from 'react-native';
+import noop from 'lodash/noop';
+import { authRoutes } from '@lending/core';
+import type { Outcome } from '@/services/failure';
+import { callOf, connection, exchange } from '@/services/http';
+import { secretStorage } from '@/services/storage';
+import { answerPassword, forgetSession, identify, TOKEN_KEY } from './calls';
+import { sessionSlice } from './sessionSlice';
+import { restored, store } from './store';
+
+const session = sessionSlice.actions;
+
+/** A browser talks to the server that it came from. Without one, a phone has to be told. */
+export const BUILT_IN_ADDRESS = Platform.OS === 'web' ? '' : process.env.EXPO_PUBLIC_SERVER_URL || null;
+
+export function setServerAddress(address: string | null): void {
+  connection.address = address ?? '';
+  store.dispatch(session.serverChosen(address));
+}
+
+export async function resumeSession(): Promise<void> {
+  await restored;
+  setServerAddress(BUILT_IN_ADDRESS ?? store.getState().session.serverAddress);
+  const token = await secretStorage.getItem(TOKEN_KEY).catch(() => null);
+  // The iOS keychain outlives an uninstall, but the server's address does not.
+  if (!token || store.getState().session.serverAddress === null) return forgetSession(store, { expired: false });
+  connection.token = token;
+  store.dispatch(session.signedIn());
+}
+
+export async function startSession(token: string): Promise<void> {
+  connection.token = token;
+  // If the token cannot be saved, the session still lasts until the app closes.
+  await secretStorage.setItem(TOKEN_KEY, token).catch(noop);
+  await refreshMe();
+  if (connection.token === token) store.dispatch(session.signedIn());
+}
+
+/** Signs out at once, with or without a connection. */
+export async function endSession(): Promise<void> {
+  void exchange(callOf(authRoutes.signOut));
+  await forgetSession(store, { expired: false });
+}
+
+export function refreshMe(): Promise<Outcome<unknown>> {
+  return identify(store);
+}
+
+export function closePasswordPrompt(confirmed: boolean): void {
+  answerPassword(store, confirmed);
+}

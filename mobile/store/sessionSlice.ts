@@ -1,0 +1,59 @@
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
+import type { Me } from '@lending/core';
+
+/** The time stamp is left out so that a refresh with no news redraws nothing. */
+export type Identity = Omit<Me, 'serverTime'>;
+
+export interface SessionState {
+  status: 'starting' | 'signedOut' | 'signedIn';
+  /** Null on a phone that has not been told its server yet. */
+  serverAddress: string | null;
+  me: Identity | null;
+  /** The server's clock minus this device's. */
+  clockSkewMs: number;
+  passwordAsked: boolean;
+  /** The server ended the last session; the person did not sign out. */
+  expired: boolean;
+}
+
+const SKEW_NOISE_MS = 5_000;
+
+/** Everything fetched from the server must be dropped: the person, their role or their branches changed. */
+export const cacheWiped = createAction('cacheWiped');
+
+const initialState: SessionState = {
+  status: 'starting',
+  serverAddress: null,
+  me: null,
+  clockSkewMs: 0,
+  passwordAsked: false,
+  expired: false,
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    serverChosen(state, { payload }: PayloadAction<string | null>) {
+      state.serverAddress = payload;
+    },
+    signedIn(state) {
+      state.status = 'signedIn';
+      state.expired = false;
+    },
+    signedOut: ({ serverAddress }, { payload }: PayloadAction<{ expired: boolean }>): SessionState => ({
+      ...initialState,
+      status: 'signedOut',
+      serverAddress,
+      expired: payload.expired,
+    }),
+    identified(state, { payload }: PayloadAction<{ me: Identity; clockSkewMs: number }>) {
+      if (!isEqual(state.me, payload.me)) state.me = payload.me;
+      if (Math.abs(payload.clockSkewMs - state.clockSkewMs) > SKEW_NOISE_MS) state.clockSkewMs = payload.clockSkewMs;
+    },
+    passwordAsked(state, { payload }: PayloadAction<boolean>) {
+      state.passwordAsked = payload;
+    },
+  },
+});

@@ -1,0 +1,56 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import noop from 'lodash/noop';
+import { useDispatch, useSelector } from 'react-redux';
+import { createTransform, persistReducer, persistStore } from 'redux-persist';
+import { cacheStorage } from '@/services/storage';
+import { networkSlice } from './networkSlice';
+import { reads } from './reads';
+import { readsToSave } from './savedReads';
+import { cacheWiped, sessionSlice } from './sessionSlice';
+
+// A full disk only costs the saved copy: the next change tries again.
+const saved = { storage: cacheStorage, writeFailHandler: noop, timeout: 0 };
+
+const reducer = {
+  network: networkSlice.reducer,
+  session: persistReducer(
+    { ...saved, key: 'session', whitelist: ['serverAddress', 'me', 'clockSkewMs'] },
+    sessionSlice.reducer,
+  ),
+  reads: persistReducer<ReturnType<typeof reads.reducer>>(
+    {
+      ...saved,
+      key: 'reads',
+      whitelist: ['queries'],
+      throttle: 250,
+      transforms: [createTransform(readsToSave, null, { whitelist: ['queries'] })],
+    },
+    reads.reducer,
+  ),
+};
+
+const listeners = createListenerMiddleware();
+
+export const store = configureStore({
+  reducer,
+  middleware: (defaults) =>
+    defaults({ serializableCheck: false, immutableCheck: false }).concat(listeners.middleware, reads.middleware),
+  devTools: __DEV__,
+});
+
+let onRestored: () => void = noop;
+/** Settles once the saved state is back in the store. */
+export const restored = new Promise<void>((resolve) => (onRestored = resolve));
+export const persistor = persistStore(store, null, () => onRestored());
+
+listeners.startListening({
+  actionCreator: cacheWiped,
+  effect: async (_, { dispatch }) => {
+    dispatch(reads.util.resetApiState());
+    await persistor.flush();
+  },
+});
+
+export type StoreState = ReturnType<typeof store.getState>;
+export const useStoreState = useSelector.withTypes<StoreState>();
+export const useStoreDispatch = useDispatch.withTypes<typeof store.dispatch>();

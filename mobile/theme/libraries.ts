@@ -1,0 +1,28 @@
+import { DefaultTheme, type Theme } from '@react-navigation/native';
+import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { colors, tones } from './index';
+
+export const paperTheme: MD3Theme = {
+  ...MD3LightTheme,
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.accent,
+    error: tones.bad.ink,
+    background: colors.page,
+    surface: colors.card,
+    onSurface: colors.text,
+    backdrop: colors.scrim,
+  },
+};
+
+export const navigationTheme: Theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.accent,
+    background: colors.page,
+    card: colors.card,
+    text: colors.text,
+    border: colors.border,
+  },
+};
