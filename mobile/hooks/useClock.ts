@@ -22,7 +22,8 @@ export function useClock(): Clock {
   const knownOffset = useStoreState((state) => state.session.me?.utcOffsetMinutes);
   return useMemo(() => {
     const offset = knownOffset ?? moment().utcOffset();
-    const local = (instant: Instant): moment.Moment => moment.utc(new Date(instant).getTime() + offset * MINUTE_MS);
+    const local = (instant: Instant): moment.Moment =>
+      moment.utc(new Date(instant).getTime() + offset * MINUTE_MS);
     return {
       now: () => new Date(Date.now() + skewMs),
       dayOf: (instant) => dayAtOffset(new Date(instant), offset),

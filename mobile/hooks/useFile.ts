@@ -49,7 +49,11 @@ export function usePhoto<R extends FileRoute>(
     const [sameInput] = JSON.parse(key) as [SendInput<R>];
     void send(route, sameInput).then((outcome) => {
       if (!current) return;
-      setPhoto(outcome.ok ? { key, uri: dataUri(route.reply, outcome.reply as ArrayBuffer) } : { key, failure: outcome.failure });
+      setPhoto(
+        outcome.ok
+          ? { key, uri: dataUri(route.reply, outcome.reply as ArrayBuffer) }
+          : { key, failure: outcome.failure },
+      );
     });
     return () => void (current = false);
   }, [route, key, wanted, online]);

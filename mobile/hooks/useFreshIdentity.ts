@@ -24,5 +24,9 @@ export function useFreshIdentity(signedIn: boolean): FreshIdentity {
   }, [signedIn]);
   useEffect(refresh, [refresh, revision]);
 
-  return { failure, refresh, refreshIfOld: () => Math.abs(Date.now() - askedAt.current) > FRESH_FOR_MS && refresh() };
+  return {
+    failure,
+    refresh,
+    refreshIfOld: () => Math.abs(Date.now() - askedAt.current) > FRESH_FOR_MS && refresh(),
+  };
 }

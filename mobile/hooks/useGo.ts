@@ -30,7 +30,9 @@ export function useGo(): Go {
         const screen = screens[name];
         if (!screen) return;
         navigation.dispatch(
-          screen.tab ? CommonActions.navigate(TABS, { screen: name, params }, { pop: true }) : action(name, params),
+          screen.tab
+            ? CommonActions.navigate(TABS, { screen: name, params }, { pop: true })
+            : action(name, params),
         );
       };
     const push = by(StackActions.push);

@@ -1,7 +1,10 @@
 import { useState } from 'react';
 
 /** Pull to refresh. The spinner shows for a pull only, not for reads in the background. */
-export function usePull(reads: { refresh: () => Promise<unknown> }[]): { refreshing: boolean; onRefresh: () => void } {
+export function usePull(reads: { refresh: () => Promise<unknown> }[]): {
+  refreshing: boolean;
+  onRefresh: () => void;
+} {
   const [refreshing, setRefreshing] = useState(false);
   function onRefresh(): void {
     setRefreshing(true);

@@ -76,7 +76,8 @@ export function useList<R extends Route>(
   const pollingInterval = useIsFocused() ? pollMs : 0;
   const query = reads.usePagesInfiniteQuery(callOf(route, input), { skip, pollingInterval });
   // Every loaded page is read again, so that the list keeps its place.
-  const refresh = async (): Promise<unknown> => query.isUninitialized || query.refetch({ refetchCachedPages: true });
+  const refresh = async (): Promise<unknown> =>
+    query.isUninitialized || query.refetch({ refetchCachedPages: true });
   useKeptFresh(!query.isUninitialized, query.isFetching, refresh);
 
   const pages = query.currentData?.pages;

@@ -1,7 +1,14 @@
 import { useRef, useState } from 'react';
 import get from 'lodash/get';
 import set from 'lodash/set';
-import { type DefaultValues, type FieldErrors, type FieldValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
+import {
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { z } from 'zod';
 import type { Route } from '@lending/core';
 import type { Failure, Outcome } from '@/services/failure';
@@ -57,7 +64,8 @@ export function useUnguardedForm<R extends FormRoute, Saved = Reply<R>>(
   function examine(values: Values): { body: Values; messages: FieldMessages } {
     const whole = { ...values, ...(typeof extra === 'function' ? extra(values) : extra) };
     const { body, messages } = checkBody(route.body, whole);
-    for (const [name, message] of Object.entries(check?.(whole) ?? {})) if (message) messages[name] ??= message;
+    for (const [name, message] of Object.entries(check?.(whole) ?? {}))
+      if (message) messages[name] ??= message;
     return { body: body as Values, messages };
   }
 

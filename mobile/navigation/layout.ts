@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import type { LinkingOptions, NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
 import { hasRole, type Role } from '@lending/core';
 import type { IconName } from '@/components/base';
 import { type OpenScreens, type ScreenName, type ScreenTable, TABS } from './screen';
@@ -33,7 +33,7 @@ export interface Layout {
   tabs: (Screen & Tab)[];
   stack: Screen[];
   open: OpenScreens;
-  linking: LinkingOptions<ParamListBase>;
+  linking: LinkingOptions<{ [TABS]: NavigatorScreenParams<ParamListBase>; SignIn: undefined }>;
 }
 
 function pathsOf(screens: Screen[]): Record<string, string> {

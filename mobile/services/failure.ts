@@ -2,15 +2,11 @@ import type { RefusalBody, RefusalCode } from '@lending/core';
 
 /** After `network` and `timeout` nobody knows whether a write was stored. */
 export type Failure =
-  | { kind: 'network' | 'timeout'; message: string }
-  | (RefusalBody & { kind: 'refusal'; status: number });
+  { kind: 'network' | 'timeout'; message: string } | (RefusalBody & { kind: 'refusal'; status: number });
 
 export type Outcome<T> = { ok: true; reply: T } | { ok: false; failure: Failure };
 
-export function isRefusal(
-  failure: Failure | undefined,
-  code: RefusalCode,
-): boolean {
+export function isRefusal(failure: Failure | undefined, code: RefusalCode): boolean {
   return failure?.kind === 'refusal' && failure.code === code;
 }
 

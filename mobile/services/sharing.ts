@@ -3,7 +3,11 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-export async function shareFile(name: string, mimeType: string, content: ArrayBuffer | string): Promise<void> {
+export async function shareFile(
+  name: string,
+  mimeType: string,
+  content: ArrayBuffer | string,
+): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(typeof content === 'string' ? content : new Uint8Array(content));

@@ -2,7 +2,11 @@ import { setStringAsync } from 'expo-clipboard';
 
 const DOWNLOAD_START_MS = 60_000;
 
-export async function shareFile(name: string, mimeType: string, content: ArrayBuffer | string): Promise<void> {
+export async function shareFile(
+  name: string,
+  mimeType: string,
+  content: ArrayBuffer | string,
+): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   link.download = name;

@@ -5,4 +5,3 @@ export interface Upload {
   mimeType?: string;
   file?: Blob;
 }
-

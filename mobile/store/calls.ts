@@ -39,7 +39,10 @@ export async function identify(store: StoreAccess): Promise<Outcome<unknown>> {
   const { serverTime, ...me } = outcome.reply as Me;
   const before = (store.getState() as { session: SessionState }).session.me;
   store.dispatch(session.identified({ me, clockSkewMs: Date.parse(serverTime) - Date.now() }));
-  if (before && (before.id !== me.id || before.role !== me.role || !isEqual(before.branchIds, me.branchIds))) {
+  if (
+    before &&
+    (before.id !== me.id || before.role !== me.role || !isEqual(before.branchIds, me.branchIds))
+  ) {
     store.dispatch(cacheWiped());
   }
   return outcome;

@@ -27,7 +27,10 @@ function prepare(read: CachedRead): SavedRead {
     SECRET_KEYS.has(key) ? '' : value,
   );
   // redux-persist stores JSON inside JSON.
-  const saved = { entry: JSON.parse(json) as CachedRead, bytes: new TextEncoder().encode(JSON.stringify(json)).length };
+  const saved = {
+    entry: JSON.parse(json) as CachedRead,
+    bytes: new TextEncoder().encode(JSON.stringify(json)).length,
+  };
   prepared.set(read, saved);
   return saved;
 }

@@ -1,10 +1,11 @@
 import { Platform } from 'react-native';
 import noop from 'lodash/noop';
-import { authRoutes } from '@lending/core';
+import { authRoutes, serverRoutes } from '@lending/core';
 import type { Outcome } from '@/services/failure';
 import { callOf, connection, exchange } from '@/services/http';
 import { secretStorage } from '@/services/storage';
 import { answerPassword, forgetSession, identify, TOKEN_KEY } from './calls';
+import { send } from './send';
 import { sessionSlice } from './sessionSlice';
 import { restored, store } from './store';
 
@@ -16,6 +17,12 @@ export const BUILT_IN_ADDRESS = Platform.OS === 'web' ? '' : process.env.EXPO_PU
 export function setServerAddress(address: string | null): void {
   connection.address = address ?? '';
   store.dispatch(session.serverChosen(address));
+  if (address !== null) void describeServer();
+}
+
+async function describeServer(): Promise<void> {
+  const outcome = await send(serverRoutes.about, {});
+  if (outcome.ok) store.dispatch(session.serverDescribed({ demo: Boolean(outcome.reply.demo) }));
 }
 
 export async function resumeSession(): Promise<void> {
@@ -23,7 +30,8 @@ export async function resumeSession(): Promise<void> {
   setServerAddress(BUILT_IN_ADDRESS ?? store.getState().session.serverAddress);
   const token = await secretStorage.getItem(TOKEN_KEY).catch(() => null);
   // The iOS keychain outlives an uninstall, but the server's address does not.
-  if (!token || store.getState().session.serverAddress === null) return forgetSession(store, { expired: false });
+  if (!token || store.getState().session.serverAddress === null)
+    return forgetSession(store, { expired: false });
   connection.token = token;
   store.dispatch(session.signedIn());
 }

@@ -9,6 +9,7 @@ export interface SessionState {
   status: 'starting' | 'signedOut' | 'signedIn';
   /** Null on a phone that has not been told its server yet. */
   serverAddress: string | null;
+  demo: boolean;
   me: Identity | null;
   /** The server's clock minus this device's. */
   clockSkewMs: number;
@@ -25,6 +26,7 @@ export const cacheWiped = createAction('cacheWiped');
 const initialState: SessionState = {
   status: 'starting',
   serverAddress: null,
+  demo: false,
   me: null,
   clockSkewMs: 0,
   passwordAsked: false,
@@ -38,19 +40,24 @@ export const sessionSlice = createSlice({
     serverChosen(state, { payload }: PayloadAction<string | null>) {
       state.serverAddress = payload;
     },
+    serverDescribed(state, { payload }: PayloadAction<{ demo: boolean }>) {
+      state.demo = payload.demo;
+    },
     signedIn(state) {
       state.status = 'signedIn';
       state.expired = false;
     },
-    signedOut: ({ serverAddress }, { payload }: PayloadAction<{ expired: boolean }>): SessionState => ({
+    signedOut: ({ serverAddress, demo }, { payload }: PayloadAction<{ expired: boolean }>): SessionState => ({
       ...initialState,
       status: 'signedOut',
       serverAddress,
+      demo,
       expired: payload.expired,
     }),
     identified(state, { payload }: PayloadAction<{ me: Identity; clockSkewMs: number }>) {
       if (!isEqual(state.me, payload.me)) state.me = payload.me;
-      if (Math.abs(payload.clockSkewMs - state.clockSkewMs) > SKEW_NOISE_MS) state.clockSkewMs = payload.clockSkewMs;
+      if (Math.abs(payload.clockSkewMs - state.clockSkewMs) > SKEW_NOISE_MS)
+        state.clockSkewMs = payload.clockSkewMs;
     },
     passwordAsked(state, { payload }: PayloadAction<boolean>) {
       state.passwordAsked = payload;

@@ -14,7 +14,7 @@ const saved = { storage: cacheStorage, writeFailHandler: noop, timeout: 0 };
 const reducer = {
   network: networkSlice.reducer,
   session: persistReducer(
-    { ...saved, key: 'session', whitelist: ['serverAddress', 'me', 'clockSkewMs'] },
+    { ...saved, key: 'session', whitelist: ['serverAddress', 'demo', 'me', 'clockSkewMs'] },
     sessionSlice.reducer,
   ),
   reads: persistReducer<ReturnType<typeof reads.reducer>>(
@@ -34,7 +34,10 @@ const listeners = createListenerMiddleware();
 export const store = configureStore({
   reducer,
   middleware: (defaults) =>
-    defaults({ serializableCheck: false, immutableCheck: false }).concat(listeners.middleware, reads.middleware),
+    defaults({ serializableCheck: false, immutableCheck: false }).concat(
+      listeners.middleware,
+      reads.middleware,
+    ),
   devTools: __DEV__,
 });
 

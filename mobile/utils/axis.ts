@@ -1,4 +1,9 @@
-const UNITS = [[1e12, 'T'], [1e9, 'B'], [1e6, 'M'], [1e3, 'K']] as const;
+const UNITS = [
+  [1e12, 'T'],
+  [1e9, 'B'],
+  [1e6, 'M'],
+  [1e3, 'K'],
+] as const;
 
 /** 1,500,000 as "1.5M". */
 export function shortFigure(value: number): string {
@@ -10,5 +15,7 @@ export function shortFigure(value: number): string {
 export function roundStep(highest: number, levels: number): number {
   const least = Math.max(1, highest / levels);
   const magnitude = 10 ** Math.floor(Math.log10(least));
-  return Math.ceil(([1, 1.5, 2, 2.5, 3, 4, 5, 6, 8].find((step) => step * magnitude >= least) ?? 10) * magnitude);
+  return Math.ceil(
+    ([1, 1.5, 2, 2.5, 3, 4, 5, 6, 8].find((step) => step * magnitude >= least) ?? 10) * magnitude,
+  );
 }

@@ -4,14 +4,20 @@ import { corners, space, type Tone, tones } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface BadgeProps { label: string; tone?: Tone; icon?: IconName }
+export interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   return (
     <View style={styles.line}>
       <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
-        <Text variant="hint" tone={tone} style={styles.label}>{label}</Text>
+        <Text variant="hint" tone={tone} style={styles.label}>
+          {label}
+        </Text>
       </View>
     </View>
   );
@@ -19,6 +25,14 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', maxWidth: '100%' },
-  badge: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.xs, paddingHorizontal: space.sm, borderRadius: corners.dialog },
+  badge: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: corners.dialog,
+  },
   label: { flexShrink: 1 },
 });

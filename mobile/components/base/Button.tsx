@@ -31,17 +31,36 @@ export function Button(props: ButtonProps): ReactElement {
   const color = disabled ? colors.textThird : tones[tone].ink;
   const ink = kind === 'filled' && !disabled ? colors.onFill : color;
   const surface = {
-    filled: { backgroundColor: disabled ? tones.neutral.tint : color, borderColor: disabled ? colors.border : color },
+    filled: {
+      backgroundColor: disabled ? tones.neutral.tint : color,
+      borderColor: disabled ? colors.border : color,
+    },
     outlined: { backgroundColor: colors.card, borderColor: disabled ? colors.border : color },
     text: { borderWidth: 0 },
   }[kind];
   return (
     <View style={[styles.frame, grow && styles.grow]}>
-      <Touchable aria-label={props.accessibleName ?? label} aria-busy={busy} disabled={disabled || busy} onPress={() => onPress()} style={[styles.button, !small && styles.large, surface]}>
-        {busy ? <ActivityIndicator aria-hidden size={18} color={ink} /> : icon && <Icon name={icon} size={18} color={ink} />}
-        <Text variant={small ? 'label' : 'strong'} center style={[styles.label, { color: ink }]}>{label}</Text>
+      <Touchable
+        aria-label={props.accessibleName ?? label}
+        aria-busy={busy}
+        disabled={disabled || busy}
+        onPress={() => onPress()}
+        style={[styles.button, !small && styles.large, surface]}
+      >
+        {busy ? (
+          <ActivityIndicator aria-hidden size={18} color={ink} />
+        ) : (
+          icon && <Icon name={icon} size={18} color={ink} />
+        )}
+        <Text variant={small ? 'label' : 'strong'} center style={[styles.label, { color: ink }]}>
+          {label}
+        </Text>
       </Touchable>
-      {cutOff && <Text variant="hint" center>Needs a connection</Text>}
+      {cutOff && (
+        <Text variant="hint" center>
+          Needs a connection
+        </Text>
+      )}
     </View>
   );
 }
@@ -49,7 +68,15 @@ export function Button(props: ButtonProps): ReactElement {
 const styles = StyleSheet.create({
   frame: { gap: space.xs, maxWidth: '100%' },
   grow: { flexGrow: 1, flexBasis: 130 },
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: corners.card, borderWidth: 1 },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corners.card,
+    borderWidth: 1,
+  },
   large: { minHeight: 48 },
   label: { flexShrink: 1 },
 });

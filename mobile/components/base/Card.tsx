@@ -22,11 +22,15 @@ export function Card({ children, title, right, onViewAll, compact, rows, style }
     <View style={[cardSurface, compact ? styles.compact : styles.standard, rows && styles.rows, style]}>
       {title !== undefined && (
         <View style={[styles.heading, rows && styles.headingOverRows]}>
-          <Text role="heading" aria-level={2} variant={onViewAll ? 'section' : 'strong'} style={styles.title}>{title}</Text>
+          <Text role="heading" aria-level={2} variant={onViewAll ? 'section' : 'strong'} style={styles.title}>
+            {title}
+          </Text>
           {right}
           {onViewAll && (
             <Touchable aria-label={`View all: ${title}`} onPress={onViewAll} style={styles.link}>
-              <Text variant="label" tone="accent">View all</Text>
+              <Text variant="label" tone="accent">
+                View all
+              </Text>
             </Touchable>
           )}
         </View>
@@ -38,10 +42,18 @@ export function Card({ children, title, right, onViewAll, compact, rows, style }
 
 /** Rows draw a divider above themselves; this hides the first one. */
 export function DividedRows({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.clip}><View style={styles.lift}>{children}</View></View>;
+  return (
+    <View style={styles.clip}>
+      <View style={styles.lift}>{children}</View>
+    </View>
+  );
 }
 
-export const cardSurface: ViewStyle = { backgroundColor: colors.card, borderRadius: corners.card, boxShadow: shadows.card };
+export const cardSurface: ViewStyle = {
+  backgroundColor: colors.card,
+  borderRadius: corners.card,
+  boxShadow: shadows.card,
+};
 export const rowDivider: ViewStyle = { borderTopWidth: 1, borderTopColor: colors.divider };
 
 const styles = StyleSheet.create({

@@ -26,26 +26,61 @@ const AXIS_WIDTH = 42;
 const LABEL_WIDTH = 40;
 
 /** Amounts of money over time or by group, for inside a card. The exact figures open below it. */
-export function Chart({ kind = 'line', points }: { kind?: 'line' | 'bar'; points: ChartPoint[] }): ReactElement {
+export function Chart({
+  kind = 'line',
+  points,
+}: {
+  kind?: 'line' | 'bar';
+  points: ChartPoint[];
+}): ReactElement {
   const { currency, money } = useMoney();
   const [width, setWidth] = useState(0);
   const [listed, setListed] = useState(false);
   return (
     <View>
-      <View aria-hidden style={styles.plot} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
-        {width > 0 && points.length > 0 && <Plot key={`${width} ${points.length}`} kind={kind} points={points} width={width - AXIS_WIDTH} scale={10 ** currencyDigits(currency)} />}
+      <View
+        aria-hidden
+        style={styles.plot}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      >
+        {width > 0 && points.length > 0 && (
+          <Plot
+            key={`${width} ${points.length}`}
+            kind={kind}
+            points={points}
+            width={width - AXIS_WIDTH}
+            scale={10 ** currencyDigits(currency)}
+          />
+        )}
       </View>
-      <Button small kind="text" label={listed ? 'Hide figures' : 'Show figures'} onPress={() => setListed(!listed)} />
+      <Button
+        small
+        kind="text"
+        label={listed ? 'Hide figures' : 'Show figures'}
+        onPress={() => setListed(!listed)}
+      />
       {listed && (
         <DividedRows>
-          {points.map(({ label, longLabel, value }, index) => <StatementRow key={index} dense label={longLabel ?? label} value={money(value)} />)}
+          {points.map(({ label, longLabel, value }, index) => (
+            <StatementRow key={index} dense label={longLabel ?? label} value={money(value)} />
+          ))}
         </DividedRows>
       )}
     </View>
   );
 }
 
-function Plot({ kind, points, width, scale }: { kind: 'line' | 'bar'; points: ChartPoint[]; width: number; scale: number }): ReactElement {
+function Plot({
+  kind,
+  points,
+  width,
+  scale,
+}: {
+  kind: 'line' | 'bar';
+  points: ChartPoint[];
+  width: number;
+  scale: number;
+}): ReactElement {
   // A day of reversals can be below zero. It is drawn at zero, and the list gives its figure.
   const data = points.map(({ value }) => ({ value: Math.max(0, value) / scale }));
   const step = roundStep(Math.max(...data.map(({ value }) => value)), LEVELS);
@@ -54,20 +89,71 @@ function Plot({ kind, points, width, scale }: { kind: 'line' | 'bar'; points: Ch
   const labelWidth = slot * labelEvery;
   const barWidth = Math.min(36, slot * 0.6);
   const axes = {
-    data, width, height: HEIGHT, maxValue: step * LEVELS, noOfSections: LEVELS,
+    data,
+    width,
+    height: HEIGHT,
+    maxValue: step * LEVELS,
+    noOfSections: LEVELS,
     yAxisLabelTexts: Array.from({ length: LEVELS + 1 }, (_, level) => shortFigure(level * step)),
-    yAxisLabelWidth: AXIS_WIDTH, yAxisTextStyle: styles.axis, yAxisThickness: 0, xAxisColor: colors.border, rulesColor: colors.divider, endSpacing: 0, disableScroll: true, xAxisLabelsHeight: 0,
+    yAxisLabelWidth: AXIS_WIDTH,
+    yAxisTextStyle: styles.axis,
+    yAxisThickness: 0,
+    xAxisColor: colors.border,
+    rulesColor: colors.divider,
+    endSpacing: 0,
+    disableScroll: true,
+    xAxisLabelsHeight: 0,
   };
   return (
     <>
       {kind === 'bar' ? (
-        <BarChart {...axes} disablePress barWidth={barWidth} spacing={slot - barWidth} initialSpacing={(slot - barWidth) / 2} frontColor={colors.accentBright} barBorderTopLeftRadius={4} barBorderTopRightRadius={4} />
+        <BarChart
+          {...axes}
+          disablePress
+          barWidth={barWidth}
+          spacing={slot - barWidth}
+          initialSpacing={(slot - barWidth) / 2}
+          frontColor={colors.accentBright}
+          barBorderTopLeftRadius={4}
+          barBorderTopRightRadius={4}
+        />
       ) : (
-        <LineChart {...axes} curved curveType={1} areaChart thickness={3} spacing={slot} initialSpacing={slot / 2} color={colors.accentBright} dataPointsColor={colors.accentBright} dataPointsRadius={4} hideDataPoints={slot < space.md} startFillColor={colors.accentBright} endFillColor={colors.accentBright} startOpacity={0.18} endOpacity={0.04} />
+        <LineChart
+          {...axes}
+          curved
+          curveType={1}
+          areaChart
+          thickness={3}
+          spacing={slot}
+          initialSpacing={slot / 2}
+          color={colors.accentBright}
+          dataPointsColor={colors.accentBright}
+          dataPointsRadius={4}
+          hideDataPoints={slot < space.md}
+          startFillColor={colors.accentBright}
+          endFillColor={colors.accentBright}
+          startOpacity={0.18}
+          endOpacity={0.04}
+        />
       )}
-      {points.map(({ label }, index) => (points.length - 1 - index) % labelEvery === 0 && (
-        <Text key={index} center numberOfLines={1} allowFontScaling={false} style={[styles.axis, styles.label, { width: labelWidth, left: AXIS_WIDTH + slot * (index + 0.5) - labelWidth / 2 }]}>{label}</Text>
-      ))}
+      {points.map(
+        ({ label }, index) =>
+          (points.length - 1 - index) % labelEvery === 0 && (
+            <Text
+              key={index}
+              center
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={[
+                styles.axis,
+                styles.label,
+                { width: labelWidth, left: AXIS_WIDTH + slot * (index + 0.5) - labelWidth / 2 },
+              ]}
+            >
+              {label}
+            </Text>
+          ),
+      )}
     </>
   );
 }

@@ -28,11 +28,28 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
         <Overlay label={asked.title} onClose={() => answer(false)}>
           <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
             <Stack gap="lg" style={styles.content}>
-              <Text role="heading" variant="figure" center>{asked.title}</Text>
-              {asked.message !== undefined && <Text tone="neutral" center>{asked.message}</Text>}
+              <Text role="heading" variant="figure" center>
+                {asked.title}
+              </Text>
+              {asked.message !== undefined && (
+                <Text tone="neutral" center>
+                  {asked.message}
+                </Text>
+              )}
               <Row>
-                <Button grow kind="outlined" tone="neutral" label={asked.cancel ?? 'Cancel'} onPress={() => answer(false)} />
-                <Button grow tone={asked.danger ? 'bad' : 'accent'} label={asked.action} onPress={() => answer(true)} />
+                <Button
+                  grow
+                  kind="outlined"
+                  tone="neutral"
+                  label={asked.cancel ?? 'Cancel'}
+                  onPress={() => answer(false)}
+                />
+                <Button
+                  grow
+                  tone={asked.danger ? 'bad' : 'accent'}
+                  label={asked.action}
+                  onPress={() => answer(true)}
+                />
               </Row>
             </Stack>
           </Dialog>
@@ -43,6 +60,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: '88%', maxWidth: 400, alignSelf: 'center', borderRadius: corners.dialog, backgroundColor: colors.card },
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    borderRadius: corners.dialog,
+    backgroundColor: colors.card,
+  },
   content: { marginTop: 0, padding: space.xl },
 });

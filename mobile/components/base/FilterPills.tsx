@@ -4,7 +4,10 @@ import { colors, corners, space } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Option<V> { value: V; label: string }
+export interface Option<V> {
+  value: V;
+  label: string;
+}
 
 interface Props<V> {
   /** What is being filtered, for screen readers. */
@@ -23,15 +26,30 @@ export function FilterPills<V>({ label, options, value, onChange }: Props<V>): R
   }, [chosenStart]);
 
   return (
-    <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       <View role="radiogroup" aria-label={label} style={styles.pills}>
         {options.map((option) => {
           const chosen = option.value === value;
           return (
-            <Touchable key={String(option.value)} role="radio" aria-checked={chosen} onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent: { layout } }) => setStarts((known) => ({ ...known, [String(option.value)]: layout.x }))}>
+            <Touchable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setStarts((known) => ({ ...known, [String(option.value)]: layout.x }))
+              }
+            >
               <View style={[styles.pill, chosen && styles.chosen]}>
-                <Text variant="label" tone={chosen ? 'accent' : undefined}>{option.label}</Text>
+                <Text variant="label" tone={chosen ? 'accent' : undefined}>
+                  {option.label}
+                </Text>
               </View>
             </Touchable>
           );
@@ -47,6 +65,13 @@ const LEAD_IN = 120;
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
   pills: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
-  pill: { paddingVertical: space.sm, paddingHorizontal: space.md, borderRadius: corners.round, borderWidth: 2, borderColor: colors.inset, backgroundColor: colors.inset },
+  pill: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: corners.round,
+    borderWidth: 2,
+    borderColor: colors.inset,
+    backgroundColor: colors.inset,
+  },
   chosen: { borderColor: colors.accent, backgroundColor: colors.card },
 });

@@ -5,9 +5,23 @@ import { colors, type Tone, tones } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-interface Props { name: IconName; size?: number; color?: string; tone?: Tone }
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: string;
+  tone?: Tone;
+}
 
 /** Always decoration: the words or the control's label carry the meaning. */
-export function Icon({ name, size = 20, tone, color = tone ? tones[tone].ink : colors.accentBright }: Props): ReactElement {
-  return <View aria-hidden><Ionicons name={name} size={size} color={color} /></View>;
+export function Icon({
+  name,
+  size = 20,
+  tone,
+  color = tone ? tones[tone].ink : colors.accentBright,
+}: Props): ReactElement {
+  return (
+    <View aria-hidden>
+      <Ionicons name={name} size={size} color={color} />
+    </View>
+  );
 }

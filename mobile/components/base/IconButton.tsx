@@ -4,7 +4,14 @@ import { colors, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface Props { icon: IconName; label: string; onPress: () => unknown; tone?: Tone; size?: number; disabled?: boolean }
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => unknown;
+  tone?: Tone;
+  size?: number;
+  disabled?: boolean;
+}
 
 export function IconButton({ icon, label, onPress, tone, size = 24, disabled }: Props): ReactElement {
   return (

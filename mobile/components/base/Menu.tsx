@@ -8,13 +8,24 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface MenuItem { title: string; description?: string; icon: IconName; onPress: () => unknown }
+export interface MenuItem {
+  title: string;
+  description?: string;
+  icon: IconName;
+  onPress: () => unknown;
+}
 
 export function Menu({ items }: { items: MenuItem[] }): ReactElement {
   return (
     <Stack>
       {items.map(({ title, description, icon, onPress }) => (
-        <Touchable key={title} aria-label={title} accessibilityHint={description} onPress={() => onPress()} style={[cardSurface, styles.item]}>
+        <Touchable
+          key={title}
+          aria-label={title}
+          accessibilityHint={description}
+          onPress={() => onPress()}
+          style={[cardSurface, styles.item]}
+        >
           <Disc icon={icon} size={48} />
           <Stack gap="xs" style={styles.words}>
             <Text variant="strong">{title}</Text>

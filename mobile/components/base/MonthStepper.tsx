@@ -19,8 +19,15 @@ export function MonthStepper({ month, latest, onChange }: Props): ReactElement {
   return (
     <View style={[cardSurface, styles.stepper]}>
       <IconButton icon="chevron-back" label="Previous month" onPress={() => step(-1)} />
-      <Text variant="strong" center aria-live="polite" style={styles.month}>{moment.utc(month, 'YYYY-MM').format('MMMM YYYY')}</Text>
-      <IconButton icon="chevron-forward" label="Next month" disabled={latest !== undefined && month >= latest} onPress={() => step(1)} />
+      <Text variant="strong" center aria-live="polite" style={styles.month}>
+        {moment.utc(month, 'YYYY-MM').format('MMMM YYYY')}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        label="Next month"
+        disabled={latest !== undefined && month >= latest}
+        onPress={() => step(1)}
+      />
     </View>
   );
 }

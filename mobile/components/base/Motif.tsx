@@ -11,10 +11,22 @@ export function Motif(): ReactElement {
   return (
     <View aria-hidden style={styles.corner}>
       <Svg width={SIZE} height={SIZE}>
-        {RADII.map((radius) => <Circle key={radius} cx={SIZE} cy={SIZE} r={radius - 14} fill="none" stroke={colors.motif} strokeWidth={28} />)}
+        {RADII.map((radius) => (
+          <Circle
+            key={radius}
+            cx={SIZE}
+            cy={SIZE}
+            r={radius - 14}
+            fill="none"
+            stroke={colors.motif}
+            strokeWidth={28}
+          />
+        ))}
       </Svg>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ corner: { position: 'absolute', right: 0, bottom: 0, opacity: 0.6, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', right: 0, bottom: 0, opacity: 0.6, pointerEvents: 'none' },
+});

@@ -6,7 +6,13 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ICONS: Record<Tone, IconName> = { accent: 'information-circle', neutral: 'information-circle', good: 'checkmark-circle', warning: 'warning', bad: 'alert-circle' };
+const ICONS: Record<Tone, IconName> = {
+  accent: 'information-circle',
+  neutral: 'information-circle',
+  good: 'checkmark-circle',
+  warning: 'warning',
+  bad: 'alert-circle',
+};
 
 interface Props {
   /** With no message nothing is drawn, so `failure?.message` can be passed as it is. */
@@ -17,19 +23,34 @@ interface Props {
   action?: { label: string; onPress: () => unknown };
 }
 
-export function Notice({ message, title, tone = 'warning', icon = ICONS[tone], action }: Props): ReactElement | null {
+export function Notice({
+  message,
+  title,
+  tone = 'warning',
+  icon = ICONS[tone],
+  action,
+}: Props): ReactElement | null {
   useAnnouncement(tone === 'bad' ? message : undefined);
   if (!message) return null;
   return (
-    <View role={tone === 'bad' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: tones[tone].tint }]}>
+    <View
+      role={tone === 'bad' ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor: tones[tone].tint }]}
+    >
       <Icon name={icon} size={18} tone={tone} />
       <View style={styles.words}>
-        {title !== undefined && <Text variant="label" tone={tone} style={styles.title}>{title}</Text>}
+        {title !== undefined && (
+          <Text variant="label" tone={tone} style={styles.title}>
+            {title}
+          </Text>
+        )}
         <Text variant="caption">{message}</Text>
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="label" tone="accent" center>{action.label}</Text>
+          <Text variant="label" tone="accent" center>
+            {action.label}
+          </Text>
         </Touchable>
       )}
     </View>
@@ -37,7 +58,13 @@ export function Notice({ message, title, tone = 'warning', icon = ICONS[tone], a
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md, borderRadius: corners.field },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: corners.field,
+  },
   words: { flex: 1, gap: 2 },
   title: { fontWeight: '700' },
   action: { marginVertical: -space.md, maxWidth: '40%' },

@@ -6,6 +6,8 @@ import { Notice } from './Notice';
 export function OfflineBanner({ fetchedAt }: { fetchedAt: number | undefined }): ReactElement | null {
   const { formatInstant, fromDevice } = useClock();
   if (useOnline()) return null;
-  const message = fetchedAt ? `Showing what was saved on ${formatInstant(fromDevice(fetchedAt))}.` : 'The app will reconnect by itself.';
+  const message = fetchedAt
+    ? `Showing what was saved on ${formatInstant(fromDevice(fetchedAt))}.`
+    : 'The app will reconnect by itself.';
   return <Notice icon="cloud-offline" title="Offline" message={message} />;
 }

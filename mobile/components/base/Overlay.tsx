@@ -4,7 +4,11 @@ import { NavigationContext, NavigationRouteContext, PreventRemoveContext } from 
 import { Portal } from 'react-native-paper';
 import { ConfirmContext } from '@/hooks/useConfirm';
 
-interface Props { label: string; onClose: () => void; children: ReactNode }
+interface Props {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
 
 /** Draws above every screen. A portal, because iOS cannot show two unrelated native modals at once. */
 export function Overlay({ label, onClose, children }: Props): ReactElement {
@@ -23,9 +27,17 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
 
   return (
     <Portal>
-      <NavigationContext value={navigation}><NavigationRouteContext value={route}><PreventRemoveContext value={preventRemove}><ConfirmContext value={confirm}>
-        <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill}>{children}</View>
-      </ConfirmContext></PreventRemoveContext></NavigationRouteContext></NavigationContext>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <PreventRemoveContext value={preventRemove}>
+            <ConfirmContext value={confirm}>
+              <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+                {children}
+              </View>
+            </ConfirmContext>
+          </PreventRemoveContext>
+        </NavigationRouteContext>
+      </NavigationContext>
     </Portal>
   );
 }

@@ -38,15 +38,29 @@ export function Page({ children, reads = [], scroll = true, footer, ...header }:
           <OfflineBanner fetchedAt={min(reads.map((read) => read.fetchedAt))} />
         </Stack>
         {scroll ? (
-          <KeyboardAwareScrollView bottomOffset={covered + ERROR_ROOM} extraKeyboardSpace={covered} keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}
+          <KeyboardAwareScrollView
+            bottomOffset={covered + ERROR_ROOM}
+            extraKeyboardSpace={covered}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
-            refreshControl={reads.length > 0 && Platform.OS !== 'web' ? <RefreshControl {...pull} /> : undefined}>
+            refreshControl={
+              reads.length > 0 && Platform.OS !== 'web' ? <RefreshControl {...pull} /> : undefined
+            }
+          >
             <Stack style={styles.body}>{children}</Stack>
           </KeyboardAwareScrollView>
-        ) : children}
+        ) : (
+          children
+        )}
         {footer ? (
           <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-            <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)} style={styles.footer}>{footer}</View>
+            <View
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              style={styles.footer}
+            >
+              {footer}
+            </View>
           </KeyboardStickyView>
         ) : null}
       </View>
@@ -62,5 +76,11 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   top: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
   body: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.lg, backgroundColor: colors.page },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+    backgroundColor: colors.page,
+  },
 });

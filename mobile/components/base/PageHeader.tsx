@@ -22,15 +22,31 @@ export function PageHeader({ title, subtitle, right, add }: HeaderProps): ReactE
   const { key } = useRoute();
   const state = navigation.getState();
   const pushed = state?.type === 'stack' && state.routes[0]?.key !== key;
-  const demo = useStoreState(({ session }) => session.me?.demo);
+  const demo = useStoreState(({ session }) => session.demo);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <View style={[cardSurface, styles.header]}>
-      {pushed && <View style={styles.back}><IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} /></View>}
+      {pushed && (
+        <View style={styles.back}>
+          <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+        </View>
+      )}
       <View style={styles.words}>
-        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4} style={title.length > LONG_TITLE && styles.long}>{title}</Text>
-        {subtitle ? <Text variant="caption" numberOfLines={1}>{subtitle}</Text> : null}
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={title.length > LONG_TITLE && styles.long}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {demo && <Badge label="Demo" tone="warning" />}
       {right}
@@ -42,7 +58,15 @@ export function PageHeader({ title, subtitle, right, add }: HeaderProps): ReactE
 const LONG_TITLE = 18;
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 56, paddingVertical: 6, paddingLeft: space.lg, paddingRight: space.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 56,
+    paddingVertical: 6,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+  },
   back: { marginLeft: -space.md, marginRight: -space.xs },
   words: { flex: 1 },
   long: { fontSize: 20 },

@@ -41,9 +41,24 @@ export function PagedList<T>({ list, renderItem, keyOf, empty, header, joined }:
       data={list.data}
       renderItem={draw}
       keyExtractor={keyOf}
-      ListHeaderComponent={<Stack style={header ? styles.header : undefined}>{header}{list.data && <NotRenewed read={list} />}</Stack>}
+      ListHeaderComponent={
+        <Stack style={header ? styles.header : undefined}>
+          {header}
+          {list.data && <NotRenewed read={list} />}
+        </Stack>
+      }
       ListEmptyComponent={list.data ? <EmptyState {...empty} /> : <Waiting read={list} />}
-      ListFooterComponent={list.hasMore ? <Button kind="text" label="Show more" busy={list.fetching} needsConnection onPress={() => list.loadMore?.()} /> : null}
+      ListFooterComponent={
+        list.hasMore ? (
+          <Button
+            kind="text"
+            label="Show more"
+            busy={list.fetching}
+            needsConnection
+            onPress={() => list.loadMore?.()}
+          />
+        ) : null
+      }
       onEndReached={() => !list.failure && list.loadMore?.()}
       windowSize={7}
       maxToRenderPerBatch={6}
@@ -62,5 +77,9 @@ const styles = StyleSheet.create({
   apart: { marginBottom: space.sm },
   joined: { paddingHorizontal: space.md, backgroundColor: colors.card },
   first: { borderTopLeftRadius: corners.card, borderTopRightRadius: corners.card },
-  last: { borderBottomLeftRadius: corners.card, borderBottomRightRadius: corners.card, boxShadow: shadows.card },
+  last: {
+    borderBottomLeftRadius: corners.card,
+    borderBottomRightRadius: corners.card,
+    boxShadow: shadows.card,
+  },
 });

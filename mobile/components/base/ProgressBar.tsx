@@ -14,16 +14,33 @@ interface Props {
   endCaption?: string;
 }
 
-export function ProgressBar({ share, label, tone = 'accent', startCaption, endCaption }: Props): ReactElement {
+export function ProgressBar({
+  share,
+  label,
+  tone = 'accent',
+  startCaption,
+  endCaption,
+}: Props): ReactElement {
   // Rounded down, so that a bar is full only when nothing is left.
   const pct = Math.floor(Math.min(1, Math.max(0, share || 0)) * 100);
   return (
     <Stack gap="sm">
-      <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={pct} style={styles.track}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={pct}
+        style={styles.track}
+      >
         <View style={[styles.fill, { width: `${pct}%`, backgroundColor: tones[tone].ink }]} />
       </View>
       {(startCaption ?? endCaption) !== undefined && (
-        <Row spread><Text variant="caption">{startCaption}</Text><Text variant="caption">{endCaption}</Text></Row>
+        <Row spread>
+          <Text variant="caption">{startCaption}</Text>
+          <Text variant="caption">{endCaption}</Text>
+        </Row>
       )}
     </Stack>
   );

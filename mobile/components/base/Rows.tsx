@@ -33,22 +33,46 @@ function RowBody({ chevron, ...row }: RowProps & { chevron?: boolean }): ReactEl
       <Disc icon={row.icon} name={row.title} tone={row.discTone} />
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text variant="strong" numberOfLines={2} style={styles.lead}>{row.title}</Text>
-          {row.amount !== undefined && <Text variant="strong" tone={row.amountTone} style={styles.amount}>{row.amount}</Text>}
+          <Text variant="strong" numberOfLines={2} style={styles.lead}>
+            {row.title}
+          </Text>
+          {row.amount !== undefined && (
+            <Text variant="strong" tone={row.amountTone} style={styles.amount}>
+              {row.amount}
+            </Text>
+          )}
         </View>
         <View style={styles.line}>
-          {row.note ? <Text variant="caption" numberOfLines={3} style={styles.lead}>{row.note}</Text> : null}
-          {row.amountNote ? <Text variant="meta" style={styles.amount}>{row.amountNote}</Text> : null}
+          {row.note ? (
+            <Text variant="caption" numberOfLines={3} style={styles.lead}>
+              {row.note}
+            </Text>
+          ) : null}
+          {row.amountNote ? (
+            <Text variant="meta" style={styles.amount}>
+              {row.amountNote}
+            </Text>
+          ) : null}
         </View>
         {row.meta ? <Text variant="meta">{row.meta}</Text> : null}
-        {row.badge ? <View style={styles.badge}><Badge {...row.badge} /></View> : null}
+        {row.badge ? (
+          <View style={styles.badge}>
+            <Badge {...row.badge} />
+          </View>
+        ) : null}
       </View>
       {chevron && <Icon name="chevron-forward" color={colors.textThird} />}
     </>
   );
   return (
     <>
-      {row.onPress ? <Touchable onPress={() => row.onPress?.()} style={styles.body}>{content}</Touchable> : <View style={styles.body}>{content}</View>}
+      {row.onPress ? (
+        <Touchable onPress={() => row.onPress?.()} style={styles.body}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
       {row.actions}
     </>
   );
@@ -56,7 +80,11 @@ function RowBody({ chevron, ...row }: RowProps & { chevron?: boolean }): ReactEl
 
 /** A line in `<Card rows>` or `<PagedList joined>` that ends in a coloured amount. */
 export function MoneyRow(row: RowProps): ReactElement {
-  return <View style={[styles.row, rowDivider]}><RowBody discTone="dark" {...row} /></View>;
+  return (
+    <View style={[styles.row, rowDivider]}>
+      <RowBody discTone="dark" {...row} />
+    </View>
+  );
 }
 
 /** A record as a card of its own. */

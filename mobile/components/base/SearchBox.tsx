@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import debounce from 'lodash/debounce';
 import { TextInput } from 'react-native';
-import { colors, corners, sizes, space } from '@/theme';
+import { colors, corners, sizes, space, typography } from '@/theme';
 import { cardSurface } from './Card';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -29,9 +29,34 @@ export function SearchBox({ label, onSearch }: Props): ReactElement {
 
   return (
     <View style={[cardSurface, styles.box]}>
-      <TextInput role="searchbox" aria-label={label} placeholder={label} placeholderTextColor={colors.textThird} value={text} onChangeText={change} onSubmitEditing={() => search.flush()} maxLength={100} autoCapitalize="none" autoCorrect={false} returnKeyType="search" style={styles.input} />
-      <View style={styles.lens}><Icon name="search" color={colors.textThird} /></View>
-      {text !== '' && <View style={styles.clear}><IconButton icon="close-circle" size={20} tone="neutral" label="Clear search" onPress={() => change('')} /></View>}
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textThird}
+        value={text}
+        onChangeText={change}
+        onSubmitEditing={() => search.flush()}
+        maxLength={100}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+      />
+      <View style={styles.lens}>
+        <Icon name="search" color={colors.textThird} />
+      </View>
+      {text !== '' && (
+        <View style={styles.clear}>
+          <IconButton
+            icon="close-circle"
+            size={20}
+            tone="neutral"
+            label="Clear search"
+            onPress={() => change('')}
+          />
+        </View>
+      )}
     </View>
   );
 }

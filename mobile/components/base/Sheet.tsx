@@ -28,13 +28,30 @@ export function Sheet({ title, onClose, unsaved, children }: Props): ReactElemen
   }
   return (
     <Overlay label={title} onClose={close}>
-      <View aria-hidden onStartShouldSetResponder={() => true} onResponderRelease={close} style={styles.scrim} />
+      <View
+        aria-hidden
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={close}
+        style={styles.scrim}
+      />
       <View style={styles.column}>
-        <BottomSheet accessible={false} accessibilityRole="none" accessibilityLabel={null} topInset={top + space.lg} handleComponent={null} backgroundComponent={null} enableContentPanningGesture={false} keyboardBlurBehavior="restore" style={styles.sheet}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          topInset={top + space.lg}
+          handleComponent={null}
+          backgroundComponent={null}
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior="restore"
+          style={styles.sheet}
+        >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <Stack style={[styles.content, { paddingBottom: bottom + space.xl }]}>
               <View style={styles.heading}>
-                <Text role="heading" variant="figure" style={styles.title}>{title}</Text>
+                <Text role="heading" variant="figure" style={styles.title}>
+                  {title}
+                </Text>
                 <IconButton icon="close" label="Close" tone="neutral" onPress={close} />
               </View>
               <InSheetContext value>{children}</InSheetContext>
@@ -49,7 +66,11 @@ export function Sheet({ title, onClose, unsaved, children }: Props): ReactElemen
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   column: { flex: 1, width: '100%', maxWidth: sizes.column, alignSelf: 'center', pointerEvents: 'box-none' },
-  sheet: { backgroundColor: colors.card, borderTopLeftRadius: corners.dialog, borderTopRightRadius: corners.dialog },
+  sheet: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: corners.dialog,
+    borderTopRightRadius: corners.dialog,
+  },
   content: { paddingHorizontal: space.xl, paddingTop: space.md },
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
   title: { flex: 1 },

@@ -2,7 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { space } from '@/theme';
 
-interface Props { children: ReactNode; gap?: keyof typeof space; style?: StyleProp<ViewStyle> }
+interface Props {
+  children: ReactNode;
+  gap?: keyof typeof space;
+  style?: StyleProp<ViewStyle>;
+}
 
 export function Stack({ children, gap = 'md', style }: Props): ReactElement {
   return <View style={[{ gap: space[gap] }, style]}>{children}</View>;

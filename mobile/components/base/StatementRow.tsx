@@ -26,18 +26,40 @@ interface Props {
 }
 
 /** A label and its value, for `<Card rows>`. */
-export function StatementRow({ label, value, note, tone, total, dense, copyable, changed, onPress }: Props): ReactElement {
+export function StatementRow({
+  label,
+  value,
+  note,
+  tone,
+  total,
+  dense,
+  copyable,
+  changed,
+  onPress,
+}: Props): ReactElement {
   const shown = value === '' ? '–' : (value ?? '–');
   const content = (
     <>
       <View style={styles.pair}>
         <View style={styles.label}>
-          <Text variant={total ? 'strong' : 'body'} tone={total ? undefined : 'neutral'}>{label}</Text>
+          <Text variant={total ? 'strong' : 'body'} tone={total ? undefined : 'neutral'}>
+            {label}
+          </Text>
           {note !== undefined && <Text variant="meta">{note}</Text>}
           {changed && <Badge label="Changed" tone="warning" icon="swap-vertical" />}
         </View>
         <View style={styles.value}>
-          {typeof shown === 'object' ? shown : <Text variant={total ? 'title' : 'strong'} tone={changed ? 'warning' : tone} style={styles.figure}>{shown}</Text>}
+          {typeof shown === 'object' ? (
+            shown
+          ) : (
+            <Text
+              variant={total ? 'title' : 'strong'}
+              tone={changed ? 'warning' : tone}
+              style={styles.figure}
+            >
+              {shown}
+            </Text>
+          )}
         </View>
       </View>
       {onPress && <Icon name="chevron-forward" color={colors.textThird} />}
@@ -46,9 +68,20 @@ export function StatementRow({ label, value, note, tone, total, dense, copyable,
   const style = [styles.body, dense && styles.dense];
   return (
     <View style={[styles.row, rowDivider]}>
-      {onPress ? <Touchable onPress={() => onPress()} style={style}>{content}</Touchable> : <View style={style}>{content}</View>}
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={style}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={style}>{content}</View>
+      )}
       {copyable && typeof value === 'string' && value !== '' && (
-        <IconButton icon="copy-outline" size={20} label={`Copy ${label}`} onPress={async () => (await setStringAsync(value)) && toast.success('Copied')} />
+        <IconButton
+          icon="copy-outline"
+          size={20}
+          label={`Copy ${label}`}
+          onPress={async () => (await setStringAsync(value)) && toast.success('Copied')}
+        />
       )}
     </View>
   );
@@ -58,7 +91,14 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.md },
   dense: { paddingVertical: space.sm },
-  pair: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: 2 },
+  pair: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: 2,
+  },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
   value: { maxWidth: '100%' },
   figure: { fontVariant: ['tabular-nums'] },

@@ -10,7 +10,14 @@ import type { IconName } from './Icon';
 import { Text } from './Text';
 
 export function LoadingState({ message = 'Loading…' }: { message?: string }): ReactElement {
-  return <View style={styles.state}><ActivityIndicator size={32} aria-label={message} /><Text tone="neutral" center>{message}</Text></View>;
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator size={32} aria-label={message} />
+      <Text tone="neutral" center>
+        {message}
+      </Text>
+    </View>
+  );
 }
 
 export interface EmptyProps {
@@ -25,8 +32,14 @@ export function EmptyState({ title, message, icon, action }: EmptyProps): ReactE
   return (
     <View style={styles.state}>
       {icon && <Disc icon={icon} size={64} />}
-      <Text variant="strong" center>{title}</Text>
-      {message !== undefined && <Text variant="caption" center>{message}</Text>}
+      <Text variant="strong" center>
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text variant="caption" center>
+          {message}
+        </Text>
+      )}
       {action && <Button {...action} />}
     </View>
   );
@@ -37,8 +50,16 @@ export function ErrorState({ failure, onRetry }: { failure: Failure; onRetry: ()
   return (
     <View style={styles.state}>
       <Disc icon={failure.kind === 'refusal' ? 'alert-circle' : 'cloud-offline'} tone="warning" size={64} />
-      <Text role="alert" center>{failure.message}</Text>
-      {isOutOfReach(failure) ? <Text variant="caption" center>Go back and choose again.</Text> : <Button icon="refresh" label="Try again" onPress={onRetry} />}
+      <Text role="alert" center>
+        {failure.message}
+      </Text>
+      {isOutOfReach(failure) ? (
+        <Text variant="caption" center>
+          Go back and choose again.
+        </Text>
+      ) : (
+        <Button icon="refresh" label="Try again" onPress={onRetry} />
+      )}
     </View>
   );
 }

@@ -12,7 +12,12 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone, center, style, ...rest }: Props): ReactElement {
-  return <PaperText {...rest} style={[typography[variant], tone && { color: tones[tone].ink }, center && styles.center, style]} />;
+  return (
+    <PaperText
+      {...rest}
+      style={[typography[variant], tone && { color: tones[tone].ink }, center && styles.center, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ center: { textAlign: 'center' } });

@@ -3,11 +3,19 @@ import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-nat
 import type { PressableProps } from 'react-native';
 import { sizes } from '@/theme';
 
-interface Props extends Omit<PressableProps, 'style'> { style?: StyleProp<ViewStyle> }
+interface Props extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
 
 /** A control with a thumb-sized target that fades while it is pressed. */
 export function Touchable({ style, ...rest }: Props): ReactElement {
-  return <Pressable role="button" {...rest} style={({ pressed }) => [styles.target, style, pressed && styles.pressed]} />;
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

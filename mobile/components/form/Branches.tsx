@@ -6,24 +6,38 @@ import { ChoiceField } from './ChoiceField';
 import type { FieldProps } from './FieldCard';
 
 /** Offers the active branches. A single choice with only one on offer makes itself. */
-export function BranchField<V extends FieldValues>(props: FieldProps<V> & { multiple?: boolean }): ReactElement {
+export function BranchField<V extends FieldValues>(
+  props: FieldProps<V> & { multiple?: boolean },
+): ReactElement {
   const branches = useBranches();
-  const { field: { value, onChange } } = useController({ control: props.control, name: props.name });
+  const {
+    field: { value, onChange },
+  } = useController({ control: props.control, name: props.name });
   const held: unknown[] = [value].flat();
   const offered = branches.data?.filter(({ id, active }) => active || held.includes(id)) ?? [];
   const only = !props.multiple && !value && offered.length === 1 ? offered[0]?.id : undefined;
   useEffect(() => {
     if (only) onChange(only);
   }, [only, onChange]);
-  return <Loaded read={branches}>{() => <ChoiceField {...props} options={offered.map(({ id, name }) => ({ value: id, label: name }))} />}</Loaded>;
+  return (
+    <Loaded read={branches}>
+      {() => <ChoiceField {...props} options={offered.map(({ id, name }) => ({ value: id, label: name }))} />}
+    </Loaded>
+  );
 }
 
-interface FilterProps { value: string | undefined; onChange: (branchId: string | undefined) => void }
+interface FilterProps {
+  value: string | undefined;
+  onChange: (branchId: string | undefined) => void;
+}
 
 /** Draws nothing for someone with one branch. */
 export function BranchFilter({ value, onChange }: FilterProps): ReactElement | null {
   const { data: branches = [] } = useBranches();
   if (branches.length < 2) return null;
-  const options = [{ value: undefined, label: 'All branches' }, ...branches.map(({ id, name }) => ({ value: id, label: name }))];
+  const options = [
+    { value: undefined, label: 'All branches' },
+    ...branches.map(({ id, name }) => ({ value: id, label: name })),
+  ];
   return <FilterPills label="Branch" options={options} value={value} onChange={onChange} />;
 }

@@ -12,12 +12,21 @@ interface Props<V extends FieldValues> extends FieldProps<V> {
   multiple?: boolean;
 }
 
-export function ChoiceField<V extends FieldValues>({ control, name, hint, ...choices }: Props<V>): ReactElement {
+export function ChoiceField<V extends FieldValues>({
+  control,
+  name,
+  hint,
+  ...choices
+}: Props<V>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const chosen: unknown[] = choices.multiple ? (field.value ?? []) : [field.value];
   return (
     <FieldCard label={choices.label} hint={hint} error={fieldState.error?.message}>
-      <Choices {...choices} chosen={chosen} onPress={(value) => field.onChange(choices.multiple ? xor(chosen, [value]) : value)} />
+      <Choices
+        {...choices}
+        chosen={chosen}
+        onPress={(value) => field.onChange(choices.multiple ? xor(chosen, [value]) : value)}
+      />
     </FieldCard>
   );
 }

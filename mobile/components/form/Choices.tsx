@@ -15,16 +15,47 @@ export interface ChoicesProps<T> {
   disabled?: boolean;
 }
 
-export function Choices<T>({ label, options, chosen, onPress, look = 'chips', multiple, disabled }: ChoicesProps<T>): ReactElement {
+export function Choices<T>({
+  label,
+  options,
+  chosen,
+  onPress,
+  look = 'chips',
+  multiple,
+  disabled,
+}: ChoicesProps<T>): ReactElement {
   return (
-    <View role={multiple ? 'group' : 'radiogroup'} aria-label={label} style={look === 'chips' ? styles.chips : styles.track}>
+    <View
+      role={multiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      style={look === 'chips' ? styles.chips : styles.track}
+    >
       {options.map((option) => {
         const on = chosen.includes(option.value);
         return (
-          <Touchable key={String(option.value)} role={multiple ? 'checkbox' : 'radio'} aria-checked={on} aria-label={option.label} disabled={disabled} onPress={() => onPress(option.value)}
-            style={[styles.choice, look === 'chips' ? styles.chip : styles.segment, on && (disabled ? styles.fixed : styles.on)]}>
-            {multiple && <Icon name={on ? 'checkbox' : 'square-outline'} size={18} color={on ? colors.onFill : colors.textThird} />}
-            <Text variant="label" center style={[styles.label, on && styles.labelOn]}>{option.label}</Text>
+          <Touchable
+            key={String(option.value)}
+            role={multiple ? 'checkbox' : 'radio'}
+            aria-checked={on}
+            aria-label={option.label}
+            disabled={disabled}
+            onPress={() => onPress(option.value)}
+            style={[
+              styles.choice,
+              look === 'chips' ? styles.chip : styles.segment,
+              on && (disabled ? styles.fixed : styles.on),
+            ]}
+          >
+            {multiple && (
+              <Icon
+                name={on ? 'checkbox' : 'square-outline'}
+                size={18}
+                color={on ? colors.onFill : colors.textThird}
+              />
+            )}
+            <Text variant="label" center style={[styles.label, on && styles.labelOn]}>
+              {option.label}
+            </Text>
           </Touchable>
         );
       })}
@@ -35,8 +66,20 @@ export function Choices<T>({ label, options, chosen, onPress, look = 'chips', mu
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   track: { flexDirection: 'row', padding: 3, borderRadius: corners.field, backgroundColor: colors.inset },
-  choice: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm, borderRadius: corners.field },
-  chip: { maxWidth: '100%', paddingHorizontal: space.md, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.inset },
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    borderRadius: corners.field,
+  },
+  chip: {
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.inset,
+  },
   segment: { flex: 1 },
   on: { backgroundColor: colors.accent, borderColor: colors.accent },
   fixed: { backgroundColor: colors.textThird, borderColor: colors.textThird },

@@ -33,7 +33,17 @@ export function DayBox({ label, value, onChange, min, max, invalid, disabled }: 
   const shown = value ? formatDay(value) : 'Choose a date';
   return (
     <>
-      <Touchable aria-label={`${label}: ${shown}`} disabled={disabled} onPress={choose} style={[fieldStyles.box, styles.box, invalid && fieldStyles.invalid, disabled && fieldStyles.disabled]}>
+      <Touchable
+        aria-label={`${label}: ${shown}`}
+        disabled={disabled}
+        onPress={choose}
+        style={[
+          fieldStyles.box,
+          styles.box,
+          invalid && fieldStyles.invalid,
+          disabled && fieldStyles.disabled,
+        ]}
+      >
         <Text tone={value ? undefined : 'neutral'}>{shown}</Text>
         <Icon name="calendar-outline" />
       </Touchable>
@@ -42,4 +52,6 @@ export function DayBox({ label, value, onChange, min, max, invalid, disabled }: 
   );
 }
 
-const styles = StyleSheet.create({ box: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -14,7 +14,12 @@ export interface FieldProps<V extends FieldValues> {
   disabled?: boolean;
 }
 
-interface Props { label?: string; hint?: string; error?: string; children: ReactNode }
+interface Props {
+  label?: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
 
 export function FieldCard({ label, hint, error, children }: Props): ReactElement {
   useAnnouncement(error);
@@ -22,7 +27,11 @@ export function FieldCard({ label, hint, error, children }: Props): ReactElement
     <>
       {label !== undefined && <Text variant="label">{label}</Text>}
       {children}
-      {error ? <Text role="alert" variant="caption" tone="bad">{error}</Text> : null}
+      {error ? (
+        <Text role="alert" variant="caption" tone="bad">
+          {error}
+        </Text>
+      ) : null}
       {hint && !error ? <Text variant="meta">{hint}</Text> : null}
     </>
   );
@@ -30,7 +39,14 @@ export function FieldCard({ label, hint, error, children }: Props): ReactElement
 }
 
 export const fieldStyles = StyleSheet.create({
-  box: { minHeight: 48, padding: space.md, borderWidth: 1, borderColor: colors.outline, borderRadius: corners.field, backgroundColor: colors.card },
+  box: {
+    minHeight: 48,
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: corners.field,
+    backgroundColor: colors.card,
+  },
   invalid: { borderColor: tones.bad.ink },
   disabled: { backgroundColor: colors.inset, borderColor: colors.border },
 });

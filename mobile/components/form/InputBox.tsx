@@ -18,17 +18,48 @@ export interface InputBoxProps extends TextInputProps {
   inputRef?: (input: unknown) => void;
 }
 
-export function InputBox({ label, hint, error, disabled, end, inputRef, style, ...input }: InputBoxProps): ReactElement {
+export function InputBox({
+  label,
+  hint,
+  error,
+  disabled,
+  end,
+  inputRef,
+  style,
+  ...input
+}: InputBoxProps): ReactElement {
   const Control = useContext(InSheetContext) ? SheetInput : TextInput;
   const [endWidth, setEndWidth] = useState(0);
   return (
     <FieldCard label={label} hint={hint} error={error}>
       <View style={styles.frame}>
-        <Control ref={inputRef} aria-label={label} aria-invalid={Boolean(error)} accessibilityHint={error ?? hint} readOnly={disabled} placeholderTextColor={colors.textThird} {...input}
-          style={[typography.body, fieldStyles.box, input.multiline && styles.multiline, Boolean(error) && fieldStyles.invalid, disabled && fieldStyles.disabled, { paddingRight: endWidth + space.md }, style]} />
+        <Control
+          ref={inputRef}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          readOnly={disabled}
+          placeholderTextColor={colors.textThird}
+          {...input}
+          style={[
+            typography.body,
+            fieldStyles.box,
+            input.multiline && styles.multiline,
+            Boolean(error) && fieldStyles.invalid,
+            disabled && fieldStyles.disabled,
+            { paddingRight: endWidth + space.md },
+            style,
+          ]}
+        />
         {end ? (
           <View style={styles.end} onLayout={({ nativeEvent }) => setEndWidth(nativeEvent.layout.width)}>
-            {typeof end === 'string' ? <Text variant="label" style={styles.unit}>{end}</Text> : end}
+            {typeof end === 'string' ? (
+              <Text variant="label" style={styles.unit}>
+                {end}
+              </Text>
+            ) : (
+              end
+            )}
           </View>
         ) : null}
       </View>

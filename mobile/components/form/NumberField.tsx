@@ -9,11 +9,23 @@ import { InputBox, type InputBoxProps } from './InputBox';
 
 type Props<V extends FieldValues> = FieldProps<V> & Omit<InputBoxProps, 'error' | 'value' | 'onChangeText'>;
 
-interface Notation { parse: (text: string) => Parsed<number>; format: (value: number) => string }
+interface Notation {
+  parse: (text: string) => Parsed<number>;
+  format: (value: number) => string;
+}
 
 /** The form holds the number: null while the box is empty, and NaN, which no schema accepts, while it is unreadable. */
-function ParsedField<V extends FieldValues>({ control, name, parse, format, ...box }: Props<V> & Notation): ReactElement {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name });
+function ParsedField<V extends FieldValues>({
+  control,
+  name,
+  parse,
+  format,
+  ...box
+}: Props<V> & Notation): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   const [typed, setTyped] = useState('');
 
   function read(text: string): number | null {
@@ -27,7 +39,8 @@ function ParsedField<V extends FieldValues>({ control, name, parse, format, ...b
   // What was typed stays, unless the screen has set another value.
   const text = Object.is(read(typed), held) ? typed : formatted;
   const parsed = parse(text);
-  const error = fieldState.error && (Number.isNaN(held) && !parsed.ok ? parsed.message : fieldState.error.message);
+  const error =
+    fieldState.error && (Number.isNaN(held) && !parsed.ok ? parsed.message : fieldState.error.message);
 
   function change(next: string): void {
     setTyped(next);
@@ -39,13 +52,32 @@ function ParsedField<V extends FieldValues>({ control, name, parse, format, ...b
     onBlur();
   }
 
-  return <InputBox inputRef={ref} value={text} onChangeText={change} onBlur={leave} error={error} autoComplete="off" {...box} />;
+  return (
+    <InputBox
+      inputRef={ref}
+      value={text}
+      onChangeText={change}
+      onBlur={leave}
+      error={error}
+      autoComplete="off"
+      {...box}
+    />
+  );
 }
 
 /** Typed in major units, held in minor units. */
 export function AmountField<V extends FieldValues>(props: Props<V>): ReactElement {
   const { currency, amount } = useMoney();
-  return <ParsedField inputMode="decimal" end={currency} style={styles.amount} parse={(text) => parseAmount(text, currency)} format={amount} {...props} />;
+  return (
+    <ParsedField
+      inputMode="decimal"
+      end={currency}
+      style={styles.amount}
+      parse={(text) => parseAmount(text, currency)}
+      format={amount}
+      {...props}
+    />
+  );
 }
 
 export function WholeNumberField<V extends FieldValues>(props: Props<V>): ReactElement {

@@ -4,7 +4,10 @@ import type { ButtonProps } from '@/components/base/Button';
 import type { FormStatus } from '@/hooks/useRouteForm';
 
 /** The form's button, under whatever went wrong that belongs to no field. */
-export function SaveButton({ form, ...button }: { form: FormStatus } & Omit<ButtonProps, 'onPress'>): ReactElement {
+export function SaveButton({
+  form,
+  ...button
+}: { form: FormStatus } & Omit<ButtonProps, 'onPress'>): ReactElement {
   return (
     <Stack gap="sm">
       <Notice tone="bad" message={form.problem} />

@@ -6,18 +6,35 @@ import { Stack, Text, Touchable } from '@/components/base';
 import { space } from '@/theme';
 import { FieldCard, type FieldProps } from './FieldCard';
 
-interface Props { label: string; hint?: string; error?: string; value: boolean; onChange: (on: boolean) => unknown; disabled?: boolean }
+interface Props {
+  label: string;
+  hint?: string;
+  error?: string;
+  value: boolean;
+  onChange: (on: boolean) => unknown;
+  disabled?: boolean;
+}
 
 /** The whole row is the control, because the switch alone is too small for a thumb. */
 export function SwitchRow({ label, hint, error, value, onChange, disabled }: Props): ReactElement {
   return (
     <FieldCard error={error}>
-      <Touchable role="switch" aria-label={label} aria-checked={value} accessibilityHint={hint} disabled={disabled} onPress={() => onChange(!value)} style={styles.row}>
+      <Touchable
+        role="switch"
+        aria-label={label}
+        aria-checked={value}
+        accessibilityHint={hint}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.row}
+      >
         <Stack gap="xs" style={styles.words}>
           <Text variant="strong">{label}</Text>
           {hint !== undefined && <Text variant="caption">{hint}</Text>}
         </Stack>
-        <View aria-hidden style={styles.picture} {...INERT}><Switch value={value} disabled={disabled} /></View>
+        <View aria-hidden style={styles.picture} {...INERT}>
+          <Switch value={value} disabled={disabled} />
+        </View>
       </Touchable>
     </FieldCard>
   );
@@ -25,7 +42,14 @@ export function SwitchRow({ label, hint, error, value, onChange, disabled }: Pro
 
 export function SwitchField<V extends FieldValues>({ control, name, ...row }: FieldProps<V>): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  return <SwitchRow {...row} value={Boolean(field.value)} onChange={field.onChange} error={fieldState.error?.message} />;
+  return (
+    <SwitchRow
+      {...row}
+      value={Boolean(field.value)}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
 }
 
 /** Keeps a browser's keyboard off the switch's own hidden checkbox. */

@@ -6,7 +6,13 @@ import { endSession } from '@/store/session';
 import { colors } from '@/theme';
 
 /** Between getting a session and learning whose it is. */
-export function Opening({ failure, onRetry }: { failure: Failure | undefined; onRetry: () => void }): ReactElement {
+export function Opening({
+  failure,
+  onRetry,
+}: {
+  failure: Failure | undefined;
+  onRetry: () => void;
+}): ReactElement {
   return (
     <View style={styles.page}>
       {failure ? <ErrorState failure={failure} onRetry={onRetry} /> : <LoadingState />}
@@ -15,4 +21,6 @@ export function Opening({ failure, onRetry }: { failure: Failure | undefined; on
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, justifyContent: 'center', backgroundColor: colors.page } });
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
+});

@@ -7,7 +7,10 @@ import { closePasswordPrompt } from '@/store/session';
 import { useStoreState } from '@/store/store';
 
 function PasswordForm(): ReactElement {
-  const form = useUnguardedForm(authRoutes.confirmPassword, { defaults: { password: '' }, onSaved: () => closePasswordPrompt(true) });
+  const form = useUnguardedForm(authRoutes.confirmPassword, {
+    defaults: { password: '' },
+    onSaved: () => closePasswordPrompt(true),
+  });
   return (
     <Sheet title="Enter your password" onClose={() => closePasswordPrompt(false)}>
       <Text tone="neutral">This step needs your password, to be sure that it is you.</Text>

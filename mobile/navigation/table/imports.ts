@@ -1,8 +1,9 @@
 import type { ScreenTable } from '../screen';
 
 declare module '../screen' {
- interface ScreenParams {
-Import: undefined;
-}}
+  interface ScreenParams {
+    Import: undefined;
+  }
+}
 
 export const importsScreens: ScreenTable = {};

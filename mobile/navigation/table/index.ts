@@ -12,14 +12,14 @@ import { payoutsScreens } from './payouts';
 import { reportsScreens } from './reports';
 
 export const screenTable: ScreenTable = {
-Add: { component: AddMenuScreen, path: 'add', roles: STAFF },
-More: { component: MoreScreen, path: 'more', roles: STAFF },
-...accessScreens,
-...accountsScreens,
-...checkoutScreens,
-...clientsScreens,
-...importsScreens,
-...offlineScreens,
-...payoutsScreens,
-...reportsScreens,
+  Add: { component: AddMenuScreen, path: 'add', roles: STAFF },
+  More: { component: MoreScreen, path: 'more', roles: STAFF },
+  ...accessScreens,
+  ...accountsScreens,
+  ...checkoutScreens,
+  ...clientsScreens,
+  ...importsScreens,
+  ...offlineScreens,
+  ...payoutsScreens,
+  ...reportsScreens,
 };

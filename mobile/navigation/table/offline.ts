@@ -1,8 +1,9 @@
 import type { ScreenTable } from '../screen';
 
 declare module '../screen' {
- interface ScreenParams {
-Queue: undefined;
-}}
+  interface ScreenParams {
+    Queue: undefined;
+  }
+}
 
 export const offlineScreens: ScreenTable = {};

@@ -15,7 +15,15 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactElement {
   });
   return (
     <Page title="Enter the code">
-      <TextField control={form.control} name="code" label="Security code" hint="We sent 6 digits to your phone by SMS." inputMode="numeric" autoComplete="one-time-code" onSubmitEditing={form.submit} />
+      <TextField
+        control={form.control}
+        name="code"
+        label="Security code"
+        hint="We sent 6 digits to your phone by SMS."
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={form.submit}
+      />
       <SaveButton form={form} label="Continue" />
     </Page>
   );

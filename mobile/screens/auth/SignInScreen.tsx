@@ -17,7 +17,13 @@ export function SignInScreen(): ReactElement {
   return (
     <Page title="Sign in">
       {expired && <Notice message="Your session has ended. Sign in again." />}
-      <TextField control={form.control} name="identifier" label="Phone number or e-mail" autoCapitalize="none" autoComplete="username" />
+      <TextField
+        control={form.control}
+        name="identifier"
+        label="Phone number or e-mail"
+        autoCapitalize="none"
+        autoComplete="username"
+      />
       <PasswordField control={form.control} name="password" label="Password" onSubmitEditing={form.submit} />
       <SaveButton form={form} label="Sign in" />
     </Page>

@@ -4,5 +4,9 @@ import { ADD_ENTRIES } from './entries';
 import { ScreenMenu } from './ScreenMenu';
 
 export function AddMenuScreen(): ReactElement {
-  return <Page title="Add"><ScreenMenu entries={ADD_ENTRIES} /></Page>;
+  return (
+    <Page title="Add">
+      <ScreenMenu entries={ADD_ENTRIES} />
+    </Page>
+  );
 }

@@ -2,23 +2,53 @@ import type { IconName } from '@/components/base';
 import type { Destination } from '@/hooks/useGo';
 
 /** Shown to whoever may open its screen. */
-export interface MenuEntry { title: string; description: string; icon: IconName; to: Destination }
+export interface MenuEntry {
+  title: string;
+  description: string;
+  icon: IconName;
+  to: Destination;
+}
 
 export const ADD_ENTRIES: MenuEntry[] = [
-  { title: 'Record payment', description: 'Choose the account that is paying', icon: 'cash', to: ['Accounts'] },
+  {
+    title: 'Record payment',
+    description: 'Choose the account that is paying',
+    icon: 'cash',
+    to: ['Accounts'],
+  },
   { title: 'New client', description: 'Register a person', icon: 'person-add', to: ['NewClient'] },
-  { title: 'New application', description: 'A cash loan or a credit sale', icon: 'document-text', to: ['NewApplication'] },
+  {
+    title: 'New application',
+    description: 'A cash loan or a credit sale',
+    icon: 'document-text',
+    to: ['NewApplication'],
+  },
   { title: 'Import loans', description: 'Bring in a spreadsheet', icon: 'cloud-upload', to: ['Import'] },
 ];
 
 export const MORE_ENTRIES: MenuEntry[] = [
-  { title: 'Applications', description: 'Waiting, approved and rejected', icon: 'document-text', to: ['Applications'] },
-  { title: 'Needs attention', description: 'Money that needs a decision', icon: 'alert-circle', to: ['Attention'] },
+  {
+    title: 'Applications',
+    description: 'Waiting, approved and rejected',
+    icon: 'document-text',
+    to: ['Applications'],
+  },
+  {
+    title: 'Needs attention',
+    description: 'Money that needs a decision',
+    icon: 'alert-circle',
+    to: ['Attention'],
+  },
   { title: 'Collections', description: 'Payments received, day by day', icon: 'cash', to: ['Collections'] },
   { title: 'Cash count', description: 'Cash to hand over', icon: 'calculator', to: ['CashCounts'] },
   { title: 'Offline payments', description: 'Cash waiting to be sent', icon: 'cloud-offline', to: ['Queue'] },
   { title: 'Reports', description: 'How the loans are doing', icon: 'stats-chart', to: ['Reports'] },
-  { title: 'Collateral', description: 'Held, released and seized', icon: 'shield-checkmark', to: ['CollateralList'] },
+  {
+    title: 'Collateral',
+    description: 'Held, released and seized',
+    icon: 'shield-checkmark',
+    to: ['CollateralList'],
+  },
   { title: 'Staff', description: 'People, roles and access', icon: 'people', to: ['Staff'] },
   { title: 'Branches', description: 'Where you lend', icon: 'business', to: ['Branches'] },
   { title: 'Plan and billing', description: 'Checks included and used', icon: 'card', to: ['Plan'] },
