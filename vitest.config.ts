@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['**/*.test.ts'],
     exclude: ['**/node_modules/**', 'mobile/**', 'dist/**'],
+    globalSetup: 'scripts/test-setup.ts',
     // Time-outs only catch a hang. Speed is measured by the benchmarks.
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -1,0 +1,6 @@
+import { buildServer } from './build';
+
+/** Some tests run the built command. */
+export default function setup(): Promise<void> {
+  return buildServer();
+}
