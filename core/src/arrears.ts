@@ -5,6 +5,14 @@ import { sum } from './money';
 /** An account is at risk from the day after it is this many days overdue. */
 export const PAR_DAYS = 30;
 
+/** How arrears are grouped by age. Both ends are included. */
+export const OVERDUE_BANDS = [
+  { fromDays: 1, toDays: PAR_DAYS, label: '1–30 days' },
+  { fromDays: PAR_DAYS + 1, toDays: 60, label: '31–60 days' },
+  { fromDays: 61, toDays: 90, label: '61–90 days' },
+  { fromDays: 91, toDays: null, label: 'Over 90 days' },
+] as const;
+
 export function oldestUnpaid<T extends PaidInstalment>(instalments: readonly T[]): T | undefined {
   return instalments.find((instalment) => unpaidOf(instalment) > 0);
 }

@@ -18,3 +18,5 @@ export * from './schedule';
 export * from './text';
 export * from './api/server';
 export * from './demo';
+export * from './api/collections';
+export * from './api/reports';

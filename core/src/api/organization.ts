@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { ADMINS } from '../roles';
+import { optionalTextField, textField } from './fields';
+import { route } from './route';
 
 export const organizationSchema = z.object({
   id: z.string(),
@@ -11,3 +14,20 @@ export const organizationSchema = z.object({
   bankAccountName: z.string().nullable(),
 });
 export type Organization = z.output<typeof organizationSchema>;
+
+export const organizationRoutes = {
+  edit: route({
+    method: 'PATCH',
+    path: '/organization',
+    summary: "Change the organization's name, or the bank details that customers pay into",
+    roles: ADMINS,
+    sensitive: true,
+    body: z.object({
+      name: textField("the organization's name", { max: 60 }).optional(),
+      bankName: optionalTextField(100),
+      bankAccountNumber: optionalTextField(40),
+      bankAccountName: optionalTextField(100),
+    }),
+    reply: organizationSchema,
+  }),
+};

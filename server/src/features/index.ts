@@ -1,5 +1,8 @@
 import type { Endpoint } from '../http/endpoint';
 import { branchEndpoints } from './branches/routes';
+import { collectionEndpoints } from './collections/routes';
+import { organizationEndpoints } from './organization/routes';
+import { reportEndpoints } from './reports/routes';
 import { healthEndpoints } from './health/routes';
 import { meEndpoints } from './me/routes';
 import { payoutEndpoints } from './payouts/routes';
@@ -8,6 +11,9 @@ import { payoutEndpoints } from './payouts/routes';
 export const endpoints: Endpoint[] = [
   ...branchEndpoints,
   ...healthEndpoints,
+  ...collectionEndpoints,
+  ...organizationEndpoints,
+  ...reportEndpoints,
   ...meEndpoints,
   ...payoutEndpoints,
 ];

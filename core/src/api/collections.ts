@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { STAFF } from '../roles';
+import { dayField, idField, pageOf, pageQuery } from './fields';
+import { route } from './route';
+
+/** A repayment, or the reversal of one, as the ledger has it. */
+export const collectionSchema = z.object({
+  number: z.int(),
+  kind: z.enum(['payment', 'reversal']),
+  /** Negative for a reversal. */
+  amount: z.int(),
+  day: z.string(),
+  channel: z.enum(['cash', 'bank', 'mobile_money']),
+  receiptNo: z.string(),
+  /** These two are null once the client has moved out of the caller's branches. */
+  paymentId: z.string().nullable(),
+  clientName: z.string().nullable(),
+});
+export type Collection = z.output<typeof collectionSchema>;
+
+export const collectionRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/collections',
+    summary: "One day's repayments and reversals, with their total",
+    roles: STAFF,
+    query: pageQuery.extend({ day: dayField.optional(), branchId: idField.optional() }),
+    reply: pageOf(collectionSchema).extend({ day: z.string(), total: z.number() }),
+  }),
+};

@@ -1,0 +1,78 @@
+import { addDays, type Day } from '@lending/core';
+import { type RawBuilder, sql } from 'kysely';
+import { inBranches, inScope, type Scope } from '../../db/scope';
+import type { Db } from '../../db/tables';
+import type { DailyTotal, DayRange } from '../collections/queries';
+
+export function disbursedByDay(db: Db, scope: Scope, { from, to }: DayRange): Promise<DailyTotal[]> {
+  return db
+    .selectFrom('accounts')
+    .select(['disbursedOn as day', 'disbursedBranchId as branchId', sql<number>`sum(principal)`.as('amount')])
+    .where('orgId', '=', scope.orgId)
+    .where('loanNo', 'is', null)
+    .where('disbursedOn', '>=', from)
+    .where('disbursedOn', '<=', to)
+    .where(inBranches(scope, 'disbursedBranchId'))
+    .groupBy(['disbursedOn', 'disbursedBranchId'])
+    .$narrowType<{ day: Day }>()
+    .execute();
+}
+
+/** Each open account's branch, balance, oldest unpaid due date and whether it is in default, as they stand. */
+function openNow(scope: Scope): RawBuilder<unknown> {
+  return sql`
+    select "branchId", balance, "oldestUnpaidDue" as due, status = 'defaulted' as defaulted
+    from accounts
+    where ${inScope(scope, 'accounts')} and "oldestUnpaidDue" is not null`;
+}
+
+/**
+ * The same at the end of an earlier day, found by undoing the ledger entries dated after it.
+ * Instalments but the last are equal, so what had been paid says which one was the oldest unpaid.
+ */
+function openOn(scope: Scope, day: Day): RawBuilder<unknown> {
+  return sql`
+    with past as materialized (
+      select number, "branchId", "totalDue", "termMonths", "totalDue" / "termMonths" as part,
+        "totalDue" - balance - coalesce((
+          select cast(sum(amount) as bigint) from ledger where "accountNumber" = accounts.number and day > ${day}
+        ), 0) as paid
+      from accounts
+      where ${inScope(scope, 'accounts')} and "bookedOn" <= ${day}
+    )
+    select "branchId", "totalDue" - paid as balance, "dueDate" as due,
+      number in (
+        select "accountNumber" from "defaultPeriods" where "fromDay" <= ${day} and ("clearedOn" is null or "clearedOn" > ${day})
+      ) as defaulted
+    from past cross join instalments
+    where paid < "totalDue" and "accountNumber" = number
+      and seq = case when paid >= part * ("termMonths" - 1) then "termMonths" else paid / part + 1 end`;
+}
+
+export interface Position {
+  branchId: string;
+  /** 0 for accounts that are not overdue, then the place in `bandStarts`, from 1. */
+  band: number;
+  count: number;
+  balance: number;
+  defaultedCount: number;
+}
+
+/** The open accounts at the end of `day`, by branch and by how long overdue. `bandStarts` are days, ascending. */
+export async function positionsOn(
+  db: Db,
+  scope: Scope,
+  day: Day,
+  today: Day,
+  bandStarts: number[],
+): Promise<Position[]> {
+  const bands = bandStarts.map(
+    (days, index) => sql`when due > ${addDays(day, -days)} then ${sql.lit(index)}`,
+  );
+  const { rows } = await sql<Position>`
+    select "branchId", case ${sql.join(bands, sql` `)} else ${sql.lit(bands.length)} end as band,
+      count(*) as count, sum(balance) as balance, count(*) filter (where defaulted) as "defaultedCount"
+    from (${day < today ? openOn(scope, day) : openNow(scope)}) as owing
+    group by 1, 2`.execute(db);
+  return rows;
+}

@@ -1,0 +1,99 @@
+import {
+  fieldRefusal,
+  OVERDUE_BANDS,
+  PAR_DAYS,
+  type Portfolio,
+  type ReportFigures,
+  type ReportRange,
+  sharePct,
+  sum,
+} from '@lending/core';
+import type { Caller } from '../../caller';
+import { todayOf } from '../../change';
+import type { Context } from '../../context';
+import { listBranches, narrowToBranch } from '../branches/queries';
+import { collectedByDay, type DailyTotal } from '../collections/queries';
+import { disbursedByDay, type Position, positionsOn } from './queries';
+
+const BAND_STARTS = OVERDUE_BANDS.map(({ fromDays }) => fromDays);
+
+interface Totals {
+  disbursed: DailyTotal[];
+  collected: DailyTotal[];
+  positions: Position[];
+}
+
+function total<K extends string>(rows: Record<K, number>[], key: K): number {
+  return sum(rows.map((row) => row[key]));
+}
+
+function figuresOf({ disbursed, collected, positions }: Totals): ReportFigures {
+  const outstanding = total(positions, 'balance');
+  const atRisk = total(
+    positions.filter(({ band }) => (BAND_STARTS[band - 1] ?? 0) > PAR_DAYS),
+    'balance',
+  );
+  const [openCount, defaultedCount] = [total(positions, 'count'), total(positions, 'defaultedCount')];
+  return {
+    disbursed: total(disbursed, 'amount'),
+    collected: total(collected, 'amount'),
+    outstanding,
+    atRisk,
+    openCount,
+    defaultedCount,
+    par30Pct: sharePct(atRisk, outstanding),
+    defaultRatePct: sharePct(defaultedCount, openCount),
+  };
+}
+
+function ofBranch({ disbursed, collected, positions }: Totals, id: string): Totals {
+  const here = ({ branchId }: { branchId: string }): boolean => branchId === id;
+  return {
+    disbursed: disbursed.filter(here),
+    collected: collected.filter(here),
+    positions: positions.filter(here),
+  };
+}
+
+function daysOf(totals: Totals): Portfolio['days'] {
+  const days = new Map<string, Portfolio['days'][number]>();
+  for (const flow of ['disbursed', 'collected'] as const) {
+    for (const { day, amount } of totals[flow]) {
+      const entry = days.get(day) ?? { day, disbursed: 0, collected: 0 };
+      entry[flow] += amount;
+      days.set(day, entry);
+    }
+  }
+  return [...days.values()].sort((a, b) => a.day.localeCompare(b.day));
+}
+
+export async function readPortfolio(
+  context: Context,
+  caller: Caller,
+  query: ReportRange,
+): Promise<Portfolio> {
+  const { db, reader } = context.store;
+  const scope = await narrowToBranch(db, caller.scope, query.branchId);
+  const today = todayOf(context, caller);
+  const range = { from: query.from ?? '', to: query.to && query.to < today ? query.to : today };
+  if (range.from > today) throw fieldRefusal('from', 'The first day cannot be after today');
+
+  const [disbursed, collected, positions, branches] = await Promise.all([
+    disbursedByDay(reader, scope, range),
+    collectedByDay(reader, scope, range),
+    positionsOn(reader, scope, range.to, today, BAND_STARTS),
+    listBranches(db, scope, { limit: Number.MAX_SAFE_INTEGER - 1 }),
+  ]);
+  const totals = { disbursed, collected, positions };
+  return {
+    ...figuresOf(totals),
+    from: query.from ?? null,
+    to: range.to,
+    days: daysOf(totals),
+    arrears: OVERDUE_BANDS.map(({ label }, index) => {
+      const inBand = positions.filter(({ band }) => band === index + 1);
+      return { label, count: total(inBand, 'count'), balance: total(inBand, 'balance') };
+    }),
+    branches: branches.items.map(({ id, name }) => ({ id, name, ...figuresOf(ofBranch(totals, id)) })),
+  };
+}
