@@ -101,6 +101,13 @@ async function byCorrelationId(enquiry: Enquiry): Promise<Finding> {
   return path === null ? null : followLink(enquiry, path);
 }
 
+/** A failed transaction carries no reason. Its request's error record does. */
+async function byReferenceWithReason(enquiry: Enquiry): Promise<Finding> {
+  const finding = await byReference(enquiry);
+  const explained = finding?.state === 'failed' ? await byCorrelationId(enquiry) : null;
+  return explained?.state === 'failed' ? explained : finding;
+}
+
 async function byStatement(enquiry: Enquiry): Promise<Finding> {
   const { connection, transfer } = enquiry;
   const transactionType = transactionTypeOf(transfer);
@@ -123,7 +130,7 @@ export async function unlessMoneyMoved(enquiry: Enquiry, status: TransferStatus)
 
 /** Asks each source in turn, the most direct first. Null only where all of them deny knowing the transfer. */
 export async function lookUp(enquiry: Enquiry): Promise<Finding> {
-  for (const source of [byReference, byRequestState, byCorrelationId]) {
+  for (const source of [byReferenceWithReason, byRequestState, byCorrelationId]) {
     const finding = await source(enquiry);
     if (finding) return unlessMoneyMoved(enquiry, finding);
   }
