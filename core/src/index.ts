@@ -20,3 +20,6 @@ export * from './api/server';
 export * from './demo';
 export * from './api/collections';
 export * from './api/reports';
+export * from './api/applications';
+export * from './api/clients';
+export * from './applications';

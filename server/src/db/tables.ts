@@ -99,6 +99,7 @@ export interface Tables {
     bankAccountNumber: string | null;
     bankAccountName: string | null;
     imported: boolean;
+    revision: Generated<number>;
     createdBy: string | null;
     createdAt: Instant;
     decidedBy: string | null;

@@ -3,6 +3,8 @@ import { branchEndpoints } from './branches/routes';
 import { collectionEndpoints } from './collections/routes';
 import { organizationEndpoints } from './organization/routes';
 import { reportEndpoints } from './reports/routes';
+import { applicationEndpoints } from './applications/routes';
+import { clientEndpoints } from './clients/routes';
 import { healthEndpoints } from './health/routes';
 import { meEndpoints } from './me/routes';
 import { payoutEndpoints } from './payouts/routes';
@@ -10,6 +12,8 @@ import { payoutEndpoints } from './payouts/routes';
 /** Every route that the server answers. */
 export const endpoints: Endpoint[] = [
   ...branchEndpoints,
+  ...applicationEndpoints,
+  ...clientEndpoints,
   ...healthEndpoints,
   ...collectionEndpoints,
   ...organizationEndpoints,

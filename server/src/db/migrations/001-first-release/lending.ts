@@ -19,6 +19,7 @@ export async function createLendingTables({ table, index }: Ddl): Promise<void> 
     bankAccountNumber: 'text?',
     bankAccountName: 'text?',
     imported: 'bool',
+    revision: 'int default 0',
     createdBy: 'text? references staff (id)',
     createdAt: 'text',
     decidedBy: 'text? references staff (id)',

@@ -1,0 +1,135 @@
+import { z } from 'zod';
+import { APPLICATION_STATUSES, type Product, PRODUCTS } from '../applications';
+import { MANAGERS, STAFF } from '../roles';
+import { amountField, idField, idParams, optionalTextField, pageOf, pageQuery, textField } from './fields';
+import { route } from './route';
+
+const TERM_RANGE = 'Enter a term of 1 to 60 months';
+const RATE_RANGE = 'Enter a rate of 0 to 30%';
+
+export const loanTermsSchema = z.object({
+  principal: amountField,
+  termMonths: z.int({ error: TERM_RANGE }).min(1, TERM_RANGE).max(60, TERM_RANGE),
+  monthlyRatePct: z
+    .number({ error: RATE_RANGE })
+    .min(0, RATE_RANGE)
+    .max(30, RATE_RANGE)
+    .refine((rate) => Number(rate.toFixed(4)) === rate, 'Use at most 4 decimal places'),
+});
+
+export const bankAccountFields = z.object({
+  bankName: textField('the name of the bank', { max: 100 }),
+  accountNumber: textField('the account number', { max: 50 }),
+  accountName: textField('the name on the account', { max: 200 }),
+});
+export type BankAccount = z.output<typeof bankAccountFields>;
+
+export const applicationFields = loanTermsSchema.extend({
+  product: z.enum(PRODUCTS, { error: 'Choose cash loan or credit sale' }),
+  itemDescription: optionalTextField(300),
+  collateralIds: z.array(idField).max(50, 'Link at most 50 items').optional(),
+  bankAccount: bankAccountFields.nullish(),
+  /** Keeps it from the managers until it is submitted. */
+  draft: z.boolean().optional(),
+});
+
+/** What is wrong with the item description, or null. */
+export function itemProblem(terms: { product: Product; itemDescription?: string | null }): string | null {
+  return terms.product === 'credit_sale' && !terms.itemDescription ? 'Describe the item being sold' : null;
+}
+
+const newApplicationSchema = applicationFields.extend({
+  /** Makes a retry safe: the same id returns the application it made before. */
+  id: idField.optional(),
+  clientId: idField,
+});
+export type NewApplication = z.output<typeof newApplicationSchema>;
+
+const applicationEditsSchema = applicationFields.partial();
+export type ApplicationEdits = z.output<typeof applicationEditsSchema>;
+
+export const applicationSchema = z.object({
+  id: z.string(),
+  clientId: z.string(),
+  clientName: z.string(),
+  branchId: z.string(),
+  product: z.enum(PRODUCTS),
+  itemDescription: z.string().nullable(),
+  principal: z.int(),
+  termMonths: z.int(),
+  monthlyRatePct: z.number(),
+  status: z.enum(APPLICATION_STATUSES),
+  rejectReason: z.string().nullable(),
+  /** The number that approval froze; null before it. */
+  walletPhone: z.string().nullable(),
+  bankAccount: z
+    .object({ bankName: z.string(), accountNumber: z.string(), accountName: z.string() })
+    .nullable(),
+  imported: z.boolean(),
+  /** Goes up with every edit. */
+  revision: z.int(),
+  createdBy: z.string().nullable(),
+  createdByName: z.string().nullable(),
+  createdAt: z.string(),
+  decidedBy: z.string().nullable(),
+  decidedByName: z.string().nullable(),
+  decidedAt: z.string().nullable(),
+  canApprove: z.boolean(),
+  /** Why the caller cannot approve a submitted application. */
+  approvalNote: z.string().nullable(),
+  accountId: z.string().nullable(),
+});
+export type Application = z.output<typeof applicationSchema>;
+
+const applicationsQuery = pageQuery.extend({
+  status: z.enum(APPLICATION_STATUSES).optional(),
+  clientId: idField.optional(),
+  branchId: idField.optional(),
+});
+export type ApplicationsQuery = z.output<typeof applicationsQuery>;
+
+export const applicationRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/applications',
+    summary: 'Applications, newest first',
+    roles: STAFF,
+    query: applicationsQuery,
+    reply: pageOf(applicationSchema),
+  }),
+  create: route({
+    method: 'POST',
+    path: '/applications',
+    summary: 'Submit an application, or save it as a draft',
+    roles: STAFF,
+    body: newApplicationSchema,
+    reply: applicationSchema,
+  }),
+  get: route({
+    method: 'GET',
+    path: '/applications/:id',
+    summary: 'One application',
+    roles: STAFF,
+    params: idParams,
+    reply: applicationSchema,
+  }),
+  approve: route({
+    method: 'POST',
+    path: '/applications/:id/approve',
+    summary:
+      "Approve someone else's application and freeze its destination. With `revision`, only as last seen",
+    roles: MANAGERS,
+    params: idParams,
+    body: z.object({ revision: z.int().optional() }).nullish(),
+    reply: applicationSchema,
+  }),
+  reject: route({
+    method: 'POST',
+    path: '/applications/:id/reject',
+    summary: 'Reject an application',
+    roles: MANAGERS,
+    params: idParams,
+    body: z.object({ reason: textField('a reason', { max: 300 }) }),
+    reply: applicationSchema,
+  }),
+};

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import type { Day } from '../calendar';
+import { STAFF } from '../roles';
+import {
+  dayField,
+  emailField,
+  idField,
+  idParams,
+  pageOf,
+  pageQuery,
+  phoneField,
+  searchField,
+  textField,
+} from './fields';
+import { route } from './route';
+
+export const clientSchema = z.object({
+  id: z.string(),
+  branchId: z.string(),
+  fullName: z.string(),
+  phone: z.string(),
+  email: z.string().nullable(),
+  nationalId: z.string(),
+  dob: z.string(),
+  address: z.string(),
+  employer: z.string(),
+  reminderSmsOn: z.boolean(),
+  reminderChangedBy: z.enum(['customer', 'staff']).nullable(),
+  reminderChangedAt: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type Client = z.output<typeof clientSchema>;
+
+export const clientFields = z.object({
+  fullName: textField('the full name', { max: 200 }),
+  phone: phoneField,
+  email: emailField,
+  nationalId: textField('the national ID', { max: 40 }),
+  dob: dayField,
+  address: textField('an address', { min: 0, max: 300 }),
+  employer: textField('an employer or business', { min: 0, max: 200 }),
+  branchId: idField,
+});
+
+export const newClientSchema = clientFields.extend({
+  /** Makes a retry safe: the same id returns the client it made before. */
+  id: idField.optional(),
+  address: clientFields.shape.address.default(''),
+  employer: clientFields.shape.employer.default(''),
+});
+export type NewClient = z.output<typeof newClientSchema>;
+
+/** What is wrong with a date of birth, or null. */
+export function birthDateProblem(dob: Day, today: Day): string | null {
+  return dob > today ? 'A date of birth cannot be in the future' : null;
+}
+
+export const clientRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/clients',
+    summary: 'Clients by name. `search` takes any part of a name, phone number or national ID',
+    roles: STAFF,
+    query: pageQuery.extend({ search: searchField, branchId: idField.optional() }),
+    reply: pageOf(clientSchema),
+  }),
+  create: route({
+    method: 'POST',
+    path: '/clients',
+    summary: 'Register a client',
+    roles: STAFF,
+    body: newClientSchema,
+    reply: clientSchema,
+  }),
+  get: route({
+    method: 'GET',
+    path: '/clients/:id',
+    summary: 'One client',
+    roles: STAFF,
+    params: idParams,
+    reply: clientSchema,
+  }),
+};
