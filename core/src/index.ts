@@ -23,3 +23,4 @@ export * from './api/reports';
 export * from './api/applications';
 export * from './api/clients';
 export * from './applications';
+export * from './api/callbacks';

@@ -8,9 +8,11 @@ import { clientEndpoints } from './clients/routes';
 import { healthEndpoints } from './health/routes';
 import { meEndpoints } from './me/routes';
 import { payoutEndpoints } from './payouts/routes';
+import { transferEndpoints } from './transfers/routes';
 
 /** Every route that the server answers. */
 export const endpoints: Endpoint[] = [
+  ...transferEndpoints,
   ...branchEndpoints,
   ...applicationEndpoints,
   ...clientEndpoints,

@@ -1,5 +1,7 @@
 import { smsJob } from '../features/sms/delivery';
+import { transferJob } from '../features/transfers/job';
+import { reversalSweepJob } from '../features/transfers/sweep';
 import type { Job } from './job';
 
 /** In the order in which one feeds the next: everything may queue an SMS, so that job is last. */
-export const jobs: Job[] = [smsJob];
+export const jobs: Job[] = [transferJob, reversalSweepJob, smsJob];

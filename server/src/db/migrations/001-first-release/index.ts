@@ -5,6 +5,7 @@ import { createMoneyTables } from './money';
 import { createPayoutTables } from './payouts';
 import { createPeopleTables } from './people';
 import { createRecordTables } from './records';
+import { createTransferTables } from './transfers';
 
 export async function firstRelease(ddl: Ddl): Promise<void> {
   await createPeopleTables(ddl);
@@ -12,5 +13,6 @@ export async function firstRelease(ddl: Ddl): Promise<void> {
   await createLendingTables(ddl);
   await createPayoutTables(ddl);
   await createMoneyTables(ddl);
+  await createTransferTables(ddl);
   await createRecordTables(ddl);
 }

@@ -1,0 +1,12 @@
+import assert from 'node:assert';
+import type { Row } from '../../db/tables';
+import { paymentHandler } from '../checkout/reports';
+import type { TransferHandler } from './record';
+
+const HANDLERS: TransferHandler[] = [paymentHandler];
+
+export function handlerOf({ direction }: Row<'transfers'>): TransferHandler {
+  const handler = HANDLERS.find((candidate) => candidate.direction === direction);
+  assert(handler, `nothing handles a ${direction}`);
+  return handler;
+}
