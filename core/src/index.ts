@@ -6,6 +6,7 @@ export * from './api/me';
 export * from './api/organization';
 export * from './api/payouts';
 export * from './api/route';
+export * from './api/sms';
 export * from './arrears';
 export * from './calendar';
 export * from './charges';

@@ -313,7 +313,7 @@ export interface Tables {
     phone: string;
     /** Erased from a secret message once it is sent or has expired. */
     text: string | null;
-    /** Set on a message that holds a secret. */
+    /** It is not sent after this. Any message that has one holds a secret, except a reminder. */
     expiresAt: Instant | null;
     /** Lower goes first. */
     priority: number;
@@ -322,6 +322,12 @@ export interface Tables {
     /** Null once nothing more will be tried. */
     nextAttemptAt: Instant | null;
     failureReason: string | null;
+    /** When a failed message left the managers' list. */
+    dismissedAt: Instant | null;
+    /** These three name a reminder, which is made once. */
+    accountNumber: number | null;
+    dueDate: Day | null;
+    daysBefore: number | null;
     createdAt: Instant;
   };
 }

@@ -9,6 +9,7 @@ import { healthEndpoints } from './health/routes';
 import { meEndpoints } from './me/routes';
 import { payoutEndpoints } from './payouts/routes';
 import { transferEndpoints } from './transfers/routes';
+import { smsEndpoints } from './sms/routes';
 
 /** Every route that the server answers. */
 export const endpoints: Endpoint[] = [
@@ -21,5 +22,6 @@ export const endpoints: Endpoint[] = [
   ...organizationEndpoints,
   ...reportEndpoints,
   ...meEndpoints,
+  ...smsEndpoints,
   ...payoutEndpoints,
 ];

@@ -33,8 +33,19 @@ export async function createRecordTables({ table, index, appendOnly }: Ddl): Pro
     attempts: 'int',
     nextAttemptAt: 'text?',
     failureReason: 'text?',
+    dismissedAt: 'text?',
+    accountNumber: 'int?',
+    dueDate: 'text?',
+    daysBefore: 'int?',
     createdAt: 'text',
   });
   await index('sms', ['clientId', 'number']);
   await index('sms', ['priority', 'nextAttemptAt', 'number'], { where: '"nextAttemptAt" is not null' });
+  await index('sms', ['phone', 'number'], { where: '"nextAttemptAt" is not null' });
+  await index('sms', ['expiresAt'], { where: '"nextAttemptAt" is not null and "expiresAt" is not null' });
+  await index('sms', ['orgId', 'number'], { where: `status = 'failed' and "dismissedAt" is null` });
+  await index('sms', ['dueDate', 'daysBefore', 'accountNumber'], {
+    unique: true,
+    where: '"dueDate" is not null',
+  });
 }

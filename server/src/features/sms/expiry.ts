@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+
+const BATCH = 200;
+
+/** Ends the messages whose time has passed and erases their secrets. Says whether there may be more. */
+export async function expireMessages({ store, clock }: Context): Promise<boolean> {
+  const now = clock.now().toISOString();
+  const lapsed = await store.db
+    .selectFrom('sms')
+    .select('number')
+    .where('nextAttemptAt', 'is not', null)
+    .where('expiresAt', '<=', now)
+    .limit(BATCH)
+    .execute();
+  if (lapsed.length === 0) return false;
+  await store.transact((tx) =>
+    tx
+      .updateTable('sms')
+      .set({
+        status: 'failed',
+        nextAttemptAt: null,
+        text: sql`case when kind = 'reminder' then text end`,
+        failureReason: sql`coalesce("failureReason", 'It could not be sent in time')`,
+        // With no sender connected nothing was tried, so there is nothing for a manager to look into.
+        dismissedAt: sql`case when attempts = 0 then ${now} else "dismissedAt" end`,
+      })
+      .where(
+        'number',
+        'in',
+        lapsed.map(({ number }) => number),
+      )
+      .where('nextAttemptAt', 'is not', null)
+      .execute(),
+  );
+  return lapsed.length === BATCH;
+}
