@@ -228,6 +228,15 @@ export interface Tables {
     recordedBy: string | null;
     handedInBy: string | null;
     recordedOffline: boolean;
+    /** The reference as it is compared; null for cash. */
+    referenceKey: string | null;
+    /** The payment on another account that used its reference first. */
+    repeatsPaymentId: string | null;
+    repeatAcceptedAt: Instant | null;
+    /** The count that took in its cash. */
+    cashCountId: string | null;
+    /** The first count after its reversal. */
+    reversalCountId: string | null;
     createdAt: Instant;
   };
   ledger: {
@@ -240,6 +249,33 @@ export interface Tables {
     /** What it takes off the balance: negative for a reversal. */
     amount: number;
     day: Day;
+    createdAt: Instant;
+  };
+  refusedCash: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    accountId: string;
+    amount: number;
+    reference: string;
+    paidOn: Day;
+    reason: string;
+    recordedBy: string;
+    handedInBy: string | null;
+    cashCountId: string | null;
+    resolution: 'applied' | 'moved' | 'returned' | null;
+    createdAt: Instant;
+  };
+  cashCounts: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    /** Whose cash it was. */
+    staffId: string;
+    countedBy: string;
+    expected: number;
+    counted: number;
+    note: string | null;
     createdAt: Instant;
   };
   heldMoney: {

@@ -1,4 +1,8 @@
 import type { Endpoint } from '../http/endpoint';
+import { accountEndpoints } from './accounts/routes';
+import { defaultEndpoints } from './defaults/routes';
+import { paymentEndpoints } from './payments/routes';
+import { refusedCashEndpoints } from './refused-cash/routes';
 import { branchEndpoints } from './branches/routes';
 import { collectionEndpoints } from './collections/routes';
 import { organizationEndpoints } from './organization/routes';
@@ -15,6 +19,10 @@ import { smsEndpoints } from './sms/routes';
 export const endpoints: Endpoint[] = [
   ...transferEndpoints,
   ...branchEndpoints,
+  ...accountEndpoints,
+  ...paymentEndpoints,
+  ...defaultEndpoints,
+  ...refusedCashEndpoints,
   ...applicationEndpoints,
   ...clientEndpoints,
   ...healthEndpoints,

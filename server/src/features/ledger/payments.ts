@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { sum } from '@lending/core';
+import { referenceKeyOf, sum } from '@lending/core';
 import type { Insertable } from 'kysely';
 import type { Change } from '../../change';
 import { wholeOrganization } from '../../db/scope';
@@ -111,10 +111,12 @@ export function countPendingPayment(
   report: Partial<Pick<Payment, 'gatewayRef' | 'reference'>> & { status: 'received_verifying' | 'received' },
 ): Promise<Payment> {
   assert(!payment.countedAt && !payment.reversedAt, 'a payment counts once');
+  // So that staff cannot type in the same transfer again from the customer's message.
+  const referenceKey = referenceKeyOf(report.reference ?? payment.reference) || null;
   return count(change, account, payment, (counted) =>
     change.tx
       .updateTable('payments')
-      .set({ ...report, ...counted, paidOn: change.today, failureReason: null })
+      .set({ ...report, ...counted, referenceKey, paidOn: change.today, failureReason: null })
       .where('id', '=', payment.id)
       .returningAll()
       .executeTakeFirstOrThrow(),

@@ -1,5 +1,6 @@
 import type { Ddl } from '../../ddl';
 import { createAccessTables } from './access';
+import { createCashTables } from './cash';
 import { createLendingTables } from './lending';
 import { createMoneyTables } from './money';
 import { createPayoutTables } from './payouts';
@@ -13,6 +14,7 @@ export async function firstRelease(ddl: Ddl): Promise<void> {
   await createLendingTables(ddl);
   await createPayoutTables(ddl);
   await createMoneyTables(ddl);
+  await createCashTables(ddl);
   await createTransferTables(ddl);
   await createRecordTables(ddl);
 }

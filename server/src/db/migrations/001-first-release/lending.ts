@@ -59,7 +59,9 @@ export async function createLendingTables({ table, index }: Ddl): Promise<void> 
   await index('accounts', ['branchId', 'number']);
   await index('accounts', ['applicationId'], { unique: true, where: '"cancelledAt" is null' });
   await index('accounts', ['orgId', 'loanNo'], { unique: true, where: '"loanNo" is not null' });
-  await index('accounts', ['orgId', 'oldestUnpaidDue', 'number']);
+  await index('accounts', ['orgId', 'oldestUnpaidDue', 'number', 'branchId', 'balance']);
+  await index('accounts', ['orgId', 'number']);
+  await index('accounts', ['orgId', 'status', 'number'], { where: `status = 'defaulted'` });
   await index('accounts', ['orgId', 'disbursedOn', 'disbursedBranchId', 'principal', 'loanNo']);
 
   await table(

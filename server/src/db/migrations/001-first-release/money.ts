@@ -27,9 +27,21 @@ export async function createMoneyTables({ table, index, appendOnly }: Ddl): Prom
     recordedBy: 'text?',
     handedInBy: 'text?',
     recordedOffline: 'bool',
+    referenceKey: 'text?',
+    repeatsPaymentId: 'text?',
+    repeatAcceptedAt: 'text?',
+    cashCountId: 'text?',
+    reversalCountId: 'text?',
     createdAt: 'text',
   });
   await index('payments', ['accountId']);
+  await index('payments', ['referenceKey', 'orgId'], { where: '"referenceKey" is not null' });
+  // Of two payments racing with one reference, the loser runs again and is marked as the repeat.
+  await index('payments', ['orgId', 'referenceKey'], {
+    unique: true,
+    where: `"referenceKey" is not null and source = 'staff' and "repeatsPaymentId" is null and "reversedAt" is null`,
+  });
+  await index('payments', ['orgId', 'repeatsPaymentId'], { where: '"repeatsPaymentId" is not null' });
 
   await table('ledger', {
     number: 'serial',

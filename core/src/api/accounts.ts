@@ -1,0 +1,151 @@
+import { z } from 'zod';
+import { ACCOUNT_FILTERS } from '../account-filters';
+import { EVERYONE, STAFF } from '../roles';
+import { idField, idParams, pageOf, pageQuery, reasonField, searchField, textField } from './fields';
+import { PAYMENT_CHANNELS, paymentSchema } from './payments';
+import { route } from './route';
+
+export const instalmentSchema = z.object({
+  seq: z.int(),
+  dueDate: z.string(),
+  amountDue: z.int(),
+  amountPaid: z.int(),
+});
+
+export const accountSummarySchema = z.object({
+  id: z.string(),
+  accountNo: z.string(),
+  /** The lender's own number for an imported loan. */
+  loanNo: z.string().nullable(),
+  applicationId: z.string(),
+  clientId: z.string(),
+  clientName: z.string(),
+  clientPhone: z.string(),
+  branchId: z.string(),
+  product: z.enum(['cash_loan', 'credit_sale']),
+  itemDescription: z.string().nullable(),
+  principal: z.int(),
+  termMonths: z.int(),
+  monthlyRatePct: z.number(),
+  totalDue: z.int(),
+  balance: z.int(),
+  status: z.enum(['active', 'defaulted', 'closed']),
+  statusLabel: z.string(),
+  awaitingPayout: z.boolean(),
+  cancelled: z.boolean(),
+  /** Null for customers, like `defaultedBy`. */
+  defaultReason: z.string().nullable(),
+  defaultedAt: z.string().nullable(),
+  defaultedBy: z.string().nullable(),
+  disbursedAt: z.string().nullable(),
+  disbursedOn: z.string().nullable(),
+  /** The first day that it takes payments. */
+  bookedOn: z.string().nullable(),
+  daysOverdue: z.int(),
+  overdueAmount: z.int(),
+  dueToday: z.int(),
+  nextDueDate: z.string().nullable(),
+  nextDueAmount: z.int(),
+  toCollect: z.int(),
+});
+export type AccountSummary = z.output<typeof accountSummarySchema>;
+
+const accountEventSchema = z.object({
+  action: z.string(),
+  reason: z.string().nullable(),
+  actorName: z.string().nullable(),
+  at: z.string(),
+});
+export type AccountEvent = z.output<typeof accountEventSchema>;
+
+export const accountSchema = accountSummarySchema.extend({
+  instalments: z.array(instalmentSchema),
+  /** Newest first. */
+  payments: z.array(paymentSchema),
+  /** The client's unpaid check fees, which a payment may also collect. */
+  unpaidFees: z.array(
+    z.object({ id: z.string(), kind: z.enum(['credit', 'id']), fee: z.int(), day: z.string() }),
+  ),
+  /** Newest first. Empty for customers. */
+  history: z.array(accountEventSchema),
+});
+export type Account = z.output<typeof accountSchema>;
+
+const accountTotalsSchema = z.object({ count: z.int(), amount: z.int() });
+export type AccountTotals = z.output<typeof accountTotalsSchema>;
+
+export const accountsQuery = pageQuery.extend({
+  filter: z.enum(ACCOUNT_FILTERS).optional(),
+  search: searchField,
+  branchId: idField.optional(),
+  clientId: idField.optional(),
+});
+export type AccountsQuery = z.output<typeof accountsQuery>;
+
+const statementLineSchema = z.object({
+  kind: z.enum(['opening', 'payment', 'reversal']),
+  day: z.string(),
+  paymentId: z.string().nullable(),
+  receiptNo: z.string().nullable(),
+  channel: z.enum(PAYMENT_CHANNELS).nullable(),
+  /** What it took off the balance: negative for a reversal. */
+  amount: z.int(),
+  balance: z.int(),
+});
+export type StatementLine = z.output<typeof statementLineSchema>;
+
+export const statementSchema = z.object({
+  account: accountSummarySchema,
+  asOf: z.string(),
+  /** In the order recorded, running down from the account's total due. */
+  lines: z.array(statementLineSchema),
+});
+export type Statement = z.output<typeof statementSchema>;
+
+export const markDefaultBody = z.object({ reason: reasonField });
+export const clearDefaultBody = z.object({ note: textField('a note', { min: 5, max: 300 }) });
+
+export const accountRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/accounts',
+    summary: 'Accounts. The first page of a due, overdue, at-risk or defaulted list carries its totals',
+    roles: EVERYONE,
+    query: accountsQuery,
+    reply: pageOf(accountSummarySchema).extend({ totals: accountTotalsSchema.nullable() }),
+  }),
+  get: route({
+    method: 'GET',
+    path: '/accounts/:id',
+    summary: 'One account with its schedule and payments',
+    roles: EVERYONE,
+    params: idParams,
+    reply: accountSchema,
+  }),
+  statement: route({
+    method: 'GET',
+    path: '/accounts/:id/statement',
+    summary: 'Every change to the balance',
+    roles: EVERYONE,
+    params: idParams,
+    reply: statementSchema,
+  }),
+  markDefault: route({
+    method: 'POST',
+    path: '/accounts/:id/default',
+    summary: 'Mark an active account as defaulted',
+    roles: STAFF,
+    params: idParams,
+    body: markDefaultBody,
+    reply: accountSchema,
+  }),
+  clearDefault: route({
+    method: 'POST',
+    path: '/accounts/:id/clear-default',
+    summary: 'Take an account that has caught up out of default',
+    roles: STAFF,
+    params: idParams,
+    body: clearDefaultBody,
+    reply: accountSchema,
+  }),
+};

@@ -1,0 +1,151 @@
+import { z } from 'zod';
+import { referenceKeyOf } from '../repayment';
+import { EVERYONE, MANAGERS, STAFF } from '../roles';
+import {
+  amountField,
+  dayField,
+  emptyReply,
+  idField,
+  idParams,
+  optionalTextField,
+  pageOf,
+  pageQuery,
+  reasonField,
+} from './fields';
+import { route } from './route';
+
+export const PAYMENT_CHANNELS = ['cash', 'bank', 'mobile_money'] as const;
+export type PaymentChannel = (typeof PAYMENT_CHANNELS)[number];
+
+export const paymentSchema = z.object({
+  id: z.string(),
+  receiptNo: z.string(),
+  accountId: z.string(),
+  accountNo: z.string(),
+  clientId: z.string(),
+  clientName: z.string(),
+  channel: z.enum(PAYMENT_CHANNELS),
+  /** Typed in by staff, or collected through the gateway. */
+  source: z.enum(['staff', 'gateway']),
+  /** The part that repays the account. */
+  amount: z.int(),
+  feesIncluded: z.int(),
+  charge: z.int(),
+  /** What the payer parted with. */
+  total: z.int(),
+  /** The part that did not fit and became held money. */
+  held: z.int(),
+  reference: z.string(),
+  status: z.enum(['pending', 'received_verifying', 'received', 'failed']),
+  statusLabel: z.string(),
+  failureReason: z.string().nullable(),
+  gatewayRef: z.string().nullable(),
+  paidOn: z.string(),
+  backDated: z.boolean(),
+  /** Null until the payment counts. */
+  balanceAfter: z.int().nullable(),
+  reversedAt: z.string().nullable(),
+  /** Null for customers. */
+  reversalReason: z.string().nullable(),
+  recordedBy: z.string().nullable(),
+  recordedByName: z.string().nullable(),
+  /** The manager who sent it from the recorder's phone. */
+  handedInBy: z.string().nullable(),
+  handedInByName: z.string().nullable(),
+  recordedOffline: z.boolean(),
+  createdAt: z.string(),
+});
+export type Payment = z.output<typeof paymentSchema>;
+
+export const recordPaymentBody = z
+  .object({
+    id: idField,
+    channel: z.enum(PAYMENT_CHANNELS, { error: 'Choose cash, bank transfer or mobile money' }),
+    amount: amountField,
+    reference: optionalTextField(100),
+    /** Today, where left out. */
+    paidOn: dayField.optional(),
+    /** Checks whose fees are collected on top of `amount`. */
+    feeCheckIds: z.array(idField).max(200).optional(),
+    recordedOffline: z.boolean().optional(),
+    /** The staff member who took it, where a manager hands in their queue. */
+    takenBy: idField.optional(),
+  })
+  .refine(({ channel, reference }) => channel === 'cash' || referenceKeyOf(reference ?? '') !== '', {
+    path: ['reference'],
+    error: 'Enter the reference from the slip or message',
+  })
+  .refine(({ channel, recordedOffline }) => channel === 'cash' || !recordedOffline, {
+    path: ['channel'],
+    error: 'Only cash can be recorded offline',
+  })
+  .refine(({ takenBy, recordedOffline }) => !takenBy || recordedOffline, {
+    path: ['takenBy'],
+    error: 'Only cash taken offline can be handed in for someone else',
+  });
+export type RecordPaymentBody = z.output<typeof recordPaymentBody>;
+
+export const reversePaymentBody = z.object({ reason: reasonField });
+
+export const repeatedReferenceSchema = z.object({
+  /** The later payment's id. */
+  id: z.string(),
+  payment: paymentSchema,
+  /** The payment on another account that used the reference first. */
+  first: paymentSchema,
+});
+export type RepeatedReference = z.output<typeof repeatedReferenceSchema>;
+
+export const paymentRoutes = {
+  record: route({
+    method: 'POST',
+    path: '/accounts/:id/payments',
+    summary: 'Record money that staff have received',
+    roles: STAFF,
+    params: idParams,
+    body: recordPaymentBody,
+    reply: paymentSchema,
+  }),
+  list: route({
+    method: 'GET',
+    path: '/payments',
+    summary: 'Payments, newest first',
+    roles: EVERYONE,
+    query: pageQuery.extend({ accountId: idField.optional(), clientId: idField.optional() }),
+    reply: pageOf(paymentSchema),
+  }),
+  get: route({
+    method: 'GET',
+    path: '/payments/:id',
+    summary: 'One payment',
+    roles: EVERYONE,
+    params: idParams,
+    reply: paymentSchema,
+  }),
+  reverse: route({
+    method: 'POST',
+    path: '/payments/:id/reverse',
+    summary: 'Reverse a payment that staff typed in',
+    roles: MANAGERS,
+    sensitive: true,
+    params: idParams,
+    body: reversePaymentBody,
+    reply: paymentSchema,
+  }),
+  repeatedReferences: route({
+    method: 'GET',
+    path: '/repeated-references',
+    summary: 'Payments whose reference was already used on another account',
+    roles: MANAGERS,
+    query: pageQuery,
+    reply: pageOf(repeatedReferenceSchema),
+  }),
+  acceptRepeatedReference: route({
+    method: 'POST',
+    path: '/repeated-references/:id/accept',
+    summary: 'Confirm that both payments are real, which takes them off the list',
+    roles: MANAGERS,
+    params: idParams,
+    reply: emptyReply,
+  }),
+};

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { MANAGERS } from '../roles';
+import { idField, idParams, pageOf, pageQuery, reasonField } from './fields';
+import { route } from './route';
+
+export const refusedCashSchema = z.object({
+  /** The id that the phone gave the payment. It becomes the payment's id once applied or moved. */
+  id: z.string(),
+  provisionalCode: z.string(),
+  clientId: z.string(),
+  clientName: z.string(),
+  accountId: z.string(),
+  accountNo: z.string(),
+  /** The account's balance now. */
+  balance: z.int(),
+  amount: z.int(),
+  paidOn: z.string(),
+  /** Why it was refused. */
+  reason: z.string(),
+  recordedBy: z.string(),
+  recordedByName: z.string(),
+  resolution: z.enum(['applied', 'moved', 'returned']).nullable(),
+  createdAt: z.string(),
+});
+export type RefusedCash = z.output<typeof refusedCashSchema>;
+
+export const refusedCashRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/refused-cash',
+    summary: 'Cash taken offline that could not be posted and is not yet resolved, oldest first',
+    roles: MANAGERS,
+    query: pageQuery,
+    reply: pageOf(refusedCashSchema),
+  }),
+  apply: route({
+    method: 'POST',
+    path: '/refused-cash/:id/apply',
+    summary: 'Apply what fits to its account and hold the rest for the client',
+    roles: MANAGERS,
+    params: idParams,
+    reply: refusedCashSchema,
+  }),
+  move: route({
+    method: 'POST',
+    path: '/refused-cash/:id/move',
+    summary: 'Post it to another account',
+    roles: MANAGERS,
+    params: idParams,
+    body: z.object({ accountId: idField }),
+    reply: refusedCashSchema,
+  }),
+  return: route({
+    method: 'POST',
+    path: '/refused-cash/:id/return',
+    summary: 'Record that the cash was given back',
+    roles: MANAGERS,
+    sensitive: true,
+    params: idParams,
+    body: z.object({ note: reasonField }),
+    reply: refusedCashSchema,
+  }),
+};

@@ -1,0 +1,32 @@
+import type { AccountSummary } from './api/accounts';
+import type { Payment, PaymentChannel } from './api/payments';
+
+export const CHANNEL_LABELS: Record<PaymentChannel, string> = {
+  cash: 'Cash',
+  bank: 'Bank transfer',
+  mobile_money: 'Mobile money',
+};
+
+const PAYMENT_STATUS_LABELS: Record<Payment['status'], string> = {
+  pending: 'Waiting for approval',
+  received_verifying: 'Received – being verified',
+  received: 'Received',
+  failed: 'Failed',
+};
+
+export function paymentStatusLabel({ status, reversedAt }: Pick<Payment, 'status' | 'reversedAt'>): string {
+  return reversedAt ? 'Reversed' : PAYMENT_STATUS_LABELS[status];
+}
+
+const ACCOUNT_STATUS_LABELS: Record<AccountSummary['status'], string> = {
+  active: 'Active',
+  defaulted: 'Defaulted',
+  closed: 'Closed',
+};
+
+export function accountStatusLabel(
+  account: Pick<AccountSummary, 'status' | 'awaitingPayout' | 'cancelled'>,
+): string {
+  if (account.cancelled) return 'Cancelled';
+  return account.awaitingPayout ? 'Awaiting payout' : ACCOUNT_STATUS_LABELS[account.status];
+}

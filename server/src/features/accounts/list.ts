@@ -1,0 +1,112 @@
+import {
+  type AccountFilter,
+  type AccountsQuery,
+  type AccountSummary,
+  type AccountTotals,
+  arrearsRangeOf,
+  type Day,
+  dueRangeOf,
+  listedFigureOf,
+  type Page,
+  parseAccountNo,
+} from '@lending/core';
+import { type Expression, expressionBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type PageKey, readPage } from '../../db/paging';
+import { inScope, type Scope } from '../../db/scope';
+import type { Db, Tables } from '../../db/tables';
+import { selectAccounts, summarizeAccounts } from './queries';
+
+type Selection = Pick<AccountsQuery, 'filter' | 'search' | 'clientId'>;
+type Matches = SelectQueryBuilder<Tables, 'accounts' | 'instalments', object>;
+
+const eb = expressionBuilder<Tables, 'accounts'>();
+const UNPAID = sql<number>`instalments."amountDue" - instalments."amountPaid"`;
+
+function matchesSearch(scope: Scope, search: string): Expression<SqlBool> {
+  const byNumber = eb
+    .selectFrom('accounts as named')
+    .select('named.number')
+    .where('named.number', '=', parseAccountNo(search) ?? 0);
+  return eb('accounts.number', 'in', byNumber);
+}
+
+function selectDue(db: Db, { from, to }: { from: Day; to: Day }): Matches {
+  // Instalments are a month apart, so no account appears twice. A cross join makes SQLite start from the dates.
+  return db
+    .selectFrom('instalments')
+    .crossJoin('accounts')
+    .whereRef('accounts.number', '=', 'instalments.accountNumber')
+    .where('instalments.dueDate', '>=', from)
+    .where('instalments.dueDate', '<=', to)
+    .whereRef('instalments.amountPaid', '<', 'instalments.amountDue');
+}
+
+/** The one definition of each list, from which both its pages and its totals are read. */
+function selectMatches(db: Db, scope: Scope, { filter, search, clientId }: Selection, today: Day): Matches {
+  const due = dueRangeOf(filter, today);
+  const arrears = arrearsRangeOf(filter, today);
+  let query = (due ? selectDue(db, due) : (db.selectFrom('accounts') as Matches)).where(
+    inScope(scope, 'accounts'),
+  );
+  if (arrears) query = query.where('accounts.oldestUnpaidDue', '<=', arrears.to);
+  if (arrears?.from) query = query.where('accounts.oldestUnpaidDue', '>=', arrears.from);
+  if (filter === 'open') query = query.where('accounts.status', '!=', 'closed');
+  if (filter === 'defaulted' || filter === 'closed')
+    query = query.where('accounts.status', '=', sql.lit(filter));
+  if (clientId) query = query.where('accounts.clientId', '=', clientId);
+  return search ? query.where(matchesSearch(scope, search)) : query;
+}
+
+function listedFigure(filter: AccountFilter, today: Day): Expression<number | null> {
+  const figure = listedFigureOf(filter);
+  if (figure === 'nextDueAmount') return UNPAID;
+  if (figure !== 'overdueAmount') return eb.ref('accounts.balance');
+  return eb
+    .selectFrom('instalments')
+    .select(({ fn }) => fn.sum<number>(UNPAID).as('overdue'))
+    .whereRef('instalments.accountNumber', '=', 'accounts.number')
+    .where('instalments.dueDate', '<', today)
+    .$asScalar();
+}
+
+/** How many accounts a list holds and what its rows add up to. Home's cards are these same figures. */
+export function accountTotals(
+  db: Db,
+  scope: Scope,
+  selection: Selection & { filter: Exclude<AccountFilter, 'open' | 'closed'> },
+  today: Day,
+): Promise<AccountTotals> {
+  return selectMatches(db, scope, selection, today)
+    .select(({ fn }) => [
+      fn.countAll<number>().as('count'),
+      sql<number>`coalesce(sum(${listedFigure(selection.filter, today)}), 0)`.as('amount'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Due lists run from the soonest, arrears from the longest overdue, and the rest from the newest account. */
+function orderOf(filter: AccountFilter | undefined, today: Day): [PageKey, 'asc' | 'desc'] {
+  if (dueRangeOf(filter, today))
+    return [{ 'instalments.dueDate': 'text', 'instalments.accountNumber': 'int' }, 'asc'];
+  if (arrearsRangeOf(filter, today))
+    return [{ 'accounts.oldestUnpaidDue': 'text', 'accounts.number': 'int' }, 'asc'];
+  return [{ 'accounts.number': 'int' }, 'desc'];
+}
+
+export async function listAccounts(
+  db: Db,
+  scope: Scope,
+  query: AccountsQuery,
+  today: Day,
+): Promise<Page<AccountSummary>> {
+  const [key, direction] = orderOf(query.filter, today);
+  const keys = selectMatches(db, scope, query, today)
+    .select('accounts.id')
+    .select(Object.keys(key).map((column) => db.dynamic.ref(column)));
+  const page = await readPage(keys, query, key, direction);
+  const ids = page.items.map(({ id }) => id);
+  const rows =
+    ids.length > 0 ? await selectAccounts(db, scope).where('accounts.id', 'in', ids).execute() : [];
+  rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return { items: await summarizeAccounts(db, scope, rows, today), nextCursor: page.nextCursor };
+}

@@ -1,0 +1,28 @@
+import { accountRoutes } from '@lending/core';
+import { todayOf } from '../../change';
+import { endpoint, type Endpoint } from '../../http/endpoint';
+import { narrowToBranch } from '../branches/queries';
+import { getAccount } from './detail';
+import { accountTotals, listAccounts } from './list';
+import { getStatement } from './statement';
+
+export const accountEndpoints: Endpoint[] = [
+  endpoint(accountRoutes.list, async (context, { caller, query }) => {
+    const { db, reader } = context.store;
+    const { filter, cursor, branchId } = query;
+    const today = todayOf(context, caller);
+    const scope = await narrowToBranch(db, caller.scope, branchId);
+    const totalled = !cursor && filter && filter !== 'open' && filter !== 'closed';
+    const [totals, page] = await Promise.all([
+      totalled ? accountTotals(reader, scope, { ...query, filter }, today) : null,
+      listAccounts(db, scope, query, today),
+    ]);
+    return { ...page, totals };
+  }),
+  endpoint(accountRoutes.get, (context, { caller, params }) =>
+    getAccount(context.store.db, caller, params.id, todayOf(context, caller)),
+  ),
+  endpoint(accountRoutes.statement, (context, { caller, params }) =>
+    getStatement(context.store.db, caller.scope, params.id, todayOf(context, caller)),
+  ),
+];

@@ -1,0 +1,21 @@
+import { Refusal } from '@lending/core';
+import { sql } from 'kysely';
+import type { Db } from '../../db/tables';
+
+const TABLES = ['refusedCash', 'payments', 'checks', 'payouts'] as const;
+
+/**
+ * The table that already holds a client-made uuid, in any organization. Refused cash comes first,
+ * because it keeps its row after a manager has made a payment of it.
+ */
+export async function findIdUse(db: Db, id: string): Promise<(typeof TABLES)[number] | undefined> {
+  const uses = TABLES.map(
+    (table) => sql`select ${sql.lit(table)} as name from ${sql.table(table)} where id = ${id}`,
+  );
+  const { rows } = await sql<{ name: string }>`${sql.join(uses, sql` union all `)}`.execute(db);
+  return TABLES.find((table) => rows.some(({ name }) => name === table));
+}
+
+export function idReused(): Refusal {
+  return new Refusal('id_reused', 'This id was already used for something else');
+}

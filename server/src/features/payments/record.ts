@@ -1,0 +1,133 @@
+import {
+  fieldRefusal,
+  found,
+  hasRole,
+  MANAGERS,
+  type Payment,
+  type RecordPaymentBody,
+  Refusal,
+  repaymentRefusal,
+  sum,
+} from '@lending/core';
+import type { Caller } from '../../caller';
+import { type Change, makeChange } from '../../change';
+import type { Context } from '../../context';
+import { wholeOrganization } from '../../db/scope';
+import type { Db } from '../../db/tables';
+import { unpaidFees } from '../checks/fees';
+import { lockAccount, type LockedAccount } from '../ledger/balance';
+import { type NewPayment, receivePayment } from '../ledger/payments';
+import { keepRefusedCash, repeatRefusal } from '../refused-cash/keep';
+import { findIdUse, idReused } from './id-use';
+import { getPayment, presentPayment, selectPayments } from './queries';
+import { checkReference } from './references';
+
+const OUT_OF_BRANCH = 'The account is not in a branch of the person who took the cash';
+
+async function recordersOf(
+  tx: Db,
+  caller: Caller,
+  takenBy = caller.id,
+): Promise<{ recordedBy: string; handedInBy: string | null }> {
+  if (takenBy === caller.id) return { recordedBy: caller.id, handedInBy: null };
+  if (!hasRole(caller.role, MANAGERS)) {
+    throw new Refusal('forbidden', "Only a manager can hand in someone else's cash");
+  }
+  const taker = await tx
+    .selectFrom('staff')
+    .select('id')
+    .where('id', '=', takenBy)
+    .where('orgId', '=', caller.scope.orgId)
+    .executeTakeFirst();
+  return { recordedBy: found(taker, 'Staff member').id, handedInBy: caller.id };
+}
+
+function worksAt({ scope }: Caller, { branchId }: LockedAccount): boolean {
+  return scope.branchIds?.includes(branchId) ?? true;
+}
+
+/** The first result again, provided that this really is the same payment. */
+async function repeatPayment(
+  tx: Db,
+  caller: Caller,
+  account: LockedAccount,
+  { id, channel, amount }: RecordPaymentBody,
+): Promise<Payment> {
+  const first = await selectPayments(tx, wholeOrganization(account.orgId))
+    .where('payments.id', '=', id)
+    .where('payments.accountId', '=', account.id)
+    .where('payments.source', '=', 'staff')
+    .executeTakeFirst();
+  if (!first || !(worksAt(caller, account) || first.recordedBy === caller.id)) throw idReused();
+  const payment = presentPayment(caller, first);
+  if (first.channel === channel && first.amount === amount) return payment;
+  throw new Refusal(
+    'id_reused',
+    `This payment was already saved as receipt ${payment.receiptNo}, with another amount or channel`,
+    { paymentId: id },
+  );
+}
+
+async function feesOf(
+  tx: Db,
+  account: LockedAccount,
+  checkIds: string[] = [],
+): Promise<Pick<NewPayment, 'feesIncluded' | 'feeCheckIds'>> {
+  if (checkIds.length === 0) return { feesIncluded: 0 };
+  const fees = (await unpaidFees(tx, account.clientId)).filter(({ id }) => checkIds.includes(id));
+  if (fees.length < new Set(checkIds).size) {
+    throw fieldRefusal('feeCheckIds', 'A check fee is no longer owed. Check the total again.', 'conflict');
+  }
+  return {
+    feesIncluded: sum(fees.map(({ fee }) => fee)),
+    feeCheckIds: JSON.stringify(fees.map(({ id }) => id)),
+  };
+}
+
+/** Returns a refusal, rather than throwing it, where the refused cash must be committed. */
+async function record(
+  change: Change,
+  caller: Caller,
+  accountId: string,
+  body: RecordPaymentBody,
+): Promise<Payment | Refusal> {
+  const { tx, today, organization } = change;
+  const { id, channel, amount, paidOn = today, recordedOffline = false } = body;
+  // Cash already taken must be kept even if the client or the officer has since changed branch.
+  const scope = recordedOffline ? wholeOrganization(organization.id) : caller.scope;
+  const account = await lockAccount(tx, scope, accountId);
+
+  const use = await findIdUse(tx, id);
+  if (use === 'payments') return repeatPayment(tx, caller, account, body);
+  if (use === 'refusedCash') return repeatRefusal(tx, account, body, worksAt(caller, account));
+  if (use) throw idReused();
+
+  const reference = body.reference ?? '';
+  const taken = { id, amount, paidOn, reference, ...(await recordersOf(tx, caller, body.takenBy)) };
+  if (!worksAt(caller, account)) return keepRefusedCash(change, account, taken, OUT_OF_BRANCH);
+  const refusal = repaymentRefusal(account, taken, { today, currency: organization.currency });
+  if (refusal && recordedOffline) return keepRefusedCash(change, account, taken, refusal.message);
+  if (refusal) throw refusal;
+
+  await receivePayment(change, account, {
+    ...taken,
+    ...(channel !== 'cash' && (await checkReference(tx, account, reference))),
+    ...(await feesOf(tx, account, body.feeCheckIds)),
+    channel,
+    source: 'staff',
+    charge: 0,
+    recordedOffline,
+  });
+  return getPayment(tx, caller, id);
+}
+
+export async function recordPayment(
+  context: Context,
+  caller: Caller,
+  accountId: string,
+  body: RecordPaymentBody,
+): Promise<Payment> {
+  const result = await makeChange(context, caller, (change) => record(change, caller, accountId, body));
+  if (result instanceof Refusal) throw result;
+  return result;
+}

@@ -1,0 +1,107 @@
+import {
+  fieldRefusal,
+  found,
+  type Page,
+  type PageQuery,
+  receiptNoOf,
+  referenceKeyOf,
+  type RepeatedReference,
+} from '@lending/core';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Caller } from '../../caller';
+import { makeChange } from '../../change';
+import type { Context } from '../../context';
+import { mapPage, readPage } from '../../db/paging';
+import type { Scope } from '../../db/scope';
+import type { Db, Row, Tables } from '../../db/tables';
+import { recordAudit } from '../audit/record';
+import { getPayment, type PaymentRow, presentPayment, selectPayments, type Viewer } from './queries';
+
+/** Refuses a reference that is live on this account, and notes one that is live on another. */
+export async function checkReference(
+  tx: Db,
+  account: Pick<Row<'accounts'>, 'id' | 'orgId'>,
+  reference: string,
+): Promise<Pick<Row<'payments'>, 'referenceKey' | 'repeatsPaymentId'>> {
+  const referenceKey = referenceKeyOf(reference);
+  const uses = await tx
+    .selectFrom('payments')
+    .select(['id', 'number', 'accountId'])
+    .where('referenceKey', '=', referenceKey)
+    .where('orgId', '=', account.orgId)
+    .where('reversedAt', 'is', null)
+    .execute();
+  const here = uses.find(({ accountId }) => accountId === account.id);
+  if (here) {
+    const message = `This reference is already on receipt ${receiptNoOf(here.number)}`;
+    throw fieldRefusal('reference', message, 'duplicate');
+  }
+  const [first] = uses.sort((a, b) => a.number - b.number);
+  return { referenceKey, repeatsPaymentId: first?.id ?? null };
+}
+
+/** Repeats that no manager has accepted, where the reference still counts more than once. */
+export function selectRepeatedReferences(
+  db: Db,
+  scope: Scope,
+): SelectQueryBuilder<Tables, 'payments' | 'accounts' | 'clients', PaymentRow & { firstId: string | null }> {
+  const earlierUses = db
+    .selectFrom('payments as earlier')
+    .select(({ fn }) => fn.min('earlier.id').as('id'))
+    .whereRef('earlier.referenceKey', '=', db.dynamic.ref('payments.referenceKey'))
+    .whereRef('earlier.orgId', '=', db.dynamic.ref('payments.orgId'))
+    .whereRef('earlier.number', '<', db.dynamic.ref('payments.number'))
+    .where('earlier.reversedAt', 'is', null);
+  return selectPayments(db, scope)
+    .select(earlierUses.as('firstId'))
+    .where('payments.orgId', '=', scope.orgId)
+    .where('payments.repeatsPaymentId', 'is not', null)
+    .where('payments.repeatAcceptedAt', 'is', null)
+    .where('payments.reversedAt', 'is', null)
+    .where(earlierUses, 'is not', null);
+}
+
+export async function listRepeatedReferences(
+  db: Db,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<RepeatedReference>> {
+  const repeats = selectRepeatedReferences(db, viewer.scope);
+  const page = await readPage(repeats, query, { 'payments.number': 'int' }, 'asc');
+  if (page.items.length === 0) return { items: [], nextCursor: null };
+  const firstIds = page.items.map(({ firstId }) => firstId);
+  const firsts = await selectPayments(db, viewer.scope).where('payments.id', 'in', firstIds).execute();
+  return mapPage(page, (row) => ({
+    id: row.id,
+    payment: presentPayment(viewer, row),
+    first: presentPayment(
+      viewer,
+      found(
+        firsts.find(({ id }) => id === row.firstId),
+        'Payment',
+      ),
+    ),
+  }));
+}
+
+export function acceptRepeatedReference(context: Context, caller: Caller, id: string): Promise<void> {
+  return makeChange(context, caller, async (change) => {
+    const { accountId, reference } = await getPayment(change.tx, caller, id);
+    const accepted = await change.tx
+      .updateTable('payments')
+      .set({ repeatAcceptedAt: change.now })
+      .where('id', '=', id)
+      .where('repeatsPaymentId', 'is not', null)
+      .where('repeatAcceptedAt', 'is', null)
+      .returning('id')
+      .executeTakeFirst();
+    if (!accepted) return;
+    await recordAudit(change, {
+      entity: 'payment',
+      entityId: id,
+      parentId: accountId,
+      action: 'repeated_reference_accepted',
+      after: { reference },
+    });
+  });
+}

@@ -1,0 +1,56 @@
+import { type RecordPaymentBody, Refusal } from '@lending/core';
+import type { Change } from '../../change';
+import type { Db, Row } from '../../db/tables';
+import { recordAudit } from '../audit/record';
+import { idReused } from '../payments/id-use';
+
+type Account = Pick<Row<'accounts'>, 'id' | 'orgId'>;
+type Taken = Pick<Row<'refusedCash'>, 'id' | 'amount' | 'paidOn' | 'reference' | 'recordedBy' | 'handedInBy'>;
+
+/** `resolved` tells the phone that it can stop showing the payment as needing attention. */
+function refusalOf(reason: string, resolved: boolean): Refusal {
+  const next = resolved ? 'A manager has dealt with it.' : 'It is saved for a manager to deal with.';
+  return new Refusal('refused_cash', `${reason}. ${next}`, { resolved });
+}
+
+/** Saves cash that was taken offline and cannot be posted. Returns the refusal to send after the commit. */
+export async function keepRefusedCash(
+  change: Change,
+  { id: accountId, orgId }: Account,
+  taken: Taken,
+  reason: string,
+): Promise<Refusal> {
+  await change.tx
+    .insertInto('refusedCash')
+    .values({ ...taken, orgId, accountId, reason, createdAt: change.now })
+    .execute();
+  await recordAudit(change, {
+    entity: 'refused_cash',
+    entityId: taken.id,
+    parentId: accountId,
+    action: 'refused',
+    reason,
+    after: { amount: taken.amount, paidOn: taken.paidOn, recordedBy: taken.recordedBy },
+  });
+  return refusalOf(reason, false);
+}
+
+/** The reason can name the balance, so it goes only to someone who sees the account. */
+export async function repeatRefusal(
+  tx: Db,
+  account: Account,
+  { id, channel, amount }: RecordPaymentBody,
+  seesAccount: boolean,
+): Promise<Refusal> {
+  const kept = await tx
+    .selectFrom('refusedCash')
+    .select(['amount', 'reason', 'resolution'])
+    .where('id', '=', id)
+    .where('accountId', '=', account.id)
+    .executeTakeFirst();
+  if (!kept || kept.amount !== amount || channel !== 'cash') return idReused();
+  return refusalOf(
+    seesAccount ? kept.reason : 'The account is not in your branches',
+    kept.resolution !== null,
+  );
+}

@@ -1,0 +1,45 @@
+import {
+  accountNoOf,
+  found,
+  type Page,
+  type PageQuery,
+  provisionalCodeOf,
+  type RefusedCash,
+} from '@lending/core';
+import type { SelectQueryBuilder } from 'kysely';
+import { mapPage, readPage } from '../../db/paging';
+import { inScope, type Scope } from '../../db/scope';
+import type { Db, Row, Tables } from '../../db/tables';
+
+type RefusedCashRow = Row<'refusedCash'> &
+  Pick<RefusedCash, 'clientId' | 'clientName' | 'balance' | 'recordedByName'> & { accountNumber: number };
+
+function selectRefusedCash(
+  db: Db,
+  scope: Scope,
+): SelectQueryBuilder<Tables, 'refusedCash' | 'accounts' | 'clients' | 'staff', RefusedCashRow> {
+  return db
+    .selectFrom('refusedCash')
+    .innerJoin('accounts', 'accounts.id', 'refusedCash.accountId')
+    .innerJoin('clients', 'clients.id', 'accounts.clientId')
+    .innerJoin('staff', 'staff.id', 'refusedCash.recordedBy')
+    .selectAll('refusedCash')
+    .select(['accounts.number as accountNumber', 'accounts.clientId', 'accounts.balance'])
+    .select(['clients.fullName as clientName', 'staff.name as recordedByName'])
+    .where('refusedCash.orgId', '=', scope.orgId)
+    .where(inScope(scope, 'accounts'));
+}
+
+function present(row: RefusedCashRow): RefusedCash {
+  return { ...row, provisionalCode: provisionalCodeOf(row.id), accountNo: accountNoOf(row.accountNumber) };
+}
+
+export async function getRefusedCash(db: Db, scope: Scope, id: string): Promise<RefusedCash> {
+  const row = await selectRefusedCash(db, scope).where('refusedCash.id', '=', id).executeTakeFirst();
+  return present(found(row, 'Refused cash'));
+}
+
+export async function listRefusedCash(db: Db, scope: Scope, page: PageQuery): Promise<Page<RefusedCash>> {
+  const unresolved = selectRefusedCash(db, scope).where('refusedCash.resolution', 'is', null);
+  return mapPage(await readPage(unresolved, page, { 'refusedCash.number': 'int' }, 'asc'), present);
+}
