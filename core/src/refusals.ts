@@ -12,6 +12,7 @@ export const REFUSAL_STATUS = {
   not_found: 404,
 
   conflict: 409,
+  choose_login: 409,
   duplicate: 409,
   id_reused: 409,
   overpayment: 409,

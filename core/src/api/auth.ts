@@ -1,17 +1,75 @@
 import { z } from 'zod';
 import { EVERYONE } from '../roles';
-import { emptyReply, idField, textField } from './fields';
+import { emptyReply, idField, idParams, pageOf, pageQuery, textField } from './fields';
 import { route } from './route';
 
-const typedPassword = z.string({ error: 'Enter your password' }).min(1, 'Enter your password').max(128);
-const identifierField = textField('your phone number or e-mail', { max: 254 });
-const codeField = z
+export const RESEND_AFTER_SECONDS = 60;
+export const SETUP_CODE_HOURS = 72;
+export const NATIONAL_ID_END_LENGTH = 4;
+
+const MAX_PASSWORD_LENGTH = 128;
+const TOO_LONG = `Use at most ${MAX_PASSWORD_LENGTH} characters`;
+
+export const passwordField = z
+  .string({ error: 'Enter your password' })
+  .min(1, 'Enter your password')
+  .max(1024, TOO_LONG);
+
+// Counted as a person counts them: an emoji is one character.
+export const newPasswordField = z
+  .string({ error: 'Enter a password' })
+  .refine((text) => [...text].length >= 8, 'Use at least 8 characters')
+  .refine((text) => [...text].length <= MAX_PASSWORD_LENGTH, TOO_LONG);
+
+const withoutSeparators = (text: string): string => text.replace(/[\s\p{Pd}]/gu, '');
+
+export const securityCodeField = z
   .string({ error: 'Enter the code' })
-  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .overwrite(withoutSeparators)
   .regex(/^\d{6}$/, 'Enter the 6 digits from the SMS');
 
-const challengeSchema = z.object({ challengeId: z.string() });
-const signedInSchema = z.object({ token: z.string(), role: z.enum(EVERYONE) });
+export const challengeIdField = textField('the challenge', { max: 100 });
+const identifierField = textField('your phone number or e-mail', { max: 254 });
+
+export const challengeSchema = z.object({
+  challengeId: z.string(),
+  /** The last digits of the number that the code went to. */
+  phoneEnd: z.string(),
+  forStaff: z.boolean(),
+});
+export type Challenge = z.output<typeof challengeSchema>;
+
+export const signedInSchema = z.object({ token: z.string(), role: z.enum(EVERYONE), expiresAt: z.string() });
+export type SignedIn = z.output<typeof signedInSchema>;
+
+/** One of the `logins` in a `choose_login` refusal. */
+export interface LoginChoice {
+  id: string;
+  name: string;
+  organizationName: string;
+  role: SignedIn['role'];
+}
+
+export const setupCodeSchema = z.object({ setupCode: z.string(), expiresAt: z.string() });
+export type SetupCode = z.output<typeof setupCodeSchema>;
+
+export const endedSessionsSchema = z.object({ ended: z.int() });
+
+const deviceSchema = z.object({
+  id: z.string(),
+  device: z.string(),
+  current: z.boolean(),
+  createdAt: z.string(),
+  lastSeenAt: z.string(),
+  expiresAt: z.string(),
+});
+export type Device = z.output<typeof deviceSchema>;
+
+const answerFields = {
+  challengeId: challengeIdField,
+  code: securityCodeField,
+  keepSignedIn: z.boolean().optional(),
+};
 
 export const authRoutes = {
   signIn: route({
@@ -19,20 +77,47 @@ export const authRoutes = {
     path: '/auth/sign-in',
     summary: 'Check a password and send a security code by SMS',
     roles: 'public',
-    body: z.object({ identifier: identifierField, password: typedPassword }),
+    body: z.object({ identifier: identifierField, password: passwordField }),
     reply: challengeSchema,
   }),
   verifyCode: route({
     method: 'POST',
     path: '/auth/verify-code',
-    summary: 'Exchange the security code for a session',
+    summary:
+      'Exchange the security code for a session. Where the password fits several logins, a 409 lists them',
     roles: 'public',
     body: z.object({
-      challengeId: textField('the challenge', { max: 100 }),
-      code: codeField,
-      keepSignedIn: z.boolean().optional(),
+      ...answerFields,
       loginId: idField.optional(),
+      nationalIdEnd: textField('the end of your national ID', { min: 0, max: 40 }).optional(),
     }),
+    reply: signedInSchema,
+  }),
+  resendCode: route({
+    method: 'POST',
+    path: '/auth/resend-code',
+    summary: 'Send a new security code in place of the last one',
+    roles: 'public',
+    body: z.object({ challengeId: challengeIdField }),
+    reply: emptyReply,
+  }),
+  activate: route({
+    method: 'POST',
+    path: '/auth/activate',
+    summary: 'Check a setup code and send a security code by SMS, for a first or a forgotten password',
+    roles: 'public',
+    body: z.object({
+      identifier: identifierField,
+      setupCode: textField('your setup code', { max: 40 }).overwrite(withoutSeparators),
+    }),
+    reply: challengeSchema,
+  }),
+  setPassword: route({
+    method: 'POST',
+    path: '/auth/set-password',
+    summary: 'Choose a password with the security code, and sign in',
+    roles: 'public',
+    body: z.object({ ...answerFields, password: newPasswordField }),
     reply: signedInSchema,
   }),
   confirmPassword: route({
@@ -40,7 +125,15 @@ export const authRoutes = {
     path: '/auth/confirm-password',
     summary: 'Enter the password again before a sensitive action',
     roles: EVERYONE,
-    body: z.object({ password: typedPassword }),
+    body: z.object({ password: passwordField }),
+    reply: emptyReply,
+  }),
+  changePassword: route({
+    method: 'POST',
+    path: '/auth/change-password',
+    summary: 'Change the password and end every other session',
+    roles: EVERYONE,
+    body: z.object({ currentPassword: passwordField, newPassword: newPasswordField }),
     reply: emptyReply,
   }),
   signOut: route({
@@ -48,6 +141,22 @@ export const authRoutes = {
     path: '/auth/sign-out',
     summary: 'End this session',
     roles: EVERYONE,
+    reply: emptyReply,
+  }),
+  devices: route({
+    method: 'GET',
+    path: '/auth/sessions',
+    summary: 'Where the caller is signed in',
+    roles: EVERYONE,
+    query: pageQuery,
+    reply: pageOf(deviceSchema),
+  }),
+  signOutDevice: route({
+    method: 'DELETE',
+    path: '/auth/sessions/:id',
+    summary: "End one of the caller's own sessions",
+    roles: EVERYONE,
+    params: idParams,
     reply: emptyReply,
   }),
 };

@@ -5,12 +5,16 @@ import type { Db } from '../../db/tables';
 import { hashSecret, newId, newSecret } from '../../ids';
 import { ORGANIZATION_COLUMNS } from '../organization/queries';
 
-const IDLE_MS = 30 * MINUTE_MS;
+export const IDLE_MS = 30 * MINUTE_MS;
 const LIFE_MS = 12 * HOUR_MS;
 const KEPT_LIFE_MS = 7 * DAY_MS;
 const RECENT_PASSWORD_MS = 15 * MINUTE_MS;
 // Noting every request would double the writes.
 const SEEN_STEP_MS = MINUTE_MS;
+
+export function sessionEnd(now: string, keepSignedIn: boolean): string {
+  return new Date(Date.parse(now) + (keepSignedIn ? KEPT_LIFE_MS : LIFE_MS)).toISOString();
+}
 
 /** Returns the token, which is stored only as a hash. */
 export async function openSession(
@@ -19,7 +23,6 @@ export async function openSession(
   now: string,
 ): Promise<string> {
   const token = newSecret();
-  const expiresAt = new Date(Date.parse(now) + (session.keepSignedIn ? KEPT_LIFE_MS : LIFE_MS)).toISOString();
   await tx
     .insertInto('sessions')
     .values({
@@ -29,10 +32,21 @@ export async function openSession(
       createdAt: now,
       lastSeenAt: now,
       passwordEnteredAt: now,
-      expiresAt,
+      expiresAt: sessionEnd(now, session.keepSignedIn),
     })
     .execute();
   return token;
+}
+
+/** Returns how many there were. */
+export async function endSessions(tx: Db, loginId: string, exceptSessionId = ''): Promise<number> {
+  const ended = await tx
+    .deleteFrom('sessions')
+    .where('loginId', '=', loginId)
+    .where('id', '!=', exceptSessionId)
+    .returning('id')
+    .execute();
+  return ended.length;
 }
 
 /** Reads the person's role and branches afresh, so that a change applies at their next request. */

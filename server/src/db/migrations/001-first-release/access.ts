@@ -7,7 +7,26 @@ export async function createAccessTables({ table, index }: Ddl): Promise<void> {
     staffId: 'text? unique references staff (id)',
     clientId: 'text? unique references clients (id)',
     passwordHash: 'text?',
+    setupCodeHash: 'text?',
+    setupCodeExpiresAt: 'text?',
   });
+  await table('lockouts', {
+    subject: 'text primary key',
+    failures: 'int',
+    lockedUntil: 'text?',
+    createdAt: 'text',
+  });
+  await table('challenges', {
+    idHash: 'text primary key',
+    purpose: 'text',
+    phone: 'text',
+    stamps: 'text',
+    codeHash: 'text',
+    codesSent: 'int',
+    sentAt: 'text',
+    createdAt: 'text',
+  });
+  await index('challenges', ['phone', 'sentAt']);
   await table('sessions', {
     id: 'text primary key',
     tokenHash: 'text unique',

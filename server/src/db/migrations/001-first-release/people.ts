@@ -46,6 +46,7 @@ export async function createPeopleTables({ table, index }: Ddl): Promise<void> {
   });
   await index('staff', ['orgId']);
   await index('staff', ['phone']);
+  await index('staff', ['email'], { where: 'email is not null' });
 
   await table('clients', {
     number: 'serial',

@@ -17,6 +17,9 @@ export async function createRecordTables({ table, index, appendOnly }: Ddl): Pro
   });
   await index('audit', ['entityId']);
   await index('audit', ['parentId'], { where: '"parentId" is not null' });
+  await index('audit', ['orgId', 'at', 'number']);
+  await index('audit', ['orgId', 'entity', 'at', 'number']);
+  await index('audit', ['actorId', 'at', 'number'], { where: '"actorId" is not null' });
   await appendOnly('audit');
 
   await table('sms', {
