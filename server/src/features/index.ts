@@ -3,6 +3,7 @@ import { accountEndpoints } from './accounts/routes';
 import { defaultEndpoints } from './defaults/routes';
 import { paymentEndpoints } from './payments/routes';
 import { refusedCashEndpoints } from './refused-cash/routes';
+import { authEndpoints } from './auth/routes';
 import { branchEndpoints } from './branches/routes';
 import { collectionEndpoints } from './collections/routes';
 import { organizationEndpoints } from './organization/routes';
@@ -18,6 +19,7 @@ import { smsEndpoints } from './sms/routes';
 /** Every route that the server answers. */
 export const endpoints: Endpoint[] = [
   ...transferEndpoints,
+  ...authEndpoints,
   ...branchEndpoints,
   ...accountEndpoints,
   ...paymentEndpoints,

@@ -80,16 +80,23 @@ export async function startChallenge(
 ): Promise<Challenge> {
   const challengeId = newSecret();
   const codeHash = await sendSecurityCode(attempt, logins[0], { challengeId, phone, purpose });
-  const stamps = JSON.stringify(Object.fromEntries(logins.map((login) => [login.id, stampOf(login, purpose)])));
+  const stamps = JSON.stringify(
+    Object.fromEntries(logins.map((login) => [login.id, stampOf(login, purpose)])),
+  );
   const times = { sentAt: attempt.now, createdAt: attempt.now };
   await attempt.tx
     .insertInto('challenges')
     .values({ idHash: hashSecret(challengeId), purpose, phone, stamps, codeHash, codesSent: 1, ...times })
     .execute();
-  return { challengeId, phoneEnd: phone.slice(-3), forStaff: logins.every(({ role }) => role !== 'customer') };
+  return {
+    challengeId,
+    phoneEnd: phone.slice(-3),
+    forStaff: logins.every(({ role }) => role !== 'customer'),
+  };
 }
 
-const ended = (): Refusal => incorrectDetails({ fields: { code: 'This took too long. Go back and start again.' } });
+const ended = (): Refusal =>
+  incorrectDetails({ fields: { code: 'This took too long. Go back and start again.' } });
 
 async function holdChallenge(attempt: Attempt, challengeId: string): Promise<OpenChallenge> {
   const { tx, now } = attempt;
@@ -126,7 +133,9 @@ export async function answerChallenge(
     throw incorrectDetails({ fields: { code: 'This code is too old. Ask for a new one.' } });
   }
   if (row.codeHash === hashCode(challengeId, code)) return challenge;
-  return countFailure(attempt, counters, logins, { code: 'Incorrect details. Check the code in the newest SMS.' });
+  return countFailure(attempt, counters, logins, {
+    code: 'Incorrect details. Check the code in the newest SMS.',
+  });
 }
 
 export async function closeChallenge({ tx }: Attempt, { row }: OpenChallenge): Promise<void> {
@@ -138,7 +147,11 @@ export function resendCode(context: Context, challengeId: string): Promise<void>
     const { row, logins } = await holdChallenge(attempt, challengeId);
     const retryAt = shiftedBy(row.sentAt, RESEND_AFTER_SECONDS * 1000);
     if (retryAt > attempt.now) {
-      throw new Refusal('too_fast', 'Wait a minute before asking for another code.', retryDetails(retryAt, attempt.now));
+      throw new Refusal(
+        'too_fast',
+        'Wait a minute before asking for another code.',
+        retryDetails(retryAt, attempt.now),
+      );
     }
     const codeHash = await sendSecurityCode(attempt, logins[0], { ...row, challengeId });
     await attempt.tx

@@ -8,8 +8,21 @@ import { auditPerson } from './logins';
 import { IDLE_MS } from './sessions';
 
 // The first match wins: Edge also calls itself Chrome, Chrome calls itself Safari, and Android is Linux.
-const PROGRAMS = { App: /okhttp|CFNetwork/, Edge: /Edg/, Opera: /OPR/, Firefox: /Firefox|FxiOS/, Chrome: /Chrome|CriOS/, Safari: /Safari/ };
-const SYSTEMS = { Android: /Android|okhttp/, 'iPhone or iPad': /iPhone|iPad|CFNetwork/, Windows: /Windows/, Mac: /Mac OS/, Linux: /Linux|CrOS/ };
+const PROGRAMS = {
+  App: /okhttp|CFNetwork/,
+  Edge: /Edg/,
+  Opera: /OPR/,
+  Firefox: /Firefox|FxiOS/,
+  Chrome: /Chrome|CriOS/,
+  Safari: /Safari/,
+};
+const SYSTEMS = {
+  Android: /Android|okhttp/,
+  'iPhone or iPad': /iPhone|iPad|CFNetwork/,
+  Windows: /Windows/,
+  Mac: /Mac OS/,
+  Linux: /Linux|CrOS/,
+};
 
 /** "Chrome on Android" */
 export function nameDevice(userAgent = ''): string {
@@ -19,7 +32,11 @@ export function nameDevice(userAgent = ''): string {
   return names.join(' on ') || 'Unknown device';
 }
 
-export async function listDevices({ store, clock }: Context, caller: Caller, page: PageQuery): Promise<Page<Device>> {
+export async function listDevices(
+  { store, clock }: Context,
+  caller: Caller,
+  page: PageQuery,
+): Promise<Page<Device>> {
   const now = clock.now().toISOString();
   const live = store.db
     .selectFrom('sessions')

@@ -49,7 +49,11 @@ async function checkSecret(
 }
 
 export function checkPassword(context: Context, identifier: string, password: string): Promise<Challenge> {
-  return checkSecret(context, 'sign_in', { identifier, secret: password, storedHash: (login) => login.passwordHash });
+  return checkSecret(context, 'sign_in', {
+    identifier,
+    secret: password,
+    storedHash: (login) => login.passwordHash,
+  });
 }
 
 export function checkSetupCode(context: Context, identifier: string, setupCode: string): Promise<Challenge> {

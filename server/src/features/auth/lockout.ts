@@ -16,7 +16,9 @@ export async function holdCounters({ tx, now }: Attempt, subjects: string[]): Pr
   const rows = await tx
     .insertInto('lockouts')
     .values([...subjects].sort().map((subject) => ({ subject, failures: 0, createdAt: now })))
-    .onConflict((conflict) => conflict.column('subject').doUpdateSet((eb) => ({ failures: eb.ref('lockouts.failures') })))
+    .onConflict((conflict) =>
+      conflict.column('subject').doUpdateSet((eb) => ({ failures: eb.ref('lockouts.failures') })),
+    )
     .returning(['subject', 'failures', 'lockedUntil'])
     .execute();
   return rows.map((row) =>
@@ -50,11 +52,16 @@ export async function countFailure(
   for (const counter of counters.filter(({ lockedUntil }) => !lockedUntil)) {
     const failures = counter.failures + 1;
     const lockedUntil = failures >= MAX_FAILURES ? shiftedBy(now, LOCK_MS) : null;
-    await tx.updateTable('lockouts').set({ failures, lockedUntil }).where('subject', '=', counter.subject).execute();
+    await tx
+      .updateTable('lockouts')
+      .set({ failures, lockedUntil })
+      .where('subject', '=', counter.subject)
+      .execute();
     if (!lockedUntil) continue;
     retry = retryDetails(lockedUntil, now);
     const login = logins.find(({ id }) => id === counter.subject);
-    if (login) await auditPerson(attempt.changeBy(login, { kind: 'system', id: null }), login.person, 'locked');
+    if (login)
+      await auditPerson(attempt.changeBy(login, { kind: 'system', id: null }), login.person, 'locked');
   }
   return lockRefusal(counters, now) ?? incorrectDetails({ ...retry, ...(fields && { fields }) });
 }

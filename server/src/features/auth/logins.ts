@@ -13,7 +13,10 @@ export interface Person {
   id: string;
 }
 
-export interface Login extends Pick<Row<'logins'>, 'id' | 'passwordHash' | 'setupCodeHash' | 'setupCodeExpiresAt'> {
+export interface Login extends Pick<
+  Row<'logins'>,
+  'id' | 'passwordHash' | 'setupCodeHash' | 'setupCodeExpiresAt'
+> {
   organization: Organization;
   person: Person;
   role: Role;
@@ -26,7 +29,10 @@ export interface Login extends Pick<Row<'logins'>, 'id' | 'passwordHash' | 'setu
 const ownerColumn = ({ kind }: Person): 'staffId' | 'clientId' => (kind === 'staff' ? 'staffId' : 'clientId');
 
 /** A deactivated staff member's login is left out, so that it behaves like one that never existed. */
-async function selectLogins(db: Db, filter: ExpressionOrFactory<Tables, 'logins', SqlBool>): Promise<Login[]> {
+async function selectLogins(
+  db: Db,
+  filter: ExpressionOrFactory<Tables, 'logins', SqlBool>,
+): Promise<Login[]> {
   const rows = await db
     .selectFrom('logins')
     .where(filter)
@@ -65,7 +71,11 @@ export async function findLoginOf(db: Db, person: Person): Promise<Login | undef
 /** Returns the id of the person's login, making one with no password where they have none. */
 export async function ensureLogin({ tx, organization }: Change, person: Person): Promise<string> {
   const column = ownerColumn(person);
-  const existing = await tx.selectFrom('logins').select('id').where(column, '=', person.id).executeTakeFirst();
+  const existing = await tx
+    .selectFrom('logins')
+    .select('id')
+    .where(column, '=', person.id)
+    .executeTakeFirst();
   if (existing) return existing.id;
   const id = newId();
   await tx

@@ -46,7 +46,10 @@ export async function changePassword(
   await requireUncommon(newPassword, 'newPassword');
   requireImpersonal(newPassword, factsOf(await loginOf(context.store.db, caller)), 'newPassword');
   const passwordHash = await hashPassword(newPassword);
-  await withOwnPassword(context, caller, { password: currentPassword, field: 'currentPassword' }, (attempt, login) =>
-    replacePassword(attempt, login, passwordHash, caller.sessionId),
+  await withOwnPassword(
+    context,
+    caller,
+    { password: currentPassword, field: 'currentPassword' },
+    (attempt, login) => replacePassword(attempt, login, passwordHash, caller.sessionId),
   );
 }

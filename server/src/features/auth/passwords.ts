@@ -30,7 +30,8 @@ const lettersAndDigits = (text: string): string => foldText(text).replace(/[^\p{
 export function requireImpersonal(password: string, facts: (string | null)[], field = 'password'): void {
   const bare = lettersAndDigits(password);
   const dialled = /^0?(\d{7,})$/.exec(bare)?.[1];
-  const isFact = (fact: string): boolean => lettersAndDigits(fact) === bare || (!!dialled && fact.endsWith(dialled));
+  const isFact = (fact: string): boolean =>
+    lettersAndDigits(fact) === bare || (!!dialled && fact.endsWith(dialled));
   if (bare && facts.some((fact) => fact && isFact(fact))) {
     throw fieldRefusal(field, 'Others know your name, phone and ID. Choose a password that only you know.');
   }

@@ -14,15 +14,23 @@ export const authEndpoints: Endpoint[] = [
     verifyCode(context, body, nameDevice(http.request.headers['user-agent'])),
   ),
   endpoint(authRoutes.resendCode, (context, { body }) => resendCode(context, body.challengeId).then(nothing)),
-  endpoint(authRoutes.activate, (context, { body }) => checkSetupCode(context, body.identifier, body.setupCode)),
+  endpoint(authRoutes.activate, (context, { body }) =>
+    checkSetupCode(context, body.identifier, body.setupCode),
+  ),
   endpoint(authRoutes.setPassword, (context, { body, http }) =>
     setPassword(context, body, nameDevice(http.request.headers['user-agent'])),
   ),
   endpoint(authRoutes.confirmPassword, (context, { caller, body }) =>
     withOwnPassword(context, caller, body, async () => nothing()),
   ),
-  endpoint(authRoutes.changePassword, (context, { caller, body }) => changePassword(context, caller, body).then(nothing)),
-  endpoint(authRoutes.signOut, (context, { caller }) => signOut(context, caller, caller.sessionId).then(nothing)),
+  endpoint(authRoutes.changePassword, (context, { caller, body }) =>
+    changePassword(context, caller, body).then(nothing),
+  ),
+  endpoint(authRoutes.signOut, (context, { caller }) =>
+    signOut(context, caller, caller.sessionId).then(nothing),
+  ),
   endpoint(authRoutes.devices, (context, { caller, query }) => listDevices(context, caller, query)),
-  endpoint(authRoutes.signOutDevice, (context, { caller, params }) => signOut(context, caller, params.id).then(nothing)),
+  endpoint(authRoutes.signOutDevice, (context, { caller, params }) =>
+    signOut(context, caller, params.id).then(nothing),
+  ),
 ];

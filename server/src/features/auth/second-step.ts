@@ -32,9 +32,12 @@ async function completeSignIn(
 }
 
 function askToChoose(logins: Login[]): Refusal {
-  const choices = logins.map(
-    ({ id, name, role, organization }): LoginChoice => ({ id, name, role, organizationName: organization.name }),
-  );
+  const choices = logins.map(({ id, name, role, organization }): LoginChoice => ({
+    id,
+    name,
+    role,
+    organizationName: organization.name,
+  }));
   return new Refusal('choose_login', 'Choose who is signing in', { logins: choices });
 }
 
@@ -54,7 +57,10 @@ async function chooseLogin(
 
   const typed = normalizeNationalId(nationalIdEnd);
   if (typed.length < Math.min(NATIONAL_ID_END_LENGTH, login.nationalId.length)) {
-    return fieldRefusal('nationalIdEnd', `Enter the last ${NATIONAL_ID_END_LENGTH} characters of your national ID`);
+    return fieldRefusal(
+      'nationalIdEnd',
+      `Enter the last ${NATIONAL_ID_END_LENGTH} characters of your national ID`,
+    );
   }
   if (login.nationalId.endsWith(typed)) return login;
   return countFailure(attempt, own, logins, { nationalIdEnd: 'Incorrect details' });
