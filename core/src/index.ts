@@ -31,3 +31,4 @@ export * from './api/payments';
 export * from './api/refused-cash';
 export * from './labels';
 export * from './repayment';
+export * from './search';

@@ -1,8 +1,9 @@
-/** Lower case, without accents or stray spaces: the form in which names are searched. */
+/** Lower case, without accents, curly apostrophes or stray spaces: the form in which names are searched. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’ʼ`]/g, "'")
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .trim();

@@ -55,13 +55,16 @@ export function birthDateProblem(dob: Day, today: Day): string | null {
   return dob > today ? 'A date of birth cannot be in the future' : null;
 }
 
+const clientsQuery = pageQuery.extend({ search: searchField, branchId: idField.optional() });
+export type ClientsQuery = z.output<typeof clientsQuery>;
+
 export const clientRoutes = {
   list: route({
     method: 'GET',
     path: '/clients',
     summary: 'Clients by name. `search` takes any part of a name, phone number or national ID',
     roles: STAFF,
-    query: pageQuery.extend({ search: searchField, branchId: idField.optional() }),
+    query: clientsQuery,
     reply: pageOf(clientSchema),
   }),
   create: route({

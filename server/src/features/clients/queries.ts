@@ -1,8 +1,12 @@
-import { found, type Page, type PageQuery } from '@lending/core';
+import { type ClientsQuery, found, type Page } from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
+import type { Caller } from '../../caller';
 import { readPage } from '../../db/paging';
 import { inScope, type Scope } from '../../db/scope';
+import { clientMatches } from '../../db/search';
+import type { Store } from '../../db/store';
 import type { Db, Row, Tables } from '../../db/tables';
+import { narrowToBranch } from '../branches/queries';
 
 function selectClients(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'clients', Row<'clients'>> {
   return db.selectFrom('clients').selectAll().where(inScope(scope, 'clients'));
@@ -24,6 +28,17 @@ export async function lockClient(tx: Db, scope: Scope, id: string): Promise<Row<
   );
 }
 
-export function listClients(db: Db, scope: Scope, page: PageQuery): Promise<Page<Row<'clients'>>> {
-  return readPage(selectClients(db, scope), page, { searchName: 'text', number: 'int' }, 'asc');
+export async function listClients(
+  store: Store,
+  caller: Caller,
+  query: ClientsQuery,
+): Promise<Page<Row<'clients'>>> {
+  const scope = await narrowToBranch(store.db, caller.scope, query.branchId);
+  const matches = await clientMatches(store, query.search, caller.organization.country);
+  return readPage(
+    selectClients(store.db, scope).where(matches),
+    query,
+    { searchName: 'text', number: 'int' },
+    'asc',
+  );
 }

@@ -1,13 +1,10 @@
 import { clientRoutes } from '@lending/core';
 import { endpoint, type Endpoint } from '../../http/endpoint';
-import { narrowToBranch } from '../branches/queries';
 import { getClient, listClients } from './queries';
 import { registerClient } from './register';
 
 export const clientEndpoints: Endpoint[] = [
-  endpoint(clientRoutes.list, async ({ store }, { caller, query }) =>
-    listClients(store.db, await narrowToBranch(store.db, caller.scope, query.branchId), query),
-  ),
+  endpoint(clientRoutes.list, ({ store }, { caller, query }) => listClients(store, caller, query)),
   endpoint(clientRoutes.create, (context, { caller, body }) => registerClient(context, caller, body)),
   endpoint(clientRoutes.get, ({ store }, { caller, params }) => getClient(store.db, caller.scope, params.id)),
 ];

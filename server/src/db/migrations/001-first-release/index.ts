@@ -7,9 +7,11 @@ import { createPayoutTables } from './payouts';
 import { createPeopleTables } from './people';
 import { createRecordTables } from './records';
 import { createTransferTables } from './transfers';
+import { createSearchIndex } from './search';
 
 export async function firstRelease(ddl: Ddl): Promise<void> {
   await createPeopleTables(ddl);
+  await createSearchIndex(ddl);
   await createAccessTables(ddl);
   await createLendingTables(ddl);
   await createPayoutTables(ddl);

@@ -67,8 +67,9 @@ export async function createPeopleTables({ table, index }: Ddl): Promise<void> {
     createdAt: 'text',
   });
   await index('clients', ['orgId', 'nationalId'], { unique: true });
-  await index('clients', ['orgId', 'searchName', 'number']);
-  await index('clients', ['branchId', 'searchName', 'number']);
+  // With the phone and national ID, a search that walks the list in order reads only the index.
+  await index('clients', ['orgId', 'searchName', 'number', 'phone', 'nationalId']);
+  await index('clients', ['branchId', 'searchName', 'number', 'phone', 'nationalId']);
   await index('clients', ['phone']);
   await index('clients', ['email'], { where: 'email is not null' });
 }
