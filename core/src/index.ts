@@ -32,3 +32,8 @@ export * from './api/refused-cash';
 export * from './labels';
 export * from './repayment';
 export * from './search';
+export * from './checkout';
+export * from './api/checkout';
+export * from './api/payment-requests';
+export * from './api/held-money';
+export * from './api/stuck-payments';

@@ -15,9 +15,15 @@ import { meEndpoints } from './me/routes';
 import { payoutEndpoints } from './payouts/routes';
 import { transferEndpoints } from './transfers/routes';
 import { smsEndpoints } from './sms/routes';
+import { checkoutEndpoints } from './checkout/routes';
+import { paymentRequestEndpoints } from './payment-requests/routes';
+import { heldMoneyEndpoints } from './held-money/routes';
 
 /** Every route that the server answers. */
 export const endpoints: Endpoint[] = [
+  ...heldMoneyEndpoints,
+  ...paymentRequestEndpoints,
+  ...checkoutEndpoints,
   ...transferEndpoints,
   ...authEndpoints,
   ...branchEndpoints,

@@ -25,7 +25,7 @@ export type NewTransfer = Movement & {
 };
 
 /** The request that saved a transfer makes the first call. The job steps in only if that never happens. */
-const HEAD_START_MS = 5000;
+const HEAD_START_MS = 4000;
 
 /** Call it in the transaction that saves the record, and `sendTransfer` once that has committed. */
 export async function saveTransfer(change: Change, { party, ...transfer }: NewTransfer): Promise<void> {

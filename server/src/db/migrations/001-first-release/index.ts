@@ -8,6 +8,7 @@ import { createPeopleTables } from './people';
 import { createRecordTables } from './records';
 import { createTransferTables } from './transfers';
 import { createSearchIndex } from './search';
+import { createCheckoutTables } from './checkout';
 
 export async function firstRelease(ddl: Ddl): Promise<void> {
   await createPeopleTables(ddl);
@@ -18,5 +19,6 @@ export async function firstRelease(ddl: Ddl): Promise<void> {
   await createMoneyTables(ddl);
   await createCashTables(ddl);
   await createTransferTables(ddl);
+  await createCheckoutTables(ddl);
   await createRecordTables(ddl);
 }

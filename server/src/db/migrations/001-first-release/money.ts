@@ -72,4 +72,5 @@ export async function createMoneyTables({ table, index, appendOnly }: Ddl): Prom
     createdAt: 'text',
   });
   await index('heldMoney', ['clientId']);
+  await index('heldMoney', ['orgId', 'number'], { where: 'amount > 0 or "owedByClient" > 0' });
 }

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { EVERYONE } from '../roles';
+import { amountField, idField, optionalTextField } from './fields';
+import { paymentSchema } from './payments';
+import { route } from './route';
+
+export const checkoutQuoteSchema = z.object({
+  quoteId: z.string(),
+  accountId: z.string(),
+  /** The wallet that will get the prompt. */
+  phone: z.string(),
+  amount: z.int(),
+  fees: z.array(z.object({ id: z.string(), kind: z.enum(['credit', 'id']), day: z.string(), fee: z.int() })),
+  feesIncluded: z.int(),
+  charge: z.int(),
+  /** Exactly what the prompt asks for. */
+  total: z.int(),
+  balanceAfter: z.int(),
+  /** The part of `amount` above the balance, where the provider cannot move the exact figure. It becomes held money. */
+  roundedOver: z.int(),
+  expiresAt: z.string(),
+  /** A prompt that the client has yet to answer. While there is one, confirming is refused. */
+  openPaymentId: z.string().nullable(),
+});
+export type CheckoutQuote = z.output<typeof checkoutQuoteSchema>;
+
+const quoteBody = z.object({
+  accountId: idField,
+  /** Left out, it is everything due up to today, or else the rest of the next instalment. */
+  amount: amountField.optional(),
+  /** Another wallet. Only a customer may name one. */
+  phone: optionalTextField(30),
+});
+export type QuoteBody = z.output<typeof quoteBody>;
+
+const confirmBody = z.object({
+  id: idField,
+  quoteId: idField,
+  /** What the customer was shown. */
+  total: z.int({ error: 'Give the total that was shown' }),
+});
+export type ConfirmBody = z.output<typeof confirmBody>;
+
+export const checkoutRoutes = {
+  quote: route({
+    method: 'POST',
+    path: '/checkout/quote',
+    summary: 'What a mobile money payment would cost, with check fees and the charge',
+    roles: EVERYONE,
+    body: quoteBody,
+    reply: checkoutQuoteSchema,
+  }),
+  confirm: route({
+    method: 'POST',
+    path: '/checkout/confirm',
+    summary:
+      'Send the prompt. A 409 `quote_changed` carries the new `quote`, and `prompt_open` the earlier `paymentId`',
+    roles: EVERYONE,
+    body: confirmBody,
+    reply: paymentSchema,
+  }),
+};
