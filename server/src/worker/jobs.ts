@@ -1,13 +1,8 @@
-import { smsJob } from '../features/sms/delivery';
+import { reminderJob } from '../features/reminders/job';
+import { securitySmsJob, smsJob } from '../features/sms/delivery';
 import { transferJob } from '../features/transfers/job';
 import { reversalSweepJob } from '../features/transfers/sweep';
 import type { Job } from './job';
 
-/** In the order in which one feeds the next: everything may queue an SMS, so that job is last. */
-export const jobs: Job[] = [transferJob, reversalSweepJob, smsJob];
-import { reminderJob } from '../features/reminders/job';
-import { securitySmsJob, smsJob } from '../features/sms/delivery';
-import type { Job } from './job';
-
 /** In the order in which one feeds the next: everything may queue an SMS, so those jobs are last. */
-export const jobs: Job[] = [reminderJob, securitySmsJob, smsJob];
+export const jobs: Job[] = [transferJob, reversalSweepJob, reminderJob, securitySmsJob, smsJob];
