@@ -1,4 +1,4 @@
-import { PAR_DAYS, type Standing } from './arrears';
+import { OVERDUE_BANDS, PAR_DAYS, type Standing } from './arrears';
 import { addDays, type Day } from './calendar';
 
 export const ACCOUNT_FILTERS = [
@@ -22,20 +22,36 @@ export interface DayRange {
   to: Day;
 }
 
-const DAYS_OVERDUE: Partial<Record<AccountFilter, { least: number; most?: number }>> = {
-  overdue: { least: 1 },
-  overdue_1_30: { least: 1, most: 30 },
-  overdue_31_60: { least: 31, most: 60 },
-  overdue_61_90: { least: 61, most: 90 },
-  overdue_90_plus: { least: 91 },
-  at_risk: { least: PAR_DAYS + 1 },
+const [FIRST_BAND, SECOND_BAND, THIRD_BAND, LAST_BAND] = OVERDUE_BANDS;
+
+const DAYS_OVERDUE: Partial<Record<AccountFilter, { fromDays: number; toDays: number | null }>> = {
+  overdue: { fromDays: 1, toDays: null },
+  overdue_1_30: FIRST_BAND,
+  overdue_31_60: SECOND_BAND,
+  overdue_61_90: THIRD_BAND,
+  overdue_90_plus: LAST_BAND,
+  at_risk: { fromDays: PAR_DAYS + 1, toDays: null },
+};
+
+export const ACCOUNT_FILTER_LABELS: Record<AccountFilter, string> = {
+  open: 'Open',
+  due_today: 'Due today',
+  due_week: 'Due this week',
+  overdue: 'Overdue',
+  overdue_1_30: FIRST_BAND.label,
+  overdue_31_60: SECOND_BAND.label,
+  overdue_61_90: THIRD_BAND.label,
+  overdue_90_plus: LAST_BAND.label,
+  at_risk: 'At risk',
+  defaulted: 'Defaulted',
+  closed: 'Closed',
 };
 
 /** For an arrears filter, the days on which an account's oldest unpaid instalment must have fallen due. */
 export function arrearsRangeOf(filter: AccountFilter | undefined, today: Day): DayRange | null {
   const days = filter && DAYS_OVERDUE[filter];
   if (!days) return null;
-  return { from: days.most ? addDays(today, -days.most) : undefined, to: addDays(today, -days.least) };
+  return { from: days.toDays ? addDays(today, -days.toDays) : undefined, to: addDays(today, -days.fromDays) };
 }
 
 /** For a due filter, the days on which an unpaid instalment must fall. A week is today and the next six days. */

@@ -27,6 +27,7 @@ export * from './applications';
 export * from './api/callbacks';
 export * from './account-filters';
 export * from './api/accounts';
+export * from './api/cash-counts';
 export * from './api/payments';
 export * from './api/refused-cash';
 export * from './labels';

@@ -1,3 +1,12 @@
+import { EVERYONE, MANAGERS, STAFF } from '@lending/core';
+import { AccountScreen } from '@/screens/accounts/AccountScreen';
+import { AccountsScreen } from '@/screens/accounts/AccountsScreen';
+import { StatementScreen } from '@/screens/accounts/StatementScreen';
+import { CashCountsScreen } from '@/screens/cash/CashCountsScreen';
+import { RefusedCashScreen } from '@/screens/cash/RefusedCashScreen';
+import { ReceiptScreen } from '@/screens/payments/ReceiptScreen';
+import { RecordPaymentScreen } from '@/screens/payments/RecordPaymentScreen';
+import { RepeatedReferencesScreen } from '@/screens/payments/RepeatedReferencesScreen';
 import type { ScreenTable } from '../screen';
 
 declare module '../screen' {
@@ -9,7 +18,18 @@ declare module '../screen' {
     Receipt: { id: string };
     Collections: { branchId?: string; day?: string } | undefined;
     CashCounts: undefined;
+    RefusedCash: undefined;
+    RepeatedReferences: undefined;
   }
 }
 
-export const accountsScreens: ScreenTable = {};
+export const accountsScreens: ScreenTable = {
+  Accounts: { component: AccountsScreen, path: 'accounts', roles: STAFF },
+  Account: { component: AccountScreen, path: 'accounts/:id', roles: EVERYONE },
+  Statement: { component: StatementScreen, path: 'accounts/:accountId/statement', roles: EVERYONE },
+  RecordPayment: { component: RecordPaymentScreen, path: 'accounts/:accountId/record-payment', roles: STAFF },
+  Receipt: { component: ReceiptScreen, path: 'receipts/:id', roles: EVERYONE },
+  CashCounts: { component: CashCountsScreen, path: 'cash-counts', roles: STAFF },
+  RefusedCash: { component: RefusedCashScreen, path: 'refused-cash', roles: MANAGERS },
+  RepeatedReferences: { component: RepeatedReferencesScreen, path: 'repeated-references', roles: MANAGERS },
+};

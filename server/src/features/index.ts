@@ -1,5 +1,6 @@
 import type { Endpoint } from '../http/endpoint';
 import { accountEndpoints } from './accounts/routes';
+import { cashCountEndpoints } from './cash-counts/routes';
 import { defaultEndpoints } from './defaults/routes';
 import { paymentEndpoints } from './payments/routes';
 import { refusedCashEndpoints } from './refused-cash/routes';
@@ -30,6 +31,7 @@ export const endpoints: Endpoint[] = [
   ...accountEndpoints,
   ...paymentEndpoints,
   ...defaultEndpoints,
+  ...cashCountEndpoints,
   ...refusedCashEndpoints,
   ...applicationEndpoints,
   ...clientEndpoints,

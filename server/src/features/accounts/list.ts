@@ -8,7 +8,7 @@ import {
   dueRangeOf,
   listedFigureOf,
   type Page,
-  parseAccountNo,
+  type PageQuery,
 } from '@lending/core';
 import { type Expression, expressionBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { type PageKey, readPage } from '../../db/paging';
@@ -16,19 +16,11 @@ import { inScope, type Scope } from '../../db/scope';
 import type { Db, Tables } from '../../db/tables';
 import { selectAccounts, summarizeAccounts } from './queries';
 
-type Selection = Pick<AccountsQuery, 'filter' | 'search' | 'clientId'>;
+type Selection = Pick<AccountsQuery, 'filter' | 'clientId'> & { matching?: Expression<SqlBool> };
 type Matches = SelectQueryBuilder<Tables, 'accounts' | 'instalments', object>;
 
 const eb = expressionBuilder<Tables, 'accounts'>();
 const UNPAID = sql<number>`instalments."amountDue" - instalments."amountPaid"`;
-
-function matchesSearch(scope: Scope, search: string): Expression<SqlBool> {
-  const byNumber = eb
-    .selectFrom('accounts as named')
-    .select('named.number')
-    .where('named.number', '=', parseAccountNo(search) ?? 0);
-  return eb('accounts.number', 'in', byNumber);
-}
 
 function selectDue(db: Db, { from, to }: { from: Day; to: Day }): Matches {
   // Instalments are a month apart, so no account appears twice. A cross join makes SQLite start from the dates.
@@ -42,7 +34,7 @@ function selectDue(db: Db, { from, to }: { from: Day; to: Day }): Matches {
 }
 
 /** The one definition of each list, from which both its pages and its totals are read. */
-function selectMatches(db: Db, scope: Scope, { filter, search, clientId }: Selection, today: Day): Matches {
+function selectMatches(db: Db, scope: Scope, { filter, matching, clientId }: Selection, today: Day): Matches {
   const due = dueRangeOf(filter, today);
   const arrears = arrearsRangeOf(filter, today);
   let query = (due ? selectDue(db, due) : (db.selectFrom('accounts') as Matches)).where(
@@ -54,7 +46,7 @@ function selectMatches(db: Db, scope: Scope, { filter, search, clientId }: Selec
   if (filter === 'defaulted' || filter === 'closed')
     query = query.where('accounts.status', '=', sql.lit(filter));
   if (clientId) query = query.where('accounts.clientId', '=', clientId);
-  return search ? query.where(matchesSearch(scope, search)) : query;
+  return matching ? query.where(matching) : query;
 }
 
 function listedFigure(filter: AccountFilter, today: Day): Expression<number | null> {
@@ -96,7 +88,7 @@ function orderOf(filter: AccountFilter | undefined, today: Day): [PageKey, 'asc'
 export async function listAccounts(
   db: Db,
   scope: Scope,
-  query: AccountsQuery,
+  query: Selection & PageQuery,
   today: Day,
 ): Promise<Page<AccountSummary>> {
   const [key, direction] = orderOf(query.filter, today);

@@ -4,18 +4,23 @@ import { endpoint, type Endpoint } from '../../http/endpoint';
 import { narrowToBranch } from '../branches/queries';
 import { getAccount } from './detail';
 import { accountTotals, listAccounts } from './list';
+import { accountMatches } from './search';
 import { getStatement } from './statement';
 
 export const accountEndpoints: Endpoint[] = [
   endpoint(accountRoutes.list, async (context, { caller, query }) => {
     const { db, reader } = context.store;
-    const { filter, cursor, branchId } = query;
+    const { filter, cursor, branchId, search } = query;
     const today = todayOf(context, caller);
     const scope = await narrowToBranch(db, caller.scope, branchId);
+    const selection = {
+      ...query,
+      matching: search ? await accountMatches(context.store, caller, search) : undefined,
+    };
     const totalled = !cursor && filter && filter !== 'open' && filter !== 'closed';
     const [totals, page] = await Promise.all([
-      totalled ? accountTotals(reader, scope, { ...query, filter }, today) : null,
-      listAccounts(db, scope, query, today),
+      totalled ? accountTotals(reader, scope, { ...selection, filter }, today) : null,
+      listAccounts(db, scope, selection, today),
     ]);
     return { ...page, totals };
   }),

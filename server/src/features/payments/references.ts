@@ -41,7 +41,7 @@ export async function checkReference(
 }
 
 /** Repeats that no manager has accepted, where the reference still counts more than once. */
-export function selectRepeatedReferences(
+function selectRepeatedReferences(
   db: Db,
   scope: Scope,
 ): SelectQueryBuilder<Tables, 'payments' | 'accounts' | 'clients', PaymentRow & { firstId: string | null }> {
@@ -59,6 +59,14 @@ export function selectRepeatedReferences(
     .where('payments.repeatAcceptedAt', 'is', null)
     .where('payments.reversedAt', 'is', null)
     .where(earlierUses, 'is not', null);
+}
+
+export async function countRepeatedReferences(db: Db, scope: Scope): Promise<number> {
+  const { count } = await selectRepeatedReferences(db, scope)
+    .clearSelect()
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 export async function listRepeatedReferences(

@@ -39,6 +39,15 @@ export async function getRefusedCash(db: Db, scope: Scope, id: string): Promise<
   return present(found(row, 'Refused cash'));
 }
 
+export async function countRefusedCash(db: Db, scope: Scope): Promise<number> {
+  const { count } = await selectRefusedCash(db, scope)
+    .where('refusedCash.resolution', 'is', null)
+    .clearSelect()
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export async function listRefusedCash(db: Db, scope: Scope, page: PageQuery): Promise<Page<RefusedCash>> {
   const unresolved = selectRefusedCash(db, scope).where('refusedCash.resolution', 'is', null);
   return mapPage(await readPage(unresolved, page, { 'refusedCash.number': 'int' }, 'asc'), present);

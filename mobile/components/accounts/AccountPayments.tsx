@@ -1,0 +1,33 @@
+import { type ReactElement, useState } from 'react';
+import type { Payment } from '@lending/core';
+import { Button, Card, Text } from '@/components/base';
+import { PaymentRow } from '@/components/payments/PaymentRow';
+
+const ROWS_AT_FIRST = 5;
+
+export function AccountPayments({ payments }: { payments: Payment[] }): ReactElement {
+  const [whole, setWhole] = useState(false);
+  if (payments.length === 0) {
+    return (
+      <Card title="Payments">
+        <Text variant="caption">No payments yet. Each one will appear here with its receipt.</Text>
+      </Card>
+    );
+  }
+  const shown = whole ? payments : payments.slice(0, ROWS_AT_FIRST);
+  return (
+    <Card rows title="Payments">
+      {shown.map((payment) => (
+        <PaymentRow key={payment.id} payment={payment} />
+      ))}
+      {shown.length < payments.length && (
+        <Button
+          small
+          kind="text"
+          label={`Show all ${payments.length} payments`}
+          onPress={() => setWhole(true)}
+        />
+      )}
+    </Card>
+  );
+}

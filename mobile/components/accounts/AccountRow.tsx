@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Linking, View } from 'react-native';
+import { type AccountFilter, type AccountSummary, formatDay, listedFigureOf } from '@lending/core';
+import { EntryCard, IconButton } from '@/components/base';
+import { useGo } from '@/hooks/useGo';
+import { useMoney } from '@/hooks/useSession';
+import { accountBadge, dueWords, takesPayments } from './standing';
+
+export function AccountRow({
+  account,
+  filter = 'open',
+}: {
+  account: AccountSummary;
+  filter?: AccountFilter;
+}): ReactElement {
+  const go = useGo();
+  const { amount } = useMoney();
+  const { id, clientName, accountNo, daysOverdue, nextDueDate } = account;
+  const payable = takesPayments(account);
+  const figure = listedFigureOf(filter);
+  // A due list shows one instalment, which is not the overdue one.
+  const alsoDue = figure === 'nextDueAmount' && daysOverdue > 0 && nextDueDate;
+  const late = daysOverdue > 0;
+  return (
+    <EntryCard
+      title={clientName}
+      amount={amount(payable ? account[figure] : account.totalDue)}
+      amountTone={payable ? (late && !alsoDue ? 'bad' : 'accent') : 'neutral'}
+      discTone={late ? 'bad' : 'accent'}
+      note={
+        alsoDue
+          ? `Due ${formatDay(nextDueDate)}, and ${amount(account.overdueAmount)} overdue`
+          : dueWords(account)
+      }
+      meta={payable && figure !== 'balance' ? `${accountNo} • Balance ${amount(account.balance)}` : accountNo}
+      badge={(!payable || account.status === 'defaulted') && accountBadge(account)}
+      onPress={() => go.open('Account', { id })}
+      actions={
+        payable && (
+          <View>
+            <IconButton
+              icon="cash"
+              label={`Record payment for ${clientName}`}
+              onPress={() => go.open('RecordPayment', { accountId: id })}
+            />
+            <IconButton
+              icon="call"
+              size={20}
+              label={`Call ${clientName}`}
+              onPress={() => Linking.openURL(`tel:${account.clientPhone}`)}
+            />
+          </View>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import clamp from 'lodash/clamp';
+import {
+  formatDay,
+  type InstalmentState,
+  instalmentStateOf,
+  oldestUnpaid,
+  type PaidInstalment,
+  unpaidOf,
+} from '@lending/core';
+import { Badge, type BadgeProps, Button, Card, Stack, StatementRow, Text } from '@/components/base';
+import { useToday } from '@/hooks/useClock';
+import { useMoney } from '@/hooks/useSession';
+
+const BADGES: Record<InstalmentState, BadgeProps | null> = {
+  paid: { label: 'Paid', tone: 'good', icon: 'checkmark' },
+  overdue: { label: 'Overdue', tone: 'bad' },
+  due_today: { label: 'Due today', tone: 'warning' },
+  part_paid: { label: 'Part paid', tone: 'accent' },
+  upcoming: null,
+};
+
+const ROWS_AT_FIRST = 6;
+
+/** A long schedule opens on the instalments around the oldest unpaid one. */
+export function ScheduleCard({ instalments }: { instalments: PaidInstalment[] }): ReactElement {
+  const today = useToday();
+  const { amount } = useMoney();
+  const [whole, setWhole] = useState(false);
+  const { length } = instalments;
+  const start = clamp((oldestUnpaid(instalments)?.seq ?? length) - 2, 0, Math.max(0, length - ROWS_AT_FIRST));
+  const shown = whole ? instalments : instalments.slice(start, start + ROWS_AT_FIRST);
+  return (
+    <Card rows title="Schedule">
+      {shown.map((instalment) => {
+        const { seq, dueDate, amountDue, amountPaid } = instalment;
+        const badge = BADGES[instalmentStateOf(instalment, today)];
+        const left =
+          amountPaid > 0 && amountPaid < amountDue ? ` • ${amount(unpaidOf(instalment))} left` : '';
+        return (
+          <StatementRow
+            key={seq}
+            dense
+            label={formatDay(dueDate)}
+            note={`${seq} of ${length}${left}`}
+            value={
+              <Stack gap="xs" style={styles.end}>
+                <Text variant="strong">{amount(amountDue)}</Text>
+                {badge && <Badge {...badge} />}
+              </Stack>
+            }
+          />
+        );
+      })}
+      {shown.length < length && (
+        <Button small kind="text" label={`Show all ${length} instalments`} onPress={() => setWhole(true)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ end: { alignItems: 'flex-end' } });

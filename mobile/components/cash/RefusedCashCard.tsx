@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { formatDay, type RefusedCash, refusedCashRoutes } from '@lending/core';
+import { Button, Card, DividedRows, MoneyRow, Notice, Row, toast } from '@/components/base';
+import { ReasonSheet } from '@/components/form';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useGo } from '@/hooks/useGo';
+import { useSend } from '@/hooks/useSend';
+import { useMoney } from '@/hooks/useSession';
+import { MoveCashSheet } from './MoveCashSheet';
+
+export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
+  const go = useGo();
+  const confirm = useConfirm();
+  const { money, amount } = useMoney();
+  const applying = useSend(refusedCashRoutes.apply);
+  const [sheet, setSheet] = useState<'move' | 'return'>();
+  const close = (): void => setSheet(undefined);
+  const params = { id: cash.id };
+
+  async function apply(): Promise<void> {
+    const fits = Math.min(cash.amount, cash.balance);
+    const rest = fits < cash.amount ? ` ${money(cash.amount - fits)} is held for ${cash.clientName}.` : '';
+    const message = `${money(fits)} goes to account ${cash.accountNo}.${rest}`;
+    if (!(await confirm({ title: 'Apply this cash?', message, action: 'Apply' }))) return;
+    if ((await applying.send({ params })).ok) toast.success('Payment recorded');
+  }
+
+  return (
+    <Card compact>
+      <DividedRows>
+        <MoneyRow
+          icon="cash"
+          title={cash.clientName}
+          amount={amount(cash.amount)}
+          note={`Taken by ${cash.recordedByName} on ${formatDay(cash.paidOn)}`}
+          meta={`${cash.accountNo} • ${cash.provisionalCode}`}
+          onPress={() => go.open('Account', { id: cash.accountId })}
+        />
+      </DividedRows>
+      <Notice message={cash.reason} />
+      <Notice tone="bad" message={applying.failure?.message} />
+      <Button small label="Apply what fits" busy={applying.busy} needsConnection onPress={apply} />
+      <Row>
+        <Button small grow kind="outlined" label="Move" onPress={() => setSheet('move')} />
+        <Button small grow kind="outlined" label="Cash returned" onPress={() => setSheet('return')} />
+      </Row>
+      {sheet === 'move' && <MoveCashSheet cash={cash} onClose={close} />}
+      {sheet === 'return' && (
+        <ReasonSheet
+          route={refusedCashRoutes.return}
+          options={{ params }}
+          name="note"
+          label="Who gave it back, and when"
+          title="Cash returned"
+          message={`${cash.clientName} will get an SMS saying that ${money(cash.amount)} was given back.`}
+          action="Record the return"
+          done="Return recorded"
+          onClose={close}
+        />
+      )}
+    </Card>
+  );
+}

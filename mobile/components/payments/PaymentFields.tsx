@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import uniqBy from 'lodash/uniqBy';
+import { useWatch } from 'react-hook-form';
+import { type Account, CHANNEL_LABELS, formatDay, isBackDated, PAYMENT_CHANNELS } from '@lending/core';
+import { FilterPills } from '@/components/base';
+import { AmountField, ChoiceField, DateField, TextField } from '@/components/form';
+import { useToday } from '@/hooks/useClock';
+import type { PaymentForm } from '@/hooks/usePaymentForm';
+import { useMoney, useOnline } from '@/hooks/useSession';
+import { SettlementCard } from './SettlementCard';
+
+const CHANNELS = PAYMENT_CHANNELS.map((value) => ({ value, label: CHANNEL_LABELS[value] }));
+
+export function PaymentFields({ account, form }: { account: Account; form: PaymentForm }): ReactElement {
+  const { control } = form;
+  const today = useToday();
+  const online = useOnline();
+  const { amount } = useMoney();
+  const [channel, paying, paidOn] = useWatch({ control, name: ['channel', 'amount', 'paidOn'] });
+  const usualAmounts = [
+    { value: account.balance, label: 'Whole balance' },
+    {
+      value: account.toCollect,
+      label: account.overdueAmount + account.dueToday > 0 ? 'Due now' : 'Next instalment',
+    },
+  ];
+  const fees = account.unpaidFees.map(({ id, kind, day, fee }) => ({
+    value: id,
+    label: `${kind === 'id' ? 'ID' : 'Credit'} check, ${formatDay(day)}: ${amount(fee)}`,
+  }));
+  return (
+    <>
+      <AmountField control={control} name="amount" label="Amount" selectTextOnFocus />
+      <FilterPills
+        label="Usual amounts"
+        options={uniqBy(usualAmounts, 'value').reverse()}
+        value={paying}
+        onChange={(value) => form.setValue('amount', value, { shouldDirty: true, shouldValidate: true })}
+      />
+      <ChoiceField control={control} name="channel" label="Paid by" look="segments" options={CHANNELS} />
+      {channel !== 'cash' && (
+        <TextField
+          control={control}
+          name="reference"
+          label="Reference"
+          hint={channel === 'bank' ? 'From the bank slip' : 'The transaction ID in the message'}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+      <DateField
+        control={control}
+        name="paidOn"
+        label="Date paid"
+        min={account.bookedOn ?? undefined}
+        max={today}
+        hint={paidOn && isBackDated(paidOn, today) ? 'This will be marked as back-dated' : undefined}
+      />
+      {online && fees.length > 0 && (
+        <ChoiceField
+          multiple
+          control={control}
+          name="feeCheckIds"
+          label="Also collect check fees"
+          hint="Tap each fee that is being paid on top of the amount"
+          options={fees}
+        />
+      )}
+      <SettlementCard account={account} paying={paying} />
+    </>
+  );
+}

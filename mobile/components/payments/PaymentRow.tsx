@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { CHANNEL_LABELS, formatDay, type Payment } from '@lending/core';
+import { MoneyRow } from '@/components/base';
+import { useGo } from '@/hooks/useGo';
+import { useMoney } from '@/hooks/useSession';
+import { CHANNEL_ICONS, paymentBadge } from './paymentLook';
+
+/** Opens its receipt, or while the customer has yet to approve it, its status. */
+export function PaymentRow({ payment }: { payment: Payment }): ReactElement {
+  const go = useGo();
+  const { amount } = useMoney();
+  const { id, channel, status } = payment;
+  const counts = status === 'received' || status === 'received_verifying';
+  const meta = [
+    formatDay(payment.paidOn),
+    payment.balanceAfter !== null && payment.receiptNo,
+    payment.backDated && 'Back-dated',
+  ];
+  return (
+    <MoneyRow
+      icon={CHANNEL_ICONS[channel]}
+      title={CHANNEL_LABELS[channel]}
+      meta={meta.filter(Boolean).join(' • ')}
+      amount={`${counts ? '+' : ''}${amount(payment.amount)}`}
+      amountTone={counts ? 'good' : 'neutral'}
+      badge={paymentBadge(payment)}
+      onPress={() => go.open(status === 'pending' ? 'PaymentStatus' : 'Receipt', { id })}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import type { Payment, PaymentChannel } from '@lending/core';
+import type { BadgeProps, IconName } from '@/components/base';
+
+export const CHANNEL_ICONS: Record<PaymentChannel, IconName> = {
+  cash: 'cash',
+  bank: 'business',
+  mobile_money: 'phone-portrait',
+};
+
+const STATUS_LOOKS: Record<Payment['status'], Required<Omit<BadgeProps, 'label'>>> = {
+  pending: { tone: 'warning', icon: 'hourglass' },
+  received_verifying: { tone: 'good', icon: 'time' },
+  received: { tone: 'good', icon: 'checkmark-circle' },
+  failed: { tone: 'bad', icon: 'close-circle' },
+};
+
+export function paymentBadge({
+  status,
+  statusLabel,
+}: Pick<Payment, 'status' | 'statusLabel'>): Required<BadgeProps> {
+  return { label: statusLabel, ...STATUS_LOOKS[status] };
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { type Account, PRODUCT_LABELS, STAFF } from '@lending/core';
+import { BankDetailsCard, HistoryCard, TermsCard } from '@/components/accounts/AccountFacts';
+import { AccountPayments } from '@/components/accounts/AccountPayments';
+import { BalanceCard } from '@/components/accounts/BalanceCard';
+import { ClearDefault, MarkDefault } from '@/components/accounts/DefaultActions';
+import { ScheduleCard } from '@/components/accounts/ScheduleCard';
+import { takesPayments } from '@/components/accounts/standing';
+import { Button, Loaded, Notice, Page } from '@/components/base';
+import { useAccount } from '@/hooks/useAccount';
+import { useGo } from '@/hooks/useGo';
+import { useHasRole } from '@/hooks/useSession';
+import type { ScreenProps } from '@/navigation/screen';
+
+export function AccountScreen({ route: { params } }: ScreenProps<'Account'>): ReactElement {
+  const go = useGo();
+  const staff = useHasRole(STAFF);
+  const read = useAccount(params.id);
+  const account = read.data;
+  const target = { accountId: params.id };
+  const product = account && PRODUCT_LABELS[account.product];
+  const mainAction = staff ? (
+    <Button icon="cash" label="Record payment" onPress={() => go.open('RecordPayment', target)} />
+  ) : (
+    <Button icon="phone-portrait" label="Pay" needsConnection onPress={() => go.open('Checkout', target)} />
+  );
+  return (
+    <Page
+      title={(staff ? account?.clientName : product) ?? 'Account'}
+      subtitle={account && (staff ? `${account.accountNo} • ${product}` : account.accountNo)}
+      reads={[read]}
+      footer={account && takesPayments(account) && mainAction}
+    >
+      <Loaded read={read}>{(loaded) => <AccountBody account={loaded} staff={staff} />}</Loaded>
+    </Page>
+  );
+}
+
+function AccountBody({ account, staff }: { account: Account; staff: boolean }): ReactElement {
+  const go = useGo();
+  const { id: accountId, applicationId, status } = account;
+  const payable = takesPayments(account);
+  const payout = { label: 'See payout', onPress: () => go.open('Disburse', { applicationId }) };
+  return (
+    <>
+      <BalanceCard account={account} />
+      {account.awaitingPayout && (
+        <Notice
+          message="Repayments start once the money has been paid out."
+          action={go.canOpen('Disburse') ? payout : undefined}
+        />
+      )}
+      {staff && status === 'defaulted' && <ClearDefault account={account} />}
+      {staff && payable && (
+        <Button
+          kind="outlined"
+          icon="phone-portrait-outline"
+          label="Request mobile money payment"
+          needsConnection
+          onPress={() => go.open('Checkout', { accountId })}
+        />
+      )}
+      {account.bookedOn && (
+        <>
+          <ScheduleCard instalments={account.instalments} />
+          <AccountPayments payments={account.payments} />
+          <Button
+            kind="outlined"
+            icon="document-text-outline"
+            label="Statement"
+            onPress={() => go.open('Statement', { accountId })}
+          />
+        </>
+      )}
+      {!staff && payable && <BankDetailsCard accountNo={account.accountNo} />}
+      <TermsCard account={account} />
+      {account.history.length > 0 && <HistoryCard history={account.history} />}
+      {staff && payable && status === 'active' && <MarkDefault account={account} />}
+    </>
+  );
+}

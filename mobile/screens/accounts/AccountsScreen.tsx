@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { ACCOUNT_FILTER_LABELS, ACCOUNT_FILTERS, type AccountFilter, listedFigureOf } from '@lending/core';
+import { AccountRow } from '@/components/accounts/AccountRow';
+import { Card, FilterPills, Page, PagedList, SearchBox, SummaryStrip } from '@/components/base';
+import type { EmptyProps } from '@/components/base/States';
+import { BranchFilter } from '@/components/form';
+import { useAccounts } from '@/hooks/useAccounts';
+import { useGo } from '@/hooks/useGo';
+import { useMoney } from '@/hooks/useSession';
+import type { ScreenParams, ScreenProps } from '@/navigation/screen';
+
+const FILTERS = ACCOUNT_FILTERS.map((value) => ({ value, label: ACCOUNT_FILTER_LABELS[value] }));
+const TOTAL_LABELS = {
+  toCollect: 'To collect',
+  nextDueAmount: 'To collect',
+  overdueAmount: 'Overdue',
+  balance: 'Balance',
+};
+
+export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): ReactElement {
+  const go = useGo();
+  const { money } = useMoney();
+  // The choices live in the params, so that a card on Home can set them while this tab stays mounted.
+  const { setParams } = useNavigation<{ setParams(params: ScreenParams['Accounts']): void }>();
+  const filter: AccountFilter = ACCOUNT_FILTERS.find((known) => known === params?.filter) ?? 'open';
+  const branchId = params?.branchId;
+  const [search, setSearch] = useState('');
+  const accounts = useAccounts({ filter, search, branchId });
+  const totals = accounts.firstPage?.totals;
+
+  function empty(): EmptyProps {
+    if (search)
+      return {
+        icon: 'search',
+        title: 'No account matches',
+        message: 'Check the spelling, or try another filter.',
+      };
+    if (filter !== 'open') {
+      const action = { label: 'See open accounts', onPress: () => setParams({ filter: 'open' }) };
+      return { icon: 'checkmark-circle', title: 'No accounts in this list', action };
+    }
+    const action = { label: 'New application', onPress: () => go.open('NewApplication') };
+    return {
+      icon: 'wallet',
+      title: 'No open accounts',
+      message: 'An account opens when an application is disbursed.',
+      action,
+    };
+  }
+
+  return (
+    <Page title="Accounts" reads={[accounts]} scroll={false}>
+      <PagedList
+        list={accounts}
+        empty={empty()}
+        renderItem={(account) => <AccountRow account={account} filter={filter} />}
+        header={
+          <>
+            <SearchBox label="Name, phone, ID or account number" onSearch={setSearch} />
+            <FilterPills
+              label="Show"
+              options={FILTERS}
+              value={filter}
+              onChange={(next) => setParams({ filter: next })}
+            />
+            <BranchFilter value={branchId} onChange={(next) => setParams({ branchId: next })} />
+            {totals && totals.count > 0 && (
+              <Card compact>
+                <SummaryStrip
+                  figures={[
+                    { label: 'Accounts', value: totals.count.toLocaleString('en') },
+                    { label: TOTAL_LABELS[listedFigureOf(filter)], value: money(totals.amount) },
+                  ]}
+                />
+              </Card>
+            )}
+          </>
+        }
+      />
+    </Page>
+  );
+}

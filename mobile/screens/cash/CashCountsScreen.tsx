@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { cashCountRoutes, type CashInHand, MANAGERS } from '@lending/core';
+import { Card, EntryCard, MoneyRow, Page, PagedList, Text } from '@/components/base';
+import { CountSheet } from '@/components/cash/CountSheet';
+import { differenceBadge } from '@/components/cash/difference';
+import { useClock } from '@/hooks/useClock';
+import { useList } from '@/hooks/useRead';
+import { useHasRole, useMoney } from '@/hooks/useSession';
+import { countOf } from '@/utils/plural';
+
+export function CashCountsScreen(): ReactElement {
+  const manager = useHasRole(MANAGERS);
+  const { money, amount } = useMoney();
+  const { formatInstant } = useClock();
+  const counts = useList(cashCountRoutes.list, { query: {} });
+  const [countingId, setCountingId] = useState<string>();
+  const inHand = counts.firstPage?.inHand;
+  const counting = inHand?.find(({ staffId }) => staffId === countingId);
+  return (
+    <Page title="Cash count" reads={[counts]} scroll={false}>
+      <PagedList
+        list={counts}
+        header={
+          inHand && (
+            <>
+              <InHandCard inHand={inHand} onCount={manager ? setCountingId : undefined} />
+              <Text role="heading" aria-level={2} variant="strong">
+                Earlier counts
+              </Text>
+            </>
+          )
+        }
+        empty={{
+          icon: 'calculator',
+          title: 'No counts yet',
+          message: manager
+            ? 'Tap a name above to count their cash.'
+            : 'A manager counts your cash when you hand it over.',
+        }}
+        renderItem={(count) => (
+          <EntryCard
+            title={count.staffName}
+            amount={amount(count.counted)}
+            note={[count.ownCash ? 'Counted their own cash' : `Counted by ${count.countedByName}`, count.note]
+              .filter(Boolean)
+              .join(': ')}
+            meta={formatInstant(count.createdAt)}
+            badge={differenceBadge(count.difference, money)}
+          />
+        )}
+      />
+      {counting && (
+        <CountSheet cash={counting} onOutdated={counts.refresh} onClose={() => setCountingId(undefined)} />
+      )}
+    </Page>
+  );
+}
+
+function InHandCard({
+  inHand,
+  onCount,
+}: {
+  inHand: CashInHand[];
+  onCount?: (staffId: string) => void;
+}): ReactElement {
+  const { amount } = useMoney();
+  return (
+    <Card rows={inHand.length > 0} title="To hand over">
+      {inHand.length === 0 && <Text variant="caption">All recorded cash has been handed over.</Text>}
+      {inHand.map(({ staffId, staffName, recorded, paymentCount, refused }) => (
+        <MoneyRow
+          key={staffId}
+          title={staffName}
+          note={countOf(paymentCount, 'payment')}
+          meta={refused > 0 ? `Includes ${amount(refused)} of refused cash` : null}
+          amount={amount(recorded)}
+          amountTone="accent"
+          amountNote={onCount && 'Tap to count'}
+          onPress={onCount && (() => onCount(staffId))}
+        />
+      ))}
+    </Card>
+  );
+}

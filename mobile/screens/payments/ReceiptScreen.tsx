@@ -1,0 +1,115 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { CHANNEL_LABELS, formatDay, MANAGERS, type Payment, paymentRoutes } from '@lending/core';
+import { Badge, Button, Card, Disc, Loaded, Notice, Page, Row, StatementRow, Text } from '@/components/base';
+import { ReasonSheet } from '@/components/form';
+import { paymentBadge } from '@/components/payments/paymentLook';
+import { ShareButton } from '@/components/payments/ShareButton';
+import { useGo } from '@/hooks/useGo';
+import { useRead } from '@/hooks/useRead';
+import { useHasRole, useMe, useMoney } from '@/hooks/useSession';
+import type { ScreenProps } from '@/navigation/screen';
+import { receiptAsText, receiptFigures } from '@/utils/paymentPapers';
+
+export function ReceiptScreen({ route: { params } }: ScreenProps<'Receipt'>): ReactElement {
+  const go = useGo();
+  const { organization } = useMe();
+  const read = useRead(paymentRoutes.get, { params });
+  const payment = read.data;
+  // A prompt that was never paid has no receipt to hand out.
+  const counted = payment && payment.balanceAfter !== null;
+  const footer = (
+    <Row>
+      {counted && <ShareButton label="Share receipt" text={receiptAsText(organization, payment)} />}
+      <Button grow label="Done" onPress={go.back} />
+    </Row>
+  );
+  return (
+    <Page title={payment && !counted ? 'Payment' : 'Receipt'} reads={[read]} footer={footer}>
+      <Loaded read={read}>{(loaded) => <ReceiptBody payment={loaded} />}</Loaded>
+    </Page>
+  );
+}
+
+function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
+  const go = useGo();
+  const manager = useHasRole(MANAGERS);
+  const { currency, money } = useMoney();
+  const badge = paymentBadge(payment);
+  const { reversedAt, recordedByName, handedInByName } = payment;
+  return (
+    <>
+      <Card style={styles.headline}>
+        <Disc icon={badge.icon} tone={badge.tone} size={56} />
+        <Text variant="title">{money(payment.total)}</Text>
+        <Badge label={badge.label} tone={badge.tone} />
+      </Card>
+      {payment.status === 'failed' && (
+        <Notice
+          message={
+            reversedAt
+              ? `This payment no longer counts. ${payment.reversalReason ?? ''}`.trim()
+              : payment.failureReason
+          }
+        />
+      )}
+      <Card rows>
+        {payment.balanceAfter !== null && (
+          <StatementRow dense copyable label="Receipt number" value={payment.receiptNo} />
+        )}
+        <StatementRow label="From" value={payment.clientName} />
+        <StatementRow
+          label="Account"
+          value={payment.accountNo}
+          onPress={() => go.backTo('Account', { id: payment.accountId })}
+        />
+        <StatementRow
+          label="Paid on"
+          note={payment.backDated ? 'Back-dated' : undefined}
+          value={formatDay(payment.paidOn)}
+        />
+        <StatementRow label="Paid by" value={CHANNEL_LABELS[payment.channel]} />
+        {payment.reference !== '' && (
+          <StatementRow dense copyable label="Reference" value={payment.reference} />
+        )}
+        {recordedByName && <StatementRow label="Recorded by" value={recordedByName} />}
+        {handedInByName && <StatementRow label="Handed in by" value={handedInByName} />}
+        {receiptFigures(payment, currency).map(([label, value]) => (
+          <StatementRow key={label} label={label} value={value} />
+        ))}
+      </Card>
+      {manager && payment.source === 'staff' && !reversedAt && <Reverse payment={payment} />}
+    </>
+  );
+}
+
+function Reverse({ payment }: { payment: Payment }): ReactElement {
+  const { money } = useMoney();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        kind="outlined"
+        tone="bad"
+        icon="arrow-undo-outline"
+        label="Reverse payment"
+        needsConnection
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ReasonSheet
+          danger
+          route={paymentRoutes.reverse}
+          options={{ params: { id: payment.id } }}
+          title="Reverse payment"
+          message={`The ${money(payment.total)} will no longer count, and ${payment.clientName} will get an SMS. This cannot be undone.`}
+          action="Reverse it"
+          done="Payment reversed"
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { alignItems: 'center' } });

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { type Account, sum } from '@lending/core';
+import { takesPayments } from '@/components/accounts/standing';
+import { EmptyState, Loaded, Page } from '@/components/base';
+import { SaveButton } from '@/components/form';
+import { PaymentFields } from '@/components/payments/PaymentFields';
+import { useAccount } from '@/hooks/useAccount';
+import { useGo } from '@/hooks/useGo';
+import { usePaymentForm } from '@/hooks/usePaymentForm';
+import type { Reading } from '@/hooks/useRead';
+import { useAttemptId } from '@/hooks/useSend';
+import { useMoney } from '@/hooks/useSession';
+import type { ScreenProps } from '@/navigation/screen';
+
+const TITLE = 'Record payment';
+
+export function RecordPaymentScreen({ route: { params } }: ScreenProps<'RecordPayment'>): ReactElement {
+  const go = useGo();
+  const [id] = useAttemptId();
+  const read = useAccount(params.accountId);
+  // The reply may have been lost although the payment was stored.
+  const stored = read.data?.payments.some((payment) => payment.id === id);
+  if (read.data && takesPayments(read.data) && !stored)
+    return <PaymentPage id={id} account={read.data} read={read} />;
+  return (
+    <Page title={TITLE} reads={[read]}>
+      <Loaded read={read}>
+        {({ statusLabel }) =>
+          stored ? (
+            <EmptyState
+              icon="checkmark-circle"
+              title="This payment was saved"
+              action={{ label: 'See receipt', onPress: () => go.replace('Receipt', { id }) }}
+            />
+          ) : (
+            <EmptyState
+              icon="wallet"
+              title="This account takes no payments"
+              message={statusLabel}
+              action={{ label: 'See account', onPress: () => go.backTo('Account', { id: params.accountId }) }}
+            />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}
+
+function PaymentPage({
+  id,
+  account,
+  read,
+}: {
+  id: string;
+  account: Account;
+  read: Reading<Account>;
+}): ReactElement {
+  const { money } = useMoney();
+  const form = usePaymentForm(account, id);
+  const [paying, feeCheckIds] = useWatch({ control: form.control, name: ['amount', 'feeCheckIds'] });
+  const fees = account.unpaidFees.filter((fee) => feeCheckIds?.includes(fee.id));
+  const total = paying + sum(fees.map(({ fee }) => fee));
+  return (
+    <Page
+      title={TITLE}
+      subtitle={`${account.clientName} • ${account.accountNo}`}
+      reads={[read]}
+      footer={
+        <SaveButton form={form} label={paying > 0 ? `Save payment of ${money(total)}` : 'Save payment'} />
+      }
+    >
+      <PaymentFields account={account} form={form} />
+    </Page>
+  );
+}

@@ -1,0 +1,113 @@
+import escape from 'lodash/escape';
+import {
+  CHANNEL_LABELS,
+  formatAmount,
+  formatDay,
+  formatMoney,
+  type Organization,
+  type Payment,
+  PRODUCT_LABELS,
+  type Statement,
+  type StatementLine,
+} from '@lending/core';
+
+type Lender = Pick<Organization, 'name' | 'currency'>;
+type Fact = [label: string, value: string];
+
+const asLines = (facts: Fact[]): string[] => facts.map(([label, value]) => `${label}: ${value}`);
+
+/** The money on a receipt, leaving out the parts that are zero. */
+export function receiptFigures(payment: Payment, currency: string): Fact[] {
+  const parts: [string, number][] = [
+    ['Repayment', payment.total > payment.amount ? payment.amount : 0],
+    ['Check fees', payment.feesIncluded],
+    ['Mobile money charge', payment.charge],
+    ['Held for the customer', payment.held],
+  ];
+  const shown = parts.filter(([, amount]) => amount > 0);
+  if (payment.balanceAfter !== null && !payment.reversedAt)
+    shown.push(['Balance after', payment.balanceAfter]);
+  return shown.map(([label, amount]) => [label, formatMoney(amount, currency)]);
+}
+
+export function receiptAsText({ name, currency }: Lender, payment: Payment): string {
+  const facts: Fact[] = [
+    ['Status', payment.statusLabel],
+    ['From', payment.clientName],
+    ['Account', payment.accountNo],
+    ['Paid on', formatDay(payment.paidOn)],
+    ['Paid by', `${CHANNEL_LABELS[payment.channel]} ${payment.reference}`.trim()],
+    ['Amount paid', formatMoney(payment.total, currency)],
+    ...receiptFigures(payment, currency),
+  ];
+  return [name, `Receipt ${payment.receiptNo}`, ...asLines(facts)].join('\n');
+}
+
+export function describeLine({ kind, receiptNo, channel }: StatementLine): string {
+  if (kind === 'opening') return 'Paid earlier';
+  return kind === 'reversal'
+    ? `Reversal of ${receiptNo}`
+    : `${CHANNEL_LABELS[channel ?? 'cash']} ${receiptNo}`;
+}
+
+export function statementFacts({ account }: Statement, currency: string): Fact[] {
+  const money = (amount: number): string => formatMoney(amount, currency);
+  return [
+    ['Customer', account.clientName],
+    ['Account', account.accountNo],
+    ['Started on', account.disbursedOn ? formatDay(account.disbursedOn) : account.statusLabel],
+    [PRODUCT_LABELS[account.product], money(account.principal)],
+    ['Interest', money(account.totalDue - account.principal)],
+    ['Total to repay', money(account.totalDue)],
+  ];
+}
+
+function closingFacts({ account, asOf }: Statement, currency: string): Fact[] {
+  return [
+    ['Overdue', formatMoney(account.overdueAmount, currency)],
+    [`Balance on ${formatDay(asOf)}`, formatMoney(account.balance, currency)],
+  ];
+}
+
+function cellsOf(line: StatementLine, currency: string): string[] {
+  return [
+    formatDay(line.day),
+    describeLine(line),
+    formatAmount(line.amount, currency),
+    formatAmount(line.balance, currency),
+  ];
+}
+
+export function statementAsText({ name, currency }: Lender, statement: Statement): string {
+  const lines = statement.lines.map((line) => {
+    const [day, what, amount, balance] = cellsOf(line, currency);
+    return `${day}, ${what}: ${amount} (balance ${balance})`;
+  });
+  const opening = [name, 'Statement', ...asLines(statementFacts(statement, currency))];
+  return [opening, lines, asLines(closingFacts(statement, currency))]
+    .filter((block) => block.length > 0)
+    .map((block) => block.join('\n'))
+    .join('\n\n');
+}
+
+const PRINT_STYLE =
+  'body{font:14px system-ui,sans-serif;margin:32px}table{width:100%;border-collapse:collapse;margin:20px 0}' +
+  'td,th{padding:6px 8px;border-bottom:1px solid silver;text-align:left}' +
+  'tr>:last-child,tr>:nth-child(3){text-align:right}tr{break-inside:avoid}';
+
+function htmlRows(rows: string[][], cell: 'td' | 'th' = 'td'): string {
+  return rows
+    .map((row) => `<tr>${row.map((text) => `<${cell}>${escape(text)}</${cell}>`).join('')}</tr>`)
+    .join('');
+}
+
+export function statementAsHtml({ name, currency }: Lender, statement: Statement): string {
+  const headings = htmlRows([['Date', 'Details', `Paid (${currency})`, `Balance (${currency})`]], 'th');
+  return (
+    `<!doctype html><meta charset="utf-8"><title>Statement ${escape(statement.account.accountNo)}</title>` +
+    `<style>${PRINT_STYLE}</style><h1>${escape(name)}</h1><h2>Statement</h2>` +
+    `<table>${htmlRows(statementFacts(statement, currency))}</table>` +
+    `<table><thead>${headings}</thead>${htmlRows(statement.lines.map((line) => cellsOf(line, currency)))}</table>` +
+    `<table>${htmlRows(closingFacts(statement, currency))}</table>`
+  );
+}
