@@ -12,6 +12,7 @@ export * from './calendar';
 export * from './charges';
 export * from './money';
 export * from './numbering';
+export * from './payouts';
 export * from './phone';
 export * from './refusals';
 export * from './roles';

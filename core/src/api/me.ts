@@ -1,9 +1,13 @@
 import { z } from 'zod';
-import { EVERYONE } from '../roles';
+import { CUSTOMERS, EVERYONE } from '../roles';
+import { clientFields, clientSchema } from './clients';
 import { organizationSchema } from './organization';
 import { route } from './route';
 
+/** A customer also gets the fields of their client record. */
 export const meSchema = z.object({
+  ...clientSchema.partial().shape,
+  active: z.boolean().optional(),
   /** The staff member's or the client's id. */
   id: z.string(),
   role: z.enum(EVERYONE),
@@ -19,6 +23,30 @@ export const meSchema = z.object({
 });
 export type Me = z.output<typeof meSchema>;
 
+const profileEditsSchema = z
+  .strictObject(
+    {
+      ...clientFields.pick({ email: true, address: true, employer: true }).shape,
+      reminderSmsOn: z.boolean(),
+    },
+    {
+      error: ({ code }) =>
+        code === 'unrecognized_keys'
+          ? 'Only your e-mail, address, employer and reminders can be changed here'
+          : undefined,
+    },
+  )
+  .partial();
+export type ProfileEdits = z.output<typeof profileEditsSchema>;
+
 export const meRoutes = {
   get: route({ method: 'GET', path: '/me', summary: 'Who is signed in', roles: EVERYONE, reply: meSchema }),
+  edit: route({
+    method: 'PATCH',
+    path: '/me',
+    summary: "Change the customer's own contact details or reminder choice",
+    roles: CUSTOMERS,
+    body: profileEditsSchema,
+    reply: meSchema,
+  }),
 };

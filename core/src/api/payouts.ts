@@ -1,36 +1,200 @@
 import { z } from 'zod';
-import { MANAGERS } from '../roles';
-import { amountOrZeroField, idField, idParams, optionalTextField } from './fields';
+import { PRODUCTS } from '../applications';
+import { CUSTOMERS, MANAGERS } from '../roles';
+import { amountOrZeroField, idField, idParams, pageOf, pageQuery, reasonField, textField } from './fields';
 import { route } from './route';
 
 const payoutChannel = z.enum(['mobile_money', 'bank'], { error: 'Choose mobile money or bank' });
 export type PayoutChannel = z.output<typeof payoutChannel>;
 
-const netField = z.int({ error: 'Enter the amount that the customer receives' });
+const netField = z
+  .int({ error: 'Enter the amount that the customer receives' })
+  .min(1, 'The charge leaves nothing to receive');
 
-export const disburseSchema = z.object({
+const payoutQuoteSchema = z.object({ gross: z.int(), charge: z.int(), net: z.int() });
+export type PayoutQuote = z.output<typeof payoutQuoteSchema>;
+
+const bankAccountSchema = z.object({
+  bankName: z.string(),
+  accountNumber: z.string(),
+  accountName: z.string(),
+});
+
+/** The customer's side of a payout. */
+export const withdrawalSchema = payoutQuoteSchema.extend({
+  id: z.string(),
+  accountId: z.string(),
+  accountNo: z.string(),
+  channel: payoutChannel,
+  status: z.enum(['pending', 'sent', 'failed']),
+  confirmBy: z.enum(['staff', 'customer']),
+  /** A pending one without this is waiting for the customer. */
+  confirmedAt: z.string().nullable(),
+  /** Both are null for a transfer made outside the app. */
+  walletPhone: z.string().nullable(),
+  bankAccount: bankAccountSchema.nullable(),
+  reference: z.string().nullable(),
+  failureReason: z.string().nullable(),
+  /** The debt is on the gross. */
+  totalDue: z.int(),
+  termMonths: z.int(),
+  monthlyRatePct: z.number(),
+  /** The day from which the instalments run. Null until the loan is paid out. */
+  disbursedOn: z.string().nullable(),
+  createdAt: z.string(),
+  endedAt: z.string().nullable(),
+});
+export type Withdrawal = z.output<typeof withdrawalSchema>;
+
+const payoutSchema = withdrawalSchema.extend({
+  applicationId: z.string(),
+  clientId: z.string(),
+  clientName: z.string(),
+  source: z.enum(['gateway', 'outside']),
+  createdByName: z.string(),
+  /** The provider's last word on a pending or failed transfer. */
+  providerDetail: z.string().nullable(),
+  /** What a manager must look into, until they settle it. */
+  problem: z.string().nullable(),
+  /** Settling it takes saying whether the money arrived. */
+  needsOutcome: z.boolean(),
+});
+export type Payout = z.output<typeof payoutSchema>;
+
+const disbursementSchema = z.object({
+  applicationId: z.string(),
+  clientId: z.string(),
+  clientName: z.string(),
+  clientHasLogin: z.boolean(),
+  product: z.enum(PRODUCTS),
+  itemDescription: z.string().nullable(),
+  principal: z.int(),
+  termMonths: z.int(),
+  monthlyRatePct: z.number(),
+  walletPhone: z.string().nullable(),
+  bankAccount: bankAccountSchema.nullable(),
+  gatewayConnected: z.boolean(),
+  stage: z.enum(['not_approved', 'ready', 'waiting_for_customer', 'sending', 'failed', 'done']),
+  accountId: z.string().nullable(),
+  /** Every attempt, newest first. */
+  payouts: z.array(payoutSchema),
+});
+export type Disbursement = z.output<typeof disbursementSchema>;
+
+const disburseSchema = z.object({
   id: idField,
   /** A credit sale needs none of the rest. */
   channel: payoutChannel.optional(),
   /** What the manager was shown. */
   net: netField.optional(),
   confirmBy: z.enum(['staff', 'customer']).default('staff'),
-  /** Marks a transfer that was made outside the app. */
-  reference: optionalTextField(100),
-  /** Of a transfer made outside the app. Left out, it is the gross less the net. */
+  /** Marks a transfer made outside the app. A blank one is refused, so that it can never send money by mistake. */
+  reference: textField('the reference of the transfer', { max: 100 }).nullish(),
+  /** Left out, it is the gross less the net. */
   charge: amountOrZeroField.optional(),
 });
 export type DisburseRequest = z.output<typeof disburseSchema>;
 
+const settlementSchema = z.object({ note: reasonField, outcome: z.enum(['sent', 'failed']).optional() });
+export type PayoutSettlement = z.output<typeof settlementSchema>;
+
 export const payoutRoutes = {
+  disbursement: route({
+    method: 'GET',
+    path: '/applications/:id/disbursement',
+    summary: "Where an application's disbursement stands, with every attempt",
+    roles: MANAGERS,
+    params: idParams,
+    reply: disbursementSchema,
+  }),
+  quote: route({
+    method: 'POST',
+    path: '/applications/:id/payout-quote',
+    summary: 'The gross, the charge and what the customer would receive',
+    roles: MANAGERS,
+    params: idParams,
+    body: z.object({ channel: payoutChannel }),
+    reply: payoutQuoteSchema,
+  }),
   disburse: route({
     method: 'POST',
     path: '/applications/:id/disburse',
-    summary: 'Create the account and pay it out, or try again after a failed payout',
+    summary: 'Create the account and pay it out, or try again with a new id after a failed payout',
     roles: MANAGERS,
     sensitive: true,
     params: idParams,
     body: disburseSchema,
-    reply: z.object({ accountId: z.string() }),
+    reply: payoutSchema.partial().extend({ accountId: z.string() }),
+  }),
+  cancel: route({
+    method: 'POST',
+    path: '/accounts/:id/cancel',
+    summary: 'Close an account that was never paid out, and return its application to Approved',
+    roles: MANAGERS,
+    params: idParams,
+    body: z.object({ reason: reasonField }),
+    reply: disbursementSchema,
+  }),
+  stuck: route({
+    method: 'GET',
+    path: '/stuck-payouts',
+    summary: 'Payouts that failed, are taking too long or were not made as asked, oldest first',
+    roles: MANAGERS,
+    query: pageQuery,
+    reply: pageOf(payoutSchema),
+  }),
+  askAgain: route({
+    method: 'POST',
+    path: '/payouts/:id/ask-again',
+    summary: 'Ask the provider about a payout now',
+    roles: MANAGERS,
+    params: idParams,
+    reply: payoutSchema,
+  }),
+  settle: route({
+    method: 'POST',
+    path: '/payouts/:id/settle',
+    summary: "Record how a payout's problem was dealt with",
+    roles: MANAGERS,
+    sensitive: true,
+    params: idParams,
+    body: settlementSchema,
+    reply: payoutSchema,
+  }),
+};
+
+export const withdrawalRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/withdrawals',
+    summary: "The customer's disbursements, newest first",
+    roles: CUSTOMERS,
+    query: pageQuery,
+    reply: pageOf(withdrawalSchema),
+  }),
+  get: route({
+    method: 'GET',
+    path: '/withdrawals/:id',
+    summary: 'One withdrawal',
+    roles: CUSTOMERS,
+    params: idParams,
+    reply: withdrawalSchema,
+  }),
+  confirm: route({
+    method: 'POST',
+    path: '/withdrawals/:id/confirm',
+    summary: 'Accept the net that was shown. A changed charge is refused with the new figures',
+    roles: CUSTOMERS,
+    params: idParams,
+    body: z.object({ net: netField }),
+    reply: withdrawalSchema,
+  }),
+  decline: route({
+    method: 'POST',
+    path: '/withdrawals/:id/decline',
+    summary: 'Turn a withdrawal down',
+    roles: CUSTOMERS,
+    params: idParams,
+    reply: withdrawalSchema,
   }),
 };

@@ -200,6 +200,8 @@ export interface Tables {
     gross: number;
     charge: number;
     net: number;
+    /** What the manager saw, once the charge has changed under a waiting customer. */
+    offeredNet: number | null;
     status: 'pending' | 'sent' | 'failed';
     confirmBy: 'staff' | 'customer';
     /** Null until the customer confirms, and the gateway is asked only after that. */
@@ -211,9 +213,7 @@ export interface Tables {
     reference: string | null;
     failureReason: string | null;
     /** Something that the gateway reported and a manager must look into. */
-    problem: 'late_success' | 'unexpected_success' | 'reversed' | 'mismatch' | null;
-    problemDetail: string | null;
-    problemSettledAt: Instant | null;
+    problem: 'late_success' | 'paid_twice' | 'paid_after_cancel' | 'reversed' | null;
     createdBy: string;
     createdAt: Instant;
     endedAt: Instant | null;

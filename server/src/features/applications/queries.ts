@@ -31,7 +31,9 @@ export async function lockApplication(tx: Db, scope: Scope, id: string): Promise
   return found(application, 'Application');
 }
 
-export function bankAccountOf(application: Row<'applications'>): BankAccount | null {
+export function bankAccountOf(
+  application: Pick<Row<'applications'>, 'bankName' | 'bankAccountNumber' | 'bankAccountName'>,
+): BankAccount | null {
   const { bankName, bankAccountNumber: accountNumber, bankAccountName: accountName } = application;
   return bankName && accountNumber && accountName ? { bankName, accountNumber, accountName } : null;
 }

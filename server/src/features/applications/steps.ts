@@ -47,13 +47,14 @@ export async function reopenApplication(
 }
 
 /** Call this, with the client locked, when their number changes: no loan goes to a wallet that a second person has not seen. */
-export async function resubmitForNewPhone(change: Change, clientId: string): Promise<void> {
+export async function resubmitForNewPhone(change: Change, clientId: string, onlyId?: string): Promise<void> {
   const waiting = await change.tx
     .selectFrom('applications')
     .selectAll()
     .where('clientId', '=', clientId)
     .where('product', '=', 'cash_loan')
     .where('status', 'in', ['submitted', 'approved'])
+    .$if(onlyId !== undefined, (query) => query.where('id', '=', onlyId as string))
     .execute();
   for (const application of waiting) {
     await reopenApplication(change, application, 'submitted');

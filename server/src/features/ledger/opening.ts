@@ -79,6 +79,29 @@ export async function startAccount(change: Change, account: Row<'accounts'>): Pr
   return { ...account, ...edits };
 }
 
+/** The payout came back before anything was paid in, so the account awaits its payout again and nothing falls due. */
+export async function suspendAccount(
+  change: Change,
+  account: Row<'accounts'>,
+  reason: string,
+): Promise<void> {
+  const { tx, now } = change;
+  await tx.deleteFrom('instalments').where('accountNumber', '=', account.number).execute();
+  await tx
+    .updateTable('accounts')
+    .set({ disbursedAt: null, disbursedOn: null, bookedOn: null, oldestUnpaidDue: null, changedAt: now })
+    .where('number', '=', account.number)
+    .execute();
+  await recordAudit(change, {
+    entity: 'account',
+    entityId: account.id,
+    action: 'disbursement_reversed',
+    reason,
+    before: { disbursedOn: account.disbursedOn },
+    after: { disbursedOn: null },
+  });
+}
+
 /** Closes an account that was never paid out. */
 export async function cancelAccount(change: Change, account: Row<'accounts'>, reason: string): Promise<void> {
   await change.tx

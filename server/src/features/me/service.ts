@@ -1,23 +1,32 @@
-import { type Me, utcOffsetMinutes } from '@lending/core';
+import { type Me, type ProfileEdits, utcOffsetMinutes } from '@lending/core';
 import type { Caller } from '../../caller';
+import { makeChange } from '../../change';
 import type { Context } from '../../context';
+import type { Db } from '../../db/tables';
+import { differences, recordAudit } from '../audit/record';
+import { getClient, lockClient } from '../clients/queries';
+import { setReminderChoice } from '../clients/reminder-choice';
+
+async function readPerson(
+  db: Db,
+  { id, role, scope }: Caller,
+): Promise<Pick<Me, 'name' | 'phone' | 'email'>> {
+  if (role === 'customer') {
+    const client = await getClient(db, scope, id);
+    return { ...client, name: client.fullName };
+  }
+  return db
+    .selectFrom('staff')
+    .select(['name', 'phone', 'email', 'active'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+}
 
 export async function readMe({ store, clock }: Context, caller: Caller): Promise<Me> {
   const { id, role, organization, scope } = caller;
-  const person = await (role === 'customer'
-    ? store.db
-        .selectFrom('clients')
-        .select(['fullName as name', 'phone', 'email'])
-        .where('id', '=', id)
-        .executeTakeFirstOrThrow()
-    : store.db
-        .selectFrom('staff')
-        .select(['name', 'phone', 'email'])
-        .where('id', '=', id)
-        .executeTakeFirstOrThrow());
   const now = clock.now();
   return {
-    ...person,
+    ...(await readPerson(store.db, caller)),
     id,
     role,
     branchIds: [...(scope.branchIds ?? [])],
@@ -25,4 +34,20 @@ export async function readMe({ store, clock }: Context, caller: Caller): Promise
     serverTime: now.toISOString(),
     utcOffsetMinutes: utcOffsetMinutes(now, organization.timezone),
   };
+}
+
+export async function editProfile(
+  context: Context,
+  caller: Caller,
+  { reminderSmsOn, ...details }: ProfileEdits,
+): Promise<Me> {
+  await makeChange(context, caller, async (change) => {
+    const client = await lockClient(change.tx, caller.scope, caller.id);
+    if (reminderSmsOn !== undefined) await setReminderChoice(change, client, reminderSmsOn);
+    const edited = differences(client, details);
+    if (!edited) return;
+    await change.tx.updateTable('clients').set(edited.after).where('id', '=', client.id).execute();
+    await recordAudit(change, { entity: 'client', entityId: client.id, action: 'edited', ...edited });
+  });
+  return readMe(context, caller);
 }

@@ -1,9 +1,10 @@
 import assert from 'node:assert';
 import type { Row } from '../../db/tables';
 import { paymentHandler } from '../checkout/reports';
+import { payoutHandler } from '../payouts/reports';
 import type { TransferHandler } from './record';
 
-const HANDLERS: TransferHandler[] = [paymentHandler];
+const HANDLERS: TransferHandler[] = [paymentHandler, payoutHandler];
 
 export function handlerOf({ direction }: Row<'transfers'>): TransferHandler {
   const handler = HANDLERS.find((candidate) => candidate.direction === direction);
