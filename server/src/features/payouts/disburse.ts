@@ -6,7 +6,6 @@ import {
   type PayoutChannel,
   payoutFigures,
   type PayoutQuote,
-  Refusal,
 } from '@lending/core';
 import type { Insertable } from 'kysely';
 import type { Caller } from '../../caller';
@@ -18,6 +17,7 @@ import { auditApplication } from '../applications/steps';
 import { requireActiveBranch } from '../clients/guards';
 import type { LockedAccount } from '../ledger/balance';
 import { createAccount, startAccount } from '../ledger/opening';
+import { findIdUse, idReused } from '../payments/id-use';
 import { sendTransfer } from '../transfers/follow';
 import { saveTransfer } from '../transfers/record';
 import { requireNoDoubt, requireNoLivePayout } from './guards';
@@ -41,14 +41,17 @@ async function isRepeat(db: Db, application: LockedApplication, request: Disburs
   const earlier =
     payout ??
     (await db.selectFrom('accounts').select('applicationId').where('id', '=', id).executeTakeFirst());
-  if (!earlier) return false;
+  if (!earlier) {
+    if (await findIdUse(db, id)) throw idReused();
+    return false;
+  }
   const same = payout
     ? payout.channel === channel &&
       (payout.offeredNet ?? payout.net) === (net ?? payout.gross - (charge ?? NaN)) &&
       (payout.source === 'outside' ? payout.reference === reference : !reference)
     : application.product === 'credit_sale';
   if (same && earlier.applicationId === application.id) return true;
-  throw new Refusal('id_reused', 'This id was already used for a different disbursement');
+  throw idReused();
 }
 
 async function openAccount(
