@@ -1,6 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from './context';
+import { endpoints } from './features';
+import { healthEndpoint } from './features/health/routes';
 import { buildApp, type HttpSettings } from './http/app';
+import type { Job } from './worker/job';
 import { jobs } from './worker/jobs';
 import { createWorker, type Worker } from './worker/worker';
 
@@ -16,10 +19,11 @@ export interface RunningServer {
 export async function startServer(
   context: Context,
   { host, port, ...settings }: HttpSettings & { host: string; port: number },
+  extraJobs: Job[] = [],
 ): Promise<RunningServer> {
-  const app = await buildApp(context, settings);
+  const worker = createWorker(context, [...jobs, ...extraJobs]);
+  const app = await buildApp(context, [...endpoints, healthEndpoint(worker)], settings);
   const url = await app.listen({ host, port });
-  const worker = createWorker(context, jobs);
   return {
     url,
     app,

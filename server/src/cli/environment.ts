@@ -1,25 +1,48 @@
 import { EventEmitter } from 'node:events';
-import { pino } from 'pino';
 import { z } from 'zod';
 import { systemClock } from '../clock';
 import type { Context } from '../context';
+import { backupFolder } from '../db/folder';
 import { openStore } from '../db/open';
 import { createKannelSender } from '../providers/kannel';
+import { openLog } from './log';
+
+const webAddress = z.url({
+  protocol: /^https?$/,
+  error: 'must be an address that starts with http:// or https://',
+});
+const wholeNumber = z
+  .string()
+  .regex(/^\d{1,9}$/, 'must be a whole number')
+  .transform(Number);
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.string().optional(),
-  PUBLIC_URL: z.url().optional(),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  SMS_URL: z.url().optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+    .optional(),
+  BACKUP_DIR: z.string().optional(),
+  BACKUP_KEEP: wholeNumber.default(14),
+  PUBLIC_URL: webAddress.optional(),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
+    .default('info'),
+  SMS_URL: webAddress.optional(),
   SMS_USERNAME: z.string().default(''),
   SMS_PASSWORD: z.string().default(''),
   SMS_FROM: z.string().default(''),
 });
 
 export function readEnvironment(): z.output<typeof environmentSchema> {
-  const result = environmentSchema.safeParse(process.env);
+  // A line such as `SMS_URL=` in a settings file leaves it unset.
+  const given = Object.entries(process.env).filter(([, value]) => value !== '');
+  const result = environmentSchema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
-  throw new Error(result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; '));
+  throw new Error(result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('; '));
+}
+
+export function backupFolderOf(dataDir: string): string {
+  return readEnvironment().BACKUP_DIR ?? backupFolder(dataDir);
 }
 
 export async function openContext(dataDir: string): Promise<Context> {
@@ -28,7 +51,7 @@ export async function openContext(dataDir: string): Promise<Context> {
   return {
     store: await openStore({ dataDir, databaseUrl: settings.DATABASE_URL }),
     clock: systemClock,
-    log: pino({ level: settings.LOG_LEVEL }),
+    log: openLog(settings.LOG_LEVEL),
     sms: url ? createKannelSender({ url, username, password, from }) : null,
     publicUrl: settings.PUBLIC_URL?.replace(/\/$/, '') ?? null,
     standInUrl: null,

@@ -1,15 +1,24 @@
 import { Command } from 'commander';
 import manifest from '../../../package.json';
+import { backupCommand, restoreCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
+import { moveToPostgresCommand } from './commands/move-to-postgres';
 import { serveCommand } from './commands/serve';
 import { verifyCommand } from './commands/verify';
+import { explain } from './explain';
+
+// Whatever a command writes is for its owner alone.
+process.umask(0o077);
 
 const program = new Command('lending').description(manifest.description).version(manifest.version);
 program.addCommand(serveCommand);
 program.addCommand(demoCommand);
 program.addCommand(verifyCommand);
+program.addCommand(backupCommand);
+program.addCommand(restoreCommand);
+program.addCommand(moveToPostgresCommand);
 
 program.parseAsync().catch((error: Error) => {
-  console.error(error.message);
+  console.error(explain(error));
   process.exit(1);
 });

@@ -55,6 +55,9 @@ export function findWebDir(): string | undefined {
 }
 
 export function closeOnSignal(close: () => Promise<void>): void {
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => void close().then(() => process.exit(0)));
+  // Under npm, Ctrl-C arrives twice: from the terminal and from npm.
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => void (closing ??= close().then(() => process.exit(0))));
+  }
 }

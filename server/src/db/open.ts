@@ -1,7 +1,7 @@
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { databaseFile, prepareDataFolder } from './folder';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
+import { refuseMoved } from './purpose';
 import { openSqlite } from './sqlite';
 import type { Store } from './store';
 
@@ -11,14 +11,20 @@ export interface StoreLocation {
   databaseUrl?: string;
 }
 
-export async function openStore({ dataDir, databaseUrl }: StoreLocation): Promise<Store> {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const store = databaseUrl ? openPostgres(databaseUrl) : openSqlite(join(dataDir, 'lending.db'));
+/** Brings a newly opened store to this release's version, or closes it and says why it cannot be used. */
+export async function migrated(store: Store): Promise<Store> {
   try {
     await migrate(store);
+    await refuseMoved(store.db);
   } catch (error) {
     await store.close();
     throw error;
   }
   return store;
+}
+
+export async function openStore({ dataDir, databaseUrl }: StoreLocation): Promise<Store> {
+  if (databaseUrl) return migrated(openPostgres(databaseUrl));
+  prepareDataFolder(dataDir);
+  return migrated(openSqlite(databaseFile(dataDir)));
 }

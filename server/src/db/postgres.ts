@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+import { ConnectionFailed } from './faults';
 import type { Store } from './store';
 import type { Db, Tables } from './tables';
 
@@ -26,15 +27,27 @@ function nameOf(text: string, values: unknown[]): string | undefined {
 }
 
 export function openPostgres(url: string): Store {
-  const pool = new pg.Pool({ connectionString: url, max: POOL_SIZE, connectionTimeoutMillis: 10_000, types });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // Frees the locks of a server that lost power in the middle of a transaction.
+    idle_in_transaction_session_timeout: 60_000,
+    types,
+  });
   // A dropped connection fails the query that is using it, and the pool opens another. Unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
 
   async function connect(): Promise<PostgresPoolClient> {
-    const client = await pool.connect();
+    const client = await pool.connect().catch((error: Error) => {
+      throw new ConnectionFailed(error);
+    });
     const query = (text: string, values: unknown[]): Promise<unknown> =>
-      client.query({ name: nameOf(text, values), text, values });
+      client.query({ name: nameOf(text, values), text, values }).catch((error: Error) => {
+        throw error instanceof pg.DatabaseError ? error : new ConnectionFailed(error);
+      });
     return { query: query as PostgresPoolClient['query'], release: () => client.release() };
   }
   const db = new Kysely<Tables>({

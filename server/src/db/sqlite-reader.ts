@@ -15,14 +15,14 @@ const THREAD = `
     try {
       parentPort.postMessage({ result: run(sql, parameters) });
     } catch (error) {
-      parentPort.postMessage({ failure: error.message });
+      parentPort.postMessage({ failure: { message: error.message, code: error.code } });
     }
   });
 `;
 
 interface Answer {
   result: QueryResult<unknown>;
-  failure?: string;
+  failure?: { message: string; code?: string };
 }
 
 /** A read-only connection on a thread of its own, started at first use. It answers one query at a time. */
@@ -40,7 +40,7 @@ export function openReaderThread(file: string): { run: RunSql; close(): Promise<
       thread ??= start();
       thread.postMessage({ sql, parameters });
       const [{ result, failure }] = (await once(thread, 'message')) as [Answer];
-      if (failure) throw new Error(failure);
+      if (failure) throw Object.assign(new Error(), failure);
       return result;
     },
     close: async () => void (await thread?.terminate()),

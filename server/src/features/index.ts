@@ -11,7 +11,6 @@ import { organizationEndpoints } from './organization/routes';
 import { reportEndpoints } from './reports/routes';
 import { applicationEndpoints } from './applications/routes';
 import { clientEndpoints } from './clients/routes';
-import { healthEndpoints } from './health/routes';
 import { meEndpoints } from './me/routes';
 import { payoutEndpoints } from './payouts/routes';
 import { transferEndpoints } from './transfers/routes';
@@ -20,7 +19,7 @@ import { checkoutEndpoints } from './checkout/routes';
 import { paymentRequestEndpoints } from './payment-requests/routes';
 import { heldMoneyEndpoints } from './held-money/routes';
 
-/** Every route that the server answers. */
+/** Every feature's routes. */
 export const endpoints: Endpoint[] = [
   ...heldMoneyEndpoints,
   ...paymentRequestEndpoints,
@@ -35,7 +34,6 @@ export const endpoints: Endpoint[] = [
   ...refusedCashEndpoints,
   ...applicationEndpoints,
   ...clientEndpoints,
-  ...healthEndpoints,
   ...collectionEndpoints,
   ...organizationEndpoints,
   ...reportEndpoints,

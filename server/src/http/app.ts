@@ -7,10 +7,11 @@ import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import manifest from '../../../package.json';
 import type { Context } from '../context';
-import { endpoints } from '../features';
 import { newId } from '../ids';
 import { enforceAccess, PUBLIC } from './access';
+import { drainOnClose } from './drain';
 import type { Endpoint } from './endpoint';
+import { RequestLog } from './logging';
 import { sendRefusal } from './refusals';
 import { serveWebApp } from './web-app';
 
@@ -59,10 +60,15 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
-export async function buildApp(context: Context, settings: HttpSettings): Promise<FastifyInstance> {
+export async function buildApp(
+  context: Context,
+  endpoints: Endpoint[],
+  settings: HttpSettings,
+): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance: context.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new RequestLog(),
+    forceCloseConnections: true,
     genReqId: () => newId(),
     bodyLimit: BODY_LIMIT_BYTES,
     frameworkErrors: sendRefusal,
@@ -74,6 +80,7 @@ export async function buildApp(context: Context, settings: HttpSettings): Promis
     throw new Refusal('not_found', 'There is nothing at this address');
   });
   acceptEmptyJson(app);
+  drainOnClose(app);
 
   await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   await app.register(compress);

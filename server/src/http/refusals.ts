@@ -1,6 +1,12 @@
 import { Refusal } from '@lending/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { storageFaultOf } from '../db/faults';
+
+const STORAGE_MESSAGES = {
+  full: "The server's disk is full or cannot be written to. Tell your administrator, then try again.",
+  down: 'The server cannot reach its database just now. Try again in a moment.',
+};
 
 function invalidFields(issues: { instancePath: string; message?: string }[]): Refusal {
   const fields: Record<string, string> = {};
@@ -22,7 +28,10 @@ export function sendRefusal(error: FastifyError, request: FastifyRequest, reply:
   let refusal = refusalOf(error);
   if (!refusal) {
     request.log.error({ err: error }, 'request failed');
-    refusal = new Refusal('internal', 'Something went wrong on the server. Try again.');
+    const fault = storageFaultOf(error);
+    refusal = fault
+      ? new Refusal('unavailable', STORAGE_MESSAGES[fault])
+      : new Refusal('internal', 'Something went wrong on the server. Try again.');
   }
   void reply.status(refusal.status).type('application/json').send(refusal.body);
 }

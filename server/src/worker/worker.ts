@@ -1,12 +1,17 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { MINUTE_MS } from '@lending/core';
 import type { Context } from '../context';
 import type { Job } from './job';
+
+const STALLED_AFTER_MS = 5 * MINUTE_MS;
 
 export interface Worker {
   /** Runs each job on its timer and whenever it is woken. */
   start(): void;
   /** Resolves once everything that is due now has been done. */
   runDue(): Promise<void>;
+  /** The jobs that have hung or only failed for five minutes, or for three of their turns if that is longer. */
+  stalledJobs(): string[];
   stop(): Promise<void>;
 }
 
@@ -18,11 +23,17 @@ export function createWorker(context: Context, jobs: readonly Job[]): Worker {
   const lanes = jobs.map((job) => {
     let last = Promise.resolve();
     let waiting = false;
+    let workedAtMs = performance.now();
 
     async function drain(): Promise<void> {
       waiting = false;
       try {
-        while (!stopped && (await job.run(context))) await nextTurn();
+        while (!stopped) {
+          const more = await job.run(context);
+          workedAtMs = performance.now();
+          if (!more) return;
+          await nextTurn();
+        }
       } catch (error) {
         context.log.error({ err: error, job: job.name }, 'background job failed');
       }
@@ -33,7 +44,9 @@ export function createWorker(context: Context, jobs: readonly Job[]): Worker {
       waiting = true;
       return last;
     }
-    return { job, pass };
+    const isStalled = (): boolean =>
+      performance.now() - workedAtMs > Math.max(STALLED_AFTER_MS, 3 * job.everyMs);
+    return { job, pass, isStalled };
   });
 
   return {
@@ -47,6 +60,7 @@ export function createWorker(context: Context, jobs: readonly Job[]): Worker {
     async runDue() {
       for (const { pass } of lanes) await pass();
     },
+    stalledJobs: () => lanes.filter(({ isStalled }) => isStalled()).map(({ job }) => job.name),
     async stop() {
       stopped = true;
       timers.forEach(clearInterval);

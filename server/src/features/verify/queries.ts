@@ -3,6 +3,7 @@ import type { Db, Row } from '../../db/tables';
 const CLIENTS_PER_BATCH = 250;
 
 export type Entry = Pick<Row<'ledger'>, 'accountNumber' | 'paymentId' | 'amount'>;
+export type Payout = Pick<Row<'payouts'>, 'accountId' | 'status' | 'gross' | 'charge' | 'net'>;
 export type Payment = Pick<
   Row<'payments'>,
   'id' | 'number' | 'status' | 'amount' | 'feesIncluded' | 'charge' | 'held' | 'countedAt' | 'reversedAt'
@@ -13,6 +14,7 @@ export interface Batch {
   accounts: Row<'accounts'>[];
   instalments: Row<'instalments'>[];
   entries: Entry[];
+  payouts: Payout[];
   payments: Payment[];
   /** What the audit trail, which cannot be altered, says each payment brought. */
   receipts: Pick<Row<'audit'>, 'entityId' | 'after'>[];
@@ -33,6 +35,10 @@ async function readBatch(db: Db, clientIds: string[]): Promise<Batch> {
     entries: await accounts
       .innerJoin('ledger', 'ledger.accountNumber', 'accounts.number')
       .select(['ledger.accountNumber', 'ledger.paymentId', 'ledger.amount'])
+      .execute(),
+    payouts: await accounts
+      .innerJoin('payouts', 'payouts.accountId', 'accounts.id')
+      .select(['payouts.accountId', 'payouts.status', 'payouts.gross', 'payouts.charge', 'payouts.net'])
       .execute(),
     payments: await payments
       .select(['payments.id', 'payments.number', 'payments.status', 'payments.amount', 'payments.charge'])

@@ -3,12 +3,14 @@ import type { Context } from '../../context';
 import { accountFaults } from './account-rules';
 import { groupedBy } from './groups';
 import { feeFaults, paymentFaults } from './payment-rules';
+import { payoutFaults } from './payout-rules';
 import { type Batch, readBook } from './queries';
 
 function* breachesIn(batch: Batch): Generator<string> {
   const instalmentsOf = groupedBy(batch.instalments, 'accountNumber');
   const entriesOn = groupedBy(batch.entries, 'accountNumber');
   const entriesOf = groupedBy(batch.entries, 'paymentId');
+  const payoutsOf = groupedBy(batch.payouts, 'accountId');
   const receiptsOf = groupedBy(batch.receipts, 'entityId');
   const checksOf = groupedBy(batch.checks, 'feePaymentId');
   const heldOf = groupedBy(batch.heldMoney, 'paymentId');
@@ -20,6 +22,7 @@ function* breachesIn(batch: Batch): Generator<string> {
     const entries = entriesOn(account.number);
     const faults = [
       ...accountFaults(account, instalmentsOf(account.number), entries),
+      ...payoutFaults(account, payoutsOf(account.id)),
       ...entries
         .filter(({ paymentId }) => paymentId !== null && !payments.has(paymentId))
         .map(({ paymentId }) => `its ledger names payment ${paymentId}, which this client does not have`),

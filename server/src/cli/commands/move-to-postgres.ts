@@ -1,0 +1,35 @@
+import { Command } from 'commander';
+import { existingDatabaseFile } from '../../db/folder';
+import { copyToPostgres } from '../../db/move';
+import { openStore } from '../../db/open';
+import { markMoved } from '../../db/purpose';
+import { openAlone } from '../../db/sqlite-file';
+import { readEnvironment } from '../environment';
+import { dataOption } from '../options';
+import { reportBreaches } from './verify';
+
+async function move({ data: dataDir }: { data: string }): Promise<void> {
+  const { DATABASE_URL: databaseUrl } = readEnvironment();
+  if (!databaseUrl) throw new Error('Set DATABASE_URL to the empty PostgreSQL database to move to.');
+  const file = existingDatabaseFile(dataDir);
+  // Opening it brings it to this release's version, which the new database will have.
+  await (await openStore({ dataDir })).close();
+
+  const store = await openStore({ dataDir, databaseUrl });
+  const source = openAlone(file);
+  try {
+    const moved = await copyToPostgres(source, store);
+    markMoved(source);
+    for (const { table, rows } of moved) console.log(`${String(rows).padStart(10)}  ${table}`);
+    console.log('Every count and total is equal on both sides. Serve with DATABASE_URL set from now on.');
+    await reportBreaches({ store });
+  } finally {
+    source.close();
+    await store.close();
+  }
+}
+
+export const moveToPostgresCommand = new Command('move-to-postgres')
+  .description('move everything from SQLite to the empty database at DATABASE_URL, and prove them equal')
+  .addOption(dataOption())
+  .action(move);

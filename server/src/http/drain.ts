@@ -1,0 +1,19 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { FastifyInstance } from 'fastify';
+
+// The app stops waiting for an answer after 20 seconds.
+const DRAIN_MS = 20_000;
+
+/** On close, answers the requests in flight and then drops every connection, since phones keep theirs open. */
+export function drainOnClose(app: FastifyInstance): void {
+  let inFlight = 0;
+  app.server.on('request', (_request, response) => {
+    inFlight++;
+    response.once('close', () => inFlight--);
+  });
+
+  app.addHook('preClose', async () => {
+    const deadlineMs = performance.now() + DRAIN_MS;
+    while (inFlight > 0 && performance.now() < deadlineMs) await sleep(20);
+  });
+}

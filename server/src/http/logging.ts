@@ -1,0 +1,24 @@
+import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
+
+/** One line per request. It names the route and not the address, which may hold a search or a secret. */
+export class RequestLog extends LogController {
+  override incomingRequest(request: FastifyRequest, reply: FastifyReply): void {
+    reply.header('x-request-id', request.id);
+  }
+
+  override requestCompleted(
+    err: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const { method, routeOptions, caller } = request;
+    const line = {
+      method,
+      route: routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    };
+    const isRoutine = line.route === '/health' && line.status === 200;
+    request.log[isRoutine ? 'debug' : 'info']({ ...line, by: caller?.id, ...(err && { err }) }, 'request');
+  }
+}
