@@ -68,7 +68,6 @@ export async function buildApp(
   const app = fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new RequestLog(),
-    forceCloseConnections: true,
     genReqId: () => newId(),
     bodyLimit: BODY_LIMIT_BYTES,
     frameworkErrors: sendRefusal,

@@ -12,8 +12,11 @@ export function drainOnClose(app: FastifyInstance): void {
     response.once('close', () => inFlight--);
   });
 
-  app.addHook('preClose', async () => {
+  async function dropConnectionsOnceIdle(): Promise<void> {
     const deadlineMs = performance.now() + DRAIN_MS;
     while (inFlight > 0 && performance.now() < deadlineMs) await sleep(20);
-  });
+    app.server.closeAllConnections();
+  }
+  // Not awaited, so that the server stops accepting connections meanwhile.
+  app.addHook('preClose', async () => void dropConnectionsOnceIdle());
 }
