@@ -3,6 +3,7 @@ import manifest from '../../../package.json';
 import { backupCommand, restoreCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
 import { moveToPostgresCommand } from './commands/move-to-postgres';
+import { providersCommand } from './commands/providers';
 import { serveCommand } from './commands/serve';
 import { verifyCommand } from './commands/verify';
 import { explain } from './explain';
@@ -17,6 +18,7 @@ program.addCommand(verifyCommand);
 program.addCommand(backupCommand);
 program.addCommand(restoreCommand);
 program.addCommand(moveToPostgresCommand);
+program.addCommand(providersCommand);
 
 program.parseAsync().catch((error: Error) => {
   console.error(explain(error));

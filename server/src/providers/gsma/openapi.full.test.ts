@@ -7,7 +7,7 @@ import { GSMA_BASE_PATH } from '../../standin/gsma';
 import { BANK, openRig, WALLET } from '../testing/rig';
 
 const path = process.env.GSMA_OPENAPI;
-if (!path) throw new Error("Set GSMA_OPENAPI to the path of GSMA's OpenAPI file. See docs/providers.md.");
+if (!path) throw new Error("Set GSMA_OPENAPI to the path of GSMA's OpenAPI file. See docs/stand-in.md.");
 
 // OpenAPI 3.0 writes an exclusive bound as a flag beside `minimum`, where JSON Schema wants the number itself.
 const api = parse(readFileSync(path, 'utf8'), (_key, value) =>
