@@ -20,7 +20,10 @@ function tariffSchema(amount: z.ZodType<number>): z.ZodType<Tariff> {
     .array(band)
     .min(1)
     .refine(bandsAscend, 'List the bands from lowest to highest, without overlaps');
-  const charges = z.union([z.literal('quotation'), bands], 'Give "quotation" or a list of bands');
+  const charges = z.union(
+    [z.literal('quotation'), bands],
+    'Give "quotation" or a list of bands, each with a "from" and a "to" amount',
+  );
   return z
     .strictObject({ charges, minimum: amount.optional(), maximum: amount.optional() })
     .refine(({ minimum = 0, maximum = Infinity }) => minimum <= maximum, 'The minimum is above the maximum');

@@ -85,7 +85,7 @@ it('fails the test on wrong settings, but not on absent ones', async () => {
 
 it('will not change gateway under an open prompt unless told to', async () => {
   const { lender, gateway, set } = await operate();
-  const { id: accountId, clientId } = await lender.account();
+  const { id: accountId, clientId } = await lender.lend();
   const customer = lender.customer(clientId);
   const { quoteId, total } = await customer.post('/checkout/quote', { accountId });
   await customer.post('/checkout/confirm', { id: crypto.randomUUID(), quoteId, total });

@@ -58,7 +58,7 @@ it.each([
     'charges[0].flat: KES has only 2 decimal places',
   ],
   [{ collection: { charges: [{ from: 1, to: 9, fee: 5 }] } }, 'Unrecognized key: "fee"'],
-  [{ collection: { charges: [{ from: 1 }] } }, 'charges[0].to: Give an amount'],
+  [{ collection: { charges: [{ from: 1 }] } }, 'each with a "from" and a "to" amount'],
   [
     {
       collection: {

@@ -15,6 +15,10 @@ const AMOUNT_KEYS = ['from', 'to', 'flat', 'minimum', 'maximum', 'amountStep'];
 const ADDRESS_KEYS = ['baseUrl', 'tokenUrl'];
 const PRIVATE_HOST = /^([^.:]+|\[::1\]|(127|10)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;
 
+function isExposed({ protocol, hostname }: URL): boolean {
+  return protocol === 'http:' && !PRIVATE_HOST.test(hostname);
+}
+
 function majorAmountSchema(currency: string): z.ZodType<number> {
   return z.union([z.string(), z.number()], 'Give an amount').transform((amount, context) => {
     const parsed = parseAmount(String(amount), currency);
@@ -38,11 +42,7 @@ function withSecrets<T extends object>(schema: z.ZodType<T>, stored: T | null): 
   return schema.transform((section, context) => {
     const entries = Object.entries(section).map(([key, value]) => {
       const complain = (message: string): void => context.addIssue({ code: 'custom', message, path: [key] });
-      if (
-        ADDRESS_KEYS.includes(key) &&
-        value.startsWith('http:') &&
-        !PRIVATE_HOST.test(new URL(value).hostname)
-      ) {
+      if (ADDRESS_KEYS.includes(key) && isExposed(new URL(value))) {
         complain('Use https. Plain http is for this machine or a private network only');
       }
       if (value !== HIDDEN) return [key, value];
