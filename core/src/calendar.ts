@@ -62,3 +62,13 @@ export function utcOffsetMinutes(instant: Date, timeZone: string): number {
 export function dayIn(instant: Date, timeZone: string): Day {
   return dayAtOffset(instant, utcOffsetMinutes(instant, timeZone));
 }
+
+/** The instant at which a day begins in a time zone. */
+export function startOfDayIn(day: Day, timeZone: string): Date {
+  const midnightUtc = Date.parse(day);
+  const shifted = (guess: Date): Date =>
+    new Date(midnightUtc - utcOffsetMinutes(guess, timeZone) * MINUTE_MS);
+  // The first guess may fall on the other side of a clock change.
+  const [first, second] = [shifted(new Date(midnightUtc)), shifted(shifted(new Date(midnightUtc)))];
+  return dayIn(second, timeZone) === day ? second : first;
+}

@@ -39,3 +39,8 @@ export * from './api/checkout';
 export * from './api/payment-requests';
 export * from './api/held-money';
 export * from './api/stuck-payments';
+export * from './api/staff';
+export * from './api/client-access';
+export * from './api/phone-change';
+export * from './api/setup';
+export * from './api/audit';

@@ -1,5 +1,12 @@
-import { type CountryCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import {
+  type CountryCode,
+  getCountries,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/min';
 import { fieldRefusal } from './refusals';
+
+export const COUNTRIES: readonly string[] = getCountries();
 
 export function isCountry(code: string): code is CountryCode {
   return isSupportedCountry(code);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { STAFF } from '../roles';
-import { pageOf, pageQuery } from './fields';
+import { MANAGERS, STAFF } from '../roles';
+import { idParams, pageOf, pageQuery, textField } from './fields';
 import { route } from './route';
 
 export const branchSchema = z.object({
@@ -11,6 +11,12 @@ export const branchSchema = z.object({
 });
 export type Branch = z.output<typeof branchSchema>;
 
+export const branchFields = z.object({
+  name: textField("the branch's name", { max: 60 }),
+  code: textField('a short code', { max: 20 }).toUpperCase(),
+  active: z.boolean().optional(),
+});
+
 export const branchRoutes = {
   list: route({
     method: 'GET',
@@ -19,5 +25,30 @@ export const branchRoutes = {
     roles: STAFF,
     query: pageQuery,
     reply: pageOf(branchSchema),
+  }),
+  get: route({
+    method: 'GET',
+    path: '/branches/:id',
+    summary: 'One branch',
+    roles: STAFF,
+    params: idParams,
+    reply: branchSchema,
+  }),
+  create: route({
+    method: 'POST',
+    path: '/branches',
+    summary: 'Add a branch',
+    roles: MANAGERS,
+    body: branchFields,
+    reply: branchSchema,
+  }),
+  edit: route({
+    method: 'PATCH',
+    path: '/branches/:id',
+    summary: 'Change a branch. An inactive one goes on collecting but takes no new business',
+    roles: MANAGERS,
+    params: idParams,
+    body: branchFields.partial(),
+    reply: branchSchema,
   }),
 };

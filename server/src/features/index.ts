@@ -4,6 +4,10 @@ import { cashCountEndpoints } from './cash-counts/routes';
 import { defaultEndpoints } from './defaults/routes';
 import { paymentEndpoints } from './payments/routes';
 import { refusedCashEndpoints } from './refused-cash/routes';
+import { auditEndpoints } from './audit/routes';
+import { phoneChangeEndpoints } from './phone-change/routes';
+import { setupEndpoints } from './setup/routes';
+import { staffEndpoints } from './staff/routes';
 import { authEndpoints } from './auth/routes';
 import { branchEndpoints } from './branches/routes';
 import { collectionEndpoints } from './collections/routes';
@@ -26,6 +30,10 @@ export const endpoints: Endpoint[] = [
   ...checkoutEndpoints,
   ...transferEndpoints,
   ...authEndpoints,
+  ...phoneChangeEndpoints,
+  ...setupEndpoints,
+  ...staffEndpoints,
+  ...auditEndpoints,
   ...branchEndpoints,
   ...accountEndpoints,
   ...paymentEndpoints,

@@ -37,3 +37,9 @@ export function differences<T extends object>(
     Object.fromEntries(keys.map((key) => [key, source[key]])) as Partial<T>;
   return keys.length > 0 ? { before: pick(record), after: pick(edits) } : null;
 }
+
+/** Names an edit of something that can be switched off. */
+export function editAction({ active }: { active?: boolean }): string {
+  if (active === undefined) return 'edited';
+  return active ? 'reactivated' : 'deactivated';
+}

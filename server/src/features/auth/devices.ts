@@ -1,11 +1,11 @@
 import { type Device, found, type Page, type PageQuery } from '@lending/core';
 import type { Caller } from '../../caller';
-import { makeChange } from '../../change';
+import { type Change, makeChange } from '../../change';
 import type { Context } from '../../context';
 import { mapPage, readPage } from '../../db/paging';
 import { shiftedBy } from './attempt';
-import { auditPerson } from './logins';
-import { IDLE_MS } from './sessions';
+import { auditPerson, findLoginOf, type Person } from './logins';
+import { endSessions, IDLE_MS } from './sessions';
 
 // The first match wins: Edge also calls itself Chrome, Chrome calls itself Safari, and Android is Linux.
 const PROGRAMS = {
@@ -59,4 +59,12 @@ export function signOut(context: Context, caller: Caller, sessionId: string): Pr
     const person = { kind: caller.role === 'customer' ? 'client' : 'staff', id: caller.id } as const;
     await auditPerson(change, person, 'signed_out', { after: found(session, 'Device') });
   });
+}
+
+/** For a lost phone. The password still works. */
+export async function signOutEverywhere(change: Change, person: Person): Promise<{ ended: number }> {
+  const login = await findLoginOf(change.tx, person);
+  const ended = login ? await endSessions(change.tx, login.id) : 0;
+  await auditPerson(change, person, 'sessions_ended');
+  return { ended };
 }

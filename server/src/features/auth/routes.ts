@@ -1,6 +1,7 @@
-import { authRoutes } from '@lending/core';
+import { authRoutes, clientAccessRoutes } from '@lending/core';
 import { endpoint, type Endpoint } from '../../http/endpoint';
 import { resendCode } from './challenges';
+import { endClientSessions, giveClientSetupCode } from './client-access';
 import { listDevices, nameDevice, signOut } from './devices';
 import { checkPassword, checkSetupCode } from './first-step';
 import { changePassword, withOwnPassword } from './own-password';
@@ -32,5 +33,11 @@ export const authEndpoints: Endpoint[] = [
   endpoint(authRoutes.devices, (context, { caller, query }) => listDevices(context, caller, query)),
   endpoint(authRoutes.signOutDevice, (context, { caller, params }) =>
     signOut(context, caller, params.id).then(nothing),
+  ),
+  endpoint(clientAccessRoutes.setupCode, (context, { caller, params }) =>
+    giveClientSetupCode(context, caller, params.id),
+  ),
+  endpoint(clientAccessRoutes.endSessions, (context, { caller, params }) =>
+    endClientSessions(context, caller, params.id),
   ),
 ];

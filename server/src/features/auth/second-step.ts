@@ -19,7 +19,7 @@ import { endSessions, openSession, sessionEnd } from './sessions';
 type CodeAnswer = RouteRequest<typeof authRoutes.verifyCode>['body'];
 type NewPassword = RouteRequest<typeof authRoutes.setPassword>['body'];
 
-async function completeSignIn(
+export async function completeSignIn(
   attempt: Attempt,
   login: Login,
   { device, keepSignedIn = false }: { device: string; keepSignedIn?: boolean },

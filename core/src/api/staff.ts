@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { MANAGERS, type Role, STAFF, type StaffRole } from '../roles';
+import { endedSessionsSchema, setupCodeSchema } from './auth';
+import { emailField, idField, idParams, pageOf, pageQuery, phoneField, textField } from './fields';
+import { route } from './route';
+
+/** Managers look after officers. Only an administrator looks after managers and other administrators. */
+export function mayManage(callerRole: Role, staffRole: StaffRole): boolean {
+  return callerRole === 'admin' || (callerRole === 'manager' && staffRole === 'officer');
+}
+
+const staffSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  phone: z.string(),
+  email: z.string().nullable(),
+  role: z.enum(STAFF),
+  /** Empty for managers, who see every branch. */
+  branchIds: z.array(z.string()),
+  active: z.boolean(),
+  hasPassword: z.boolean(),
+});
+export type StaffMember = z.output<typeof staffSchema>;
+
+const staffFields = z.object({
+  name: textField('their full name', { max: 100 }),
+  phone: phoneField,
+  email: emailField,
+  role: z.enum(STAFF, { error: 'Choose a role' }),
+  branchIds: z.array(idField).max(200).optional(),
+  active: z.boolean().optional(),
+});
+
+export const staffRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/staff',
+    summary: "The organization's staff, by name",
+    roles: MANAGERS,
+    query: pageQuery,
+    reply: pageOf(staffSchema),
+  }),
+  get: route({
+    method: 'GET',
+    path: '/staff/:id',
+    summary: 'One staff member',
+    roles: MANAGERS,
+    params: idParams,
+    reply: staffSchema,
+  }),
+  create: route({
+    method: 'POST',
+    path: '/staff',
+    summary: 'Add a staff member. Only an administrator, with a recent password, adds a manager',
+    roles: MANAGERS,
+    body: staffFields.refine(({ role, branchIds }) => role !== 'officer' || branchIds?.length, {
+      path: ['branchIds'],
+      error: 'Choose at least one branch',
+    }),
+    reply: staffSchema,
+  }),
+  edit: route({
+    method: 'PATCH',
+    path: '/staff/:id',
+    summary: 'Change or deactivate a staff member. A new role or phone number needs a recent password',
+    roles: MANAGERS,
+    params: idParams,
+    body: staffFields.partial(),
+    reply: staffSchema,
+  }),
+  setupCode: route({
+    method: 'POST',
+    path: '/staff/:id/setup-code',
+    summary: 'Issue the code with which a staff member sets their password',
+    roles: MANAGERS,
+    params: idParams,
+    reply: setupCodeSchema,
+  }),
+  endSessions: route({
+    method: 'POST',
+    path: '/staff/:id/end-sessions',
+    summary: 'Sign a staff member out everywhere',
+    roles: MANAGERS,
+    params: idParams,
+    reply: endedSessionsSchema,
+  }),
+};
