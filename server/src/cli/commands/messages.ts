@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import type { Context } from '../../context';
-import { SMS_JOB } from '../../features/sms/outbox';
+import { SECURITY_SMS_JOB } from '../../features/sms/outbox';
 import { withContext } from '../environment';
 import { dataOption } from '../options';
 
@@ -37,7 +37,7 @@ export function showMessagesAsTheyWait(context: Context): void {
       shownUpTo = Math.max(shownUpTo, number);
     }
   }
-  context.wake.on(SMS_JOB, () => {
+  context.wake.on(SECURITY_SMS_JOB, () => {
     showNew().catch((error: unknown) => context.log.error({ err: error }, 'could not show waiting messages'));
   });
 }
