@@ -37,6 +37,7 @@ export interface RefusalDetails {
   /** A message for each field at fault, keyed by its path in the request. */
   fields?: Record<string, string>;
   retryAt?: string;
+  retryAfterSeconds?: number;
   [extra: string]: unknown;
 }
 

@@ -4,6 +4,8 @@ import { systemClock } from '../clock';
 import type { Context } from '../context';
 import { backupFolder } from '../db/folder';
 import { openStore } from '../db/open';
+import type { HttpSettings } from '../http/app';
+import { DEFAULT_RATE_LIMITS, LOWEST_RATE_LIMITS, type RateLimits } from '../http/rate-limits';
 import { createKannelSender } from '../providers/kannel';
 import { openLog } from './log';
 
@@ -16,6 +18,18 @@ const wholeNumber = z
   .regex(/^\d{1,9}$/, 'must be a whole number')
   .transform(Number);
 
+const rateLimit = (kind: keyof RateLimits): z.ZodType<number> =>
+  wholeNumber
+    .refine((limit) => limit >= LOWEST_RATE_LIMITS[kind], `must be at least ${LOWEST_RATE_LIMITS[kind]}`)
+    .default(DEFAULT_RATE_LIMITS[kind]);
+const addressList = z
+  .string()
+  .transform((text) => text.split(',').map((address) => address.trim()))
+  .refine(
+    (list) => z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])).safeParse(list).success,
+    "must list the proxy's addresses or ranges, like 127.0.0.1,10.0.0.0/8",
+  );
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -27,6 +41,9 @@ const environmentSchema = z.object({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),
+  TRUST_PROXY: addressList.optional(),
+  RATE_LIMIT: rateLimit('other'),
+  SIGN_IN_RATE_LIMIT: rateLimit('signIn'),
   SMS_URL: webAddress.optional(),
   SMS_USERNAME: z.string().default(''),
   SMS_PASSWORD: z.string().default(''),
@@ -39,6 +56,11 @@ export function readEnvironment(): z.output<typeof environmentSchema> {
   const result = environmentSchema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   throw new Error(result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('; '));
+}
+
+export function readHttpLimits(): Pick<HttpSettings, 'trustProxy' | 'rateLimits'> {
+  const { TRUST_PROXY, RATE_LIMIT, SIGN_IN_RATE_LIMIT } = readEnvironment();
+  return { trustProxy: TRUST_PROXY, rateLimits: { signIn: SIGN_IN_RATE_LIMIT, other: RATE_LIMIT } };
 }
 
 export function backupFolderOf(dataDir: string): string {

@@ -1,5 +1,7 @@
 import { Command } from 'commander';
 import manifest from '../../../package.json';
+import { addOrganizationCommand, recoverAdminCommand } from './commands/access';
+import { messagesCommand } from './commands/messages';
 import { backupCommand, restoreCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
 import { moveToPostgresCommand } from './commands/move-to-postgres';
@@ -14,6 +16,9 @@ process.umask(0o077);
 const program = new Command('lending').description(manifest.description).version(manifest.version);
 program.addCommand(serveCommand);
 program.addCommand(demoCommand);
+program.addCommand(addOrganizationCommand);
+program.addCommand(recoverAdminCommand);
+program.addCommand(messagesCommand);
 program.addCommand(verifyCommand);
 program.addCommand(backupCommand);
 program.addCommand(restoreCommand);

@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { Refusal } from '@lending/core';
@@ -11,7 +10,9 @@ import { newId } from '../ids';
 import { enforceAccess, PUBLIC } from './access';
 import { drainOnClose } from './drain';
 import type { Endpoint } from './endpoint';
+import { addSecurityHeaders } from './headers';
 import { RequestLog } from './logging';
+import { DEFAULT_RATE_LIMITS, limitRates, type RateLimits } from './rate-limits';
 import { sendRefusal } from './refusals';
 import { serveWebApp } from './web-app';
 
@@ -20,6 +21,9 @@ const BODY_LIMIT_BYTES = 64 * 1024;
 export interface HttpSettings {
   /** The browser build's folder. */
   webDir?: string;
+  /** The addresses or ranges of the proxies whose X-Forwarded-For is believed. */
+  trustProxy?: string[];
+  rateLimits?: RateLimits;
 }
 
 function addEndpoint(app: FastifyInstance, context: Context, { route, handle }: Endpoint): void {
@@ -70,6 +74,7 @@ export async function buildApp(
     logController: new RequestLog(),
     genReqId: () => newId(),
     bodyLimit: BODY_LIMIT_BYTES,
+    trustProxy: settings.trustProxy,
     frameworkErrors: sendRefusal,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -81,7 +86,8 @@ export async function buildApp(
   acceptEmptyJson(app);
   drainOnClose(app);
 
-  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  await addSecurityHeaders(app);
+  await limitRates(app, context, settings.rateLimits ?? DEFAULT_RATE_LIMITS);
   await app.register(compress);
   await app.register(multipart);
   await app.register(swagger, {

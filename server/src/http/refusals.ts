@@ -33,5 +33,7 @@ export function sendRefusal(error: FastifyError, request: FastifyRequest, reply:
       ? new Refusal('unavailable', STORAGE_MESSAGES[fault])
       : new Refusal('internal', 'Something went wrong on the server. Try again.');
   }
+  const { retryAfterSeconds } = refusal.details;
+  if (refusal.status === 429 && retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   void reply.status(refusal.status).type('application/json').send(refusal.body);
 }

@@ -2,10 +2,12 @@ import { Command } from 'commander';
 import { databaseFile } from '../../db/folder';
 import { claimDatabase } from '../../db/purpose';
 import { dailyBackupJob } from '../../features/backup/job';
+import { issueSetupLink } from '../../features/setup/first-run';
 import { startServer } from '../../server';
 import type { Job } from '../../worker/job';
-import { backupFolderOf, openContext, readEnvironment } from '../environment';
+import { backupFolderOf, openContext, readEnvironment, readHttpLimits } from '../environment';
 import { closeOnSignal, findWebDir, type ListenOptions, withListenOptions } from '../options';
+import { showMessagesAsTheyWait } from './messages';
 
 function backupJobs(dataDir: string): Job[] {
   const { DATABASE_URL, BACKUP_KEEP: keep } = readEnvironment();
@@ -16,10 +18,14 @@ function backupJobs(dataDir: string): Job[] {
 async function serve({ data, host, port }: ListenOptions): Promise<void> {
   const context = await openContext(data);
   await claimDatabase(context.store, 'live');
-  const server = await startServer(context, { host, port, webDir: findWebDir() }, backupJobs(data));
+  const setupPath = await issueSetupLink(context);
+  const settings = { host, port, webDir: findWebDir(), ...readHttpLimits() };
+  const server = await startServer(context, settings, backupJobs(data));
   server.worker.start();
   closeOnSignal(() => server.close().then(context.store.close));
   console.log(`Lending is ready at ${server.url}/app/`);
+  if (setupPath) console.log(`Set up your organization at ${context.publicUrl ?? server.url}${setupPath}`);
+  showMessagesAsTheyWait(context);
 }
 
 export const serveCommand = withListenOptions(new Command('serve'))
