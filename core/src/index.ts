@@ -44,3 +44,4 @@ export * from './api/client-access';
 export * from './api/phone-change';
 export * from './api/setup';
 export * from './api/audit';
+export * from './api/customer-home';

@@ -1,0 +1,48 @@
+import { type AccountSummary, type CustomerHome, DAY_MS } from '@lending/core';
+import type { Caller } from '../../caller';
+import { todayOf } from '../../change';
+import type { Context } from '../../context';
+import { selectAccounts, summarizeAccounts } from '../accounts/queries';
+import { totalHeldMoney } from '../held-money/queries';
+import { listWaitingRequests } from '../payment-requests/queries';
+import { presentPayment, selectPayments } from '../payments/queries';
+import { listWaitingWithdrawals } from '../payouts/queries';
+
+const RECENT_PAYMENTS = 3;
+const NEVER = '9999';
+
+function byUrgency(a: AccountSummary, b: AccountSummary): number {
+  return b.daysOverdue - a.daysOverdue || (a.nextDueDate ?? NEVER).localeCompare(b.nextDueDate ?? NEVER);
+}
+
+export async function readCustomerHome(context: Context, caller: Caller): Promise<CustomerHome> {
+  const { db } = context.store;
+  const { scope } = caller;
+  const now = context.clock.now();
+  const payments = selectPayments(db, scope).orderBy('payments.number', 'desc');
+  const [rows, requests, withdrawals, pending, recent, heldMoney] = await Promise.all([
+    selectAccounts(db, scope)
+      .where('accounts.cancelledAt', 'is', null)
+      .orderBy('accounts.number', 'desc')
+      .execute(),
+    listWaitingRequests(db, scope, now.toISOString()),
+    listWaitingWithdrawals(db, caller.id),
+    payments
+      .where('payments.status', '=', 'pending')
+      .where('payments.createdAt', '>', new Date(now.getTime() - DAY_MS).toISOString())
+      .execute(),
+    payments.where('payments.status', '<>', 'pending').limit(RECENT_PAYMENTS).execute(),
+    totalHeldMoney(db, scope),
+  ]);
+  const accounts = await summarizeAccounts(db, scope, rows, todayOf(context, caller));
+  return {
+    accounts: accounts.filter(({ status }) => status !== 'closed').sort(byUrgency),
+    // A request that is being paid must not ask for a second approval.
+    requests: requests.filter(({ accountId }) => !pending.some((payment) => payment.accountId === accountId)),
+    withdrawals,
+    paymentsInProgress: pending.map((row) => presentPayment(caller, row)),
+    recentPayments: recent.map((row) => presentPayment(caller, row)),
+    ...heldMoney,
+    paidAccounts: accounts.filter(({ status }) => status === 'closed'),
+  };
+}
