@@ -1,4 +1,5 @@
 export * from './allocation';
+export * from './api/attention';
 export * from './api/auth';
 export * from './api/branches';
 export * from './api/fields';

@@ -22,6 +22,7 @@ import { smsEndpoints } from './sms/routes';
 import { checkoutEndpoints } from './checkout/routes';
 import { paymentRequestEndpoints } from './payment-requests/routes';
 import { heldMoneyEndpoints } from './held-money/routes';
+import { attentionEndpoints } from './attention/routes';
 
 /** Every feature's routes. */
 export const endpoints: Endpoint[] = [
@@ -46,6 +47,7 @@ export const endpoints: Endpoint[] = [
   ...organizationEndpoints,
   ...reportEndpoints,
   ...meEndpoints,
+  ...attentionEndpoints,
   ...smsEndpoints,
   ...payoutEndpoints,
 ];

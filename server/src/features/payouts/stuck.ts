@@ -13,6 +13,7 @@ import { makeChange } from '../../change';
 import type { Context } from '../../context';
 import { mapPage, readPage } from '../../db/paging';
 import type { Scope } from '../../db/scope';
+import type { Db } from '../../db/tables';
 import { sendTransfer } from '../transfers/follow';
 import { editTransfer, lockTransfer } from '../transfers/record';
 import { getPayout, presentPayout, selectPayouts } from './queries';
@@ -23,7 +24,7 @@ const SLOW_PROVIDER_MS = 15 * MINUTE_MS;
 const SLOW_CUSTOMER_MS = 3 * DAY_MS;
 
 /** A query for the ids. Its first condition is the one on the index of unfinished payouts. */
-export function stuckPayoutIds({ orgId }: Scope, now: Date): RawBuilder<string> {
+function stuckPayoutIds({ orgId }: Scope, now: Date): RawBuilder<string> {
   const ago = (ms: number): string => new Date(now.getTime() - ms).toISOString();
   return sql`(
     select p.id from payouts p
@@ -36,6 +37,14 @@ export function stuckPayoutIds({ orgId }: Scope, now: Date): RawBuilder<string> 
         and not exists (select 1 from payouts n where n."applicationId" = p."applicationId" and n.number > p.number))
     union
     select id from transfers where "orgId" = ${orgId} and problem is not null and direction = 'payout')`;
+}
+
+export async function countStuckPayouts(db: Db, scope: Scope, now: Date): Promise<number> {
+  const { count } = await db
+    .selectFrom(stuckPayoutIds(scope, now).as('stuck'))
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 export async function listStuckPayouts(

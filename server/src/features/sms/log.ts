@@ -11,7 +11,7 @@ import { isSecret, SECURITY_SMS_JOB, SMS_JOB } from './outbox';
 type Logged = Row<'sms'> & { recipientName: string };
 
 /** Written out in full, so that the partial index is used. */
-export const FAILED_SMS = sql<SqlBool>`sms.status = 'failed' and sms."dismissedAt" is null`;
+const FAILED_SMS = sql<SqlBool>`sms.status = 'failed' and sms."dismissedAt" is null`;
 
 function present(row: Logged, now: string): SmsLog {
   const { clientId, recipientName, phone, kind, status, createdAt } = row;
@@ -70,6 +70,16 @@ export function listFailedSms(
   page: PageQuery,
 ): Promise<Page<SmsLog>> {
   return readLog(store.db, scope, FAILED_SMS, page, clock.now().toISOString());
+}
+
+export async function countFailedSms(db: Db, { orgId }: Scope): Promise<number> {
+  const { count } = await db
+    .selectFrom('sms')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('orgId', '=', orgId)
+    .where(FAILED_SMS)
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 /** Puts failed messages back in the outbox. A receipt goes to the client's present number, which may have been mended. */

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { MANAGERS } from '../roles';
+import { route } from './route';
+
+/** Each count is the length of the list of the same name, such as `/held-money`. */
+const attentionSchema = z.object({
+  total: z.int(),
+  stuckPayouts: z.int(),
+  refusedCash: z.int(),
+  heldMoney: z.int(),
+  stuckPayments: z.int(),
+  repeatedReferences: z.int(),
+  failedSms: z.int(),
+});
+export type Attention = z.output<typeof attentionSchema>;
+
+export const attentionRoutes = {
+  get: route({
+    method: 'GET',
+    path: '/attention',
+    summary: 'How many items wait for a manager in each list',
+    roles: MANAGERS,
+    reply: attentionSchema,
+  }),
+};

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { destinationOf, type PayoutQuote, type Withdrawal } from '@lending/core';
+import { Card, StatementRow } from '@/components/base';
+import { useMoney } from '@/hooks/useSession';
+
+interface Props {
+  figures: PayoutQuote;
+  to: Pick<Withdrawal, 'channel' | 'walletPhone' | 'bankAccount'>;
+  /** Such as "You will receive". */
+  netLabel: string;
+  /** Marks the charge and the net as different from the ones last shown. */
+  changed?: boolean;
+  /** More statement rows. */
+  children?: ReactNode;
+}
+
+export function PayoutFigures({ figures, to, netLabel, changed, children }: Props): ReactElement {
+  const { money } = useMoney();
+  return (
+    <Card rows>
+      <StatementRow label="Loan amount" value={money(figures.gross)} />
+      <StatementRow
+        label="Transfer charge"
+        value={`${figures.charge > 0 ? '− ' : ''}${money(figures.charge)}`}
+        changed={changed}
+      />
+      <StatementRow total label={netLabel} value={money(figures.net)} tone="accent" changed={changed} />
+      <StatementRow label="To" value={destinationOf(to)} />
+      {to.channel === 'bank' && to.bankAccount && (
+        <StatementRow label="Name on account" value={to.bankAccount.accountName} />
+      )}
+      {children}
+    </Card>
+  );
+}

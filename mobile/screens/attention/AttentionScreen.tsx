@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { type Attention, attentionRoutes } from '@lending/core';
+import { Card, EmptyState, EntryCard, type IconName, Loaded, Page } from '@/components/base';
+import { type Destination, useGo } from '@/hooks/useGo';
+import { useRead } from '@/hooks/useRead';
+
+interface Kind {
+  count: Exclude<keyof Attention, 'total'>;
+  title: string;
+  note: string;
+  icon: IconName;
+  to: Destination;
+}
+
+/** Money that someone is waiting for comes first. */
+const KINDS: Kind[] = [
+  {
+    count: 'stuckPayouts',
+    title: 'Payouts to check',
+    note: 'Failed, slow or not as asked',
+    icon: 'paper-plane',
+    to: ['StuckPayouts'],
+  },
+  {
+    count: 'refusedCash',
+    title: 'Refused cash',
+    note: 'Taken offline, not yet on an account',
+    icon: 'cash',
+    to: ['RefusedCash'],
+  },
+  {
+    count: 'heldMoney',
+    title: 'Held money',
+    note: 'Paid too much: refund it or apply it',
+    icon: 'wallet',
+    to: ['HeldMoney'],
+  },
+  {
+    count: 'stuckPayments',
+    title: 'Payments to check',
+    note: 'Unverified after 48 hours, or not as asked',
+    icon: 'hourglass',
+    to: ['StuckPayments'],
+  },
+  {
+    count: 'repeatedReferences',
+    title: 'Repeated references',
+    note: 'One slip used on two accounts',
+    icon: 'copy',
+    to: ['RepeatedReferences'],
+  },
+  {
+    count: 'failedSms',
+    title: 'Failed SMS',
+    note: 'Messages that did not go',
+    icon: 'chatbubble-ellipses',
+    to: ['FailedSms'],
+  },
+];
+
+export function AttentionScreen(): ReactElement {
+  const go = useGo();
+  const attention = useRead(attentionRoutes.get, {});
+  return (
+    <Page title="Needs attention" reads={[attention]}>
+      <Loaded read={attention}>
+        {(counts) =>
+          counts.total === 0 ? (
+            <Card>
+              <EmptyState
+                icon="checkmark-circle"
+                title="Nothing needs attention"
+                message="Failed payouts, held money, refused cash and failed SMS will appear here."
+              />
+            </Card>
+          ) : (
+            KINDS.filter(({ count }) => counts[count] > 0).map(({ count, to, ...row }) => (
+              <EntryCard
+                key={count}
+                {...row}
+                discTone="warning"
+                badge={{ label: `${counts[count]} waiting`, tone: 'warning' }}
+                onPress={() => go.open(...to)}
+              />
+            ))
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type Disbursement, payoutRoutes } from '@lending/core';
+import { Button, Card, Page } from '@/components/base';
+import { ReasonSheet } from '@/components/form';
+import { PayoutRow } from '@/components/payouts/PayoutRow';
+import type { Reading } from '@/hooks/useRead';
+import { PayoutProblem } from './PayoutProblem';
+
+export interface DisburseProps {
+  loan: Disbursement;
+  read: Reading<Disbursement>;
+}
+
+function CancelButton({ accountId }: { accountId: string }): ReactElement {
+  const [cancelling, setCancelling] = useState(false);
+  return (
+    <>
+      <Button
+        kind="outlined"
+        tone="bad"
+        label="Cancel this payout"
+        needsConnection
+        onPress={() => setCancelling(true)}
+      />
+      {cancelling && (
+        <ReasonSheet
+          danger
+          route={payoutRoutes.cancel}
+          options={{ params: { id: accountId } }}
+          title="Cancel this payout"
+          message="The account closes with nothing owed, and the application can be disbursed again."
+          action="Cancel payout"
+          done="Payout cancelled"
+          onClose={() => setCancelling(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** What every stage shows around its own part: problems above, and earlier attempts and Cancel below. */
+export function DisbursePage({
+  loan,
+  read,
+  footer,
+  children,
+}: DisburseProps & { footer?: ReactNode; children: ReactNode }): ReactElement {
+  const { stage, accountId, payouts } = loan;
+  const failed = payouts.filter(({ status }) => status === 'failed');
+  return (
+    <Page title="Disburse" subtitle={loan.clientName} reads={[read]} footer={footer}>
+      {payouts.map((payout) => payout.problem !== null && <PayoutProblem key={payout.id} payout={payout} />)}
+      {children}
+      {failed.length > 0 && (
+        <Card rows title="Earlier attempts">
+          {failed.map((payout) => (
+            <PayoutRow key={payout.id} payout={payout} reader="staff" title={`By ${payout.createdByName}`} />
+          ))}
+        </Card>
+      )}
+      {accountId && (stage === 'failed' || stage === 'waiting_for_customer') && (
+        <CancelButton accountId={accountId} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { CHANNEL_LABELS } from '@lending/core';
+import { LoadingState, Notice, type Option } from '@/components/base';
+import { AmountField, ChoiceField, Choices, FieldCard, SaveButton, TextField } from '@/components/form';
+import { PayoutFigures } from '@/components/payouts/PayoutFigures';
+import { RepaymentTerms } from '@/components/payouts/RepaymentTerms';
+import { useMoney } from '@/hooks/useSession';
+import { DisbursePage, type DisburseProps } from './DisbursePage';
+import { usePayoutForm, type Way } from './usePayoutForm';
+
+const CHANNELS = (['mobile_money', 'bank'] as const).map((value) => ({
+  value,
+  label: CHANNEL_LABELS[value],
+}));
+
+const WAYS: Option<Way>[] = [
+  { value: 'staff', label: 'Send now' },
+  { value: 'customer', label: 'Customer confirms' },
+  { value: 'outside', label: 'Already sent' },
+];
+
+const WAY_HINTS: Record<Way, string> = {
+  staff: 'The money goes at once.',
+  customer: 'The money goes when the customer accepts these figures in the app.',
+  outside: 'Record a transfer that was made outside the app.',
+};
+
+export function PayoutForm({ loan, read }: DisburseProps): ReactElement {
+  const { money } = useMoney();
+  const { form, channel, way, setWay, quote, figures, chargeChanged } = usePayoutForm(loan);
+  const outside = way === 'outside';
+  const labels = {
+    staff: figures ? `Send ${money(figures.net)}` : 'Send',
+    customer: 'Ask the customer to confirm',
+    outside: 'Record transfer',
+  };
+  const footer = (
+    <SaveButton form={form} label={labels[way]} needsConnection disabled={!outside && !figures} />
+  );
+
+  return (
+    <DisbursePage loan={loan} read={read} footer={footer}>
+      {loan.stage === 'failed' && (
+        <Notice
+          tone="bad"
+          title="The money was not sent"
+          message={`${loan.payouts[0]?.failureReason}. Try again, or cancel this payout.`}
+        />
+      )}
+      {!loan.gatewayConnected && (
+        <Notice
+          tone="neutral"
+          title="Payouts are not connected"
+          message="Send the money yourself, then record the transfer here."
+        />
+      )}
+      <ChoiceField control={form.control} name="channel" label="Pay by" look="segments" options={CHANNELS} />
+      {loan.gatewayConnected && (
+        <FieldCard label="When" hint={WAY_HINTS[way]}>
+          <Choices label="When" look="segments" options={WAYS} chosen={[way]} onPress={setWay} />
+        </FieldCard>
+      )}
+      {way === 'customer' && !loan.clientHasLogin && (
+        <Notice message="This client cannot sign in yet. Give them a setup code, or send the money now." />
+      )}
+      {outside && (
+        <>
+          <TextField
+            control={form.control}
+            name="reference"
+            label="Reference"
+            hint="From the slip or message"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <AmountField control={form.control} name="charge" label="Charge taken from the loan" />
+        </>
+      )}
+      {figures && (
+        <PayoutFigures
+          figures={figures}
+          to={{ ...loan, channel }}
+          netLabel="Customer receives"
+          changed={chargeChanged}
+        />
+      )}
+      {!outside && quote.failure && (
+        <Notice message={quote.failure.message} action={{ label: 'Try again', onPress: quote.refresh }} />
+      )}
+      {!outside && !figures && !quote.failure && <LoadingState message="Finding the charge…" />}
+      <RepaymentTerms title="What they will repay" terms={loan} />
+    </DisbursePage>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { awaitsCustomer, type Payout, payoutRoutes } from '@lending/core';
+import { Page, PagedList } from '@/components/base';
+import { PayoutRow } from '@/components/payouts/PayoutRow';
+import { useGo } from '@/hooks/useGo';
+import { useList } from '@/hooks/useRead';
+
+function troubleOf(payout: Payout): string {
+  const slow = awaitsCustomer(payout) ? 'No answer from the customer yet' : 'No answer from the provider yet';
+  return payout.problem ?? payout.failureReason ?? slow;
+}
+
+export function StuckPayoutsScreen(): ReactElement {
+  const go = useGo();
+  const payouts = useList(payoutRoutes.stuck, { query: {} });
+  return (
+    <Page title="Payouts to check" reads={[payouts]} scroll={false}>
+      <PagedList
+        joined
+        list={payouts}
+        empty={{
+          icon: 'checkmark-circle',
+          title: 'No payouts to check',
+          message: 'There is nothing to do here.',
+        }}
+        renderItem={(payout) => (
+          <PayoutRow
+            payout={payout}
+            reader="staff"
+            title={payout.clientName}
+            note={troubleOf(payout)}
+            onPress={() => go.open('Disburse', { applicationId: payout.applicationId })}
+          />
+        )}
+      />
+    </Page>
+  );
+}
