@@ -21,6 +21,9 @@ declare module '../screen' {
     Attention: undefined;
     ClientSms: { clientId: string };
     FailedSms: undefined;
+    ChangePhone: undefined;
+    StuckPayments: undefined;
+    HeldMoney: undefined;
   }
 }
 
