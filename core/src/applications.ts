@@ -19,7 +19,6 @@ export const APPLICATION_STATUS_LABELS: Record<ApplicationStatus, string> = {
 /** The statuses from which each step can be taken. */
 const APPLICATION_STEPS = {
   edit: ['draft', 'submitted', 'approved', 'rejected'],
-  submit: ['draft', 'submitted', 'approved', 'rejected'],
   decide: ['submitted'],
   discard: ['draft'],
 } satisfies Record<string, ApplicationStatus[]>;

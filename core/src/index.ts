@@ -46,3 +46,7 @@ export * from './api/phone-change';
 export * from './api/setup';
 export * from './api/audit';
 export * from './api/customer-home';
+export * from './api/checks';
+export * from './api/collateral';
+export * from './api/plan';
+export * from './quota';

@@ -16,6 +16,15 @@ export function todayOf(context: Context, { organization }: Pick<Author, 'organi
   return dayIn(context.clock.now(), organization.timezone);
 }
 
+/** For a read that needs the instant and the day to agree. */
+export function timeOf(
+  context: Context,
+  { organization }: Pick<Author, 'organization'>,
+): Pick<Change, 'now' | 'today'> {
+  const instant = context.clock.now();
+  return { now: instant.toISOString(), today: dayIn(instant, organization.timezone) };
+}
+
 /** A throw rolls everything back. `work` may run twice, so it awaits nothing but `change.tx`. */
 export async function makeChange<T>(
   context: Context,

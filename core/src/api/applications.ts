@@ -1,7 +1,18 @@
 import { z } from 'zod';
 import { APPLICATION_STATUSES, type Product, PRODUCTS } from '../applications';
 import { MANAGERS, STAFF } from '../roles';
-import { amountField, idField, idParams, optionalTextField, pageOf, pageQuery, textField } from './fields';
+import { clientChecksSchema } from './checks';
+import { collateralSchema } from './collateral';
+import {
+  amountField,
+  emptyReply,
+  idField,
+  idParams,
+  optionalTextField,
+  pageOf,
+  pageQuery,
+  textField,
+} from './fields';
 import { route } from './route';
 
 const TERM_RANGE = 'Enter a term of 1 to 60 months';
@@ -81,6 +92,19 @@ export const applicationSchema = z.object({
 });
 export type Application = z.output<typeof applicationSchema>;
 
+const applicationReviewSchema = applicationSchema.extend({
+  clientPhone: z.string(),
+  /** What the client owes on their other accounts. */
+  otherBalance: z.int(),
+  otherAccountsOverdue: z.int(),
+  /** The account exists, but the money has not reached the client. */
+  awaitingPayout: z.boolean(),
+  collateralIds: z.array(z.string()),
+  collateral: z.array(collateralSchema),
+  checks: clientChecksSchema,
+});
+export type ApplicationReview = z.output<typeof applicationReviewSchema>;
+
 const applicationsQuery = pageQuery.extend({
   status: z.enum(APPLICATION_STATUSES).optional(),
   clientId: idField.optional(),
@@ -108,10 +132,36 @@ export const applicationRoutes = {
   get: route({
     method: 'GET',
     path: '/applications/:id',
-    summary: 'One application',
+    summary: "One application, with its collateral and the client's checks",
+    roles: STAFF,
+    params: idParams,
+    reply: applicationReviewSchema,
+  }),
+  edit: route({
+    method: 'PATCH',
+    path: '/applications/:id',
+    summary:
+      'Edit an application. A change sends any but a draft back to Submitted, with the caller as its creator',
+    roles: STAFF,
+    params: idParams,
+    body: applicationEditsSchema,
+    reply: applicationSchema,
+  }),
+  submit: route({
+    method: 'POST',
+    path: '/applications/:id/submit',
+    summary: 'Submit a draft, or submit an application again with the caller as its creator',
     roles: STAFF,
     params: idParams,
     reply: applicationSchema,
+  }),
+  discard: route({
+    method: 'DELETE',
+    path: '/applications/:id',
+    summary: 'Discard a draft',
+    roles: STAFF,
+    params: idParams,
+    reply: emptyReply,
   }),
   approve: route({
     method: 'POST',

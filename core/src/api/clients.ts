@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import type { Day } from '../calendar';
 import { STAFF } from '../roles';
+import { accountSummarySchema } from './accounts';
+import { applicationSchema } from './applications';
+import { clientChecksSchema } from './checks';
+import { collateralSchema } from './collateral';
 import {
   dayField,
   emailField,
@@ -50,6 +54,20 @@ export const newClientSchema = clientFields.extend({
 });
 export type NewClient = z.output<typeof newClientSchema>;
 
+const clientEditsSchema = clientFields.partial().extend({ reminderSmsOn: z.boolean().optional() });
+export type ClientEdits = z.output<typeof clientEditsSchema>;
+
+const clientDetailSchema = clientSchema.extend({
+  branchName: z.string(),
+  /** Once the client has an application or a login, an officer cannot change their number. */
+  phoneProtected: z.boolean(),
+  accounts: pageOf(accountSummarySchema),
+  applications: pageOf(applicationSchema),
+  collateral: pageOf(collateralSchema),
+  checks: clientChecksSchema,
+});
+export type ClientDetail = z.output<typeof clientDetailSchema>;
+
 /** What is wrong with a date of birth, or null. */
 export function birthDateProblem(dob: Day, today: Day): string | null {
   return dob > today ? 'A date of birth cannot be in the future' : null;
@@ -78,9 +96,19 @@ export const clientRoutes = {
   get: route({
     method: 'GET',
     path: '/clients/:id',
-    summary: 'One client',
+    summary: 'One client, with their latest accounts, applications, collateral and checks',
     roles: STAFF,
     params: idParams,
+    reply: clientDetailSchema,
+  }),
+  edit: route({
+    method: 'PATCH',
+    path: '/clients/:id',
+    summary:
+      'Edit a client. Only a manager changes the branch, or the phone of a client with an application or a login',
+    roles: STAFF,
+    params: idParams,
+    body: clientEditsSchema,
     reply: clientSchema,
   }),
 };

@@ -7,6 +7,7 @@ import { demoCommand } from './commands/demo';
 import { moveToPostgresCommand } from './commands/move-to-postgres';
 import { providersCommand } from './commands/providers';
 import { serveCommand } from './commands/serve';
+import { setPlanCommand } from './commands/set-plan';
 import { verifyCommand } from './commands/verify';
 import { explain } from './explain';
 
@@ -20,6 +21,7 @@ program.addCommand(addOrganizationCommand);
 program.addCommand(recoverAdminCommand);
 program.addCommand(messagesCommand);
 program.addCommand(verifyCommand);
+program.addCommand(setPlanCommand);
 program.addCommand(backupCommand);
 program.addCommand(restoreCommand);
 program.addCommand(moveToPostgresCommand);

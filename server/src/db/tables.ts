@@ -15,6 +15,8 @@ export interface Tables {
     includedChecksPerMonth: number;
     extraCheckFee: number;
     checkLimitPerMonth: number;
+    /** Set when the provider reports a limit of its own. */
+    checksBlockedThrough: Day | null;
   };
   organizations: {
     id: string;
@@ -166,6 +168,22 @@ export interface Tables {
     amountDue: number;
     amountPaid: number;
   };
+  collateral: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    clientId: string;
+    type: 'land_title' | 'vehicle' | 'household' | 'other';
+    description: string;
+    estimatedValue: number;
+    custody: 'held' | 'released' | 'seized';
+    custodyReason: string | null;
+    /** Changes with the photo, so that no phone shows an old one. */
+    photoId: string | null;
+    createdAt: Instant;
+  };
+  collateralPhotos: { collateralId: string; mediaType: string; bytes: Buffer };
+  pledges: { number: Generated<number>; applicationId: string; collateralId: string };
   defaultPeriods: { accountNumber: number; fromDay: Day; clearedOn: Day | null };
   checks: {
     number: Generated<number>;

@@ -3,6 +3,7 @@ import type { Caller } from '../../caller';
 import { makeChange } from '../../change';
 import type { Context } from '../../context';
 import { requireActiveBranch } from '../clients/guards';
+import { pledgedIds, requirePledgeable } from '../collateral/pledges';
 import { bankAccountOf, getApplication, lockApplication } from './queries';
 import { auditApplication, requireStep } from './steps';
 
@@ -22,6 +23,7 @@ export function approveApplication(
       throw new Refusal('conflict', 'This application was changed after you opened it. Read it again.');
     }
     await requireActiveBranch(tx, caller.scope, application.branchId);
+    await requirePledgeable(tx, application, await pledgedIds(tx, id));
     const frozen = { status: 'approved', walletPhone: application.clientPhone } as const;
     await tx
       .updateTable('applications')

@@ -31,3 +31,15 @@ export async function requireUnusedNationalId(db: Db, scope: Scope, nationalId: 
       : 'This national ID is already registered, ask a manager';
   throw fieldRefusal('nationalId', message, 'duplicate');
 }
+
+/** A number that receives codes, receipts or loans is no longer an officer's to change. */
+export async function isPhoneProtected(db: Db, clientId: string): Promise<boolean> {
+  const use = await db
+    .selectFrom('applications')
+    .select('id')
+    .where('clientId', '=', clientId)
+    .unionAll(db.selectFrom('logins').select('id').where('clientId', '=', clientId))
+    .limit(1)
+    .executeTakeFirst();
+  return use !== undefined;
+}

@@ -3,7 +3,7 @@ import type { Db, Row } from '../../db/tables';
 import { newId } from '../../ids';
 import { getOrganization } from './queries';
 
-export type PlanTerms = Omit<Row<'plans'>, 'id'>;
+export type PlanTerms = Omit<Row<'plans'>, 'id' | 'checksBlockedThrough'>;
 
 const STARTING_PLAN: PlanTerms = {
   name: 'Standard',

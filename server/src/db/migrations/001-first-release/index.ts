@@ -1,6 +1,7 @@
 import type { Ddl } from '../../ddl';
 import { createAccessTables } from './access';
 import { createCashTables } from './cash';
+import { createCollateralTables } from './collateral';
 import { createLendingTables } from './lending';
 import { createMoneyTables } from './money';
 import { createPayoutTables } from './payouts';
@@ -15,6 +16,7 @@ export async function firstRelease(ddl: Ddl): Promise<void> {
   await createSearchIndex(ddl);
   await createAccessTables(ddl);
   await createLendingTables(ddl);
+  await createCollateralTables(ddl);
   await createPayoutTables(ddl);
   await createMoneyTables(ddl);
   await createCashTables(ddl);

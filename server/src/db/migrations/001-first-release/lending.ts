@@ -26,7 +26,8 @@ export async function createLendingTables({ table, index }: Ddl): Promise<void> 
     decidedAt: 'text?',
   });
   await index('applications', ['orgId', 'status', 'number']);
-  await index('applications', ['clientId']);
+  await index('applications', ['orgId', 'number']);
+  await index('applications', ['clientId', 'number']);
 
   await table('accounts', {
     number: 'serial',

@@ -8,6 +8,7 @@ export async function createPeopleTables({ table, index }: Ddl): Promise<void> {
     includedChecksPerMonth: 'int',
     extraCheckFee: 'int',
     checkLimitPerMonth: 'int',
+    checksBlockedThrough: 'text?',
   });
   await table('organizations', {
     id: 'text primary key',
