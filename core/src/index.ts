@@ -50,3 +50,4 @@ export * from './api/checks';
 export * from './api/collateral';
 export * from './api/plan';
 export * from './quota';
+export * from './api/home';

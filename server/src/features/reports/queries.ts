@@ -1,4 +1,4 @@
-import { addDays, type Day } from '@lending/core';
+import { addDays, type Day, OVERDUE_BANDS } from '@lending/core';
 import { type RawBuilder, sql } from 'kysely';
 import { inBranches, inScope, type Scope } from '../../db/scope';
 import type { Db } from '../../db/tables';
@@ -51,21 +51,15 @@ function openOn(scope: Scope, day: Day): RawBuilder<unknown> {
 
 export interface Position {
   branchId: string;
-  /** 0 for accounts that are not overdue, then the place in `bandStarts`, from 1. */
+  /** 0 for accounts that are not overdue, then the place in `OVERDUE_BANDS`, from 1. */
   band: number;
   count: number;
   balance: number;
   defaultedCount: number;
 }
 
-/** The open accounts at the end of `day`, by branch and by how long overdue. `bandStarts` are days, ascending. */
-export async function positionsOn(
-  db: Db,
-  scope: Scope,
-  day: Day,
-  today: Day,
-  bandStarts: number[],
-): Promise<Position[]> {
+/** The open accounts at the end of `day`, by branch and by how long overdue. */
+export async function positionsOn(db: Db, scope: Scope, day: Day, today: Day): Promise<Position[]> {
   const bands = bandStarts.map(
     (days, index) => sql`when due > ${addDays(day, -days)} then ${sql.lit(index)}`,
   );

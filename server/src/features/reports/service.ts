@@ -1,21 +1,11 @@
-import {
-  fieldRefusal,
-  OVERDUE_BANDS,
-  PAR_DAYS,
-  type Portfolio,
-  type ReportFigures,
-  type ReportRange,
-  sharePct,
-  sum,
-} from '@lending/core';
+import { fieldRefusal, type Portfolio, type ReportFigures, type ReportRange } from '@lending/core';
 import type { Caller } from '../../caller';
 import { todayOf } from '../../change';
 import type { Context } from '../../context';
 import { listBranches, narrowToBranch } from '../branches/queries';
 import { collectedByDay, type DailyTotal } from '../collections/queries';
 import { disbursedByDay, type Position, positionsOn } from './queries';
-
-const BAND_STARTS = OVERDUE_BANDS.map(({ fromDays }) => fromDays);
+import { arrearsByAge, standingFigures, total } from './standing';
 
 interface Totals {
   disbursed: DailyTotal[];
@@ -23,26 +13,11 @@ interface Totals {
   positions: Position[];
 }
 
-function total<K extends string>(rows: Record<K, number>[], key: K): number {
-  return sum(rows.map((row) => row[key]));
-}
-
 function figuresOf({ disbursed, collected, positions }: Totals): ReportFigures {
-  const outstanding = total(positions, 'balance');
-  const atRisk = total(
-    positions.filter(({ band }) => (BAND_STARTS[band - 1] ?? 0) > PAR_DAYS),
-    'balance',
-  );
-  const [openCount, defaultedCount] = [total(positions, 'count'), total(positions, 'defaultedCount')];
   return {
     disbursed: total(disbursed, 'amount'),
     collected: total(collected, 'amount'),
-    outstanding,
-    atRisk,
-    openCount,
-    defaultedCount,
-    par30Pct: sharePct(atRisk, outstanding),
-    defaultRatePct: sharePct(defaultedCount, openCount),
+    ...standingFigures(positions),
   };
 }
 
@@ -81,7 +56,7 @@ export async function readPortfolio(
   const [disbursed, collected, positions, branches] = await Promise.all([
     disbursedByDay(reader, scope, range),
     collectedByDay(reader, scope, range),
-    positionsOn(reader, scope, range.to, today, BAND_STARTS),
+    positionsOn(reader, scope, range.to, today),
     listBranches(db, scope, { limit: Number.MAX_SAFE_INTEGER - 1 }),
   ]);
   const totals = { disbursed, collected, positions };
@@ -90,10 +65,7 @@ export async function readPortfolio(
     from: query.from ?? null,
     to: range.to,
     days: daysOf(totals),
-    arrears: OVERDUE_BANDS.map(({ label }, index) => {
-      const inBand = positions.filter(({ band }) => band === index + 1);
-      return { label, count: total(inBand, 'count'), balance: total(inBand, 'balance') };
-    }),
+    arrears: arrearsByAge(positions),
     branches: branches.items.map(({ id, name }) => ({ id, name, ...figuresOf(ofBranch(totals, id)) })),
   };
 }
