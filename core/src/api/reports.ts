@@ -31,6 +31,7 @@ const figuresSchema = z.object({
   outstanding: z.number(),
   atRisk: z.number(),
   openCount: z.number(),
+  overdueCount: z.number(),
   defaultedCount: z.number(),
   par30Pct: z.number().nullable(),
   defaultRatePct: z.number().nullable(),

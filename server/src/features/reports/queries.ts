@@ -60,8 +60,8 @@ export interface Position {
 
 /** The open accounts at the end of `day`, by branch and by how long overdue. */
 export async function positionsOn(db: Db, scope: Scope, day: Day, today: Day): Promise<Position[]> {
-  const bands = bandStarts.map(
-    (days, index) => sql`when due > ${addDays(day, -days)} then ${sql.lit(index)}`,
+  const bands = OVERDUE_BANDS.map(
+    ({ fromDays }, index) => sql`when due > ${addDays(day, -fromDays)} then ${sql.lit(index)}`,
   );
   const { rows } = await sql<Position>`
     select "branchId", case ${sql.join(bands, sql` `)} else ${sql.lit(bands.length)} end as band,
