@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { type CheckoutQuote, FEE_LABELS, formatDay, type QuotePart } from '@lending/core';
+import { Card, StatementRow } from '@/components/base';
+import { useMoney } from '@/hooks/useSession';
+
+interface Props {
+  quote: CheckoutQuote;
+  changed: QuotePart[];
+  /** What the repayment is, such as "Instalment". */
+  label: string;
+}
+
+export function BreakdownCard({ quote, changed, label }: Props): ReactElement {
+  const { money } = useMoney();
+  const figure = (part: Exclude<QuotePart, 'phone'>): { value: string; changed: boolean } => ({
+    value: money(quote[part]),
+    changed: changed.includes(part),
+  });
+  const feesChanged = changed.includes('feesIncluded');
+  const rounding =
+    quote.roundedOver > 0 ? `Rounded up. ${money(quote.roundedOver)} will be owed back.` : undefined;
+  return (
+    <Card rows>
+      <StatementRow label={label} note={rounding} {...figure('amount')} />
+      {quote.fees.map(({ id, kind, day, fee }) => (
+        <StatementRow
+          key={id}
+          label={FEE_LABELS[kind]}
+          note={formatDay(day)}
+          value={money(fee)}
+          changed={feesChanged}
+        />
+      ))}
+      {feesChanged && quote.fees.length === 0 && (
+        <StatementRow label="Check fees" {...figure('feesIncluded')} />
+      )}
+      <StatementRow label="Mobile money charge" {...figure('charge')} />
+      <StatementRow total label="Total" {...figure('total')} />
+      <StatementRow label="Balance afterwards" {...figure('balanceAfter')} />
+    </Card>
+  );
+}

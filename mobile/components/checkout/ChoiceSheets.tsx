@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { type AccountSummary, checkoutRoutes } from '@lending/core';
+import { Button, Sheet } from '@/components/base';
+import { AmountField, PhoneField, SaveButton } from '@/components/form';
+import type { Checkout } from '@/hooks/useCheckout';
+import { type BodyOf, type RouteForm, useRouteForm } from '@/hooks/useRouteForm';
+import { useMoney } from '@/hooks/useSession';
+
+interface Props {
+  account: AccountSummary;
+  checkout: Checkout;
+  onClose: () => void;
+}
+
+const MISSING = { amount: 'Enter an amount', phone: 'Enter a phone number' };
+
+/** Changes one part of the choice, and closes only once the server has quoted for it. */
+function useChoiceForm(
+  { account, checkout, onClose }: Props,
+  field: keyof typeof MISSING,
+): RouteForm<BodyOf<typeof checkoutRoutes.quote>> {
+  return useRouteForm(checkoutRoutes.quote, {
+    extra: (values) => ({ ...checkout.choice, accountId: account.id, [field]: values[field] }),
+    check: (values) => (values[field] ? undefined : { [field]: MISSING[field] }),
+    askBeforeLeaving: false,
+    onSaved: (quote, { amount, phone }) => {
+      checkout.choose({ amount, phone }, quote);
+      onClose();
+    },
+  });
+}
+
+export function AmountSheet(props: Props): ReactElement {
+  const { money } = useMoney();
+  const form = useChoiceForm(props, 'amount');
+  return (
+    <Sheet title="Other amount" onClose={props.onClose}>
+      <AmountField
+        control={form.control}
+        name="amount"
+        label="Amount"
+        hint={`Up to the balance of ${money(props.account.balance)}`}
+        onSubmitEditing={form.submit}
+      />
+      <SaveButton form={form} label="See the total" needsConnection />
+    </Sheet>
+  );
+}
+
+export function WalletSheet(props: Props): ReactElement {
+  const { checkout, onClose } = props;
+  const form = useChoiceForm(props, 'phone');
+  function backToOwnNumber(): void {
+    checkout.choose({ amount: checkout.choice.amount });
+    onClose();
+  }
+  return (
+    <Sheet title="Pay from another wallet" onClose={onClose}>
+      <PhoneField
+        control={form.control}
+        name="phone"
+        label="Mobile money number"
+        hint="That phone will be asked for its PIN. The receipt still comes to you."
+        onSubmitEditing={form.submit}
+      />
+      <SaveButton form={form} label="Use this number" needsConnection />
+      {checkout.choice.phone ? (
+        <Button kind="text" label="Use my own number" onPress={backToOwnNumber} />
+      ) : null}
+    </Sheet>
+  );
+}

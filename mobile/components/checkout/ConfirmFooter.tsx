@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import type { CheckoutQuote } from '@lending/core';
+import { Button, Notice, Stack, Text } from '@/components/base';
+import type { Checkout } from '@/hooks/useCheckout';
+import { useMoney } from '@/hooks/useSession';
+import { isRefusal } from '@/services/failure';
+
+interface Props {
+  checkout: Checkout;
+  quote: CheckoutQuote;
+  staff: boolean;
+  onOpenPrompt: (paymentId: string) => void;
+}
+
+export function ConfirmFooter({ checkout, quote, staff, onOpenPrompt }: Props): ReactElement {
+  const { money } = useMoney();
+  const { confirmFailure, inDoubt, confirming, confirm } = checkout;
+  const { openPaymentId, total } = quote;
+  if (openPaymentId) {
+    return (
+      <Stack gap="sm">
+        <Notice message="An earlier payment is still waiting for approval on the phone." />
+        <Button label="See that payment" onPress={() => onOpenPrompt(openPaymentId)} />
+      </Stack>
+    );
+  }
+  if (inDoubt) {
+    return (
+      <Stack gap="sm">
+        <Notice
+          title="We did not get an answer"
+          message="The prompt may have been sent. Check again: it cannot be paid twice."
+        />
+        <Button icon="refresh" label="Check again" busy={confirming} onPress={confirm} />
+      </Stack>
+    );
+  }
+  return (
+    <Stack gap="sm">
+      <Notice
+        tone={isRefusal(confirmFailure, 'quote_changed') ? 'warning' : 'bad'}
+        message={confirmFailure?.message}
+      />
+      {!confirmFailure && (
+        <Text variant="caption" center>
+          {staff
+            ? 'Show this to the customer. They get it by SMS, then a prompt for their PIN.'
+            : 'The phone will ask for its mobile money PIN.'}
+        </Text>
+      )}
+      <Button
+        icon="lock-closed"
+        label={`Confirm ${money(total)}`}
+        busy={confirming}
+        needsConnection
+        onPress={confirm}
+      />
+    </Stack>
+  );
+}

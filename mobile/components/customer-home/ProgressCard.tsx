@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type AccountSummary, formatDay, PRODUCT_LABELS } from '@lending/core';
+import { accountBadge, dueWords, takesPayments } from '@/components/accounts/standing';
+import { Badge, Button, Card, Disc, ProgressBar, Row, Stack, Text } from '@/components/base';
+import { useGo } from '@/hooks/useGo';
+import { useMoney } from '@/hooks/useSession';
+import { space } from '@/theme';
+
+/** One open account: what to pay next, and how far the customer has come. */
+export function ProgressCard({ account }: { account: AccountSummary }): ReactElement {
+  const go = useGo();
+  const { money, amount } = useMoney();
+  const { id, accountNo, product, totalDue, balance } = account;
+  const payable = takesPayments(account);
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <Disc icon={product === 'cash_loan' ? 'cash' : 'cart'} size={40} />
+        <View style={styles.name}>
+          <Text variant="strong" numberOfLines={2}>
+            {account.itemDescription ?? PRODUCT_LABELS[product]}
+          </Text>
+          <Text variant="meta">{accountNo}</Text>
+        </View>
+        <Badge {...accountBadge(account)} />
+      </View>
+      {payable ? (
+        <>
+          <WhatIsDue account={account} />
+          <ProgressBar
+            label={`Repaid on ${accountNo}`}
+            tone="good"
+            share={(totalDue - balance) / totalDue}
+            startCaption={`${amount(totalDue - balance)} repaid`}
+            endCaption={`${money(balance)} left`}
+          />
+        </>
+      ) : (
+        <Text variant="caption">Repayments start once the money has been paid out.</Text>
+      )}
+      <Row>
+        <Button
+          grow
+          kind="outlined"
+          label="Details"
+          accessibleName={`Details of ${accountNo}`}
+          onPress={() => go.open('Account', { id })}
+        />
+        {payable && (
+          <Button
+            grow
+            label="Pay"
+            accessibleName={`Pay ${accountNo}`}
+            onPress={() => go.open('Checkout', { accountId: id })}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function WhatIsDue({ account }: { account: AccountSummary }): ReactElement {
+  const { money } = useMoney();
+  const { overdueAmount, dueToday, nextDueDate, nextDueAmount, toCollect } = account;
+  const late = overdueAmount > 0;
+  const tone = (late && 'bad') || (dueToday > 0 ? 'warning' : undefined);
+  return (
+    <Stack gap="xs">
+      <Text variant="caption">{tone ? 'To pay now' : 'Next instalment'}</Text>
+      <Row spread>
+        <Text variant="title" tone={tone}>
+          {money(toCollect)}
+        </Text>
+        <Text variant="label" tone={tone}>
+          {dueWords(account)}
+        </Text>
+      </Row>
+      {late && nextDueDate && (
+        <Text variant="caption">
+          {dueToday > 0
+            ? `Includes ${money(dueToday)} due today`
+            : `Then ${money(nextDueAmount)} on ${formatDay(nextDueDate)}`}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  name: { flex: 1 },
+});

@@ -1,0 +1,147 @@
+import { type ReactElement, useState } from 'react';
+import { type AccountSummary, formatPhone, PRODUCT_LABELS, STAFF } from '@lending/core';
+import { BankDetailsCard } from '@/components/accounts/AccountFacts';
+import { takesPayments } from '@/components/accounts/standing';
+import {
+  Card,
+  EmptyState,
+  ErrorState,
+  Loaded,
+  LoadingState,
+  Notice,
+  Page,
+  StatementRow,
+} from '@/components/base';
+import { BreakdownCard } from '@/components/checkout/BreakdownCard';
+import { AmountSheet, WalletSheet } from '@/components/checkout/ChoiceSheets';
+import { ConfirmFooter } from '@/components/checkout/ConfirmFooter';
+import { RequestCard } from '@/components/checkout/RequestCard';
+import { Choices, FieldCard } from '@/components/form';
+import { useAccount } from '@/hooks/useAccount';
+import { type Checkout, useCheckout } from '@/hooks/useCheckout';
+import { useGo } from '@/hooks/useGo';
+import { useHasRole } from '@/hooks/useSession';
+import type { ScreenProps } from '@/navigation/screen';
+
+export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): ReactElement {
+  const go = useGo();
+  const staff = useHasRole(STAFF);
+  const read = useAccount(params.accountId);
+  const showStatus = (id: string): void => go.replace('PaymentStatus', { id });
+  const checkout = useCheckout(params.accountId, { amount: Number(params.amount) || undefined }, showStatus);
+  const { quote } = checkout;
+  const account = read.data;
+  return (
+    <Page
+      title="Checkout"
+      subtitle={
+        account && `${staff ? account.clientName : PRODUCT_LABELS[account.product]} • ${account.accountNo}`
+      }
+      footer={
+        account &&
+        quote && <ConfirmFooter checkout={checkout} quote={quote} staff={staff} onOpenPrompt={showStatus} />
+      }
+    >
+      <Loaded read={read}>
+        {(loaded) => <CheckoutBody account={loaded} checkout={checkout} staff={staff} />}
+      </Loaded>
+    </Page>
+  );
+}
+
+type Portion = 'due' | 'balance' | 'other';
+
+function portionOf({ toCollect, balance }: AccountSummary, amount = toCollect): Portion {
+  if (amount === toCollect) return 'due';
+  return amount === balance ? 'balance' : 'other';
+}
+
+interface Props {
+  account: AccountSummary;
+  checkout: Checkout;
+  staff: boolean;
+}
+
+function CheckoutBody({ account, checkout, staff }: Props): ReactElement {
+  const [sheet, setSheet] = useState<'amount' | 'wallet'>();
+  const { choice, quote, changed, choose } = checkout;
+  if (!takesPayments(account) && !quote) {
+    const message = account.awaitingPayout ? 'Repayments start after the payout.' : 'This account is closed.';
+    return <EmptyState icon="checkmark-circle" title="Nothing to pay" message={message} />;
+  }
+
+  const locked = checkout.confirming || checkout.inDoubt;
+  const portion = portionOf(account, choice.amount);
+  const labels = {
+    due: account.overdueAmount > 0 ? 'Due now' : 'Instalment',
+    balance: 'Whole balance',
+    other: 'Other amount',
+  };
+  const portions: Portion[] =
+    account.toCollect < account.balance ? ['due', 'balance', 'other'] : ['due', 'other'];
+  function pick(next: Portion): void {
+    if (next === 'other') setSheet('amount');
+    else choose({ ...choice, amount: next === 'balance' ? account.balance : undefined });
+  }
+  const sheetProps = { account, checkout, onClose: () => setSheet(undefined) };
+
+  return (
+    <>
+      <FieldCard>
+        <Choices
+          look="segments"
+          label="How much to pay"
+          options={portions.map((value) => ({ value, label: labels[value] }))}
+          chosen={[portion]}
+          disabled={locked}
+          onPress={pick}
+        />
+      </FieldCard>
+      {quote ? (
+        <>
+          <BreakdownCard
+            quote={quote}
+            changed={changed}
+            label={portion === 'other' ? 'Repayment' : labels[portion]}
+          />
+          <Card rows>
+            <StatementRow
+              label="Pay from"
+              value={formatPhone(quote.phone)}
+              changed={changed.includes('phone')}
+              onPress={staff || locked ? undefined : () => setSheet('wallet')}
+            />
+          </Card>
+          {staff && !locked && <RequestCard account={account} amount={quote.amount} />}
+        </>
+      ) : (
+        <NoQuote account={account} checkout={checkout} staff={staff} />
+      )}
+      {sheet === 'amount' && <AmountSheet {...sheetProps} />}
+      {sheet === 'wallet' && <WalletSheet {...sheetProps} />}
+    </>
+  );
+}
+
+function NoQuote({ account, checkout, staff }: Props): ReactElement {
+  const { quoteFailure: failure, choice, choose } = checkout;
+  if (!failure) return <LoadingState message="Working out the total…" />;
+  const retry = (): void => choose(choice);
+  if (failure.kind !== 'refusal') {
+    return (
+      <ErrorState
+        failure={{ ...failure, message: 'Paying needs a connection. Nothing has been paid.' }}
+        onRetry={retry}
+      />
+    );
+  }
+  return (
+    <>
+      <Notice
+        message={failure.fields?.amount ? `${failure.message}. Choose Other amount.` : failure.message}
+        action={failure.status > 409 ? { label: 'Try again', onPress: retry } : undefined}
+      />
+      {!staff && <BankDetailsCard accountNo={account.accountNo} />}
+    </>
+  );
+}

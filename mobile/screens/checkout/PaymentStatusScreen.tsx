@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { type Payment, STAFF } from '@lending/core';
+import { BankDetailsCard } from '@/components/accounts/AccountFacts';
+import { Button, Card, Disc, Loaded, Notice, Page, Row, StatementRow, Text } from '@/components/base';
+import { StandInLink } from '@/components/checkout/StandInLink';
+import { paymentBadge } from '@/components/payments/paymentLook';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useGo } from '@/hooks/useGo';
+import { usePaymentStatus } from '@/hooks/usePaymentStatus';
+import { useHasRole, useMoney } from '@/hooks/useSession';
+import type { ScreenProps } from '@/navigation/screen';
+
+export function PaymentStatusScreen({ route: { params } }: ScreenProps<'PaymentStatus'>): ReactElement {
+  const { read, slow } = usePaymentStatus(params.id);
+  const payment = read.data;
+  const cutOff = read.failure !== undefined && read.failure.kind !== 'refusal';
+  const unknown = !payment || payment.status === 'pending';
+  return (
+    <Page
+      title="Payment"
+      subtitle={payment?.accountNo}
+      reads={[read]}
+      footer={payment && <NextSteps payment={payment} />}
+    >
+      {cutOff && unknown && (
+        <Notice
+          tone="accent"
+          message="We cannot check right now, but the payment goes on without this app. Do not pay again."
+        />
+      )}
+      <Loaded read={read}>{(loaded) => <StatusBody payment={loaded} slow={slow} />}</Loaded>
+    </Page>
+  );
+}
+
+function adviceOn({ status, reversedAt, failureReason }: Payment, staff: boolean): string {
+  if (reversedAt) return 'This payment was reversed, so it no longer counts.';
+  return {
+    pending: staff
+      ? 'Ask the customer to enter their mobile money PIN on their own phone.'
+      : 'Look at the phone, check the amount, and enter the mobile money PIN.',
+    received_verifying: 'It already counts toward the balance. There is nothing more to do.',
+    received: 'Thank you. The receipt comes by SMS.',
+    failed: `${failureReason ?? 'The payment did not go through'}. The balance has not changed.`,
+  }[status];
+}
+
+function StatusBody({ payment, slow }: { payment: Payment; slow: boolean }): ReactElement {
+  const staff = useHasRole(STAFF);
+  const { money } = useMoney();
+  const { status, balanceAfter, feesIncluded, held } = payment;
+  const { label, icon, tone } = paymentBadge(payment);
+  const waiting = status === 'pending';
+  const counts = balanceAfter !== null && status !== 'failed';
+  useAnnouncement(label);
+  return (
+    <>
+      <Card style={styles.headline}>
+        <View style={styles.disc}>
+          <Disc icon={waiting ? 'phone-portrait' : icon} tone={waiting ? 'accent' : tone} size={DISC} />
+          {waiting && <ActivityIndicator aria-hidden size={DISC + 8} style={styles.spinner} />}
+        </View>
+        <Text role="status" variant="figure" tone={waiting ? undefined : tone} center>
+          {label}
+        </Text>
+        <Text variant="title">{money(payment.total)}</Text>
+        <Text tone="neutral" center>
+          {adviceOn(payment, staff)}
+        </Text>
+      </Card>
+      {waiting && slow && (
+        <Notice
+          title="Do not pay again"
+          message="This is taking longer than usual. We keep checking, even if you close the app, and send an SMS when the money arrives."
+        />
+      )}
+      {waiting && <StandInLink />}
+      <Card rows>
+        {staff && <StatementRow label="From" value={payment.clientName} />}
+        <StatementRow label="Repayment" value={money(payment.amount)} />
+        {feesIncluded > 0 && <StatementRow label="Check fees" value={money(feesIncluded)} />}
+        <StatementRow label="Mobile money charge" value={money(payment.charge)} />
+        {counts && held > 0 && (
+          <StatementRow label="Held, to be given back" tone="good" value={money(held)} />
+        )}
+        {counts && <StatementRow total label="New balance" value={money(balanceAfter)} />}
+      </Card>
+      {status === 'failed' && !staff && <BankDetailsCard accountNo={payment.accountNo} />}
+    </>
+  );
+}
+
+function NextSteps({ payment: { id, status, accountId, amount } }: { payment: Payment }): ReactElement {
+  const go = useGo();
+  if (status === 'pending') return <Button kind="outlined" label="Check later" onPress={go.back} />;
+  if (status === 'failed') {
+    return (
+      <Row>
+        <Button grow kind="outlined" label="Close" onPress={go.back} />
+        <Button
+          grow
+          label="Try again"
+          onPress={() => go.replace('Checkout', { accountId, amount: String(amount) })}
+        />
+      </Row>
+    );
+  }
+  return (
+    <Row>
+      <Button grow kind="outlined" label="See receipt" onPress={() => go.replace('Receipt', { id })} />
+      <Button grow label="Done" onPress={go.back} />
+    </Row>
+  );
+}
+
+const DISC = 72;
+
+const styles = StyleSheet.create({
+  headline: { alignItems: 'center' },
+  disc: { width: DISC + 8, height: DISC + 8, alignItems: 'center', justifyContent: 'center' },
+  spinner: { position: 'absolute' },
+});

@@ -1,0 +1,142 @@
+import { type ReactElement, useState } from 'react';
+import { type CustomerHome, homeRoutes, PRODUCT_LABELS } from '@lending/core';
+import { BankDetailsCard } from '@/components/accounts/AccountFacts';
+import { takesPayments } from '@/components/accounts/standing';
+import { Card, EmptyState, EntryCard, IconButton, Loaded, MoneyRow, Notice, Page } from '@/components/base';
+import { ProgressCard } from '@/components/customer-home/ProgressCard';
+import { RequestToPayCard } from '@/components/customer-home/RequestToPayCard';
+import { paymentBadge } from '@/components/payments/paymentLook';
+import { PaymentRow } from '@/components/payments/PaymentRow';
+import { useGo } from '@/hooks/useGo';
+import { PAYMENT_POLL_MS } from '@/hooks/usePaymentStatus';
+import { useRead } from '@/hooks/useRead';
+import { useMe, useMoney } from '@/hooks/useSession';
+
+/** Slow enough to spare a data bundle, yet an officer's request shows up while they are still talking. */
+const IDLE_POLL_MS = 30_000;
+
+export function CustomerHomeScreen(): ReactElement {
+  const go = useGo();
+  const { organization } = useMe();
+  const [paying, setPaying] = useState(false);
+  const read = useRead(homeRoutes.get, { query: {} }, { pollMs: paying ? PAYMENT_POLL_MS : IDLE_POLL_MS });
+  const home = read.data && 'paymentsInProgress' in read.data ? read.data : undefined;
+  const isPaying = Boolean(home?.paymentsInProgress.length);
+  if (isPaying !== paying) setPaying(isPaying);
+  return (
+    <Page
+      title="Home"
+      subtitle={organization.name}
+      reads={[read]}
+      right={
+        <IconButton icon="person-circle" size={28} label="Your profile" onPress={() => go.open('Profile')} />
+      }
+    >
+      <Loaded read={{ ...read, data: home }}>
+        {(loaded) => (
+          <>
+            <Waiting home={loaded} />
+            <Accounts home={loaded} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
+
+/** Whatever wants the customer's attention comes first. */
+function Waiting({ home }: { home: CustomerHome }): ReactElement {
+  const go = useGo();
+  const { money } = useMoney();
+  const { held, owedBack } = home;
+  return (
+    <>
+      {home.paymentsInProgress.map((payment) => (
+        <EntryCard
+          key={payment.id}
+          icon="phone-portrait"
+          title="Payment in progress"
+          note={`${money(payment.total)} to ${payment.accountNo}`}
+          badge={paymentBadge(payment)}
+          onPress={() => go.open('PaymentStatus', { id: payment.id })}
+        />
+      ))}
+      {home.withdrawals.map(({ id, net }) => (
+        <EntryCard
+          key={id}
+          icon="wallet"
+          discTone="good"
+          title="Your loan is ready"
+          note={`You will receive ${money(net)}`}
+          badge={{ label: 'Waiting for you', tone: 'warning', icon: 'notifications' }}
+          onPress={() => go.open('Withdrawal', { id })}
+        />
+      ))}
+      {home.requests.map((request) => (
+        <RequestToPayCard key={request.id} request={request} />
+      ))}
+      {held > 0 && (
+        <Notice
+          tone="good"
+          icon="wallet"
+          title={`We owe you ${money(held)}`}
+          message="You paid more than was owed. Ask your branch to refund it, or to put it on another account."
+        />
+      )}
+      {owedBack > 0 && (
+        <Notice
+          title={`Please return ${money(owedBack)}`}
+          message="It was refunded to you from a payment that was later reversed. Speak to your branch."
+        />
+      )}
+    </>
+  );
+}
+
+function Accounts({
+  home: { accounts, paidAccounts, recentPayments },
+}: {
+  home: CustomerHome;
+}): ReactElement {
+  const go = useGo();
+  const { amount } = useMoney();
+  // With several accounts the reference differs, so each one's own page gives the bank details.
+  const [onlyAccount, another] = accounts.filter(takesPayments);
+  return (
+    <>
+      {accounts.map((account) => (
+        <ProgressCard key={account.id} account={account} />
+      ))}
+      {accounts.length === 0 && (
+        <EmptyState
+          icon="checkmark-circle"
+          title="Nothing to pay"
+          message="For a loan or goods on credit, ask at your branch."
+        />
+      )}
+      {recentPayments.length > 0 && (
+        <Card rows title="Recent payments" onViewAll={() => go.open('Payments')}>
+          {recentPayments.map((payment) => (
+            <PaymentRow key={payment.id} payment={payment} />
+          ))}
+        </Card>
+      )}
+      {onlyAccount && !another && <BankDetailsCard accountNo={onlyAccount.accountNo} />}
+      {paidAccounts.length > 0 && (
+        <Card rows title="Fully paid">
+          {paidAccounts.map(({ id, accountNo, product, itemDescription, totalDue }) => (
+            <MoneyRow
+              key={id}
+              icon="checkmark"
+              discTone="good"
+              title={itemDescription ?? PRODUCT_LABELS[product]}
+              meta={accountNo}
+              amount={amount(totalDue)}
+              onPress={() => go.open('Account', { id })}
+            />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
