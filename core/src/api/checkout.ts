@@ -29,7 +29,7 @@ const quoteBody = z.object({
   /** Left out, it is everything due up to today, or else the rest of the next instalment. */
   amount: amountField.optional(),
   /** Another wallet. Only a customer may name one. */
-  phone: optionalTextField(30),
+  phone: optionalTextField(30).optional(),
 });
 export type QuoteBody = z.output<typeof quoteBody>;
 

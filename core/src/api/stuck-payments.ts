@@ -21,7 +21,7 @@ const resolveBody = z.object({
   /** What left the wallet. Needed for a mismatch that was received. */
   total: amountField.optional(),
   /** The provider's own. Needed where the gateway has given none. */
-  reference: optionalTextField(100),
+  reference: optionalTextField(100).optional(),
 });
 export type ResolveStuckBody = z.output<typeof resolveBody>;
 
