@@ -36,7 +36,8 @@ export async function perform(store: StoreAccess, call: Call): Promise<Outcome<u
 export async function identify(store: StoreAccess): Promise<Outcome<unknown>> {
   const outcome = await perform(store, callOf(meRoutes.get));
   if (!outcome.ok) return outcome;
-  const { serverTime, ...me } = outcome.reply as Me;
+  // What is kept here is saved on the device, where no national ID may be.
+  const { serverTime, nationalId: _nationalId, ...me } = outcome.reply as Me;
   const before = (store.getState() as { session: SessionState }).session.me;
   store.dispatch(session.identified({ me, clockSkewMs: Date.parse(serverTime) - Date.now() }));
   if (

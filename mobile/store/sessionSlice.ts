@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import type { Me } from '@lending/core';
 
 /** The time stamp is left out so that a refresh with no news redraws nothing. */
-export type Identity = Omit<Me, 'serverTime'>;
+export type Identity = Omit<Me, 'serverTime' | 'nationalId'>;
 
 export interface SessionState {
   status: 'starting' | 'signedOut' | 'signedIn';
