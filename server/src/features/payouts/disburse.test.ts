@@ -89,7 +89,7 @@ test('two managers at once make one account and one payout', async () => {
   const { lender, disburse, arrived } = await startPayoutScene();
   const replies = await Promise.all([
     disburse(),
-    disburse({}, lender.otherManager),
+    disburse({}, lender.secondManager),
     disburse({ reference: 'SLIP-1' }, lender.admin),
   ]);
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 409, 409]);

@@ -100,7 +100,7 @@ test("a withdrawal is its customer's alone, and holds nothing meant for staff", 
 
 test('after a change of number nothing goes to either wallet until a second person approves again', async () => {
   const { lender, client, application, confirm, cancel, arrived, disburse } = await startOffer();
-  await lender.otherManager.patch(`/clients/${client.id}`, { phone: '0772 999888' });
+  await lender.secondManager.patch(`/clients/${client.id}`, { phone: '0772 999888' });
   expect(await confirm(98_500, lender.customer(client.id))).toMatchObject({
     status: 409,
     body: { message: expect.stringContaining('number has changed') },
@@ -109,7 +109,7 @@ test('after a change of number nothing goes to either wallet until a second pers
   expect(await arrived()).toEqual([]);
 
   const approve = `/applications/${application.id}/approve`;
-  expect((await lender.otherManager.try.post(approve)).status).toBe(403);
+  expect((await lender.secondManager.try.post(approve)).status).toBe(403);
   await lender.manager.post(approve);
   await disburse();
   expect(await lender.standIn('/payouts')).toMatchObject([{ to: '+256772999888' }]);

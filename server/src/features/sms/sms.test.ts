@@ -115,7 +115,7 @@ test('a refused message can be sent again, once, or dismissed, by those who may 
   expect(first).toMatchObject({ retrying: false, reason: 'The phone number is not valid' });
 
   const stranger = await lender.addOrganization();
-  for (const api of [lender.otherOfficer, stranger.manager]) {
+  for (const api of [lender.secondOfficer, stranger.manager]) {
     expect((await api.try.get(`/clients/${client.id}/sms`)).status).toBe(404);
     expect((await api.try.post(`/sms/${first.id}/resend`)).status).toBe(404);
   }
