@@ -5,12 +5,8 @@ import { jsonApi } from './api';
 
 let clientCount = 0;
 
-/** A new client in the first officer's branch, with 1,000,000 at 5% over 4 months paid out today. */
-export async function lendTo(
-  lender: Lender,
-  fullName: string,
-  terms: { principal?: number; termMonths?: number } = {},
-) {
+/** A new client in the first officer's branch, approved for 1,000,000 at 5% over 4 months. */
+export async function approveFor(lender: Lender, fullName: string, terms: object = {}) {
   const [officer, manager] = [await lender.as('officer'), await lender.as('manager')];
   const serial = String(++clientCount).padStart(6, '0');
   const client = await officer.post('/clients', {
@@ -23,11 +19,17 @@ export async function lendTo(
     branchId: (await officer.get('/me')).branchIds[0],
   });
   const usual = { product: 'cash_loan', principal: 1_000_000, termMonths: 4, monthlyRatePct: 5 };
-  const { id, principal } = await officer.post('/applications', { ...usual, ...terms, clientId: client.id });
-  await manager.post(`/applications/${id}/approve`);
+  const { id } = await officer.post('/applications', { ...usual, ...terms, clientId: client.id });
+  return { ...(await manager.post(`/applications/${id}/approve`)), clientPhone: client.phone };
+}
+
+/** The same, paid out today. Returns the account. */
+export async function lendTo(lender: Lender, fullName: string, terms: object = {}) {
+  const { id, principal, clientPhone } = await approveFor(lender, fullName, terms);
+  const [officer, manager] = [await lender.as('officer'), await lender.as('manager')];
   const transfer = {
     channel: 'bank',
-    reference: `OUT-${serial}`,
+    reference: `OUT-${clientPhone.slice(-6)}`,
     charge: 0,
     net: principal,
     confirmBy: 'staff',
