@@ -4,7 +4,7 @@ import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { currencyDigits } from '@lending/core';
 import { useMoney } from '@/hooks/useSession';
-import { colors, space } from '@/theme';
+import { colors, space, tones } from '@/theme';
 import { roundStep, shortFigure } from '@/utils/axis';
 import { Button } from './Button';
 import { DividedRows } from './Card';
@@ -18,6 +18,8 @@ export interface ChartPoint {
   longLabel?: string;
   /** In minor units. */
   value: number;
+  /** For a line chart with a legend. */
+  secondValue?: number;
 }
 
 const HEIGHT = 160;
@@ -29,11 +31,14 @@ const LABEL_WIDTH = 40;
 export function Chart({
   kind = 'line',
   points,
+  legend,
 }: {
   kind?: 'line' | 'bar';
   points: ChartPoint[];
+  /** Names the two lines, where there are two. */
+  legend?: [string, string];
 }): ReactElement {
-  const { currency, money } = useMoney();
+  const { currency, money, amount } = useMoney();
   const [width, setWidth] = useState(0);
   const [listed, setListed] = useState(false);
   return (
@@ -53,6 +58,16 @@ export function Chart({
           />
         )}
       </View>
+      {legend && (
+        <View style={styles.legend}>
+          <Text variant="label" tone="accent">
+            ━ {legend[0]}
+          </Text>
+          <Text variant="label" tone="good">
+            ╍ {legend[1]}
+          </Text>
+        </View>
+      )}
       <Button
         small
         kind="text"
@@ -61,8 +76,15 @@ export function Chart({
       />
       {listed && (
         <DividedRows>
-          {points.map(({ label, longLabel, value }, index) => (
-            <StatementRow key={index} dense label={longLabel ?? label} value={money(value)} />
+          {points.map(({ label, longLabel = label, value, secondValue = 0 }, index) => (
+            <StatementRow
+              key={index}
+              dense
+              label={longLabel}
+              value={
+                legend ? `${legend[0]} ${amount(value)}\n${legend[1]} ${amount(secondValue)}` : money(value)
+              }
+            />
           ))}
         </DividedRows>
       )}
@@ -83,7 +105,10 @@ function Plot({
 }): ReactElement {
   // A day of reversals can be below zero. It is drawn at zero, and the list gives its figure.
   const data = points.map(({ value }) => ({ value: Math.max(0, value) / scale }));
-  const step = roundStep(Math.max(...data.map(({ value }) => value)), LEVELS);
+  const secondData = points.flatMap(({ secondValue }) =>
+    secondValue === undefined ? [] : [{ value: Math.max(0, secondValue) / scale }],
+  );
+  const step = roundStep(Math.max(...[...data, ...secondData].map(({ value }) => value)), LEVELS);
   const slot = width / points.length;
   const labelEvery = Math.ceil((LABEL_WIDTH - space.xs) / slot);
   const labelWidth = slot * labelEvery;
@@ -122,7 +147,11 @@ function Plot({
           {...axes}
           curved
           curveType={1}
-          areaChart
+          areaChart={secondData.length === 0}
+          data2={secondData}
+          color2={tones.good.ink}
+          dataPointsColor2={tones.good.ink}
+          strokeDashArray2={[6, 4]}
           thickness={3}
           spacing={slot}
           initialSpacing={slot / 2}
@@ -160,6 +189,13 @@ function Plot({
 
 const styles = StyleSheet.create({
   plot: { height: HEIGHT + 36, pointerEvents: 'none' },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.xl,
+    marginTop: space.sm,
+  },
   axis: { fontSize: 11, color: colors.textSecond },
   label: { position: 'absolute', bottom: 0 },
 });

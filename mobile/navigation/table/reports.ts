@@ -1,3 +1,8 @@
+import { ADMINS, MANAGERS, STAFF } from '@lending/core';
+import { CollectionsScreen } from '@/screens/home/CollectionsScreen';
+import { StaffHomeScreen } from '@/screens/home/StaffHomeScreen';
+import { OrganizationScreen } from '@/screens/organization/OrganizationScreen';
+import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import type { ScreenTable } from '../screen';
 
 declare module '../screen' {
@@ -8,4 +13,9 @@ declare module '../screen' {
   }
 }
 
-export const reportsScreens: ScreenTable = {};
+export const reportsScreens: ScreenTable = {
+  StaffHome: { component: StaffHomeScreen, path: '', roles: STAFF },
+  Collections: { component: CollectionsScreen, path: 'collections', roles: STAFF },
+  Reports: { component: ReportsScreen, path: 'reports', roles: MANAGERS },
+  Organization: { component: OrganizationScreen, path: 'organization', roles: ADMINS },
+};

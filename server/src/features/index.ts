@@ -11,6 +11,7 @@ import { staffEndpoints } from './staff/routes';
 import { authEndpoints } from './auth/routes';
 import { branchEndpoints } from './branches/routes';
 import { collectionEndpoints } from './collections/routes';
+import { homeEndpoints } from './home/routes';
 import { organizationEndpoints } from './organization/routes';
 import { reportEndpoints } from './reports/routes';
 import { applicationEndpoints } from './applications/routes';
@@ -44,6 +45,7 @@ export const endpoints: Endpoint[] = [
   ...applicationEndpoints,
   ...clientEndpoints,
   ...collectionEndpoints,
+  ...homeEndpoints,
   ...organizationEndpoints,
   ...reportEndpoints,
   ...meEndpoints,

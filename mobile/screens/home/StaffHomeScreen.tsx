@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+import moment from 'moment';
+import { formatDay, homeRoutes, MANAGERS, type StaffHome } from '@lending/core';
+import { Card, Chart, DividedRows, EmptyState, Loaded, Page } from '@/components/base';
+import { CollectionRow } from '@/components/collections/CollectionRow';
+import { BranchFilter } from '@/components/form';
+import { useGo } from '@/hooks/useGo';
+import { useRead } from '@/hooks/useRead';
+import { useHasRole, useMe } from '@/hooks/useSession';
+import { HomeFigures } from './HomeFigures';
+import { WaitingCard } from './WaitingCard';
+
+export function StaffHomeScreen(): ReactElement {
+  const { organization } = useMe();
+  const manager = useHasRole(MANAGERS);
+  const [branchId, setBranchId] = useState<string>();
+  const home = useRead(homeRoutes.get, { query: { branchId } });
+  return (
+    <Page title="Home" subtitle={organization.name} reads={[home]}>
+      {manager && <BranchFilter value={branchId} onChange={setBranchId} />}
+      <Loaded read={home}>
+        {(data) =>
+          'dueToday' in data && (
+            <>
+              <HomeFigures home={data} branchId={branchId} />
+              <WaitingCard waiting={data.waiting} />
+              <RecentCollections home={data} branchId={branchId} />
+            </>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}
+
+function RecentCollections({ home, branchId }: { home: StaffHome; branchId?: string }): ReactElement {
+  const go = useGo();
+  const [latest] = home.latestCollections;
+  if (!latest) {
+    const [message, action] =
+      home.openCount > 0
+        ? [
+            'Payments appear here as they come in.',
+            { label: 'Record payment', onPress: () => go.open('Accounts') },
+          ]
+        : [
+            'Register a client, then take their application.',
+            { label: 'New client', onPress: () => go.open('NewClient') },
+          ];
+    return (
+      <Card>
+        <EmptyState icon="cash" title="No payments in the last 7 days" message={message} action={action} />
+      </Card>
+    );
+  }
+  return (
+    <>
+      <Card title="Collected in the last 7 days">
+        <Chart
+          points={home.recentDays.map(({ day, collected }) => ({
+            label: moment.utc(day).format('ddd'),
+            longLabel: formatDay(day),
+            value: collected,
+          }))}
+        />
+      </Card>
+      <Card
+        rows
+        title="Latest payments"
+        onViewAll={() => go.open('Collections', { branchId, day: latest.day })}
+      >
+        <DividedRows>
+          {home.latestCollections.map((collection) => (
+            <CollectionRow key={collection.number} collection={collection} />
+          ))}
+        </DividedRows>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { organizationRoutes } from '@lending/core';
+import { Card, DividedRows, Page, StatementRow, toast } from '@/components/base';
+import { SaveButton, TextField } from '@/components/form';
+import { useGo } from '@/hooks/useGo';
+import { useRouteForm } from '@/hooks/useRouteForm';
+import { useMe } from '@/hooks/useSession';
+
+export function OrganizationScreen(): ReactElement {
+  const go = useGo();
+  const { organization } = useMe();
+  const form = useRouteForm(organizationRoutes.edit, {
+    defaults: {
+      name: organization.name,
+      bankName: organization.bankName ?? '',
+      bankAccountNumber: organization.bankAccountNumber ?? '',
+      bankAccountName: organization.bankAccountName ?? '',
+    },
+    onSaved: () => {
+      toast.success('Organization saved');
+      go.back();
+    },
+  });
+  const { control } = form;
+  return (
+    <Page title="Organization" footer={<SaveButton form={form} label="Save organization" needsConnection />}>
+      <TextField control={control} name="name" label="Name" hint="Every SMS starts with it." />
+      <TextField
+        control={control}
+        name="bankName"
+        label="Bank"
+        hint="Customers see these details when they pay by transfer."
+      />
+      <TextField control={control} name="bankAccountNumber" label="Account number" autoCorrect={false} />
+      <TextField control={control} name="bankAccountName" label="Account name" />
+      <Card rows>
+        <DividedRows>
+          <StatementRow label="Country" value={organization.country} />
+          <StatementRow label="Currency" value={organization.currency} />
+          <StatementRow label="Time zone" value={organization.timezone} />
+        </DividedRows>
+      </Card>
+    </Page>
+  );
+}
