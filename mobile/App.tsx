@@ -7,10 +7,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ToastHost } from '@/components/base';
 import { Root } from '@/navigation/Root';
+import type { ScreenTable } from '@/navigation/screen';
+import { screenTable } from '@/navigation/table';
 import { store } from '@/store/store';
 import { paperTheme } from '@/theme/libraries';
 
-export function App(): ReactElement {
+export function App({ table = screenTable }: { table?: ScreenTable }): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -18,7 +20,7 @@ export function App(): ReactElement {
           <Provider store={store}>
             <PaperProvider theme={paperTheme}>
               <StatusBar style="dark" />
-              <Root />
+              <Root table={table} />
             </PaperProvider>
             <ToastHost />
           </Provider>

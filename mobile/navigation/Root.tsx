@@ -5,9 +5,8 @@ import { useStartUp } from '@/hooks/useStartUp';
 import { useStoreState } from '@/store/store';
 import { Navigator } from './Navigator';
 import type { ScreenTable } from './screen';
-import { screenTable } from './table';
 
-export function Root({ table = screenTable }: { table?: ScreenTable }): ReactElement | null {
+export function Root({ table }: { table: ScreenTable }): ReactElement | null {
   const ready = useStartUp();
   const signedIn = useStoreState((state) => state.session.status === 'signedIn');
   const me = useStoreState((state) => (signedIn ? state.session.me : null));

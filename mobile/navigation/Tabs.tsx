@@ -39,4 +39,6 @@ export function Tabs({ tabs }: Pick<Layout, 'tabs'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ label: { fontSize: 11, lineHeight: 14, fontWeight: '500' } });
+const styles = StyleSheet.create({
+  label: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '500' },
+});

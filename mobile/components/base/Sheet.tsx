@@ -43,6 +43,8 @@ export function Sheet({ title, onClose, unsaved, children }: Props): ReactElemen
           handleComponent={null}
           backgroundComponent={null}
           enableContentPanningGesture={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           keyboardBlurBehavior="restore"
           style={styles.sheet}
         >

@@ -43,10 +43,11 @@ export const fieldStyles = StyleSheet.create({
     minHeight: 48,
     padding: space.md,
     borderWidth: 1,
+    outlineColor: colors.accent,
     borderColor: colors.outline,
     borderRadius: corners.field,
     backgroundColor: colors.card,
   },
-  invalid: { borderColor: tones.bad.ink },
+  invalid: { borderColor: tones.bad.ink, outlineColor: tones.bad.ink },
   disabled: { backgroundColor: colors.inset, borderColor: colors.border },
 });

@@ -1,0 +1,82 @@
+import { Linking } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { EVERYONE } from '@lending/core';
+import { App } from '@/App';
+import { secretStorage } from '@/services/storage';
+import { forgetSession, identify, TOKEN_KEY } from '@/store/calls';
+import { setServerAddress } from '@/store/session';
+import { restored, store } from '@/store/store';
+import { scriptServer } from './server';
+
+export function meAs(role, changes = {}) {
+  return {
+    id: `${role}-1`,
+    role,
+    name: 'Grace Namuli',
+    phone: '+256700000004',
+    email: null,
+    branchIds: role === 'officer' ? ['branch-1'] : [],
+    organization: {
+      id: 'org-1',
+      name: 'Harvest Credit',
+      country: 'UG',
+      currency: 'UGX',
+      timezone: 'Africa/Kampala',
+      bankName: null,
+      bankAccountNumber: null,
+      bankAccountName: null,
+    },
+    serverTime: '2027-03-01T09:00:00.000Z',
+    utcOffsetMinutes: 180,
+    ...changes,
+  };
+}
+
+/**
+ * Starts the whole app against a scripted server: as `role`, or signed out with null, and at `link` if given.
+ * `table` replaces the app's own screens.
+ */
+export async function openApp({ role = 'officer', replies = {}, link = null, table = undefined } = {}) {
+  const server = scriptServer({
+    'GET /about': { smsConnected: true, demo: null },
+    'GET /me': meAs(role),
+    ...replies,
+  });
+  await restored;
+  await forgetSession(store, { expired: false });
+  setServerAddress('https://lender.test');
+  if (role) {
+    await secretStorage.setItem(TOKEN_KEY, 'token-1');
+    await identify(store);
+  }
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link && `lending://${link}`);
+  render(<App table={table} />);
+  await settle();
+  return server;
+}
+
+/** Lets requests that are on their way finish. */
+export async function settle() {
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+}
+
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+  await settle();
+}
+
+export async function type(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+/** A table with the given home and, under their own names, the other screens. */
+export function tableOf(Home, others = {}) {
+  const entry = (component, path, roles = EVERYONE) => ({ component, path, roles });
+  return {
+    StaffHome: entry(Home, 'home'),
+    SignIn: entry(() => null, 'sign-in', 'public'),
+    ...Object.fromEntries(Object.entries(others).map(([name, component]) => [name, entry(component, name)])),
+  };
+}
