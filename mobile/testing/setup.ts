@@ -32,3 +32,6 @@ jest.mock('expo-secure-store', () => {
 });
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The store batches its last updates on short timers, which must not outlive the test file.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 600)));

@@ -1,11 +1,12 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { MD3LightTheme } from 'react-native-paper';
+// Of the light theme's two names, this is the one that Paper's Babel plugin imports without the whole library.
+import { DefaultTheme as PaperDefault } from 'react-native-paper';
 import { colors, tones } from './index';
 
-export const paperTheme: typeof MD3LightTheme = {
-  ...MD3LightTheme,
+export const paperTheme: typeof PaperDefault = {
+  ...PaperDefault,
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefault.colors,
     primary: colors.accent,
     error: tones.bad.ink,
     background: colors.page,
