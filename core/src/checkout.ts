@@ -6,8 +6,6 @@ export const QUOTE_LIFE_MS = 5 * MINUTE_MS;
 export const PROMPT_OPEN_MS = 10 * MINUTE_MS;
 export const STAFF_PROMPTS_PER_DAY = 3;
 
-export const FEE_LABELS = { credit: 'Credit check fee', id: 'ID check fee' } as const;
-
 /**
  * Raises a repayment until it and the fees make a multiple of what the provider can move. Rounding down would leave
  * every instalment a few cents overdue, and a last balance of a few cents unpayable.

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type CheckoutQuote, FEE_LABELS, formatDay, type QuotePart } from '@lending/core';
+import { CHECK_LABELS, type CheckoutQuote, formatDay, type QuotePart } from '@lending/core';
 import { Card, StatementRow } from '@/components/base';
 import { useMoney } from '@/hooks/useSession';
 
@@ -25,7 +25,7 @@ export function BreakdownCard({ quote, changed, label }: Props): ReactElement {
       {quote.fees.map(({ id, kind, day, fee }) => (
         <StatementRow
           key={id}
-          label={FEE_LABELS[kind]}
+          label={`${CHECK_LABELS[kind]} fee`}
           note={formatDay(day)}
           value={money(fee)}
           changed={feesChanged}
