@@ -24,9 +24,15 @@ import { checkoutEndpoints } from './checkout/routes';
 import { paymentRequestEndpoints } from './payment-requests/routes';
 import { heldMoneyEndpoints } from './held-money/routes';
 import { attentionEndpoints } from './attention/routes';
+import { checkEndpoints } from './checks/routes';
+import { planEndpoints } from './plan/routes';
+import { collateralEndpoints } from './collateral/routes';
 
 /** Every feature's routes. */
 export const endpoints: Endpoint[] = [
+  ...collateralEndpoints,
+  ...planEndpoints,
+  ...checkEndpoints,
   ...heldMoneyEndpoints,
   ...paymentRequestEndpoints,
   ...checkoutEndpoints,
