@@ -109,7 +109,7 @@ export const paymentRoutes = {
   list: route({
     method: 'GET',
     path: '/payments',
-    summary: 'Payments, newest first',
+    summary: "A customer's own payments, or for staff those of an account or client, newest first",
     roles: EVERYONE,
     query: pageQuery.extend({ accountId: idField.optional(), clientId: idField.optional() }),
     reply: pageOf(paymentSchema),

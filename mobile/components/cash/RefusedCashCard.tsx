@@ -33,7 +33,7 @@ export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
           title={cash.clientName}
           amount={amount(cash.amount)}
           note={`Taken by ${cash.recordedByName} on ${formatDay(cash.paidOn)}`}
-          meta={`${cash.accountNo} • ${cash.provisionalCode}`}
+          meta={`${cash.provisionalCode} • ${cash.accountNo}, balance ${amount(cash.balance)}`}
           onPress={() => go.open('Account', { id: cash.accountId })}
         />
       </DividedRows>

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import uniqBy from 'lodash/uniqBy';
 import { useWatch } from 'react-hook-form';
-import { type Account, CHANNEL_LABELS, formatDay, isBackDated, PAYMENT_CHANNELS } from '@lending/core';
+import {
+  type Account,
+  CHANNEL_LABELS,
+  CHECK_LABELS,
+  formatDay,
+  isBackDated,
+  PAYMENT_CHANNELS,
+} from '@lending/core';
 import { FilterPills } from '@/components/base';
 import { AmountField, ChoiceField, DateField, TextField } from '@/components/form';
 import { useToday } from '@/hooks/useClock';
@@ -26,7 +33,7 @@ export function PaymentFields({ account, form }: { account: Account; form: Payme
   ];
   const fees = account.unpaidFees.map(({ id, kind, day, fee }) => ({
     value: id,
-    label: `${kind === 'id' ? 'ID' : 'Credit'} check, ${formatDay(day)}: ${amount(fee)}`,
+    label: `${CHECK_LABELS[kind]}, ${formatDay(day)}: ${amount(fee)}`,
   }));
   return (
     <>

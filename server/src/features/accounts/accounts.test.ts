@@ -70,6 +70,19 @@ test('each filter holds exactly its accounts, its total is the sum of its rows, 
   });
 });
 
+test("the overdue total follows the rows across a short month's end and past the last instalment", async () => {
+  const lender = await startLender();
+  for (const day of [28, 30, 31]) {
+    await lender.moveTo(`2027-01-${day}`);
+    await lender.pay((await lender.lend({ monthlyRatePct: 2.8, termMonths: 3 })).id, day);
+  }
+  for (const day of ['02-28', '03-01', '03-29', '03-31', '04-01', '04-30', '05-01', '12-31']) {
+    await lender.moveTo(`2027-${day}`);
+    const { items, totals } = await wholeList(lender.officer, 'filter=overdue');
+    expect(totals, day).toEqual({ count: items.length, amount: sum(items.map((row) => row.overdueAmount)) });
+  }
+});
+
 test('finds an account by name, phone, national ID or its number, within the scope', async () => {
   const lender = await startLender();
   const client = await lender.addClient({

@@ -3,14 +3,16 @@ import {
   type AccountsQuery,
   type AccountSummary,
   type AccountTotals,
+  addDays,
   arrearsRangeOf,
   type Day,
   dueRangeOf,
+  endOfMonth,
   listedFigureOf,
   type Page,
   type PageQuery,
 } from '@lending/core';
-import { type Expression, expressionBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { type PageKey, readPage } from '../../db/paging';
 import { inScope, type Scope } from '../../db/scope';
 import type { Db, Tables } from '../../db/tables';
@@ -18,9 +20,6 @@ import { selectAccounts, summarizeAccounts } from './queries';
 
 type Selection = Pick<AccountsQuery, 'filter' | 'clientId'> & { matching?: Expression<SqlBool> };
 type Matches = SelectQueryBuilder<Tables, 'accounts' | 'instalments', object>;
-
-const eb = expressionBuilder<Tables, 'accounts'>();
-const UNPAID = sql<number>`instalments."amountDue" - instalments."amountPaid"`;
 
 function selectDue(db: Db, { from, to }: { from: Day; to: Day }): Matches {
   // Instalments are a month apart, so no account appears twice. A cross join makes SQLite start from the dates.
@@ -49,16 +48,27 @@ function selectMatches(db: Db, scope: Scope, { filter, matching, clientId }: Sel
   return matching ? query.where(matching) : query;
 }
 
-function listedFigure(filter: AccountFilter, today: Day): Expression<number | null> {
+/**
+ * What an account in arrears has overdue. Instalments but the last are equal and a month apart, so this
+ * follows from the account's own row, which is several times faster than reading its instalments.
+ */
+function overdueAmount(today: Day): Expression<number> {
+  const yesterday = addDays(today, -1);
+  const [year = 0, month = 0, day = 0] = yesterday.split('-').map(Number);
+  // By a month's last day its instalment has fallen due, whichever day the account started on.
+  const dayReached = yesterday === endOfMonth(yesterday) ? 31 : day;
+  const started = (from: number, length: number): Expression<number> =>
+    sql`cast(substr("disbursedOn", ${sql.lit(from)}, ${sql.lit(length)}) as integer)`;
+  const fallenDue = sql`(${year * 12 + month} - ${started(1, 4)} * 12 - ${started(6, 2)}
+    - case when ${started(9, 2)} > ${dayReached} then 1 else 0 end)`;
+  return sql`balance - case when ${fallenDue} >= "termMonths" then 0
+    else "totalDue" - ${fallenDue} * ("totalDue" / "termMonths") end`;
+}
+
+function listedFigure(filter: AccountFilter, today: Day): Expression<number> {
   const figure = listedFigureOf(filter);
-  if (figure === 'nextDueAmount') return UNPAID;
-  if (figure !== 'overdueAmount') return eb.ref('accounts.balance');
-  return eb
-    .selectFrom('instalments')
-    .select(({ fn }) => fn.sum<number>(UNPAID).as('overdue'))
-    .whereRef('instalments.accountNumber', '=', 'accounts.number')
-    .where('instalments.dueDate', '<', today)
-    .$asScalar();
+  if (figure === 'nextDueAmount') return sql`"amountDue" - "amountPaid"`;
+  return figure === 'overdueAmount' ? overdueAmount(today) : sql`balance`;
 }
 
 /** How many accounts a list holds and what its rows add up to. Home's cards are these same figures. */
@@ -93,12 +103,12 @@ export async function listAccounts(
 ): Promise<Page<AccountSummary>> {
   const [key, direction] = orderOf(query.filter, today);
   const keys = selectMatches(db, scope, query, today)
-    .select('accounts.id')
+    .select('accounts.number as found')
     .select(Object.keys(key).map((column) => db.dynamic.ref(column)));
   const page = await readPage(keys, query, key, direction);
-  const ids = page.items.map(({ id }) => id);
-  const rows =
-    ids.length > 0 ? await selectAccounts(db, scope).where('accounts.id', 'in', ids).execute() : [];
-  rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  const numbers = page.items.map(({ found }) => found);
+  if (numbers.length === 0) return { items: [], nextCursor: null };
+  const rows = await selectAccounts(db, scope).where('accounts.number', 'in', numbers).execute();
+  rows.sort((a, b) => numbers.indexOf(a.number) - numbers.indexOf(b.number));
   return { items: await summarizeAccounts(db, scope, rows, today), nextCursor: page.nextCursor };
 }

@@ -4,8 +4,8 @@ import type { Change } from '../../change';
 import { inScope, type Scope } from '../../db/scope';
 import type { Db, Row } from '../../db/tables';
 
-/** An account that nobody else can change until the transaction ends, with its client's number for receipts. */
-export type LockedAccount = Row<'accounts'> & { phone: string };
+/** An account that nobody else can change until the transaction ends, with its client's name and number for receipts. */
+export type LockedAccount = Row<'accounts'> & { phone: string; clientName: string };
 
 /** Locks the client too, so everything that touches one client's money happens one change at a time. */
 export async function lockAccount(tx: Db, scope: Scope, id: string): Promise<LockedAccount> {
@@ -13,7 +13,7 @@ export async function lockAccount(tx: Db, scope: Scope, id: string): Promise<Loc
     .selectFrom('clients')
     .innerJoin('accounts', 'accounts.clientId', 'clients.id')
     .selectAll('accounts')
-    .select('clients.phone')
+    .select(['clients.phone', 'clients.fullName as clientName'])
     .where('accounts.id', '=', id)
     .where(inScope(scope, 'accounts'))
     .forNoKeyUpdate()
@@ -82,6 +82,12 @@ export async function postEntry(
     oldestUnpaidDue: oldestUnpaid(after)?.dueDate ?? null,
     changedAt: now,
   };
-  await tx.updateTable('accounts').set(edits).where('number', '=', account.number).execute();
+  // SQLite rewrites every index on a column that is set, changed or not.
+  const status = edits.status === account.status ? undefined : edits.status;
+  await tx
+    .updateTable('accounts')
+    .set({ ...edits, status })
+    .where('number', '=', account.number)
+    .execute();
   return { ...account, ...edits };
 }

@@ -157,6 +157,11 @@ async function compare({ lender, loans, today }: World) {
   expect(loans.map(({ id }) => accounts.get(id))).toMatchObject(
     loans.map((loan) => ({ balance: balanceOf(loan), status: statusOf(loan), ...arrearsOf(loan, today) })),
   );
+  const overdue = loans.map((loan) => arrearsOf(loan, today).overdueAmount).filter((amount) => amount > 0);
+  expect((await lender.manager.get('/accounts?filter=overdue&limit=1')).totals).toEqual({
+    count: overdue.length,
+    amount: overdue.reduce((total, amount) => total + amount, 0),
+  });
   const { par30Pct, defaultRatePct, ...amounts } = portfolioOf(loans, today);
   const rounded = (pct: number | null) => pct && expect.closeTo(pct, 1.99);
   expect(await lender.manager.get(`/reports/portfolio?from=${FIRST_DAY}`)).toMatchObject({

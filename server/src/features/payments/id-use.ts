@@ -3,16 +3,16 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/tables';
 
 const TABLES = ['refusedCash', 'payments', 'checks', 'payouts'] as const;
+const USES = TABLES.map((table) => `select '${table}' as name, id from "${table}"`).join(' union all ');
 
 /**
  * The table that already holds a client-made uuid, in any organization. Refused cash comes first,
  * because it keeps its row after a manager has made a payment of it.
  */
 export async function findIdUse(db: Db, id: string): Promise<(typeof TABLES)[number] | undefined> {
-  const uses = TABLES.map(
-    (table) => sql`select ${sql.lit(table)} as name from ${sql.table(table)} where id = ${id}`,
-  );
-  const { rows } = await sql<{ name: string }>`${sql.join(uses, sql` union all `)}`.execute(db);
+  const { rows } = await sql<{
+    name: string;
+  }>`select name from (${sql.raw(USES)}) as uses where id = ${id}`.execute(db);
   return TABLES.find((table) => rows.some(({ name }) => name === table));
 }
 

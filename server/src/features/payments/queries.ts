@@ -9,8 +9,9 @@ import {
   type Payment,
   paymentStatusLabel,
   receiptNoOf,
+  Refusal,
 } from '@lending/core';
-import type { SelectQueryBuilder } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { mapPage, readPage } from '../../db/paging';
 import { inScope, type Scope } from '../../db/scope';
 import type { Db, Row, Tables } from '../../db/tables';
@@ -28,12 +29,17 @@ export type PaymentRow = Row<'payments'> & {
   handedInByName: string | null;
 };
 
+/** Starts from the client's few accounts. Left to itself, SQLite would walk every payment in order. */
+function ofClient(clientId: string): Expression<SqlBool> {
+  return sql`payments."accountId" in (select id from accounts where "clientId" = ${clientId})`;
+}
+
 /** A payment is seen by whoever sees its account now, whichever branch took it. */
 export function selectPayments(
   db: Db,
   scope: Scope,
 ): SelectQueryBuilder<Tables, 'payments' | 'accounts' | 'clients', PaymentRow> {
-  return db
+  const payments = db
     .selectFrom('payments')
     .innerJoin('accounts', 'accounts.id', 'payments.accountId')
     .innerJoin('clients', 'clients.id', 'accounts.clientId')
@@ -50,6 +56,7 @@ export function selectPayments(
         .as('handedInByName'),
     ])
     .where(inScope(scope, 'accounts'));
+  return scope.clientId ? payments.where(ofClient(scope.clientId)) : payments;
 }
 
 export function presentPayment({ organization, scope }: Viewer, row: PaymentRow): Payment {
@@ -96,9 +103,12 @@ export async function listPayments(
   viewer: Viewer,
   { accountId, clientId, ...page }: PageQuery & { accountId?: string; clientId?: string },
 ): Promise<Page<Payment>> {
+  if (!accountId && !clientId && !viewer.scope.clientId) {
+    throw new Refusal('invalid', 'Give an accountId or a clientId. GET /collections lists payments by day.');
+  }
   let query = selectPayments(db, viewer.scope);
   if (accountId) query = query.where('payments.accountId', '=', accountId);
-  if (clientId) query = query.where('accounts.clientId', '=', clientId);
+  if (clientId) query = query.where(ofClient(clientId));
   const rows = await readPage(query, page, { 'payments.number': 'int' }, 'desc');
   return mapPage(rows, (row) => presentPayment(viewer, row));
 }

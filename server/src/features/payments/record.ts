@@ -13,33 +13,32 @@ import type { Caller } from '../../caller';
 import { type Change, makeChange } from '../../change';
 import type { Context } from '../../context';
 import { wholeOrganization } from '../../db/scope';
-import type { Db } from '../../db/tables';
+import type { Db, Row } from '../../db/tables';
 import { unpaidFees } from '../checks/fees';
 import { lockAccount, type LockedAccount } from '../ledger/balance';
 import { type NewPayment, receivePayment } from '../ledger/payments';
 import { keepRefusedCash, repeatRefusal } from '../refused-cash/keep';
 import { findIdUse, idReused } from './id-use';
-import { getPayment, presentPayment, selectPayments } from './queries';
+import { presentPayment, selectPayments } from './queries';
 import { checkReference } from './references';
 
 const OUT_OF_BRANCH = 'The account is not in a branch of the person who took the cash';
+
+type Person = Pick<Row<'staff'>, 'id' | 'name'>;
 
 async function recordersOf(
   tx: Db,
   caller: Caller,
   takenBy = caller.id,
-): Promise<{ recordedBy: string; handedInBy: string | null }> {
-  if (takenBy === caller.id) return { recordedBy: caller.id, handedInBy: null };
-  if (!hasRole(caller.role, MANAGERS)) {
+): Promise<{ taker: Person; handedInBy: Person | null }> {
+  if (takenBy !== caller.id && !hasRole(caller.role, MANAGERS)) {
     throw new Refusal('forbidden', "Only a manager can hand in someone else's cash");
   }
-  const taker = await tx
-    .selectFrom('staff')
-    .select('id')
-    .where('id', '=', takenBy)
-    .where('orgId', '=', caller.scope.orgId)
-    .executeTakeFirst();
-  return { recordedBy: found(taker, 'Staff member').id, handedInBy: caller.id };
+  const read = async (id: string): Promise<Person> => {
+    const staff = tx.selectFrom('staff').select(['id', 'name']).where('id', '=', id);
+    return found(await staff.where('orgId', '=', caller.scope.orgId).executeTakeFirst(), 'Staff member');
+  };
+  return { taker: await read(takenBy), handedInBy: takenBy === caller.id ? null : await read(caller.id) };
 }
 
 function worksAt({ scope }: Caller, { branchId }: LockedAccount): boolean {
@@ -103,13 +102,14 @@ async function record(
   if (use) throw idReused();
 
   const reference = body.reference ?? '';
-  const taken = { id, amount, paidOn, reference, ...(await recordersOf(tx, caller, body.takenBy)) };
+  const { taker, handedInBy } = await recordersOf(tx, caller, body.takenBy);
+  const taken = { id, amount, paidOn, reference, recordedBy: taker.id, handedInBy: handedInBy?.id ?? null };
   if (!worksAt(caller, account)) return keepRefusedCash(change, account, taken, OUT_OF_BRANCH);
   const refusal = repaymentRefusal(account, taken, { today, currency: organization.currency });
   if (refusal && recordedOffline) return keepRefusedCash(change, account, taken, refusal.message);
   if (refusal) throw refusal;
 
-  await receivePayment(change, account, {
+  const payment = await receivePayment(change, account, {
     ...taken,
     ...(channel !== 'cash' && (await checkReference(tx, account, reference))),
     ...(await feesOf(tx, account, body.feeCheckIds)),
@@ -118,7 +118,13 @@ async function record(
     charge: 0,
     recordedOffline,
   });
-  return getPayment(tx, caller, id);
+  return presentPayment(caller, {
+    ...payment,
+    accountNumber: account.number,
+    clientName: account.clientName,
+    recordedByName: taker.name,
+    handedInByName: handedInBy?.name ?? null,
+  });
 }
 
 export async function recordPayment(

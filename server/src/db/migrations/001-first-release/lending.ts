@@ -60,7 +60,9 @@ export async function createLendingTables({ table, index }: Ddl): Promise<void> 
   await index('accounts', ['branchId', 'number']);
   await index('accounts', ['applicationId'], { unique: true, where: '"cancelledAt" is null' });
   await index('accounts', ['orgId', 'loanNo'], { unique: true, where: '"loanNo" is not null' });
-  await index('accounts', ['orgId', 'oldestUnpaidDue', 'number', 'branchId', 'balance']);
+  // Wide, so that arrears are added up without reading the accounts themselves.
+  const owed = ['branchId', 'balance', 'status', 'totalDue', 'termMonths', 'disbursedOn'];
+  await index('accounts', ['orgId', 'oldestUnpaidDue', 'number', ...owed]);
   await index('accounts', ['orgId', 'number']);
   await index('accounts', ['orgId', 'status', 'number'], { where: `status = 'defaulted'` });
   await index('accounts', ['orgId', 'disbursedOn', 'disbursedBranchId', 'principal', 'loanNo']);
@@ -76,7 +78,9 @@ export async function createLendingTables({ table, index }: Ddl): Promise<void> 
     },
     { key: ['accountNumber', 'seq'] },
   );
-  await index('instalments', ['dueDate', 'accountNumber']);
+  await index('instalments', ['dueDate', 'accountNumber', 'amountDue', 'amountPaid'], {
+    where: '"amountPaid" < "amountDue"',
+  });
 
   await table('defaultPeriods', {
     accountNumber: 'int references accounts (number)',
