@@ -165,6 +165,7 @@ async function attempt(
   const open = async (id?: string): Promise<LockedAccount> => ({
     ...(existing ?? (await openAccount(change, application, id))),
     phone,
+    clientName: application.clientName,
   });
 
   const { id, reference } = request;
