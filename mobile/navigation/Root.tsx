@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AppLock } from '@/components/session/AppLock';
 import { Opening } from '@/components/session/Opening';
 import { useFreshIdentity } from '@/hooks/useFreshIdentity';
 import { useStartUp } from '@/hooks/useStartUp';
@@ -14,5 +15,8 @@ export function Root({ table }: { table: ScreenTable }): ReactElement | null {
   if (!ready) return null;
   if (signedIn && !me) return <Opening failure={failure} onRetry={refresh} />;
   // The key drops every open screen and form when the person or their role changes.
-  return <Navigator key={`${me?.id} ${me?.role}`} table={table} role={me?.role} onMove={refreshIfOld} />;
+  const screens = (
+    <Navigator key={`${me?.id} ${me?.role}`} table={table} role={me?.role} onMove={refreshIfOld} />
+  );
+  return me ? <AppLock>{screens}</AppLock> : screens;
 }

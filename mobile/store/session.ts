@@ -1,9 +1,11 @@
 import { Platform } from 'react-native';
 import noop from 'lodash/noop';
 import { authRoutes, serverRoutes } from '@lending/core';
+import { beginActivity, restoreActivity } from '@/services/activity';
 import type { Outcome } from '@/services/failure';
 import { callOf, connection, exchange } from '@/services/http';
 import { secretStorage } from '@/services/storage';
+import { readServerAddress } from '@/utils/serverAddress';
 import { answerPassword, forgetSession, identify, TOKEN_KEY } from './calls';
 import { send } from './send';
 import { sessionSlice } from './sessionSlice';
@@ -11,8 +13,10 @@ import { restored, store } from './store';
 
 const session = sessionSlice.actions;
 
+const builtWith = readServerAddress(process.env.EXPO_PUBLIC_SERVER_URL ?? '', { allowHttp: __DEV__ });
+
 /** A browser talks to the server that it came from. Without one, a phone has to be told. */
-export const BUILT_IN_ADDRESS = Platform.OS === 'web' ? '' : process.env.EXPO_PUBLIC_SERVER_URL || null;
+export const BUILT_IN_ADDRESS = Platform.OS === 'web' ? '' : builtWith.ok ? builtWith.value : null;
 
 export function setServerAddress(address: string | null): void {
   connection.address = address ?? '';
@@ -28,7 +32,9 @@ async function describeServer(): Promise<void> {
 export async function resumeSession(): Promise<void> {
   await restored;
   setServerAddress(BUILT_IN_ADDRESS ?? store.getState().session.serverAddress);
-  const token = await secretStorage.getItem(TOKEN_KEY).catch(() => null);
+  const token = await restoreActivity()
+    .then(() => secretStorage.getItem(TOKEN_KEY))
+    .catch(() => null);
   // The iOS keychain outlives an uninstall, but the server's address does not.
   if (!token || store.getState().session.serverAddress === null)
     return forgetSession(store, { expired: false });
@@ -36,18 +42,21 @@ export async function resumeSession(): Promise<void> {
   store.dispatch(session.signedIn());
 }
 
-export async function startSession(token: string): Promise<void> {
+/** `keptUntil` is the end of a "Keep me signed in" session. */
+export async function startSession(token: string, keptUntil: string | null = null): Promise<void> {
   connection.token = token;
   // If the token cannot be saved, the session still lasts until the app closes.
-  await secretStorage.setItem(TOKEN_KEY, token).catch(noop);
+  await beginActivity(keptUntil)
+    .then(() => secretStorage.setItem(TOKEN_KEY, token))
+    .catch(noop);
   await refreshMe();
   if (connection.token === token) store.dispatch(session.signedIn());
 }
 
 /** Signs out at once, with or without a connection. */
-export async function endSession(): Promise<void> {
+export async function endSession(how = { expired: false }): Promise<void> {
   void exchange(callOf(authRoutes.signOut));
-  await forgetSession(store, { expired: false });
+  await forgetSession(store, how);
 }
 
 export function refreshMe(): Promise<Outcome<unknown>> {

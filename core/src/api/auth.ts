@@ -1,8 +1,12 @@
 import { z } from 'zod';
+import { MINUTE_MS } from '../calendar';
 import { EVERYONE } from '../roles';
 import { emptyReply, idField, idParams, pageOf, pageQuery, textField } from './fields';
 import { route } from './route';
 
+export const SESSION_IDLE_MS = 30 * MINUTE_MS;
+/** A kept session has no idle limit. The app locks after this long instead. */
+export const LOCK_AFTER_MS = 5 * MINUTE_MS;
 export const RESEND_AFTER_SECONDS = 60;
 export const SETUP_CODE_HOURS = 72;
 export const NATIONAL_ID_END_LENGTH = 4;

@@ -9,8 +9,9 @@ export const serverRoutes = {
     roles: 'public',
     reply: z.object({
       smsConnected: z.boolean(),
+      needsSetup: z.boolean(),
       /** Null on a live server. */
-      demo: z.object({ standInUrl: z.string() }).nullable(),
+      demo: z.object({ standInUrl: z.string(), hasCustomer: z.boolean() }).nullable(),
     }),
   }),
 };

@@ -10,3 +10,4 @@ export { ReasonSheet } from './ReasonSheet';
 export { SaveButton } from './SaveButton';
 export { SwitchField, SwitchRow } from './SwitchRow';
 export { PasswordField, PhoneField, TextField } from './TextField';
+export { optionNamed, SuggestField } from './SuggestField';

@@ -1,11 +1,11 @@
-import { type Device, found, type Page, type PageQuery } from '@lending/core';
+import { type Device, found, type Page, type PageQuery, SESSION_IDLE_MS } from '@lending/core';
 import type { Caller } from '../../caller';
 import { type Change, makeChange } from '../../change';
 import type { Context } from '../../context';
 import { mapPage, readPage } from '../../db/paging';
 import { shiftedBy } from './attempt';
 import { auditPerson, findLoginOf, type Person } from './logins';
-import { endSessions, IDLE_MS } from './sessions';
+import { endSessions } from './sessions';
 
 // The first match wins: Edge also calls itself Chrome, Chrome calls itself Safari, and Android is Linux.
 const PROGRAMS = {
@@ -43,7 +43,9 @@ export async function listDevices(
     .select(['id', 'device', 'createdAt', 'lastSeenAt', 'expiresAt'])
     .where('loginId', '=', caller.loginId)
     .where('expiresAt', '>', now)
-    .where((eb) => eb.or([eb('keepSignedIn', '=', true), eb('lastSeenAt', '>=', shiftedBy(now, -IDLE_MS))]));
+    .where((eb) =>
+      eb.or([eb('keepSignedIn', '=', true), eb('lastSeenAt', '>=', shiftedBy(now, -SESSION_IDLE_MS))]),
+    );
   const rows = await readPage(live, page, { id: 'text' }, 'desc');
   return mapPage(rows, (row) => ({ ...row, current: row.id === caller.sessionId }));
 }

@@ -1,11 +1,10 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, Refusal } from '@lending/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS, Refusal, SESSION_IDLE_MS } from '@lending/core';
 import type { Caller } from '../../caller';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import { hashSecret, newId, newSecret } from '../../ids';
 import { ORGANIZATION_COLUMNS } from '../organization/queries';
 
-export const IDLE_MS = 30 * MINUTE_MS;
 const LIFE_MS = 12 * HOUR_MS;
 const KEPT_LIFE_MS = 7 * DAY_MS;
 const RECENT_PASSWORD_MS = 15 * MINUTE_MS;
@@ -69,7 +68,7 @@ export async function authenticate({ store, clock }: Context, token: string): Pr
   const { staffId, clientId, role, branchIds, active, ...organization } = person;
   const id = staffId ?? clientId;
   const idleMs = now.getTime() - Date.parse(lastSeenAt);
-  if (!id || active === false || (!keepSignedIn && idleMs > IDLE_MS)) return null;
+  if (!id || active === false || (!keepSignedIn && idleMs > SESSION_IDLE_MS)) return null;
   if (idleMs > SEEN_STEP_MS) {
     await store.transact((tx) =>
       tx.updateTable('sessions').set({ lastSeenAt: now.toISOString() }).where('id', '=', sessionId).execute(),

@@ -1,0 +1,85 @@
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { AppState, BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Card, EmptyState, Notice, Stack } from '@/components/base';
+import { type AppLockControls, useAppLock } from '@/hooks/useAppLock';
+import { useClock } from '@/hooks/useClock';
+import { activity } from '@/services/activity';
+import { CAN_LOCK } from '@/services/screenLock';
+import { endSession } from '@/store/session';
+import { colors, space } from '@/theme';
+
+function Locked({ state, unlock }: AppLockControls): ReactElement {
+  const prompt = useEffectEvent(unlock);
+  useEffect(() => {
+    if (AppState.currentState !== 'background') void prompt();
+  }, []);
+  return (
+    <Card>
+      <EmptyState
+        icon="lock-closed"
+        title="Lending is locked"
+        message="Use your phone's PIN or fingerprint to carry on."
+      />
+      {state === 'noScreenLock' && (
+        <Notice message="This phone no longer has a screen lock. Set one in its settings, or sign out." />
+      )}
+      <Button icon="finger-print" label="Unlock" onPress={unlock} />
+      <Button kind="text" label="Sign out" onPress={() => endSession()} />
+    </Card>
+  );
+}
+
+function LastDay({ carryOn }: AppLockControls): ReactElement {
+  const { formatInstant } = useClock();
+  return (
+    <Card>
+      <EmptyState
+        icon="time"
+        title={`You will be signed out on ${formatInstant(activity.keptUntil ?? 0)}`}
+        message="Sign in again while you have signal, so that it does not happen while you are with a client."
+      />
+      <Button label="Sign in again now" needsConnection onPress={() => endSession()} />
+      <Button kind="text" label="Later" onPress={carryOn} />
+    </Card>
+  );
+}
+
+function Cover({ children }: { children: ReactNode }): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    Keyboard.dismiss();
+    // Back must not move the screens underneath.
+    const back = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => back.remove();
+  }, []);
+  return (
+    <ScrollView style={styles.cover} contentContainerStyle={styles.centre}>
+      <Stack style={{ paddingTop: top, paddingBottom: bottom }}>{children}</Stack>
+    </ScrollView>
+  );
+}
+
+function Guarded({ children }: { children: ReactNode }): ReactElement {
+  const lock = useAppLock();
+  const covered = lock.state !== 'open';
+  return (
+    <View style={styles.fill}>
+      <View testID="guarded" aria-hidden={covered} onTouchStart={lock.touched} style={styles.fill}>
+        {children}
+      </View>
+      {covered && <Cover>{lock.state === 'lastDay' ? <LastDay {...lock} /> : <Locked {...lock} />}</Cover>}
+    </View>
+  );
+}
+
+/** Covers the signed-in screens without closing them, so that a half-typed form is still there afterwards. */
+export function AppLock({ children }: { children: ReactNode }): ReactNode {
+  return CAN_LOCK ? <Guarded>{children}</Guarded> : children;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  cover: { position: 'absolute', inset: 0, backgroundColor: colors.page },
+  centre: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
+});

@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+import { type Challenge, formatPhone, phoneChangeRoutes } from '@lending/core';
+import { ResendCode, SecurityCodeField } from '@/components/access/SecurityCode';
+import { Button, Notice, Page, toast } from '@/components/base';
+import { PasswordField, PhoneField, SaveButton } from '@/components/form';
+import { useGo } from '@/hooks/useGo';
+import { useRouteForm } from '@/hooks/useRouteForm';
+import { useMe } from '@/hooks/useSession';
+
+function NumberStep({ onSent }: { onSent: (challenge: Challenge) => void }): ReactElement {
+  const form = useRouteForm(phoneChangeRoutes.start, {
+    defaults: { phone: '', password: '' },
+    askBeforeLeaving: false,
+    onSaved: onSent,
+  });
+  return (
+    <>
+      <Notice
+        tone="accent"
+        message="Your codes, receipts and loans will go to the new number. A loan that is approved but not yet paid out must be approved again."
+      />
+      <PhoneField
+        control={form.control}
+        name="phone"
+        label="New phone number"
+        hint="Have that phone with you. We send it a code."
+      />
+      <PasswordField control={form.control} name="password" label="Password" onSubmitEditing={form.submit} />
+      <SaveButton form={form} label="Send code" needsConnection />
+    </>
+  );
+}
+
+function CodeStep({ challenge, onRestart }: { challenge: Challenge; onRestart: () => void }): ReactElement {
+  const go = useGo();
+  const { challengeId, phoneEnd } = challenge;
+  const form = useRouteForm(phoneChangeRoutes.confirm, {
+    defaults: { code: '' },
+    extra: { challengeId },
+    askBeforeLeaving: false,
+    onSaved({ phone }) {
+      toast.success(`Your number is now ${formatPhone(phone)}`);
+      go.back();
+    },
+  });
+  return (
+    <>
+      <SecurityCodeField control={form.control} name="code" phoneEnd={phoneEnd} onSubmit={form.submit} />
+      <SaveButton form={form} label="Change my number" needsConnection />
+      <ResendCode challengeId={challengeId} />
+      <Button kind="text" label="Use another number" onPress={onRestart} />
+    </>
+  );
+}
+
+export function ChangePhoneScreen(): ReactElement {
+  const { phone } = useMe();
+  const [challenge, setChallenge] = useState<Challenge>();
+  return (
+    <Page title="Change number" subtitle={`Now ${formatPhone(phone)}`}>
+      {challenge ? (
+        <CodeStep challenge={challenge} onRestart={() => setChallenge(undefined)} />
+      ) : (
+        <NumberStep onSent={setChallenge} />
+      )}
+    </Page>
+  );
+}

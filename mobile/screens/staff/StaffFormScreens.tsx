@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import pick from 'lodash/pick';
+import { type Control, type FieldValues, type Path, useWatch } from 'react-hook-form';
+import { ADMINS, formatPhone, mayManage, STAFF, type StaffMember, staffRoutes } from '@lending/core';
+import { AccessCard } from '@/components/access/AccessCard';
+import { HistoryCard } from '@/components/audit/HistoryCard';
+import { Card, Loaded, Notice, Page, StatementRow, toast } from '@/components/base';
+import { BranchField, ChoiceField, PhoneField, SaveButton, SwitchField, TextField } from '@/components/form';
+import { useGo } from '@/hooks/useGo';
+import { useRead } from '@/hooks/useRead';
+import { useRouteForm } from '@/hooks/useRouteForm';
+import { useHasRole, useMe } from '@/hooks/useSession';
+import type { ScreenProps } from '@/navigation/screen';
+import type { Outcome } from '@/services/failure';
+import { send } from '@/store/send';
+import { ROLE_LABELS } from '@/utils/roles';
+
+const ROLE_OPTIONS = STAFF.map((value) => ({ value, label: ROLE_LABELS[value] }));
+const ROLE_HINTS: Record<string, string> = {
+  officer: 'Registers clients and collects payments in their own branches.',
+  manager: 'Approves and pays out loans, and sees every branch.',
+  admin: 'A manager who also adds managers and changes roles.',
+};
+
+function StaffFields<V extends FieldValues>({ control }: { control: Control<V> }): ReactElement {
+  const isAdmin = useHasRole(ADMINS);
+  const field = (name: keyof StaffMember) => ({ control, name: name as Path<V> });
+  const role: string = useWatch(field('role'));
+  return (
+    <>
+      <TextField {...field('name')} label="Full name" autoCapitalize="words" />
+      <PhoneField {...field('phone')} label="Phone number" hint="Their sign-in codes go here." />
+      <TextField {...field('email')} label="E-mail (optional)" inputMode="email" autoCapitalize="none" />
+      <ChoiceField
+        {...field('role')}
+        label="Role"
+        options={isAdmin ? ROLE_OPTIONS : ROLE_OPTIONS.slice(0, 1)}
+        hint={isAdmin ? ROLE_HINTS[role] : 'Only an administrator can make someone a manager.'}
+      />
+      {role === 'officer' && <BranchField {...field('branchIds')} label="Branches" multiple />}
+    </>
+  );
+}
+
+export function NewStaffScreen(): ReactElement {
+  const go = useGo();
+  const form = useRouteForm(staffRoutes.create, {
+    defaults: { name: '', phone: '', email: '', role: 'officer', branchIds: [] },
+    onSaved({ id, name }) {
+      toast.success(`${name} added`);
+      go.replace('StaffMember', { id });
+    },
+  });
+  return (
+    <Page title="New staff member" footer={<SaveButton form={form} label="Save" needsConnection />}>
+      <StaffFields control={form.control} />
+    </Page>
+  );
+}
+
+function EditStaff({ member }: { member: StaffMember }): ReactElement {
+  const go = useGo();
+  const me = useMe();
+  const { id, name, phone, email, role, branchIds, active, hasPassword } = member;
+  const form = useRouteForm(staffRoutes.edit, {
+    params: { id },
+    defaults: { name, phone, email: email ?? '', role, branchIds, active },
+    // Only what was touched is sent, so that a colleague's change to the rest, such as a deactivation, stands.
+    deliver: (body): Promise<Outcome<StaffMember>> =>
+      send(staffRoutes.edit, { params: { id }, body: pick(body, Object.keys(form.formState.dirtyFields)) }),
+    onSaved() {
+      toast.success('Saved');
+      go.back();
+    },
+  });
+  return (
+    <>
+      {active && id !== me.id && <AccessCard kind="staff" id={id} name={name} hasPassword={hasPassword} />}
+      <StaffFields control={form.control} />
+      <SwitchField
+        control={form.control}
+        name="active"
+        label="Active"
+        hint="Switch off when they leave. They are signed out at once."
+      />
+      <SaveButton form={form} label="Save" needsConnection />
+    </>
+  );
+}
+
+function ReadOnlyStaff({ role, phone, email, active }: StaffMember): ReactElement {
+  return (
+    <>
+      <Card rows>
+        <StatementRow label="Role" value={ROLE_LABELS[role]} />
+        <StatementRow label="Phone number" value={formatPhone(phone)} />
+        <StatementRow label="E-mail" value={email} />
+        <StatementRow label="Active" value={active ? 'Yes' : 'No'} />
+      </Card>
+      <Notice tone="accent" message="Only an administrator can change a manager's details." />
+    </>
+  );
+}
+
+export function StaffMemberScreen({ route: { params } }: ScreenProps<'StaffMember'>): ReactElement {
+  const { role } = useMe();
+  const read = useRead(staffRoutes.get, { params: { id: params.id } });
+  return (
+    <Page title={read.data?.name ?? 'Staff member'} reads={[read]}>
+      <Loaded read={read}>
+        {(member) => (
+          <>
+            {mayManage(role, member.role) ? <EditStaff member={member} /> : <ReadOnlyStaff {...member} />}
+            <HistoryCard entityId={member.id} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

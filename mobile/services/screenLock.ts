@@ -1,0 +1,13 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+
+export const CAN_LOCK: boolean = true;
+
+/** Whether the phone has a PIN, pattern, fingerprint or face set up. */
+export async function hasScreenLock(): Promise<boolean> {
+  return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
+}
+
+/** Shows the phone's own prompt, which needs no connection. */
+export async function askToUnlock(): Promise<boolean> {
+  return (await authenticateAsync({ promptMessage: 'Unlock Lending' })).success;
+}

@@ -1,0 +1,89 @@
+import isEqual from 'lodash/isEqual';
+import lowerCase from 'lodash/lowerCase';
+import upperFirst from 'lodash/upperFirst';
+import { type AuditEntry, formatDay, formatPhone } from '@lending/core';
+import { ROLE_LABELS } from './roles';
+
+const plain = (name: string): string => upperFirst(lowerCase(name));
+
+/** Actions that make a sentence by themselves. Any other follows its record's name, as in "Payment reversed". */
+const WHOLE_TITLES: Record<string, string> = {
+  signed_in: 'Signed in',
+  signed_out: 'Signed out',
+  locked: 'Sign-in locked after 5 wrong tries',
+  sessions_ended: 'Signed out everywhere',
+  setup_code_issued: 'Setup code given',
+  password_set: 'Password chosen',
+  password_changed: 'Password changed',
+  phone_changed: 'Phone number changed',
+  role_changed: 'Role changed',
+  reminders_switched_on: 'Reminder SMS switched on',
+  reminders_switched_off: 'Reminder SMS switched off',
+  defaulted: 'Marked as defaulted',
+  default_cleared: 'Default cleared',
+  disbursement_cancelled: 'Disbursement cancelled',
+  disbursement_reversed: 'Disbursement reversed',
+  repeated_reference_accepted: 'Repeated reference accepted',
+  providers_set: 'Provider settings changed',
+  counted: 'Cash counted',
+  refused: 'Offline cash refused',
+};
+
+export function titleOf({ entity, action }: AuditEntry): string {
+  return (
+    WHOLE_TITLES[action] ?? `${entity === 'staff' ? 'Staff member' : plain(entity)} ${lowerCase(action)}`
+  );
+}
+
+export function authorOf({ actorKind, actorName }: AuditEntry): string {
+  return actorName ?? (actorKind === 'gateway' ? 'Payment provider' : 'Automatic');
+}
+
+const FIELD_LABELS: Record<string, string> = {
+  branchId: 'Branch',
+  branchIds: 'Branches',
+  dob: 'Date of birth',
+  email: 'E-mail',
+  feesIncluded: 'Check fees',
+  monthlyRatePct: 'Monthly rate %',
+  nationalId: 'National ID',
+  providerRef: 'Provider reference',
+  reminderSmsOn: 'Reminder SMS',
+  termMonths: 'Months',
+  timezone: 'Time zone',
+};
+
+const VALUE_LABELS: Record<string, string> = {
+  ...ROLE_LABELS,
+  received_verifying: 'Received – being verified',
+};
+const CODED_FIELDS = /^(status|role|channel|product|custody|type|kind|result|source|confirmBy)$/;
+const PLAIN_NUMBERS = /^(termMonths|monthlyRatePct|score|.*PerMonth|.*[cC]ount)$/;
+const OTHER_IDS = /^(?!branch|national).*(Ids?|By)$/;
+
+export interface Wording {
+  money: (minor: number) => string;
+  branchName: (id: string) => string;
+}
+
+function valueInWords(field: string, value: unknown, { money, branchName }: Wording): string {
+  if (value === null || value === undefined || value === '' || isEqual(value, [])) return 'None';
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'number') return PLAIN_NUMBERS.test(field) ? String(value) : money(value);
+  if (field.startsWith('branchId')) return [value].flat().map(String).map(branchName).join(', ');
+  if (typeof value !== 'string') return 'Set';
+  if (CODED_FIELDS.test(field)) return VALUE_LABELS[value] ?? plain(value);
+  if (/phone$/i.test(field)) return formatPhone(value);
+  return /^(dob|.*On)$/.test(field) ? formatDay(value) : value;
+}
+
+/** One line for each value, such as "Balance: UGX 1,200,000 → UGX 900,000". */
+export function changesOf({ before, after }: AuditEntry, wording: Wording): string[] {
+  return Object.keys({ ...after, ...before }).flatMap((field) => {
+    const sides = [before, after].flatMap((values) => (values && field in values ? [values[field]] : []));
+    const saysNothing = sides.length === 1 && (sides[0] === 0 || sides[0] === null);
+    if (saysNothing || OTHER_IDS.test(field)) return [];
+    const words = [...new Set(sides.map((value) => valueInWords(field, value, wording)))];
+    return `${FIELD_LABELS[field] ?? plain(field)}: ${words.join(' → ')}`;
+  });
+}
