@@ -21,7 +21,6 @@ declare module '../screen' {
     Attention: undefined;
     ClientSms: { clientId: string };
     FailedSms: undefined;
-    ChangePhone: undefined;
     StuckPayments: undefined;
     HeldMoney: undefined;
   }

@@ -26,7 +26,7 @@ type Narrowing = Pick<AuditQuery, 'actorId' | 'from' | 'to'>;
 type Person = { value: string | undefined; label: string };
 
 function destinationOf({ kind, id }: NonNullable<AuditEntry['subject']>): Destination {
-  if (kind === 'account') return ['AccountDetail', { accountId: id }];
+  if (kind === 'account') return ['Account', { id }];
   if (kind === 'client') return ['Client', { id }];
   return [kind === 'staff' ? 'StaffMember' : 'Branch', { id }];
 }

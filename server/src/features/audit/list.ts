@@ -10,7 +10,7 @@ import { findSubjects } from './names';
 type Entries = SelectQueryBuilder<Tables, 'audit', Row<'audit'>>;
 
 /** The records that belong to a client, and so are in the scope of whoever may see that client. */
-const CLIENT_RECORDS = ['applications', 'accounts', 'payments', 'checks'] as const;
+const CLIENT_RECORDS = ['applications', 'accounts', 'payments', 'checks', 'collateral'] as const;
 
 async function isClientRecordInScope(db: Db, scope: Scope, id: string): Promise<boolean> {
   const owners = CLIENT_RECORDS.reduce(

@@ -22,11 +22,12 @@ import { listPlaces } from './places';
 // Each server on an empty database prints a link of its own, and the first one used ends them all.
 const LINK_KEY = 'setupLink:';
 
-const isEmpty = async (db: Db): Promise<boolean> => (await listOrganizations(db)).length === 0;
+export const hasNoOrganization = async (db: Db): Promise<boolean> =>
+  (await listOrganizations(db)).length === 0;
 
 /** The path of a new one-time link to the set-up form, or null once there is an organization. */
 export async function issueSetupLink({ store, clock }: Context): Promise<string | null> {
-  if (!(await isEmpty(store.db))) return null;
+  if (!(await hasNoOrganization(store.db))) return null;
   const token = newSecret();
   const expiresAt = shiftedBy(clock.now().toISOString(), SETUP_CODE_HOURS * HOUR_MS);
   await store.transact((tx) => writeSetting(tx, LINK_KEY + hashSecret(token), expiresAt));
@@ -41,7 +42,8 @@ const spentLink = (): Refusal =>
 
 async function requireLink({ store, clock }: Context, token: string): Promise<void> {
   const expiresAt = await readSetting(store.db, LINK_KEY + hashSecret(token));
-  if (!expiresAt || expiresAt <= clock.now().toISOString() || !(await isEmpty(store.db))) throw spentLink();
+  if (!expiresAt || expiresAt <= clock.now().toISOString() || !(await hasNoOrganization(store.db)))
+    throw spentLink();
 }
 
 export async function offerChoices(context: Context, token: string): Promise<SetupChoices> {
