@@ -32,7 +32,7 @@ test("Home's cards open their lists, and the report agrees and exports", async (
   await expect(page.getByRole('button', { name: /^Sarah Nabirye/ })).toHaveCount(0);
 
   await page.goto('reports');
-  await expect(page.getByText('66.67%')).toBeVisible();
+  await expect(page.getByText('66.67%').filter({ visible: true })).toBeVisible();
   await expect(page.getByText('UGX 1,800,000', { exact: true })).toBeVisible();
   await snap(page, 'reports');
   await page.getByRole('button', { name: 'Previous month' }).click();

@@ -16,9 +16,7 @@ export function textField(label: string, { min = 1, max }: { min?: number; max: 
 }
 
 /** The same, where blank means none. */
-export function optionalTextField(
-  max: number,
-): z.ZodType<string | null | undefined, string | null | undefined> {
+export function optionalTextField(max: number): z.ZodOptional<z.ZodType<string | null, string | null>> {
   return textField('text', { min: 0, max })
     .transform((text) => text || null)
     .nullish();
