@@ -13,7 +13,9 @@ export const refusedCashSchema = z.object({
   accountNo: z.string(),
   /** The account's balance now. */
   balance: z.int(),
+  /** All the cash, of which `feesIncluded` was meant for check fees. */
   amount: z.int(),
+  feesIncluded: z.int(),
   paidOn: z.string(),
   /** Why it was refused. */
   reason: z.string(),

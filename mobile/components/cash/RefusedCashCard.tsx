@@ -18,9 +18,11 @@ export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
   const params = { id: cash.id };
 
   async function apply(): Promise<void> {
-    const fits = Math.min(cash.amount, cash.balance);
-    const rest = fits < cash.amount ? ` ${money(cash.amount - fits)} is held for ${cash.clientName}.` : '';
-    const message = `${money(fits)} goes to account ${cash.accountNo}.${rest}`;
+    const repayment = cash.amount - cash.feesIncluded;
+    const fits = Math.min(repayment, cash.balance);
+    const fees = cash.feesIncluded > 0 ? ` ${money(cash.feesIncluded)} is for check fees.` : '';
+    const rest = fits < repayment ? ` ${money(repayment - fits)} is held for ${cash.clientName}.` : '';
+    const message = `${money(fits)} goes to account ${cash.accountNo}.${fees}${rest}`;
     if (!(await confirm({ title: 'Apply this cash?', message, action: 'Apply' }))) return;
     if ((await applying.send({ params })).ok) toast.success('Payment recorded');
   }

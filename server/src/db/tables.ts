@@ -296,6 +296,8 @@ export interface Tables {
     orgId: string;
     accountId: string;
     amount: number;
+    feesIncluded: number;
+    feeCheckIds: Json | null;
     reference: string;
     paidOn: Day;
     reason: string;

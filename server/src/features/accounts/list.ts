@@ -42,8 +42,7 @@ function selectMatches(db: Db, scope: Scope, { filter, matching, clientId }: Sel
   if (arrears) query = query.where('accounts.oldestUnpaidDue', '<=', arrears.to);
   if (arrears?.from) query = query.where('accounts.oldestUnpaidDue', '>=', arrears.from);
   if (filter === 'open') query = query.where('accounts.status', '!=', 'closed');
-  if (filter === 'defaulted' || filter === 'closed')
-    query = query.where('accounts.status', '=', sql.lit(filter));
+  if (filter === 'defaulted' || filter === 'closed') query = query.where('accounts.status', '=', filter);
   if (clientId) query = query.where('accounts.clientId', '=', clientId);
   return matching ? query.where(matching) : query;
 }

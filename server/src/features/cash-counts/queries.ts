@@ -35,7 +35,7 @@ export async function listCashInHand(db: Db, holder: Holder): Promise<CashInHand
       .execute(),
     db
       .selectFrom('refusedCash')
-      .select(({ fn }) => ['recordedBy', count, fn.sum<number>('amount').as('amount')])
+      .select(({ fn }) => ['recordedBy', count, fn.sum<number>(CASH_TAKEN).as('amount')])
       .where(heldBy(holder))
       .where(UNCOUNTED_REFUSAL)
       .groupBy('recordedBy')

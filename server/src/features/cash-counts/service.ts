@@ -35,7 +35,7 @@ async function takeIn(tx: Db, holder: Holder, countId: string): Promise<Paramete
     .set({ cashCountId: countId })
     .where(heldBy(holder))
     .where(UNCOUNTED_REFUSAL)
-    .returning('amount')
+    .returning(CASH_TAKEN.as('amount'))
     .execute();
   const reversedSinceCount = await tx
     .updateTable('payments')

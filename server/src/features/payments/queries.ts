@@ -11,7 +11,7 @@ import {
   receiptNoOf,
   Refusal,
 } from '@lending/core';
-import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import { mapPage, readPage } from '../../db/paging';
 import { inScope, type Scope } from '../../db/scope';
 import type { Db, Row, Tables } from '../../db/tables';
@@ -29,17 +29,12 @@ export type PaymentRow = Row<'payments'> & {
   handedInByName: string | null;
 };
 
-/** Starts from the client's few accounts. Left to itself, SQLite would walk every payment in order. */
-function ofClient(clientId: string): Expression<SqlBool> {
-  return sql`payments."accountId" in (select id from accounts where "clientId" = ${clientId})`;
-}
-
 /** A payment is seen by whoever sees its account now, whichever branch took it. */
 export function selectPayments(
   db: Db,
   scope: Scope,
 ): SelectQueryBuilder<Tables, 'payments' | 'accounts' | 'clients', PaymentRow> {
-  const payments = db
+  return db
     .selectFrom('payments')
     .innerJoin('accounts', 'accounts.id', 'payments.accountId')
     .innerJoin('clients', 'clients.id', 'accounts.clientId')
@@ -56,7 +51,6 @@ export function selectPayments(
         .as('handedInByName'),
     ])
     .where(inScope(scope, 'accounts'));
-  return scope.clientId ? payments.where(ofClient(scope.clientId)) : payments;
 }
 
 export function presentPayment({ organization, scope }: Viewer, row: PaymentRow): Payment {
@@ -108,7 +102,7 @@ export async function listPayments(
   }
   let query = selectPayments(db, viewer.scope);
   if (accountId) query = query.where('payments.accountId', '=', accountId);
-  if (clientId) query = query.where(ofClient(clientId));
+  if (clientId) query = query.where('accounts.clientId', '=', clientId);
   const rows = await readPage(query, page, { 'payments.number': 'int' }, 'desc');
   return mapPage(rows, (row) => presentPayment(viewer, row));
 }

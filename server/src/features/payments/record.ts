@@ -16,7 +16,7 @@ import { wholeOrganization } from '../../db/scope';
 import type { Db, Row } from '../../db/tables';
 import { unpaidFees } from '../checks/fees';
 import { lockAccount, type LockedAccount } from '../ledger/balance';
-import { type NewPayment, receivePayment } from '../ledger/payments';
+import { receivePayment } from '../ledger/payments';
 import { keepRefusedCash, repeatRefusal } from '../refused-cash/keep';
 import { findIdUse, idReused } from './id-use';
 import { presentPayment, selectPayments } from './queries';
@@ -69,12 +69,16 @@ async function repeatPayment(
 
 async function feesOf(
   tx: Db,
-  account: LockedAccount,
-  checkIds: string[] = [],
-): Promise<Pick<NewPayment, 'feesIncluded' | 'feeCheckIds'>> {
-  if (checkIds.length === 0) return { feesIncluded: 0 };
-  const fees = (await unpaidFees(tx, account.clientId)).filter(({ id }) => checkIds.includes(id));
-  if (fees.length < new Set(checkIds).size) {
+  { clientId }: LockedAccount,
+  { feeCheckIds = [], recordedOffline }: RecordPaymentBody,
+): Promise<Pick<Row<'payments'>, 'feesIncluded' | 'feeCheckIds'>> {
+  if (feeCheckIds.length === 0) return { feesIncluded: 0, feeCheckIds: null };
+  // A fee taken offline is already in hand. If it has been settled since, the ledger holds it for the client.
+  const collectable = recordedOffline
+    ? await tx.selectFrom('checks').select(['id', 'fee']).where('clientId', '=', clientId).execute()
+    : await unpaidFees(tx, clientId);
+  const fees = collectable.filter(({ id }) => feeCheckIds.includes(id));
+  if (!recordedOffline && fees.length < new Set(feeCheckIds).size) {
     throw fieldRefusal('feeCheckIds', 'A check fee is no longer owed. Check the total again.', 'conflict');
   }
   return {
@@ -103,7 +107,8 @@ async function record(
 
   const reference = body.reference ?? '';
   const { taker, handedInBy } = await recordersOf(tx, caller, body.takenBy);
-  const taken = { id, amount, paidOn, reference, recordedBy: taker.id, handedInBy: handedInBy?.id ?? null };
+  const recorders = { recordedBy: taker.id, handedInBy: handedInBy?.id ?? null };
+  const taken = { id, amount, paidOn, reference, ...recorders, ...(await feesOf(tx, account, body)) };
   if (!worksAt(caller, account)) return keepRefusedCash(change, account, taken, OUT_OF_BRANCH);
   const refusal = repaymentRefusal(account, taken, { today, currency: organization.currency });
   if (refusal && recordedOffline) return keepRefusedCash(change, account, taken, refusal.message);
@@ -112,7 +117,6 @@ async function record(
   const payment = await receivePayment(change, account, {
     ...taken,
     ...(channel !== 'cash' && (await checkReference(tx, account, reference))),
-    ...(await feesOf(tx, account, body.feeCheckIds)),
     channel,
     source: 'staff',
     charge: 0,

@@ -5,7 +5,10 @@ import { recordAudit } from '../audit/record';
 import { idReused } from '../payments/id-use';
 
 type Account = Pick<Row<'accounts'>, 'id' | 'orgId'>;
-type Taken = Pick<Row<'refusedCash'>, 'id' | 'amount' | 'paidOn' | 'reference' | 'recordedBy' | 'handedInBy'>;
+type Taken = Omit<
+  Row<'refusedCash'>,
+  'number' | 'orgId' | 'accountId' | 'reason' | 'cashCountId' | 'resolution' | 'createdAt'
+>;
 
 /** `resolved` tells the phone that it can stop showing the payment as needing attention. */
 function refusalOf(reason: string, resolved: boolean): Refusal {
@@ -30,7 +33,7 @@ export async function keepRefusedCash(
     parentId: accountId,
     action: 'refused',
     reason,
-    after: { amount: taken.amount, paidOn: taken.paidOn, recordedBy: taken.recordedBy },
+    after: { amount: taken.amount + taken.feesIncluded, paidOn: taken.paidOn, recordedBy: taken.recordedBy },
   });
   return refusalOf(reason, false);
 }

@@ -31,7 +31,12 @@ function selectRefusedCash(
 }
 
 function present(row: RefusedCashRow): RefusedCash {
-  return { ...row, provisionalCode: provisionalCodeOf(row.id), accountNo: accountNoOf(row.accountNumber) };
+  return {
+    ...row,
+    amount: row.amount + row.feesIncluded,
+    provisionalCode: provisionalCodeOf(row.id),
+    accountNo: accountNoOf(row.accountNumber),
+  };
 }
 
 export async function getRefusedCash(db: Db, scope: Scope, id: string): Promise<RefusedCash> {

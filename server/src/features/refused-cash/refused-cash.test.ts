@@ -58,6 +58,26 @@ test('an offline overpayment is kept once; applying it pays what fits and holds 
   expect(await findBreaches(lender.demo.context)).toEqual([]);
 });
 
+test('a check fee taken with queued cash is never lost, even if it was paid meanwhile or the cash is refused', async () => {
+  const { lender, account, sync, waiting } = await setUp();
+  const check = () =>
+    lender.officer.post(`/clients/${account.clientId}/checks`, { id: randomUUID(), kind: 'id' });
+  const [paid, owed] = [await check(), await check()];
+  await lender.pay(account.id, 100_000, { feeCheckIds: [paid.id] });
+  expect((await sync(offline(100_000, { feeCheckIds: [paid.id] }))).body).toMatchObject({
+    total: 105_000,
+    held: 5_000,
+  });
+
+  const body = offline(1_000_001, { feeCheckIds: [owed.id] });
+  expect([await sync(body), await sync(body)]).toMatchObject([REFUSED, REFUSED]);
+  expect(await waiting()).toMatchObject([{ amount: 1_005_001 }]);
+  expect((await lender.manager.get('/cash-counts')).inHand).toMatchObject([{ recorded: 1_215_001 }]);
+  await lender.manager.post(`/refused-cash/${body.id}/apply`);
+  expect(await lender.manager.get(`/payments/${body.id}`)).toMatchObject({ feesIncluded: 5_000, held: 1 });
+  expect(await findBreaches(lender.demo.context)).toEqual([]);
+});
+
 test('cash with an impossible date is kept, and applied on the nearest possible day', async () => {
   const { lender, sync } = await setUp();
   await lender.moveTo('2027-01-20');

@@ -31,7 +31,7 @@ function allowedDay(paidOn: Day, { bookedOn }: LockedAccount, today: Day): Day {
 }
 
 async function post(change: Change, account: LockedAccount, cash: Cash): Promise<void> {
-  const { id, amount, reference, recordedBy, handedInBy, cashCountId } = cash;
+  const { id, amount, feesIncluded, feeCheckIds, reference, recordedBy, handedInBy, cashCountId } = cash;
   await receivePayment(change, account, {
     id,
     amount,
@@ -44,7 +44,8 @@ async function post(change: Change, account: LockedAccount, cash: Cash): Promise
     channel: 'cash',
     source: 'staff',
     charge: 0,
-    feesIncluded: 0,
+    feesIncluded,
+    feeCheckIds,
     recordedOffline: true,
   });
 }
@@ -53,14 +54,15 @@ async function carryOut(change: Change, caller: Caller, cash: Cash, resolution: 
   const { tx, today, organization } = change;
   const accountId = resolution.kind === 'moved' ? resolution.accountId : cash.accountId;
   const account = await lockAccount(tx, caller.scope, accountId);
+  const whole = cash.amount + cash.feesIncluded;
   if (resolution.kind === 'returned') {
     const text =
-      `Your cash payment ${provisionalCodeOf(cash.id)} of ${formatMoney(cash.amount, organization.currency)} ` +
+      `Your cash payment ${provisionalCodeOf(cash.id)} of ${formatMoney(whole, organization.currency)} ` +
       `was given back to you. It was not paid into account ${accountNoOf(account.number)}.`;
     return queueSms(change, { kind: 'receipt', phone: account.phone, clientId: account.clientId, text });
   }
   // Applying holds whatever does not fit, whereas a move must fit whole.
-  const amount = resolution.kind === 'moved' ? cash.amount : 0;
+  const amount = resolution.kind === 'moved' ? whole : 0;
   const refusal = repaymentRefusal(
     account,
     { amount, paidOn: today },
@@ -68,7 +70,9 @@ async function carryOut(change: Change, caller: Caller, cash: Cash, resolution: 
   );
   if (refusal)
     throw resolution.kind === 'moved' ? fieldRefusal('accountId', refusal.message, refusal.code) : refusal;
-  return post(change, account, cash);
+  // The fees were those of the account that it was not meant for.
+  const moved = { ...cash, amount: whole, feesIncluded: 0, feeCheckIds: null };
+  return post(change, account, resolution.kind === 'moved' ? moved : cash);
 }
 
 async function requireSameResolution({ tx }: Change, cash: Cash, resolution: Resolution): Promise<void> {
@@ -112,7 +116,10 @@ export function resolveRefusedCash(
       parentId: cash.accountId,
       action: resolution.kind,
       reason: resolution.kind === 'returned' ? resolution.note : null,
-      after: { amount: cash.amount, ...(resolution.kind === 'moved' && { accountId: resolution.accountId }) },
+      after: {
+        amount: cash.amount + cash.feesIncluded,
+        ...(resolution.kind === 'moved' && { accountId: resolution.accountId }),
+      },
     });
     return getRefusedCash(tx, caller.scope, id);
   });

@@ -7,6 +7,8 @@ export async function createCashTables({ table, index, appendOnly }: Ddl): Promi
     orgId: 'text',
     accountId: 'text references accounts (id)',
     amount: 'int check (amount > 0)',
+    feesIncluded: 'int',
+    feeCheckIds: 'text?',
     reference: 'text',
     paidOn: 'text',
     reason: 'text',

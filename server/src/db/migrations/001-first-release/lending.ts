@@ -56,7 +56,8 @@ export async function createLendingTables({ table, index }: Ddl): Promise<void> 
     createdAt: 'text',
     changedAt: 'text',
   });
-  await index('accounts', ['clientId']);
+  // With the organization too, or SQLite is as happy to walk the whole organization for one client.
+  await index('accounts', ['clientId', 'orgId']);
   await index('accounts', ['branchId', 'number']);
   await index('accounts', ['applicationId'], { unique: true, where: '"cancelledAt" is null' });
   await index('accounts', ['orgId', 'loanNo'], { unique: true, where: '"loanNo" is not null' });
@@ -64,7 +65,7 @@ export async function createLendingTables({ table, index }: Ddl): Promise<void> 
   const owed = ['branchId', 'balance', 'status', 'totalDue', 'termMonths', 'disbursedOn'];
   await index('accounts', ['orgId', 'oldestUnpaidDue', 'number', ...owed]);
   await index('accounts', ['orgId', 'number']);
-  await index('accounts', ['orgId', 'status', 'number'], { where: `status = 'defaulted'` });
+  await index('accounts', ['orgId', 'status', 'number', 'branchId']);
   await index('accounts', ['orgId', 'disbursedOn', 'disbursedBranchId', 'principal', 'loanNo']);
 
   await table(
