@@ -137,7 +137,8 @@ function Plot({
           disablePress
           barWidth={barWidth}
           spacing={slot - barWidth}
-          initialSpacing={(slot - barWidth) / 2}
+          // The library pads by this twice.
+          initialSpacing={(slot - barWidth) / 4}
           frontColor={colors.accentBright}
           barBorderTopLeftRadius={4}
           barBorderTopRightRadius={4}
