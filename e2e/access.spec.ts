@@ -1,0 +1,297 @@
+import type { Page } from '@playwright/test';
+import { expect, type Lender, PASSWORD, PHONES, snap, test } from './support';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const field = (page: Page, name: string) => page.getByLabel(name, { exact: true }).filter({ visible: true });
+const tab = (page: Page, name: string) => page.getByRole('tab', { name });
+
+async function trySignIn(page: Page, identifier: string, password: string) {
+  await field(page, 'Phone number or e-mail').fill(identifier);
+  await field(page, 'Password').fill(password);
+  const answered = page.waitForResponse('**/auth/sign-in');
+  await button(page, 'Sign in').click();
+  await answered;
+}
+
+async function readSetupCode(page: Page) {
+  await button(page, 'Give setup code').click();
+  return page.getByText(/^\d{4}-\d{4}$/).innerText();
+}
+
+async function openSetPassword(page: Page, lender: Lender, phone: string, setupCode: string) {
+  await button(page, 'First time or forgot password').click();
+  await field(page, 'Phone number or e-mail').fill(phone.replace('+256', '0'));
+  await field(page, 'Setup code').fill(setupCode);
+  const code = await lender.standIn.codeSentBy(phone, () => button(page, 'Continue').click());
+  await field(page, 'Security code').fill(code);
+}
+
+async function savePassword(page: Page, password: string) {
+  await field(page, 'New password').fill(password);
+  await button(page, 'Save and sign in').click();
+}
+
+async function signOut(page: Page, from = 'More') {
+  await tab(page, from).click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Yes, sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+}
+
+async function addClient(lender: Lender, fullName: string, phone: string, nationalId: string) {
+  const officer = await lender.as('officer');
+  const [{ id: branchId }] = (await officer.get('/branches')).items;
+  const details = { dob: '1990-04-12', address: 'Plot 4, Market Street', employer: 'Produce stall' };
+  return officer.post('/clients', { ...details, fullName, phone, nationalId, branchId });
+}
+
+test('a manager invites an officer to a new branch, and the audit trail tells the story', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  await signInAs(page, 'manager', 'branches');
+  await button(page, 'Add branch').click();
+  await field(page, 'Name').fill('Gulu');
+  await field(page, 'Code').fill('kla');
+  await button(page, 'Save').click();
+  await expect(page.getByText('The Kampala branch already uses this code')).toBeVisible();
+  await snap(page, 'branch-form');
+  await field(page, 'Code').fill('gul');
+  await button(page, 'Save').click();
+  await expect(page.getByText('GUL', { exact: true })).toBeVisible();
+  await snap(page, 'branches');
+
+  await page.goto('staff');
+  await button(page, 'Add staff member').click();
+  await field(page, 'Full name').fill('Peter Odongo');
+  await field(page, 'Phone number').fill('0772 555 010');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Choose at least one branch')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Gulu' }).click();
+  await snap(page, 'staff-form');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Peter Odongo cannot sign in yet.')).toBeVisible();
+  await snap(page, 'staff-member');
+  const setupCode = await readSetupCode(page);
+  await snap(page, 'setup-code');
+  await button(page, 'Done').click();
+  await button(page, 'Back').click();
+  await expect(page.getByText('No password yet')).toBeVisible();
+  await snap(page, 'staff');
+  await button(page, 'Back').click();
+  await signOut(page);
+
+  await openSetPassword(page, lender, '+256772555010', setupCode);
+  await savePassword(page, 'password123');
+  await expect(page.getByText('This password is too common.')).toBeVisible();
+  await snap(page, 'set-password');
+  await savePassword(page, 'mango boda sunrise');
+  await tab(page, 'More').click();
+  await expect(page.getByText('Loan officer • Harvest Market Credit')).toBeVisible();
+  await expect(button(page, 'Staff')).toBeHidden();
+  await page.goto('audit');
+  await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
+
+  await signInAs(page, 'admin', 'audit');
+  await expect(page.getByRole('button', { name: /Password chosen.*Peter Odongo/ })).toBeVisible();
+  await snap(page, 'audit');
+  await button(page, 'Filter by day or person').click();
+  await page.getByRole('radio', { name: 'Moses Okello' }).click();
+  await snap(page, 'audit-filter');
+  await button(page, 'Show entries').click();
+  await expect(page.getByText('Password chosen')).toBeHidden();
+  await page.getByRole('button', { name: /Staff member added.*Branches: Gulu/ }).click();
+  await button(page, 'View all: History').click();
+  await expect(page.getByText('Staff member added').filter({ visible: true })).toBeVisible();
+  await snap(page, 'history');
+});
+
+test('an officer activates a customer, who then changes their number and password', async ({
+  page,
+  lender,
+  signInAs,
+  signInByHand,
+}) => {
+  const client = await addClient(lender, 'Sarah Nambi', '+256772555020', 'CF90012345AB');
+  await signInAs(page, 'officer', `clients/${client.id}`);
+  const setupCode = await readSetupCode(page);
+  await button(page, 'Done').click();
+  await button(page, 'Back').click();
+  await signOut(page);
+
+  await openSetPassword(page, lender, client.phone, setupCode);
+  await savePassword(page, 'matooke for lunch');
+  await expect(tab(page, 'Profile')).toBeVisible();
+  await expect(tab(page, 'Clients')).toBeHidden();
+
+  await page.goto('change-phone');
+  await field(page, 'New phone number').fill('0772 555021');
+  await field(page, 'Password').fill('matooke for lunch');
+  await snap(page, 'change-phone');
+  const code = await lender.standIn.codeSentBy('+256772555021', () => button(page, 'Send code').click());
+  await field(page, 'Security code').fill(code);
+  await button(page, 'Change my number').click();
+  await expect(page.getByText('Your number is now +256 772 555021')).toBeVisible();
+
+  await page.goto('change-password');
+  await field(page, 'Current password').fill('not my password');
+  await field(page, 'New password').fill('rolex with two eggs');
+  await button(page, 'Save password').click();
+  await expect(page.getByText('Incorrect details')).toBeVisible();
+  await snap(page, 'change-password');
+  await field(page, 'Current password').fill('matooke for lunch');
+  await button(page, 'Save password').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await signOut(page, 'Profile');
+  await signInByHand(page, { phone: '+256772555021', password: 'rolex with two eggs' });
+  await expect(tab(page, 'Profile')).toBeVisible();
+});
+
+test('five wrong passwords lock sign-in, and a setup code recovers the password afterwards', async ({
+  page,
+  lender,
+}) => {
+  await page.goto('');
+  await expect(button(page, 'Open the demo phone')).toBeVisible();
+  await expect(page.getByText('Grace Namukasa')).toBeHidden();
+  await snap(page, 'sign-in');
+  for (let tries = 0; tries < 4; tries++) {
+    await trySignIn(page, '0700 000004', 'a forgotten password');
+    await expect(page.getByText('Incorrect details', { exact: true })).toBeVisible();
+  }
+  await trySignIn(page, '0700 000004', 'a forgotten password');
+  await expect(page.getByText(/Try again in 15 minutes, at \d\d:\d\d/)).toBeVisible();
+  await snap(page, 'sign-in-locked');
+  await button(page, 'Go back').click();
+
+  const manager = await lender.as('manager');
+  const officer = (await manager.get('/staff')).items.find(
+    ({ phone }: { phone: string }) => phone === PHONES.officer,
+  );
+  const { setupCode } = await manager.post(`/staff/${officer.id}/setup-code`);
+  await lender.standIn.setClock(new Date(Date.now() + 16 * 60_000).toISOString());
+  await openSetPassword(page, lender, PHONES.officer, setupCode);
+  await savePassword(page, 'remembered this time');
+  await expect(tab(page, 'Clients')).toBeVisible();
+});
+
+test('nothing of one person is left for the next, and a deactivated officer is sent to Sign in', async ({
+  page,
+  lender,
+  signInByHand,
+}) => {
+  await addClient(lender, 'Sarah Nambi', '+256772555020', 'CF90012345AB');
+  await signInByHand(page, 'officer');
+  await tab(page, 'Clients').click();
+  await expect(page.getByText('Sarah Nambi')).toBeVisible();
+  await page.goto('devices');
+  await expect(page.getByText('This device')).toBeVisible();
+  await snap(page, 'devices');
+  await button(page, 'Sign out there').click();
+  await expect(button(page, 'Sign out there')).toBeHidden();
+  await button(page, 'Back').click();
+  await signOut(page);
+  const stored = () => page.evaluate(() => JSON.stringify([{ ...sessionStorage }, { ...localStorage }]));
+  await expect.poll(stored).not.toMatch(/Sarah|Oliver|"token"/);
+
+  const pick = () => page.getByRole('button', { name: /Olivia Kyomugisha/ }).click();
+  await field(page, 'Security code').fill(await lender.standIn.codeSentBy(PHONES.otherOfficer, pick));
+  await expect(page.getByRole('button', { name: /Send a new code in \d+ s/ })).toBeDisabled();
+  await snap(page, 'code');
+  await button(page, 'Continue').click();
+  await tab(page, 'Clients').click();
+  await expect(page.getByText('Add your first client').first()).toBeVisible();
+  await expect(page.getByText('Sarah Nambi')).toHaveCount(0);
+
+  const { id } = await (await lender.as('otherOfficer')).get('/me');
+  await (await lender.as('manager')).patch(`/staff/${id}`, { active: false });
+  await tab(page, 'Accounts').click();
+  await expect(page.getByText('Your session has ended. Sign in again.')).toBeVisible();
+  await trySignIn(page, PHONES.otherOfficer, PASSWORD);
+  await expect(page.getByText('Incorrect details', { exact: true })).toBeVisible();
+});
+
+test('a role change asks for the password again without losing the form', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  await signInAs(page, 'admin', 'staff');
+  await page.getByRole('button', { name: /Oliver Ssemwanga/ }).click();
+  await lender.standIn.setClock(new Date(Date.now() + 16 * 60_000).toISOString());
+  await page.getByRole('radio', { name: 'Manager' }).click();
+  await button(page, 'Save').click();
+  await field(page, 'Password').fill('a wrong one');
+  await button(page, 'Continue').click();
+  await expect(page.getByText('Incorrect details')).toBeVisible();
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('button', { name: /Oliver Ssemwanga.*Manager/ })).toBeVisible();
+});
+
+test('two customers with one phone and one password choose after the code', async ({ page, lender }) => {
+  const [phone, password] = ['+256772555030', 'our family secret'];
+  for (const [name, nationalId] of Object.entries({
+    'Joseph Mugisha': 'CM80011111AA',
+    'Mary Mugisha': 'CF82022222BB',
+  })) {
+    const { id } = await addClient(lender, name, phone, nationalId);
+    const officer = await lender.as('officer');
+    const { setupCode } = await officer.post(`/clients/${id}/setup-code`);
+    let challenge = {};
+    const code = await lender.standIn.codeSentBy(phone, async () => {
+      challenge = await officer.post('/auth/activate', { identifier: phone, setupCode });
+    });
+    await officer.post('/auth/set-password', { ...challenge, code, password });
+  }
+
+  await page.goto('');
+  await field(page, 'Security code').fill(
+    await lender.standIn.codeSentBy(phone, () => trySignIn(page, phone, password)),
+  );
+  await button(page, 'Continue').click();
+  await page.getByRole('radio', { name: /Mary Mugisha/ }).click();
+  await field(page, 'Last 4 characters of your national ID').fill('22bb');
+  await snap(page, 'choose-login');
+  await button(page, 'Continue').click();
+  await tab(page, 'Profile').click();
+  await expect(page.getByText('Mary Mugisha').filter({ visible: true }).first()).toBeVisible();
+});
+
+test.describe('a live server with an empty database', () => {
+  test.use({ lenderOptions: { kind: 'live' } });
+
+  test('is set up from its printed link, and shows codes to its operator', async ({ page, lender }) => {
+    await page.goto('');
+    await expect(page.getByText('This server is not set up yet')).toBeVisible();
+    const [link] = /http\S+\/app\/setup\S+/.exec(lender.output())!;
+    await page.goto(link);
+    await field(page, 'Organization name').fill('Tumaini Sacco');
+    await field(page, 'Country').fill('ken');
+    await snap(page, 'first-run');
+    await page.getByRole('radio', { name: 'Kenya' }).click();
+    await expect(field(page, 'Currency')).toHaveValue('Kenyan Shilling (KES)');
+    await expect(field(page, 'Time zone')).toHaveValue('Africa/Nairobi');
+    await field(page, 'Your full name').fill('Wanjiku Kamau');
+    await field(page, 'Your phone number').fill('0712 345678');
+    await field(page, 'New password').fill('chai na mandazi');
+    await expect(page.getByText('Lending takes two people')).toBeVisible();
+    await button(page, 'Create and sign in').click();
+    await tab(page, 'More').click();
+    await expect(page.getByText('Administrator • Tumaini Sacco')).toBeVisible();
+    await signOut(page);
+
+    await page.goto(link);
+    await expect(page.getByText('This set-up link no longer works.')).toBeVisible();
+    await button(page, 'Go to sign in').click();
+    await trySignIn(page, '0712345678', 'chai na mandazi');
+    await expect(page.getByText('No SMS will come')).toBeVisible();
+    await snap(page, 'code-without-sender');
+    const [, code = ''] = /To \+254712345678 .* is (\d{6})/.exec((await lender.run('messages')).output)!;
+    await field(page, 'Security code').fill(code);
+    await button(page, 'Continue').click();
+    await expect(tab(page, 'Clients')).toBeVisible();
+    expect(lender.output()).not.toMatch(new RegExp(`\\b${code}\\b|mandazi`));
+  });
+});
