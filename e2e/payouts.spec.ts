@@ -169,7 +169,7 @@ test('Needs attention leads to refused cash, held money and failed SMS until it 
   signInAs,
 }) => {
   const account = await lendTo(lender, 'Sarah Nambi', { principal: 100_000 });
-  const [officer] = [await lender.as('officer'), await lender.as('manager')];
+  const officer = await lender.as('officer');
   await expect.poll(() => lender.standIn.messages(account.clientPhone)).toHaveLength(1);
   await lender.standIn.script({ smsDown: true });
   const pay = (amount: number) =>
@@ -193,5 +193,20 @@ test('Needs attention leads to refused cash, held money and failed SMS until it 
   await button(page, 'Send all again').click();
   await expect(text(page, 'No failed messages')).toBeVisible();
   await expect.poll(() => lender.standIn.messages(account.clientPhone)).toHaveLength(2);
-  //REST
+
+  await page.goBack();
+  await text(page, 'Refused cash').click();
+  await button(page, 'Apply what fits').click();
+  await button(page, 'Apply').click();
+  await expect(text(page, 'No refused cash')).toBeVisible();
+  await page.goBack();
+  await text(page, 'Held money').click();
+  await button(page, 'Refund').click();
+  await page.getByRole('textbox', { name: /^Reference/ }).fill('VOUCHER-17');
+  await button(page, 'Record the refund').click();
+  await expect(button(page, 'Refund')).toBeHidden();
+  await page.goBack();
+  await expect(text(page, 'Nothing needs attention')).toBeVisible();
+  await snap(page, 'attention-empty');
+  expect((await lender.run('verify')).status).toBe(0);
 });

@@ -1,6 +1,9 @@
 import type { PayoutQuote, Withdrawal } from './api/payouts';
 import { formatPhone } from './phone';
 
+/** The failure reason of a withdrawal that was turned down. */
+export const DECLINED_BY_CUSTOMER = 'Declined by the customer';
+
 /** The customer bears the charge, and owes on the gross. */
 export function payoutFigures(gross: number, charge: number): PayoutQuote {
   return { gross, charge, net: gross - charge };

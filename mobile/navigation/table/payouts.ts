@@ -21,8 +21,6 @@ declare module '../screen' {
     Attention: undefined;
     ClientSms: { clientId: string };
     FailedSms: undefined;
-    StuckPayments: undefined;
-    HeldMoney: undefined;
   }
 }
 

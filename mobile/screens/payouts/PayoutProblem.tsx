@@ -26,7 +26,7 @@ function SettleSheet({ payout, onClose }: { payout: Payout; onClose: () => void 
           control={form.control}
           name="outcome"
           label="Did the customer get the money?"
-          hint="If it arrived, the loan starts today for its full amount."
+          hint="If it arrived, make up any difference first: the whole loan starts today."
           look="segments"
           options={OUTCOMES}
         />

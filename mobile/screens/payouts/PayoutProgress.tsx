@@ -8,7 +8,11 @@ import { useGo } from '@/hooks/useGo';
 import { useSend } from '@/hooks/useSend';
 import { DisbursePage, type DisburseProps } from './DisbursePage';
 
-function outcomeOf({ stage, product }: Disbursement): OutcomeProps {
+function outcomeOf({ stage, product, payouts }: Disbursement): OutcomeProps {
+  if (payouts.some(({ needsOutcome }) => needsOutcome)) {
+    const message = 'Money moved, but not as we asked. Do not send it again until you have settled this.';
+    return { icon: 'help', tone: 'warning', title: 'Not as asked', message };
+  }
   switch (stage) {
     case 'waiting_for_customer':
       return {

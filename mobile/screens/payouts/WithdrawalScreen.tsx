@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { awaitsCustomer, type Withdrawal, withdrawalRoutes } from '@lending/core';
+import { awaitsCustomer, DECLINED_BY_CUSTOMER, type Withdrawal, withdrawalRoutes } from '@lending/core';
 import { Button, Loaded, Notice, Page, Stack, StatementRow } from '@/components/base';
 import { Outcome, type OutcomeProps } from '@/components/payouts/Outcome';
 import { PayoutFigures } from '@/components/payouts/PayoutFigures';
@@ -26,11 +26,12 @@ function outcomeOf({ status, failureReason }: Withdrawal): OutcomeProps {
       message: 'You can close this screen. We will send you an SMS.',
     };
   }
+  const reason = failureReason === DECLINED_BY_CUSTOMER ? 'You declined it' : failureReason;
   return {
     icon: 'close',
     tone: 'bad',
     title: 'Not sent',
-    message: `${failureReason}. You owe nothing for this withdrawal. If you still want it, contact us.`,
+    message: `${reason}. You owe nothing for this withdrawal. If you still want it, contact us.`,
   };
 }
 

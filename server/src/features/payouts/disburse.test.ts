@@ -215,3 +215,21 @@ test('cancelling closes the account once and lets the application be disbursed a
   expect((await cancel(accountId)).body.stage).toBe('done');
   expect((await cancel(second.accountId)).status).toBe(409);
 });
+
+test("the operator's band is looked up on the gross, at both of its edges", async () => {
+  const { lender, disburse, arrived } = await startPayoutScene();
+  const { gateway } = lender.demo.standIn.settings;
+  const charges = [
+    { from: 1, to: 100_000, flat: 1500 },
+    { from: 100_001, to: 500_000, flat: 2500 },
+  ];
+  const gatewaySettings = JSON.stringify({ ...gateway, walletPayout: { charges } });
+  await lender.demo.context.store.transact((tx) =>
+    tx.updateTable('organizations').set({ gatewaySettings }).execute(),
+  );
+  const { id } = await lender.approve({ principal: 100_001 });
+  const quote = await lender.manager.post(`/applications/${id}/payout-quote`, { channel: 'mobile_money' });
+  expect(quote).toEqual({ gross: 100_001, charge: 2500, net: 97_501 });
+  await disburse();
+  expect(await arrived()).toEqual([98_500]);
+});

@@ -188,3 +188,15 @@ test.each([
   await waitMinutes(120);
   expect(await disbursement()).toMatchObject({ stage, payouts: [{ problem: null }] });
 });
+
+test('a slow gateway is answered for as pending, and its late reply still starts the loan once', async () => {
+  const { lender, application, disburse, disbursement, arrived } = await startPayoutScene();
+  await lender.manager.post(`/applications/${application.id}/payout-quote`, { channel: 'mobile_money' });
+  await lender.standIn('/script', { gatewayDelayMs: 2700 });
+  const { id, status } = (await disburse()).body;
+  expect(status).toBe('pending');
+  await lender.standIn('/script', { gatewayDelayMs: 0 });
+  expect((await disburse({ id })).status).toBe(200);
+  await expect.poll(async () => (await disbursement()).stage, { timeout: 20_000 }).toBe('done');
+  expect(await arrived()).toEqual([98_500]);
+}, 60_000);

@@ -1,4 +1,10 @@
-import { awaitsCustomer, type PayoutQuote, Refusal, type Withdrawal } from '@lending/core';
+import {
+  awaitsCustomer,
+  DECLINED_BY_CUSTOMER,
+  type PayoutQuote,
+  Refusal,
+  type Withdrawal,
+} from '@lending/core';
 import type { Caller } from '../../caller';
 import { type Change, makeChange } from '../../change';
 import type { Context } from '../../context';
@@ -10,8 +16,6 @@ import { getPayout } from './queries';
 import { chargeChanged, type Party, partyOf, quoteTo } from './quote';
 import { payoutHandler } from './reports';
 import { editPayout, failPayout, lockPayout } from './steps';
-
-const DECLINED = 'Declined by the customer';
 
 /** Null where it has been confirmed already. */
 async function lockWaiting(
@@ -71,7 +75,8 @@ export function declineWithdrawal(context: Context, caller: Caller, id: string):
   return makeChange(context, caller, async (change) => {
     const [, payout] = await lockPayout(change, id, caller.scope);
     if (payout.confirmedAt) throw new Refusal('conflict', 'This withdrawal has already been confirmed');
-    if (awaitsCustomer(payout)) await failPayout(change, payout, DECLINED, { action: 'declined' });
+    if (awaitsCustomer(payout))
+      await failPayout(change, payout, DECLINED_BY_CUSTOMER, { action: 'declined' });
     return getPayout(change.tx, caller.scope, id);
   });
 }

@@ -23,12 +23,17 @@ export function selectDue(db: Db, priority: number, now: Date): SelectQueryBuild
     .orderBy('number');
 }
 
-export async function putOff(tx: Db, messages: readonly Message[], until: string): Promise<void> {
+export async function putOff(
+  tx: Db,
+  messages: readonly Message[],
+  until: string,
+  edits: Partial<Message> = {},
+): Promise<void> {
   if (messages.length === 0) return;
   const numbers = messages.map(({ number }) => number);
   await tx
     .updateTable('sms')
-    .set({ nextAttemptAt: until })
+    .set({ ...edits, nextAttemptAt: until })
     .where('number', 'in', numbers)
     .where('nextAttemptAt', 'is not', null)
     .execute();
@@ -75,6 +80,7 @@ export async function claimDue(tx: Db, priority: number, now: Date): Promise<Mes
     );
   }
   const claimed = due.filter((message) => !waiting.has(message));
-  await putOff(tx, claimed, later(now, claimMsOf(priority)));
+  // While it is on its way it does not read as failed, so nobody can send it again beside this try.
+  await putOff(tx, claimed, later(now, claimMsOf(priority)), { status: 'queued' });
   return claimed.sort((a, b) => a.number - b.number);
 }

@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, press, type } from '@/testing/app';
+import { refusal, timedOut } from '@/testing/server';
+
+const DISBURSE = 'POST /applications/a1/disburse';
+const QUOTE = 'POST /applications/a1/payout-quote';
+const quote = (charge) => ({ gross: 100_000, charge, net: 100_000 - charge });
+
+function openDisburse(loan, replies) {
+  return openApp({
+    role: 'manager',
+    link: 'applications/a1/disburse',
+    replies: {
+      'GET /applications/a1/disbursement': {
+        applicationId: 'a1',
+        clientName: 'Grace Nakato',
+        product: 'cash_loan',
+        principal: 100_000,
+        termMonths: 4,
+        monthlyRatePct: 5,
+        walletPhone: '+256772000001',
+        bankAccount: null,
+        gatewayConnected: true,
+        stage: 'ready',
+        accountId: null,
+        payouts: [],
+        ...loan,
+      },
+      // Home lies underneath, and with no answer the app would take itself to be offline.
+      'GET /home': refusal('unavailable', 'Not part of this test'),
+      [QUOTE]: quote(1500),
+      ...replies,
+    },
+  });
+}
+
+async function sendNow(amount) {
+  await press(`Send ${amount}`);
+  await press('Yes, send');
+}
+
+test('a payout that timed out is sent again under the same id, and never as an outside transfer', async () => {
+  const server = await openDisburse({}, { [DISBURSE]: timedOut });
+  await press('Already sent', 'radio');
+  await type('Reference', 'SLIP-1');
+  await press('Send now', 'radio');
+  await sendNow('UGX 98,500');
+  await sendNow('UGX 98,500');
+  const [first, second] = server.sent(DISBURSE).map(({ body }) => body);
+  expect(first).toEqual({ id: expect.any(String), channel: 'mobile_money', confirmBy: 'staff', net: 98_500 });
+  expect(second).toEqual(first);
+});
+
+test('a changed charge is marked, and waits for another tap', async () => {
+  const server = await openDisburse(
+    {},
+    { [DISBURSE]: refusal('quote_changed', 'The charge is now UGX 2,000') },
+  );
+  await screen.findByText('UGX 98,500');
+  server.replies[QUOTE] = quote(2000);
+  await sendNow('UGX 98,500');
+  await screen.findByRole('button', { name: 'Send UGX 98,000' });
+  expect(screen.getAllByText('Changed')).toHaveLength(2);
+  expect(server.sent(DISBURSE)).toHaveLength(1);
+});
+
+test('with no gateway it says so, and records a transfer made outside the app', async () => {
+  const server = await openDisburse({ gatewayConnected: false }, { [DISBURSE]: { accountId: 'x' } });
+  await screen.findByText('Payouts are not connected');
+  await type('Reference', 'SLIP-1');
+  await press('Record transfer');
+  await press('Yes, record it');
+  expect(server.sent(DISBURSE)[0].body).toMatchObject({ reference: 'SLIP-1', charge: 0 });
+  expect(server.sent(QUOTE)).toEqual([]);
+});
