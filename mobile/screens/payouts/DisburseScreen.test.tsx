@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openApp, press, type } from '@/testing/app';
-import { refusal, timedOut } from '@/testing/server';
+import { refusal } from '@/testing/server';
 
 const DISBURSE = 'POST /applications/a1/disburse';
 const QUOTE = 'POST /applications/a1/payout-quote';
@@ -39,8 +39,8 @@ async function sendNow(amount) {
   await press('Yes, send');
 }
 
-test('a payout that timed out is sent again under the same id, and never as an outside transfer', async () => {
-  const server = await openDisburse({}, { [DISBURSE]: timedOut });
+test('a payout with no clear answer is sent again under the same id, and never as an outside transfer', async () => {
+  const server = await openDisburse({}, { [DISBURSE]: refusal('internal', 'Try again') });
   await press('Already sent', 'radio');
   await type('Reference', 'SLIP-1');
   await press('Send now', 'radio');
