@@ -22,6 +22,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: jest.fn(async () => 1),
+  authenticateAsync: jest.fn(async () => ({ success: true })),
+}));
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return {

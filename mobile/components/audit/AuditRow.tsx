@@ -29,6 +29,7 @@ interface Props {
 }
 
 export function AuditRow({ entry, branches, withSubject, onPress }: Props): ReactElement {
+  const { subject } = entry;
   const { money } = useMoney();
   const { formatInstant } = useClock();
   const branchName = (id: string): string =>
@@ -46,7 +47,9 @@ export function AuditRow({ entry, branches, withSubject, onPress }: Props): Reac
       />
       <View style={styles.words}>
         <Text variant="strong">{titleOf(entry)}</Text>
-        {withSubject && entry.subject && <Text variant="label">{entry.subject.name}</Text>}
+        {withSubject && subject && subject.id !== entry.actorId && (
+          <Text variant="label">{subject.name}</Text>
+        )}
         {lines.length > 0 && <Text variant="caption">{lines.join('\n')}</Text>}
         <Text variant="meta">{`${authorOf(entry)} • ${formatInstant(entry.at)}`}</Text>
       </View>

@@ -1,6 +1,6 @@
 import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
 
-/** One line per request. It names the route and not the address, which may hold a search or a secret. */
+/** One line per request. It names the route and not the URL, which may hold a search or a secret. */
 export class RequestLog extends LogController {
   override incomingRequest(request: FastifyRequest, reply: FastifyReply): void {
     reply.header('x-request-id', request.id);
@@ -13,6 +13,7 @@ export class RequestLog extends LogController {
   ): void {
     const { method, routeOptions, caller } = request;
     const line = {
+      from: request.ip,
       method,
       route: routeOptions.url,
       status: reply.statusCode,

@@ -21,7 +21,10 @@ export async function changePhone(
   });
   const login = await findLoginOf(tx, person);
   if (login) await endSessions(tx, login.id, keepSessionId);
-  if (person.kind === 'client') await resubmitForNewPhone(change, person.id);
+  if (person.kind === 'staff') return;
+  await resubmitForNewPhone(change, person.id);
+  // Offline copies carry the number, and refresh by `changedAt`.
+  await tx.updateTable('accounts').set({ changedAt: change.now }).where('clientId', '=', person.id).execute();
 }
 
 /** Call it with the client locked, and with the number in E.164. */
