@@ -19,6 +19,7 @@ export async function createRecordTables({ table, index, appendOnly }: Ddl): Pro
   await index('audit', ['parentId'], { where: '"parentId" is not null' });
   await index('audit', ['orgId', 'at', 'number']);
   await index('audit', ['orgId', 'entity', 'at', 'number']);
+  await index('audit', ['orgId', 'action', 'at', 'number']);
   await index('audit', ['actorId', 'at', 'number'], { where: '"actorId" is not null' });
   await appendOnly('audit');
 
