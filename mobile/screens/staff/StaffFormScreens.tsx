@@ -24,7 +24,10 @@ const ROLE_HINTS: Record<string, string> = {
 
 function StaffFields<V extends FieldValues>({ control }: { control: Control<V> }): ReactElement {
   const isAdmin = useHasRole(ADMINS);
-  const field = (name: keyof StaffMember) => ({ control, name: name as Path<V> });
+  const field = (name: keyof StaffMember): { control: Control<V>; name: Path<V> } => ({
+    control,
+    name: name as Path<V>,
+  });
   const role: string = useWatch(field('role'));
   return (
     <>

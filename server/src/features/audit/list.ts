@@ -44,7 +44,9 @@ async function historyOf(db: Db, scope: Scope, id: string): Promise<Entries> {
     (await isClientRecordInScope(db, scope, id)) ||
     (!scope.branchIds && (await isInOrganization(db, scope.orgId, id)));
   if (!visible) throw new Refusal('not_found', 'Record not found');
-  const numbers = (column: 'entityId' | 'parentId') =>
+  const numbers = (
+    column: 'entityId' | 'parentId',
+  ): SelectQueryBuilder<Tables, 'audit', { number: number }> =>
     db.selectFrom('audit').select('number').where(column, '=', id);
   return db
     .selectFrom('audit')

@@ -1,5 +1,5 @@
 import { normalizePhone, type Organization, type Role } from '@lending/core';
-import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import type { ExpressionOrFactory, SelectQueryBuilder, SqlBool } from 'kysely';
 import type { Change } from '../../change';
 import type { Db, Row, Tables } from '../../db/tables';
 import { hashSecret, newId } from '../../ids';
@@ -91,6 +91,8 @@ async function readPhones(db: Db, typed: string): Promise<string[]> {
   return [...new Set(countries.flatMap(({ country }) => normalizePhone(typed, country) ?? []))];
 }
 
+type LoginIds = SelectQueryBuilder<Tables, 'staff' | 'clients' | 'logins', { id: string }>;
+
 export const UNKNOWN_SUBJECT = 'unknown:';
 
 /** The logins that a typed phone number or e-mail names, and the subjects that its failures count against. */
@@ -98,7 +100,7 @@ export async function identify(db: Db, identifier: string): Promise<{ logins: Lo
   const column = identifier.includes('@') ? 'email' : 'phone';
   const phones = column === 'phone' ? await readPhones(db, identifier) : [];
   const values = phones.length > 0 ? phones : [identifier.toLowerCase().replaceAll(' ', '')];
-  const loginsOf = (table: 'staff' | 'clients', owner: 'staffId' | 'clientId') =>
+  const loginsOf = (table: 'staff' | 'clients', owner: 'staffId' | 'clientId'): LoginIds =>
     db
       .selectFrom(table)
       .innerJoin('logins', `logins.${owner}`, `${table}.id`)
