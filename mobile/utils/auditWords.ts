@@ -29,7 +29,7 @@ const WHOLE_TITLES: Record<string, string> = {
   refused: 'Offline cash refused',
 };
 
-export function titleOf({ entity, action }: AuditEntry): string {
+export function titleOf({ entity, action }: Pick<AuditEntry, 'entity' | 'action'>): string {
   return (
     WHOLE_TITLES[action] ?? `${entity === 'staff' ? 'Staff member' : plain(entity)} ${lowerCase(action)}`
   );

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { type Account, type AccountEvent, formatDay, PRODUCT_LABELS } from '@lending/core';
+import { type Account, formatDay, PRODUCT_LABELS } from '@lending/core';
 import { Card, StatementRow } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
 import { useMe, useMoney } from '@/hooks/useSession';
+import { titleOf } from '@/utils/auditWords';
 import { countOf } from '@/utils/plural';
 
 export function TermsCard({ account }: { account: Account }): ReactElement {
@@ -46,24 +47,17 @@ export function BankDetailsCard({ accountNo }: { accountNo: string }): ReactElem
   );
 }
 
-const EVENT_LABELS: Record<string, string> = {
-  created: 'Opened',
-  disbursed: 'Paid out',
-  imported: 'Imported',
-  cancelled: 'Cancelled',
-  defaulted: 'Marked as defaulted',
-  default_cleared: 'Default cleared',
-};
-
-export function HistoryCard({ history }: { history: AccountEvent[] }): ReactElement {
+/** The account's own milestones. "View all" adds its payments and the values before and after. */
+export function MilestonesCard({ account: { id, history } }: { account: Account }): ReactElement {
+  const go = useGo();
   const { dayOf } = useClock();
   return (
-    <Card rows title="History">
+    <Card rows title="History" onViewAll={() => go.open('History', { entityId: id })}>
       {history.map(({ action, reason, actorName, at }, index) => (
         <StatementRow
           key={index}
           dense
-          label={EVENT_LABELS[action] ?? action.replaceAll('_', ' ')}
+          label={titleOf({ entity: 'account', action })}
           note={[actorName, reason].filter(Boolean).join(': ') || undefined}
           value={formatDay(dayOf(at))}
         />

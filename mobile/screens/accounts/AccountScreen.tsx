@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type Account, PRODUCT_LABELS, STAFF } from '@lending/core';
-import { BankDetailsCard, HistoryCard, TermsCard } from '@/components/accounts/AccountFacts';
+import { BankDetailsCard, MilestonesCard, TermsCard } from '@/components/accounts/AccountFacts';
 import { AccountPayments } from '@/components/accounts/AccountPayments';
 import { BalanceCard } from '@/components/accounts/BalanceCard';
 import { ClearDefault, MarkDefault } from '@/components/accounts/DefaultActions';
@@ -74,7 +74,7 @@ function AccountBody({ account, staff }: { account: Account; staff: boolean }): 
       )}
       {!staff && payable && <BankDetailsCard accountNo={account.accountNo} />}
       <TermsCard account={account} />
-      {account.history.length > 0 && <HistoryCard history={account.history} />}
+      {account.history.length > 0 && <MilestonesCard account={account} />}
       {staff && payable && status === 'active' && <MarkDefault account={account} />}
     </>
   );
