@@ -22,7 +22,7 @@ export function buildServer(): Promise<void> {
       platform: 'node',
       target: 'node20',
       format: 'esm',
-      // Native modules cannot be bundled; they are the package's only dependencies.
+      // Native modules, and what a thread loads for itself, cannot be bundled; they are the only dependencies.
       external: [...Object.keys(manifest.dependencies), 'pg-native'],
       // Bundled CommonJS packages call require, which an ES module lacks.
       banner: {

@@ -51,3 +51,4 @@ export * from './api/collateral';
 export * from './api/plan';
 export * from './quota';
 export * from './api/home';
+export * from './api/imports';

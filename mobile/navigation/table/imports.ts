@@ -1,3 +1,5 @@
+import { ADMINS } from '@lending/core';
+import { ImportScreen } from '@/screens/imports/ImportScreen';
 import type { ScreenTable } from '../screen';
 
 declare module '../screen' {
@@ -6,4 +8,6 @@ declare module '../screen' {
   }
 }
 
-export const importsScreens: ScreenTable = {};
+export const importsScreens: ScreenTable = {
+  Import: { component: ImportScreen, path: 'import', roles: ADMINS },
+};

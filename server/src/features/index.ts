@@ -11,6 +11,7 @@ import { staffEndpoints } from './staff/routes';
 import { authEndpoints } from './auth/routes';
 import { branchEndpoints } from './branches/routes';
 import { collectionEndpoints } from './collections/routes';
+import { importEndpoints } from './imports/routes';
 import { homeEndpoints } from './home/routes';
 import { organizationEndpoints } from './organization/routes';
 import { reportEndpoints } from './reports/routes';
@@ -51,6 +52,7 @@ export const endpoints: Endpoint[] = [
   ...applicationEndpoints,
   ...clientEndpoints,
   ...collectionEndpoints,
+  ...importEndpoints,
   ...homeEndpoints,
   ...organizationEndpoints,
   ...reportEndpoints,

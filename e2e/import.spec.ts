@@ -1,0 +1,42 @@
+import { readFileSync } from 'node:fs';
+import { expect, snap, test } from './support';
+
+test.use({ lenderOptions: { now: '2027-01-15T06:00:00Z' } });
+
+test('a loan book is imported, its arrears show on Home, and it takes a payment', async ({
+  page,
+  signInAs,
+}) => {
+  await signInAs(page, 'admin', 'import');
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Get the template' }).click();
+  const template = readFileSync(await (await download).path(), 'utf8');
+  await snap(page, 'import');
+
+  async function choose(name, content) {
+    const chooser = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: 'Choose a file' }).click();
+    await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  }
+  await choose('letter.csv', 'Dear manager');
+  await expect(page.getByText(/no row of column names/)).toBeVisible();
+
+  const rows = [
+    'L-1,Zoë Akélo,0772000001,CF900001,12/04/1990,,,Kampala,,,"UGX 1,000,000",5%,4,02/10/2026,300000,900000',
+    'L-2,Okot Peter,2.57E+11,CM850002,30/11/1985,,,MBR,,,600000,2.5,6,20/12/2026,0,690000',
+  ];
+  await choose('loans.csv', template + rows.join('\r\n'));
+  await expect(page.getByText(/Row 3\. Phone: .* Excel shortened/)).toBeVisible();
+  await expect(page.getByText(/were read day first/)).toBeVisible();
+  await snap(page, 'import-dry-run');
+  await page.getByRole('button', { name: 'Import 1 loan' }).click();
+  await expect(page.getByText('Imported 1 loan.')).toBeVisible();
+  await page.getByRole('button', { name: 'Go to Home' }).click();
+
+  await page.getByRole('button', { name: /Portfolio at risk 100% UGX 900,000/ }).click();
+  await page.getByRole('button', { name: /Record payment.*Zoë Akélo/ }).click();
+  await page.getByLabel('Amount').fill('600,000');
+  await page.getByRole('button', { name: /^Save payment/ }).click();
+  await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();
+  await expect(page.getByText('UGX 300,000').filter({ visible: true })).toBeVisible();
+});

@@ -1,0 +1,317 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { zipSync } from 'fflate';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import writeWorkbook from 'write-excel-file/node';
+import { runLending } from '../../testing/command';
+import { openLender, startLender } from '../../testing/lender';
+import { findBreaches } from '../verify/service';
+import { COLUMNS } from './columns';
+
+const HEADER = Object.values(COLUMNS);
+const ZOE = [
+  'L-1',
+  'Zoë Akélo',
+  '+256772000001',
+  'CF900001',
+  '1990-04-12',
+  'Kalerwe',
+  'Tailor',
+  'Kampala',
+  'Cash loan',
+  '',
+  '1000000',
+  '5',
+  '4',
+  '2026-10-02',
+  '300000',
+  '900000',
+];
+const OKOT = [
+  'L-2',
+  'Okot Peter',
+  '+256772000002',
+  'CM850002',
+  '1985-11-30',
+  '',
+  '',
+  'MBR',
+  'Credit sale',
+  'Freezer',
+  '600000',
+  '2.5',
+  '6',
+  '2026-12-20',
+  '0',
+  '690000',
+];
+
+const edited = (row, edits) => row.map((cell, place) => edits[HEADER[place]] ?? cell);
+const csv = (rows, separator = ',', newline = '\n') =>
+  rows
+    .map(
+      (row) => row.map((cell) => (cell.includes(separator) ? `"${cell}"` : cell)).join(separator) + newline,
+    )
+    .join('');
+const book = (edits = {}) => csv([HEADER, edited(ZOE, edits), OKOT]);
+const workbook = (...sheets) => writeWorkbook(sheets.map((data) => ({ data }))).toBuffer();
+const many = (count) =>
+  csv([
+    HEADER,
+    ...Array.from({ length: count }, (_, n) => edited(ZOE, { 'Loan no': `N${n}`, 'National ID': `ID${n}` })),
+  ]);
+
+function upload(person, content, query = '') {
+  const payload = new FormData();
+  payload.set('file', new Blob([content]), 'book.csv');
+  return person.request({ method: 'POST', url: `/imports${query}`, payload });
+}
+
+async function typedWorkbook() {
+  const date = (day) => ({ value: new Date(day), type: Date, format: 'dd/mm/yyyy' });
+  const percent = (value) => ({ value, type: Number, format: '0.0%' });
+  const cells = (row) =>
+    edited(row, {
+      Phone: Number(row[2].slice(4)),
+      'Date of birth': date(row[4]),
+      Principal: Number(row[10]) + 1e-10,
+      'Monthly rate %': percent(row[11] / 100),
+      'Term months': Number(row[12]),
+      'Disbursed on': date(row[13]),
+    });
+  return workbook([['Notes']], [['Loan book'], [null], HEADER, cells(ZOE), [null], cells(OKOT)]);
+}
+
+const FORMS = {
+  clean: () => book(),
+  'semicolons, under a title, with commas in amounts': () =>
+    csv(
+      [
+        ['Loan book, January'],
+        [],
+        HEADER,
+        edited(ZOE, { Principal: 'UGX 1,000,000', 'Paid to date': '300,000' }),
+        edited(OKOT, { Principal: '600,000', 'Monthly rate %': '2,5' }),
+      ],
+      ';',
+    ),
+  tabs: () => csv([HEADER, ZOE, OKOT], '\t'),
+  'a byte-order mark and CRLF': () => '\uFEFF' + csv([HEADER, ZOE, OKOT], ',', '\r\n'),
+  'blank rows': () => csv([[], HEADER, [], ZOE, HEADER.map(() => ''), OKOT, []]),
+  'headers in another order and case': () =>
+    csv([HEADER.map((name) => ` ${name.toUpperCase()}`), ZOE, OKOT].map((row) => row.toReversed())),
+  'amounts and rates as people write them': () =>
+    book({
+      Principal: 'UGX 1,000,000',
+      'Paid to date': '300000.00',
+      Balance: 'Shs 900 000/=',
+      'Monthly rate %': '5%',
+    }),
+  'a phone that lost its 0': () => book({ Phone: '772000001' }),
+  'a phone that lost its +': () => book({ Phone: '256772000001' }),
+  'day-first dates': () => book({ 'Date of birth': '12/04/1990', 'Disbursed on': '2.10.26' }),
+  'named months': () => book({ 'Date of birth': 'April 12th, 1990', 'Disbursed on': '02-Oct-26' }),
+  'a workbook with date, number and percentage cells': typedWorkbook,
+};
+
+test.each(Object.entries(FORMS))('%s gives the same book', async (_form, make) => {
+  const { admin } = await startLender();
+  expect((await upload(admin, await make())).body).toMatchObject({
+    accepted: 2,
+    totalBalance: 1_590_000,
+    rejected: [],
+  });
+  const [okot, zoe] = (await admin.get('/accounts')).items;
+  expect(okot).toMatchObject({ loanNo: 'L-2', product: 'credit_sale', totalDue: 690_000, daysOverdue: 0 });
+  expect(zoe).toMatchObject({ loanNo: 'L-1', totalDue: 1_200_000, balance: 900_000, daysOverdue: 44 });
+  expect(await admin.get(`/clients/${zoe.clientId}`)).toMatchObject({
+    fullName: 'Zoë Akélo',
+    phone: '+256772000001',
+    dob: '1990-04-12',
+  });
+});
+
+test('a dry run stores nothing; the import shows arrears at once, moves no money, and is safe to repeat', async () => {
+  const { admin, manager, officer, addClient, pay, work, standIn, demo } = await startLender();
+  const known = await addClient({ fullName: 'Akelo Zoe', nationalId: 'cf 900001' });
+  expect((await upload(manager, book())).status).toBe(403);
+  const expected = {
+    accepted: 2,
+    branches: [
+      { name: 'Kampala', accepted: 1, balance: 900_000 },
+      { name: 'Mbarara', accepted: 1, balance: 690_000 },
+    ],
+  };
+  expect((await upload(admin, book(), '?dryRun=true')).body).toMatchObject(expected);
+  expect((await admin.get('/accounts')).items).toEqual([]);
+
+  expect((await upload(admin, book())).body).toMatchObject(expected);
+  expect((await upload(admin, book({ 'Paid to date': '0', Balance: '1200000' }))).body).toMatchObject({
+    accepted: 0,
+    alreadyImported: 2,
+  });
+  expect((await admin.get('/clients')).items).toHaveLength(2);
+  expect(await admin.get('/reports/portfolio')).toMatchObject({
+    disbursed: 0,
+    collected: 0,
+    outstanding: 1_590_000,
+    par30Pct: 56.6,
+  });
+  expect((await admin.get('/reports/portfolio?to=2027-01-14')).outstanding).toBe(0);
+  await work();
+  expect([await standIn('/messages'), await standIn('/payouts')]).toEqual([[], []]);
+
+  const [account] = (await officer.get('/accounts?search=l-1')).items;
+  expect(account.clientId).toBe(known.id);
+  await expect(pay(account.id, 1000, { paidOn: '2027-01-14' })).rejects.toThrow(/400/);
+  expect((await pay(account.id, 600_000)).balanceAfter).toBe(300_000);
+  expect(await findBreaches(demo.context)).toEqual([]);
+});
+
+test('payments go on during an import, its progress can be read, and a second at once adds nothing', async () => {
+  const { admin, lend, pay, demo } = await startLender();
+  const account = await lend();
+  const id = crypto.randomUUID();
+  const imports = Promise.all([upload(admin, many(3000), `?id=${id}`), upload(admin, many(3000))]);
+  await expect
+    .poll(async () => (await admin.get(`/imports/${id}/progress`)).rows?.total, {
+      timeout: 60_000,
+      interval: 5,
+    })
+    .toBe(3000);
+  await pay(account.id, 1000);
+  expect((await admin.get('/home')).openCount).toBeLessThan(3001);
+  expect((await imports).map(({ body }) => body.accepted + body.alreadyImported)).toEqual([3000, 3000]);
+  expect((await admin.get('/home')).openCount).toBe(3001);
+  expect(await findBreaches(demo.context)).toEqual([]);
+});
+
+test('the command imports through the same service', async () => {
+  const { admin, location } = await startLender({ now: new Date().toISOString() });
+  const file = join(location.dataDir, 'book.xlsx');
+  writeFileSync(file, await workbook([HEADER, ZOE, edited(OKOT, { Phone: '12' })]));
+  const run = (...more) =>
+    runLending(['import', file, '--data', location.dataDir, ...more], {
+      env: { DATABASE_URL: location.databaseUrl },
+    });
+  expect((await run('--dry-run')).output).toMatch(
+    /Row 3: Phone: "12".*1 can be imported, with a balance of UGX 900,000/s,
+  );
+  expect((await admin.get('/accounts')).items).toEqual([]);
+  expect(await run()).toMatchObject({ status: 2 });
+  expect((await admin.get('/accounts')).items).toMatchObject([{ loanNo: 'L-1' }]);
+});
+
+describe('what cannot be read', () => {
+  let lender;
+  beforeAll(async () => void (lender = await openLender()));
+  afterAll(() => lender.close());
+  const dryRun = async (content) => (await upload(lender.admin, content, '?dryRun=true')).body;
+
+  test.each([
+    [{ Phone: '2.57E+11' }, /^Phone: "2.57E\+11". Excel shortened/],
+    [{ 'National ID': '' }, /^National ID: This is empty/],
+    [{ Balance: '850000' }, /says UGX 850,000, but at flat monthly interest it is UGX 900,000/],
+    [{ 'Paid to date': '1200001' }, /more than the total due/],
+    [{ Principal: '1.000' }, /thousands or decimals/],
+    [{ Principal: '-5' }, /^Principal/],
+    [{ 'Monthly rate %': '0.05' }, /could mean 5% or 0.05%/],
+    [{ 'Term months': '61' }, /^Term months/],
+    [{ 'Disbursed on': '10/25/2026' }, /not a date when read day first/],
+    [{ 'Disbursed on': '31 Feb 2026' }, /not a date/],
+    [{ 'Disbursed on': '2027-01-16' }, /in the future/],
+    [{ Branch: 'Gulu' }, /No branch has this name/],
+    [{ Product: 'Credit sale' }, /^Item: A credit sale needs/],
+  ])('%o is rejected with its row and cause', async (edits, message) => {
+    expect(await dryRun(book(edits))).toMatchObject({
+      accepted: 1,
+      rejected: [{ row: 2, message: expect.stringMatching(message) }],
+    });
+  });
+
+  test('rows are numbered as a spreadsheet shows them, and clashes and totals are reported', async () => {
+    const rows = [
+      ['Title'],
+      [],
+      HEADER,
+      edited(ZOE, { Address: '"Plot 1\nKalerwe"' }),
+      [],
+      edited(OKOT, { 'Loan no': 'l-1' }),
+    ];
+    const stranger = edited(OKOT, { 'National ID': ZOE[3] });
+    const totals = HEADER.map((name) => ({ 'Loan no': 'TOTAL', Principal: '1600000' })[name] ?? '');
+    const { accepted, rejected } = await dryRun(csv([...rows, stranger, [...OKOT, '000'], totals]));
+    expect(accepted).toBe(1);
+    expect(rejected.map(({ row, message }) => `${row} ${message}`)).toEqual([
+      '6 Loan no: L-1 is also on row 4.',
+      '7 National ID: This ID belongs to Zoë Akélo.',
+      expect.stringMatching(/^8 This row has more values/),
+      '9 This is a totals row, so it was left out.',
+    ]);
+    expect(
+      (await dryRun(await workbook([['Title'], [null], HEADER, [null], edited(ZOE, { Branch: 'Gulu' })])))
+        .rejected,
+    ).toMatchObject([{ row: 5 }]);
+  });
+
+  test('the dry run says what it assumed, and stops guessing when a file is plainly month first', async () => {
+    const withoutBalance = (rows) => csv(rows.map((row) => row.slice(0, -1)));
+    expect(
+      (await dryRun(withoutBalance([HEADER, edited(ZOE, { 'Disbursed on': '02/10/2026' })]))).notes,
+    ).toEqual([
+      'Dates such as 02/10/2026 were read day first, as is usual in your country.',
+      'Where there is no Balance, it was worked out at flat monthly interest.',
+    ]);
+    const american = [
+      edited(ZOE, { 'Disbursed on': '10/02/2026' }),
+      edited(OKOT, { 'Date of birth': '11/30/1985', 'Disbursed on': '12/20/2026' }),
+    ];
+    expect(await dryRun(csv([HEADER, ...american]))).toMatchObject({
+      accepted: 0,
+      rejected: [{ message: expect.stringMatching(/unclear/) }, {}],
+    });
+  });
+
+  const hugeSheet = () =>
+    zipSync(
+      {
+        '[Content_Types].xml': Buffer.from(
+          '<Types><Override ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet.main+xml"/></Types>',
+        ),
+        'xl/worksheets/sheet1.xml': new Uint8Array(151 * 2 ** 20),
+      },
+      { level: 1 },
+    );
+  test.each([
+    ['Latin-1 text', () => Buffer.from(book(), 'latin1'), 400, /not UTF-8/],
+    ['UTF-16 text', () => Buffer.from('\uFEFF' + book(), 'utf16le'), 400, /not UTF-8/],
+    ['a picture', () => Buffer.from('474946383961010001000000003b', 'hex'), 400, /not a spreadsheet/],
+    ['a letter', () => 'Dear manager', 400, /no row of column names/],
+    ['an empty file', () => '', 400, /no row of column names/],
+    ['a missing column', () => book().replace('Principal', 'Amount'), 400, /missing: Principal/],
+    ['an open quotation', () => book({ Address: '"Plot 1' }), 400, /Row 2 has a quotation mark/],
+    [
+      'a damaged workbook',
+      async () => (await typedWorkbook()).subarray(0, 2500),
+      400,
+      /damaged|not a spreadsheet/,
+    ],
+    ['loans on two sheets', () => workbook([HEADER, ZOE], [HEADER, OKOT]), 400, /Several sheets/],
+    ['too many rows', () => many(100_001), 413, /more than 100,000 rows/],
+    ['too many bytes', () => Buffer.alloc(51 * 2 ** 20, 'a'), 413, /over 50 MB/],
+    ['a workbook that unpacks too far', hugeSheet, 413, /more than 150 MB/],
+  ])('%s is refused whole', async (_file, make, status, message) => {
+    expect(await upload(lender.admin, await make())).toMatchObject({
+      status,
+      body: { message: expect.stringMatching(message) },
+    });
+    expect((await lender.admin.get('/clients')).items).toEqual([]);
+  });
+
+  test('the template is an empty book', async () => {
+    expect(await dryRun(await lender.admin.get('/imports/template.csv'))).toMatchObject({
+      accepted: 0,
+      rejected: [],
+    });
+  });
+});

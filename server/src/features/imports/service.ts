@@ -1,0 +1,135 @@
+import type { Branch, ImportResult } from '@lending/core';
+import pLimit from 'p-limit';
+import type { Author } from '../../caller';
+import { makeChange, todayOf } from '../../change';
+import type { Context } from '../../context';
+import { findAssumptions } from './assumptions';
+import { type Book, openBook } from './book';
+import { dateOrderIn } from './dates';
+import { type LoanRow, type Reading, readLoanRow, type Rejection, rejection } from './loan-row';
+import { type KnownClient, type Matches, matchLoans } from './matching';
+import { storeLoans } from './store-loans';
+
+/** Small enough that a payment never waits long behind one. */
+const LOANS_PER_CHANGE = 100;
+const MOVED_NOTE = "Some clients are already in another branch. Their loans go to the client's branch.";
+
+export interface ImportOptions {
+  dryRun: boolean;
+  onProgress?(done: number, total: number): unknown;
+}
+
+/** Good rows in groups, each with how many rows have been read so far. Bad ones go to `rejected`. */
+async function* readLoans(
+  book: Book,
+  reading: Reading,
+  rejected: Rejection[],
+): AsyncGenerator<[LoanRow[], number]> {
+  const firstRows = new Map<string, number>();
+  let loans: LoanRow[] = [];
+  let done = 0;
+  for await (const rows of book.rows()) {
+    for (const bookRow of rows) {
+      done++;
+      const read = readLoanRow(bookRow, reading);
+      if ('message' in read) rejected.push(read);
+      else if (firstRows.has(read.loanNo)) {
+        rejected.push(
+          rejection(read.row, 'loanNo', `${read.loanNo} is also on row ${firstRows.get(read.loanNo)}.`),
+        );
+      } else {
+        firstRows.set(read.loanNo, read.row);
+        loans.push(read);
+      }
+      if (loans.length < LOANS_PER_CHANGE) continue;
+      yield [loans, done];
+      loans = [];
+    }
+  }
+  if (loans.length > 0) yield [loans, done];
+}
+
+function addUp(
+  result: ImportResult,
+  branches: Branch[],
+  { fresh, alreadyImported, rejected }: Matches,
+): void {
+  result.alreadyImported += alreadyImported;
+  result.rejected.push(...rejected);
+  for (const { owner, client, balance } of fresh) {
+    const branch = result.branches[branches.findIndex(({ id }) => id === owner.branchId)];
+    if (branch) Object.assign(branch, { accepted: branch.accepted + 1, balance: branch.balance + balance });
+    result.accepted++;
+    result.totalBalance += balance;
+    if (owner.branchId !== client.branchId && !result.notes.includes(MOVED_NOTE))
+      result.notes.push(MOVED_NOTE);
+  }
+}
+
+async function importBook(
+  context: Context,
+  author: Author,
+  book: Book,
+  options: ImportOptions,
+): Promise<ImportResult> {
+  const { organization } = author;
+  const { db } = context.store;
+  const branches = await db
+    .selectFrom('branches')
+    .selectAll()
+    .where('orgId', '=', organization.id)
+    .orderBy('name')
+    .execute();
+  const dateOrder = dateOrderIn(organization.country);
+  const { dateOrderInDoubt, notes } = await findAssumptions(book, dateOrder);
+  const today = todayOf(context, author);
+  const reading = {
+    organization,
+    today,
+    branches,
+    dateOrder,
+    dateOrderInDoubt,
+    hasPercentCells: book.hasPercentCells,
+  };
+  const result: ImportResult = {
+    dryRun: options.dryRun,
+    accepted: 0,
+    alreadyImported: 0,
+    totalBalance: 0,
+    branches: branches.map(({ name }) => ({ name, accepted: 0, balance: 0 })),
+    notes,
+    rejected: [],
+  };
+  const planned = new Map<string, KnownClient>();
+
+  async function plan(loans: LoanRow[]): Promise<Matches> {
+    const matches = await matchLoans(db, organization.id, loans, planned);
+    for (const { client, owner } of matches.fresh) planned.set(client.nationalId, owner);
+    return matches;
+  }
+  const store = (loans: LoanRow[]): Promise<Matches> =>
+    makeChange(context, author, async (change) => {
+      const matches = await matchLoans(change.tx, organization.id, loans, planned);
+      await storeLoans(change, matches.fresh);
+      return matches;
+    });
+
+  for await (const [loans, done] of readLoans(book, reading, result.rejected)) {
+    addUp(result, branches, await (options.dryRun ? plan(loans) : store(loans)));
+    await options.onProgress?.(done, book.rowCount);
+  }
+  result.rejected.sort((a, b) => a.row - b.row);
+  return { ...result, branches: result.branches.filter(({ accepted }) => accepted > 0) };
+}
+
+// A large file takes a few hundred megabytes to read, so files take turns.
+const oneAtATime = pLimit(1);
+
+export function importLoans(
+  context: Context,
+  author: Author,
+  file: Buffer,
+  options: ImportOptions,
+): Promise<ImportResult> {
+  return oneAtATime(async () => importBook(context, author, await openBook(file), options));
+}

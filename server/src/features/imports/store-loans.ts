@@ -1,0 +1,61 @@
+import { foldText } from '@lending/core';
+import type { Change } from '../../change';
+import { newId } from '../../ids';
+import { recordAudit } from '../audit/record';
+import { openImportedAccounts } from '../ledger/opening';
+import type { MatchedLoan } from './matching';
+
+async function storeClients(change: Change, loans: MatchedLoan[]): Promise<void> {
+  if (loans.length === 0) return;
+  const common = { orgId: change.organization.id, reminderSmsOn: true, createdAt: change.now };
+  await change.tx
+    .insertInto('clients')
+    .values(
+      loans.map(({ client, owner }) => ({
+        ...common,
+        ...client,
+        id: owner.id,
+        searchName: foldText(client.fullName),
+      })),
+    )
+    .execute();
+  await recordAudit(
+    change,
+    ...loans.map(({ client, owner }) => ({
+      entity: 'client',
+      entityId: owner.id,
+      action: 'imported',
+      after: client,
+    })),
+  );
+}
+
+/** Clients, applications and accounts go in together, so an interruption leaves none half made. */
+export async function storeLoans(change: Change, loans: MatchedLoan[]): Promise<void> {
+  if (loans.length === 0) return;
+  await storeClients(
+    change,
+    loans.filter(({ isNewClient }) => isNewClient),
+  );
+  const opened = loans.map(({ terms, owner, loanNo, disbursedOn, paidToDate }) => ({
+    loanNo,
+    disbursedOn,
+    paidToDate,
+    application: {
+      ...terms,
+      id: newId(),
+      orgId: change.organization.id,
+      branchId: owner.branchId,
+      clientId: owner.id,
+      status: 'disbursed' as const,
+      imported: true,
+      createdBy: change.actor.id,
+      createdAt: change.now,
+    },
+  }));
+  await change.tx
+    .insertInto('applications')
+    .values(opened.map(({ application }) => application))
+    .execute();
+  await openImportedAccounts(change, opened);
+}
