@@ -33,7 +33,7 @@ export function ImportScreen(): ReactElement {
       <Notice tone="bad" message={problem ?? template.failure?.message} />
       {progress && (
         <Card title={progress.label}>
-          <ProgressBar label={progress.label} value={progress.share} />
+          <ProgressBar label={progress.label} share={progress.share} />
         </Card>
       )}
       {result ? (
