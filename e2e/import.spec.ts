@@ -35,7 +35,7 @@ test('a loan book is imported, its arrears show on Home, and it takes a payment'
 
   await page.getByRole('button', { name: /Portfolio at risk 100% UGX 900,000/ }).click();
   await page.getByRole('button', { name: /Record payment.*Zoë Akélo/ }).click();
-  await page.getByLabel('Amount').fill('600,000');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('600,000');
   await page.getByRole('button', { name: /^Save payment/ }).click();
   await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();
   await expect(page.getByText('UGX 300,000').filter({ visible: true })).toBeVisible();
