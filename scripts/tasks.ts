@@ -1,8 +1,11 @@
 import { startPostgres } from '../server/src/testing/postgres';
 import { buildServer, buildWeb, EXPO_ENV } from './build';
 import { npm, step, StepFailed, tool } from './steps';
+import { tryInstalls } from './try-install';
 
 const QUICK_TESTS = ['vitest', 'run', '--exclude', '**/*.full.test.ts'];
+// These use no database, or only SQLite.
+const SAME_ON_POSTGRES = ['--exclude', '**/src/{providers,standin,features/backup}/**'];
 const TYPED_FOLDERS = ['core', 'server', 'mobile', '.'];
 
 async function buildAll(): Promise<void> {
@@ -20,7 +23,9 @@ async function testOnPostgres(args: string[]): Promise<void> {
   const postgres = await startPostgres();
   try {
     const env = { TEST_DATABASE_URL: postgres.url };
-    await step('Server tests on PostgreSQL', () => tool([...QUICK_TESTS, '--dir', 'server', ...args], env));
+    await step('Server tests on PostgreSQL', () =>
+      tool([...QUICK_TESTS, ...SAME_ON_POSTGRES, '--dir', 'server', ...args], env),
+    );
   } finally {
     await postgres.remove();
   }
@@ -48,6 +53,7 @@ const TASKS: Record<string, (args: string[]) => Promise<void>> = {
   'test:postgres': testOnPostgres,
   'test:browser': testInBrowser,
   'test:system': testSystem,
+  'test:install': tryInstalls,
   'test:full': async () => {
     await testQuick([]);
     await testSystem();
@@ -56,6 +62,7 @@ const TASKS: Record<string, (args: string[]) => Promise<void>> = {
     await buildAll();
     await tool(['tsx', 'bench/main.ts', ...args]);
   },
+  'store-sample': () => tool(['tsx', 'scripts/store-sample.ts']),
   lint: (args) => step('Lint', () => tool(['eslint', '--max-warnings', '0', ...args])),
   format: () => tool(['prettier', '--write', '--log-level', 'warn', '.']),
   'format:check': () => step('Format check', () => tool(['prettier', '--check', '.'])),

@@ -9,6 +9,7 @@ const READY_WITHIN_MS = 180_000;
 
 export interface CommandOptions {
   env?: Record<string, string>;
+  cwd?: string;
   /** Turns the built command into another, for instance one under strace. */
   wrap?: (command: string[]) => string[];
 }
@@ -31,10 +32,10 @@ export interface RunningServer extends Launched {
   stop(signal?: NodeJS.Signals): Promise<Outcome>;
 }
 
-function launch(args: string[], { env, wrap = (command) => command }: CommandOptions): Launched {
+function launch(args: string[], { env, cwd, wrap = (command) => command }: CommandOptions): Launched {
   const [program = '', ...rest] = wrap([...BUILT_COMMAND, ...args]);
   // Nothing else is inherited, so a developer's own DATABASE_URL or providers are never used.
-  const child = spawn(program, rest, { env: { PATH: process.env.PATH, ...env }, stdio: 'pipe' });
+  const child = spawn(program, rest, { env: { PATH: process.env.PATH, ...env }, cwd });
   child.stdin.end();
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
