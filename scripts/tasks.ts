@@ -1,3 +1,6 @@
+import { existsSync, realpathSync, unlinkSync } from 'node:fs';
+import { join } from 'node:path';
+import manifest from '../package.json';
 import { startPostgres } from '../server/src/testing/postgres';
 import { buildServer, buildWeb, EXPO_ENV } from './build';
 import { npm, step, StepFailed, tool } from './steps';
@@ -11,6 +14,19 @@ const TYPED_FOLDERS = ['core', 'server', 'mobile', '.'];
 async function buildAll(): Promise<void> {
   await buildServer();
   await buildWeb();
+}
+
+/**
+ * `npm install --global git+…` prepares its temporary clone with a second global install, which leaves
+ * a link to that clone where the package belongs. A real copy put in its place outlives the clone.
+ */
+async function prepare(): Promise<void> {
+  await buildAll();
+  const { _PACOTE_NO_PREPARE_: isClone, npm_config_global_prefix: prefix = '' } = process.env;
+  const link = join(prefix, 'lib/node_modules', manifest.name);
+  if (!isClone || !existsSync(link) || realpathSync(link) !== process.cwd()) return;
+  unlinkSync(link);
+  await npm(['install', '--global', '--install-links', '--ignore-scripts', '.']);
 }
 
 /** With arguments, runs only the core and server tests that they name. */
@@ -45,7 +61,7 @@ async function testSystem(): Promise<void> {
 
 const TASKS: Record<string, (args: string[]) => Promise<void>> = {
   build: buildAll,
-  prepare: buildAll,
+  prepare,
   'build:server': buildServer,
   'build:native': () =>
     step('Bundling for Android and iOS', () => npm(['run', 'export:native', '-w', 'mobile'], EXPO_ENV)),

@@ -43,7 +43,7 @@ export async function tryInstalls(): Promise<void> {
     for (const [name, source] of Object.entries(sources)) {
       await step(`Installing from ${name}`, async () => {
         const prefix = join(folder, name);
-        await npm(['install', '--global', '--prefix', prefix, source], QUICK_COMPILE);
+        await npm(['install', '--global', '--loglevel', 'warn', '--prefix', prefix, source], QUICK_COMPILE);
         await tryCommand(prefix);
       });
     }
