@@ -22,9 +22,11 @@ export function normalizePhone(text: string, country: string): string | null {
   return readings.find((phone) => phone?.isValid() && !phone.ext)?.number ?? null;
 }
 
+export const PHONE_PROBLEM = 'This is not a full phone number. Check its digits.';
+
 export function requirePhone(text: string, country: string, field = 'phone'): string {
   const phone = normalizePhone(text, country);
-  if (!phone) throw fieldRefusal(field, 'This is not a full phone number. Check its digits.');
+  if (!phone) throw fieldRefusal(field, PHONE_PROBLEM);
   return phone;
 }
 

@@ -134,7 +134,6 @@ export const collateralRoutes = {
     summary: "An item's photo",
     roles: STAFF,
     params: idParams,
-    query: z.object({ photoId: idField.optional() }),
     reply: 'image/*',
   }),
 };

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import {
+  APPLICATION_STATUS_LABELS,
+  type ApplicationReview,
+  formatPhone,
+  PRODUCT_LABELS,
+} from '@lending/core';
+import { Badge, Card, StatementRow } from '@/components/base';
+import { useClock } from '@/hooks/useClock';
+import { useGo } from '@/hooks/useGo';
+import { useMoney } from '@/hooks/useSession';
+import { applicationBadge, termWords } from './ApplicationRow';
+
+export function ApplicationFacts({ application }: { application: ApplicationReview }): ReactElement {
+  const go = useGo();
+  const { money } = useMoney();
+  const { formatInstant } = useClock();
+  const {
+    product,
+    status,
+    itemDescription,
+    bankAccount,
+    decidedAt,
+    otherBalance,
+    otherAccountsOverdue: late,
+  } = application;
+  const decision = APPLICATION_STATUS_LABELS[status === 'rejected' ? 'rejected' : 'approved'];
+  return (
+    <>
+      <Card rows title={PRODUCT_LABELS[product]} right={<Badge {...applicationBadge(status)} />}>
+        <StatementRow total label="Principal" value={money(application.principal)} />
+        <StatementRow
+          dense
+          label="Client"
+          value={application.clientName}
+          onPress={() => go.open('Client', { id: application.clientId })}
+        />
+        {itemDescription !== null && <StatementRow dense label="Item" value={itemDescription} />}
+        <StatementRow dense label="Term" value={termWords(application.termMonths)} />
+        <StatementRow dense label="Interest" value={`${application.monthlyRatePct}% a month`} />
+        {otherBalance > 0 && (
+          <StatementRow
+            dense
+            label="Already owes"
+            note={late > 0 ? `${late} overdue` : 'Nothing overdue'}
+            tone={late > 0 ? 'bad' : undefined}
+            value={money(otherBalance)}
+          />
+        )}
+        <StatementRow
+          dense
+          label="Made by"
+          note={formatInstant(application.createdAt)}
+          value={application.imported ? 'Imported' : application.createdByName}
+        />
+        {decidedAt !== null && (
+          <StatementRow
+            dense
+            label={`${decision} by`}
+            note={formatInstant(decidedAt)}
+            value={application.decidedByName}
+          />
+        )}
+      </Card>
+      {product === 'cash_loan' && !application.imported && (
+        <Card rows title="Where the money goes">
+          <StatementRow
+            dense
+            label="Mobile money"
+            value={formatPhone(application.walletPhone ?? application.clientPhone)}
+          />
+          {bankAccount && (
+            <StatementRow
+              dense
+              label={bankAccount.bankName}
+              note={bankAccount.accountName}
+              value={bankAccount.accountNumber}
+            />
+          )}
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+import { type Client, clientRoutes, formatPhone } from '@lending/core';
+import { EntryCard, Page, PagedList, SearchBox } from '@/components/base';
+import { BranchFilter } from '@/components/form';
+import { useGo } from '@/hooks/useGo';
+import { useList } from '@/hooks/useRead';
+
+interface Props {
+  title: string;
+  startBranchId?: string;
+  onChoose: (client: Client) => void;
+}
+
+/** A whole page on which to find a client. */
+export function ClientList({ title, startBranchId, onChoose }: Props): ReactElement {
+  const go = useGo();
+  const [search, setSearch] = useState('');
+  const [branchId, setBranchId] = useState(startBranchId);
+  const clients = useList(clientRoutes.list, { query: { search: search || undefined, branchId } });
+  const onPress = (): void => go.open('NewClient');
+  const empty = search
+    ? { title: 'No client found', message: 'Check the spelling, or try their phone number or national ID.' }
+    : {
+        title: branchId ? 'No clients in this branch yet' : 'Add your first client',
+        message: 'You need their name, phone number, national ID and date of birth.',
+      };
+  return (
+    <Page title={title} add={{ label: 'New client', onPress }} reads={[clients]} scroll={false}>
+      <PagedList
+        list={clients}
+        header={
+          <>
+            <SearchBox label="Name, phone or ID" onSearch={setSearch} />
+            <BranchFilter value={branchId} onChange={setBranchId} />
+          </>
+        }
+        empty={{ ...empty, icon: search ? 'search' : 'people', action: { label: 'Add client', onPress } }}
+        renderItem={(client) => (
+          <EntryCard
+            title={client.fullName}
+            note={formatPhone(client.phone)}
+            meta={client.employer || client.address}
+            onPress={() => onChoose(client)}
+          />
+        )}
+      />
+    </Page>
+  );
+}

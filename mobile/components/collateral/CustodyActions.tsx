@@ -1,0 +1,46 @@
+import { type ReactElement, useState } from 'react';
+import { type Collateral, collateralRoutes, CUSTODIES, type Custody } from '@lending/core';
+import { Button, Row } from '@/components/base';
+import { ReasonSheet } from '@/components/form';
+
+const WORDS: Record<Custody, { button: string; message: string }> = {
+  held: { button: 'Hold again', message: 'The item is back with us as collateral.' },
+  released: { button: 'Release', message: 'The item goes back to the client.' },
+  seized: {
+    button: 'Seize',
+    message: 'We keep the item. The balance changes only when a payment is recorded.',
+  },
+};
+
+export function CustodyActions({ item }: { item: Collateral }): ReactElement {
+  const [next, setNext] = useState<Custody>();
+  const warning =
+    next === 'released' && item.inUse ? ' It is still linked to a loan that is not paid off.' : '';
+  return (
+    <Row>
+      {CUSTODIES.filter((custody) => custody !== item.custody).map((custody) => (
+        <Button
+          key={custody}
+          grow
+          kind="outlined"
+          tone={custody === 'seized' ? 'bad' : 'accent'}
+          label={WORDS[custody].button}
+          needsConnection
+          onPress={() => setNext(custody)}
+        />
+      ))}
+      {next && (
+        <ReasonSheet
+          route={collateralRoutes.changeCustody}
+          options={{ params: { id: item.id }, extra: { custody: next } }}
+          title={WORDS[next].button}
+          message={WORDS[next].message + warning}
+          action={`Mark as ${next}`}
+          danger={next === 'seized'}
+          done={`Marked as ${next}`}
+          onClose={() => setNext(undefined)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { Linking } from 'react-native';
+import type { Collateral } from '@lending/core';
+import { Button, Notice, Row } from '@/components/base';
+import { FieldCard } from '@/components/form';
+import { type PhotoSource, pickPhoto } from '@/services/photos';
+import type { Upload } from '@/services/upload';
+import { Photo, StoredPhoto } from './Photo';
+
+const UNREADABLE: Record<PhotoSource, string> = {
+  camera: 'No photo came from the camera. Try again, or save without one.',
+  library: 'This file is not a picture that we can open. Choose a JPEG or PNG photo.',
+};
+
+interface Props {
+  item?: Collateral;
+  photo: Upload | undefined;
+  onChange: (photo: Upload | undefined) => void;
+}
+
+export function PhotoField({ item, photo, onChange }: Props): ReactElement {
+  const [denied, setDenied] = useState(false);
+  const [error, setError] = useState<string>();
+
+  async function pick(source: PhotoSource): Promise<void> {
+    setError(undefined);
+    try {
+      const picked = await pickPhoto(source);
+      setDenied(picked === 'denied');
+      if (typeof picked === 'object') onChange(picked);
+    } catch {
+      setError(UNREADABLE[source]);
+    }
+  }
+
+  return (
+    <FieldCard label="Photo (optional)" error={error}>
+      {photo ? <Photo uri={photo.uri} /> : item?.photoId && <StoredPhoto item={item} />}
+      {denied && (
+        <Notice
+          message="The camera is not allowed. You can save without a photo, or allow the camera in your phone's settings."
+          action={{ label: 'Open settings', onPress: () => Linking.openSettings() }}
+        />
+      )}
+      <Row>
+        <Button grow small kind="outlined" icon="camera" label="Take photo" onPress={() => pick('camera')} />
+        <Button
+          grow
+          small
+          kind="outlined"
+          icon="image"
+          label="Choose photo"
+          onPress={() => pick('library')}
+        />
+      </Row>
+      {photo && <Button small kind="text" label="Remove this photo" onPress={() => onChange(undefined)} />}
+    </FieldCard>
+  );
+}

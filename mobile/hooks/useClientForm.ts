@@ -1,0 +1,67 @@
+import pickBy from 'lodash/pickBy';
+import {
+  birthDateProblem,
+  type Client,
+  clientRoutes,
+  formatPhone,
+  normalizePhone,
+  PHONE_PROBLEM,
+} from '@lending/core';
+import { toast } from '@/components/base';
+import { send } from '@/store/send';
+import { useToday } from './useClock';
+import { useGo } from './useGo';
+import { type BodyOf, type RouteForm, useRouteForm } from './useRouteForm';
+import { useAttemptId } from './useSend';
+import { useMe } from './useSession';
+
+type ClientValues = BodyOf<typeof clientRoutes.create>;
+
+function valuesOf({
+  fullName,
+  phone,
+  email,
+  nationalId,
+  dob,
+  address,
+  employer,
+  branchId,
+}: Client): ClientValues {
+  return {
+    fullName,
+    phone: formatPhone(phone),
+    email: email ?? '',
+    nationalId,
+    dob,
+    address,
+    employer,
+    branchId,
+  };
+}
+
+/** Registers a client, or edits the one given. */
+export function useClientForm(client?: Client): RouteForm<ClientValues> {
+  const go = useGo();
+  const today = useToday();
+  const { country } = useMe().organization;
+  const [id] = useAttemptId();
+  const stored = client && valuesOf(client);
+  // Only what was changed is sent, so that an edit never undoes someone else's.
+  const edited = (value: unknown, name: string): boolean => value !== stored?.[name as keyof ClientValues];
+  return useRouteForm(clientRoutes.create, {
+    defaults: stored,
+    extra: client ? {} : { id },
+    check: ({ dob, phone }) => ({
+      dob: birthDateProblem(dob, today) ?? undefined,
+      phone: phone && !normalizePhone(phone, country) ? PHONE_PROBLEM : undefined,
+    }),
+    deliver:
+      client &&
+      ((body) => send(clientRoutes.edit, { params: { id: client.id }, body: pickBy(body, edited) })),
+    onSaved: (saved) => {
+      toast.success('Client saved');
+      if (client) go.back();
+      else go.replace('Client', { id: saved.id });
+    },
+  });
+}

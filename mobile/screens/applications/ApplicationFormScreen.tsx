@@ -1,0 +1,145 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import {
+  type ApplicationReview,
+  applicationRoutes,
+  clientRoutes,
+  loanTermsSchema,
+  PRODUCT_LABELS,
+  PRODUCTS,
+} from '@lending/core';
+import { CollateralLinks } from '@/components/applications/CollateralLinks';
+import { SchedulePreview } from '@/components/applications/SchedulePreview';
+import { Button, Card, Loaded, Notice, Page, Text } from '@/components/base';
+import { ClientList } from '@/components/clients/ClientList';
+import {
+  AmountField,
+  ChoiceField,
+  RateField,
+  SaveButton,
+  SwitchRow,
+  TextField,
+  WholeNumberField,
+} from '@/components/form';
+import { useApplicationForm } from '@/hooks/useApplicationForm';
+import { useGo } from '@/hooks/useGo';
+import { useRead } from '@/hooks/useRead';
+import type { ScreenProps } from '@/navigation/screen';
+
+const PRODUCT_OPTIONS = PRODUCTS.map((value) => ({ value, label: PRODUCT_LABELS[value] }));
+
+interface Props {
+  clientId: string;
+  clientName?: string;
+  application?: ApplicationReview;
+}
+
+function ApplicationForm({ clientId, clientName, application }: Props): ReactElement {
+  const { form, toBank, setToBank, saveDraft } = useApplicationForm(clientId, application);
+  const { control } = form;
+  const values = useWatch({ control });
+  const { data: terms } = loanTermsSchema.safeParse(values);
+  const sale = values.product === 'credit_sale';
+  const unsent = !application || application.status === 'draft';
+  return (
+    <Page
+      title={application ? 'Edit application' : 'New application'}
+      subtitle={clientName}
+      footer={<SaveButton form={form} label="Submit application" needsConnection />}
+    >
+      <Notice
+        tone="accent"
+        message={
+          unsent
+            ? null
+            : 'This sends it for approval again, in your name. You cannot then approve it yourself.'
+        }
+      />
+      <ChoiceField
+        control={control}
+        name="product"
+        label="Product"
+        look="segments"
+        options={PRODUCT_OPTIONS}
+      />
+      {sale && <TextField control={control} name="itemDescription" label="Item description" />}
+      <AmountField
+        control={control}
+        name="principal"
+        label="Principal"
+        hint={sale ? 'The price that is bought on credit' : 'The amount borrowed'}
+      />
+      <WholeNumberField control={control} name="termMonths" label="Term in months" />
+      <RateField control={control} name="monthlyRatePct" label="Interest rate per month" />
+      {terms ? (
+        <SchedulePreview terms={terms} />
+      ) : (
+        <Card title="Schedule preview">
+          <Text variant="caption">
+            Enter the principal, a term of 1 to 60 months and a rate of 0 to 30% to see the instalments.
+          </Text>
+        </Card>
+      )}
+      <CollateralLinks control={control} clientId={clientId} application={application} />
+      {!sale && (
+        <SwitchRow
+          label="Add a bank account"
+          hint="Without one, the loan goes to the client's mobile money."
+          value={toBank}
+          onChange={setToBank}
+        />
+      )}
+      {!sale && toBank && (
+        <>
+          <TextField control={control} name="bankAccount.bankName" label="Bank" autoCapitalize="words" />
+          <TextField
+            control={control}
+            name="bankAccount.accountNumber"
+            label="Account number"
+            autoCorrect={false}
+          />
+          <TextField
+            control={control}
+            name="bankAccount.accountName"
+            label="Name on the account"
+            autoCapitalize="words"
+          />
+        </>
+      )}
+      {unsent && (
+        <Button
+          kind="outlined"
+          label="Save as draft"
+          disabled={form.busy}
+          needsConnection
+          onPress={saveDraft}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function NewApplicationScreen({ route }: ScreenProps<'NewApplication'>): ReactElement {
+  const go = useGo();
+  const clientId = route.params?.clientId;
+  const client = useRead(clientRoutes.get, { params: { id: clientId ?? '' } }, { skip: !clientId });
+  if (clientId) return <ApplicationForm clientId={clientId} clientName={client.data?.fullName} />;
+  return (
+    <ClientList
+      title="Who is applying?"
+      onChoose={({ id }) => go.replace('NewApplication', { clientId: id })}
+    />
+  );
+}
+
+export function EditApplicationScreen({ route: { params } }: ScreenProps<'EditApplication'>): ReactElement {
+  const application = useRead(applicationRoutes.get, { params });
+  const { data } = application;
+  if (data)
+    return <ApplicationForm clientId={data.clientId} clientName={data.clientName} application={data} />;
+  return (
+    <Page title="Edit application">
+      <Loaded read={application}>{() => null}</Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { allowsStep, type ApplicationReview, applicationRoutes } from '@lending/core';
+import { ApplicationFacts } from '@/components/applications/ApplicationFacts';
+import { NextStep } from '@/components/applications/NextStep';
+import { SchedulePreview } from '@/components/applications/SchedulePreview';
+import { HistoryCard } from '@/components/audit/HistoryCard';
+import { Card, IconButton, Loaded, Notice, Page, Text } from '@/components/base';
+import { ChecksCards } from '@/components/checks/ChecksCards';
+import { CollateralRow } from '@/components/collateral/CollateralRow';
+import { useGo } from '@/hooks/useGo';
+import { useRead } from '@/hooks/useRead';
+import type { ScreenProps } from '@/navigation/screen';
+
+function Review({ application }: { application: ApplicationReview }): ReactElement {
+  const { collateral } = application;
+  return (
+    <>
+      <Notice tone="bad" title="Why it was rejected" message={application.rejectReason} />
+      <ApplicationFacts application={application} />
+      <ChecksCards clientId={application.clientId} checks={application.checks} />
+      <Card rows={collateral.length > 0} title="Collateral">
+        {collateral.length === 0 && <Text variant="caption">None is linked.</Text>}
+        {collateral.map((item) => (
+          <CollateralRow key={item.id} item={item} inCard />
+        ))}
+      </Card>
+      {application.status !== 'disbursed' && <SchedulePreview terms={application} />}
+      <HistoryCard entityId={application.id} />
+    </>
+  );
+}
+
+export function ApplicationScreen({ route: { params } }: ScreenProps<'Application'>): ReactElement {
+  const go = useGo();
+  const application = useRead(applicationRoutes.get, { params });
+  const { data } = application;
+  return (
+    <Page
+      title="Application"
+      right={
+        data &&
+        allowsStep(data.status, 'edit') && (
+          <IconButton
+            icon="create-outline"
+            label="Edit application"
+            onPress={() => go.open('EditApplication', params)}
+          />
+        )
+      }
+      reads={[application]}
+      footer={data && <NextStep application={data} />}
+    >
+      <Loaded read={application}>{(loaded) => <Review application={loaded} />}</Loaded>
+    </Page>
+  );
+}

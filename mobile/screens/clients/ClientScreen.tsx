@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { type ClientDetail, clientRoutes } from '@lending/core';
+import { ClientAccess } from '@/components/access/ClientAccess';
+import { HistoryCard } from '@/components/audit/HistoryCard';
+import { Button, IconButton, Loaded, Menu, Page, Row } from '@/components/base';
+import { ChecksCards } from '@/components/checks/ChecksCards';
+import { ClientProfile } from '@/components/clients/ClientProfile';
+import { ClientRecords } from '@/components/clients/ClientRecords';
+import { ReminderSwitch } from '@/components/sms/ReminderSwitch';
+import { useGo } from '@/hooks/useGo';
+import { useRead } from '@/hooks/useRead';
+import { useSend } from '@/hooks/useSend';
+import type { ScreenProps } from '@/navigation/screen';
+
+function ClientBody({ client }: { client: ClientDetail }): ReactElement {
+  const go = useGo();
+  const edit = useSend(clientRoutes.edit);
+  const { id: clientId } = client;
+  return (
+    <>
+      <Row>
+        <Button grow small label="New application" onPress={() => go.open('NewApplication', { clientId })} />
+        <Button
+          grow
+          small
+          kind="outlined"
+          label="Add collateral"
+          onPress={() => go.open('NewCollateral', { clientId })}
+        />
+      </Row>
+      <ClientProfile client={client} />
+      <ClientRecords client={client} />
+      <ChecksCards clientId={clientId} checks={client.checks} />
+      <ReminderSwitch
+        client={client}
+        disabled={edit.busy}
+        error={edit.failure?.message}
+        onChange={(reminderSmsOn) => edit.send({ params: { id: clientId }, body: { reminderSmsOn } })}
+      />
+      <ClientAccess client={client} />
+      <Menu
+        items={[
+          {
+            title: 'SMS log',
+            description: 'Messages sent to this client',
+            icon: 'chatbubbles',
+            onPress: () => go.open('ClientSms', { clientId }),
+          },
+        ]}
+      />
+      <HistoryCard entityId={clientId} />
+    </>
+  );
+}
+
+export function ClientScreen({ route: { params } }: ScreenProps<'Client'>): ReactElement {
+  const go = useGo();
+  const client = useRead(clientRoutes.get, { params });
+  return (
+    <Page
+      title={client.data?.fullName ?? 'Client'}
+      subtitle={client.data?.branchName}
+      right={
+        client.data && (
+          <IconButton
+            icon="create-outline"
+            label="Edit client"
+            onPress={() => go.open('EditClient', params)}
+          />
+        )
+      }
+      reads={[client]}
+    >
+      <Loaded read={client}>{(loaded) => <ClientBody client={loaded} />}</Loaded>
+    </Page>
+  );
+}

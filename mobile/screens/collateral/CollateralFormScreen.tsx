@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import {
+  accountRoutes,
+  type Collateral,
+  COLLATERAL_TYPE_LABELS,
+  COLLATERAL_TYPES,
+  collateralRoutes,
+} from '@lending/core';
+import { Loaded, Page } from '@/components/base';
+import { ClientList } from '@/components/clients/ClientList';
+import { PhotoField } from '@/components/collateral/PhotoField';
+import { AmountField, ChoiceField, SaveButton, TextField } from '@/components/form';
+import { useCollateralForm } from '@/hooks/useCollateralForm';
+import { useGo } from '@/hooks/useGo';
+import { useList, useRead } from '@/hooks/useRead';
+import type { ScreenProps } from '@/navigation/screen';
+
+const TYPES = COLLATERAL_TYPES.map((value) => ({ value, label: COLLATERAL_TYPE_LABELS[value] }));
+
+function CollateralForm({ clientId, item }: { clientId: string; item?: Collateral }): ReactElement {
+  const { form, photo, setPhoto } = useCollateralForm(clientId, item);
+  const { control } = form;
+  const free = !item || (item.custody === 'held' && !item.inUse);
+  const { data: accounts = [] } = useList(
+    accountRoutes.list,
+    { query: { clientId, filter: 'open' } },
+    { skip: !free },
+  );
+  return (
+    <Page
+      title={item ? 'Edit collateral' : 'New collateral'}
+      footer={<SaveButton form={form} label="Save collateral" needsConnection />}
+    >
+      <ChoiceField control={control} name="type" label="Type" options={TYPES} />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        hint="With any plate, serial or plot number"
+      />
+      <AmountField control={control} name="estimatedValue" label="Estimated value" />
+      <PhotoField item={item} photo={photo} onChange={setPhoto} />
+      {free && accounts.length > 0 && (
+        <ChoiceField
+          control={control}
+          name="accountId"
+          label="Linked account"
+          hint="For a new loan, link it on the application instead."
+          options={[
+            { value: null, label: 'None' },
+            ...accounts.map(({ id, accountNo }) => ({ value: id, label: accountNo })),
+          ]}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function NewCollateralScreen({ route: { params } }: ScreenProps<'NewCollateral'>): ReactElement {
+  const go = useGo();
+  if (params?.clientId) return <CollateralForm clientId={params.clientId} />;
+  return (
+    <ClientList title="Whose is it?" onChoose={({ id }) => go.replace('NewCollateral', { clientId: id })} />
+  );
+}
+
+export function EditCollateralScreen({ route: { params } }: ScreenProps<'EditCollateral'>): ReactElement {
+  const item = useRead(collateralRoutes.get, { params });
+  if (item.data) return <CollateralForm clientId={item.data.clientId} item={item.data} />;
+  return (
+    <Page title="Edit collateral">
+      <Loaded read={item}>{() => null}</Loaded>
+    </Page>
+  );
+}

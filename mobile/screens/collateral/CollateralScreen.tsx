@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { type Collateral, COLLATERAL_TYPE_LABELS, collateralRoutes, MANAGERS } from '@lending/core';
+import { HistoryCard } from '@/components/audit/HistoryCard';
+import { Badge, Card, IconButton, Loaded, Page, StatementRow } from '@/components/base';
+import { custodyBadge } from '@/components/collateral/CollateralRow';
+import { CustodyActions } from '@/components/collateral/CustodyActions';
+import { StoredPhoto } from '@/components/collateral/Photo';
+import { useGo } from '@/hooks/useGo';
+import { useRead } from '@/hooks/useRead';
+import { useHasRole, useMoney } from '@/hooks/useSession';
+import type { ScreenProps } from '@/navigation/screen';
+
+function LinkRow({
+  item: { accountId, accountNo, applicationId, inUse },
+}: {
+  item: Collateral;
+}): ReactElement {
+  const go = useGo();
+  if (accountId) {
+    return (
+      <StatementRow
+        label="Linked account"
+        note={inUse ? undefined : 'Now closed'}
+        value={accountNo}
+        onPress={() => go.open('Account', { id: accountId })}
+      />
+    );
+  }
+  if (!applicationId) return <StatementRow label="Linked account" value="None" />;
+  return (
+    <StatementRow
+      label="Linked to"
+      value="An application"
+      onPress={() => go.open('Application', { id: applicationId })}
+    />
+  );
+}
+
+function Details({ item }: { item: Collateral }): ReactElement {
+  const go = useGo();
+  const { money } = useMoney();
+  return (
+    <>
+      {item.photoId !== null && (
+        <Card compact>
+          <StoredPhoto item={item} />
+        </Card>
+      )}
+      <Card rows title={item.description} right={<Badge {...custodyBadge(item.custody)} />}>
+        <StatementRow label="Type" value={COLLATERAL_TYPE_LABELS[item.type]} />
+        <StatementRow label="Estimated value" value={money(item.estimatedValue)} />
+        <StatementRow
+          label="Client"
+          value={item.clientName}
+          onPress={() => go.open('Client', { id: item.clientId })}
+        />
+        <LinkRow item={item} />
+        {item.custodyReason !== null && (
+          <StatementRow label={`Why it is ${item.custody}`} value={item.custodyReason} />
+        )}
+        {item.photoId === null && (
+          <StatementRow
+            label="Photo"
+            value="Add one"
+            tone="accent"
+            onPress={() => go.open('EditCollateral', { id: item.id })}
+          />
+        )}
+      </Card>
+      <HistoryCard entityId={item.id} />
+    </>
+  );
+}
+
+export function CollateralScreen({ route: { params } }: ScreenProps<'Collateral'>): ReactElement {
+  const go = useGo();
+  const manager = useHasRole(MANAGERS);
+  const item = useRead(collateralRoutes.get, { params });
+  return (
+    <Page
+      title="Collateral"
+      right={
+        item.data && (
+          <IconButton
+            icon="create-outline"
+            label="Edit collateral"
+            onPress={() => go.open('EditCollateral', params)}
+          />
+        )
+      }
+      reads={[item]}
+      footer={manager && item.data && <CustodyActions item={item.data} />}
+    >
+      <Loaded read={item}>{(loaded) => <Details item={loaded} />}</Loaded>
+    </Page>
+  );
+}
