@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { Scope } from '../../db/scope';
 import type { Db, Row } from '../../db/tables';
 import { newId } from '../../ids';
-import { recordAudit } from '../audit/record';
+import { differences, recordAudit } from '../audit/record';
 import { requireActiveBranch, requireBirthDate, requireUnusedNationalId } from './guards';
 import { findClient } from './queries';
 
@@ -13,11 +13,11 @@ async function findRepeat(
   tx: Db,
   scope: Scope,
   id: string,
-  nationalId: string,
+  details: Partial<Row<'clients'>>,
 ): Promise<Row<'clients'> | null> {
   if (!(await tx.selectFrom('clients').select('id').where('id', '=', id).executeTakeFirst())) return null;
   const first = await findClient(tx, scope, id);
-  if (first?.nationalId === nationalId) return first;
+  if (first && !differences(first, details)) return first;
   throw new Refusal('id_reused', 'This was already saved with other details. Look in the list of clients.');
 }
 
@@ -34,7 +34,7 @@ export function registerClient(
   };
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
-    const repeat = id && (await findRepeat(tx, scope, id, details.nationalId));
+    const repeat = id && (await findRepeat(tx, scope, id, details));
     if (repeat) return repeat;
     requireBirthDate(details.dob, change.today);
     await requireActiveBranch(tx, scope, details.branchId);
