@@ -1,0 +1,65 @@
+import { Linking } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { openApp, press, type } from '@/testing/app';
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate: () => ({
+      resize: jest.fn(),
+      renderAsync: async () => ({ saveAsync: async () => ({ uri: 'file:///small.jpg' }) }),
+    }),
+  },
+}));
+
+const CLIENT_ID = '11111111-1111-4111-8111-111111111111';
+
+async function fillForm(granted) {
+  jest
+    .mocked(launchCameraAsync)
+    .mockReset()
+    .mockResolvedValue({ assets: [{ uri: 'file:///large.jpg', width: 4000, height: 3000 }] });
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted });
+  const server = await openApp({
+    link: `new-collateral?clientId=${CLIENT_ID}`,
+    replies: { 'GET /accounts': { items: [], nextCursor: null }, 'POST /collateral': ({ body }) => body },
+  });
+  await press('Vehicle', 'radio');
+  await type('Description', 'Motorcycle');
+  await type('Estimated value', '3,000,000');
+  await press('Take photo');
+  return server;
+}
+
+test('with the camera denied, the form points to settings and saves without a photo', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  const server = await fillForm(false);
+  expect(screen.getByText(/allow the camera in your phone's settings/)).toBeTruthy();
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  await press('Save collateral');
+  const [{ body }] = server.sent('POST /collateral');
+  expect(body).toMatchObject({ clientId: CLIENT_ID, type: 'vehicle', estimatedValue: 3_000_000 });
+  expect(server.sent(`POST /collateral/${body.id}/photo`)).toEqual([]);
+  expect(screen.queryByText('New collateral')).toBeNull();
+});
+
+test('a photo that fails to go up is kept, and a retry makes no second item', async () => {
+  const server = await fillForm(true);
+  await press('Save collateral');
+  expect(screen.getByText(/The item is saved, but its photo is not/)).toBeTruthy();
+
+  const [{ body }] = server.sent('POST /collateral');
+  server.replies[`PATCH /collateral/${body.id}`] = body;
+  server.replies[`POST /collateral/${body.id}/photo`] = body;
+  await press('Save collateral');
+  expect(server.sent('POST /collateral')).toHaveLength(1);
+  expect(server.sent(`POST /collateral/${body.id}/photo`)).toHaveLength(2);
+});
