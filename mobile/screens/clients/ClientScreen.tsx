@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type ClientDetail, clientRoutes } from '@lending/core';
-import { ClientAccess } from '@/components/access/ClientAccess';
+import { AccessCard } from '@/components/access/AccessCard';
 import { HistoryCard } from '@/components/audit/HistoryCard';
 import { Button, IconButton, Loaded, Menu, Page, Row } from '@/components/base';
 import { ChecksCards } from '@/components/checks/ChecksCards';
@@ -37,7 +37,7 @@ function ClientBody({ client }: { client: ClientDetail }): ReactElement {
         error={edit.failure?.message}
         onChange={(reminderSmsOn) => edit.send({ params: { id: clientId }, body: { reminderSmsOn } })}
       />
-      <ClientAccess client={client} />
+      <AccessCard kind="client" id={client.id} name={client.fullName} />
       <Menu
         items={[
           {
