@@ -1,7 +1,9 @@
 import expo from 'eslint-config-expo/flat.js';
-import imports from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+
+// ESLint allows one instance of a plugin, and Expo's configuration has already loaded this one.
+const imports = expo.find(({ plugins }) => plugins?.import).plugins.import;
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
