@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { toast } from '@/components/base';
 import { AppLock } from '@/components/session/AppLock';
 import { Opening } from '@/components/session/Opening';
 import { useFreshIdentity } from '@/hooks/useFreshIdentity';
@@ -12,6 +13,8 @@ export function Root({ table }: { table: ScreenTable }): ReactElement | null {
   const signedIn = useStoreState((state) => state.session.status === 'signedIn');
   const me = useStoreState((state) => (signedIn ? state.session.me : null));
   const { failure, refresh, refreshIfOld } = useFreshIdentity(signedIn);
+  // A toast may name a client, and must not outlast the session.
+  useEffect(() => (signedIn ? toast.clear : undefined), [signedIn]);
   if (!ready) return null;
   if (signedIn && !me) return <Opening failure={failure} onRetry={refresh} />;
   // The key drops every open screen and form when the person or their role changes.

@@ -7,6 +7,7 @@ function show(type: 'success' | 'error', message: string): void {
 }
 
 export const toast = {
+  clear: (): void => Toast.hide(),
   success: (message: string): void => show('success', message),
   error: (message: string): void => show('error', message),
 };
