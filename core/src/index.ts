@@ -52,3 +52,5 @@ export * from './api/plan';
 export * from './quota';
 export * from './api/home';
 export * from './api/imports';
+export * from './api/offline-copy';
+export * from './offline-copy';

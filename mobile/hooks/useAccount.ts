@@ -1,6 +1,24 @@
-import { type Account, accountRoutes } from '@lending/core';
+import { useMemo } from 'react';
+import { accountRoutes, summarizeCopied } from '@lending/core';
+import { selectCopiedAccounts } from '@/store/offline/selectors';
+import { useStoreState } from '@/store/store';
+import { type ShownAccount, shownFromCopy, shownFromServer } from '@/utils/unsynced';
+import { useNeedsCopy, usePhonePayments } from './useOffline';
 import { type Reading, useRead } from './useRead';
 
-export function useAccount(id: string): Reading<Account> {
-  return useRead(accountRoutes.get, { params: { id } });
+/** The account with this phone's unsynced cash. Without the server, it comes from whichever saved source is newer. */
+export function useAccount(id: string): Reading<ShownAccount> {
+  const read = useRead(accountRoutes.get, { params: { id } });
+  const phone = usePhonePayments();
+  const copiedAt = useStoreState((state) => state.offlineCopy.copy?.fetchedAt ?? 0);
+  const copyIsBest = useNeedsCopy(read) && copiedAt > (read.fetchedAt ?? 0);
+  const copy = useStoreState((state) => (copyIsBest ? selectCopiedAccounts(state) : undefined));
+  const copied = useMemo(() => copy?.find((account) => account.id === id), [copy, id]);
+
+  const full = read.data;
+  const data = useMemo(() => {
+    if (!copied) return full && shownFromServer(full, phone);
+    return shownFromCopy(summarizeCopied(copied, phone.today), { fetchedAt: copiedAt, older: full }, phone);
+  }, [copied, copiedAt, full, phone]);
+  return { ...read, data, fetchedAt: copied ? copiedAt : read.fetchedAt };
 }

@@ -1,16 +1,70 @@
-import { type AccountFilter, accountRoutes, type AccountSummary, type AccountTotals } from '@lending/core';
+import { useMemo, useState } from 'react';
+import {
+  accountRoutes,
+  type AccountSummary,
+  type AccountTotals,
+  type CopiedAccount,
+  type CopySelection,
+  type Day,
+  listCopied,
+  summarizeCopied,
+} from '@lending/core';
+import { selectCopiedAccounts } from '@/store/offline/selectors';
+import { useStoreState } from '@/store/store';
+import { type ListedAccount, listedAccount } from '@/utils/unsynced';
+import { useNeedsCopy, usePhonePayments } from './useOffline';
 import { type Listing, useList } from './useRead';
+import { useMe } from './useSession';
 
-export interface AccountSelection {
-  filter: AccountFilter;
-  search: string;
-  branchId: string | undefined;
+export interface AccountListing extends Listing<ListedAccount, { totals: AccountTotals | null }> {
+  fromCopy: boolean;
 }
 
-export function useAccounts({
-  filter,
-  search,
-  branchId,
-}: AccountSelection): Listing<AccountSummary, { totals: AccountTotals | null }> {
-  return useList(accountRoutes.list, { query: { filter, branchId, search: search || undefined } });
+const PAGE_SIZE = 50;
+const summaries = new WeakMap<CopiedAccount, { today: Day; summary: AccountSummary }>();
+
+function summaryOf(account: CopiedAccount, today: Day): AccountSummary {
+  const known = summaries.get(account);
+  if (known?.today === today) return known.summary;
+  const summary = summarizeCopied(account, today);
+  summaries.set(account, { today, summary });
+  return summary;
+}
+
+/** The server's list, or without the server the same list made from the copy, which has no closed accounts. */
+export function useAccounts({ filter, search, branchId }: Omit<CopySelection, 'limit'>): AccountListing {
+  const list = useList(accountRoutes.list, { query: { filter, branchId, search: search || undefined } });
+  const phone = usePhonePayments();
+  const { country } = useMe().organization;
+  const needsCopy = useNeedsCopy(list) && filter !== 'closed';
+  const copy = useStoreState((state) => (needsCopy ? selectCopiedAccounts(state) : undefined));
+  const copiedAt = useStoreState((state) => state.offlineCopy.copy?.fetchedAt ?? 0);
+  const selection = JSON.stringify([filter, search, branchId]);
+  const [shown, setShown] = useState({ selection, limit: PAGE_SIZE });
+  const limit = shown.selection === selection ? shown.limit : PAGE_SIZE;
+
+  const page = useMemo(() => {
+    const { today } = phone;
+    const summarize = (account: CopiedAccount): ListedAccount =>
+      listedAccount(summaryOf(account, today), { from: 'copy', fetchedAt: copiedAt }, phone);
+    return copy && listCopied(copy, { filter, search, branchId, limit }, { today, country, summarize });
+  }, [copy, copiedAt, filter, search, branchId, limit, country, phone]);
+
+  const { data, fetchedAt = 0 } = list;
+  const rows = useMemo(
+    () => data?.map((account) => listedAccount(account, { from: 'server', fetchedAt }, phone)),
+    [data, fetchedAt, phone],
+  );
+  if (!page) return { ...list, data: rows, fromCopy: false };
+  return {
+    data: page.items,
+    firstPage: page,
+    failure: list.failure?.kind === 'refusal' ? list.failure : undefined,
+    fetching: false,
+    fetchedAt: copiedAt,
+    refresh: list.refresh,
+    hasMore: page.hasMore,
+    loadMore: () => void (page.hasMore && setShown({ selection, limit: limit + PAGE_SIZE })),
+    fromCopy: true,
+  };
 }

@@ -1,4 +1,7 @@
 import { type Account, paymentRoutes, repaymentRefusal } from '@lending/core';
+import { toast } from '@/components/base/toast';
+import { takePayment } from '@/store/offline/takePayment';
+import { store } from '@/store/store';
 import { useToday } from './useClock';
 import { useGo } from './useGo';
 import { type BodyOf, type RouteForm, useRouteForm } from './useRouteForm';
@@ -24,6 +27,11 @@ export function usePaymentForm(account: Account, id: string): PaymentForm {
       paidOn
         ? repaymentRefusal(account, { amount, paidOn }, { today, currency })?.details.fields
         : { paidOn: 'Enter the day it was paid' },
-    onSaved: () => go.replace('Receipt', { id }),
+    deliver: (body) =>
+      takePayment(account, { ...paymentRoutes.record.body.parse(body), paidOn: body.paidOn ?? today }),
+    onSaved: () => {
+      if (store.getState().session.me) go.replace('Receipt', { id });
+      else toast.success('The payment is saved on this phone. Sign in to send it.');
+    },
   });
 }

@@ -5,6 +5,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { watchConnectivity } from '@/store/connectivity';
 import { networkSlice } from '@/store/networkSlice';
+import { watchOfflineWork } from '@/store/offline/sync';
 import { resumeSession } from '@/store/session';
 import { store, useStoreState } from '@/store/store';
 
@@ -18,11 +19,13 @@ export function useStartUp(): boolean {
   useEffect(() => {
     void resumeSession();
     const stopWatching = watchConnectivity();
+    const stopSyncing = watchOfflineWork();
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') store.dispatch(networkSlice.actions.readsOutdated());
     });
     return () => {
       stopWatching();
+      stopSyncing();
       foreground.remove();
     };
   }, []);

@@ -67,7 +67,10 @@ export async function exchange(call: Call): Promise<Outcome<unknown>> {
   }
 }
 
-const UNREACHABLE: Failure = { kind: 'network', message: 'No connection. Check your signal and try again.' };
+export const UNREACHABLE: Failure = {
+  kind: 'network',
+  message: 'No connection. Check your signal and try again.',
+};
 const TIMED_OUT: Failure = { kind: 'timeout', message: 'The server took too long to answer. Try again.' };
 
 function failureOf(error: unknown): Failure {

@@ -3,7 +3,9 @@ import noop from 'lodash/noop';
 import { useDispatch, useSelector } from 'react-redux';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
 import { cacheStorage } from '@/services/storage';
+import { removeStoredCopy } from '@/services/storedCopy';
 import { networkSlice } from './networkSlice';
+import { copySlice, queueSlice, sentSlice } from './offline/slices';
 import { reads } from './reads';
 import { readsToSave } from './savedReads';
 import { cacheWiped, sessionSlice } from './sessionSlice';
@@ -13,6 +15,9 @@ const saved = { storage: cacheStorage, writeFailHandler: noop, timeout: 0 };
 
 const reducer = {
   network: networkSlice.reducer,
+  offlineCopy: copySlice.reducer,
+  queue: queueSlice.reducer,
+  sent: persistReducer({ ...saved, key: 'sent' }, sentSlice.reducer),
   session: persistReducer(
     { ...saved, key: 'session', whitelist: ['serverAddress', 'demo', 'me', 'clockSkewMs'] },
     sessionSlice.reducer,
@@ -50,7 +55,7 @@ listeners.startListening({
   actionCreator: cacheWiped,
   effect: async (_, { dispatch }) => {
     dispatch(reads.util.resetApiState());
-    await persistor.flush();
+    await Promise.all([persistor.flush(), removeStoredCopy()]);
   },
 });
 

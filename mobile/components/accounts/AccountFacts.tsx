@@ -12,7 +12,7 @@ export function TermsCard({ account }: { account: Account }): ReactElement {
   const { money } = useMoney();
   return (
     <Card rows title="Details">
-      {go.canOpen('Client') && (
+      {go.canOpen('Client') && account.clientId !== '' && (
         <StatementRow
           label="Client"
           value={account.clientName}

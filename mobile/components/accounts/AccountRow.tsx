@@ -1,22 +1,25 @@
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
-import { type AccountFilter, type AccountSummary, formatDay, listedFigureOf } from '@lending/core';
+import { type AccountFilter, formatDay, listedFigureOf } from '@lending/core';
 import { EntryCard, IconButton } from '@/components/base';
+import { queuedBadge } from '@/components/offline/queuedLook';
 import { useGo } from '@/hooks/useGo';
 import { useMoney } from '@/hooks/useSession';
+import type { ListedAccount } from '@/utils/unsynced';
 import { accountBadge, dueWords, takesPayments } from './standing';
 
 export function AccountRow({
   account,
   filter = 'open',
 }: {
-  account: AccountSummary;
+  account: ListedAccount;
   filter?: AccountFilter;
 }): ReactElement {
   const go = useGo();
   const { amount } = useMoney();
-  const { id, clientName, accountNo, daysOverdue, nextDueDate } = account;
+  const { id, clientName, accountNo, daysOverdue, nextDueDate, queued = [] } = account;
   const payable = takesPayments(account);
+  const unsynced = queued.length > 0;
   const figure = listedFigureOf(filter);
   // A due list shows one instalment, which is not the overdue one.
   const alsoDue = figure === 'nextDueAmount' && daysOverdue > 0 && nextDueDate;
@@ -24,7 +27,7 @@ export function AccountRow({
   return (
     <EntryCard
       title={clientName}
-      amount={amount(payable ? account[figure] : account.totalDue)}
+      amount={amount(payable || unsynced ? account[figure] : account.totalDue)}
       amountTone={payable ? (late && !alsoDue ? 'bad' : 'accent') : 'neutral'}
       discTone={late ? 'bad' : 'accent'}
       note={
@@ -32,8 +35,16 @@ export function AccountRow({
           ? `Due ${formatDay(nextDueDate)}, and ${amount(account.overdueAmount)} overdue`
           : dueWords(account)
       }
-      meta={payable && figure !== 'balance' ? `${accountNo} • Balance ${amount(account.balance)}` : accountNo}
-      badge={(!payable || account.status === 'defaulted') && accountBadge(account)}
+      meta={
+        unsynced || (payable && figure !== 'balance')
+          ? `${accountNo} • Balance ${amount(account.balance)}`
+          : accountNo
+      }
+      badge={
+        unsynced
+          ? queuedBadge(...queued)
+          : (!payable || account.status === 'defaulted') && accountBadge(account)
+      }
       onPress={() => go.open('Account', { id })}
       actions={
         payable && (

@@ -2,8 +2,9 @@ import { type AccountSummary, formatDay } from '@lending/core';
 import type { BadgeProps } from '@/components/base';
 import { countOf } from '@/utils/plural';
 
-export function takesPayments({ status, awaitingPayout }: AccountSummary): boolean {
-  return status !== 'closed' && !awaitingPayout;
+export function takesPayments({ balance, awaitingPayout }: AccountSummary): boolean {
+  // Not the status: an account that unsynced cash pays off stays open until the cash is sent.
+  return balance > 0 && !awaitingPayout;
 }
 
 export function accountBadge(account: AccountSummary): BadgeProps {

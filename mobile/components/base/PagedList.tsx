@@ -11,7 +11,7 @@ import { EmptyState } from './States';
 import type { EmptyProps } from './States';
 
 interface Props<T> {
-  list: Reading<T[]> & Partial<Pick<Listing<T>, 'hasMore' | 'loadMore'>>;
+  list: Reading<T[]> & Partial<Pick<Listing<T>, 'hasMore' | 'loadMore'>> & { fromCopy?: boolean };
   renderItem: (item: T) => ReactElement;
   /** By default the item's `id`. */
   keyOf?: (item: T) => string;
@@ -54,7 +54,7 @@ export function PagedList<T>({ list, renderItem, keyOf, empty, header, joined }:
             kind="text"
             label="Show more"
             busy={list.fetching}
-            needsConnection
+            needsConnection={!list.fromCopy}
             onPress={() => list.loadMore?.()}
           />
         ) : null

@@ -1,3 +1,5 @@
+import { STAFF } from '@lending/core';
+import { QueueScreen } from '@/screens/offline/QueueScreen';
 import type { ScreenTable } from '../screen';
 
 declare module '../screen' {
@@ -6,4 +8,6 @@ declare module '../screen' {
   }
 }
 
-export const offlineScreens: ScreenTable = {};
+export const offlineScreens: ScreenTable = {
+  Queue: { component: QueueScreen, path: 'queue', roles: STAFF },
+};

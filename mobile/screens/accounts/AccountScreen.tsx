@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type Account, PRODUCT_LABELS, STAFF } from '@lending/core';
+import { PRODUCT_LABELS, STAFF } from '@lending/core';
 import { BankDetailsCard, MilestonesCard, TermsCard } from '@/components/accounts/AccountFacts';
 import { AccountPayments } from '@/components/accounts/AccountPayments';
 import { BalanceCard } from '@/components/accounts/BalanceCard';
@@ -7,10 +7,12 @@ import { ClearDefault, MarkDefault } from '@/components/accounts/DefaultActions'
 import { ScheduleCard } from '@/components/accounts/ScheduleCard';
 import { takesPayments } from '@/components/accounts/standing';
 import { Button, Loaded, Notice, Page } from '@/components/base';
+import { AccountQueueCard } from '@/components/offline/AccountQueueCard';
 import { useAccount } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
 import { useHasRole } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
+import type { ShownAccount } from '@/utils/unsynced';
 
 export function AccountScreen({ route: { params } }: ScreenProps<'Account'>): ReactElement {
   const go = useGo();
@@ -36,7 +38,7 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>): Re
   );
 }
 
-function AccountBody({ account, staff }: { account: Account; staff: boolean }): ReactElement {
+function AccountBody({ account, staff }: { account: ShownAccount; staff: boolean }): ReactElement {
   const go = useGo();
   const { id: accountId, applicationId, status } = account;
   const payable = takesPayments(account);
@@ -44,10 +46,11 @@ function AccountBody({ account, staff }: { account: Account; staff: boolean }): 
   return (
     <>
       <BalanceCard account={account} />
+      <AccountQueueCard account={account} />
       {account.awaitingPayout && (
         <Notice
           message="Repayments start once the money has been paid out."
-          action={go.canOpen('Disburse') ? payout : undefined}
+          action={go.canOpen('Disburse') && applicationId ? payout : undefined}
         />
       )}
       {staff && status === 'defaulted' && <ClearDefault account={account} />}
@@ -63,7 +66,7 @@ function AccountBody({ account, staff }: { account: Account; staff: boolean }): 
       {account.bookedOn && (
         <>
           <ScheduleCard instalments={account.instalments} />
-          <AccountPayments payments={account.payments} />
+          <AccountPayments payments={account.payments} partial={account.partial} />
           <Button
             kind="outlined"
             icon="document-text-outline"

@@ -5,6 +5,7 @@ import { AccountRow } from '@/components/accounts/AccountRow';
 import { Card, FilterPills, Page, PagedList, SearchBox, SummaryStrip } from '@/components/base';
 import type { EmptyProps } from '@/components/base/States';
 import { BranchFilter } from '@/components/form';
+import { LeftOutNotice } from '@/components/offline/CopyCard';
 import { useAccounts } from '@/hooks/useAccounts';
 import { useGo } from '@/hooks/useGo';
 import { useMoney } from '@/hooks/useSession';
@@ -34,7 +35,9 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
       return {
         icon: 'search',
         title: 'No account matches',
-        message: 'Check the spelling, or try another filter.',
+        message: accounts.fromCopy
+          ? 'Check the spelling. Offline, only the last 4 characters of an ID are known.'
+          : 'Check the spelling, or try another filter.',
       };
     if (filter !== 'open') {
       const action = { label: 'See open accounts', onPress: () => setParams({ filter: 'open' }) };
@@ -65,6 +68,7 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
               onChange={(next) => setParams({ filter: next })}
             />
             <BranchFilter value={branchId} onChange={(next) => setParams({ branchId: next })} />
+            {accounts.fromCopy && <LeftOutNotice />}
             {totals && totals.count > 0 && (
               <Card compact>
                 <SummaryStrip

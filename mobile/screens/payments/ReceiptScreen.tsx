@@ -3,18 +3,24 @@ import { StyleSheet } from 'react-native';
 import { CHANNEL_LABELS, formatDay, MANAGERS, type Payment, paymentRoutes } from '@lending/core';
 import { Badge, Button, Card, Disc, Loaded, Notice, Page, Row, StatementRow, Text } from '@/components/base';
 import { ReasonSheet } from '@/components/form';
+import { ProvisionalReceipt } from '@/components/offline/ProvisionalReceipt';
 import { paymentBadge } from '@/components/payments/paymentLook';
 import { ShareButton } from '@/components/payments/ShareButton';
 import { useGo } from '@/hooks/useGo';
-import { useRead } from '@/hooks/useRead';
+import { useQueuedCash, useStoredPayment } from '@/hooks/useOffline';
 import { useHasRole, useMe, useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
 import { receiptAsText, receiptFigures } from '@/utils/paymentPapers';
 
 export function ReceiptScreen({ route: { params } }: ScreenProps<'Receipt'>): ReactElement {
+  const queued = useQueuedCash(params.id);
+  return queued ? <ProvisionalReceipt item={queued} /> : <StoredReceipt id={params.id} />;
+}
+
+function StoredReceipt({ id }: { id: string }): ReactElement {
   const go = useGo();
   const { organization } = useMe();
-  const read = useRead(paymentRoutes.get, { params });
+  const read = useStoredPayment(id);
   const payment = read.data;
   // A prompt that was never paid has no receipt to hand out.
   const counted = payment && payment.balanceAfter !== null;

@@ -20,13 +20,14 @@ export function RecordPaymentScreen({ route: { params } }: ScreenProps<'RecordPa
   const [id] = useAttemptId();
   const read = useAccount(params.accountId);
   // The reply may have been lost although the payment was stored.
-  const stored = read.data?.payments.some((payment) => payment.id === id);
+  const stored =
+    read.data && [...read.data.payments, ...read.data.queued].some((payment) => payment.id === id);
   if (read.data && takesPayments(read.data) && !stored)
     return <PaymentPage id={id} account={read.data} read={read} />;
   return (
     <Page title={TITLE} reads={[read]}>
       <Loaded read={read}>
-        {({ statusLabel }) =>
+        {({ statusLabel, queued }) =>
           stored ? (
             <EmptyState
               icon="checkmark-circle"
@@ -37,7 +38,7 @@ export function RecordPaymentScreen({ route: { params } }: ScreenProps<'RecordPa
             <EmptyState
               icon="wallet"
               title="This account takes no payments"
-              message={statusLabel}
+              message={queued.length > 0 ? 'Cash on this phone already pays it off.' : statusLabel}
               action={{ label: 'See account', onPress: () => go.backTo('Account', { id: params.accountId }) }}
             />
           )

@@ -2,6 +2,7 @@ import type { Endpoint } from '../http/endpoint';
 import { accountEndpoints } from './accounts/routes';
 import { cashCountEndpoints } from './cash-counts/routes';
 import { defaultEndpoints } from './defaults/routes';
+import { offlineCopyEndpoints } from './offline-copy/routes';
 import { paymentEndpoints } from './payments/routes';
 import { refusedCashEndpoints } from './refused-cash/routes';
 import { auditEndpoints } from './audit/routes';
@@ -46,6 +47,7 @@ export const endpoints: Endpoint[] = [
   ...branchEndpoints,
   ...accountEndpoints,
   ...paymentEndpoints,
+  ...offlineCopyEndpoints,
   ...defaultEndpoints,
   ...cashCountEndpoints,
   ...refusedCashEndpoints,

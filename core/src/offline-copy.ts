@@ -1,0 +1,165 @@
+import {
+  type AccountFilter,
+  arrearsRangeOf,
+  type DayRange,
+  dueRangeOf,
+  listedFigureOf,
+} from './account-filters';
+import { allocate, type PaidInstalment } from './allocation';
+import type { AccountSummary, AccountTotals } from './api/accounts';
+import type { PackedAccount } from './api/offline-copy';
+import { standingOf } from './arrears';
+import { addDays, type Day } from './calendar';
+import { accountStatusLabel } from './labels';
+import { sum } from './money';
+import { accountNoOf, parseAccountNo } from './numbering';
+import { buildSchedule, type LoanTerms, totalDueOf } from './schedule';
+import { readSearch, type SearchWord } from './search';
+import { foldText } from './text';
+
+export const NATIONAL_ID_END_LENGTH = 4;
+
+/** The order of the values in a `PackedAccount`. */
+const FIELDS = [
+  'number',
+  'id',
+  'clientName',
+  'clientPhone',
+  'nationalIdEnd',
+  'branchId',
+  'product',
+  'status',
+  'principal',
+  'termMonths',
+  'monthlyRatePct',
+  'balance',
+  'disbursedOn',
+  'bookedOn',
+  'oldestUnpaidDue',
+  'loanNo',
+] as const;
+
+type Position = Exclude<keyof typeof FIELDS, keyof (readonly unknown[])>;
+type CopiedFields = { [P in Position as (typeof FIELDS)[P]]: PackedAccount[P] };
+
+/** What a phone knows of an account without a connection. */
+export type CopiedAccount = CopiedFields & { searchName: string };
+
+export function packAccount(account: CopiedFields): PackedAccount {
+  return FIELDS.map((field) => account[field]) as PackedAccount;
+}
+
+export function unpackAccount(packed: PackedAccount): CopiedAccount {
+  const fields = Object.fromEntries(FIELDS.map((field, index) => [field, packed[index]])) as CopiedFields;
+  return { ...fields, searchName: foldText(fields.clientName) };
+}
+
+/** The instalments follow from the terms and the balance alone. */
+export function rebuildInstalments(
+  account: LoanTerms & Pick<AccountSummary, 'disbursedOn' | 'balance'>,
+): PaidInstalment[] {
+  if (!account.disbursedOn) return [];
+  return allocate(buildSchedule(account, account.disbursedOn), totalDueOf(account) - account.balance);
+}
+
+/** What the copy does not hold is blank. */
+export function summarizeCopied(account: CopiedAccount, today: Day): AccountSummary {
+  const { number, nationalIdEnd, searchName, oldestUnpaidDue, ...held } = account;
+  const state = { status: account.status, cancelled: false, awaitingPayout: !account.bookedOn };
+  return {
+    ...held,
+    ...state,
+    ...standingOf(rebuildInstalments(account), today),
+    accountNo: accountNoOf(number),
+    totalDue: totalDueOf(account),
+    statusLabel: accountStatusLabel(state),
+    applicationId: '',
+    clientId: '',
+    itemDescription: null,
+    defaultReason: null,
+    defaultedAt: null,
+    defaultedBy: null,
+    disbursedAt: null,
+  };
+}
+
+function matchesWord(account: CopiedAccount, { spellings, nameOnly }: SearchWord): boolean {
+  const idEnd = account.nationalIdEnd.toLowerCase();
+  return spellings.some(
+    (text) =>
+      account.searchName.includes(text) ||
+      (/^\+?\d+$/.test(text) && account.clientPhone.includes(text)) ||
+      // A national ID typed whole can only be recognized by its end.
+      (!nameOnly && (idEnd.includes(text) || (/^[^+]*\d/.test(text) && text.endsWith(idEnd)))),
+  );
+}
+
+function searchFor(search: string, country: string): (account: CopiedAccount) => boolean {
+  const words = readSearch(search, country);
+  const number = parseAccountNo(search) ?? parseAccountNo(`A${search}`);
+  const loanNos: (string | null)[] = [search, search.toUpperCase()];
+  return (account) =>
+    words.every((word) => matchesWord(account, word)) ||
+    account.number === number ||
+    loanNos.includes(account.loanNo);
+}
+
+export interface CopySelection {
+  filter: AccountFilter;
+  search: string;
+  branchId: string | undefined;
+  limit: number;
+}
+
+export interface CopyPage<T> {
+  items: T[];
+  hasMore: boolean;
+  totals: AccountTotals | null;
+}
+
+/** The accounts whose day falls in the range, soonest first. */
+function inRange<T>(newestFirst: T[], { from = '', to }: DayRange, dayOf: (account: T) => Day | null): T[] {
+  return newestFirst
+    .map((account) => ({ account, day: dayOf(account) }))
+    .filter(({ day }) => day !== null && day >= from && day <= to)
+    .reverse()
+    .sort((a, b) => Date.parse(a.day ?? '') - Date.parse(b.day ?? ''))
+    .map(({ account }) => account);
+}
+
+/**
+ * The list that the server would give, in its order. `summarize` builds a schedule, which is the slow part,
+ * so it is called only for accounts that can be in the list. It may lower a balance but never raise one.
+ */
+export function listCopied<T extends AccountSummary>(
+  newestFirst: readonly CopiedAccount[],
+  { filter, search, branchId, limit }: CopySelection,
+  { today, country, summarize }: { today: Day; country: string; summarize: (account: CopiedAccount) => T },
+): CopyPage<T> {
+  const matches = searchFor(search, country);
+  const found = newestFirst.filter(
+    (account) => (!branchId || account.branchId === branchId) && matches(account),
+  );
+  if (filter === 'open') {
+    return { items: found.slice(0, limit).map(summarize), hasMore: found.length > limit, totals: null };
+  }
+
+  const due = dueRangeOf(filter, today);
+  const range = due ?? arrearsRangeOf(filter, today);
+  const candidates = found
+    .filter(({ status, oldestUnpaidDue }) =>
+      range ? oldestUnpaidDue && oldestUnpaidDue <= range.to : status === filter,
+    )
+    .map(summarize);
+  const listed = range
+    ? inRange(candidates, range, (account) =>
+        due ? account.nextDueDate : addDays(today, -account.daysOverdue),
+      )
+    : candidates;
+  const figure = listedFigureOf(filter);
+  return {
+    items: listed.slice(0, limit),
+    hasMore: listed.length > limit,
+    totals: { count: listed.length, amount: sum(listed.map((account) => account[figure])) },
+  };
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import sumBy from 'lodash/sumBy';
+import { Card, Notice, StatementRow, Text } from '@/components/base';
+import { useClock } from '@/hooks/useClock';
+import type { Copy } from '@/services/storedCopy';
+import { useStoreState } from '@/store/store';
+
+const countIn = ({ parts }: Copy): string =>
+  sumBy(parts, ({ accounts }) => accounts.length).toLocaleString('en');
+
+/** Draws nothing where every open account is on the phone. */
+export function LeftOutNotice(): ReactElement | null {
+  const copy = useStoreState((state) => state.offlineCopy.copy);
+  if (!copy?.leftOut) return null;
+  return (
+    <Notice
+      title="Not every account is on this phone"
+      message={`It holds the newest ${countIn(copy)} open accounts. The other ${copy.leftOut.toLocaleString('en')} need a connection, and offline lists and totals leave them out.`}
+    />
+  );
+}
+
+export function CopyCard(): ReactElement {
+  const { copy, saved } = useStoreState((state) => state.offlineCopy);
+  const { formatInstant, fromDevice } = useClock();
+  if (!copy) {
+    return (
+      <Card title="Not ready for offline yet">
+        <Text variant="caption">
+          Keep the app open with a connection. Your open accounts will be saved on this phone.
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <>
+      <Card rows title="Ready for offline">
+        <StatementRow label="Open accounts on this phone" value={countIn(copy)} />
+        <StatementRow label="Last updated" value={formatInstant(fromDevice(copy.fetchedAt))} />
+      </Card>
+      <LeftOutNotice />
+      {!saved && (
+        <Notice
+          title="This phone is full"
+          message="The accounts will be gone if the app closes. Free some space before you go offline."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import differenceBy from 'lodash/differenceBy';
+import range from 'lodash/range';
+import unionBy from 'lodash/unionBy';
+import {
+  type CopiedAccount,
+  COPY_PARTS,
+  type CopyPart,
+  offlineCopyRoutes,
+  type RouteReply,
+} from '@lending/core';
+import { type Call, callOf } from '@/services/http';
+import { type Copy, readStoredCopy, storeCopy } from '@/services/storedCopy';
+import { perform } from '../calls';
+import { reads } from '../reads';
+import { store } from '../store';
+import { accountsIn } from './selectors';
+import { copySlice } from './slices';
+import { hasUnconfirmedCash } from './takePayment';
+
+const { received, written } = copySlice.actions;
+type Changes = RouteReply<typeof offlineCopyRoutes.changes>;
+
+/** Returns a test of whether the person, their role and their branches are still the same. */
+function watchForWipe(): () => boolean {
+  const { wipes } = store.getState().offlineCopy;
+  return () => store.getState().offlineCopy.wipes !== wipes;
+}
+
+export async function restoreCopy(ownerId: string): Promise<void> {
+  const wiped = watchForWipe();
+  const copy = await readStoredCopy().catch(() => null);
+  if (copy?.ownerId === ownerId && !wiped() && !store.getState().offlineCopy.copy)
+    store.dispatch(received(copy));
+}
+
+async function fetchChanges(held: Copy | null): Promise<Changes | undefined> {
+  const routes = offlineCopyRoutes;
+  if (held) {
+    const outcome = await perform(store, callOf(routes.version));
+    const current = outcome.ok ? routes.version.reply.safeParse(outcome.reply).data : undefined;
+    if (!current || current.version === held.version) return current && { ...current, parts: [] };
+  }
+  const digestAt = new Map(held?.parts.map(({ index, digest }) => [index, digest]));
+  const body = held ? { digests: range(COPY_PARTS).map((index) => digestAt.get(index) ?? '') } : {};
+  const outcome = await perform(store, callOf(routes.changes, { body }));
+  return outcome.ok ? routes.changes.reply.safeParse(outcome.reply).data : undefined;
+}
+
+function accountsThatLeft(held: CopyPart[], changed: CopyPart[]): CopiedAccount[] {
+  const replaced = held.filter((part) => changed.some(({ index }) => index === part.index));
+  return differenceBy(replaced.flatMap(accountsIn), changed.flatMap(accountsIn), 'id');
+}
+
+/**
+ * An account that left the copy was closed or moved to another branch. Whatever was saved about it or its client
+ * is read again, so that the server's "not yours" replaces it. False if some of it could not be.
+ */
+async function renewReadsOf(accounts: CopiedAccount[]): Promise<boolean> {
+  if (accounts.length === 0) return true;
+  const traces = accounts.flatMap(({ id, clientName }) => [id, JSON.stringify(clientName)]);
+  for (const read of Object.values(store.getState().reads.queries)) {
+    const text = JSON.stringify(read?.data ?? null);
+    if (!read || !traces.some((trace) => text.includes(trace))) continue;
+    const call = read.originalArgs as Call;
+    const options = { subscribe: false, forceRefetch: true };
+    const { isError } = await (read.endpointName === 'pages'
+      ? store.dispatch(reads.endpoints.pages.initiate(call, options))
+      : store.dispatch(reads.endpoints.one.initiate(call, options)));
+    if (isError && !store.getState().network.online) return false;
+  }
+  return true;
+}
+
+/** False where the copy could not be brought up to date. */
+export async function refreshCopy(ownerId: string): Promise<boolean> {
+  if (hasUnconfirmedCash()) return false;
+  const wiped = watchForWipe();
+  const held = store.getState().offlineCopy.copy;
+  const fetchedAt = Date.now();
+  const changes = await fetchChanges(held);
+  if (!changes || wiped()) return false;
+  const renewed = await renewReadsOf(accountsThatLeft(held?.parts ?? [], changes.parts));
+  // The copy does not list payments, so it is taken only when it cannot hold one that is also in the queue.
+  if (!renewed || wiped() || hasUnconfirmedCash()) return false;
+
+  const parts =
+    held && changes.parts.length === 0
+      ? held.parts
+      : unionBy(changes.parts, held?.parts ?? [], 'index').sort((a, b) => a.index - b.index);
+  const copy = { ...changes, ownerId, fetchedAt, parts };
+  store.dispatch(received(copy));
+  const saved = await storeCopy(copy).then(
+    () => true,
+    () => false,
+  );
+  if (!wiped()) store.dispatch(written(saved));
+  return true;
+}

@@ -1,0 +1,152 @@
+import noop from 'lodash/noop';
+import {
+  hasRole,
+  MANAGERS,
+  type Payment,
+  paymentRoutes,
+  paymentSchema,
+  type RecordPaymentBody,
+} from '@lending/core';
+import type { Failure, Outcome } from '@/services/failure';
+import { callOf, UNREACHABLE } from '@/services/http';
+import { cacheStorage } from '@/services/storage';
+import { removeStoredCopy } from '@/services/storedCopy';
+import { type QueuedCash, readStoredQueue, removeQueued, storeQueued } from '@/services/storedQueue';
+import { perform } from '../calls';
+import { networkSlice } from '../networkSlice';
+import { store } from '../store';
+import { isOwnCash, isWaiting } from './selectors';
+import { copySlice, queueSlice, sentSlice } from './slices';
+
+const queue = queueSlice.actions;
+
+export async function loadQueue(): Promise<void> {
+  const stored = await readStoredQueue().catch(() => null);
+  const { session, queue: known } = store.getState();
+  store.dispatch(
+    queue.loaded({ ...(stored ?? { items: known.items, unreadable: 1 }), ownerId: session.me?.id }),
+  );
+}
+
+/** What can be fetched again gives way to cash: first the saved lists, then the copy. */
+const WAYS_TO_MAKE_ROOM = [
+  () => cacheStorage.removeItem('persist:reads'),
+  () => removeStoredCopy().then(() => void store.dispatch(copySlice.actions.written(false))),
+];
+
+/** The payment shows as "Not synced" only if this returns true. */
+export async function enqueue(cash: Omit<QueuedCash, 'version' | 'position' | 'refusal'>): Promise<boolean> {
+  const position = (store.getState().queue.items.at(-1)?.position ?? 0) + 1;
+  const item: QueuedCash = { version: 1, position, refusal: null, ...cash };
+  let stored = await storeQueued(item);
+  for (const makeRoom of WAYS_TO_MAKE_ROOM) {
+    if (stored) break;
+    await makeRoom().catch(noop);
+    stored = await storeQueued(item);
+  }
+  if (stored) store.dispatch(queue.stored(item));
+  return stored;
+}
+
+/** The server has not said no to the payment itself, so it must be sent again. */
+export function isWorthRetrying(failure: Failure): boolean {
+  return failure.kind !== 'refusal' || failure.status >= 500 || [401, 429].includes(failure.status);
+}
+
+const receiptSchema = paymentSchema.pick({ id: true, accountId: true, amount: true, receiptNo: true });
+
+/** Succeeds only on the server's own record of this payment, whatever else may answer 200. */
+export async function postPayment(accountId: string, body: RecordPaymentBody): Promise<Outcome<Payment>> {
+  const outcome = await perform(store, callOf(paymentRoutes.record, { params: { id: accountId }, body }));
+  if (!outcome.ok) return outcome;
+  const receipt = receiptSchema.safeParse(outcome.reply).data;
+  if (receipt?.id !== body.id || receipt.accountId !== accountId || receipt.amount !== body.amount) {
+    return { ok: false, failure: UNREACHABLE };
+  }
+  const payment = outcome.reply as Payment;
+  // If the removal fails, the payment is sent once more after a restart, which changes nothing.
+  await removeQueued(body.id).catch(noop);
+  const signedIn = store.getState().session.me !== null;
+  store.dispatch(
+    signedIn ? sentSlice.actions.confirmed({ payment, sentAt: Date.now() }) : queue.resolved(body.id),
+  );
+  return { ok: true, reply: payment };
+}
+
+/** Returns the failure that pauses the queue, if there is one. */
+async function sendItem(item: QueuedCash): Promise<Failure | null> {
+  const { id, accountId, amount, paidOn, takenBy, fees } = item;
+  const feeCheckIds = fees.map((fee) => fee.id);
+  const outcome = await postPayment(accountId, {
+    id,
+    channel: 'cash',
+    amount,
+    paidOn,
+    feeCheckIds,
+    takenBy,
+    recordedOffline: true,
+  });
+  if (outcome.ok) return null;
+  const { failure } = outcome;
+  if (failure.kind !== 'refusal' || isWorthRetrying(failure)) return failure;
+
+  const kept = failure.code === 'refused_cash';
+  if (kept && failure.resolved === true) {
+    await removeQueued(id).catch(noop);
+    store.dispatch(queue.resolved(id));
+  } else if (item.refusal?.message !== failure.message) {
+    const refused = { ...item, refusal: { message: failure.message, kept } };
+    await storeQueued(refused);
+    store.dispatch(queue.stored(refused));
+  }
+  return null;
+}
+
+/** Waiting cash in the order taken, and then refused cash, to learn whether a manager has dealt with it. */
+function nextToSend(tried: Set<string>, handInIds: readonly string[]): QueuedCash | undefined {
+  const {
+    session,
+    queue: { items },
+  } = store.getState();
+  const { me } = session;
+  if (!me || session.status !== 'signedIn') return undefined;
+  const handingIn = (item: QueuedCash): boolean =>
+    hasRole(me.role, MANAGERS) &&
+    item.orgId === me.organization.id &&
+    (handInIds.includes(item.id) ||
+      (item.refusal?.kept === true && item.serverAddress === session.serverAddress));
+  const due = items.filter((item) => !tried.has(item.id) && (isOwnCash(item, session) || handingIn(item)));
+  return due.find(isWaiting) ?? due[0];
+}
+
+async function sendInOrder(handInIds: readonly string[]): Promise<Failure | null> {
+  const tried = new Set<string>();
+  const before = store.getState().queue.items;
+  let pause: Failure | null = null;
+  let item = nextToSend(tried, handInIds);
+  if (!item) return null;
+  store.dispatch(queue.sendingStarted());
+  try {
+    while (item && !pause) {
+      tried.add(item.id);
+      pause = await sendItem(item);
+      item = nextToSend(tried, handInIds);
+    }
+  } finally {
+    store.dispatch(queue.sendingEnded(pause?.message ?? null));
+  }
+  if (store.getState().queue.items !== before) store.dispatch(networkSlice.actions.readsOutdated());
+  return pause;
+}
+
+let lastRun: Promise<unknown> = Promise.resolve();
+
+/**
+ * Sends the signed-in person's cash, and for a manager also the payments named in `handInIds`.
+ * Runs never overlap. Returns the failure that paused the queue, if any.
+ */
+export function sendQueue(handInIds: readonly string[] = []): Promise<Failure | null> {
+  const run = lastRun.then(() => sendInOrder(handInIds));
+  lastRun = run.catch(noop);
+  return run;
+}

@@ -1,0 +1,94 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import sortBy from 'lodash/sortBy';
+import type { Payment } from '@lending/core';
+import type { Copy } from '@/services/storedCopy';
+import type { QueuedCash, StoredQueue } from '@/services/storedQueue';
+import { cacheWiped } from '../sessionSlice';
+
+export interface SentPayment {
+  payment: Payment;
+  /** When the server confirmed it, by this device's clock. */
+  sentAt: number;
+}
+
+const SENT_PAYMENTS_KEPT = 400;
+
+/** Payments from this phone that the server has confirmed. They bring older saved figures up to date. */
+export const sentSlice = createSlice({
+  name: 'sent',
+  initialState: { payments: [] as SentPayment[] },
+  reducers: {
+    confirmed(state, { payload }: PayloadAction<SentPayment>) {
+      const others = state.payments.filter(({ payment }) => payment.id !== payload.payment.id);
+      state.payments = [payload, ...others].slice(0, SENT_PAYMENTS_KEPT);
+    },
+  },
+  extraReducers: (builder) => builder.addCase(cacheWiped, (state) => void (state.payments = [])),
+});
+
+interface QueueState extends StoredQueue {
+  sending: boolean;
+  /** Why the last attempt stopped short. */
+  pause: string | null;
+}
+
+const inOrder = (items: QueuedCash[]): QueuedCash[] => sortBy(items, 'position', 'takenAt');
+const without = (items: QueuedCash[], id: string): QueuedCash[] => items.filter((item) => item.id !== id);
+
+/** Mirrors the stored queue: everyone's cash on this device. Signing out leaves it alone. */
+export const queueSlice = createSlice({
+  name: 'queue',
+  initialState: { items: [], unreadable: 0, sending: false, pause: null } as QueueState,
+  reducers: {
+    /** A payment that another tab has sent stays until this tab has the server's word for it too. */
+    loaded(state, { payload }: PayloadAction<StoredQueue & { ownerId: string | undefined }>) {
+      const storedIds = new Set(payload.items.map(({ id }) => id));
+      const sentElsewhere = state.items.filter(
+        ({ id, takenBy }) => takenBy === payload.ownerId && !storedIds.has(id),
+      );
+      state.items = inOrder([...payload.items, ...sentElsewhere]);
+      state.unreadable = payload.unreadable;
+    },
+    stored(state, { payload }: PayloadAction<QueuedCash>) {
+      state.items = inOrder([...without(state.items, payload.id), payload]);
+    },
+    resolved(state, { payload: id }: PayloadAction<string>) {
+      state.items = without(state.items, id);
+    },
+    sendingStarted(state) {
+      state.sending = true;
+    },
+    sendingEnded(state, { payload: pause }: PayloadAction<string | null>) {
+      state.sending = false;
+      state.pause = pause;
+    },
+  },
+  // One action both adds the stored payment and removes the queued one, so a screen never has both or neither.
+  extraReducers: (builder) =>
+    builder.addCase(sentSlice.actions.confirmed, (state, { payload }) => {
+      state.items = without(state.items, payload.payment.id);
+    }),
+});
+
+interface CopyState {
+  copy: Copy | null;
+  /** False where the device had no room, so the copy lasts only until the app closes. */
+  saved: boolean;
+  /** Goes up at each wipe, so that a download that began before it is dropped. */
+  wipes: number;
+}
+
+export const copySlice = createSlice({
+  name: 'offlineCopy',
+  initialState: { copy: null, saved: true, wipes: 0 } as CopyState,
+  reducers: {
+    received(state, { payload }: PayloadAction<Copy>) {
+      state.copy = payload;
+    },
+    written(state, { payload: saved }: PayloadAction<boolean>) {
+      state.saved = saved;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(cacheWiped, ({ wipes }) => ({ copy: null, saved: true, wipes: wipes + 1 })),
+});

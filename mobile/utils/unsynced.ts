@@ -1,0 +1,120 @@
+import {
+  type Account,
+  type AccountSummary,
+  type Day,
+  type PaidInstalment,
+  rebuildInstalments,
+  standingOf,
+  sum,
+} from '@lending/core';
+import type { QueuedCash } from '@/services/storedQueue';
+import { isWaiting } from '@/store/offline/selectors';
+import type { SentPayment } from '@/store/offline/slices';
+
+/** What this phone knows about payments that an account's saved figures may not. */
+export interface PhonePayments {
+  queued: QueuedCash[];
+  sent: SentPayment[];
+  today: Day;
+}
+
+/** The balance and standing are those that the waiting cash will leave. Refused cash is listed but not counted. */
+export type ListedAccount = AccountSummary & { queued?: QueuedCash[] };
+
+export interface ShownAccount extends Account {
+  queued: QueuedCash[];
+  /** The balance before the waiting cash. */
+  storedBalance: number;
+  /** Built from the compact copy, which lacks payments and history. */
+  partial: boolean;
+}
+
+function atBalance<T extends AccountSummary>(
+  account: T,
+  balance: number,
+  today: Day,
+): T & { instalments: PaidInstalment[] } {
+  const instalments = rebuildInstalments({ ...account, balance });
+  return { ...account, balance, instalments, ...standingOf(instalments, today) };
+}
+
+const sentTo = ({ id }: AccountSummary, { sent }: PhonePayments): SentPayment[] =>
+  sent.filter(({ payment }) => payment.accountId === id);
+const queuedFor = ({ id }: AccountSummary, { queued }: PhonePayments): QueuedCash[] =>
+  queued.filter(({ accountId }) => accountId === id);
+
+/** Taking the lowest balance, and not subtracting, gives the same figure whether or not a payment is already in it. */
+function afterSent(balance: number, sent: SentPayment[]): number {
+  return Math.min(
+    balance,
+    ...sent.map(({ payment }) => (payment.reversedAt ? balance : (payment.balanceAfter ?? balance))),
+  );
+}
+
+function afterWaiting(balance: number, queued: QueuedCash[]): number {
+  return Math.max(0, balance - sum(queued.filter(isWaiting).map(({ amount }) => amount)));
+}
+
+/**
+ * A row of a list. The copy never holds a payment that is still waiting. A row from the server may,
+ * where a reply was lost, so there the balance worked out when the cash was taken is used.
+ */
+export function listedAccount(
+  account: AccountSummary,
+  { from, fetchedAt }: { from: 'copy' | 'server'; fetchedAt: number },
+  phone: PhonePayments,
+): ListedAccount {
+  const queued = queuedFor(account, phone);
+  const stored = afterSent(
+    account.balance,
+    sentTo(account, phone).filter(({ sentAt }) => sentAt >= fetchedAt),
+  );
+  const balance =
+    from === 'copy'
+      ? afterWaiting(stored, queued)
+      : Math.min(stored, ...queued.filter(isWaiting).map(({ balanceAfter }) => balanceAfter));
+  if (balance === account.balance && queued.length === 0) return account;
+  return { ...atBalance(account, balance, phone.today), queued };
+}
+
+/** The server's full record lists its payments, so exactly those that it lacks are added. */
+export function shownFromServer(account: Account, phone: PhonePayments): ShownAccount {
+  const isNew = (id: string): boolean => !account.payments.some((payment) => payment.id === id);
+  const sent = sentTo(account, phone).filter(({ payment }) => isNew(payment.id));
+  const queued = queuedFor(account, phone).filter(({ id }) => isNew(id));
+  const storedBalance = afterSent(account.balance, sent);
+  return {
+    // Worked out afresh, because a saved record may be from an earlier day.
+    ...atBalance(account, afterWaiting(storedBalance, queued), phone.today),
+    payments: [...sent.map(({ payment }) => payment), ...account.payments],
+    queued,
+    storedBalance,
+    partial: false,
+  };
+}
+
+/** The copy's figures, with what an older full record adds to them. */
+export function shownFromCopy(
+  copied: AccountSummary,
+  { fetchedAt, older }: { fetchedAt: number; older: Account | undefined },
+  phone: PhonePayments,
+): ShownAccount {
+  const sent = sentTo(copied, phone);
+  const queued = queuedFor(copied, phone);
+  const storedBalance = afterSent(
+    copied.balance,
+    sent.filter(({ sentAt }) => sentAt >= fetchedAt),
+  );
+  return {
+    ...atBalance(copied, afterWaiting(storedBalance, queued), phone.today),
+    clientId: older?.clientId ?? '',
+    applicationId: older?.applicationId ?? '',
+    itemDescription: older?.itemDescription ?? null,
+    payments: older ? shownFromServer(older, phone).payments : sent.map(({ payment }) => payment),
+    unpaidFees: older?.unpaidFees ?? [],
+    history: older?.history ?? [],
+    queued,
+    storedBalance,
+    partial: true,
+  };
+}
