@@ -17,8 +17,6 @@ import { buildSchedule, type LoanTerms, totalDueOf } from './schedule';
 import { readSearch, type SearchWord } from './search';
 import { foldText } from './text';
 
-export const NATIONAL_ID_END_LENGTH = 4;
-
 /** The order of the values in a `PackedAccount`. */
 const FIELDS = [
   'number',

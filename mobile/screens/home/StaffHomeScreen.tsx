@@ -4,6 +4,7 @@ import { formatDay, homeRoutes, MANAGERS, type StaffHome } from '@lending/core';
 import { Card, Chart, DividedRows, EmptyState, Loaded, Page } from '@/components/base';
 import { CollectionRow } from '@/components/collections/CollectionRow';
 import { BranchFilter } from '@/components/form';
+import { QueueNotice } from '@/components/offline/QueueNotice';
 import { useGo } from '@/hooks/useGo';
 import { useRead } from '@/hooks/useRead';
 import { useHasRole, useMe } from '@/hooks/useSession';
@@ -17,6 +18,7 @@ export function StaffHomeScreen(): ReactElement {
   const home = useRead(homeRoutes.get, { query: { branchId } });
   return (
     <Page title="Home" subtitle={organization.name} reads={[home]}>
+      <QueueNotice />
       {manager && <BranchFilter value={branchId} onChange={setBranchId} />}
       <Loaded read={home}>
         {(data) =>

@@ -12,9 +12,10 @@ import { type Call, callOf } from '@/services/http';
 import { type Copy, readStoredCopy, storeCopy } from '@/services/storedCopy';
 import { perform } from '../calls';
 import { reads } from '../reads';
+import type { CachedRead } from '../savedReads';
 import { store } from '../store';
 import { accountsIn } from './selectors';
-import { copySlice } from './slices';
+import { copySlice, sentSlice } from './slices';
 import { hasUnconfirmedCash } from './takePayment';
 
 const { received, written } = copySlice.actions;
@@ -58,7 +59,9 @@ function accountsThatLeft(held: CopyPart[], changed: CopyPart[]): CopiedAccount[
 async function renewReadsOf(accounts: CopiedAccount[]): Promise<boolean> {
   if (accounts.length === 0) return true;
   const traces = accounts.flatMap(({ id, clientName }) => [id, JSON.stringify(clientName)]);
-  for (const read of Object.values(store.getState().reads.queries)) {
+  for (const read of Object.values<(CachedRead & { endpointName?: string }) | undefined>(
+    store.getState().reads.queries,
+  )) {
     const text = JSON.stringify(read?.data ?? null);
     if (!read || !traces.some((trace) => text.includes(trace))) continue;
     const call = read.originalArgs as Call;
@@ -79,7 +82,8 @@ export async function refreshCopy(ownerId: string): Promise<boolean> {
   const fetchedAt = Date.now();
   const changes = await fetchChanges(held);
   if (!changes || wiped()) return false;
-  const renewed = await renewReadsOf(accountsThatLeft(held?.parts ?? [], changes.parts));
+  const left = accountsThatLeft(held?.parts ?? [], changes.parts);
+  const renewed = await renewReadsOf(left);
   // The copy does not list payments, so it is taken only when it cannot hold one that is also in the queue.
   if (!renewed || wiped() || hasUnconfirmedCash()) return false;
 
@@ -89,6 +93,7 @@ export async function refreshCopy(ownerId: string): Promise<boolean> {
       : unionBy(changes.parts, held?.parts ?? [], 'index').sort((a, b) => a.index - b.index);
   const copy = { ...changes, ownerId, fetchedAt, parts };
   store.dispatch(received(copy));
+  if (left.length > 0) store.dispatch(sentSlice.actions.accountsLeft(left.map(({ id }) => id)));
   const saved = await storeCopy(copy).then(
     () => true,
     () => false,

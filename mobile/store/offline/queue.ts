@@ -80,6 +80,7 @@ async function sendItem(item: QueuedCash): Promise<Failure | null> {
   const outcome = await postPayment(accountId, {
     id,
     channel: 'cash',
+    reference: undefined,
     amount,
     paidOn,
     feeCheckIds,

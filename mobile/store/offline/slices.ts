@@ -22,6 +22,9 @@ export const sentSlice = createSlice({
       const others = state.payments.filter(({ payment }) => payment.id !== payload.payment.id);
       state.payments = [payload, ...others].slice(0, SENT_PAYMENTS_KEPT);
     },
+    accountsLeft(state, { payload: ids }: PayloadAction<string[]>) {
+      state.payments = state.payments.filter(({ payment }) => !ids.includes(payment.accountId));
+    },
   },
   extraReducers: (builder) => builder.addCase(cacheWiped, (state) => void (state.payments = [])),
 });

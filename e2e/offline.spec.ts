@@ -1,0 +1,216 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { expect, type Lender, snap, test } from './support';
+import { lendTo } from './support/accounts';
+
+// The phone is in another zone, where it is still the day before.
+test.use({ lenderOptions: { now: '2027-01-15T05:00:00Z' }, timezoneId: 'America/Los_Angeles' });
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const text = (page: Page, words: string | RegExp) =>
+  page.getByText(words, { exact: true }).filter({ visible: true }).first();
+const cache = (page: Page) => page.evaluate(() => JSON.stringify({ ...sessionStorage }));
+const queued = (page: Page) =>
+  page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('queue:')).length);
+const copyArrives = (page: Page) =>
+  expect.poll(() => page.evaluate(() => sessionStorage.getItem('copy'))).not.toBeNull();
+const stored = async (lender: Lender, id: string) => (await lender.as('manager')).get(`/accounts/${id}`);
+
+/** Cuts off the API only, because a browser cannot load the app itself without a network. */
+async function cutApi(page: Page) {
+  const isApi = (url: URL) => !url.pathname.startsWith('/app/');
+  await page.context().route(isApi, (route) => route.abort());
+  return () => page.context().unroute(isApi);
+}
+
+async function takeCash(page: Page, amount: number) {
+  await page.getByRole('textbox', { name: 'Amount' }).fill(String(amount));
+  await button(page, /^Save payment/).click();
+  await expect(text(page, 'Provisional code')).toBeVisible();
+}
+
+test('Acceptance 12: Offline cash payment, on an account never opened before', async ({
+  page,
+  context,
+  lender,
+  signInAs,
+}) => {
+  const { id, clientPhone } = await lendTo(lender, 'Sarah Namubiru');
+  await lendTo(lender, 'Joan Akello');
+  await signInAs(page, 'officer');
+  await copyArrives(page);
+  await context.setOffline(true);
+
+  await page.getByRole('tab', { name: 'Accounts' }).click();
+  await expect(text(page, 'Joan Akello')).toBeVisible();
+  await expect(text(page, 'Offline')).toBeVisible();
+  await page.getByRole('searchbox').fill('namu');
+  await expect(text(page, 'Joan Akello')).toBeHidden();
+  await button(page, 'Record payment for Sarah Namubiru').click();
+  await takeCash(page, 300_000);
+  await expect(text(page, 'Not synced')).toBeVisible();
+  const code = await text(page, /^T-/).innerText();
+  await snap(page, 'offline-receipt');
+  await button(page, 'Done').click();
+  await expect(text(page, /Balance 900,000/)).toBeVisible();
+  await snap(page, 'offline-accounts');
+  await text(page, 'Sarah Namubiru').click();
+  await expect(text(page, 'Balance once sent')).toBeVisible();
+  await snap(page, 'offline-account');
+
+  await button(page, 'Record payment').click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('900001');
+  await button(page, /^Save payment/).click();
+  await expect(text(page, 'This is more than the balance of UGX 900,000')).toBeVisible();
+  await takeCash(page, 50_000);
+  await button(page, 'Done').click();
+
+  await context.setOffline(false);
+  await expect(text(page, 'Not synced')).toBeHidden();
+  await expect(text(page, '+300,000')).toBeVisible();
+  await expect(text(page, 'UGX 850,000')).toBeVisible();
+  expect((await stored(lender, id)).payments).toMatchObject([
+    { amount: 50_000, balanceAfter: 850_000 },
+    { amount: 300_000, paidOn: '2027-01-15', recordedOffline: true },
+  ]);
+  await expect.poll(async () => JSON.stringify(await lender.standIn.messages(clientPhone))).toContain(code);
+});
+
+test('Offline cash outlasts a lost reply, a full cache, a restart and an ended session', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  const { id } = await lendTo(lender, 'Sarah Namubiru');
+  await signInAs(page, 'officer', `accounts/${id}/record-payment`);
+  await copyArrives(page);
+
+  let reconnect = async () => {};
+  await page.route(
+    '**/payments',
+    async (route) => {
+      await route.fetch();
+      reconnect = await cutApi(page);
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await takeCash(page, 100_000);
+  expect((await stored(lender, id)).balance).toBe(1_100_000);
+
+  await page.goto(`accounts/${id}/record-payment`);
+  await page.evaluate(() => {
+    for (let size = 2 ** 22; size >= 1; size /= 2) {
+      try {
+        sessionStorage.setItem(`filler ${size}`, 'x'.repeat(size));
+      } catch {
+        // That size no longer fits.
+      }
+    }
+  });
+  await takeCash(page, 200_000);
+  await page.goto('./');
+  await expect(text(page, '2 payments (UGX 300,000) waiting to be sent.')).toBeVisible();
+  await snap(page, 'offline-home');
+  await button(page, 'See all').click();
+  await expect(text(page, 'Ready for offline')).toBeVisible();
+  await snap(page, 'offline-queue');
+
+  await (await lender.as('officer')).post('/auth/sign-out');
+  await reconnect();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect.poll(() => cache(page)).not.toContain('Namubiru');
+  expect(await queued(page)).toBe(2);
+
+  await signInAs(page, 'officer', 'queue');
+  await expect.poll(() => queued(page)).toBe(0);
+  await expect(text(page, 'Everything is sent')).toBeVisible();
+  await snap(page, 'offline-queue-empty');
+  expect(await stored(lender, id)).toMatchObject({
+    balance: 900_000,
+    payments: [{ amount: 200_000 }, { amount: 100_000 }],
+  });
+});
+
+test('A refused payment does not hold up the queue, with two tabs open', async ({
+  page,
+  context,
+  lender,
+  signInAs,
+}) => {
+  const [first, second] = [await lendTo(lender, 'Sarah Namubiru'), await lendTo(lender, 'Joan Akello')];
+  const otherTab = await context.newPage();
+  await signInAs(page, 'officer', `accounts/${first.id}/record-payment`);
+  await signInAs(otherTab, 'officer', `accounts/${second.id}/record-payment`);
+  await Promise.all([copyArrives(page), copyArrives(otherTab)]);
+  const reconnect = await cutApi(page);
+  await takeCash(page, 300_000);
+  await takeCash(otherTab, 40_000);
+  const manager = await lender.as('manager');
+  await manager.post(`/accounts/${first.id}/payments`, {
+    id: randomUUID(),
+    channel: 'cash',
+    amount: 1_100_000,
+  });
+
+  await page.goto('queue');
+  await expect(text(page, 'Joan Akello')).toBeVisible();
+  await reconnect();
+  await expect(text(page, 'Needs attention')).toBeVisible();
+  await expect(text(page, 'Joan Akello')).toBeHidden();
+  await expect(text(otherTab, 'Receipt number')).toBeVisible();
+  await snap(page, 'offline-queue-refused');
+  expect((await stored(lender, second.id)).payments).toMatchObject([{ amount: 40_000 }]);
+
+  const { items } = await manager.get('/refused-cash');
+  expect(items).toMatchObject([{ amount: 300_000 }]);
+  await manager.post(`/refused-cash/${items[0].id}/apply`);
+  await button(page, 'Check again').click();
+  await expect(text(page, 'Everything is sent')).toBeVisible();
+});
+
+test("A moved client leaves the old officer's phone, and a manager hands in the queue", async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  const [moved, staying] = [await lendTo(lender, 'Sarah Namubiru'), await lendTo(lender, 'Joan Akello')];
+  await signInAs(page, 'officer', `accounts/${moved.id}`);
+  await copyArrives(page);
+  await expect.poll(() => cache(page)).toContain(moved.clientId);
+  const otherOfficer = await lender.as('otherOfficer');
+  const [branchId] = (await otherOfficer.get('/me')).branchIds;
+  await (await lender.as('manager')).patch(`/clients/${moved.clientId}`, { branchId });
+  await page.goto('queue');
+  await expect.poll(() => cache(page)).not.toContain('Namubiru');
+  expect((await otherOfficer.get(`/accounts/${moved.id}`)).clientName).toBe('Sarah Namubiru');
+
+  const reconnect = await cutApi(page);
+  await page.goto('accounts');
+  await button(page, 'Record payment for Joan Akello').waitFor();
+  await expect(text(page, 'Sarah Namubiru')).toBeHidden();
+  await button(page, 'Record payment for Joan Akello').click();
+  await takeCash(page, 300_000);
+  await button(page, 'Done').click();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await button(page, 'Sign out').click();
+  await expect(text(page, /You have 1 cash payment not synced/)).toBeVisible();
+  await button(page, 'Yes, sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await reconnect();
+
+  await signInAs(page, 'otherOfficer', 'queue');
+  await expect(text(page, /or a manager, must sign in here/)).toBeVisible();
+  await expect(text(page, 'Joan Akello')).toBeHidden();
+  await signInAs(page, 'manager', 'queue');
+  await copyArrives(page);
+  expect((await stored(lender, staying.id)).payments).toEqual([]);
+  await snap(page, 'offline-hand-in');
+  await button(page, 'Hand in 1 payment').click();
+  await button(page, 'Yes, hand in').click();
+  await expect(text(page, 'Everything is sent')).toBeVisible();
+  const idOf = async (who: 'officer' | 'manager') => (await (await lender.as(who)).get('/me')).id;
+  expect((await stored(lender, staying.id)).payments).toMatchObject([
+    { amount: 300_000, recordedBy: await idOf('officer'), handedInBy: await idOf('manager') },
+  ]);
+});
