@@ -25,6 +25,10 @@ export interface TestLender extends Team {
   location: StoreLocation;
   nobody: Api;
   withToken(token: string): Api;
+  /** A token that any server on this database accepts. */
+  tokenFor(owner: 'staffId' | 'clientId', id: string): Promise<string>;
+  /** A session of its own for a staff member or a client. */
+  signIn(owner: 'staffId' | 'clientId', id: string): Api;
   /** Gives the client a login with the demo's password, and signs them in. */
   customer(clientId: string): Api;
   /** A second organization on the same server. */
@@ -126,6 +130,8 @@ export async function openLender({
         () => demo,
         async () => token,
       ),
+    tokenFor: openSessionFor,
+    signIn: signedIn,
     customer: (clientId) => signedIn('clientId', clientId),
     async addOrganization() {
       const lender = await createDemoLender(demo.context, {

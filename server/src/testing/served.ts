@@ -9,9 +9,12 @@ import { scratchDatabase } from './database';
 import { startLender, type TestLender } from './lender';
 
 /** A lender on the given PostgreSQL server, or on SQLite, whatever the run's default is. */
-export function startLenderOn(serverUrl: string | 'sqlite'): Promise<TestLender> {
+export function startLenderOn(
+  serverUrl: string | 'sqlite',
+  options?: Parameters<typeof startLender>[0],
+): Promise<TestLender> {
   vi.stubEnv('TEST_DATABASE_URL', serverUrl === 'sqlite' ? undefined : serverUrl);
-  return startLender().finally(() => vi.unstubAllEnvs());
+  return startLender(options).finally(() => vi.unstubAllEnvs());
 }
 
 /** An empty place for a database, removed when the current test ends. */

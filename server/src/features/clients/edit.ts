@@ -78,9 +78,9 @@ export function editClient(
     const { tx } = change;
     const client = await lockClient(tx, caller.scope, id);
     const newPhone = phone === client.phone ? undefined : phone;
+    if (newPhone) requireRecentPassword(context, caller);
     if (newPhone && (await isPhoneProtected(tx, id))) {
       requireManager(caller, 'phone', "Only a manager can change this client's phone number");
-      requireRecentPassword(context, caller);
       await changeClientPhone(change, client, newPhone);
       await editDetails(change, caller, client, { ...details, nationalId });
     } else {

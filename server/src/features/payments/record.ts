@@ -18,6 +18,7 @@ import { unpaidFees } from '../checks/fees';
 import { lockAccount, type LockedAccount } from '../ledger/balance';
 import { receivePayment } from '../ledger/payments';
 import { keepRefusedCash, repeatRefusal } from '../refused-cash/keep';
+import { wasOnceInReach } from '../refused-cash/reach';
 import { findIdUse, idReused } from './id-use';
 import { presentPayment, selectPayments } from './queries';
 import { checkReference } from './references';
@@ -99,6 +100,9 @@ async function record(
   // Cash already taken must be kept even if the client or the officer has since changed branch.
   const scope = recordedOffline ? wholeOrganization(organization.id) : caller.scope;
   const account = await lockAccount(tx, scope, accountId);
+  if (!worksAt(caller, account) && !(await wasOnceInReach(tx, caller, account))) {
+    throw new Refusal('not_found', 'Account not found');
+  }
 
   const use = await findIdUse(tx, id);
   if (use === 'payments') return repeatPayment(tx, caller, account, body);

@@ -144,3 +144,12 @@ test("a manager hands in a departed officer's queue, and each payment names both
     { staffId: lender.staffIds.officer },
   ]);
 });
+
+test('cash is kept from an officer who has since changed branch, but not for an account that was never theirs', async () => {
+  const { lend, manager, officer, secondOfficer, staffIds, branches } = await startLender();
+  const path = `/accounts/${(await lend()).id}/payments`;
+  expect((await secondOfficer.try.post(path, offline(500))).status).toBe(404);
+  await manager.patch(`/staff/${staffIds.officer}`, { branchIds: [branches[1].id] });
+  expect((await officer.try.post(path, offline(700))).body.code).toBe('refused_cash');
+  expect((await manager.get('/refused-cash')).items).toMatchObject([{ amount: 700 }]);
+});

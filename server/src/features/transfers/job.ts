@@ -61,7 +61,7 @@ export const transferJob: Job = {
     // While a slow gateway answers, the other organizations go on being served.
     while (!finished) {
       await waitAtMost(EVERY_MS, all);
-      if (!finished) await startBatches(context, running);
+      if (!finished) void (await startBatches(context, running));
     }
     await Promise.all(running.values());
     return first.length > 0;

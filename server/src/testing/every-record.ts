@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import type { Json } from './api';
+import type { TestLender } from './lender';
+
+const ONE_PIXEL_PNG =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
+export function uploadOf(content: Buffer | string = Buffer.from(ONE_PIXEL_PNG, 'base64')): FormData {
+  const form = new FormData();
+  form.set('file', new Blob([typeof content === 'string' ? content : new Uint8Array(content)]), 'file');
+  return form;
+}
+
+export const TERMS = { product: 'cash_loan', principal: 1_000_000, termMonths: 4, monthlyRatePct: 5 };
+
+/** One client in the first branch who has one of every kind of record. */
+export async function makeEveryRecord(lender: TestLender): Promise<Json> {
+  const { admin, manager, officer, demo } = lender;
+  const client = await lender.addClient({ fullName: 'Private Person', nationalId: 'PRIVATE123' });
+  const clientId = client.id;
+  const customer = lender.customer(clientId);
+  const prompt = async (accountId: string): Promise<Json> => {
+    const { quoteId, total } = await customer.post('/checkout/quote', { accountId });
+    return customer.post('/checkout/confirm', { id: randomUUID(), quoteId, total });
+  };
+  const answer = (): Promise<unknown> =>
+    demo.standIn.answerPrompt(demo.standIn.prompts().at(-1)!.id, 'approve');
+  const apply = (more = {}): Promise<Json> => officer.post('/applications', { ...TERMS, clientId, ...more });
+
+  const paidOff = await lender.lend({ clientId });
+  await prompt(paidOff.id);
+  await lender.pay(paidOff.id, paidOff.balance);
+  await answer();
+  const refused = { id: randomUUID(), channel: 'cash', amount: 100, recordedOffline: true };
+  await officer.try.post(`/accounts/${paidOff.id}/payments`, refused);
+
+  const [account, otherAccount] = [await lender.lend({ clientId }), await lender.lend({ clientId })];
+  const byBank = { channel: 'bank', reference: 'PRIVATE-REF' };
+  const payment = await lender.pay(account.id, 1000, byBank);
+  const repeated = await lender.pay(otherAccount.id, 1000, byBank);
+  await demo.standIn.script({ nextWrongAmount: 5000 });
+  const stuck = await prompt(account.id);
+  await answer();
+
+  const approved = await lender.approve({ clientId });
+  const channel = 'mobile_money';
+  const { net } = await manager.post(`/applications/${approved.id}/payout-quote`, { channel });
+  const offer = { id: randomUUID(), channel, net, confirmBy: 'customer' };
+  const collateral = await officer.post('/collateral', {
+    clientId,
+    type: 'other',
+    description: 'Private item',
+    estimatedValue: 1,
+  });
+  await officer.request({ method: 'POST', url: `/collateral/${collateral.id}/photo`, payload: uploadOf() });
+
+  const records = {
+    client,
+    account,
+    payment,
+    repeated,
+    stuck,
+    refused,
+    approved,
+    collateral,
+    payout: await manager.post(`/applications/${approved.id}/disburse`, offer),
+    submitted: await apply(),
+    held: (await manager.get('/held-money')).items[0],
+    check: await officer.post(`/clients/${clientId}/checks`, { id: randomUUID(), kind: 'credit' }),
+    request: await officer.post(`/accounts/${otherAccount.id}/payment-requests`, { id: randomUUID() }),
+    quote: await customer.post('/checkout/quote', { accountId: account.id }),
+    sms: (await officer.get(`/clients/${clientId}/sms`)).items[0],
+    colleague: await admin.post('/staff', {
+      name: 'Private Colleague',
+      phone: '0701999888',
+      role: 'officer',
+      branchIds: [client.branchId],
+    }),
+  };
+  return { ...records, branchId: client.branchId, newDraft: () => apply({ draft: true }) };
+}
