@@ -7,6 +7,7 @@ import {
 } from './account-filters';
 import { allocate, type PaidInstalment } from './allocation';
 import type { AccountSummary, AccountTotals } from './api/accounts';
+import { NATIONAL_ID_END_LENGTH } from './api/auth';
 import type { PackedAccount } from './api/offline-copy';
 import { standingOf } from './arrears';
 import { addDays, type Day } from './calendar';
@@ -81,26 +82,30 @@ export function summarizeCopied(account: CopiedAccount, today: Day): AccountSumm
   };
 }
 
-function matchesWord(account: CopiedAccount, { spellings, nameOnly }: SearchWord): boolean {
-  const idEnd = account.nationalIdEnd.toLowerCase();
-  return spellings.some(
-    (text) =>
-      account.searchName.includes(text) ||
-      (/^\+?\d+$/.test(text) && account.clientPhone.includes(text)) ||
-      // A national ID typed whole can only be recognized by its end.
-      (!nameOnly && (idEnd.includes(text) || (/^[^+]*\d/.test(text) && text.endsWith(idEnd)))),
-  );
+function matcherOf({ spellings, nameOnly }: SearchWord): (account: CopiedAccount) => boolean {
+  const inPhone = spellings.filter((text) => /^\+?\d+$/.test(text));
+  // A national ID typed whole can only be recognized by its end.
+  const idEnds = spellings
+    .filter((text) => !nameOnly && (text.length <= NATIONAL_ID_END_LENGTH || /^[^+]*\d/.test(text)))
+    .map((text) => text.slice(-NATIONAL_ID_END_LENGTH).toUpperCase());
+  return ({ searchName, clientPhone, nationalIdEnd }) =>
+    spellings.some((text) => searchName.includes(text)) ||
+    inPhone.some((text) => clientPhone.includes(text)) ||
+    idEnds.some((text) => nationalIdEnd.includes(text));
 }
 
 function searchFor(search: string, country: string): (account: CopiedAccount) => boolean {
-  const words = readSearch(search, country);
+  const words = readSearch(search, country).map(matcherOf);
   const number = parseAccountNo(search) ?? parseAccountNo(`A${search}`);
   const loanNos: (string | null)[] = [search, search.toUpperCase()];
   return (account) =>
-    words.every((word) => matchesWord(account, word)) ||
+    words.every((matches) => matches(account)) ||
     account.number === number ||
     loanNos.includes(account.loanNo);
 }
+
+/** Each row costs a schedule, so a page is little more than a screenful. */
+export const COPY_PAGE_SIZE = 20;
 
 export interface CopySelection {
   filter: AccountFilter;

@@ -4,6 +4,7 @@ import {
   type AccountSummary,
   type AccountTotals,
   type CopiedAccount,
+  COPY_PAGE_SIZE,
   type CopySelection,
   type Day,
   listCopied,
@@ -20,7 +21,6 @@ export interface AccountListing extends Listing<ListedAccount, { totals: Account
   fromCopy: boolean;
 }
 
-const PAGE_SIZE = 50;
 const summaries = new WeakMap<CopiedAccount, { today: Day; summary: AccountSummary }>();
 
 function summaryOf(account: CopiedAccount, today: Day): AccountSummary {
@@ -40,8 +40,8 @@ export function useAccounts({ filter, search, branchId }: Omit<CopySelection, 'l
   const copy = useStoreState((state) => (needsCopy ? selectCopiedAccounts(state) : undefined));
   const copiedAt = useStoreState((state) => state.offlineCopy.copy?.fetchedAt ?? 0);
   const selection = JSON.stringify([filter, search, branchId]);
-  const [shown, setShown] = useState({ selection, limit: PAGE_SIZE });
-  const limit = shown.selection === selection ? shown.limit : PAGE_SIZE;
+  const [shown, setShown] = useState({ selection, limit: COPY_PAGE_SIZE });
+  const limit = shown.selection === selection ? shown.limit : COPY_PAGE_SIZE;
 
   const page = useMemo(() => {
     const { today } = phone;
@@ -64,7 +64,7 @@ export function useAccounts({ filter, search, branchId }: Omit<CopySelection, 'l
     fetchedAt: copiedAt,
     refresh: list.refresh,
     hasMore: page.hasMore,
-    loadMore: () => void (page.hasMore && setShown({ selection, limit: limit + PAGE_SIZE })),
+    loadMore: () => void (page.hasMore && setShown({ selection, limit: limit + COPY_PAGE_SIZE })),
     fromCopy: true,
   };
 }

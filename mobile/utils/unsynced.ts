@@ -40,8 +40,9 @@ function atBalance<T extends AccountSummary>(
 
 const sentTo = ({ id }: AccountSummary, { sent }: PhonePayments): SentPayment[] =>
   sent.filter(({ payment }) => payment.accountId === id);
-const queuedFor = ({ id }: AccountSummary, { queued }: PhonePayments): QueuedCash[] =>
-  queued.filter(({ accountId }) => accountId === id);
+/** A confirmed payment is still in the queue if the app closed before it was removed. */
+const queuedFor = ({ id }: AccountSummary, { queued, sent }: PhonePayments): QueuedCash[] =>
+  queued.filter((item) => item.accountId === id && !sent.some(({ payment }) => payment.id === item.id));
 
 /** Taking the lowest balance, and not subtracting, gives the same figure whether or not a payment is already in it. */
 function afterSent(balance: number, sent: SentPayment[]): number {

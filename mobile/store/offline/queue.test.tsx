@@ -1,0 +1,182 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { packAccount } from '@lending/core';
+import { openApp, press, type } from '@/testing/app';
+import sample from '@/testing/samples/queue-v1.json';
+import { refusal, timedOut, unreachable } from '@/testing/server';
+import { store } from '../store';
+import { refreshCopy } from './copy';
+import { sendQueue } from './queue';
+import { queueSlice } from './slices';
+
+const PAY = 'POST /accounts/account-1/payments';
+const [SAMPLE] = Object.values(sample);
+const account = packAccount({
+  number: 1,
+  id: 'account-1',
+  clientName: 'Sarah Namubiru',
+  clientPhone: '+256772000001',
+  nationalIdEnd: '01AB',
+  branchId: 'branch-1',
+  product: 'cash_loan',
+  status: 'active',
+  principal: 1_000_000,
+  termMonths: 4,
+  monthlyRatePct: 5,
+  balance: 1_200_000,
+  disbursedOn: '2027-02-01',
+  bookedOn: '2027-02-01',
+  oldestUnpaidDue: '2027-03-01',
+  loanNo: null,
+});
+const COPY = {
+  'POST /offline-copy/changes': {
+    version: 'v1',
+    leftOut: 0,
+    parts: [{ index: 1, digest: 'd1', accounts: [account] }],
+  },
+};
+
+const receiptFor = ({ body }) => ({
+  ...body,
+  accountId: 'account-1',
+  receiptNo: 'R1000001',
+  balanceAfter: 1_200_000 - body.amount,
+});
+const storedKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('queue:'));
+const storeItems = (...changes) =>
+  AsyncStorage.multiSet(
+    changes.map((change) => [`queue:${change.id}`, JSON.stringify({ ...SAMPLE, ...change })]),
+  );
+const send = () => act(async () => void (await sendQueue()));
+
+const writeItem = AsyncStorage.setItem.getMockImplementation();
+beforeEach(async () => {
+  AsyncStorage.setItem.mockImplementation(writeItem);
+  await AsyncStorage.clear();
+  store.dispatch(queueSlice.actions.loaded({ items: [], unreadable: 0, ownerId: undefined }));
+});
+
+/** Only the copy can be fetched, so the form is drawn from it. */
+async function openPaymentForm() {
+  const server = await openApp({ link: 'accounts/account-1/record-payment', replies: COPY });
+  await act(async () => void (await refreshCopy('officer-1')));
+  await type('Amount', '250000');
+  return server;
+}
+
+test('opens a queue stored by version 1 and sends it', async () => {
+  await AsyncStorage.multiSet(Object.entries(sample).map(([key, item]) => [key, JSON.stringify(item)]));
+  const server = await openApp({ link: 'queue' });
+  expect(await screen.findByText('27 Feb 2027 • T-4F2A-91C')).toBeTruthy();
+  server.replies[PAY] = receiptFor;
+  await send();
+  expect(server.sent(PAY).at(-1).body).toEqual({
+    id: SAMPLE.id,
+    channel: 'cash',
+    amount: 300_000,
+    paidOn: '2027-02-27',
+    feeCheckIds: [SAMPLE.fees[0].id],
+    takenBy: 'officer-1',
+    recordedOffline: true,
+  });
+  expect(await storedKeys()).toEqual([]);
+});
+
+test("pauses, and keeps the cash, on anything but the server's own record or refusal", async () => {
+  await storeItems({ id: 'b', position: 2 }, { id: 'a', position: 1 });
+  const server = await openApp({ link: 'queue' });
+  await screen.findAllByText('Not synced');
+  const answers = [
+    unreachable,
+    timedOut,
+    '<html>Sign in to Wi-Fi</html>',
+    { success: true },
+    { httpStatus: 404, error: 'proxy' },
+    (request) => ({ ...receiptFor(request), id: 'another' }),
+    refusal('internal', 'Something went wrong'),
+    refusal('too_fast', 'Slow down'),
+  ];
+  for (const answer of answers) {
+    server.replies[PAY] = answer;
+    await send();
+    expect(screen.getAllByText('Not synced')).toHaveLength(2);
+  }
+  server.replies[PAY] = refusal('not_signed_in', 'Sign in again');
+  await send();
+  expect(new Set(server.sent(PAY).map(({ body }) => body.id))).toEqual(new Set(['a']));
+  expect(await storedKeys()).toHaveLength(2);
+});
+
+test('goes on past refused cash, which stays until a manager has resolved it', async () => {
+  await storeItems({ id: 'a', position: 1 }, { id: 'b', position: 2 });
+  let resolved = false;
+  const reply = (request) =>
+    request.body.id === 'a'
+      ? refusal('refused_cash', 'This account is fully paid.', { resolved })
+      : receiptFor(request);
+  await openApp({ link: 'queue', replies: { [PAY]: reply } });
+  await send();
+  expect(await screen.findByText('Needs attention')).toBeTruthy();
+  expect(await storedKeys()).toEqual(['queue:a']);
+  resolved = true;
+  await send();
+  expect(await storedKeys()).toEqual([]);
+});
+
+test("neither sends nor changes another person's, another server's, damaged or newer entries", async () => {
+  await storeItems(
+    { id: 'a', takenBy: 'officer-2' },
+    { id: 'b', serverAddress: 'https://other.test' },
+    { id: 'c', version: 2 },
+    { id: 'mine' },
+  );
+  await AsyncStorage.setItem('queue:d', '{"version":1,"id');
+  const others = () => AsyncStorage.multiGet(['queue:a', 'queue:b', 'queue:c', 'queue:d']);
+  const before = await others();
+  const server = await openApp({ link: 'queue', replies: { [PAY]: receiptFor } });
+  expect(await screen.findByText('2 saved payments cannot be opened')).toBeTruthy();
+  await send();
+  expect(server.sent(PAY).map(({ body }) => body.id)).toEqual(['mine']);
+  expect(await others()).toEqual(before);
+});
+
+test('a failed write is shown, and a full cache gives way to cash', async () => {
+  await openPaymentForm();
+  let hasRoom = async () => false;
+  AsyncStorage.setItem.mockImplementation(async (key, value) => {
+    if (!(await hasRoom())) throw new Error('database or disk is full');
+    return writeItem(key, value);
+  });
+  await press(/^Save payment/);
+  expect(await screen.findByText(/This payment is NOT saved/)).toBeTruthy();
+  expect(screen.queryByText('Not synced')).toBeNull();
+
+  await writeItem('persist:reads', 'the saved lists');
+  hasRoom = async () => (await AsyncStorage.getItem('persist:reads')) === null;
+  await press(/^Save payment/);
+  expect(await screen.findByText('Provisional code')).toBeTruthy();
+  const [key] = await storedKeys();
+  expect(JSON.parse(await AsyncStorage.getItem(key))).toMatchObject({
+    amount: 250_000,
+    paidOn: '2027-03-01',
+    balanceAfter: 950_000,
+  });
+});
+
+test('a payment stays on its account, counted once, although the account cannot be read again', async () => {
+  const server = await openPaymentForm();
+  await press(/^Save payment/);
+  await press(/^Account/);
+  expect(await screen.findByText('250,000 repaid')).toBeTruthy();
+
+  server.replies[PAY] = (request) => ({
+    ...receiptFor(request),
+    status: 'received',
+    statusLabel: 'Received',
+  });
+  await send();
+  await waitFor(() => expect(screen.queryByText('Not synced')).toBeNull());
+  expect(screen.getByText('+250,000')).toBeTruthy();
+  expect(screen.getByText('250,000 repaid')).toBeTruthy();
+});
