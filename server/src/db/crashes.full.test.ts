@@ -26,7 +26,7 @@ async function startScene(database, applicationCount) {
   const { dataDir, databaseUrl } = lender.location;
   await standIn.script({ collectionCharge: 10, payoutCharge: 500 });
   const accounts = [];
-  for (let count = 0; count < 40; count++) accounts.push(await lender.lend({ principal: 100_000_000 }));
+  for (let count = 0; count < 50; count++) accounts.push(await lender.lend({ principal: 100_000_000 }));
   const applications = [];
   while (applications.length < applicationCount)
     applications.push(await lender.approve({ principal: PRINCIPAL }));
@@ -112,7 +112,7 @@ function startLoad({ accounts, applications, token, customers, standIn }, ports)
     ...accounts.slice(0, 6).map((account) => repeat(() => takeCash(account), 10)),
     repeat(checkOut, 10),
     repeat(checkOut, 10),
-    repeat(payOut, 80),
+    repeat(payOut, 150),
   ]);
   return { acknowledged, stop: () => ((running = false), loops) };
 }
@@ -153,7 +153,8 @@ async function expectEverythingOnce({ lender, standIn, verify }, acknowledged) {
       .map(({ to }) => to)
       .sort(),
   ).toEqual(payouts.map(({ walletPhone }) => walletPhone).sort());
-  expect(await db.selectFrom('sms').select('number').where('status', '=', 'queued').execute()).toEqual([]);
+  const unsent = db.selectFrom('sms').select('number').where('status', '=', 'queued');
+  await expect.poll(() => lender.work().then(() => unsent.execute())).toEqual([]);
   for (const kind of Object.values(acknowledged)) expect(kind.length).toBeGreaterThan(1);
   expect(await verify()).toMatchObject({ status: 0 });
 }
@@ -167,7 +168,9 @@ test.each(['sqlite', 'postgres'])(
     let server = await scene.serve(port);
     const load = startLoad(scene, [port]);
     for (let kill = 0; kill < KILLS; kill++) {
-      await sleep(250 + 17 * kill);
+      const before = load.acknowledged.checkouts.length;
+      await expect.poll(() => load.acknowledged.checkouts.length, { interval: 10 }).toBeGreaterThan(before);
+      await sleep(11 * kill);
       await server.stop('SIGKILL');
       server = await scene.serve(port);
     }
