@@ -43,6 +43,7 @@ test('Acceptance 4: Checkout total', async ({ page, lender, signInAs }) => {
   await button(page, 'Confirm UGX 308,000').dblclick();
   await expect(button(page, 'Check later')).toBeVisible();
   expect(await lender.standIn.prompts(phone)).toMatchObject([{ amount: 308_000 }]);
+  await expect(button(page, 'Open it')).toBeVisible();
   await snap(page, 'payment-waiting');
 
   await answerPrompt(lender, phone, 'approve');
