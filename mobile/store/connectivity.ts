@@ -17,9 +17,10 @@ export function watchConnectivity(): () => void {
     const { network, session } = store.getState();
     if (probing || network.online || session.serverAddress === null) return;
     probing = true;
-    const { ok } = await exchange({ method: 'GET', path: '/health' });
+    const outcome = await exchange({ method: 'GET', path: '/health' });
     probing = false;
-    if (ok) store.dispatch(reached(true));
+    // A server that reports a fault of its own, such as a failing backup, is still within reach.
+    if (outcome.ok || outcome.failure.kind === 'refusal') store.dispatch(reached(true));
   }
 
   const timer = setInterval(probe, PROBE_EVERY_MS);

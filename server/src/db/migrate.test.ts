@@ -47,7 +47,7 @@ test('a database stored by the first release opens, adds up, and has the shape o
   const store = await open(location);
 
   const schema = 'select name, sql from sqlite_schema order by name';
-  expect(await rowsOf(store, schema), 'a migration changed: see "Upgrade" in docs/operations.md').toEqual(
+  expect(await rowsOf(store, schema), 'a migration changed: see "Upgrading" in docs/operations.md').toEqual(
     await rowsOf(await open(await scratchLocation('sqlite')), schema),
   );
   expect(await findBreaches({ store })).toEqual([]);

@@ -49,7 +49,15 @@ export function* paymentFaults(payment: Payment, effects: Effects): Generator<st
   if (held && held.amount > 0) yield `it is ${payment.status}, but ${held.amount} of it is still held`;
 }
 
-export function* feeFaults(check: Row<'checks'>, settledBy: Payment | undefined): Generator<string> {
+export function* feeFaults(
+  check: Row<'checks'>,
+  settledBy: Payment | undefined,
+  runs: Batch['checkRuns'],
+): Generator<string> {
+  for (const { after } of runs) {
+    const { fee } = JSON.parse(after ?? '{}') as { fee: number };
+    if (fee !== check.fee) yield `its fee is ${check.fee}, but the audit trail says ${fee}`;
+  }
   if (check.feePaid && !settledBy)
     yield 'its fee is marked as paid, but no payment of that client settles it';
   if (!check.feePaid && check.feePaymentId) yield 'its fee is marked as owed, but a payment settled it';

@@ -20,6 +20,8 @@ export interface Batch {
   receipts: Pick<Row<'audit'>, 'entityId' | 'after'>[];
   heldMoney: Row<'heldMoney'>[];
   checks: Row<'checks'>[];
+  /** And what it says each check cost. */
+  checkRuns: Pick<Row<'audit'>, 'entityId' | 'after'>[];
 }
 
 async function readBatch(db: Db, clientIds: string[]): Promise<Batch> {
@@ -52,6 +54,14 @@ async function readBatch(db: Db, clientIds: string[]): Promise<Batch> {
       .execute(),
     heldMoney: await db.selectFrom('heldMoney').selectAll().where('clientId', 'in', clientIds).execute(),
     checks: await db.selectFrom('checks').selectAll().where('clientId', 'in', clientIds).execute(),
+    checkRuns: await db
+      .selectFrom('checks')
+      .innerJoin('audit', 'audit.entityId', 'checks.id')
+      .select(['audit.entityId', 'audit.after'])
+      .where('checks.clientId', 'in', clientIds)
+      .where('audit.entity', '=', 'check')
+      .where('audit.action', '=', 'run')
+      .execute(),
   };
 }
 

@@ -13,6 +13,7 @@ function* breachesIn(batch: Batch): Generator<string> {
   const payoutsOf = groupedBy(batch.payouts, 'accountId');
   const receiptsOf = groupedBy(batch.receipts, 'entityId');
   const checksOf = groupedBy(batch.checks, 'feePaymentId');
+  const runsOf = groupedBy(batch.checkRuns, 'entityId');
   const heldOf = groupedBy(batch.heldMoney, 'paymentId');
   const payments = new Map<string | null, Batch['payments'][number]>(
     batch.payments.map((row) => [row.id, row]),
@@ -41,7 +42,7 @@ function* breachesIn(batch: Batch): Generator<string> {
       yield `Payment ${receiptNoOf(number)} (${id}): ${fault}`;
   }
   for (const check of batch.checks) {
-    for (const fault of feeFaults(check, payments.get(check.feePaymentId)))
+    for (const fault of feeFaults(check, payments.get(check.feePaymentId), runsOf(check.id)))
       yield `Check ${check.id}: ${fault}`;
   }
 }

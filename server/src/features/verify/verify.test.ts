@@ -61,6 +61,7 @@ test.each([
     /R1000003 .*20000 was received, which is not repayments 0/,
   ],
   ['checks', 'fee', '4000', FIRST, /R1000001 .*\+ fees 4000/],
+  ['checks', 'fee', '0', FIRST, /Check .*its fee is 0, but the audit trail says 5000/],
   ['checks', 'feePaid', 'false', FIRST, /Check .*marked as owed, but a payment settled it/],
   ['checks', 'feePaymentId', 'null', FIRST, /Check .*no payment of that client settles it/],
   ['payouts', 'status', `'failed'`, FIRST, /A10001 .*started with no payout sent/],
