@@ -32,7 +32,7 @@ export interface RunningServer extends Launched {
   stop(signal?: NodeJS.Signals): Promise<Outcome>;
 }
 
-function launch(args: string[], { env, cwd, wrap = (command) => command }: CommandOptions): Launched {
+export function launch(args: string[], { env, cwd, wrap = (command) => command }: CommandOptions): Launched {
   const [program = '', ...rest] = wrap([...BUILT_COMMAND, ...args]);
   // Nothing else is inherited, so a developer's own DATABASE_URL or providers are never used.
   const child = spawn(program, rest, { env: { PATH: process.env.PATH, ...env }, cwd });

@@ -35,7 +35,7 @@ function otherUser(): { uid: number; gid: number } | undefined {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-export async function startPostgres(): Promise<TestPostgres> {
+export async function startPostgres({ fsync = false } = {}): Promise<TestPostgres> {
   const programs = programFolder();
   const user = otherUser();
   const port = await freePort();
@@ -49,7 +49,7 @@ export async function startPostgres(): Promise<TestPostgres> {
   // Without fsync a commit still survives the death of every process; only the machine's own would lose it.
   await appendFile(
     join(folder, 'postgresql.conf'),
-    `port = ${port}\nlisten_addresses = '127.0.0.1'\nunix_socket_directories = ''\nfsync = off\nmax_connections = 300\n`,
+    `port = ${port}\nlisten_addresses = '127.0.0.1'\nunix_socket_directories = ''\nfsync = ${fsync}\nmax_connections = 300\n`,
   );
   const postgres: TestPostgres = {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
