@@ -78,6 +78,10 @@ const TASKS: Record<string, (args: string[]) => Promise<void>> = {
     await buildAll();
     await tool(['tsx', 'bench/main.ts', ...args]);
   },
+  screenshots: async () => {
+    await buildAll();
+    await tool(['tsx', 'e2e/screenshots.ts']);
+  },
   'store-sample': () => tool(['tsx', 'scripts/store-sample.ts']),
   lint: (args) => step('Lint', () => tool(['eslint', '--max-warnings', '0', ...args])),
   format: () => tool(['prettier', '--write', '--log-level', 'warn', '.']),
