@@ -4,7 +4,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/base';
-import { colors, space } from '@/theme';
+import { colors, fontFamily, space } from '@/theme';
 import type { Layout } from './layout';
 
 const Bar = createBottomTabNavigator();
@@ -40,5 +40,5 @@ export function Tabs({ tabs }: Pick<Layout, 'tabs'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '500' },
+  label: { fontFamily, fontSize: 11, lineHeight: 14, fontWeight: '500' },
 });

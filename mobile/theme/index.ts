@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const colors = {
   accent: '#0066D6',
@@ -32,16 +32,24 @@ export type Tone = keyof typeof tones;
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const corners = { field: 6, card: 10, dialog: 14, round: 999 } as const;
 export const sizes = { touch: 44, column: 640 } as const;
-export const shadows = { card: '0 2px 4px rgba(0, 0, 0, 0.1)' } as const;
+export const shadows = {
+  card: '0 2px 4px rgba(0, 0, 0, 0.1)',
+  footer: '0 -2px 8px rgba(0, 0, 0, 0.1)',
+} as const;
+
+/** A phone uses its own font unasked. In a browser each library would pick another. */
+export const fontFamily = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+});
 
 export const typography = {
-  title: { fontSize: 24, fontWeight: '700', color: colors.text },
-  figure: { fontSize: 20, fontWeight: '700', color: colors.text },
-  section: { fontSize: 20, fontWeight: '500', color: colors.text },
-  strong: { fontSize: 16, fontWeight: '600', color: colors.text },
-  body: { fontSize: 16, fontWeight: '400', color: colors.text },
-  label: { fontSize: 14, fontWeight: '500', color: colors.textSecond },
-  caption: { fontSize: 14, fontWeight: '400', color: colors.textSecond },
-  meta: { fontSize: 14, fontWeight: '400', color: colors.textThird },
-  hint: { fontSize: 12, fontWeight: '500', color: colors.textSecond },
+  amount: { fontFamily, fontSize: 32, fontWeight: '700', color: colors.text },
+  title: { fontFamily, fontSize: 24, fontWeight: '700', color: colors.text },
+  figure: { fontFamily, fontSize: 20, fontWeight: '700', color: colors.text },
+  strong: { fontFamily, fontSize: 16, fontWeight: '600', color: colors.text },
+  body: { fontFamily, fontSize: 16, fontWeight: '400', color: colors.text },
+  label: { fontFamily, fontSize: 14, fontWeight: '500', color: colors.textSecond },
+  caption: { fontFamily, fontSize: 14, fontWeight: '400', color: colors.textSecond },
+  meta: { fontFamily, fontSize: 14, fontWeight: '400', color: colors.textThird },
+  hint: { fontFamily, fontSize: 12, fontWeight: '500', color: colors.textSecond },
 } as const satisfies Record<string, TextStyle>;

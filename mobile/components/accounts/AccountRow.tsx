@@ -50,7 +50,7 @@ export function AccountRow({
         payable && (
           <View>
             <IconButton
-              icon="cash"
+              icon="cash-outline"
               label={`Record payment for ${clientName}`}
               onPress={() => go.open('RecordPayment', { accountId: id })}
             />

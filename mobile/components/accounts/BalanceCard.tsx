@@ -1,7 +1,19 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { type AccountSummary, formatDay } from '@lending/core';
-import { Badge, Card, type Figure, ProgressBar, Row, Stack, SummaryStrip, Text } from '@/components/base';
+import {
+  Badge,
+  Card,
+  type Figure,
+  MainAmount,
+  ProgressBar,
+  Row,
+  Stack,
+  SummaryStrip,
+  Text,
+} from '@/components/base';
 import { useMoney } from '@/hooks/useSession';
+import { colors, corners, space } from '@/theme';
 import { accountBadge, dueWords, takesPayments } from './standing';
 
 export function BalanceCard({ account }: { account: AccountSummary }): ReactElement {
@@ -24,13 +36,13 @@ export function BalanceCard({ account }: { account: AccountSummary }): ReactElem
     : [];
   return (
     <Card>
-      <Row spread>
-        <Stack gap="xs">
-          <Text variant="caption">Balance</Text>
-          <Text variant="title">{money(balance)}</Text>
-        </Stack>
-        <Badge {...accountBadge(account)} />
-      </Row>
+      <Stack gap="xs">
+        <Row spread>
+          <Text variant="label">Balance</Text>
+          <Badge {...accountBadge(account)} />
+        </Row>
+        <MainAmount value={money(balance)} />
+      </Stack>
       {account.bookedOn && (
         <ProgressBar
           label="Repaid"
@@ -40,7 +52,20 @@ export function BalanceCard({ account }: { account: AccountSummary }): ReactElem
           endCaption={`of ${amount(totalDue)}`}
         />
       )}
-      {takesPayments(account) && <SummaryStrip figures={[overdue, ...next]} />}
+      {takesPayments(account) && (
+        <View style={styles.due}>
+          <SummaryStrip figures={[overdue, ...next]} />
+        </View>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  due: {
+    paddingVertical: space.md,
+    paddingHorizontal: space.xs,
+    borderRadius: corners.card,
+    backgroundColor: colors.inset,
+  },
+});

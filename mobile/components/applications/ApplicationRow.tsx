@@ -13,7 +13,10 @@ import { useGo } from '@/hooks/useGo';
 import { useMoney } from '@/hooks/useSession';
 import type { Tone } from '@/theme';
 
-export const PRODUCT_ICONS: Record<Product, IconName> = { cash_loan: 'cash', credit_sale: 'pricetag' };
+export const PRODUCT_ICONS: Record<Product, IconName> = {
+  cash_loan: 'cash-outline',
+  credit_sale: 'pricetag',
+};
 
 const STATUS_TONES: Record<ApplicationStatus, Tone> = {
   draft: 'neutral',

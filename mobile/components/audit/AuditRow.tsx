@@ -42,7 +42,7 @@ export function AuditRow({ entry, branches, withSubject, onPress }: Props): Reac
     <>
       <Disc
         size={36}
-        icon={ICONS[entry.entity] ?? 'cash'}
+        icon={ICONS[entry.entity] ?? 'cash-outline'}
         tone={WORTH_A_LOOK.test(entry.action) ? 'warning' : 'neutral'}
       />
       <View style={styles.words}>

@@ -22,12 +22,12 @@ export function Card({ children, title, right, onViewAll, compact, rows, style }
     <View style={[cardSurface, compact ? styles.compact : styles.standard, rows && styles.rows, style]}>
       {title !== undefined && (
         <View style={[styles.heading, rows && styles.headingOverRows]}>
-          <Text role="heading" aria-level={2} variant={onViewAll ? 'section' : 'strong'} style={styles.title}>
+          <Text role="heading" aria-level={2} variant="strong" style={styles.title}>
             {title}
           </Text>
-          {right}
+          {right ? <View style={styles.end}>{right}</View> : null}
           {onViewAll && (
-            <Touchable aria-label={`View all: ${title}`} onPress={onViewAll} style={styles.link}>
+            <Touchable aria-label={`View all: ${title}`} onPress={onViewAll} style={styles.end}>
               <Text variant="label" tone="accent">
                 View all
               </Text>
@@ -58,12 +58,13 @@ export const rowDivider: ViewStyle = { borderTopWidth: 1, borderTopColor: colors
 
 const styles = StyleSheet.create({
   standard: { padding: space.lg, gap: space.md },
-  compact: { padding: space.md, gap: space.sm },
+  compact: { paddingVertical: space.md, paddingHorizontal: space.lg, gap: space.sm },
   rows: { paddingVertical: space.xs, gap: 0 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  headingOverRows: { paddingTop: space.md, paddingBottom: space.xs },
+  headingOverRows: { paddingTop: space.md, paddingBottom: space.sm },
   title: { flex: 1 },
-  link: { marginVertical: -space.md },
+  // A thumb-sized control must not push the title down.
+  end: { marginVertical: -space.md, maxWidth: '55%' },
   clip: { overflow: 'hidden' },
   lift: { marginTop: -1 },
 });

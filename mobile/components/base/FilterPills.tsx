@@ -42,12 +42,13 @@ export function FilterPills<V>({ label, options, value, onChange }: Props<V>): R
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(option.value)}
+              style={styles.target}
               onLayout={({ nativeEvent: { layout } }) =>
                 setStarts((known) => ({ ...known, [String(option.value)]: layout.x }))
               }
             >
               <View style={[styles.pill, chosen && styles.chosen]}>
-                <Text variant="label" tone={chosen ? 'accent' : undefined}>
+                <Text variant="label" style={chosen && styles.chosenLabel}>
                   {option.label}
                 </Text>
               </View>
@@ -65,13 +66,15 @@ const LEAD_IN = 120;
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
   pills: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+  target: { borderRadius: corners.round },
   pill: {
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
     borderRadius: corners.round,
-    borderWidth: 2,
-    borderColor: colors.inset,
-    backgroundColor: colors.inset,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
   },
-  chosen: { borderColor: colors.accent, backgroundColor: colors.card },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.accent },
+  chosenLabel: { color: colors.onFill },
 });

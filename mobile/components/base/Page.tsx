@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePull } from '@/hooks/usePull';
 import type { Reading } from '@/hooks/useRead';
-import { colors, sizes, space } from '@/theme';
+import { colors, corners, shadows, sizes, space } from '@/theme';
 import { Motif } from './Motif';
 import { OfflineBanner } from './OfflineBanner';
 import { type HeaderProps, PageHeader } from './PageHeader';
@@ -27,10 +27,11 @@ export function Page({ children, reads = [], scroll = true, footer, ...header }:
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const pull = usePull(reads);
-  const covered = footer ? footerHeight : 0;
+  const bottomInset = tabBarHeight ? 0 : insets.bottom;
+  const covered = footer ? footerHeight - bottomInset : 0;
 
   return (
-    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: tabBarHeight ? 0 : insets.bottom }]}>
+    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset }]}>
       <Motif />
       <View style={styles.column}>
         <Stack gap="sm" style={styles.top}>
@@ -57,7 +58,7 @@ export function Page({ children, reads = [], scroll = true, footer, ...header }:
           <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
             <View
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-              style={styles.footer}
+              style={[styles.footer, { paddingBottom: space.md + bottomInset }]}
             >
               {footer}
             </View>
@@ -79,8 +80,10 @@ const styles = StyleSheet.create({
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingTop: space.sm,
-    paddingBottom: space.lg,
-    backgroundColor: colors.page,
+    paddingTop: space.md,
+    borderTopLeftRadius: corners.dialog,
+    borderTopRightRadius: corners.dialog,
+    backgroundColor: colors.card,
+    boxShadow: shadows.footer,
   },
 });

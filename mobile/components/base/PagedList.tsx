@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   header: { marginBottom: space.md },
   apart: { marginBottom: space.sm },
-  joined: { paddingHorizontal: space.md, backgroundColor: colors.card },
+  joined: { paddingHorizontal: space.lg, backgroundColor: colors.card },
   first: { borderTopLeftRadius: corners.card, borderTopRightRadius: corners.card },
   last: {
     borderBottomLeftRadius: corners.card,

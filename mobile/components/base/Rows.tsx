@@ -98,7 +98,7 @@ export function EntryCard(row: RowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  card: { paddingHorizontal: space.md },
+  card: { paddingHorizontal: space.lg },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
   words: { flex: 1, gap: 2 },
   // The amount drops to its own line before it would squeeze the name away.

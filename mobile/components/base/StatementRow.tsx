@@ -4,7 +4,8 @@ import { setStringAsync } from 'expo-clipboard';
 import { colors, space, type Tone } from '@/theme';
 import { Badge } from './Badge';
 import { rowDivider } from './Card';
-import { Icon } from './Icon';
+import { Disc } from './Disc';
+import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { toast } from './toast';
@@ -15,6 +16,7 @@ interface Props {
   /** Text, or something like a badge. A missing value shows a dash. */
   value: ReactNode;
   note?: string;
+  icon?: IconName;
   tone?: Tone;
   /** The bottom line, drawn large. */
   total?: boolean;
@@ -30,6 +32,7 @@ export function StatementRow({
   label,
   value,
   note,
+  icon,
   tone,
   total,
   dense,
@@ -40,6 +43,11 @@ export function StatementRow({
   const shown = value === '' ? '–' : (value ?? '–');
   const content = (
     <>
+      {icon && (
+        <View style={styles.disc}>
+          <Disc icon={icon} tone={tone} size={32} />
+        </View>
+      )}
       <View style={styles.pair}>
         <View style={styles.label}>
           <Text variant={total ? 'strong' : 'body'} tone={total ? undefined : 'neutral'}>
@@ -91,6 +99,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.md },
   dense: { paddingVertical: space.sm },
+  disc: { marginRight: space.sm, marginVertical: -space.xs },
   pair: {
     flex: 1,
     flexDirection: 'row',

@@ -8,6 +8,7 @@ export { FilterPills, type Option } from './FilterPills';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Loaded } from './Loaded';
+export { MainAmount } from './MainAmount';
 export { Menu, type MenuItem } from './Menu';
 export { MonthStepper } from './MonthStepper';
 export { Notice } from './Notice';

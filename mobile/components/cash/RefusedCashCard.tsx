@@ -31,7 +31,7 @@ export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
     <Card compact>
       <DividedRows>
         <MoneyRow
-          icon="cash"
+          icon="cash-outline"
           title={cash.clientName}
           amount={amount(cash.amount)}
           note={`Taken by ${cash.recordedByName} on ${formatDay(cash.paidOn)}`}

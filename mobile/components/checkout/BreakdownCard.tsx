@@ -36,7 +36,7 @@ export function BreakdownCard({ quote, changed, label }: Props): ReactElement {
       )}
       <StatementRow label="Mobile money charge" {...figure('charge')} />
       <StatementRow total label="Total" {...figure('total')} />
-      <StatementRow label="Balance afterwards" {...figure('balanceAfter')} />
+      <StatementRow label="Balance after" {...figure('balanceAfter')} />
     </Card>
   );
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type AccountSummary, formatDay, PRODUCT_LABELS } from '@lending/core';
 import { accountBadge, dueWords, takesPayments } from '@/components/accounts/standing';
-import { Badge, Button, Card, Disc, ProgressBar, Row, Stack, Text } from '@/components/base';
+import { PRODUCT_ICONS } from '@/components/applications/ApplicationRow';
+import { Badge, Button, Card, Disc, MainAmount, ProgressBar, Row, Stack, Text } from '@/components/base';
 import { useGo } from '@/hooks/useGo';
 import { useMoney } from '@/hooks/useSession';
 import { space } from '@/theme';
@@ -16,7 +17,7 @@ export function ProgressCard({ account }: { account: AccountSummary }): ReactEle
   return (
     <Card>
       <View style={styles.heading}>
-        <Disc icon={product === 'cash_loan' ? 'cash' : 'cart'} size={40} />
+        <Disc icon={PRODUCT_ICONS[product]} size={40} />
         <View style={styles.name}>
           <Text variant="strong" numberOfLines={2}>
             {account.itemDescription ?? PRODUCT_LABELS[product]}
@@ -67,15 +68,13 @@ function WhatIsDue({ account }: { account: AccountSummary }): ReactElement {
   const tone = (late && 'bad') || (dueToday > 0 ? 'warning' : undefined);
   return (
     <Stack gap="xs">
-      <Text variant="caption">{tone ? 'To pay now' : 'Next instalment'}</Text>
       <Row spread>
-        <Text variant="title" tone={tone}>
-          {money(toCollect)}
-        </Text>
+        <Text variant="label">{tone ? 'To pay now' : 'Next instalment'}</Text>
         <Text variant="label" tone={tone}>
           {dueWords(account)}
         </Text>
       </Row>
+      <MainAmount value={money(toCollect)} tone={late ? 'bad' : undefined} />
       {late && nextDueDate && (
         <Text variant="caption">
           {dueToday > 0
@@ -88,6 +87,6 @@ function WhatIsDue({ account }: { account: AccountSummary }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type PaymentRequest, paymentRequestRoutes } from '@lending/core';
-import { Badge, Button, Card, Notice, Row, Stack, Text, toast } from '@/components/base';
+import { Badge, Button, Card, MainAmount, Notice, Row, Stack, Text, toast } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useGo } from '@/hooks/useGo';
@@ -30,7 +30,7 @@ export function RequestToPayCard({ request }: { request: PaymentRequest }): Reac
       right={<Badge label="Waiting for you" tone="warning" icon="notifications" />}
     >
       <Stack gap="xs">
-        <Text variant="title">{money(unpaid)}</Text>
+        <MainAmount value={money(unpaid)} />
         <Text variant="caption">{`${askedByName} asks you to pay this to ${accountNo}. You will see the charge and the total first.`}</Text>
         <Text variant="meta">{`Open until ${formatInstant(expiresAt)}`}</Text>
       </Stack>

@@ -65,7 +65,13 @@ export function Choices<T>({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  track: { flexDirection: 'row', padding: 3, borderRadius: corners.field, backgroundColor: colors.inset },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: corners.field,
+    backgroundColor: colors.inset,
+  },
   choice: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -80,7 +86,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.inset,
   },
-  segment: { flex: 1 },
+  segment: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.xs },
   on: { backgroundColor: colors.accent, borderColor: colors.accent },
   fixed: { backgroundColor: colors.textThird, borderColor: colors.textThird },
   label: { flexShrink: 1 },

@@ -1,8 +1,12 @@
-import type { ReactElement } from 'react';
-import { typography } from '@/theme';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDay } from '@lending/core';
+import { Text } from '@/components/base';
+import { colors, sizes, space, typography } from '@/theme';
 import type { DayBoxProps } from './dayBoxProps';
 import { fieldStyles } from './FieldCard';
 
+/** A browser may write the month first, so the day is shown in words except while it is being typed. */
 export function DayBox({
   label,
   value,
@@ -12,6 +16,7 @@ export function DayBox({
   invalid,
   disabled,
 }: DayBoxProps): ReactElement {
+  const [typing, setTyping] = useState(false);
   const style = {
     ...typography.body,
     ...fieldStyles.box,
@@ -19,22 +24,37 @@ export function DayBox({
     ...(disabled && fieldStyles.disabled),
   };
   return (
-    <input
-      type="date"
-      aria-label={label}
-      aria-invalid={invalid}
-      value={value ?? ''}
-      min={min}
-      max={max}
-      disabled={disabled}
-      onChange={({ target }) => onChange(target.value || null)}
-      style={{
-        ...style,
-        borderStyle: 'solid',
-        boxSizing: 'border-box',
-        width: '100%',
-        fontFamily: 'system-ui, sans-serif',
-      }}
-    />
+    <View>
+      <input
+        type="date"
+        aria-label={label}
+        aria-invalid={invalid}
+        value={value ?? ''}
+        min={min}
+        max={max}
+        disabled={disabled}
+        onFocus={() => setTyping(true)}
+        onBlur={() => setTyping(false)}
+        onChange={({ target }) => onChange(target.value || null)}
+        style={{ ...style, borderStyle: 'solid', boxSizing: 'border-box', width: '100%' }}
+      />
+      {value && !typing ? (
+        <View aria-hidden style={[styles.words, { backgroundColor: disabled ? colors.inset : colors.card }]}>
+          <Text>{formatDay(value)}</Text>
+        </View>
+      ) : null}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  words: {
+    position: 'absolute',
+    top: space.xs,
+    bottom: space.xs,
+    left: space.md,
+    right: sizes.touch,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

@@ -43,7 +43,6 @@ export const fieldStyles = StyleSheet.create({
     minHeight: 48,
     padding: space.md,
     borderWidth: 1,
-    outlineColor: colors.accent,
     borderColor: colors.outline,
     borderRadius: corners.field,
     backgroundColor: colors.card,

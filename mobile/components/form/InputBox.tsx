@@ -15,6 +15,8 @@ export interface InputBoxProps extends TextInputProps {
   disabled?: boolean;
   /** A unit or a button inside the end of the box. */
   end?: ReactNode;
+  /** Under the box, in the same card. */
+  below?: ReactNode;
   inputRef?: (input: unknown) => void;
 }
 
@@ -24,6 +26,7 @@ export function InputBox({
   error,
   disabled,
   end,
+  below,
   inputRef,
   style,
   ...input
@@ -63,6 +66,7 @@ export function InputBox({
           </View>
         ) : null}
       </View>
+      {below}
     </FieldCard>
   );
 }

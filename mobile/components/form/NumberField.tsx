@@ -88,4 +88,4 @@ export function RateField<V extends FieldValues>(props: Props<V>): ReactElement 
   return <ParsedField inputMode="decimal" end="%" parse={parseRate} format={String} {...props} />;
 }
 
-const styles = StyleSheet.create({ amount: { fontSize: 18, fontWeight: '600' } });
+const styles = StyleSheet.create({ amount: { fontSize: 20, fontWeight: '700' } });

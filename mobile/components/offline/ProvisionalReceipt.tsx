@@ -1,7 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDay, provisionalCodeOf } from '@lending/core';
-import { Badge, Button, Card, Disc, Notice, Page, Row, StatementRow, Text } from '@/components/base';
+import {
+  Badge,
+  Button,
+  Card,
+  Disc,
+  MainAmount,
+  Notice,
+  Page,
+  Row,
+  StatementRow,
+  Text,
+} from '@/components/base';
 import { ShareButton } from '@/components/payments/ShareButton';
 import { useGo } from '@/hooks/useGo';
 import { useMe, useMoney } from '@/hooks/useSession';
@@ -25,7 +36,7 @@ export function ProvisionalReceipt({ item }: { item: QueuedCash }): ReactElement
     <Page title="Receipt" footer={footer}>
       <Card style={styles.headline}>
         <Disc icon={badge.icon} tone={badge.tone} size={56} />
-        <Text variant="title">{money(total)}</Text>
+        <MainAmount value={money(total)} />
         <Badge label={badge.label} tone={badge.tone} />
         {!item.refusal && (
           <Text variant="caption" center>

@@ -14,7 +14,7 @@ export function QueuedRow({ item, title }: { item: QueuedCash; title: string }):
   const badge = queuedBadge(item);
   return (
     <MoneyRow
-      icon="cash"
+      icon="cash-outline"
       title={title}
       note={refusalWords(item)}
       meta={`${formatDay(item.paidOn)} • ${provisionalCodeOf(item.id)}`}

@@ -37,12 +37,19 @@ export function PaymentFields({ account, form }: { account: Account; form: Payme
   }));
   return (
     <>
-      <AmountField control={control} name="amount" label="Amount" selectTextOnFocus />
-      <FilterPills
-        label="Usual amounts"
-        options={uniqBy(usualAmounts, 'value').reverse()}
-        value={paying}
-        onChange={(value) => form.setValue('amount', value, { shouldDirty: true, shouldValidate: true })}
+      <AmountField
+        control={control}
+        name="amount"
+        label="Amount"
+        selectTextOnFocus
+        below={
+          <FilterPills
+            label="Usual amounts"
+            options={uniqBy(usualAmounts, 'value').reverse()}
+            value={paying}
+            onChange={(value) => form.setValue('amount', value, { shouldDirty: true, shouldValidate: true })}
+          />
+        }
       />
       <ChoiceField control={control} name="channel" label="Paid by" look="segments" options={CHANNELS} />
       {channel !== 'cash' && (

@@ -2,9 +2,9 @@ import type { Payment, PaymentChannel } from '@lending/core';
 import type { BadgeProps, IconName } from '@/components/base';
 
 export const CHANNEL_ICONS: Record<PaymentChannel, IconName> = {
-  cash: 'cash',
+  cash: 'cash-outline',
   bank: 'business',
-  mobile_money: 'phone-portrait',
+  mobile_money: 'phone-portrait-outline',
 };
 
 const STATUS_LOOKS: Record<Payment['status'], Required<Omit<BadgeProps, 'label'>>> = {

@@ -22,7 +22,7 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>): Re
   const target = { accountId: params.id };
   const product = account && PRODUCT_LABELS[account.product];
   const mainAction = staff ? (
-    <Button icon="cash" label="Record payment" onPress={() => go.open('RecordPayment', target)} />
+    <Button icon="cash-outline" label="Record payment" onPress={() => go.open('RecordPayment', target)} />
   ) : (
     <Button icon="phone-portrait" label="Pay" needsConnection onPress={() => go.open('Checkout', target)} />
   );

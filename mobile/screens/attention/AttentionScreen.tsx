@@ -25,7 +25,7 @@ const KINDS: Kind[] = [
     count: 'refusedCash',
     title: 'Refused cash',
     note: 'Taken offline, not yet on an account',
-    icon: 'cash',
+    icon: 'cash-outline',
     to: ['RefusedCash'],
   },
   {

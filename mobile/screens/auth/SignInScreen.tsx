@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { authRoutes, serverRoutes } from '@lending/core';
 import { DemoPeople } from '@/components/access/DemoPeople';
 import { LockedOut } from '@/components/access/LockedOut';
+import { Welcome } from '@/components/access/Welcome';
 import { Button, Notice, Page, Text } from '@/components/base';
 import { PasswordField, SaveButton } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
@@ -39,7 +40,8 @@ function SignInPage({ address }: { address: string }): ReactElement {
     );
   }
   return (
-    <Page title="Sign in" subtitle="Loans, repayments and credit sales">
+    <Page title="Sign in">
+      <Welcome />
       {expired && <Notice message="Your session has ended. Sign in again." />}
       {about?.needsSetup && (
         <Notice

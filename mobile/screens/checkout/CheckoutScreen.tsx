@@ -87,7 +87,7 @@ function CheckoutBody({ account, checkout, staff }: Props): ReactElement {
 
   return (
     <>
-      <FieldCard>
+      <FieldCard label="How much to pay">
         <Choices
           look="segments"
           label="How much to pay"
@@ -106,6 +106,7 @@ function CheckoutBody({ account, checkout, staff }: Props): ReactElement {
           />
           <Card rows>
             <StatementRow
+              icon="phone-portrait-outline"
               label="Pay from"
               value={formatPhone(quote.phone)}
               changed={changed.includes('phone')}

@@ -3,7 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { type Payment, STAFF } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
-import { Button, Card, Disc, Loaded, Notice, Page, Row, StatementRow, Text } from '@/components/base';
+import {
+  Button,
+  Card,
+  Disc,
+  Loaded,
+  MainAmount,
+  Notice,
+  Page,
+  Row,
+  StatementRow,
+  Text,
+} from '@/components/base';
 import { StandInLink } from '@/components/checkout/StandInLink';
 import { paymentBadge } from '@/components/payments/paymentLook';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -65,7 +76,7 @@ function StatusBody({ payment, slow }: { payment: Payment; slow: boolean }): Rea
         <Text role="status" variant="figure" tone={waiting ? undefined : tone} center>
           {label}
         </Text>
-        <Text variant="title">{money(payment.total)}</Text>
+        <MainAmount value={money(payment.total)} />
         <Text tone="neutral" center>
           {adviceOn(payment, staff)}
         </Text>
@@ -85,7 +96,7 @@ function StatusBody({ payment, slow }: { payment: Payment; slow: boolean }): Rea
         {counts && held > 0 && (
           <StatementRow label="Held, to be given back" tone="good" value={money(held)} />
         )}
-        {counts && <StatementRow total label="New balance" value={money(balanceAfter)} />}
+        {counts && <StatementRow label="New balance" value={money(balanceAfter)} />}
       </Card>
       {status === 'failed' && !staff && <BankDetailsCard accountNo={payment.accountNo} />}
     </>

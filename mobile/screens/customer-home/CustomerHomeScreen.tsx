@@ -94,7 +94,7 @@ function Waiting({ home }: { home: CustomerHome }): ReactElement {
 }
 
 function Accounts({
-  home: { accounts, paidAccounts, recentPayments },
+  home: { accounts, paidAccounts, recentPayments, withdrawals },
 }: {
   home: CustomerHome;
 }): ReactElement {
@@ -102,9 +102,11 @@ function Accounts({
   const { amount } = useMoney();
   // With several accounts the reference differs, so each one's own page gives the bank details.
   const [onlyAccount, another] = accounts.filter(takesPayments);
+  // A loan that waits for the customer's word already has its card at the top.
+  const listed = accounts.filter(({ id }) => !withdrawals.some(({ accountId }) => accountId === id));
   return (
     <>
-      {accounts.map((account) => (
+      {listed.map((account) => (
         <ProgressCard key={account.id} account={account} />
       ))}
       {accounts.length === 0 && (

@@ -22,7 +22,11 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
         list={collections}
         keyOf={({ number }) => String(number)}
         renderItem={(collection) => <CollectionRow collection={collection} />}
-        empty={{ icon: 'cash', title: 'No payments on this day', message: 'Choose another day above.' }}
+        empty={{
+          icon: 'cash-outline',
+          title: 'No payments on this day',
+          message: 'Choose another day above.',
+        }}
         header={
           <>
             <BranchFilter value={branchId} onChange={setBranchId} />

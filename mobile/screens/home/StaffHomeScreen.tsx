@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import moment from 'moment';
 import { formatDay, homeRoutes, MANAGERS, type StaffHome } from '@lending/core';
-import { Card, Chart, DividedRows, EmptyState, Loaded, Page } from '@/components/base';
+import { Card, Chart, EmptyState, Loaded, Page } from '@/components/base';
 import { CollectionRow } from '@/components/collections/CollectionRow';
 import { BranchFilter } from '@/components/form';
 import { QueueNotice } from '@/components/offline/QueueNotice';
@@ -51,7 +51,12 @@ function RecentCollections({ home, branchId }: { home: StaffHome; branchId?: str
           ];
     return (
       <Card>
-        <EmptyState icon="cash" title="No payments in the last 7 days" message={message} action={action} />
+        <EmptyState
+          icon="cash-outline"
+          title="No payments in the last 7 days"
+          message={message}
+          action={action}
+        />
       </Card>
     );
   }
@@ -71,11 +76,9 @@ function RecentCollections({ home, branchId }: { home: StaffHome; branchId?: str
         title="Latest payments"
         onViewAll={() => go.open('Collections', { branchId, day: latest.day })}
       >
-        <DividedRows>
-          {home.latestCollections.map((collection) => (
-            <CollectionRow key={collection.number} collection={collection} />
-          ))}
-        </DividedRows>
+        {home.latestCollections.map((collection) => (
+          <CollectionRow key={collection.number} collection={collection} />
+        ))}
       </Card>
     </>
   );

@@ -13,7 +13,7 @@ export const ADD_ENTRIES: MenuEntry[] = [
   {
     title: 'Record payment',
     description: 'Choose the account that is paying',
-    icon: 'cash',
+    icon: 'cash-outline',
     to: ['Accounts'],
   },
   { title: 'New client', description: 'Register a person', icon: 'person-add', to: ['NewClient'] },
@@ -39,7 +39,12 @@ export const MORE_ENTRIES: MenuEntry[] = [
     icon: 'alert-circle',
     to: ['Attention'],
   },
-  { title: 'Collections', description: 'Payments received, day by day', icon: 'cash', to: ['Collections'] },
+  {
+    title: 'Collections',
+    description: 'Payments received, day by day',
+    icon: 'cash-outline',
+    to: ['Collections'],
+  },
   { title: 'Cash count', description: 'Cash to hand over', icon: 'calculator', to: ['CashCounts'] },
   { title: 'Offline payments', description: 'Cash waiting to be sent', icon: 'cloud-offline', to: ['Queue'] },
   { title: 'Reports', description: 'How the loans are doing', icon: 'stats-chart', to: ['Reports'] },

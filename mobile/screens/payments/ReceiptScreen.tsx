@@ -1,7 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CHANNEL_LABELS, formatDay, MANAGERS, type Payment, paymentRoutes } from '@lending/core';
-import { Badge, Button, Card, Disc, Loaded, Notice, Page, Row, StatementRow, Text } from '@/components/base';
+import {
+  Badge,
+  Button,
+  Card,
+  Disc,
+  Loaded,
+  MainAmount,
+  Notice,
+  Page,
+  Row,
+  StatementRow,
+} from '@/components/base';
 import { ReasonSheet } from '@/components/form';
 import { ProvisionalReceipt } from '@/components/offline/ProvisionalReceipt';
 import { paymentBadge } from '@/components/payments/paymentLook';
@@ -47,7 +58,7 @@ function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
     <>
       <Card style={styles.headline}>
         <Disc icon={badge.icon} tone={badge.tone} size={56} />
-        <Text variant="title">{money(payment.total)}</Text>
+        <MainAmount value={money(payment.total)} />
         <Badge label={badge.label} tone={badge.tone} />
       </Card>
       {payment.status === 'failed' && (

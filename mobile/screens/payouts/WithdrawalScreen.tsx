@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { awaitsCustomer, DECLINED_BY_CUSTOMER, type Withdrawal, withdrawalRoutes } from '@lending/core';
-import { Button, Loaded, Notice, Page, Stack, StatementRow } from '@/components/base';
+import { Button, EntryCard, Loaded, Notice, Page, Stack, StatementRow } from '@/components/base';
 import { Outcome, type OutcomeProps } from '@/components/payouts/Outcome';
 import { PayoutFigures } from '@/components/payouts/PayoutFigures';
 import { RepaymentTerms } from '@/components/payouts/RepaymentTerms';
@@ -41,7 +41,16 @@ function Details({ withdrawal, changed }: { withdrawal: Withdrawal; changed: boo
   const waiting = awaitsCustomer(withdrawal);
   return (
     <>
-      {!waiting && <Outcome {...outcomeOf(withdrawal)} />}
+      {waiting ? (
+        <EntryCard
+          icon="wallet"
+          discTone="good"
+          title="Check, then confirm"
+          note="Nothing is sent until you confirm."
+        />
+      ) : (
+        <Outcome {...outcomeOf(withdrawal)} />
+      )}
       <PayoutFigures
         figures={withdrawal}
         to={withdrawal}

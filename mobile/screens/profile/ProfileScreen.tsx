@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatPhone, type Me, meRoutes } from '@lending/core';
-import { Button, Card, EntryCard, Loaded, Menu, Page, StatementRow, toast } from '@/components/base';
+import { Button, Card, Disc, Loaded, Menu, Page, Stack, StatementRow, Text, toast } from '@/components/base';
 import { SignOutButton } from '@/components/session/SignOutButton';
 import { ReminderSwitch } from '@/components/sms/ReminderSwitch';
 import { useGo } from '@/hooks/useGo';
@@ -26,10 +27,18 @@ function Details({ me }: { me: Me }): ReactElement {
   );
   return (
     <>
-      <EntryCard title={me.name} note={`Customer of ${me.organization.name}`} />
+      <Card style={styles.person}>
+        <Disc name={me.name} size={72} />
+        <Stack gap="xs">
+          <Text variant="figure" center>
+            {me.name}
+          </Text>
+          <Text variant="caption" center>{`Customer of ${me.organization.name}`}</Text>
+        </Stack>
+      </Card>
       <Card rows title="Contact details" right={edit}>
         <StatementRow label="Phone" value={formatPhone(me.phone)} />
-        <StatementRow label="E-mail" value={me.email} />
+        <StatementRow label="E-mail" value={me.email ?? 'Not added'} />
         <StatementRow label="Address" value={me.address} />
         <StatementRow label="Employer or business" value={me.employer} />
       </Card>
@@ -70,3 +79,5 @@ export function ProfileScreen(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ person: { alignItems: 'center' } });

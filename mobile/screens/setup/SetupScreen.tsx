@@ -52,7 +52,7 @@ function SetupForm({ token, choices }: { token: string; choices: SetupChoices })
 
   return (
     <>
-      <Text role="heading" aria-level={2} variant="section">
+      <Text role="heading" aria-level={2} variant="figure">
         Your organization
       </Text>
       <TextField
@@ -85,7 +85,7 @@ function SetupForm({ token, choices }: { token: string; choices: SetupChoices })
       />
       <TextField control={control} name="branchName" label="First branch" />
       <TextField control={control} name="branchCode" label="Branch code" autoCapitalize="characters" />
-      <Text role="heading" aria-level={2} variant="section">
+      <Text role="heading" aria-level={2} variant="figure">
         You, the administrator
       </Text>
       <TextField control={control} name="name" label="Your full name" autoComplete="name" />
