@@ -149,7 +149,8 @@ function Plot({
           curved
           curveType={1}
           areaChart={secondData.length === 0}
-          data2={secondData}
+          // The dots are drawn with the last line, so an empty one would hide them.
+          data2={secondData.length > 0 ? secondData : undefined}
           color2={tones.good.ink}
           dataPointsColor2={tones.good.ink}
           strokeDashArray2={[6, 4]}
