@@ -69,6 +69,8 @@ export function expectationsFor(r: Json): Record<string, [Allowed, ...Attempt[]]
     'GET /me': ['coma', {}],
     'PATCH /me': ['c', { body: { address: 'Kalerwe' } }],
     'GET /home': ['coma', {}, inBranch],
+    'GET /offline-copy/version': ['oma', {}],
+    'POST /offline-copy/changes': ['oma', { body: {} }],
 
     'PATCH /organization': ['a', { body: { bankName: 'Bank' } }],
     'GET /plan': ['ma', {}],
