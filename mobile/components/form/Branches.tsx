@@ -5,7 +5,7 @@ import { useBranches } from '@/hooks/useBranches';
 import { ChoiceField } from './ChoiceField';
 import type { FieldProps } from './FieldCard';
 
-/** Offers the active branches. A single choice with only one on offer makes itself. */
+/** Offers the active branches. Where there is only one, it chooses itself. */
 export function BranchField<V extends FieldValues>(
   props: FieldProps<V> & { multiple?: boolean },
 ): ReactElement {
@@ -15,10 +15,11 @@ export function BranchField<V extends FieldValues>(
   } = useController({ control: props.control, name: props.name });
   const held: unknown[] = [value].flat();
   const offered = branches.data?.filter(({ id, active }) => active || held.includes(id)) ?? [];
-  const only = !props.multiple && !value && offered.length === 1 ? offered[0]?.id : undefined;
+  const { multiple } = props;
+  const only = !held.some(Boolean) && offered.length === 1 ? offered[0]?.id : undefined;
   useEffect(() => {
-    if (only) onChange(only);
-  }, [only, onChange]);
+    if (only) onChange(multiple ? [only] : only);
+  }, [only, multiple, onChange]);
   return (
     <Loaded read={branches}>
       {() => <ChoiceField {...props} options={offered.map(({ id, name }) => ({ value: id, label: name }))} />}
