@@ -7,7 +7,7 @@ import { bankAccountOf, lockApplication, type LockedApplication } from '../appli
 import { auditApplication, resubmitForNewPhone } from '../applications/steps';
 import { lockAccount } from '../ledger/balance';
 import { cancelAccount } from '../ledger/opening';
-import { gatewayOf } from '../providers/connections';
+import { findGateway } from '../transfers/gateways';
 import { requireNoDoubt, requireNoLivePayout } from './guards';
 import { cancelledText, textClient } from './messages';
 import { findAccountOf, findLivePayout, listAttempts } from './queries';
@@ -30,7 +30,7 @@ export async function readDisbursement(
   caller: Caller,
   applicationId: string,
 ): Promise<Disbursement> {
-  const gatewayConnected = (await gatewayOf(context, caller.organization)) !== null;
+  const gatewayConnected = (await findGateway(context, caller.scope.orgId)) !== null;
   // Under the client's lock, the account and its payouts are read at one moment.
   return context.store.transact(async (tx) => {
     const application = await lockApplication(tx, caller.scope, applicationId);

@@ -11,8 +11,7 @@ import type { Context } from '../../context';
 import type { Row } from '../../db/tables';
 import type { BankDestination, Wallet } from '../../providers/gateway';
 import { bankAccountOf, lockApplication } from '../applications/queries';
-import { gatewayOf } from '../providers/connections';
-import { quoteCharge } from '../transfers/gateways';
+import { findGateway, quoteCharge } from '../transfers/gateways';
 
 export type Party = Wallet | BankDestination;
 type Frozen = Pick<Row<'applications'>, 'walletPhone' | 'bankName' | 'bankAccountNumber' | 'bankAccountName'>;
@@ -40,7 +39,7 @@ export async function quoteTo(
   party: Party,
   gross: number,
 ): Promise<PayoutQuote> {
-  const gateway = await gatewayOf(context, organization);
+  const gateway = await findGateway(context, organization.id);
   if (!gateway) {
     throw new Refusal(
       'not_connected',

@@ -1,13 +1,7 @@
 import type { Organization } from '@lending/core';
 import type { Context } from '../../context';
 import { type CheckProvider, checkSettingsSchema, createCheckProvider } from '../../providers/checks';
-import type { Gateway } from '../../providers/gateway';
-import { findGateway } from '../transfers/gateways';
 import { getStoredSettings } from './queries';
-
-export function gatewayOf(context: Context, { id }: Organization): Promise<Gateway | null> {
-  return findGateway(context, id);
-}
 
 /** Null where none is connected. */
 export async function checkProviderOf(
