@@ -5,7 +5,7 @@ import type { SmsResult, SmsSender } from '../../providers/sms';
 import type { Job } from '../../worker/job';
 import { skipUnwanted } from '../reminders/skipping';
 import { claimDue, claimMsOf, later, putOff, selectDue } from './claim';
-import { expireMessages } from './expiry';
+import { dropStaleReceipts, expireMessages } from './expiry';
 import { isSecret, SECURITY_SMS_JOB, SMS_JOB, SMS_PRIORITY } from './outbox';
 
 type Message = Row<'sms'>;
@@ -120,5 +120,8 @@ export const securitySmsJob: Job = {
 export const smsJob: Job = {
   name: SMS_JOB,
   everyMs: 1000,
-  run: (context) => sendMostUrgent(context, [SMS_PRIORITY.receipt, SMS_PRIORITY.reminder]),
+  run: (context) =>
+    context.sms
+      ? sendMostUrgent(context, [SMS_PRIORITY.receipt, SMS_PRIORITY.reminder])
+      : dropStaleReceipts(context),
 };

@@ -66,6 +66,25 @@ test.each(['down', 'not connected'])(
   },
 );
 
+test('a sender that is connected late sends only the receipts of the last three days', async () => {
+  const lender = await startLender();
+  const { context } = lender.demo;
+  const sender = context.sms;
+  context.sms = null;
+  const client = await lender.addClient();
+  const account = await lender.lend({ clientId: client.id });
+  await lender.pay(account.id, 100_000);
+  await lender.moveTo('2027-04-01');
+  await lender.pay(account.id, 200_000);
+  await lender.moveTo('2027-04-03');
+
+  context.sms = sender;
+  expect(await textsTo(lender, client.phone)).toEqual([expect.stringContaining('Balance UGX 900,000')]);
+  const [, unsent] = (await lender.officer.get(`/clients/${client.id}/sms`)).items;
+  expect(unsent).toMatchObject({ status: 'failed', reason: 'No SMS sender was connected', canResend: true });
+  expect((await lender.manager.get('/attention')).failedSms).toBe(0);
+});
+
 test("two workers send each message once, and keep each phone's order", async () => {
   const lender = await startLender();
   await queue(lender, backlog(200, 5));
