@@ -64,6 +64,49 @@ test.each([{ gatewayDown: true }, { statusWord: 'ambiguous' }])(
   },
 );
 
+async function startSilent(script: object) {
+  const scene = await startPayoutScene();
+  await scene.lender.standIn('/script', script);
+  const { id } = (await scene.disburse()).body;
+  await scene.lender.standIn('/script', { gatewayDown: true });
+  await scene.waitMinutes(47 * 60);
+  expect(await scene.stuck()).toMatchObject([{ needsOutcome: false }]);
+  await scene.waitMinutes(2 * 60);
+  expect(await scene.stuck()).toMatchObject([{ status: 'pending', needsOutcome: true }]);
+  await scene.lender.standIn('/script', { gatewayDown: false });
+  const settle = (outcome: string) => scene.lender.manager.post(`/payouts/${id}/settle`, { note, outcome });
+  return { ...scene, settle };
+}
+
+test('after 48 silent hours a manager can end a payout, and it never goes out beside the next', async () => {
+  const { settle, disburse, waitMinutes, arrived, stuck } = await startSilent({ nextRequest: 'dropped' });
+  await settle('failed');
+  expect((await disburse()).body.status).toBe('sent');
+  await waitMinutes(3 * 24 * 60);
+  expect(await arrived()).toEqual([98_500]);
+  expect(await stuck()).toEqual([]);
+});
+
+test("a silent payout recorded as arrived gives way to the provider's later failure", async () => {
+  const { settle, endAttempt, disbursement } = await startSilent({ nextPayout: 'pending', flow: 'callback' });
+  await settle('sent');
+  expect((await disbursement()).stage).toBe('done');
+  await endAttempt(0, 'fail');
+  expect((await disbursement()).stage).toBe('failed');
+});
+
+test('a partly reversed payout leaves the loan running and reaches a manager once', async () => {
+  const { lender, disburse, disbursement, waitMinutes, stuck } = await startPayoutScene();
+  const { id } = (await disburse()).body;
+  lender.demo.standIn.reversePart((await lender.standIn('/payouts'))[0].id, 40_000);
+  await waitMinutes(11);
+  expect(await stuck()).toMatchObject([{ status: 'sent', problem: expect.stringContaining('UGX 40,000') }]);
+  await lender.manager.post(`/payouts/${id}/settle`, { note });
+  await waitMinutes(11);
+  expect(await stuck()).toEqual([]);
+  expect((await disbursement()).stage).toBe('done');
+});
+
 test('a payout that was saved but never reached the provider is sent after a restart', async () => {
   const { lender, disburse, disbursement, arrived, waitMinutes } = await startPayoutScene();
   await lender.standIn('/script', { nextRequest: 'dropped' });

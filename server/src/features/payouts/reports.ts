@@ -94,6 +94,8 @@ export const payoutHandler: TransferHandler = {
       }
       case 'failed':
         if (status === 'pending') await takeFailure(change, account, payout, news.message, news.code);
+        // A manager had recorded it as arrived while the provider was silent.
+        if (status === 'sent') await takeBack(change, account, payout);
         return;
       case 'reversed':
         if (status === 'pending') return takeFailure(change, account, payout, REVERSED, REVERSED);

@@ -1,4 +1,4 @@
-import { Refusal } from '@lending/core';
+import { HOUR_MS, Refusal } from '@lending/core';
 import type { Change } from '../../change';
 import type { Db, Row } from '../../db/tables';
 import { newSecret } from '../../ids';
@@ -88,17 +88,37 @@ export async function moveTransfer(
   news: TransferNews,
 ): Promise<boolean> {
   if (!mayMove(transfer, news.state)) return false;
+  // Settling does not undo a partial reversal that a manager has yet to see.
+  const partlyReversed = transfer.state === 'verifying' && transfer.reversals !== null;
+  const standingProblem = partlyReversed && news.state === 'completed' ? transfer.problem : null;
   await editTransfer(change.tx, transfer.id, {
     state: news.state,
     stateSince: change.now,
     nextCheckAt: nextCheckOf(news.state, change.now, change.now),
     reference: transfer.reference ?? ('reference' in news ? news.reference : null),
     detail: news.state === 'failed' ? news.code : null,
-    problem: news.state === 'mismatch' ? news.detail : null,
+    problem: news.state === 'mismatch' ? news.detail : standingProblem,
     movedAmount: news.state === 'mismatch' ? news.amount : null,
   });
   await handler.apply(change, transfer, news);
   return true;
+}
+
+const SILENT_AFTER_MS = 48 * HOUR_MS;
+const SILENCE =
+  'The provider has given no final answer for over 48 hours. Ask them whether the money arrived, and record their answer.';
+
+/**
+ * Without a manager's word its loan could be neither started, paid again nor cancelled. It is put to them once, and
+ * from then on only asked about, so that it cannot go out behind their back.
+ */
+function isSilentPayout(
+  { direction, state, stateSince, sendBy, problem }: Row<'transfers'>,
+  now: string,
+): boolean {
+  const open = direction === 'payout' && (state === 'pending' || state === 'verifying');
+  const raised = problem !== null || (sendBy !== null && sendBy > stateSince);
+  return open && !raised && Date.parse(now) - Date.parse(stateSince) > SILENT_AFTER_MS;
 }
 
 export async function applyReport(
@@ -113,5 +133,6 @@ export async function applyReport(
     tracking: JSON.stringify(mergeTracking(trackingOf(transfer), report.tracking)),
     ...(!moved && { nextCheckAt: nextCheckOf(transfer.state, transfer.stateSince, change.now) }),
     ...(report.state === 'pending' && transfer.state === 'pending' && { detail: report.detail }),
+    ...(!moved && isSilentPayout(transfer, change.now) && { problem: SILENCE, sendBy: change.now }),
   });
 }
