@@ -185,6 +185,8 @@ test('a manager prompts face to face, records a wrong amount, and refunds what i
   await button(page, 'Confirm UGX 106,000').click();
   await answerPrompt(lender, phone, 'approve');
   expect((await lender.standIn.messages(phone)).at(-1)?.text).toContain('asks for UGX 106,000');
+  await expect(page.getByRole('status').filter({ hasText: 'Paid – being checked' })).toBeVisible();
+  await snap(page, 'payment-being-checked');
 
   await page.goto('stuck-payments');
   await expect(shown(page, 'The provider reports UGX 156000')).toBeVisible();

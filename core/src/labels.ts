@@ -14,8 +14,14 @@ const PAYMENT_STATUS_LABELS: Record<Payment['status'], string> = {
   failed: 'Failed',
 };
 
-export function paymentStatusLabel({ status, reversedAt }: Pick<Payment, 'status' | 'reversedAt'>): string {
-  return reversedAt ? 'Reversed' : PAYMENT_STATUS_LABELS[status];
+/** The provider has moved money, but not as asked. It counts once a manager has recorded what moved. */
+export function isBeingChecked({ status, gatewayRef }: Pick<Payment, 'status' | 'gatewayRef'>): boolean {
+  return status === 'pending' && gatewayRef !== null;
+}
+
+export function paymentStatusLabel(payment: Pick<Payment, 'status' | 'gatewayRef' | 'reversedAt'>): string {
+  if (payment.reversedAt) return 'Reversed';
+  return isBeingChecked(payment) ? 'Paid – being checked' : PAYMENT_STATUS_LABELS[payment.status];
 }
 
 const ACCOUNT_STATUS_LABELS: Record<AccountSummary['status'], string> = {

@@ -1,14 +1,30 @@
 import { useEffect, useState } from 'react';
-import { MINUTE_MS, type Payment, paymentRoutes } from '@lending/core';
+import { useIsFocused } from '@react-navigation/native';
+import { isBeingChecked, MINUTE_MS, type Payment, paymentRoutes } from '@lending/core';
 import { useClock } from './useClock';
+import { useGo } from './useGo';
 import { type Reading, useRead } from './useRead';
 
 export const PAYMENT_POLL_MS = 3000;
 const SLOW_AFTER_MS = 2 * MINUTE_MS;
 
+/** The payments whose status screen has been open since the app started. */
+const shownIds = new Set<string>();
+
+/** Brings back the status screen that a restart closed. Once the customer has left it, it stays closed. */
+export function useResumedPayment(inProgress: Payment[] = []): void {
+  const go = useGo();
+  const focused = useIsFocused();
+  const id = inProgress.find((payment) => !isBeingChecked(payment))?.id;
+  useEffect(() => {
+    if (id && focused && !shownIds.has(id)) go.open('PaymentStatus', { id });
+  }, [id, focused, go]);
+}
+
 /** Follows a payment until nothing more can happen to it. Even a failed one may yet succeed. */
 export function usePaymentStatus(id: string): { read: Reading<Payment>; slow: boolean } {
   const { now } = useClock();
+  useEffect(() => void shownIds.add(id), [id]);
   const [ended, setEnded] = useState(false);
   const read = useRead(paymentRoutes.get, { params: { id } }, { pollMs: ended ? 0 : PAYMENT_POLL_MS });
   const hasEnded = read.data?.status === 'received' || Boolean(read.data?.reversedAt);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { type Payment, STAFF } from '@lending/core';
+import { isBeingChecked, type Payment, STAFF } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
 import {
   Button,
@@ -46,7 +46,11 @@ export function PaymentStatusScreen({ route: { params } }: ScreenProps<'PaymentS
   );
 }
 
-function adviceOn({ status, reversedAt, failureReason }: Payment, staff: boolean): string {
+function adviceOn(payment: Payment, staff: boolean): string {
+  const { status, reversedAt, failureReason } = payment;
+  if (isBeingChecked(payment)) {
+    return 'Do not pay again. The provider reports different details, so a manager must check them. The balance changes after that, and an SMS follows.';
+  }
   if (reversedAt) return 'This payment was reversed, so it no longer counts.';
   return {
     pending: staff
@@ -63,7 +67,7 @@ function StatusBody({ payment, slow }: { payment: Payment; slow: boolean }): Rea
   const { money } = useMoney();
   const { status, balanceAfter, feesIncluded, held } = payment;
   const { label, icon, tone } = paymentBadge(payment);
-  const waiting = status === 'pending';
+  const waiting = status === 'pending' && !isBeingChecked(payment);
   const counts = balanceAfter !== null && status !== 'failed';
   useAnnouncement(label);
   return (

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { type CustomerHome, homeRoutes, PRODUCT_LABELS } from '@lending/core';
+import { type CustomerHome, homeRoutes, isBeingChecked, PRODUCT_LABELS } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
 import { takesPayments } from '@/components/accounts/standing';
 import { Card, EmptyState, EntryCard, IconButton, Loaded, MoneyRow, Notice, Page } from '@/components/base';
@@ -8,7 +8,7 @@ import { RequestToPayCard } from '@/components/customer-home/RequestToPayCard';
 import { paymentBadge } from '@/components/payments/paymentLook';
 import { PaymentRow } from '@/components/payments/PaymentRow';
 import { useGo } from '@/hooks/useGo';
-import { PAYMENT_POLL_MS } from '@/hooks/usePaymentStatus';
+import { PAYMENT_POLL_MS, useResumedPayment } from '@/hooks/usePaymentStatus';
 import { useRead } from '@/hooks/useRead';
 import { useMe, useMoney } from '@/hooks/useSession';
 
@@ -21,7 +21,8 @@ export function CustomerHomeScreen(): ReactElement {
   const [paying, setPaying] = useState(false);
   const read = useRead(homeRoutes.get, { query: {} }, { pollMs: paying ? PAYMENT_POLL_MS : IDLE_POLL_MS });
   const home = read.data && 'paymentsInProgress' in read.data ? read.data : undefined;
-  const isPaying = Boolean(home?.paymentsInProgress.length);
+  useResumedPayment(home?.paymentsInProgress);
+  const isPaying = Boolean(home?.paymentsInProgress.some((payment) => !isBeingChecked(payment)));
   if (isPaying !== paying) setPaying(isPaying);
   return (
     <Page

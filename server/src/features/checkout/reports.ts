@@ -71,9 +71,12 @@ export const paymentHandler: TransferHandler = {
       }
       case 'reversed':
         return void (await reversePayment(change, account, payment, 'Reversed by the payment provider'));
-      case 'mismatch':
+      case 'mismatch': {
         // Nothing is posted until a manager has compared it with the provider's statement.
-        return auditPayment(change, payment, { action: 'mismatched', reason: news.detail });
+        // Money has moved all the same, so an earlier failure no longer stands.
+        const edits = { status: 'pending', gatewayRef: news.reference, failureReason: null } as const;
+        return restate(change, payment, edits, { action: 'mismatched', reason: news.detail });
+      }
     }
   },
 };

@@ -19,6 +19,7 @@ export async function readCustomerHome(context: Context, caller: Caller): Promis
   const { db } = context.store;
   const { scope } = caller;
   const now = context.clock.now();
+  const dayAgo = new Date(now.getTime() - DAY_MS).toISOString();
   const payments = selectPayments(db, scope).orderBy('payments.number', 'desc');
   const [rows, requests, withdrawals, pending, recent, heldMoney] = await Promise.all([
     selectAccounts(db, scope)
@@ -29,7 +30,8 @@ export async function readCustomerHome(context: Context, caller: Caller): Promis
     listWaitingWithdrawals(db, caller.id),
     payments
       .where('payments.status', '=', 'pending')
-      .where('payments.createdAt', '>', new Date(now.getTime() - DAY_MS).toISOString())
+      // A prompt that nobody answered drops off Home. Money that is being checked stays.
+      .where((row) => row('payments.createdAt', '>', dayAgo).or('payments.gatewayRef', 'is not', null))
       .execute(),
     payments.where('payments.status', '<>', 'pending').limit(RECENT_PAYMENTS).execute(),
     totalHeldMoney(db, scope),
