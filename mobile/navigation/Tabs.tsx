@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/base';
-import { colors, fontFamily, space } from '@/theme';
+import { colors, fontFamily, sizes, space } from '@/theme';
 import type { Layout } from './layout';
 
 const Bar = createBottomTabNavigator();
 const BAR_HEIGHT = 60;
 
 export function Tabs({ tabs }: Pick<Layout, 'tabs'>): ReactElement {
+  // In a wide window the tabs stay under the page's column.
+  const paddingHorizontal = Math.max(0, (useWindowDimensions().width - sizes.column) / 2);
   const { bottom } = useSafeAreaInsets();
   return (
     <Bar.Navigator
@@ -20,7 +22,7 @@ export function Tabs({ tabs }: Pick<Layout, 'tabs'>): ReactElement {
         tabBarInactiveTintColor: colors.textSecond,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: space.xs },
+        tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: space.xs, paddingHorizontal },
       }}
     >
       {tabs.map(({ name, component, label, icon }) => (

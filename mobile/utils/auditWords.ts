@@ -63,10 +63,11 @@ const OTHER_IDS = /^(?!branch|national).*(Ids?|By)$/;
 
 export interface Wording {
   money: (minor: number) => string;
+  formatInstant: (instant: string) => string;
   branchName: (id: string) => string;
 }
 
-function valueInWords(field: string, value: unknown, { money, branchName }: Wording): string {
+function valueInWords(field: string, value: unknown, { money, formatInstant, branchName }: Wording): string {
   if (value === null || value === undefined || value === '' || isEqual(value, [])) return 'None';
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'number') return PLAIN_NUMBERS.test(field) ? String(value) : money(value);
@@ -74,6 +75,7 @@ function valueInWords(field: string, value: unknown, { money, branchName }: Word
   if (typeof value !== 'string') return 'Set';
   if (CODED_FIELDS.test(field)) return VALUE_LABELS[value] ?? plain(value);
   if (/phone$/i.test(field)) return formatPhone(value);
+  if (field.endsWith('At')) return formatInstant(value);
   return /^(dob|.*On)$/.test(field) ? formatDay(value) : value;
 }
 

@@ -50,13 +50,14 @@ export function AccountRow({
         payable && (
           <View>
             <IconButton
+              disc
               icon="cash-outline"
               label={`Record payment for ${clientName}`}
               onPress={() => go.open('RecordPayment', { accountId: id })}
             />
             <IconButton
+              disc
               icon="call"
-              size={20}
               label={`Call ${clientName}`}
               onPress={() => Linking.openURL(`tel:${account.clientPhone}`)}
             />

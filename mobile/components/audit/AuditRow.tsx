@@ -36,7 +36,7 @@ export function AuditRow({ entry, branches, withSubject, onPress }: Props): Reac
     branches?.find((branch) => branch.id === id)?.name ?? 'Another branch';
   const lines = [
     ...(entry.reason ? [`Reason: ${entry.reason}`] : []),
-    ...changesOf(entry, { money, branchName }),
+    ...changesOf(entry, { money, formatInstant, branchName }),
   ];
   const content = (
     <>

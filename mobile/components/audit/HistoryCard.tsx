@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { auditRoutes } from '@lending/core';
-import { Card, EmptyState, Loaded } from '@/components/base';
+import { Card, Loaded, Text } from '@/components/base';
 import { useBranches } from '@/hooks/useBranches';
 import { useGo } from '@/hooks/useGo';
 import { useRead } from '@/hooks/useRead';
 import { AuditRow } from './AuditRow';
+import { space } from '@/theme';
 
 const SHOWN = 3;
 
@@ -24,10 +26,14 @@ export function HistoryCard({ entityId }: { entityId: string }): ReactElement {
           items.length > 0 ? (
             items.map((entry) => <AuditRow key={entry.id} entry={entry} branches={branches} />)
           ) : (
-            <EmptyState title="No changes yet" />
+            <Text variant="caption" style={styles.none}>
+              No changes yet
+            </Text>
           )
         }
       </Loaded>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ none: { paddingTop: space.xs, paddingBottom: space.md } });

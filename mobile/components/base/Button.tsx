@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useOnline } from '@/hooks/useSession';
 import { colors, corners, space, type Tone, tones } from '@/theme';
@@ -27,6 +27,7 @@ export interface ButtonProps {
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, kind = 'filled', tone = 'accent', icon, busy, small, grow } = props;
   const cutOff = !useOnline() && props.needsConnection;
+  const { fontScale } = useWindowDimensions();
   const disabled = Boolean(props.disabled || cutOff);
   const color = disabled ? colors.textThird : tones[tone].ink;
   const ink = kind === 'filled' && !disabled ? colors.onFill : color;
@@ -39,7 +40,7 @@ export function Button(props: ButtonProps): ReactElement {
     text: { borderWidth: 0 },
   }[kind];
   return (
-    <View style={[styles.frame, grow && styles.grow]}>
+    <View style={[styles.frame, grow && { flexGrow: 1, flexBasis: 130 * fontScale }]}>
       <Touchable
         aria-label={props.accessibleName ?? label}
         aria-busy={busy}
@@ -67,7 +68,6 @@ export function Button(props: ButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { gap: space.xs, maxWidth: '100%' },
-  grow: { flexGrow: 1, flexBasis: 130 },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

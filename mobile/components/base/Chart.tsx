@@ -4,7 +4,7 @@ import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { currencyDigits } from '@lending/core';
 import { useMoney } from '@/hooks/useSession';
-import { colors, space, tones } from '@/theme';
+import { colors, fontFamily, space, tones } from '@/theme';
 import { roundStep, shortFigure } from '@/utils/axis';
 import { Button } from './Button';
 import { DividedRows } from './Card';
@@ -198,6 +198,6 @@ const styles = StyleSheet.create({
     columnGap: space.xl,
     marginTop: space.sm,
   },
-  axis: { fontSize: 11, color: colors.textSecond },
+  axis: { fontFamily, fontSize: 11, color: colors.textSecond },
   label: { position: 'absolute', bottom: 0 },
 });

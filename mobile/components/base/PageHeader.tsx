@@ -37,13 +37,13 @@ export function PageHeader({ title, subtitle, right, add }: HeaderProps): ReactE
           role="heading"
           variant="title"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={title.length > LONG_TITLE && styles.long}
+          maxFontSizeMultiplier={1.2}
+          style={title.length > (right || add ? LONG_BESIDE_CONTROL : LONG_TITLE) && styles.long}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         ) : null}
@@ -55,7 +55,8 @@ export function PageHeader({ title, subtitle, right, add }: HeaderProps): ReactE
   );
 }
 
-const LONG_TITLE = 18;
+const LONG_TITLE = 17;
+const LONG_BESIDE_CONTROL = 12;
 
 const styles = StyleSheet.create({
   header: {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, space, type Tone } from '@/theme';
 import { Badge } from './Badge';
 import type { BadgeProps } from './Badge';
@@ -28,12 +28,14 @@ interface RowProps {
 }
 
 function RowBody({ chevron, ...row }: RowProps & { chevron?: boolean }): ReactElement {
+  // The amount drops to its own line before it would squeeze the name away.
+  const lead = [styles.lead, { flexBasis: 96 * useWindowDimensions().fontScale }];
   const content = (
     <>
       <Disc icon={row.icon} name={row.title} tone={row.discTone} />
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text variant="strong" numberOfLines={2} style={styles.lead}>
+          <Text variant="strong" numberOfLines={2} style={lead}>
             {row.title}
           </Text>
           {row.amount !== undefined && (
@@ -44,7 +46,7 @@ function RowBody({ chevron, ...row }: RowProps & { chevron?: boolean }): ReactEl
         </View>
         <View style={styles.line}>
           {row.note ? (
-            <Text variant="caption" numberOfLines={3} style={styles.lead}>
+            <Text variant="caption" numberOfLines={3} style={lead}>
               {row.note}
             </Text>
           ) : null}
@@ -73,7 +75,7 @@ function RowBody({ chevron, ...row }: RowProps & { chevron?: boolean }): ReactEl
       ) : (
         <View style={styles.body}>{content}</View>
       )}
-      {row.actions}
+      {row.actions ? <View style={styles.actions}>{row.actions}</View> : null}
     </>
   );
 }
@@ -90,7 +92,7 @@ export function MoneyRow(row: RowProps): ReactElement {
 /** A record as a card of its own. */
 export function EntryCard(row: RowProps): ReactElement {
   return (
-    <View style={[styles.row, cardSurface, styles.card]}>
+    <View style={[styles.row, cardSurface, styles.card, Boolean(row.actions) && styles.withActions]}>
       <RowBody amountTone="accent" chevron={row.onPress && !row.actions && !row.amount} {...row} />
     </View>
   );
@@ -99,11 +101,12 @@ export function EntryCard(row: RowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   card: { paddingHorizontal: space.lg },
+  withActions: { paddingRight: space.sm },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  actions: { marginLeft: space.xs, paddingVertical: space.xs },
   words: { flex: 1, gap: 2 },
-  // The amount drops to its own line before it would squeeze the name away.
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  lead: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  lead: { flexGrow: 1, flexShrink: 1 },
   amount: { maxWidth: '100%', marginLeft: 'auto', fontVariant: ['tabular-nums'] },
   badge: { marginTop: 2 },
 });

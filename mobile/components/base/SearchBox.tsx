@@ -41,7 +41,7 @@ export function SearchBox({ label, onSearch }: Props): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={styles.input}
+        style={[styles.input, text === '' && styles.blank]}
       />
       <View style={styles.lens}>
         <Icon name="search" color={colors.textThird} />
@@ -64,6 +64,7 @@ export function SearchBox({ label, onSearch }: Props): ReactElement {
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
   input: { ...typography.body, minHeight: 48, paddingHorizontal: sizes.touch, borderRadius: corners.card },
+  blank: { paddingRight: space.sm },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

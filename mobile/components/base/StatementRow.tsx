@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { colors, space, type Tone } from '@/theme';
 import { Badge } from './Badge';
@@ -40,6 +40,8 @@ export function StatementRow({
   changed,
   onPress,
 }: Props): ReactElement {
+  // The value drops to its own line before the label would be broken inside a word.
+  const flexBasis = (icon ? 64 : 104) * useWindowDimensions().fontScale;
   const shown = value === '' ? '–' : (value ?? '–');
   const content = (
     <>
@@ -49,7 +51,7 @@ export function StatementRow({
         </View>
       )}
       <View style={styles.pair}>
-        <View style={styles.label}>
+        <View style={[styles.label, { flexBasis }]}>
           <Text variant={total ? 'strong' : 'body'} tone={total ? undefined : 'neutral'}>
             {label}
           </Text>
@@ -108,7 +110,7 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: 2,
   },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
+  label: { flexGrow: 1, flexShrink: 1, gap: 2 },
   value: { maxWidth: '100%' },
   figure: { fontVariant: ['tabular-nums'] },
 });

@@ -40,7 +40,11 @@ export function EmptyState({ title, message, icon, action }: EmptyProps): ReactE
           {message}
         </Text>
       )}
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -58,10 +62,15 @@ export function ErrorState({ failure, onRetry }: { failure: Failure; onRetry: ()
           Go back and choose again.
         </Text>
       ) : (
-        <Button icon="refresh" label="Try again" onPress={onRetry} />
+        <View style={styles.action}>
+          <Button icon="refresh" label="Try again" onPress={onRetry} />
+        </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ state: { alignItems: 'center', gap: space.md, padding: space.xxl } });
+const styles = StyleSheet.create({
+  state: { alignItems: 'center', gap: space.md, padding: space.xxl },
+  action: { minWidth: 200, maxWidth: '100%', marginTop: space.xs },
+});

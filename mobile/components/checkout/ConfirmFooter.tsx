@@ -42,7 +42,7 @@ export function ConfirmFooter({ checkout, quote, staff, onOpenPrompt }: Props): 
         message={confirmFailure?.message}
       />
       {!confirmFailure && (
-        <Text variant="caption" center>
+        <Text variant="caption" center maxFontSizeMultiplier={1.3}>
           {staff
             ? 'Show this to the customer. They get it by SMS, then a prompt for their PIN.'
             : 'The phone will ask for its mobile money PIN.'}

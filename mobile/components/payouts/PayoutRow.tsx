@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { destinationOf, type Withdrawal } from '@lending/core';
 import { MoneyRow } from '@/components/base';
+import { CHANNEL_ICONS } from '@/components/payments/paymentLook';
 import { useClock } from '@/hooks/useClock';
 import { useMoney } from '@/hooks/useSession';
 import { payoutBadge } from './payoutBadge';
@@ -19,7 +20,7 @@ export function PayoutRow({ payout, reader, title, note, onPress }: Props): Reac
   const { formatInstant } = useClock();
   return (
     <MoneyRow
-      icon={payout.channel === 'bank' ? 'business' : 'phone-portrait'}
+      icon={CHANNEL_ICONS[payout.channel]}
       title={title ?? destinationOf(payout)}
       note={note ?? payout.failureReason}
       meta={formatInstant(payout.createdAt)}

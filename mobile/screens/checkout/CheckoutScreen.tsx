@@ -35,7 +35,7 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
     <Page
       title="Checkout"
       subtitle={
-        account && `${staff ? account.clientName : PRODUCT_LABELS[account.product]} • ${account.accountNo}`
+        account && `${account.accountNo} • ${staff ? account.clientName : PRODUCT_LABELS[account.product]}`
       }
       footer={
         account &&

@@ -12,7 +12,7 @@ export interface MenuEntry {
 export const ADD_ENTRIES: MenuEntry[] = [
   {
     title: 'Record payment',
-    description: 'Choose the account that is paying',
+    description: 'Choose who is paying',
     icon: 'cash-outline',
     to: ['Accounts'],
   },

@@ -65,7 +65,7 @@ function PaymentPage({
   return (
     <Page
       title={TITLE}
-      subtitle={`${account.clientName} • ${account.accountNo}`}
+      subtitle={`${account.accountNo} • ${account.clientName}`}
       reads={[read]}
       footer={
         <SaveButton form={form} label={paying > 0 ? `Save payment of ${money(total)}` : 'Save payment'} />

@@ -21,7 +21,7 @@ export function StuckPayoutsScreen(): ReactElement {
         empty={{
           icon: 'checkmark-circle',
           title: 'No payouts to check',
-          message: 'There is nothing to do here.',
+          message: 'A loan that has not reached its client appears here.',
         }}
         renderItem={(payout) => (
           <PayoutRow

@@ -26,7 +26,7 @@ export function BilledChecksScreen(): ReactElement {
             title={check.clientName}
             note={CHECK_LABELS[check.kind]}
             meta={`${check.createdByName} • ${formatDay(dayOf(check.createdAt))}`}
-            amount={amount(check.fee)}
+            amount={check.fee > 0 ? amount(check.fee) : undefined}
             amountTone={isFeeOwed(check) ? 'warning' : 'neutral'}
             amountNote={feeWords(check)}
             onPress={() => go.open('Client', { id: check.clientId })}

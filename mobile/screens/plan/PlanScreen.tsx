@@ -12,7 +12,7 @@ function PlanCards({ plan }: { plan: Plan }): ReactElement {
     <>
       <Notice message={plan.connected ? null : CHECKS_NOT_CONNECTED} />
       <Notice message={limitReached ? checkLimitMessage(plan) : null} />
-      <Card title="This month">
+      <Card title="Checks this month">
         <ProgressBar
           label="Share of the check limit used"
           share={limitReached ? 1 : checksUsed / limit}
@@ -49,7 +49,7 @@ export function PlanScreen(): ReactElement {
           items={[
             {
               title: 'Billing detail',
-              description: 'Each check, who ran it and its fee',
+              description: 'Each check and its fee',
               icon: 'receipt',
               onPress: () => go.open('BilledChecks'),
             },

@@ -57,7 +57,7 @@ export function ProfileScreen(): ReactElement {
         items={[
           {
             title: 'Change phone number',
-            description: 'Where codes, receipts and loans go',
+            description: 'For codes and receipts',
             icon: 'call',
             onPress: () => go.open('ChangePhone'),
           },

@@ -123,7 +123,8 @@ export function SetupScreen({ route }: ScreenProps<'Setup'>): ReactElement {
       {choices.failure?.kind === 'refusal' && choices.failure.code === 'forbidden' ? (
         <EmptyState
           icon="link"
-          title={choices.failure.message}
+          title="Nothing to set up here"
+          message={choices.failure.message}
           action={{ label: 'Go to sign in', onPress: go.back }}
         />
       ) : (

@@ -53,7 +53,7 @@ export function FailedSmsScreen(): ReactElement {
         empty={{
           icon: 'checkmark-circle',
           title: 'No failed messages',
-          message: 'There is nothing to do here.',
+          message: 'A text that could not be delivered appears here.',
         }}
         renderItem={(message) => <SmsEntry named message={message} />}
       />

@@ -1,0 +1,22 @@
+import { screen } from '@testing-library/react-native';
+import { openApp } from '@/testing/app';
+import { SAMPLE_ID, sampleReplies } from '@/testing/sampleReplies';
+import { screenTable } from './table';
+
+// The administrator's screens have every control that staff get, and a customer's are drawn differently.
+const VISITS = Object.entries(screenTable).flatMap(([name, { path, roles }]) =>
+  (roles === 'public' ? [null] : roles.filter((role) => ['admin', 'customer'].includes(role))).map(
+    (role) => ({ name, role, path }),
+  ),
+);
+
+test.each(VISITS)('$name opens for $role', async ({ name, role, path }) => {
+  const complaints = jest.spyOn(console, 'error').mockClear();
+  await openApp({ role, link: path.replace(/:\w+/g, SAMPLE_ID), replies: sampleReplies(role) });
+
+  expect(screen.UNSAFE_getByType(screenTable[name].component)).toBeDefined();
+  expect(screen.getAllByRole('heading')[0]).toBeVisible();
+  expect(screen.queryByText('Loading…')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  expect(complaints).not.toHaveBeenCalled();
+});
