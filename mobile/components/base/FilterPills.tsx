@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, corners, space } from '@/theme';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, corners, sizes, space } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,6 +18,8 @@ interface Props<V> {
 }
 
 export function FilterPills<V>({ label, options, value, onChange }: Props<V>): ReactElement {
+  // A mouse cannot slide the row, so in a wide window it wraps.
+  const wide = useWindowDimensions().width > sizes.column;
   const scroller = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Record<string, number>>({});
   const chosenStart = starts[String(value)];
@@ -28,12 +30,12 @@ export function FilterPills<V>({ label, options, value, onChange }: Props<V>): R
   return (
     <ScrollView
       ref={scroller}
-      horizontal
+      horizontal={!wide}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <View role="radiogroup" aria-label={label} style={styles.pills}>
+      <View role="radiogroup" aria-label={label} style={[styles.pills, wide && styles.wrapped]}>
         {options.map((option) => {
           const chosen = option.value === value;
           return (
@@ -65,7 +67,8 @@ const LEAD_IN = 120;
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
-  pills: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+  wrapped: { flexWrap: 'wrap' },
+  pills: { flexDirection: 'row', columnGap: space.sm, paddingHorizontal: space.lg },
   target: { borderRadius: corners.round },
   pill: {
     paddingVertical: space.sm,
