@@ -38,6 +38,10 @@ async function checkSecret(
       const counters = await holdCounters(attempt, subjects);
       const first = fitting.find((login) => isOpen(counters, login));
       if (!first) return countFailure(attempt, counters, logins);
+      // Anyone can adopt another's e-mail, so a password that is right for them is still a guess at the other's.
+      const strangers = logins.filter((login) => login.phone !== first.phone && !fitting.includes(login));
+      const guessedAt = counters.filter(({ subject }) => strangers.some(({ id }) => id === subject));
+      await countFailure(attempt, guessedAt, strangers);
       // A code vouches for one number only, and an e-mail may be shared by people with different ones.
       const others = fitting.filter((login) => login !== first && login.phone === first.phone);
       return startChallenge(attempt, purpose, purpose === 'sign_in' ? [first, ...others] : [first]);

@@ -130,3 +130,18 @@ test('customers who share a password too must add the end of their own national 
   const { token } = (await verify({ loginId, nationalIdEnd: '1 xyz' })).body;
   expect((await lender.withToken(token).get('/accounts')).items).toMatchObject([{ id: accounts[1].id }]);
 });
+
+test("adopting someone's e-mail buys no free guesses at their password", async () => {
+  const lender = await startLender();
+  const [email, password] = ['officer@lender.test', 'mango boda sunrise'];
+  await lender.manager.patch(`/staff/${lender.staffIds.officer}`, { email });
+  const client = await lender.addClient({ email });
+  await activate(
+    lender,
+    client.phone,
+    await lender.manager.post(`/clients/${client.id}/setup-code`),
+    password,
+  );
+  for (let turn = 0; turn < 6; turn++) await signIn(lender, client.phone, { identifier: email, password });
+  expect((await guess(lender, phone, DEMO_PASSWORD)).status).toBe(429);
+});

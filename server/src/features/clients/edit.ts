@@ -78,9 +78,10 @@ export function editClient(
     const { tx } = change;
     const client = await lockClient(tx, caller.scope, id);
     const newPhone = phone === client.phone ? undefined : phone;
+    const isProtected = newPhone && (await isPhoneProtected(tx, id));
+    if (isProtected) requireManager(caller, 'phone', "Only a manager can change this client's phone number");
     if (newPhone) requireRecentPassword(context, caller);
-    if (newPhone && (await isPhoneProtected(tx, id))) {
-      requireManager(caller, 'phone', "Only a manager can change this client's phone number");
+    if (isProtected) {
       await changeClientPhone(change, client, newPhone);
       await editDetails(change, caller, client, { ...details, nationalId });
     } else {
