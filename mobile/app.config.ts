@@ -1,4 +1,21 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
+
+const WRITE_STORAGE = 'android.permission.WRITE_EXTERNAL_STORAGE';
+
+/** Up to Android 9 (API 28), expo-image-picker will not open the camera without this permission. */
+const withStorageForOldCameras: ConfigPlugin = (base) =>
+  withAndroidManifest(base, (mod) => {
+    const { manifest } = mod.modResults;
+    const others = manifest['uses-permission']?.filter(({ $ }) => $['android:name'] !== WRITE_STORAGE) ?? [];
+    const limited = {
+      'android:name': WRITE_STORAGE,
+      'android:maxSdkVersion': '28',
+      'tools:replace': 'android:maxSdkVersion',
+    };
+    manifest['uses-permission'] = [...others, { $: limited }];
+    return mod;
+  });
 
 const config: ExpoConfig = {
   name: 'Lending',
@@ -17,7 +34,8 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.VIBRATE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -37,4 +55,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withStorageForOldCameras(config);

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Route } from '@lending/core';
+import { toast } from '@/components/base';
 import type { Failure } from '@/services/failure';
 import { shareFile } from '@/services/sharing';
 import { send, type SendInput } from '@/store/send';
@@ -19,7 +20,10 @@ export function useShareFile<R extends FileRoute>(route: R): FileSharer<R> {
   const sender = useSend(route);
   async function share(input: SendInput<R>, fileName: string): Promise<void> {
     const outcome = await sender.send(input);
-    if (outcome.ok) await shareFile(fileName, route.reply, outcome.reply as ArrayBuffer);
+    if (!outcome.ok) return;
+    await shareFile(fileName, route.reply, outcome.reply as ArrayBuffer).catch(() =>
+      toast.error('The file could not be shared. Check that the phone has free space.'),
+    );
   }
   return { share, busy: sender.busy, failure: sender.failure };
 }

@@ -1,5 +1,11 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  type ImagePickerAsset,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { hasErrorCode } from './nativeError';
 import type { Upload } from './upload';
 
 export type PhotoSource = 'camera' | 'library';
@@ -7,12 +13,22 @@ export type PhotoSource = 'camera' | 'library';
 /** Enough to read a title deed, and a few hundred KB on a slow line. */
 const LONG_SIDE_PX = 1600;
 
-/** Rejects where the file is not a picture, or the camera cannot start. */
-export async function pickPhoto(source: PhotoSource): Promise<Upload | 'denied' | 'cancelled'> {
+async function pickAsset(source: PhotoSource): Promise<ImagePickerAsset | 'denied' | 'cancelled'> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const asset = (await launch({ mediaTypes: ['images'] })).assets?.[0];
-  if (!asset) return 'cancelled';
+  try {
+    return (await launch({ mediaTypes: ['images'] })).assets?.[0] ?? 'cancelled';
+  } catch (error) {
+    // Up to Android 9 the camera also asks for storage as it opens.
+    if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return 'denied';
+    throw error;
+  }
+}
+
+/** Rejects where the file is not a picture, or the camera cannot start. */
+export async function pickPhoto(source: PhotoSource): Promise<Upload | 'denied' | 'cancelled'> {
+  const asset = await pickAsset(source);
+  if (typeof asset === 'string') return asset;
 
   const { width, height } = asset;
   const editor = ImageManipulator.manipulate(asset.uri);

@@ -2,6 +2,11 @@ import { setStringAsync } from 'expo-clipboard';
 
 const DOWNLOAD_START_MS = 60_000;
 
+/** A page keeps no files. */
+export function removeCachedFiles(): Promise<void> {
+  return Promise.resolve();
+}
+
 export async function shareFile(
   name: string,
   mimeType: string,

@@ -1,8 +1,10 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
 import { type Me, meRoutes } from '@lending/core';
 import { type Failure, isOutOfReach, isRefusal, type Outcome } from '@/services/failure';
 import { type Call, callOf, connection, exchange } from '@/services/http';
+import { removeCachedFiles } from '@/services/sharing';
 import { secretStorage } from '@/services/storage';
 import { networkSlice } from './networkSlice';
 import { cacheWiped, sessionSlice, type SessionState } from './sessionSlice';
@@ -54,7 +56,8 @@ export async function forgetSession(store: StoreAccess, how: { expired: boolean 
   answerPassword(store, false);
   store.dispatch(session.signedOut(how));
   store.dispatch(cacheWiped());
-  await secretStorage.removeItem(TOKEN_KEY);
+  // A file that cannot be removed must not stop anyone signing out.
+  await Promise.all([secretStorage.removeItem(TOKEN_KEY), removeCachedFiles().catch(noop)]);
 }
 
 const waitingForPassword: ((confirmed: boolean) => void)[] = [];

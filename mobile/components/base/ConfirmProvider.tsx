@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useState, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { Keyboard } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { type Confirm, ConfirmContext, type Question } from '@/hooks/useConfirm';
 import { colors, corners, space } from '@/theme';
@@ -11,10 +10,10 @@ import { Text } from './Text';
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [asked, setAsked] = useState<Question & { resolve: (yes: boolean) => void }>();
-  const confirm: Confirm = useCallback((question) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setAsked({ ...question, resolve }));
-  }, []);
+  const confirm: Confirm = useCallback(
+    (question) => new Promise((resolve) => setAsked({ ...question, resolve })),
+    [],
+  );
 
   function answer(yes: boolean): void {
     setAsked(undefined);

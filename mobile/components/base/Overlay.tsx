@@ -1,5 +1,12 @@
-import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+} from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { NavigationContext, NavigationRouteContext, PreventRemoveContext } from '@react-navigation/native';
 import { Portal } from 'react-native-paper';
 import { ConfirmContext } from '@/hooks/useConfirm';
@@ -17,13 +24,20 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
   const preventRemove = useContext(PreventRemoveContext);
   const confirm = useContext(ConfirmContext);
 
+  // A phone's keyboard would stay up for the field underneath, and hide whatever opens.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+
+  // Android asks the newest listener first, so listening again on a redraw would jump ahead of a later overlay.
+  const close = useEffectEvent(onClose);
   useEffect(() => {
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      close();
       return true;
     });
     return () => back.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Portal>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { accountRoutes, formatDay } from '@lending/core';
-import { Button, Card, Loaded, MoneyRow, Page, Row, StatementRow } from '@/components/base';
+import { Button, Card, Loaded, MoneyRow, Page, Row, StatementRow, toast } from '@/components/base';
 import { CHANNEL_ICONS } from '@/components/payments/paymentLook';
 import { ShareButton } from '@/components/payments/ShareButton';
 import { useRead } from '@/hooks/useRead';
@@ -21,7 +21,11 @@ export function StatementScreen({ route: { params } }: ScreenProps<'Statement'>)
         grow
         icon="print-outline"
         label="Print"
-        onPress={() => printHtml(statementAsHtml(organization, data))}
+        onPress={() =>
+          printHtml(statementAsHtml(organization, data)).catch(() =>
+            toast.error('Printing did not start. Use Share instead.'),
+          )
+        }
       />
     </Row>
   );

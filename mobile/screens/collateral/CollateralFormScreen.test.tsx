@@ -63,3 +63,10 @@ test('a photo that fails to go up is kept, and a retry makes no second item', as
   expect(server.sent('POST /collateral')).toHaveLength(1);
   expect(server.sent(`POST /collateral/${body.id}/photo`)).toHaveLength(2);
 });
+
+test('refusing the storage that an old Android camera needs also points to settings', async () => {
+  await fillForm(true);
+  jest.mocked(launchCameraAsync).mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  await press('Take photo');
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeTruthy();
+});
