@@ -19,7 +19,7 @@ export function ConfirmFooter({ checkout, quote, staff, onOpenPrompt }: Props): 
   if (openPaymentId) {
     return (
       <Stack gap="sm">
-        <Notice message="An earlier payment is still waiting for approval on the phone." />
+        <Notice message="An earlier payment is still in progress." />
         <Button label="See that payment" onPress={() => onOpenPrompt(openPaymentId)} />
       </Stack>
     );

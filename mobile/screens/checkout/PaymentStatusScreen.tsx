@@ -49,7 +49,7 @@ export function PaymentStatusScreen({ route: { params } }: ScreenProps<'PaymentS
 function adviceOn(payment: Payment, staff: boolean): string {
   const { status, reversedAt, failureReason } = payment;
   if (isBeingChecked(payment)) {
-    return 'Do not pay again. The provider reports different details, so a manager must check them. The balance changes after that, and an SMS follows.';
+    return 'Do not pay again. The provider reports something other than these figures, so a manager must check it. The balance changes after that, and an SMS follows.';
   }
   if (reversedAt) return 'This payment was reversed, so it no longer counts.';
   return {

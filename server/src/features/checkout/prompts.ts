@@ -47,7 +47,7 @@ export function requireUnderDailyLimit(change: Change, earlier: string[], what: 
 export async function requireMayPrompt(change: Change, clientId: string): Promise<void> {
   const paymentId = await findOpenPrompt(change, clientId);
   if (paymentId) {
-    throw new Refusal('prompt_open', 'Another payment is still waiting for approval on the phone', {
+    throw new Refusal('prompt_open', 'Another payment is still in progress', {
       paymentId,
     });
   }
