@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { Kysely, type Logger, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { ConnectionFailed } from './faults';
 import type { Store } from './store';
@@ -26,7 +26,7 @@ function nameOf(text: string, values: unknown[]): string | undefined {
   return statementNames.get(text);
 }
 
-export function openPostgres(url: string): Store {
+export function openPostgres(url: string, log?: Logger): Store {
   const pool = new pg.Pool({
     connectionString: url,
     max: POOL_SIZE,
@@ -52,6 +52,7 @@ export function openPostgres(url: string): Store {
   }
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }),
+    log,
   });
 
   async function transact<T>(work: (tx: Db) => Promise<T>): Promise<T> {

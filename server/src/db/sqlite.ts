@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import { Kysely } from 'kysely';
+import { Kysely, type Logger } from 'kysely';
 import { sqliteDialect } from './sqlite-dialect';
 import { openReaderThread } from './sqlite-reader';
 import { createRunner } from './sqlite-runner';
@@ -12,16 +12,20 @@ interface Waiting {
   reject(error: unknown): void;
 }
 
-export function openSqlite(file: string): Store {
-  const database = new Database(file, { timeout: 10_000 });
-  database.pragma('journal_mode = WAL');
+export const SQLITE_SETTINGS = [
+  'journal_mode = WAL',
   // The driver's default in WAL mode can lose the last commits in a power cut.
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  database.pragma('temp_store = MEMORY');
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'temp_store = MEMORY',
+];
+
+export function openSqlite(file: string, log?: Logger): Store {
+  const database = new Database(file, { timeout: 10_000 });
+  for (const setting of SQLITE_SETTINGS) database.pragma(setting);
 
   const run = createRunner(database);
-  const db = new Kysely<Tables>({ dialect: sqliteDialect(run, 'begin immediate') });
+  const db = new Kysely<Tables>({ dialect: sqliteDialect(run, 'begin immediate'), log });
   const readerThread = openReaderThread(file);
   const waiting: Waiting[] = [];
 

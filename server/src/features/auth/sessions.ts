@@ -49,7 +49,10 @@ export async function endSessions(tx: Db, loginId: string, exceptSessionId = '')
 }
 
 /** Reads the person's role and branches afresh, so that a change applies at their next request. */
-export async function authenticate({ store, clock }: Context, token: string): Promise<Caller | null> {
+export async function authenticate(
+  { store, clock }: Pick<Context, 'store' | 'clock'>,
+  token: string,
+): Promise<Caller | null> {
   const now = clock.now();
   const row = await store.db
     .selectFrom('sessions')
