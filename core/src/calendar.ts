@@ -46,17 +46,19 @@ export function dayAtOffset(instant: Date, offsetMinutes: number): Day {
   return dayOfUtc(instant.getTime() + offsetMinutes * MINUTE_MS);
 }
 
-const offsetFormats = new Map<string, Intl.DateTimeFormat>();
+/** Each zone's last answer is kept for its minute, since asking takes far longer than all the rest. */
+const zones = new Map<string, { format: Intl.DateTimeFormat; minute: number; offset: number }>();
 
 /** Needs full time zone data, so the server calls this and tells the app the result. */
 export function utcOffsetMinutes(instant: Date, timeZone: string): number {
-  let format = offsetFormats.get(timeZone);
-  if (!format) {
-    format = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
-    offsetFormats.set(timeZone, format);
-  }
+  const minute = Math.floor(instant.getTime() / MINUTE_MS);
+  const last = zones.get(timeZone);
+  if (last?.minute === minute) return last.offset;
+  const format = last?.format ?? new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
   const [, sign, hours = '0', minutes = '0'] = /GMT([+-])(\d\d):(\d\d)/.exec(format.format(instant)) ?? [];
-  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+  const offset = (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+  zones.set(timeZone, { format, minute, offset });
+  return offset;
 }
 
 export function dayIn(instant: Date, timeZone: string): Day {

@@ -4,7 +4,7 @@ import { recordTables } from './sqlite-file';
 import type { Store } from './store';
 import type { Db } from './tables';
 
-const PARAMETERS_PER_INSERT = 10_000;
+const CHARACTERS_PER_INSERT = 2_000_000;
 
 interface Column {
   name: string;
@@ -16,21 +16,42 @@ export interface MovedTable {
   rows: number;
 }
 
+/** SQLite writes the rows as JSON, and PostgreSQL reads them so, taking 0 and 1 for booleans. */
 async function copyRows(source: Database, tx: Db, table: string, columns: Column[]): Promise<void> {
-  const names = sql.join(columns.map(({ name }) => sql.id(name)));
-  let batch: unknown[][] = [];
+  const fields = columns.map(({ name, type }) =>
+    /^blob$/i.test(type) ? `'${name}', '\\x' || hex("${name}")` : `'${name}', "${name}"`,
+  );
+  const rows = source.prepare<[], string>(`select json_object(${fields.join()}) from "${table}"`).pluck();
+  let batch = '';
   async function flush(): Promise<void> {
-    if (batch.length === 0) return;
-    const values = sql.join(batch.map((row) => sql`(${sql.join(row)})`));
-    await sql`insert into ${sql.id(table)} (${names}) values ${values}`.execute(tx);
-    batch = [];
+    const target = sql.id(table);
+    await sql`insert into ${target} select * from json_populate_recordset(null::${target}, ${`[${batch}]`})`.execute(
+      tx,
+    );
+    batch = '';
   }
-  // PostgreSQL reads SQLite's 0 and 1 as booleans, so no value needs converting.
-  for (const row of source.prepare<[], unknown[]>(`select * from "${table}"`).raw().iterate()) {
-    batch.push(row);
-    if (batch.length * columns.length >= PARAMETERS_PER_INSERT) await flush();
+  for (const row of rows.iterate()) {
+    batch += batch ? `,${row}` : row;
+    if (batch.length >= CHARACTERS_PER_INSERT) await flush();
   }
   await flush();
+}
+
+/** Building an index or checking a reference once for a whole table is many times faster than for each row. */
+async function withIndexesDeferred(tx: Db, table: string, load: () => Promise<void>): Promise<void> {
+  const name = `"${table}"`;
+  const { rows } = await sql<{ remove: string; restore: string }>`
+    select format('drop index %s', indexrelid::regclass) as remove, pg_get_indexdef(indexrelid) as restore
+    from pg_index
+    where indrelid = ${name}::regclass and indexrelid not in (select conindid from pg_constraint)
+    union all
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname),
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid))
+    from pg_constraint
+    where conrelid = ${name}::regclass and contype = 'f'`.execute(tx);
+  for (const { remove } of rows) await sql.raw(remove).execute(tx);
+  await load();
+  for (const { restore } of rows) await sql.raw(restore).execute(tx);
 }
 
 /** New records must be numbered after the copied ones. */
@@ -79,7 +100,7 @@ export function copyToPostgres(source: Database, target: Store): Promise<MovedTa
     const moved: MovedTable[] = [];
     for (const table of recordTables(source).filter((name) => name !== 'migrations')) {
       const columns = source.pragma(`table_info("${table}")`) as Column[];
-      await copyRows(source, tx, table, columns);
+      await withIndexesDeferred(tx, table, () => copyRows(source, tx, table, columns));
       await continueNumbering(tx, table);
       await sql`analyze ${sql.id(table)}`.execute(tx);
       moved.push({ table, rows: await proveEqual(source, tx, table, columns) });

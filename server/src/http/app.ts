@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
@@ -6,7 +7,6 @@ import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import manifest from '../../../package.json';
 import type { Context } from '../context';
-import { newId } from '../ids';
 import { enforceAccess, PUBLIC } from './access';
 import { drainOnClose } from './drain';
 import type { Endpoint } from './endpoint';
@@ -72,7 +72,7 @@ export async function buildApp(
   const app = fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new RequestLog(),
-    genReqId: () => newId(),
+    genReqId: () => randomUUID(),
     bodyLimit: BODY_LIMIT_BYTES,
     trustProxy: settings.trustProxy,
     frameworkErrors: sendRefusal,

@@ -1,10 +1,13 @@
+import { Agent as HttpAgent, type IncomingHttpHeaders, request as httpRequest } from 'node:http';
+import { Agent as HttpsAgent, request as httpsRequest } from 'node:https';
 import { z } from 'zod';
 
 /** `status` is 0 where no reply came; `text` then says why, without the address or any secret. */
 export interface Reply {
   status: number;
   text: string;
-  headers: Headers;
+  /** Named in lower case. */
+  headers: IncomingHttpHeaders;
 }
 
 export const providerUrlSchema = z
@@ -18,23 +21,60 @@ export const headerValueSchema = z
 
 export const timeoutMsSchema = z.int().min(50).max(15_000).default(8_000);
 
-function whyNoReply(error: unknown): string {
-  if (error instanceof Error && error.name === 'TimeoutError') return 'no reply in time';
-  const { data } = z.object({ cause: z.object({ code: z.string() }) }).safeParse(error);
-  return data ? `no connection (${data.cause.code})` : 'no connection';
+export interface Outgoing {
+  method?: string;
+  headers: Record<string, string>;
+  body?: string;
+}
+
+// Shorter than most servers keep an idle connection, so that a request is seldom put on one that is closing.
+const REUSE = { keepAlive: true, timeout: 4000 };
+const PLAIN = { request: httpRequest, agent: new HttpAgent(REUSE) };
+const SECURE = { request: httpsRequest, agent: new HttpsAgent(REUSE) };
+const UTF8 = new TextDecoder();
+
+export function noReply(why: string): Reply {
+  return { status: 0, text: why, headers: {} };
+}
+
+/** Through Node's own client, which takes a fraction of the processor time that `fetch` does. Every SMS is one of these. */
+function send(url: URL, { method, headers, body }: Outgoing, timeoutMs: number): Promise<Reply> {
+  const { request, agent } = url.protocol === 'https:' ? SECURE : PLAIN;
+  return new Promise((resolve, reject) => {
+    const options = {
+      method,
+      agent,
+      headers: { 'User-Agent': 'lending', 'Accept-Encoding': 'identity', ...headers },
+    };
+    const sent = request(url, options, (reply) => {
+      const chunks: Buffer[] = [];
+      reply.on('data', (chunk: Buffer) => chunks.push(chunk)).on('error', reject);
+      reply.on('end', () =>
+        resolve({
+          status: reply.statusCode ?? 0,
+          text: UTF8.decode(Buffer.concat(chunks)),
+          headers: reply.headers,
+        }),
+      );
+    });
+    const timer = setTimeout(() => {
+      resolve(noReply('no reply in time'));
+      sent.destroy();
+    }, timeoutMs);
+    sent
+      .on('close', () => clearTimeout(timer))
+      .on('error', reject)
+      .end(body);
+  });
 }
 
 /** One request that never rejects. Redirects are not followed, because they would carry credentials elsewhere. */
-export async function exchange(url: string, init: RequestInit, timeoutMs: number): Promise<Reply> {
+export async function exchange(url: string, outgoing: Outgoing, timeoutMs: number): Promise<Reply> {
   try {
-    const response = await fetch(url, {
-      ...init,
-      redirect: 'manual',
-      signal: AbortSignal.timeout(timeoutMs),
-    });
-    return { status: response.status, text: await response.text(), headers: response.headers };
+    return await send(new URL(url), outgoing, timeoutMs);
   } catch (error) {
-    return { status: 0, text: whyNoReply(error), headers: new Headers() };
+    const { code } = error as NodeJS.ErrnoException;
+    return noReply(code ? `no connection (${code})` : 'no connection');
   }
 }
 

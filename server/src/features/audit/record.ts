@@ -1,4 +1,7 @@
+import type { Insertable } from 'kysely';
 import type { Change } from '../../change';
+import { prepared } from '../../db/prepared';
+import type { Tables } from '../../db/tables';
 
 export interface AuditEvent {
   entity: string;
@@ -12,6 +15,8 @@ export interface AuditEvent {
   after?: object;
 }
 
+const insertRows = prepared((tx, rows: Insertable<Tables['audit']>[]) => tx.insertInto('audit').values(rows));
+
 export async function recordAudit(change: Change, ...events: AuditEvent[]): Promise<void> {
   const rows = events.map(({ before, after, ...event }) => ({
     ...event,
@@ -22,7 +27,7 @@ export async function recordAudit(change: Change, ...events: AuditEvent[]): Prom
     after: after ? JSON.stringify(after) : null,
     at: change.now,
   }));
-  await change.tx.insertInto('audit').values(rows).execute();
+  await insertRows(change.tx, rows);
 }
 
 /** The before and after of just the fields that differ, or null where none does. */

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, Refusal, SESSION_IDLE_MS } from '@lending/core';
 import type { Caller } from '../../caller';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 import { hashSecret, newId, newSecret } from '../../ids';
 import { ORGANIZATION_COLUMNS } from '../organization/queries';
@@ -48,13 +49,8 @@ export async function endSessions(tx: Db, loginId: string, exceptSessionId = '')
   return ended.length;
 }
 
-/** Reads the person's role and branches afresh, so that a change applies at their next request. */
-export async function authenticate(
-  { store, clock }: Pick<Context, 'store' | 'clock'>,
-  token: string,
-): Promise<Caller | null> {
-  const now = clock.now();
-  const row = await store.db
+const selectSession = prepared((db, { tokenHash, now }: { tokenHash: string; now: string }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('logins', 'logins.id', 'sessions.loginId')
     .innerJoin('organizations', 'organizations.id', 'logins.orgId')
@@ -62,9 +58,17 @@ export async function authenticate(
     .select(ORGANIZATION_COLUMNS)
     .select(['sessions.id as sessionId', 'loginId', 'keepSignedIn', 'lastSeenAt', 'passwordEnteredAt'])
     .select(['logins.staffId', 'logins.clientId', 'staff.role', 'staff.branchIds', 'staff.active'])
-    .where('tokenHash', '=', hashSecret(token))
-    .where('expiresAt', '>', now.toISOString())
-    .executeTakeFirst();
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now),
+);
+
+/** Reads the person's role and branches afresh, so that a change applies at their next request. */
+export async function authenticate(
+  { store, clock }: Pick<Context, 'store' | 'clock'>,
+  token: string,
+): Promise<Caller | null> {
+  const now = clock.now();
+  const [row] = await selectSession(store.db, { tokenHash: hashSecret(token), now: now.toISOString() });
   if (!row) return null;
 
   const { sessionId, loginId, keepSignedIn, lastSeenAt, passwordEnteredAt, ...person } = row;

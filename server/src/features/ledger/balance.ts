@@ -1,34 +1,54 @@
 import assert from 'node:assert';
 import { allocate, type Day, found, oldestUnpaid, type PaidInstalment } from '@lending/core';
+import type { Insertable, Updateable } from 'kysely';
 import type { Change } from '../../change';
+import { prepared } from '../../db/prepared';
 import { inScope, type Scope } from '../../db/scope';
-import type { Db, Row } from '../../db/tables';
+import type { Db, Row, Tables } from '../../db/tables';
 
 /** An account that nobody else can change until the transaction ends, with its client's name and number for receipts. */
 export type LockedAccount = Row<'accounts'> & { phone: string; clientName: string };
 
-/** Locks the client too, so everything that touches one client's money happens one change at a time. */
-export async function lockAccount(tx: Db, scope: Scope, id: string): Promise<LockedAccount> {
-  const account = await tx
+const selectLocked = prepared((tx, { scope, id }: { scope: Scope; id: string }) =>
+  tx
     .selectFrom('clients')
     .innerJoin('accounts', 'accounts.clientId', 'clients.id')
     .selectAll('accounts')
     .select(['clients.phone', 'clients.fullName as clientName'])
     .where('accounts.id', '=', id)
     .where(inScope(scope, 'accounts'))
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+    .forNoKeyUpdate(),
+);
+
+/** Locks the client too, so everything that touches one client's money happens one change at a time. */
+export async function lockAccount(tx: Db, scope: Scope, id: string): Promise<LockedAccount> {
+  const [account] = await selectLocked(tx, { scope, id });
   return found(account, 'Account');
 }
 
-export function readInstalments(db: Db, accountNumber: number): Promise<PaidInstalment[]> {
-  return db
+export const readInstalments = prepared<number, PaidInstalment>((db, accountNumber) =>
+  db
     .selectFrom('instalments')
     .select(['seq', 'dueDate', 'amountDue', 'amountPaid'])
     .where('accountNumber', '=', accountNumber)
-    .orderBy('seq')
-    .execute();
-}
+    .orderBy('seq'),
+);
+
+const insertEntry = prepared((tx, row: Insertable<Tables['ledger']>) => tx.insertInto('ledger').values(row));
+
+const setAmountPaid = prepared(
+  (tx, { accountNumber, seq, amountPaid }: Omit<Row<'instalments'>, 'dueDate' | 'amountDue'>) =>
+    tx
+      .updateTable('instalments')
+      .set({ amountPaid })
+      .where('accountNumber', '=', accountNumber)
+      .where('seq', '=', seq),
+);
+
+const editAccount = prepared(
+  (tx, { number, edits }: { number: number; edits: Updateable<Tables['accounts']> }) =>
+    tx.updateTable('accounts').set(edits).where('number', '=', number),
+);
 
 export function statusAt(
   balance: number,
@@ -59,21 +79,13 @@ export async function postEntry(
     account.bookedOn && balance >= 0 && balance <= account.totalDue,
     'the entry does not fit the account',
   );
-  await tx
-    .insertInto('ledger')
-    .values({ ...entry, orgId: account.orgId, accountNumber: account.number, createdAt: now })
-    .execute();
+  await insertEntry(tx, { ...entry, orgId: account.orgId, accountNumber: account.number, createdAt: now });
 
   const before = await readInstalments(tx, account.number);
   const after = allocate(before, account.totalDue - balance);
   for (const [index, { seq, amountPaid }] of after.entries()) {
     if (amountPaid === before[index]?.amountPaid) continue;
-    await tx
-      .updateTable('instalments')
-      .set({ amountPaid })
-      .where('accountNumber', '=', account.number)
-      .where('seq', '=', seq)
-      .execute();
+    await setAmountPaid(tx, { accountNumber: account.number, seq, amountPaid });
   }
 
   const edits = {
@@ -84,10 +96,6 @@ export async function postEntry(
   };
   // SQLite rewrites every index on a column that is set, changed or not.
   const status = edits.status === account.status ? undefined : edits.status;
-  await tx
-    .updateTable('accounts')
-    .set({ ...edits, status })
-    .where('number', '=', account.number)
-    .execute();
+  await editAccount(tx, { number: account.number, edits: { ...edits, status } });
   return { ...account, ...edits };
 }

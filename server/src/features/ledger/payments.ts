@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import { referenceKeyOf, sum } from '@lending/core';
 import type { Insertable } from 'kysely';
 import type { Change } from '../../change';
+import { prepared } from '../../db/prepared';
 import { wholeOrganization } from '../../db/scope';
 import type { Row, Tables } from '../../db/tables';
 import { newId } from '../../ids';
@@ -70,17 +71,20 @@ async function count(
   return payment;
 }
 
-function insertPayment(
+const insertRow = prepared((tx, row: Insertable<Tables['payments']>) =>
+  tx.insertInto('payments').values(row).returningAll(),
+);
+
+async function insertPayment(
   change: Change,
   account: LockedAccount,
   payment: NewPayment & Pick<Payment, 'status' | 'held'>,
 ): Promise<Payment> {
   const { orgId, branchId, clientId, id: accountId } = account;
-  return change.tx
-    .insertInto('payments')
-    .values({ ...payment, orgId, branchId, clientId, accountId, createdAt: change.now })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const row = { ...payment, orgId, branchId, clientId, accountId, createdAt: change.now };
+  const [saved] = await insertRow(change.tx, row);
+  assert(saved, 'an insert returns its row');
+  return saved;
 }
 
 /** Money that staff have in hand. Callers refuse an overpayment first, unless they mean the rest to be held. */

@@ -12,6 +12,7 @@ import {
 import type { Caller } from '../../caller';
 import { type Change, makeChange } from '../../change';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { wholeOrganization } from '../../db/scope';
 import type { Db, Row } from '../../db/tables';
 import { unpaidFees } from '../checks/fees';
@@ -27,6 +28,10 @@ const OUT_OF_BRANCH = 'The account is not in a branch of the person who took the
 
 type Person = Pick<Row<'staff'>, 'id' | 'name'>;
 
+const selectPerson = prepared((tx, { id, orgId }: { id: string; orgId: string }) =>
+  tx.selectFrom('staff').select(['id', 'name']).where('id', '=', id).where('orgId', '=', orgId),
+);
+
 async function recordersOf(
   tx: Db,
   caller: Caller,
@@ -36,8 +41,8 @@ async function recordersOf(
     throw new Refusal('forbidden', "Only a manager can hand in someone else's cash");
   }
   const read = async (id: string): Promise<Person> => {
-    const staff = tx.selectFrom('staff').select(['id', 'name']).where('id', '=', id);
-    return found(await staff.where('orgId', '=', caller.scope.orgId).executeTakeFirst(), 'Staff member');
+    const [person] = await selectPerson(tx, { id, orgId: caller.scope.orgId });
+    return found(person, 'Staff member');
   };
   return { taker: await read(takenBy), handedInBy: takenBy === caller.id ? null : await read(caller.id) };
 }

@@ -12,10 +12,20 @@ import type { Caller } from '../../caller';
 import { makeChange } from '../../change';
 import type { Context } from '../../context';
 import { mapPage, readPage } from '../../db/paging';
+import { prepared } from '../../db/prepared';
 import type { Scope } from '../../db/scope';
 import type { Db, Row, Tables } from '../../db/tables';
 import { recordAudit } from '../audit/record';
 import { getPayment, type PaymentRow, presentPayment, selectPayments, type Viewer } from './queries';
+
+const selectUses = prepared((tx, { referenceKey, orgId }: { referenceKey: string; orgId: string }) =>
+  tx
+    .selectFrom('payments')
+    .select(['id', 'number', 'accountId'])
+    .where('referenceKey', '=', referenceKey)
+    .where('orgId', '=', orgId)
+    .where('reversedAt', 'is', null),
+);
 
 /** Refuses a reference that is live on this account, and notes one that is live on another. */
 export async function checkReference(
@@ -24,13 +34,7 @@ export async function checkReference(
   reference: string,
 ): Promise<Pick<Row<'payments'>, 'referenceKey' | 'repeatsPaymentId'>> {
   const referenceKey = referenceKeyOf(reference);
-  const uses = await tx
-    .selectFrom('payments')
-    .select(['id', 'number', 'accountId'])
-    .where('referenceKey', '=', referenceKey)
-    .where('orgId', '=', account.orgId)
-    .where('reversedAt', 'is', null)
-    .execute();
+  const uses = await selectUses(tx, { referenceKey, orgId: account.orgId });
   const here = uses.find(({ accountId }) => accountId === account.id);
   if (here) {
     const message = `This reference is already on receipt ${receiptNoOf(here.number)}`;

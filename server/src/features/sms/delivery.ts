@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@lending/core';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import type { Row } from '../../db/tables';
 import type { SmsResult, SmsSender } from '../../providers/sms';
 import type { Job } from '../../worker/job';
@@ -36,6 +37,14 @@ function outcomeOf(message: Message, result: SmsResult, now: Date): Partial<Mess
   };
 }
 
+const saveOutcome = prepared((tx, { number, outcome }: { number: number; outcome: Partial<Message> }) =>
+  tx
+    .updateTable('sms')
+    .set(outcome)
+    .where('number', '=', number)
+    .$if(Boolean(outcome.nextAttemptAt), (query) => query.where('nextAttemptAt', 'is not', null)),
+);
+
 function send(sender: SmsSender, message: Message, now: Date): Promise<SmsResult> {
   const { phone, text, kind, expiresAt } = message;
   return sender.send({
@@ -64,14 +73,7 @@ async function sendInOrder(
     // What follows a message that must be retried shares its fate, and so keeps its place behind it.
     if (result?.outcome !== 'retry') result = await send(sender, message, clock.now());
     const outcome = outcomeOf(message, result, clock.now());
-    await store.transact((tx) =>
-      tx
-        .updateTable('sms')
-        .set(outcome)
-        .where('number', '=', message.number)
-        .$if(Boolean(outcome.nextAttemptAt), (query) => query.where('nextAttemptAt', 'is not', null))
-        .execute(),
-    );
+    await store.transact((tx) => saveOutcome(tx, { number: message.number, outcome }));
   }
   return result?.outcome !== 'retry';
 }

@@ -1,5 +1,6 @@
 import type { Insertable } from 'kysely';
 import type { Change } from '../../change';
+import { prepared } from '../../db/prepared';
 import type { Row, Tables } from '../../db/tables';
 
 export const SMS_JOB = 'sms';
@@ -37,9 +38,11 @@ export function outboxRowOf(change: Change, message: OutgoingSms): Insertable<Ta
   };
 }
 
+const insertRows = prepared((tx, rows: Insertable<Tables['sms']>[]) => tx.insertInto('sms').values(rows));
+
 /** Saves messages in the change's own transaction, so each exists exactly when what it reports does. */
 export async function queueSms(change: Change, ...messages: OutgoingSms[]): Promise<void> {
   const rows = messages.map((message) => outboxRowOf(change, message));
-  await change.tx.insertInto('sms').values(rows).execute();
+  await insertRows(change.tx, rows);
   for (const { kind } of messages) change.wake(kind === 'security_code' ? SECURITY_SMS_JOB : SMS_JOB);
 }

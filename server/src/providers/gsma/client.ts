@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import type { GatewaySettings } from '../gateway';
-import { basicAuthorization, bodyOf, describeReply, exchange, type Reply } from '../http';
+import {
+  basicAuthorization,
+  bodyOf,
+  describeReply,
+  exchange,
+  noReply,
+  type Outgoing,
+  type Reply,
+} from '../http';
 import { errorSchema } from './messages';
 
 /** An authenticated connection to one provider. Paths are relative to its base URL. */
@@ -27,8 +35,13 @@ async function authorize(settings: GatewaySettings): Promise<Authorization> {
   const basic = basicAuthorization(settings.clientId, settings.clientSecret);
   if (!settings.tokenUrl) return { header: basic, renewAtMs: Infinity };
   const askedAtMs = performance.now();
-  const headers = { Authorization: basic, Accept: 'application/json', ...apiKeyHeader(settings) };
-  const body = new URLSearchParams({ grant_type: 'client_credentials' });
+  const headers = {
+    Authorization: basic,
+    Accept: 'application/json',
+    'Content-Type': 'application/x-www-form-urlencoded',
+    ...apiKeyHeader(settings),
+  };
+  const body = 'grant_type=client_credentials';
   const reply = await exchange(settings.tokenUrl, { method: 'POST', headers, body }, settings.timeoutMs);
   const token = reply.status === 200 ? bodyOf(reply, tokenSchema) : undefined;
   if (!token) return { problem: `no access token: ${describeReply(reply)}` };
@@ -59,9 +72,13 @@ function refusesToken(reply: Reply): boolean {
 export function connect(settings: GatewaySettings, currency: string): Connection {
   const authorization = tokenCache(settings);
 
-  async function call(path: string, extra: Record<string, string>, init: RequestInit): Promise<Reply> {
+  async function call(
+    path: string,
+    extra: Record<string, string>,
+    init: Omit<Outgoing, 'headers'>,
+  ): Promise<Reply> {
     async function attempt(token: Authorization): Promise<Reply> {
-      if ('problem' in token) return { status: 0, text: token.problem, headers: new Headers() };
+      if ('problem' in token) return noReply(token.problem);
       const headers = {
         Authorization: token.header,
         Accept: 'application/json',

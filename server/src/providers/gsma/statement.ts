@@ -33,7 +33,7 @@ export async function listTransactions(
     for (const transaction of page) found.set(transaction.transactionReference, transaction);
     // A short page is not the end, because a provider may cap the page size.
     offset += page.length;
-    const available = Number(reply.headers.get('X-Records-Available-Count') ?? Infinity);
+    const available = Number(reply.headers['x-records-available-count'] ?? Infinity);
     if (found.size === knownBefore || offset >= available) break;
   }
   return { transactions: [...found.values()] };
