@@ -175,12 +175,24 @@ test("A moved client leaves the old officer's phone, and a manager hands in the 
   signInAs,
 }) => {
   const [moved, staying] = [await lendTo(lender, 'Sarah Namubiru'), await lendTo(lender, 'Joan Akello')];
-  await signInAs(page, 'officer', `accounts/${moved.id}`);
+  const paidUp = await lendTo(lender, 'Ruth Nansubuga');
+  const manager = await lender.as('manager');
+  await manager.post(`/accounts/${paidUp.id}/payments`, {
+    id: randomUUID(),
+    channel: 'cash',
+    amount: 1_200_000,
+  });
+  await signInAs(page, 'officer', 'clients');
+  await expect.poll(() => cache(page)).toContain(paidUp.clientId);
+  await page.goto(`accounts/${moved.id}`);
   await copyArrives(page);
   await expect.poll(() => cache(page)).toContain(moved.clientId);
   const otherOfficer = await lender.as('otherOfficer');
   const [branchId] = (await otherOfficer.get('/me')).branchIds;
-  await (await lender.as('manager')).patch(`/clients/${moved.clientId}`, { branchId });
+  await manager.patch(`/clients/${paidUp.clientId}`, { branchId });
+  await page.goto('queue');
+  await expect.poll(() => cache(page)).not.toContain(paidUp.clientPhone);
+  await manager.patch(`/clients/${moved.clientId}`, { branchId });
   await page.goto('queue');
   await expect.poll(() => cache(page)).not.toContain('Namubiru');
   expect((await otherOfficer.get(`/accounts/${moved.id}`)).clientName).toBe('Sarah Namubiru');

@@ -7,6 +7,8 @@ export interface Copy extends CopyVersion {
   /** When it was asked for, by this device's clock. Everything that the server had stored by then is in it. */
   fetchedAt: number;
   parts: CopyPart[];
+  /** Clients who left the owner's branches, and whose saved screens are already gone. */
+  movedClientIds: string[];
 }
 
 /** Android cannot read back a large value, so the parts are spread over this many entries. */

@@ -59,6 +59,10 @@ export const offlineCopyRoutes = {
       /** By part index. Left out, the whole copy is sent. */
       digests: z.array(z.string().max(16)).max(COPY_PARTS).optional(),
     }),
-    reply: copyVersionSchema.extend({ parts: z.array(copyPartSchema) }),
+    reply: copyVersionSchema.extend({
+      parts: z.array(copyPartSchema),
+      /** Clients lately moved out of the caller's branches, with or without an open account. */
+      movedClientIds: z.array(z.string()),
+    }),
   }),
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_AMOUNT } from '../money';
 import { referenceKeyOf } from '../repayment';
 import { EVERYONE, MANAGERS, STAFF } from '../roles';
 import {
@@ -11,6 +12,7 @@ import {
   pageOf,
   pageQuery,
   reasonField,
+  textField,
 } from './fields';
 import { route } from './route';
 
@@ -70,6 +72,17 @@ export const recordPaymentBody = z
     recordedOffline: z.boolean().optional(),
     /** The staff member who took it, where a manager hands in their queue. */
     takenBy: idField.optional(),
+    /**
+     * What the phone showed when it took the cash offline. With it the cash is kept even where the server
+     * has lost the account or a check, as after a restore.
+     */
+    shown: z
+      .object({
+        clientName: textField('the name', { max: 200 }),
+        accountNo: textField('the account number', { max: 20 }),
+        fees: z.int().min(0).max(MAX_AMOUNT),
+      })
+      .optional(),
   })
   .refine(({ channel, reference }) => channel === 'cash' || referenceKeyOf(reference ?? '') !== '', {
     path: ['reference'],

@@ -7,12 +7,13 @@ export const refusedCashSchema = z.object({
   /** The id that the phone gave the payment. It becomes the payment's id once applied or moved. */
   id: z.string(),
   provisionalCode: z.string(),
-  clientId: z.string(),
+  /** Null, like `accountId` and `balance`, where the server has no such account. */
+  clientId: z.string().nullable(),
   clientName: z.string(),
-  accountId: z.string(),
+  accountId: z.string().nullable(),
   accountNo: z.string(),
   /** The account's balance now. */
-  balance: z.int(),
+  balance: z.int().nullable(),
   /** All the cash, of which `feesIncluded` was meant for check fees. */
   amount: z.int(),
   feesIncluded: z.int(),

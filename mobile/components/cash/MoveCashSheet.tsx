@@ -13,8 +13,8 @@ const CHOICES_SHOWN = 5;
 /** Offers the same client's accounts until someone else is searched for. */
 export function MoveCashSheet({ cash, onClose }: { cash: RefusedCash; onClose: () => void }): ReactElement {
   const { money, amount } = useMoney();
-  const [search, setSearch] = useState('');
-  const whose = search.trim() ? { search } : { clientId: cash.clientId };
+  const [search, setSearch] = useState(cash.clientId ? '' : cash.clientName);
+  const whose = search.trim() ? { search } : { clientId: cash.clientId ?? undefined };
   const accounts = useList(accountRoutes.list, { query: { ...whose, filter: 'open', limit: CHOICES_SHOWN } });
   const form = useRouteForm(refusedCashRoutes.move, {
     params: { id: cash.id },

@@ -16,10 +16,11 @@ export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
   const [sheet, setSheet] = useState<'move' | 'return'>();
   const close = (): void => setSheet(undefined);
   const params = { id: cash.id };
+  const { accountId, balance } = cash;
 
   async function apply(): Promise<void> {
     const repayment = cash.amount - cash.feesIncluded;
-    const fits = Math.min(repayment, cash.balance);
+    const fits = Math.min(repayment, balance ?? 0);
     const fees = cash.feesIncluded > 0 ? ` ${money(cash.feesIncluded)} is for check fees.` : '';
     const rest = fits < repayment ? ` ${money(repayment - fits)} is held for ${cash.clientName}.` : '';
     const message = `${money(fits)} goes to account ${cash.accountNo}.${fees}${rest}`;
@@ -35,13 +36,15 @@ export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
           title={cash.clientName}
           amount={amount(cash.amount)}
           note={`Taken by ${cash.recordedByName} on ${formatDay(cash.paidOn)}`}
-          meta={`${cash.provisionalCode} • ${cash.accountNo}, balance ${amount(cash.balance)}`}
-          onPress={() => go.open('Account', { id: cash.accountId })}
+          meta={`${cash.provisionalCode} • ${cash.accountNo}${balance === null ? '' : `, balance ${amount(balance)}`}`}
+          onPress={accountId ? () => go.open('Account', { id: accountId }) : undefined}
         />
       </DividedRows>
       <Notice message={cash.reason} />
       <Notice tone="bad" message={applying.failure?.message} />
-      <Button small label="Apply what fits" busy={applying.busy} needsConnection onPress={apply} />
+      {accountId && (
+        <Button small label="Apply what fits" busy={applying.busy} needsConnection onPress={apply} />
+      )}
       <Row>
         <Button small grow kind="outlined" label="Move" onPress={() => setSheet('move')} />
         <Button small grow kind="outlined" label="Cash returned" onPress={() => setSheet('return')} />
@@ -54,7 +57,11 @@ export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
           name="note"
           label="Who gave it back, and when"
           title="Cash returned"
-          message={`${cash.clientName} will get an SMS saying that ${money(cash.amount)} was given back.`}
+          message={
+            accountId
+              ? `${cash.clientName} will get an SMS saying that ${money(cash.amount)} was given back.`
+              : `Record that ${money(cash.amount)} was given back to ${cash.clientName}.`
+          }
           action="Record the return"
           done="Return recorded"
           onClose={close}

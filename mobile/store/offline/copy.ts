@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import differenceBy from 'lodash/differenceBy';
 import range from 'lodash/range';
 import unionBy from 'lodash/unionBy';
@@ -39,7 +40,8 @@ async function fetchChanges(held: Copy | null): Promise<Changes | undefined> {
   if (held) {
     const outcome = await perform(store, callOf(routes.version));
     const current = outcome.ok ? routes.version.reply.safeParse(outcome.reply).data : undefined;
-    if (!current || current.version === held.version) return current && { ...current, parts: [] };
+    if (!current || current.version === held.version)
+      return current && { ...current, parts: [], movedClientIds: held.movedClientIds };
   }
   const digestAt = new Map(held?.parts.map(({ index, digest }) => [index, digest]));
   const body = held ? { digests: range(COPY_PARTS).map((index) => digestAt.get(index) ?? '') } : {};
@@ -53,16 +55,20 @@ function accountsThatLeft(held: CopyPart[], changed: CopyPart[]): CopiedAccount[
 }
 
 /**
- * An account that left the copy was closed or moved to another branch. Whatever was saved about it or its client
- * is read again, so that the server's "not yours" replaces it. False if some of it could not be.
+ * An account that left the copy was closed or moved to another branch. Whatever was saved about it, its client
+ * or any other moved client is read again, so that the server's "not yours" replaces it.
+ * False if some of it could not be.
  */
-async function renewReadsOf(accounts: CopiedAccount[]): Promise<boolean> {
-  if (accounts.length === 0) return true;
-  const traces = accounts.flatMap(({ id, clientName }) => [id, JSON.stringify(clientName)]);
+async function renewReadsOf(accounts: CopiedAccount[], clientIds: string[]): Promise<boolean> {
+  const traces = [
+    ...clientIds,
+    ...accounts.flatMap(({ id, clientName }) => [id, JSON.stringify(clientName)]),
+  ];
+  if (traces.length === 0) return true;
   for (const read of Object.values<(CachedRead & { endpointName?: string }) | undefined>(
     store.getState().reads.queries,
   )) {
-    const text = JSON.stringify(read?.data ?? null);
+    const text = JSON.stringify([read?.originalArgs, read?.data]);
     if (!read || !traces.some((trace) => text.includes(trace))) continue;
     const call = read.originalArgs as Call;
     const options = { subscribe: false, forceRefetch: true };
@@ -83,7 +89,7 @@ export async function refreshCopy(ownerId: string): Promise<boolean> {
   const changes = await fetchChanges(held);
   if (!changes || wiped()) return false;
   const left = accountsThatLeft(held?.parts ?? [], changes.parts);
-  const renewed = await renewReadsOf(left);
+  const renewed = await renewReadsOf(left, difference(changes.movedClientIds, held?.movedClientIds ?? []));
   // The copy does not list payments, so it is taken only when it cannot hold one that is also in the queue.
   if (!renewed || wiped() || hasUnconfirmedCash()) return false;
 

@@ -33,6 +33,7 @@ const COPY = {
   'POST /offline-copy/changes': {
     version: 'v1',
     leftOut: 0,
+    movedClientIds: [],
     parts: [{ index: 1, digest: 'd1', accounts: [account] }],
   },
 };
@@ -79,6 +80,7 @@ test('opens a queue stored by version 1 and sends it', async () => {
     feeCheckIds: [SAMPLE.fees[0].id],
     takenBy: 'officer-1',
     recordedOffline: true,
+    shown: { clientName: SAMPLE.clientName, accountNo: SAMPLE.accountNo, fees: SAMPLE.fees[0].fee },
   });
   expect(await storedKeys()).toEqual([]);
 });

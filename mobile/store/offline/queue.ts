@@ -1,4 +1,5 @@
 import noop from 'lodash/noop';
+import sumBy from 'lodash/sumBy';
 import {
   hasRole,
   MANAGERS,
@@ -75,7 +76,7 @@ export async function postPayment(accountId: string, body: RecordPaymentBody): P
 
 /** Returns the failure that pauses the queue, if there is one. */
 async function sendItem(item: QueuedCash): Promise<Failure | null> {
-  const { id, accountId, amount, paidOn, takenBy, fees } = item;
+  const { id, accountId, amount, paidOn, takenBy, fees, clientName, accountNo } = item;
   const feeCheckIds = fees.map((fee) => fee.id);
   const outcome = await postPayment(accountId, {
     id,
@@ -86,6 +87,7 @@ async function sendItem(item: QueuedCash): Promise<Failure | null> {
     feeCheckIds,
     takenBy,
     recordedOffline: true,
+    shown: { clientName, accountNo, fees: sumBy(fees, 'fee') },
   });
   if (outcome.ok) return null;
   const { failure } = outcome;

@@ -159,7 +159,6 @@ export interface Tables {
     /** Null when nothing is unpaid. */
     oldestUnpaidDue: Day | null;
     createdAt: Instant;
-    changedAt: Instant;
   };
   instalments: {
     accountNumber: number;
@@ -294,7 +293,10 @@ export interface Tables {
     number: Generated<number>;
     id: string;
     orgId: string;
-    accountId: string;
+    /** Null where the server has no such account. What the phone showed is kept in its place. */
+    accountId: string | null;
+    shownClientName: string | null;
+    shownAccountNo: string | null;
     amount: number;
     feesIncluded: number;
     feeCheckIds: Json | null;

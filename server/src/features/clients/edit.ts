@@ -89,12 +89,6 @@ export function editClient(
     }
     if (branchId && branchId !== client.branchId) await moveClient(change, caller, client, branchId);
     if (reminderSmsOn !== undefined) await setReminderChoice(change, client, reminderSmsOn);
-    const edited = await getClient(tx, caller.scope, id);
-    // Offline copies refresh by `changedAt`, and carry these fields.
-    const { fullName, nationalId: oldId, branchId: oldBranchId } = client;
-    if (differences(edited, { fullName, phone: client.phone, nationalId: oldId, branchId: oldBranchId })) {
-      await tx.updateTable('accounts').set({ changedAt: change.now }).where('clientId', '=', id).execute();
-    }
-    return edited;
+    return getClient(tx, caller.scope, id);
   });
 }

@@ -15,11 +15,7 @@ async function moveStatus(
   edits: DefaultFields,
   event: { action: string; reason: string },
 ): Promise<void> {
-  await change.tx
-    .updateTable('accounts')
-    .set({ ...edits, changedAt: change.now })
-    .where('number', '=', account.number)
-    .execute();
+  await change.tx.updateTable('accounts').set(edits).where('number', '=', account.number).execute();
   await recordAudit(change, {
     ...event,
     entity: 'account',

@@ -92,7 +92,6 @@ export async function postEntry(
     balance,
     status: statusAt(balance, account),
     oldestUnpaidDue: oldestUnpaid(after)?.dueDate ?? null,
-    changedAt: now,
   };
   // SQLite rewrites every index on a column that is set, changed or not.
   const status = edits.status === account.status ? undefined : edits.status;

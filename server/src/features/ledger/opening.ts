@@ -29,7 +29,6 @@ function accountOf(change: Change, application: Lent): Insertable<Tables['accoun
     status: 'active',
     disbursedBranchId: branchId,
     createdAt: change.now,
-    changedAt: change.now,
   };
 }
 
@@ -67,7 +66,6 @@ export async function startAccount(change: Change, account: Row<'accounts'>): Pr
     disbursedOn: today,
     bookedOn: today,
     oldestUnpaidDue: oldestUnpaid(instalments)?.dueDate ?? null,
-    changedAt: now,
   };
   await tx.updateTable('accounts').set(edits).where('number', '=', account.number).execute();
   await recordAudit(change, {
@@ -85,11 +83,11 @@ export async function suspendAccount(
   account: Row<'accounts'>,
   reason: string,
 ): Promise<void> {
-  const { tx, now } = change;
+  const { tx } = change;
   await tx.deleteFrom('instalments').where('accountNumber', '=', account.number).execute();
   await tx
     .updateTable('accounts')
-    .set({ disbursedAt: null, disbursedOn: null, bookedOn: null, oldestUnpaidDue: null, changedAt: now })
+    .set({ disbursedAt: null, disbursedOn: null, bookedOn: null, oldestUnpaidDue: null })
     .where('number', '=', account.number)
     .execute();
   await recordAudit(change, {
@@ -106,7 +104,7 @@ export async function suspendAccount(
 export async function cancelAccount(change: Change, account: Row<'accounts'>, reason: string): Promise<void> {
   await change.tx
     .updateTable('accounts')
-    .set({ status: 'closed', balance: 0, cancelledAt: change.now, changedAt: change.now })
+    .set({ status: 'closed', balance: 0, cancelledAt: change.now })
     .where('number', '=', account.number)
     .execute();
   await recordAudit(change, {

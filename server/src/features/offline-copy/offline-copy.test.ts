@@ -187,3 +187,15 @@ test('past its limits the copy keeps the newest accounts and says how many it le
     expect(leftOut).toBe(2);
   }
 });
+
+test('names a client who left the branch without an open account, to the old officer alone', async () => {
+  const { addClient, officer, secondOfficer, manager, branches } = await startLender();
+  const { id } = await addClient();
+  const { version } = await officer.get('/offline-copy/version');
+  const moved = async (api: Api) => (await api.post('/offline-copy/changes', {})).movedClientIds;
+  await manager.patch(`/clients/${id}`, { branchId: branches[1].id });
+  expect((await officer.get('/offline-copy/version')).version).not.toBe(version);
+  expect(await Promise.all([officer, secondOfficer, manager].map(moved))).toEqual([[id], [], []]);
+  await manager.patch(`/clients/${id}`, { branchId: branches[0].id });
+  expect(await Promise.all([officer, secondOfficer].map(moved))).toEqual([[], [id]]);
+});

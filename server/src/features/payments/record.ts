@@ -20,6 +20,7 @@ import { lockAccount, type LockedAccount } from '../ledger/balance';
 import { receivePayment } from '../ledger/payments';
 import { keepRefusedCash, repeatRefusal } from '../refused-cash/keep';
 import { wasOnceInReach } from '../refused-cash/reach';
+import { keepUnmatchedCash } from '../refused-cash/unmatched';
 import { findIdUse, idReused } from './id-use';
 import { presentPayment, selectPayments } from './queries';
 import { checkReference } from './references';
@@ -76,10 +77,10 @@ async function repeatPayment(
 async function feesOf(
   tx: Db,
   { clientId }: LockedAccount,
-  { feeCheckIds = [], recordedOffline }: RecordPaymentBody,
+  { feeCheckIds = [], recordedOffline, shown }: RecordPaymentBody,
 ): Promise<Pick<Row<'payments'>, 'feesIncluded' | 'feeCheckIds'>> {
   if (feeCheckIds.length === 0) return { feesIncluded: 0, feeCheckIds: null };
-  // A fee taken offline is already in hand. If it has been settled since, the ledger holds it for the client.
+  // A fee taken offline is already in hand. If it has been settled or lost since, the ledger holds it for the client.
   const collectable = recordedOffline
     ? await tx.selectFrom('checks').select(['id', 'fee']).where('clientId', '=', clientId).execute()
     : await unpaidFees(tx, clientId);
@@ -88,7 +89,7 @@ async function feesOf(
     throw fieldRefusal('feeCheckIds', 'A check fee is no longer owed. Check the total again.', 'conflict');
   }
   return {
-    feesIncluded: sum(fees.map(({ fee }) => fee)),
+    feesIncluded: (recordedOffline && shown?.fees) || sum(fees.map(({ fee }) => fee)),
     feeCheckIds: JSON.stringify(fees.map(({ id }) => id)),
   };
 }
@@ -111,7 +112,7 @@ async function record(
 
   const use = await findIdUse(tx, id);
   if (use === 'payments') return repeatPayment(tx, caller, account, body);
-  if (use === 'refusedCash') return repeatRefusal(tx, account, body, worksAt(caller, account));
+  if (use === 'refusedCash') return repeatRefusal(change, account.id, body, worksAt(caller, account));
   if (use) throw idReused();
 
   const reference = body.reference ?? '';
@@ -146,7 +147,16 @@ export async function recordPayment(
   accountId: string,
   body: RecordPaymentBody,
 ): Promise<Payment> {
-  const result = await makeChange(context, caller, (change) => record(change, caller, accountId, body));
+  const result = await makeChange(context, caller, (change) => record(change, caller, accountId, body)).catch(
+    (error: unknown) => {
+      const { recordedOffline, shown } = body;
+      if (!recordedOffline || !shown || !(error instanceof Refusal) || error.code !== 'not_found')
+        throw error;
+      return makeChange(context, caller, (change) =>
+        keepUnmatchedCash(change, caller, accountId, { ...body, shown }),
+      );
+    },
+  );
   if (result instanceof Refusal) throw result;
   return result;
 }

@@ -23,8 +23,6 @@ export async function changePhone(
   if (login) await endSessions(tx, login.id, keepSessionId);
   if (person.kind === 'staff') return;
   await resubmitForNewPhone(change, person.id);
-  // Offline copies carry the number, and refresh by `changedAt`.
-  await tx.updateTable('accounts').set({ changedAt: change.now }).where('clientId', '=', person.id).execute();
 }
 
 /** Call it with the client locked, and with the number in E.164. */

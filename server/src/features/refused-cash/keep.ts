@@ -1,13 +1,14 @@
 import { type RecordPaymentBody, Refusal } from '@lending/core';
 import type { Change } from '../../change';
-import type { Db, Row } from '../../db/tables';
+import type { Row } from '../../db/tables';
 import { recordAudit } from '../audit/record';
 import { idReused } from '../payments/id-use';
 
-type Account = Pick<Row<'accounts'>, 'id' | 'orgId'>;
-type Taken = Omit<
+type Account = Pick<Row<'accounts'>, 'id'>;
+type Shown = NonNullable<RecordPaymentBody['shown']>;
+type Taken = Pick<
   Row<'refusedCash'>,
-  'number' | 'orgId' | 'accountId' | 'reason' | 'cashCountId' | 'resolution' | 'createdAt'
+  'id' | 'amount' | 'feesIncluded' | 'feeCheckIds' | 'reference' | 'paidOn' | 'recordedBy' | 'handedInBy'
 >;
 
 /** `resolved` tells the phone that it can stop showing the payment as needing attention. */
@@ -19,13 +20,16 @@ function refusalOf(reason: string, resolved: boolean): Refusal {
 /** Saves cash that was taken offline and cannot be posted. Returns the refusal to send after the commit. */
 export async function keepRefusedCash(
   change: Change,
-  { id: accountId, orgId }: Account,
+  meantFor: Account | Shown,
   taken: Taken,
   reason: string,
 ): Promise<Refusal> {
+  const accountId = 'id' in meantFor ? meantFor.id : undefined;
+  const shown =
+    'id' in meantFor ? {} : { shownClientName: meantFor.clientName, shownAccountNo: meantFor.accountNo };
   await change.tx
     .insertInto('refusedCash')
-    .values({ ...taken, orgId, accountId, reason, createdAt: change.now })
+    .values({ ...taken, ...shown, orgId: change.organization.id, accountId, reason, createdAt: change.now })
     .execute();
   await recordAudit(change, {
     entity: 'refused_cash',
@@ -40,20 +44,21 @@ export async function keepRefusedCash(
 
 /** The reason can name the balance, so it goes only to someone who sees the account. */
 export async function repeatRefusal(
-  tx: Db,
-  account: Account,
+  { tx, organization }: Change,
+  accountId: string,
   { id, channel, amount }: RecordPaymentBody,
   seesAccount: boolean,
 ): Promise<Refusal> {
   const kept = await tx
     .selectFrom('refusedCash')
-    .select(['amount', 'reason', 'resolution'])
+    .select(['amount', 'reason', 'resolution', 'accountId'])
     .where('id', '=', id)
-    .where('accountId', '=', account.id)
+    .where('orgId', '=', organization.id)
+    .where((row) => row('accountId', '=', accountId).or('accountId', 'is', null))
     .executeTakeFirst();
   if (!kept || kept.amount !== amount || channel !== 'cash') return idReused();
   return refusalOf(
-    seesAccount ? kept.reason : 'The account is not in your branches',
+    seesAccount || !kept.accountId ? kept.reason : 'The account is not in your branches',
     kept.resolution !== null,
   );
 }

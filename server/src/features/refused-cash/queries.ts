@@ -8,26 +8,29 @@ import {
 } from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
 import { mapPage, readPage } from '../../db/paging';
-import { inScope, type Scope } from '../../db/scope';
+import { inBranches, type Scope } from '../../db/scope';
 import type { Db, Row, Tables } from '../../db/tables';
 
 type RefusedCashRow = Row<'refusedCash'> &
-  Pick<RefusedCash, 'clientId' | 'clientName' | 'balance' | 'recordedByName'> & { accountNumber: number };
+  Pick<RefusedCash, 'clientId' | 'balance' | 'recordedByName'> & {
+    accountNumber: number | null;
+    clientName: string | null;
+  };
 
 function selectRefusedCash(
   db: Db,
   scope: Scope,
-): SelectQueryBuilder<Tables, 'refusedCash' | 'accounts' | 'clients' | 'staff', RefusedCashRow> {
+): SelectQueryBuilder<Pick<Tables, 'refusedCash'>, 'refusedCash', RefusedCashRow> {
   return db
     .selectFrom('refusedCash')
-    .innerJoin('accounts', 'accounts.id', 'refusedCash.accountId')
-    .innerJoin('clients', 'clients.id', 'accounts.clientId')
+    .leftJoin('accounts', 'accounts.id', 'refusedCash.accountId')
+    .leftJoin('clients', 'clients.id', 'accounts.clientId')
     .innerJoin('staff', 'staff.id', 'refusedCash.recordedBy')
     .selectAll('refusedCash')
     .select(['accounts.number as accountNumber', 'accounts.clientId', 'accounts.balance'])
     .select(['clients.fullName as clientName', 'staff.name as recordedByName'])
     .where('refusedCash.orgId', '=', scope.orgId)
-    .where(inScope(scope, 'accounts'));
+    .where(inBranches(scope, 'accounts.branchId'));
 }
 
 function present(row: RefusedCashRow): RefusedCash {
@@ -35,7 +38,8 @@ function present(row: RefusedCashRow): RefusedCash {
     ...row,
     amount: row.amount + row.feesIncluded,
     provisionalCode: provisionalCodeOf(row.id),
-    accountNo: accountNoOf(row.accountNumber),
+    clientName: row.clientName ?? row.shownClientName ?? '',
+    accountNo: row.accountNumber === null ? (row.shownAccountNo ?? '') : accountNoOf(row.accountNumber),
   };
 }
 

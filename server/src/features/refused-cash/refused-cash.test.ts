@@ -153,3 +153,33 @@ test('cash is kept from an officer who has since changed branch, but not for an 
   expect((await officer.try.post(path, offline(700))).body.code).toBe('refused_cash');
   expect((await manager.get('/refused-cash')).items).toMatchObject([{ amount: 700 }]);
 });
+
+test('cash for an account or a check that the server has lost still reaches a manager and the count', async () => {
+  const { lender, account, sync, waiting, balance } = await setUp();
+  const { manager, officer } = lender;
+  const shown = { clientName: 'Sarah Namubiru', accountNo: 'A10099', fees: 5_000 };
+  const lost = { shown, feeCheckIds: [randomUUID()] };
+  const [moved, returned] = [offline(300_000, lost), offline(100_000, lost)];
+  const path = `/accounts/${randomUUID()}/payments`;
+  for (const body of [moved, moved, returned])
+    expect(await officer.try.post(path, body)).toMatchObject(REFUSED);
+  expect(await waiting()).toMatchObject([
+    { clientName: 'Sarah Namubiru', accountNo: 'A10099', accountId: null, amount: 305_000 },
+    { amount: 105_000 },
+  ]);
+  expect((await manager.get('/cash-counts')).inHand).toMatchObject([{ recorded: 410_000 }]);
+  expect((await manager.try.post(`/refused-cash/${moved.id}/apply`)).status).toBe(409);
+  await manager.post(`/refused-cash/${moved.id}/move`, { accountId: account.id });
+  await manager.post(`/refused-cash/${returned.id}/return`, { note: 'Returned at the stall' });
+  expect(await balance()).toBe(895_000);
+  expect((await officer.try.post(path, moved)).body).toMatchObject({ code: 'refused_cash', resolved: true });
+  expect((await sync(offline(1_000, lost))).body).toMatchObject({ total: 6_000, held: 5_000 });
+
+  const strangers = await lender.addOrganization();
+  expect(await sync(offline(7, { shown }), strangers.officer)).toMatchObject(REFUSED);
+  expect((await strangers.manager.get('/refused-cash')).items).toMatchObject([
+    { clientId: null, balance: null },
+  ]);
+  expect(await waiting()).toEqual([]);
+  expect(await findBreaches(lender.demo.context)).toEqual([]);
+});

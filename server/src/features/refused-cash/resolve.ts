@@ -53,6 +53,14 @@ async function post(change: Change, account: LockedAccount, cash: Cash): Promise
 async function carryOut(change: Change, caller: Caller, cash: Cash, resolution: Resolution): Promise<void> {
   const { tx, today, organization } = change;
   const accountId = resolution.kind === 'moved' ? resolution.accountId : cash.accountId;
+  if (!accountId) {
+    // With no account there is no number to text about a return.
+    if (resolution.kind === 'returned') return;
+    throw new Refusal(
+      'conflict',
+      'This cash has no account. Move it to one, or record that it was returned.',
+    );
+  }
   const account = await lockAccount(tx, caller.scope, accountId);
   const whole = cash.amount + cash.feesIncluded;
   if (resolution.kind === 'returned') {
@@ -113,7 +121,7 @@ export function resolveRefusedCash(
     await recordAudit(change, {
       entity: 'refused_cash',
       entityId: id,
-      parentId: cash.accountId,
+      parentId: cash.accountId ?? undefined,
       action: resolution.kind,
       reason: resolution.kind === 'returned' ? resolution.note : null,
       after: {

@@ -54,7 +54,6 @@ export async function createLendingTables({ table, index }: Ddl): Promise<void> 
     cancelledAt: 'text?',
     oldestUnpaidDue: 'text?',
     createdAt: 'text',
-    changedAt: 'text',
   });
   // With the organization too, or SQLite is as happy to walk the whole organization for one client.
   await index('accounts', ['clientId', 'orgId']);
