@@ -27,17 +27,38 @@ function openNow(scope: Scope): RawBuilder<unknown> {
 }
 
 /**
+ * A payment that is reversed after `day` still counts on it. Money then entered again with a date up to `day`
+ * is the same money, so this gives each such account's amount that the ledger holds twice on that day.
+ */
+function enteredTwice({ orgId }: Scope, day: Day): RawBuilder<unknown> {
+  return sql`
+    select undone."accountNumber",
+      cast(case when sum(again.amount) < undone.amount then sum(again.amount) else undone.amount end as bigint) as amount
+    from (
+      select "accountNumber", min(number) as first, -sum(amount) as amount
+      from ledger as reversal
+      where kind = 'reversal' and "orgId" = ${orgId} and day > ${day} and exists (
+        select 1 from ledger
+        where "accountNumber" = reversal."accountNumber" and day <= ${day} and "paymentId" = reversal."paymentId"
+      )
+      group by "accountNumber"
+    ) as undone cross join ledger as again
+    where again."accountNumber" = undone."accountNumber" and again.day <= ${day} and again.number > undone.first
+    group by undone."accountNumber", undone.amount`;
+}
+
+/**
  * The same at the end of an earlier day, found by undoing the ledger entries dated after it.
  * Instalments but the last are equal, so what had been paid says which one was the oldest unpaid.
  */
 function openOn(scope: Scope, day: Day): RawBuilder<unknown> {
   return sql`
-    with past as materialized (
+    with twice as materialized (${enteredTwice(scope, day)}), past as materialized (
       select number, "branchId", "totalDue", "termMonths", "totalDue" / "termMonths" as part,
-        "totalDue" - balance - coalesce((
+        "totalDue" - balance - coalesce(twice.amount, 0) - coalesce((
           select cast(sum(amount) as bigint) from ledger where "accountNumber" = accounts.number and day > ${day}
         ), 0) as paid
-      from accounts
+      from accounts left join twice on twice."accountNumber" = accounts.number
       where ${inScope(scope, 'accounts')} and "bookedOn" <= ${day}
     )
     select "branchId", "totalDue" - paid as balance, "dueDate" as due,

@@ -72,6 +72,26 @@ test("a past month's report is unchanged by anything dated after it", async () =
   });
 });
 
+test('a payment reversed and entered again on its own day repays a past balance once', async () => {
+  const { lend, pay, manager, moveTo } = await startLender();
+  const { id } = await lend();
+  await moveTo('2027-04-20');
+  let payment = await pay(id, 300_000);
+  for (const day of ['2027-05-02', '2027-05-04']) {
+    await moveTo(day);
+    await manager.post(`/payments/${payment.id}/reverse`, { reason: 'Wrong channel' });
+    payment = await pay(id, 300_000, { paidOn: '2027-04-20' });
+  }
+  for (const to of ['2027-04-30', '2027-05-03', '2027-05-04']) {
+    expect(await manager.get(`/reports/portfolio?to=${to}`), to).toMatchObject({
+      outstanding: 900_000,
+      par30Pct: 100,
+    });
+  }
+  await pay(id, 50_000, { paidOn: '2027-04-25' });
+  expect((await manager.get('/reports/portfolio?to=2027-04-30')).outstanding).toBe(850_000);
+});
+
 test('branches add up to the organization, and past collections stay where they were taken', async () => {
   const { lend, addClient, pay, manager, officer, branches, addOrganization, moveTo } = await startLender();
   await (await addOrganization()).lend();

@@ -56,6 +56,7 @@ export async function createMoneyTables({ table, index, appendOnly }: Ddl): Prom
   });
   await index('ledger', ['accountNumber', 'day', 'amount']);
   await index('ledger', ['orgId', 'day', 'branchId', 'kind', 'amount']);
+  await index('ledger', ['kind', 'orgId', 'day'], { where: `kind = 'reversal'` });
   await appendOnly('ledger');
 
   await table('heldMoney', {
