@@ -6,7 +6,7 @@ import { secretStorage } from '@/services/storage';
 import { forgetSession, identify, TOKEN_KEY } from '@/store/calls';
 import { setServerAddress } from '@/store/session';
 import { restored, store } from '@/store/store';
-import { scriptServer } from './server';
+import { refusal, scriptServer } from './server';
 
 export function meAs(role, changes = {}) {
   return {
@@ -40,6 +40,8 @@ export async function openApp({ role = 'officer', replies = {}, link = null, tab
   const server = scriptServer({
     'GET /about': { smsConnected: true, demo: null },
     'GET /me': meAs(role),
+    // Asked in the background. With no answer the app would go offline in the middle of a test.
+    'POST /offline-copy/changes': refusal('unavailable', 'No copy in this test'),
     ...replies,
   });
   await restored;

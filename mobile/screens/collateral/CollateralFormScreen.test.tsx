@@ -2,6 +2,7 @@ import { Linking } from 'react-native';
 import { screen } from '@testing-library/react-native';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openApp, press, type } from '@/testing/app';
+import { refusal } from '@/testing/server';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
@@ -27,7 +28,11 @@ async function fillForm(granted) {
   jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted });
   const server = await openApp({
     link: `new-collateral?clientId=${CLIENT_ID}`,
-    replies: { 'GET /accounts': { items: [], nextCursor: null }, 'POST /collateral': ({ body }) => body },
+    replies: {
+      'GET /home': refusal('unavailable', 'Not part of this test'),
+      'GET /accounts': { items: [], nextCursor: null },
+      'POST /collateral': ({ body }) => body,
+    },
   });
   await press('Vehicle', 'radio');
   await type('Description', 'Motorcycle');
