@@ -3,6 +3,17 @@ import { expect, PASSWORD, PHONES, snap, test } from './support';
 import { lendTo } from './support/accounts';
 import { demoRecords, drawn, layoutFaults, screensOf, withIds } from './support/screens';
 
+/** Opens an address as the browser's Forward button would, which is quicker than loading the app again. */
+async function follow(page: Page, address: string) {
+  const title = await page.getByRole('heading', { level: 1 }).elementHandle();
+  await page.evaluate((path) => {
+    history.pushState(null, '', `/app/${path}`);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, address);
+  await title!.waitForElementState('hidden');
+  await drawn(page);
+}
+
 test.describe('on a small phone', () => {
   test.use({ lenderOptions: { kind: 'demo' }, viewport: { width: 360, height: 640 } });
 
@@ -22,18 +33,17 @@ test.describe('on a small phone', () => {
     };
 
     for (const role of ['public', 'customer', 'admin', 'officer', 'manager'] as const) {
-      if (role !== 'public') await signInAs(page, role);
+      await (role === 'public' ? page.goto('') : signInAs(page, role));
       for (const { name, path } of screensOf(role)) {
         await test.step(`${name} as ${role}`, async () => {
           const address = withIds(path, role === 'officer' ? ownRecords : records);
-          await page.goto(address);
-          await drawn(page);
+          await follow(page, address);
           // A link that leads nowhere would show Home or Sign in under that screen's own address.
           expect.soft(new URL(page.url()).pathname.replace(/^\/app\/?/, '')).toBe(address.split('?')[0]);
           expect.soft(await page.getByRole('alert').allTextContents(), `errors on ${name}`).toEqual([]);
           expect.soft(await layoutFaults(page), `layout of ${name}`).toEqual([]);
-          // A manager sees nothing that the administrator does not.
-          if (role !== 'manager') await snap(page, `all/${role}-${name}`);
+          // Other staff see no control that the administrator does not.
+          if (role !== 'manager' && role !== 'officer') await snap(page, `all/${role}-${name}`);
         });
       }
     }

@@ -8,8 +8,9 @@ export async function snap(page: Page, name: string) {
   const path = fileURLToPath(new URL(`../../test-results/screens/${name}.png`, import.meta.url));
   await page.screenshot({ path, animations: 'disabled' });
 
+  // The app has no frames, so axe can do without the second page that it opens for them.
   const seriousFaults = async () =>
-    (await new AxeBuilder({ page }).analyze()).violations
+    (await new AxeBuilder({ page }).setLegacyMode().analyze()).violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
   // Text that is still fading in has too little contrast, so a finding must last.

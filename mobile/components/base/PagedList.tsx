@@ -65,6 +65,7 @@ export function PagedList<T>({ list, renderItem, keyOf, empty, header, joined }:
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       showsVerticalScrollIndicator={false}
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       contentContainerStyle={styles.content}
       {...pull}
     />

@@ -34,7 +34,7 @@ export function CashCountsScreen(): ReactElement {
           icon: 'calculator',
           title: 'No counts yet',
           message: manager
-            ? 'Tap a name above to count their cash.'
+            ? 'When someone has cash to hand over, tap their name to count it.'
             : 'A manager counts your cash when you hand it over.',
         }}
         renderItem={(count) => (

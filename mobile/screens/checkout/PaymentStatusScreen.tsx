@@ -22,11 +22,12 @@ import { useGo } from '@/hooks/useGo';
 import { usePaymentStatus } from '@/hooks/usePaymentStatus';
 import { useHasRole, useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
+import { isOutOfReach } from '@/services/failure';
 
 export function PaymentStatusScreen({ route: { params } }: ScreenProps<'PaymentStatus'>): ReactElement {
   const { read, slow } = usePaymentStatus(params.id);
   const payment = read.data;
-  const cutOff = read.failure !== undefined && read.failure.kind !== 'refusal';
+  const cutOff = read.failure !== undefined && !isOutOfReach(read.failure);
   const unknown = !payment || payment.status === 'pending';
   return (
     <Page
