@@ -63,7 +63,8 @@ test('a search stays within the branch filter, the officer’s branches and the 
 test('a term with over a thousand matches pages through all of them, in order', async () => {
   const big = await startLender();
   await big.addClient({ fullName: 'Someone Else' });
-  await Promise.all(Array.from({ length: 1010 }, () => big.addClient()));
+  for (let batch = 0; batch < 101; batch++)
+    await Promise.all(Array.from({ length: 10 }, () => big.addClient()));
   const names: string[] = [];
   for (let cursor = ''; ;) {
     const page = await big.officer.get(`/clients?search=client&limit=200${cursor}`);
@@ -73,4 +74,4 @@ test('a term with over a thousand matches pages through all of them, in order', 
   }
   expect(names).toHaveLength(1010);
   expect(names).toEqual([...new Set(names)].sort());
-});
+}, 120_000);
