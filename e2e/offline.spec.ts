@@ -226,3 +226,36 @@ test("A moved client leaves the old officer's phone, and a manager hands in the 
     { amount: 300_000, recordedBy: await idOf('officer'), handedInBy: await idOf('manager') },
   ]);
 });
+
+test('Offline, Home counts unsynced cash as its lists do, and a capped copy says so', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  await lendTo(lender, 'Sarah Namubiru');
+  await lendTo(lender, 'Joan Akello');
+  await lender.standIn.setClock('2027-02-15T05:00:00Z');
+  await signInAs(page, 'officer');
+  await copyArrives(page);
+  await expect(button(page, /^Due today.*600,000/)).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, /^Due today/).click();
+  await button(page, 'Record payment for Sarah Namubiru').click();
+  await takeCash(page, 250_000);
+  await button(page, 'Done').click();
+  await expect(text(page, 'UGX 350,000')).toBeVisible();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(button(page, /^Due today.*350,000/)).toBeVisible();
+  await expect(text(page, 'UGX 250,000 more not synced')).toBeVisible();
+  await snap(page, 'offline-home-figures');
+
+  await page.route('**/offline-copy/*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), leftOut: 1_500 } });
+  });
+  await page.context().setOffline(false);
+  await expect.poll(() => queued(page)).toBe(0);
+  await page.goto('queue');
+  await expect(text(page, /The other 1,500 need a connection/)).toBeVisible();
+  await snap(page, 'offline-capped');
+});

@@ -15,10 +15,10 @@ export function useAccount(id: string): Reading<ShownAccount> {
   const copy = useStoreState((state) => (copyIsBest ? selectCopiedAccounts(state) : undefined));
   const copied = useMemo(() => copy?.find((account) => account.id === id), [copy, id]);
 
-  const full = read.data;
+  const { data: full, fetchedAt } = read;
   const data = useMemo(() => {
-    if (!copied) return full && shownFromServer(full, phone);
+    if (!copied) return full && shownFromServer(full, phone, fetchedAt);
     return shownFromCopy(summarizeCopied(copied, phone.today), { fetchedAt: copiedAt, older: full }, phone);
-  }, [copied, copiedAt, full, phone]);
-  return { ...read, data, fetchedAt: copied ? copiedAt : read.fetchedAt };
+  }, [copied, copiedAt, full, fetchedAt, phone]);
+  return { ...read, data, fetchedAt: copied ? copiedAt : fetchedAt };
 }

@@ -1,34 +1,20 @@
 import { useMemo, useState } from 'react';
 import {
   accountRoutes,
-  type AccountSummary,
   type AccountTotals,
-  type CopiedAccount,
   COPY_PAGE_SIZE,
   type CopySelection,
-  type Day,
   listCopied,
-  summarizeCopied,
 } from '@lending/core';
 import { selectCopiedAccounts } from '@/store/offline/selectors';
 import { useStoreState } from '@/store/store';
-import { type ListedAccount, listedAccount } from '@/utils/unsynced';
+import { type ListedAccount, listedAccount, listedFromCopy } from '@/utils/unsynced';
 import { useNeedsCopy, usePhonePayments } from './useOffline';
 import { type Listing, useList } from './useRead';
 import { useMe } from './useSession';
 
 export interface AccountListing extends Listing<ListedAccount, { totals: AccountTotals | null }> {
   fromCopy: boolean;
-}
-
-const summaries = new WeakMap<CopiedAccount, { today: Day; summary: AccountSummary }>();
-
-function summaryOf(account: CopiedAccount, today: Day): AccountSummary {
-  const known = summaries.get(account);
-  if (known?.today === today) return known.summary;
-  const summary = summarizeCopied(account, today);
-  summaries.set(account, { today, summary });
-  return summary;
 }
 
 /** The server's list, or without the server the same list made from the copy, which has no closed accounts. */
@@ -45,8 +31,7 @@ export function useAccounts({ filter, search, branchId }: Omit<CopySelection, 'l
 
   const page = useMemo(() => {
     const { today } = phone;
-    const summarize = (account: CopiedAccount): ListedAccount =>
-      listedAccount(summaryOf(account, today), { from: 'copy', fetchedAt: copiedAt }, phone);
+    const summarize = listedFromCopy(copiedAt, phone);
     return copy && listCopied(copy, { filter, search, branchId, limit }, { today, country, summarize });
   }, [copy, copiedAt, filter, search, branchId, limit, country, phone]);
 

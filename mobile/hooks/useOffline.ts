@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
-import { hasRole, MANAGERS, type Payment, paymentRoutes } from '@lending/core';
+import { type Day, hasRole, MANAGERS, type Payment, paymentRoutes, sum } from '@lending/core';
 import { isOutOfReach } from '@/services/failure';
 import type { QueuedCash } from '@/services/storedQueue';
-import { selectOwnCash } from '@/store/offline/selectors';
+import { isWaiting, selectOwnCash } from '@/store/offline/selectors';
 import { syncSoon } from '@/store/offline/sync';
 import { useStoreState } from '@/store/store';
 import type { PhonePayments } from '@/utils/unsynced';
@@ -15,6 +15,12 @@ const PATIENCE_MS = 2_000;
 
 export function useOwnCash(): QueuedCash[] {
   return useStoreState(selectOwnCash);
+}
+
+/** The repayments made on `day`, or on any day, that wait on this phone. The server's totals lack them. */
+export function useUnsyncedAmount(day?: Day): number {
+  const waiting = useOwnCash().filter((item) => isWaiting(item) && (!day || item.paidOn === day));
+  return sum(waiting.map(({ amount }) => amount));
 }
 
 /** A queued payment that the signed-in person may see: their own, or for a manager any of the organization's. */

@@ -4,7 +4,7 @@ import type { Failure, Outcome } from './failure';
 import { formOf } from './multipart';
 import type { Upload } from './upload';
 
-const TIMEOUT_MS = 20_000;
+export const TIMEOUT_MS = 20_000;
 const UPLOAD_TIMEOUT_MS = 10 * 60_000;
 
 export interface CallInput {

@@ -36,3 +36,11 @@ test('refused cash is shown on the row but not counted', () => {
     queued: [refused],
   });
 });
+
+test('a confirmed payment that a later record lacks was lost by the server, and is not counted', () => {
+  const known = phone({ sent: [{ payment, sentAt: 100_000 }] });
+  const readAt = (fetchedAt) =>
+    shownFromServer({ ...terms, balance: 1_200_000, payments: [] }, known, fetchedAt);
+  expect(readAt(101_000).balance).toBe(900_000);
+  expect(readAt(200_000)).toMatchObject({ balance: 1_200_000, payments: [] });
+});

@@ -1,12 +1,15 @@
 import {
   type Account,
   type AccountSummary,
+  type CopiedAccount,
   type Day,
   type PaidInstalment,
   rebuildInstalments,
   standingOf,
   sum,
+  summarizeCopied,
 } from '@lending/core';
+import { TIMEOUT_MS } from '@/services/http';
 import type { QueuedCash } from '@/services/storedQueue';
 import { isWaiting } from '@/store/offline/selectors';
 import type { SentPayment } from '@/store/offline/slices';
@@ -78,10 +81,33 @@ export function listedAccount(
   return { ...atBalance(account, balance, phone.today), queued };
 }
 
-/** The server's full record lists its payments, so exactly those that it lacks are added. */
-export function shownFromServer(account: Account, phone: PhonePayments): ShownAccount {
+const summaries = new WeakMap<CopiedAccount, { today: Day; summary: AccountSummary }>();
+
+function summaryOf(account: CopiedAccount, today: Day): AccountSummary {
+  const known = summaries.get(account);
+  if (known?.today === today) return known.summary;
+  const summary = summarizeCopied(account, today);
+  summaries.set(account, { today, summary });
+  return summary;
+}
+
+/** Makes the rows of a list from a copy fetched at `fetchedAt`. */
+export function listedFromCopy(
+  fetchedAt: number,
+  phone: PhonePayments,
+): (account: CopiedAccount) => ListedAccount {
+  return (account) => listedAccount(summaryOf(account, phone.today), { from: 'copy', fetchedAt }, phone);
+}
+
+/**
+ * The server's full record lists its payments, so those that it lacks are added. One that was confirmed before
+ * the record was asked for is not: the server has lost it, as after a restore, and it must be entered again.
+ */
+export function shownFromServer(account: Account, phone: PhonePayments, fetchedAt = 0): ShownAccount {
   const isNew = (id: string): boolean => !account.payments.some((payment) => payment.id === id);
-  const sent = sentTo(account, phone).filter(({ payment }) => isNew(payment.id));
+  const sent = sentTo(account, phone).filter(
+    ({ payment, sentAt }) => isNew(payment.id) && sentAt >= fetchedAt - TIMEOUT_MS,
+  );
   const queued = queuedFor(account, phone).filter(({ id }) => isNew(id));
   const storedBalance = afterSent(account.balance, sent);
   return {

@@ -8,6 +8,7 @@ import { BranchFilter } from '@/components/form';
 import { LeftOutNotice } from '@/components/offline/CopyCard';
 import { useAccounts } from '@/hooks/useAccounts';
 import { useGo } from '@/hooks/useGo';
+import { useUnsyncedAmount } from '@/hooks/useOffline';
 import { useMoney } from '@/hooks/useSession';
 import type { ScreenParams, ScreenProps } from '@/navigation/screen';
 
@@ -29,6 +30,7 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
   const [search, setSearch] = useState('');
   const accounts = useAccounts({ filter, search, branchId });
   const totals = accounts.firstPage?.totals;
+  const lacksCash = useUnsyncedAmount() > 0 && !accounts.fromCopy;
 
   function empty(): EmptyProps {
     if (search)
@@ -74,7 +76,11 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
                 <SummaryStrip
                   figures={[
                     { label: 'Accounts', value: totals.count.toLocaleString('en') },
-                    { label: TOTAL_LABELS[listedFigureOf(filter)], value: money(totals.amount) },
+                    {
+                      label: TOTAL_LABELS[listedFigureOf(filter)],
+                      value: money(totals.amount),
+                      note: lacksCash ? 'Before the cash that is not synced' : undefined,
+                    },
                   ]}
                 />
               </Card>

@@ -4,6 +4,7 @@ import { Card, Page, PagedList, StatementRow } from '@/components/base';
 import { CollectionRow } from '@/components/collections/CollectionRow';
 import { BranchFilter, DayBox } from '@/components/form';
 import { useToday } from '@/hooks/useClock';
+import { useUnsyncedAmount } from '@/hooks/useOffline';
 import { useList } from '@/hooks/useRead';
 import { useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
@@ -14,6 +15,7 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
   const [day, setDay] = useState<string | null>(params?.day ?? today);
   const [branchId, setBranchId] = useState(params?.branchId);
   const collections = useList(collectionRoutes.list, { query: { day: day ?? today, branchId } });
+  const unsynced = useUnsyncedAmount(day ?? today);
   const total = collections.firstPage?.total;
   return (
     <Page title="Collections" reads={[collections]} scroll={false}>
@@ -33,6 +35,9 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
             <Card compact>
               <DayBox label="Day" value={day} max={today} onChange={setDay} />
               <StatementRow total label="Collected" value={total === undefined ? null : money(total)} />
+              {unsynced > 0 && (
+                <StatementRow label="Not synced" note="On this phone" value={money(unsynced)} />
+              )}
             </Card>
           </>
         }

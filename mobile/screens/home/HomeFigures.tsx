@@ -1,18 +1,30 @@
 import type { ReactElement } from 'react';
-import { type AccountFilter, formatDay, type StaffHome } from '@lending/core';
+import { type AccountFilter, type Day, formatDay, type StaffHome } from '@lending/core';
 import { Card, SummaryStrip } from '@/components/base';
 import { useToday } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
+import type { HomeStanding } from '@/hooks/useHomeStanding';
+import { useUnsyncedAmount } from '@/hooks/useOffline';
 import { useMoney } from '@/hooks/useSession';
 import { formatPct } from '@/utils/percent';
 import { countOf } from '@/utils/plural';
 
 /** Each figure opens the list that adds up to it. */
-export function HomeFigures({ home, branchId }: { home: StaffHome; branchId?: string }): ReactElement {
+export function HomeFigures({
+  home,
+  standing,
+  branchId,
+}: {
+  home: StaffHome;
+  standing: HomeStanding;
+  branchId?: string;
+}): ReactElement {
   const go = useGo();
   const { money } = useMoney();
+  const today = useToday();
+  const unsynced = useUnsyncedAmount(today);
   // Offline, these may be an earlier day's figures, and must not pass for today's.
-  const when = home.today === useToday() ? 'today' : formatDay(home.today);
+  const when = (day: Day): string => (day === today ? 'today' : formatDay(day));
   const list = (filter: AccountFilter) => (): void => go.open('Accounts', { filter, branchId });
   return (
     <>
@@ -20,17 +32,18 @@ export function HomeFigures({ home, branchId }: { home: StaffHome; branchId?: st
         <SummaryStrip
           figures={[
             {
-              label: `Due ${when}`,
-              value: money(home.dueToday),
-              note: countOf(home.dueTodayCount, 'account'),
+              label: `Due ${when(standing.today)}`,
+              value: money(standing.dueToday),
+              note: countOf(standing.dueTodayCount, 'account'),
               tone: 'accent',
               onPress: list('due_today'),
             },
             {
-              label: `Collected ${when}`,
+              label: `Collected ${when(home.today)}`,
               value: money(home.collectedToday),
+              note: unsynced > 0 ? `${money(unsynced)} more not synced` : undefined,
               tone: home.collectedToday < 0 ? 'bad' : 'good',
-              onPress: () => go.open('Collections', { branchId }),
+              onPress: () => go.open('Collections', { branchId, day: home.today }),
             },
           ]}
         />
@@ -40,16 +53,16 @@ export function HomeFigures({ home, branchId }: { home: StaffHome; branchId?: st
           figures={[
             {
               label: 'Overdue',
-              value: home.overdueCount.toLocaleString('en'),
-              note: `of ${countOf(home.openCount, 'open account')}`,
-              tone: home.overdueCount > 0 ? 'warning' : undefined,
+              value: standing.overdueCount.toLocaleString('en'),
+              note: `of ${countOf(standing.openCount, 'open account')}`,
+              tone: standing.overdueCount > 0 ? 'warning' : undefined,
               onPress: list('overdue'),
             },
             {
               label: 'Portfolio at risk',
-              value: formatPct(home.par30Pct),
-              note: money(home.atRisk),
-              tone: home.atRisk > 0 ? 'bad' : undefined,
+              value: formatPct(standing.par30Pct),
+              note: money(standing.atRisk),
+              tone: standing.atRisk > 0 ? 'bad' : undefined,
               onPress: list('at_risk'),
             },
           ]}

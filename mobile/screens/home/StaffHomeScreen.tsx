@@ -6,6 +6,7 @@ import { CollectionRow } from '@/components/collections/CollectionRow';
 import { BranchFilter } from '@/components/form';
 import { QueueNotice } from '@/components/offline/QueueNotice';
 import { useGo } from '@/hooks/useGo';
+import { useHomeStanding } from '@/hooks/useHomeStanding';
 import { useRead } from '@/hooks/useRead';
 import { useHasRole, useMe } from '@/hooks/useSession';
 import { HomeFigures } from './HomeFigures';
@@ -16,6 +17,7 @@ export function StaffHomeScreen(): ReactElement {
   const manager = useHasRole(MANAGERS);
   const [branchId, setBranchId] = useState<string>();
   const home = useRead(homeRoutes.get, { query: { branchId } });
+  const standing = useHomeStanding(home, branchId);
   return (
     <Page title="Home" subtitle={organization.name} reads={[home]}>
       <QueueNotice />
@@ -24,7 +26,7 @@ export function StaffHomeScreen(): ReactElement {
         {(data) =>
           'dueToday' in data && (
             <>
-              <HomeFigures home={data} branchId={branchId} />
+              <HomeFigures home={data} standing={standing ?? data} branchId={branchId} />
               <WaitingCard waiting={data.waiting} />
               <RecentCollections home={data} branchId={branchId} />
             </>
