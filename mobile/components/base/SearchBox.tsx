@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import debounce from 'lodash/debounce';
-import { TextInput } from 'react-native';
 import { colors, corners, sizes, space, typography } from '@/theme';
 import { cardSurface } from './Card';
 import { Icon } from './Icon';

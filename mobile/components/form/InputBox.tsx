@@ -1,11 +1,9 @@
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Text } from '@/components/base';
 import { InSheetContext } from '@/components/base/inSheet';
 import { colors, space, typography } from '@/theme';
-import { FieldCard } from './FieldCard';
-import { fieldStyles } from './FieldCard';
+import { FieldCard, fieldStyles } from './FieldCard';
 import { SheetInput } from './SheetInput';
 
 export interface InputBoxProps extends TextInputProps {
