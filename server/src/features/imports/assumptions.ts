@@ -1,5 +1,6 @@
 import type { Book } from './book';
 import { type DateOrder, possibleOrders } from './dates';
+import { namesOtherOrder } from './units';
 
 export interface Assumptions {
   dateOrderInDoubt: boolean;
@@ -24,7 +25,7 @@ export async function findAssumptions(book: Book, dateOrder: DateOrder): Promise
     }
   }
   const { ignored } = book.header;
-  const dateOrderInDoubt = dates.theirs > Math.max(1, dates.ours);
+  const dateOrderInDoubt = dates.theirs > Math.max(1, dates.ours) || namesOtherOrder(book.header, dateOrder);
   const notes = [
     dates.either &&
       !dateOrderInDoubt &&

@@ -1,7 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { IMPORT_LIMITS } from '@lending/core';
 import { fileTypeFromBuffer } from 'file-type';
-import { ALL_COLUMNS, type Column, type Header, readHeader } from './columns';
+import { ALL_COLUMNS, AMOUNTS, type Column, type Header, readHeader } from './columns';
+import { cellKey } from './failed-formulas';
 import { readCsv } from './read-csv';
 import { readWorkbook } from './read-workbook';
 import { fileRefusal, type Rows, type Sheet, tooManyRows } from './sheet';
@@ -47,9 +48,17 @@ function findHeader({ batches }: Sheet): { header: Header; headerRow: number } |
   return null;
 }
 
+/** An unquoted 300,000 pushes the rest along, which shows even where the last column was empty. */
+function overflows(values: string[], { places, width }: Header): boolean {
+  if (values.length <= width) return false;
+  const isSplit = (place = -1): boolean =>
+    /(?<!\d)\d{1,3}$/.test(values[place] ?? '') && /^\d{3}(?:\.\d+)?$/.test(values[place + 1] ?? '');
+  return values.slice(width).some((value) => value.trim()) || AMOUNTS.some((name) => isSplit(places[name]));
+}
+
 async function* rowsOf(
-  { batches }: Sheet,
-  { places, width }: Header,
+  { batches, failedCells }: Sheet,
+  header: Header,
   headerRow: number,
 ): AsyncGenerator<BookRow[]> {
   let row = 0;
@@ -58,8 +67,11 @@ async function* rowsOf(
     for (const values of JSON.parse(batch) as Rows) {
       if (++row <= headerRow || !values.some((value) => value.trim())) continue;
       const cells = {} as BookRow['cells'];
-      for (const column of ALL_COLUMNS) cells[column] = values[places[column] ?? -1]?.trim() ?? '';
-      rows.push({ row, cells, overflows: values.slice(width).some((value) => value.trim()) });
+      for (const column of ALL_COLUMNS) {
+        const place = header.places[column] ?? -1;
+        cells[column] = values[place]?.trim() || (failedCells?.has(cellKey(row, place)) ? '#ERROR!' : '');
+      }
+      rows.push({ row, cells, overflows: overflows(values, header) });
     }
     yield rows;
     await nextTurn();

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { runLending } from '../../testing/command';
@@ -95,6 +95,8 @@ const FORMS = {
       ],
       ';',
     ),
+  'units after the column names': () =>
+    book().replace('Principal', 'Principal (UGX)').replace('Balance', 'Balance (Shs)'),
   tabs: () => csv([HEADER, ZOE, OKOT], '\t'),
   'a byte-order mark and CRLF': () => '\uFEFF' + csv([HEADER, ZOE, OKOT], ',', '\r\n'),
   'blank rows': () => csv([[], HEADER, [], ZOE, HEADER.map(() => ''), OKOT, []]),
@@ -186,6 +188,15 @@ test('payments go on during an import, its progress can be read, and a second at
   expect(await findBreaches(demo.context)).toEqual([]);
 });
 
+test('a loan number that lost its leading zeros is not imported twice', async () => {
+  const { admin } = await startLender();
+  await upload(admin, book({ 'Loan no': '00123' }));
+  expect((await upload(admin, book({ 'Loan no': '123' }))).body).toMatchObject({
+    accepted: 0,
+    alreadyImported: 2,
+  });
+});
+
 test('the command imports through the same service', async () => {
   const { admin, location } = await startLender({ now: new Date().toISOString() });
   const file = join(location.dataDir, 'book.xlsx');
@@ -220,6 +231,8 @@ describe('what cannot be read', () => {
     [{ 'Disbursed on': '10/25/2026' }, /not a date when read day first/],
     [{ 'Disbursed on': '31 Feb 2026' }, /not a date/],
     [{ 'Disbursed on': '2027-01-16' }, /in the future/],
+    [{ 'National ID': 'N/A' }, /not a national ID/],
+    [{ 'Full name': '#REF!' }, /formula here has no result/],
     [{ Branch: 'Gulu' }, /No branch has this name/],
     [{ Product: 'Credit sale' }, /^Item: A credit sale needs/],
   ])('%o is rejected with its row and cause', async (edits, message) => {
@@ -272,6 +285,35 @@ describe('what cannot be read', () => {
     });
   });
 
+  test.each([
+    ['an error', '<c r="P4" s="0" t="e"><f>SUM(#REF!)</f><v>#REF!</v></c>', [4]],
+    ['no saved result', '<c r="P4"><f>SUM(R4:Z4)</f><v></v></c>', [4]],
+    ['a result', '<c r="P4"><f>SUM(R4:Z4)</f><v>300000</v></c>', []],
+    ['an empty result', '<c r="P4" t="str"><f>IF(R4,R4,"")</f><v></v></c>', []],
+  ])('a formula with %s under Paid to date', async (_kind, cell, rows) => {
+    const indented = [HEADER, edited(ZOE, { Balance: '' }), OKOT].map((row) => [null, ...row]);
+    const files = unzipSync(await workbook([[null], [null], ...indented]));
+    const name = 'xl/worksheets/sheet1.xml';
+    files[name] = Buffer.from(strFromU8(files[name]).replace(/<c r="P4".*?<\/c>/, cell));
+    expect((await dryRun(zipSync(files))).rejected).toMatchObject(
+      rows.map((row) => ({ row, column: 'Paid to date' })),
+    );
+  });
+
+  test('an amount split by its comma is caught even where the last column is empty', async () => {
+    const row = [...ZOE.slice(0, -2), '300', '000', ''];
+    expect((await dryRun(csv([[...HEADER.slice(0, -1), 'Notes'], row]))).rejected).toMatchObject([
+      { message: expect.stringMatching(/more values/) },
+    ]);
+  });
+
+  test("a relative's ID does not join two people, and a heading's date order is not ignored", async () => {
+    const brother = edited(OKOT, { 'Full name': 'Peter Akelo', 'National ID': ZOE[3] });
+    expect((await dryRun(csv([HEADER, ZOE, brother]))).rejected).toMatchObject([{ column: 'National ID' }]);
+    const american = book({ 'Disbursed on': '10/02/2026' }).replace('Disbursed on', '$& (mm/dd/yyyy)');
+    expect((await dryRun(american)).rejected).toMatchObject([{ column: 'Disbursed on' }]);
+  });
+
   const hugeSheet = () =>
     zipSync(
       {
@@ -289,6 +331,14 @@ describe('what cannot be read', () => {
     ['a letter', () => 'Dear manager', 400, /no row of column names/],
     ['an empty file', () => '', 400, /no row of column names/],
     ['a missing column', () => book().replace('Principal', 'Amount'), 400, /missing: Principal/],
+    [
+      'amounts in thousands',
+      () => book().replace('Principal', "Principal ('000)"),
+      400,
+      /UGX, written in full/,
+    ],
+    ['another currency', () => book().replace('Principal', 'Principal (USD)'), 400, /must be in UGX/],
+    ['terms in weeks', () => book().replace('Term months', 'Term months (weeks)'), 400, /must be in months/],
     ['an open quotation', () => book({ Address: '"Plot 1' }), 400, /Row 2 has a quotation mark/],
     [
       'a damaged workbook',

@@ -25,12 +25,14 @@ import {
   readAmount,
   readDigits,
   readMonths,
+  readNationalId,
   readPhone,
   readProduct,
   readRate,
 } from './values';
 
 const SHOWN_CHARS = 40;
+const FORMULA_ERROR = /^#(?:N\/A|DIV\/0!|[A-Z]+[!?]|#+)$/;
 const loanNoField = textField('the loan number', { max: 50 });
 const itemField = textField('the item', { min: 0, max: 300 });
 
@@ -106,7 +108,9 @@ function readLoan({ row, cells }: BookRow, reading: Reading): LoanRow {
 
   function cell<T>(column: Column, read: (text: string) => Parsed<T>): T {
     const text = cells[column];
-    const parsed = read(text);
+    const parsed = FORMULA_ERROR.test(text)
+      ? bad('A formula here has no result. Type the value')
+      : read(text);
     if (parsed.ok) return parsed.value;
     throw rejection(
       row,
@@ -120,7 +124,7 @@ function readLoan({ row, cells }: BookRow, reading: Reading): LoanRow {
     fullName: cell('fullName', (text) => bySchema(client.fullName, text.normalize())),
     phone: cell('phone', (text) => readPhone(text, country)),
     nationalId: normalizeNationalId(
-      cell('nationalId', (text) => checked(readDigits(text), client.nationalId)),
+      cell('nationalId', (text) => checked(readNationalId(text), client.nationalId)),
     ),
     dob: cell('dob', (text) => pastDate(text, reading)),
     address: cell('address', (text) => bySchema(client.address, text)),

@@ -3,7 +3,7 @@ import type { Db, Row } from '../../db/tables';
 import { newId } from '../../ids';
 import { type LoanRow, type Rejection, rejection } from './loan-row';
 
-export type KnownClient = Pick<Row<'clients'>, 'id' | 'fullName' | 'branchId'>;
+export type KnownClient = Pick<Row<'clients'>, 'id' | 'fullName' | 'dob' | 'branchId'>;
 
 export interface MatchedLoan extends LoanRow {
   owner: KnownClient;
@@ -16,12 +16,25 @@ export interface Matches {
   rejected: Rejection[];
 }
 
-/** A mistyped ID must not put a loan on a stranger's record. */
-function shareAName(a: string, b: string): boolean {
-  const words = foldText(a).split(' ');
-  return foldText(b)
-    .split(' ')
-    .some((word) => words.includes(word));
+/** A mistyped ID must not put a loan on the record of a stranger, or of a relative with the same surname. */
+function isSamePerson(a: Pick<KnownClient, 'fullName' | 'dob'>, b: typeof a): boolean {
+  const [ours, theirs] = [foldText(a.fullName).split(' '), foldText(b.fullName).split(' ')];
+  const shared = ours.filter((word) => theirs.includes(word)).length;
+  return shared >= (a.dob === b.dob ? 1 : Math.min(ours.length, theirs.length));
+}
+
+/** A spreadsheet that saves a file again turns loan 00123 into 123. */
+const loanKey = (clientId: string, loanNo: string | null): string =>
+  `${clientId} ${loanNo?.replace(/^0+(?=\d+$)/, '')}`;
+
+async function readLoanKeys(db: Db, clientIds: string[]): Promise<Set<string>> {
+  if (clientIds.length === 0) return new Set();
+  const accounts = await db
+    .selectFrom('accounts')
+    .select(['clientId', 'loanNo'])
+    .where('clientId', 'in', clientIds)
+    .execute();
+  return new Set(accounts.map(({ clientId, loanNo }) => loanKey(clientId, loanNo)));
 }
 
 /**
@@ -36,8 +49,7 @@ export async function matchLoans(
 ): Promise<Matches> {
   const imported = await db
     .selectFrom('accounts')
-    .innerJoin('clients', 'clients.id', 'accounts.clientId')
-    .select(['loanNo', 'nationalId'])
+    .select('loanNo')
     .where('accounts.orgId', '=', orgId)
     .where('loanNo', 'is not', null)
     .where(
@@ -48,7 +60,7 @@ export async function matchLoans(
     .execute();
   const stored = await db
     .selectFrom('clients')
-    .select(['id', 'fullName', 'branchId', 'nationalId'])
+    .select(['id', 'fullName', 'dob', 'branchId', 'nationalId'])
     .where('orgId', '=', orgId)
     .where(
       'nationalId',
@@ -57,15 +69,19 @@ export async function matchLoans(
     )
     .forShare()
     .execute();
-  const importedFor = new Map(imported.map(({ loanNo, nationalId }) => [loanNo, nationalId]));
+  const loanKeys = await readLoanKeys(
+    db,
+    stored.map(({ id }) => id),
+  );
+  const taken = new Set(imported.map(({ loanNo }) => loanNo));
   const clients = new Map<string, KnownClient>(stored.map((client) => [client.nationalId, client]));
 
   const matches: Matches = { fresh: [], alreadyImported: 0, rejected: [] };
   for (const loan of loans) {
-    const { nationalId, fullName, branchId } = loan.client;
+    const { nationalId, fullName, dob, branchId } = loan.client;
     const known = clients.get(nationalId) ?? planned.get(nationalId);
-    if (importedFor.get(loan.loanNo) === nationalId) matches.alreadyImported++;
-    else if (importedFor.has(loan.loanNo)) {
+    if (known && loanKeys.has(loanKey(known.id, loan.loanNo))) matches.alreadyImported++;
+    else if (taken.has(loan.loanNo)) {
       matches.rejected.push(
         rejection(
           loan.row,
@@ -73,10 +89,10 @@ export async function matchLoans(
           `${loan.loanNo} was already imported for a client with another national ID.`,
         ),
       );
-    } else if (known && !shareAName(known.fullName, fullName)) {
+    } else if (known && !isSamePerson(known, loan.client)) {
       matches.rejected.push(rejection(loan.row, 'nationalId', `This ID belongs to ${known.fullName}.`));
     } else {
-      const owner = known ?? { id: newId(), fullName, branchId };
+      const owner = known ?? { id: newId(), fullName, dob, branchId };
       clients.set(nationalId, owner);
       matches.fresh.push({ ...loan, owner, isNewClient: !known });
     }

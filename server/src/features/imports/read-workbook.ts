@@ -1,18 +1,14 @@
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
-import { fieldRefusal, IMPORT_LIMITS, Refusal } from '@lending/core';
+import { IMPORT_LIMITS, Refusal } from '@lending/core';
 import { strFromU8, unzipSync } from 'fflate';
-import { fileRefusal, MAX_LINES, type Sheet, tooManyRows } from './sheet';
+import { findFailedFormulas } from './failed-formulas';
+import { fileRefusal, MAX_LINES, type Sheet, tooManyRows, workbookTooLarge } from './sheet';
 
 const HEAP_MB = 256;
 const STYLES = 'xl/styles.xml';
 const MAX_PACKED_STYLES_BYTES = 2 ** 20;
-
-function tooLarge(): Refusal {
-  const message = `This workbook unpacks to more than ${IMPORT_LIMITS.unpackedMb} MB. Save its loans as CSV, or split it.`;
-  return fieldRefusal('file', message, 'too_large');
-}
 
 /** Adds up the sizes that the workbook declares, which the reader never exceeds, and unpacks only its styles. */
 function measure(bytes: Buffer): string {
@@ -20,7 +16,7 @@ function measure(bytes: Buffer): string {
   const { [STYLES]: styles = new Uint8Array() } = unzipSync(bytes, {
     filter({ name, size, originalSize }) {
       room -= originalSize;
-      if (room < 0 || (name === STYLES && size > MAX_PACKED_STYLES_BYTES)) throw tooLarge();
+      if (room < 0 || (name === STYLES && size > MAX_PACKED_STYLES_BYTES)) throw workbookTooLarge();
       return name === STYLES;
     },
   });
@@ -76,13 +72,14 @@ async function readOnThread(bytes: Buffer): Promise<(string[] | null)[]> {
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
     const hasPercentCells = usesPercentages(measure(bytes));
+    const failedCells = await findFailedFormulas(bytes);
     return (await readOnThread(bytes)).map((batches) => {
       if (!batches) throw tooManyRows();
-      return { batches, hasPercentCells };
+      return { batches, hasPercentCells, failedCells };
     });
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') throw tooLarge();
+    if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') throw workbookTooLarge();
     throw fileRefusal('This workbook is damaged. Open it and save it again as .xlsx or CSV.');
   }
 }

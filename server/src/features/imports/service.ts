@@ -9,6 +9,7 @@ import { dateOrderIn } from './dates';
 import { type LoanRow, type Reading, readLoanRow, type Rejection, rejection } from './loan-row';
 import { type KnownClient, type Matches, matchLoans } from './matching';
 import { storeLoans } from './store-loans';
+import { requireOwnUnits } from './units';
 
 /** Small enough that a payment never waits long behind one. */
 const LOANS_PER_CHANGE = 100;
@@ -73,6 +74,7 @@ async function importBook(
   options: ImportOptions,
 ): Promise<ImportResult> {
   const { organization } = author;
+  requireOwnUnits(book.header, organization.currency);
   const { db } = context.store;
   const branches = await db
     .selectFrom('branches')

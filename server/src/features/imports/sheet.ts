@@ -8,6 +8,8 @@ export interface Sheet {
   batches: string[];
   /** A workbook's cell that shows 5% holds 0.05. */
   hasPercentCells: boolean;
+  /** The cells of a workbook that read as empty because their formula has no result. */
+  failedCells?: Set<string>;
 }
 
 export function fileRefusal(message: string): Refusal {
@@ -21,6 +23,11 @@ export function tooManyRows(): Refusal {
     `This file has more than ${limit} rows. Split it into smaller files.`,
     'too_large',
   );
+}
+
+export function workbookTooLarge(): Refusal {
+  const message = `This workbook unpacks to more than ${IMPORT_LIMITS.unpackedMb} MB. Save its loans as CSV, or split it.`;
+  return fieldRefusal('file', message, 'too_large');
 }
 
 /** Room for titles and blank lines, which do not count against the limit. */

@@ -4,6 +4,7 @@ import type { Row } from '../../db/tables';
 
 /** As a fraction this would be 30% a month, the highest rate there is. */
 const HIGHEST_FRACTION = 0.3;
+const FILLER = /^(?:0*|x+|na|no|none|nil|null|noid|unknown|missing|lost|pending|tb[acd]|not[a-z]+)$/i;
 
 export const good = <T>(value: T): Parsed<T> => ({ ok: true, value });
 export const bad = (message: string): Parsed<never> => ({ ok: false, message });
@@ -21,6 +22,11 @@ export function readDigits(text: string): Parsed<string> {
     );
   }
   return good(text.replace(/^'|^="(.*)"$/, '$1').replace(/^(\d{6,})\.0$/, '$1'));
+}
+
+/** A filler such as "N/A" or "0000" would make one client of everyone who has it. */
+export function readNationalId(text: string): Parsed<string> {
+  return FILLER.test(text.replace(/[^\p{L}\d]/gu, '')) ? bad('This is not a national ID') : readDigits(text);
 }
 
 export function readPhone(text: string, country: string): Parsed<string> {

@@ -1,0 +1,29 @@
+import { AMOUNTS, type Column, COLUMNS, type Header } from './columns';
+import type { DateOrder } from './dates';
+import { fileRefusal } from './sheet';
+
+const SCALED = /000|thousand|million|cents|\bk\b|\bmn?\b/i;
+const NOT_MONTHLY = /year|annu|\byrs?\b|\bp\.?a\b|week|\bwks?\b|day|daily|quarter/i;
+const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
+
+/** A heading such as "Principal (000s)" or "Balance (USD)" says that its figures are not what they seem. */
+export function requireOwnUnits({ units }: Header, currency: string): void {
+  function refusal(column: Column, wanted: string): Error {
+    const heading = `${COLUMNS[column]} (${units[column]})`;
+    return fileRefusal(`The column "${heading}" must be in ${wanted}. Change its figures and its name.`);
+  }
+  for (const column of AMOUNTS) {
+    const unit = units[column] ?? '';
+    const codes: string[] = unit.match(/\b[A-Z]{3}\b/g) ?? [];
+    if (SCALED.test(unit) || codes.some((code) => code !== currency && CURRENCIES.has(code)))
+      throw refusal(column, `${currency}, written in full`);
+  }
+  if (NOT_MONTHLY.test(units.monthlyRatePct ?? '')) throw refusal('monthlyRatePct', 'percent a month');
+  if (NOT_MONTHLY.test(units.termMonths ?? '')) throw refusal('termMonths', 'months');
+}
+
+/** Whether a heading such as "Disbursed on (mm/dd/yyyy)" names the other order of day and month. */
+export function namesOtherOrder({ units }: Header, order: DateOrder): boolean {
+  const other = order === 'day first' ? /^\s*m+\W?d/i : /^\s*d+\W?m/i;
+  return [units.dob, units.disbursedOn].some((unit) => other.test(unit ?? ''));
+}
