@@ -12,7 +12,7 @@ const text = (page: Page, words: string | RegExp) =>
 const pay = (api: JsonApi, accountId: string, amount: number, fields = {}) =>
   api.post(`/accounts/${accountId}/payments`, { id: randomUUID(), channel: 'cash', amount, ...fields });
 
-test('Acceptance 6 and 7: Mark default, Clear default', async ({ page, lender, signInAs }) => {
+test('Acceptance 6: Mark default, then Acceptance 7: Clear default', async ({ page, lender, signInAs }) => {
   const { id } = await lendTo(lender, 'Sarah Namubiru');
   await lender.standIn.setClock('2027-03-20T05:00:00Z');
   await signInAs(page, 'officer', `accounts/${id}`);

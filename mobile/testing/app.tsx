@@ -22,6 +22,7 @@ export function meAs(role, changes = {}) {
       country: 'UG',
       currency: 'UGX',
       timezone: 'Africa/Kampala',
+      planId: 'plan-1',
       bankName: null,
       bankAccountNumber: null,
       bankAccountName: null,

@@ -3,6 +3,7 @@ import {
   type AccountSummary,
   type CopiedAccount,
   type Day,
+  identifyInstalments,
   type PaidInstalment,
   rebuildInstalments,
   standingOf,
@@ -132,8 +133,10 @@ export function shownFromCopy(
     copied.balance,
     sent.filter(({ sentAt }) => sentAt >= fetchedAt),
   );
+  const current = atBalance(copied, afterWaiting(storedBalance, queued), phone.today);
   return {
-    ...atBalance(copied, afterWaiting(storedBalance, queued), phone.today),
+    ...current,
+    instalments: identifyInstalments(copied.id, current.instalments),
     clientId: older?.clientId ?? '',
     applicationId: older?.applicationId ?? '',
     itemDescription: older?.itemDescription ?? null,

@@ -59,7 +59,7 @@ const accountEventSchema = z.object({
 export type AccountEvent = z.output<typeof accountEventSchema>;
 
 export const accountSchema = accountSummarySchema.extend({
-  instalments: z.array(instalmentSchema),
+  instalments: z.array(instalmentSchema.extend({ id: z.string(), accountId: z.string() })),
   /** Newest first. */
   payments: z.array(paymentSchema),
   /** The client's unpaid check fees, which a payment may also collect. */
@@ -70,6 +70,18 @@ export const accountSchema = accountSummarySchema.extend({
   history: z.array(accountEventSchema),
 });
 export type Account = z.output<typeof accountSchema>;
+
+/** An instalment is known by its account and its place in the schedule. */
+export function identifyInstalments(
+  accountId: string,
+  instalments: readonly z.output<typeof instalmentSchema>[],
+): Account['instalments'] {
+  return instalments.map((instalment) => ({
+    ...instalment,
+    id: `${accountId}:${instalment.seq}`,
+    accountId,
+  }));
+}
 
 const accountTotalsSchema = z.object({ count: z.int(), amount: z.int() });
 export type AccountTotals = z.output<typeof accountTotalsSchema>;

@@ -5,6 +5,7 @@ import { route } from './route';
 
 export const branchSchema = z.object({
   id: z.string(),
+  orgId: z.string(),
   name: z.string(),
   code: z.string(),
   active: z.boolean(),

@@ -20,6 +20,7 @@ import { route } from './route';
 
 export const clientSchema = z.object({
   id: z.string(),
+  orgId: z.string(),
   branchId: z.string(),
   fullName: z.string(),
   phone: z.string(),

@@ -9,6 +9,7 @@ export const organizationSchema = z.object({
   country: z.string(),
   currency: z.string(),
   timezone: z.string(),
+  planId: z.string(),
   bankName: z.string().nullable(),
   bankAccountNumber: z.string().nullable(),
   bankAccountName: z.string().nullable(),

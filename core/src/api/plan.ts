@@ -5,6 +5,7 @@ import { pageOf, pageQuery } from './fields';
 import { route } from './route';
 
 const planSchema = quotaSchema.extend({
+  id: z.string(),
   name: z.string(),
   periodStart: z.string(),
   periodEnd: z.string(),

@@ -11,6 +11,7 @@ export function mayManage(callerRole: Role, staffRole: StaffRole): boolean {
 
 const staffSchema = z.object({
   id: z.string(),
+  orgId: z.string(),
   name: z.string(),
   phone: z.string(),
   email: z.string().nullable(),

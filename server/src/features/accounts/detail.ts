@@ -1,4 +1,4 @@
-import type { Account, AccountEvent, Day } from '@lending/core';
+import type { Account, AccountEvent, Day, identifyInstalments } from '@lending/core';
 import type { Db } from '../../db/tables';
 import { unpaidFees } from '../checks/fees';
 import { readInstalments } from '../ledger/balance';
@@ -26,7 +26,7 @@ export async function getAccount(db: Db, viewer: Viewer, id: string, today: Day)
     .execute();
   return {
     ...presentAccount(scope, row, instalments, today),
-    instalments,
+    instalments: identifyInstalments(row.id, instalments),
     payments: payments.map((payment) => presentPayment(viewer, payment)),
     unpaidFees: await unpaidFees(db, row.clientId),
     history: scope.clientId ? [] : await readHistory(db, id),

@@ -7,7 +7,7 @@ import type { SelectQueryBuilder } from 'kysely';
 function selectBranches(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'branches', Branch> {
   return db
     .selectFrom('branches')
-    .select(['id', 'name', 'code', 'active'])
+    .select(['id', 'orgId', 'name', 'code', 'active'])
     .where('orgId', '=', scope.orgId)
     .where(inBranches(scope, 'id'));
 }

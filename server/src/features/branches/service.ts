@@ -25,12 +25,9 @@ export async function addBranch(
   change: Change,
   { name, code, active = true }: Pick<Branch, 'name' | 'code'> & { active?: boolean },
 ): Promise<Branch> {
-  const branch = { id: newId(), name, code, active };
+  const branch = { id: newId(), orgId: change.organization.id, name, code, active };
   await requireDistinct(change, branch);
-  await change.tx
-    .insertInto('branches')
-    .values({ ...branch, orgId: change.organization.id })
-    .execute();
+  await change.tx.insertInto('branches').values(branch).execute();
   await recordAudit(change, {
     entity: 'branch',
     entityId: branch.id,
@@ -43,7 +40,7 @@ export async function addBranch(
 export async function editBranch(
   change: Change,
   id: string,
-  edits: Partial<Omit<Branch, 'id'>>,
+  edits: Partial<Omit<Branch, 'id' | 'orgId'>>,
 ): Promise<Branch> {
   const branch = found(await findBranch(change.tx, wholeOrganization(change.organization.id), id), 'Branch');
   const edited = differences(branch, edits);

@@ -28,6 +28,7 @@ export async function readMe({ store, clock }: Context, caller: Caller): Promise
   return {
     ...(await readPerson(store.db, caller)),
     id,
+    orgId: organization.id,
     role,
     branchIds: [...(scope.branchIds ?? [])],
     organization,

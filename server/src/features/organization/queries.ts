@@ -8,6 +8,7 @@ export const ORGANIZATION_COLUMNS = [
   'organizations.country',
   'organizations.currency',
   'organizations.timezone',
+  'organizations.planId',
   'organizations.bankName',
   'organizations.bankAccountNumber',
   'organizations.bankAccountName',

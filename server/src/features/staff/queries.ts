@@ -22,9 +22,19 @@ function selectStaff(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'staff', 
 }
 
 function presentStaff(row: StaffRow): StaffMember {
-  const { id, name, phone, email, role, active } = row;
+  const { id, orgId, name, phone, email, role, active } = row;
   const branchIds = JSON.parse(row.branchIds) as string[];
-  return { id, name, phone, email, role, branchIds, active, hasPassword: row.loginWithPassword !== null };
+  return {
+    id,
+    orgId,
+    name,
+    phone,
+    email,
+    role,
+    branchIds,
+    active,
+    hasPassword: row.loginWithPassword !== null,
+  };
 }
 
 export async function listStaff(db: Db, scope: Scope, page: PageQuery): Promise<Page<StaffMember>> {
