@@ -4,7 +4,6 @@ import {
   type CopiedAccount,
   type Day,
   identifyInstalments,
-  type PaidInstalment,
   rebuildInstalments,
   standingOf,
   sum,
@@ -37,8 +36,8 @@ function atBalance<T extends AccountSummary>(
   account: T,
   balance: number,
   today: Day,
-): T & { instalments: PaidInstalment[] } {
-  const instalments = rebuildInstalments({ ...account, balance });
+): T & Pick<Account, 'instalments'> {
+  const instalments = identifyInstalments(account.id, rebuildInstalments({ ...account, balance }));
   return { ...account, balance, instalments, ...standingOf(instalments, today) };
 }
 
@@ -133,10 +132,8 @@ export function shownFromCopy(
     copied.balance,
     sent.filter(({ sentAt }) => sentAt >= fetchedAt),
   );
-  const current = atBalance(copied, afterWaiting(storedBalance, queued), phone.today);
   return {
-    ...current,
-    instalments: identifyInstalments(copied.id, current.instalments),
+    ...atBalance(copied, afterWaiting(storedBalance, queued), phone.today),
     clientId: older?.clientId ?? '',
     applicationId: older?.applicationId ?? '',
     itemDescription: older?.itemDescription ?? null,

@@ -1,4 +1,4 @@
-import type { Account, AccountEvent, Day, identifyInstalments } from '@lending/core';
+import { type Account, type AccountEvent, type Day, identifyInstalments } from '@lending/core';
 import type { Db } from '../../db/tables';
 import { unpaidFees } from '../checks/fees';
 import { readInstalments } from '../ledger/balance';
