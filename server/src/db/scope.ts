@@ -21,6 +21,11 @@ export function inBranches(scope: Scope, column: string): RawBuilder<SqlBool> {
   return scope.branchIds.length > 0 ? sql`${sql.ref(column)} in (${sql.join(scope.branchIds)})` : sql`1 = 0`;
 }
 
+/** Keeps a condition away from the indexes. SQLite takes an organization for a few rows, and would walk all of it. */
+export function checkedLast(condition: RawBuilder<SqlBool>): RawBuilder<SqlBool> {
+  return sql`(${condition}) is true`;
+}
+
 export function inScope(scope: Scope, table: ScopedTable): RawBuilder<SqlBool> {
   const organization = sql`${sql.ref(`${table}.orgId`)} = ${scope.orgId}`;
   if (scope.clientId) {

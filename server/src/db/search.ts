@@ -49,18 +49,20 @@ export async function clientMatches(
   { db, engine }: Store,
   search: string | undefined,
   country: string,
-): Promise<Condition> {
+): Promise<{ condition: Condition; areFew: boolean }> {
   const words = readSearch(search ?? '', country);
-  if (words.length === 0) return sql`1 = 1`;
+  if (words.length === 0) return { condition: sql`1 = 1`, areFew: false };
   const matches = allOf(words.map((word) => wordMatches(engine, word)));
   const { rows } = await sql<{
     number: number;
   }>`select clients.number from ${candidates(engine, words)} ${matches} limit ${sql.lit(FEW_MATCHES + 1)}`.execute(
     db,
   );
-  if (rows.length > FEW_MATCHES) return matches;
+  if (rows.length > FEW_MATCHES) return { condition: matches, areFew: false };
   const numbers = rows.map(({ number }) => number);
-  return engine === 'sqlite'
-    ? sql`clients.number in (select value from json_each(${JSON.stringify(numbers)}))`
-    : sql`clients.number = any(${numbers})`;
+  const condition: Condition =
+    engine === 'sqlite'
+      ? sql`clients.number in (select value from json_each(${JSON.stringify(numbers)}))`
+      : sql`clients.number = any(${numbers})`;
+  return { condition, areFew: true };
 }

@@ -18,6 +18,10 @@ export const SQLITE_SETTINGS = [
   'synchronous = FULL',
   'foreign_keys = ON',
   'temp_store = MEMORY',
+  // In pages. Copying the log back less often writes each busy page fewer times.
+  'wal_autocheckpoint = 4000',
+  // The log grows while a backup reads, and would otherwise stay that large.
+  `journal_size_limit = ${64 * 2 ** 20}`,
 ];
 
 export function openSqlite(file: string, log?: Logger): Store {

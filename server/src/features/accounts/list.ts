@@ -43,6 +43,8 @@ function selectMatches(db: Db, scope: Scope, { filter, matching, clientId }: Sel
   if (arrears?.from) query = query.where('accounts.oldestUnpaidDue', '>=', arrears.from);
   if (filter === 'open') query = query.where('accounts.status', '!=', 'closed');
   if (filter === 'defaulted' || filter === 'closed') query = query.where('accounts.status', '=', filter);
+  // Always true of them. Without it SQLite adds up their balances by reading every account's.
+  if (filter === 'defaulted') query = query.where('accounts.defaultedAt', 'is not', null);
   if (clientId) query = query.where('accounts.clientId', '=', clientId);
   return matching ? query.where(matching) : query;
 }

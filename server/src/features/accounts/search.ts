@@ -15,7 +15,7 @@ export async function accountMatches(
   search: string,
 ): Promise<Expression<SqlBool>> {
   const eb = expressionBuilder<Tables, 'accounts'>();
-  const ofClient = await clientMatches(store, search, organization.country);
+  const { condition: ofClient } = await clientMatches(store, search, organization.country);
   const accounts = store.db.selectFrom('accounts').select('accounts.number');
   const named = await accounts
     .where('number', '=', parseAccountNo(search) ?? parseAccountNo(`A${search}`) ?? 0)

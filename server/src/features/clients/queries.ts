@@ -2,7 +2,7 @@ import { type ClientsQuery, found, type Page } from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Caller } from '../../caller';
 import { readPage } from '../../db/paging';
-import { inScope, type Scope } from '../../db/scope';
+import { checkedLast, inScope, type Scope } from '../../db/scope';
 import { clientMatches } from '../../db/search';
 import type { Store } from '../../db/store';
 import type { Db, Row, Tables } from '../../db/tables';
@@ -34,9 +34,14 @@ export async function listClients(
   query: ClientsQuery,
 ): Promise<Page<Row<'clients'>>> {
   const scope = await narrowToBranch(store.db, caller.scope, query.branchId);
-  const matches = await clientMatches(store, query.search, caller.organization.country);
+  const { condition, areFew } = await clientMatches(store, query.search, caller.organization.country);
+  const visible = inScope(scope, 'clients');
   return readPage(
-    selectClients(store.db, scope).where(matches),
+    store.db
+      .selectFrom('clients')
+      .selectAll()
+      .where(condition)
+      .where(areFew ? checkedLast(visible) : visible),
     query,
     { searchName: 'text', number: 'int' },
     'asc',

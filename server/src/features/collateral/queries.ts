@@ -1,7 +1,7 @@
 import { type Collateral, type CollateralQuery, found, type Page } from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
 import { readPage } from '../../db/paging';
-import { inScope, type Scope } from '../../db/scope';
+import { checkedLast, inScope, type Scope } from '../../db/scope';
 import type { Db, Row, Tables } from '../../db/tables';
 import { type Link, readLinks } from './pledges';
 
@@ -18,7 +18,7 @@ function selectCollateral(
     .innerJoin('collateral', 'collateral.clientId', 'clients.id')
     .selectAll('collateral')
     .select('clients.fullName as clientName')
-    .where(inScope(scope, 'clients'));
+    .where(checkedLast(inScope(scope, 'clients')));
 }
 
 async function present(db: Db, rows: NamedRow[]): Promise<Collateral[]> {
@@ -64,9 +64,18 @@ export async function listCollateral(
 }
 
 export async function listPledged(db: Db, scope: Scope, applicationId: string): Promise<Collateral[]> {
-  const pledged = db.selectFrom('pledges').select('collateralId').where('applicationId', '=', applicationId);
+  const pledged = await db
+    .selectFrom('pledges')
+    .select('collateralId')
+    .where('applicationId', '=', applicationId)
+    .execute();
+  if (pledged.length === 0) return [];
   const rows = await selectCollateral(db, scope)
-    .where('collateral.id', 'in', pledged)
+    .where(
+      'collateral.id',
+      'in',
+      pledged.map(({ collateralId }) => collateralId),
+    )
     .orderBy('collateral.number')
     .execute();
   return present(db, rows);

@@ -7,7 +7,7 @@ import { accountTotals } from '../accounts/list';
 import { countAttention } from '../attention/service';
 import { narrowToBranch } from '../branches/queries';
 import { collectedByDay, listCollections } from '../collections/queries';
-import { positionsOn } from '../reports/queries';
+import { positionsNow } from '../reports/queries';
 import { standingFigures } from '../reports/standing';
 
 const RECENT_DAYS = 7;
@@ -33,7 +33,7 @@ export async function readStaffHome(context: Context, caller: Caller, branchId?:
   const today = todayOf(context, caller);
   const recent = { from: addDays(today, 1 - RECENT_DAYS), to: today };
   const [positions, due, collected, latest, waiting] = await Promise.all([
-    positionsOn(reader, scope, today, today),
+    positionsNow(reader, scope, today),
     accountTotals(db, scope, { filter: 'due_today' }, today),
     collectedByDay(db, scope, recent),
     listCollections(db, scope, recent, { limit: LATEST_COLLECTIONS }),

@@ -71,7 +71,6 @@ function openOn(scope: Scope, day: Day): RawBuilder<unknown> {
 }
 
 export interface Position {
-  branchId: string;
   /** 0 for accounts that are not overdue, then the place in `OVERDUE_BANDS`, from 1. */
   band: number;
   count: number;
@@ -79,15 +78,33 @@ export interface Position {
   defaultedCount: number;
 }
 
-/** The open accounts at the end of `day`, by branch and by how long overdue. */
-export async function positionsOn(db: Db, scope: Scope, day: Day, today: Day): Promise<Position[]> {
+export type BranchPosition = Position & { branchId: string };
+
+/** The place in `OVERDUE_BANDS` of a `due` date, as it was on `day`. */
+function bandOn(day: Day): RawBuilder<number> {
   const bands = OVERDUE_BANDS.map(
     ({ fromDays }, index) => sql`when due > ${addDays(day, -fromDays)} then ${sql.lit(index)}`,
   );
+  return sql`case ${sql.join(bands, sql` `)} else ${sql.lit(bands.length)} end`;
+}
+
+const TOTALS = sql`count(*) as count, sum(balance) as balance, count(*) filter (where defaulted) as "defaultedCount"`;
+
+/** The open accounts at the end of `day`, by branch and by how long overdue. */
+export async function positionsOn(db: Db, scope: Scope, day: Day, today: Day): Promise<BranchPosition[]> {
+  // The offset keeps each account's due date from being looked up again for every band.
+  const owing =
+    day < today
+      ? sql`${openOn(scope, day)} limit ${sql.lit(Number.MAX_SAFE_INTEGER)} offset 0`
+      : openNow(scope);
+  const { rows } = await sql<BranchPosition>`
+    select "branchId", ${bandOn(day)} as band, ${TOTALS} from (${owing}) as owing group by 1, 2`.execute(db);
+  return rows;
+}
+
+/** Today's, with the branches together. Added up for each due date, they are read in an index's order and need no sorting. */
+export async function positionsNow(db: Db, scope: Scope, today: Day): Promise<Position[]> {
   const { rows } = await sql<Position>`
-    select "branchId", case ${sql.join(bands, sql` `)} else ${sql.lit(bands.length)} end as band,
-      count(*) as count, sum(balance) as balance, count(*) filter (where defaulted) as "defaultedCount"
-    from (${day < today ? openOn(scope, day) : openNow(scope)}) as owing
-    group by 1, 2`.execute(db);
+    select ${bandOn(today)} as band, ${TOTALS} from (${openNow(scope)}) as owing group by due`.execute(db);
   return rows;
 }

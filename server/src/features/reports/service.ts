@@ -4,13 +4,13 @@ import { todayOf } from '../../change';
 import type { Context } from '../../context';
 import { listBranches, narrowToBranch } from '../branches/queries';
 import { collectedByDay, type DailyTotal } from '../collections/queries';
-import { disbursedByDay, type Position, positionsOn } from './queries';
+import { type BranchPosition, disbursedByDay, positionsOn } from './queries';
 import { arrearsByAge, standingFigures, total } from './standing';
 
 interface Totals {
   disbursed: DailyTotal[];
   collected: DailyTotal[];
-  positions: Position[];
+  positions: BranchPosition[];
 }
 
 function figuresOf({ disbursed, collected, positions }: Totals): ReportFigures {
