@@ -35,6 +35,8 @@ export function openPostgres(url: string, log?: Logger): Store {
     // Frees the locks of a server that lost power in the middle of a transaction.
     idle_in_transaction_session_timeout: 60_000,
     types,
+    // Compiling a report's query to machine code takes longer than running it.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // A dropped connection fails the query that is using it, and the pool opens another. Unheard, it would end the process.
   pool.on('error', () => {});

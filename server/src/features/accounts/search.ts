@@ -40,9 +40,7 @@ export async function accountMatches(
         )
       : sql`1 = 0`;
   if (owned.length <= FEW_ACCOUNTS) return among([...named, ...owned]);
-  const client = eb
-    .selectFrom('clients')
-    .select('clients.id')
-    .whereRef('clients.id', '=', 'accounts.clientId');
-  return eb.or([among(named), eb.exists(client.where(ofClient))]);
+  // As a value and not as `exists`, which PostgreSQL answers by first reading every client.
+  const clientFits = sql<SqlBool>`(select ${ofClient} from clients where clients.id = accounts."clientId")`;
+  return eb.or([among(named), clientFits]);
 }

@@ -18,6 +18,9 @@ export function disbursedByDay(db: Db, scope: Scope, { from, to }: DayRange): Pr
     .execute();
 }
 
+/** Stops either engine from merging a query into the one around it, which would repeat its look-ups at each mention. */
+const KEEP_APART = sql`limit ${sql.lit(Number.MAX_SAFE_INTEGER)} offset 0`;
+
 /** Each open account's branch, balance, oldest unpaid due date and whether it is in default, as they stand. */
 function openNow(scope: Scope): RawBuilder<unknown> {
   return sql`
@@ -55,19 +58,24 @@ function openOn(scope: Scope, day: Day): RawBuilder<unknown> {
   return sql`
     with twice as materialized (${enteredTwice(scope, day)}), past as materialized (
       select number, "branchId", "totalDue", "termMonths", "totalDue" / "termMonths" as part,
+        "oldestUnpaidDue", "totalDue" - balance as "paidNow",
         "totalDue" - balance - coalesce(twice.amount, 0) - coalesce((
           select cast(sum(amount) as bigint) from ledger where "accountNumber" = accounts.number and day > ${day}
         ), 0) as paid
       from accounts left join twice on twice."accountNumber" = accounts.number
       where ${inScope(scope, 'accounts')} and "bookedOn" <= ${day}
     )
-    select "branchId", "totalDue" - paid as balance, "dueDate" as due,
+    select "branchId", "totalDue" - paid as balance,
+      case when paid = "paidNow" then "oldestUnpaidDue" else (
+        select "dueDate" from instalments where "accountNumber" = number
+          and seq = case when paid >= part * ("termMonths" - 1) then "termMonths" else paid / part + 1 end
+      ) end as due,
       number in (
         select "accountNumber" from "defaultPeriods" where "fromDay" <= ${day} and ("clearedOn" is null or "clearedOn" > ${day})
       ) as defaulted
-    from past cross join instalments
-    where paid < "totalDue" and "accountNumber" = number
-      and seq = case when paid >= part * ("termMonths" - 1) then "termMonths" else paid / part + 1 end`;
+    from past
+    where paid < "totalDue"
+    ${KEEP_APART}`;
 }
 
 export interface Position {
@@ -92,11 +100,7 @@ const TOTALS = sql`count(*) as count, sum(balance) as balance, count(*) filter (
 
 /** The open accounts at the end of `day`, by branch and by how long overdue. */
 export async function positionsOn(db: Db, scope: Scope, day: Day, today: Day): Promise<BranchPosition[]> {
-  // The offset keeps each account's due date from being looked up again for every band.
-  const owing =
-    day < today
-      ? sql`${openOn(scope, day)} limit ${sql.lit(Number.MAX_SAFE_INTEGER)} offset 0`
-      : openNow(scope);
+  const owing = day < today ? openOn(scope, day) : openNow(scope);
   const { rows } = await sql<BranchPosition>`
     select "branchId", ${bandOn(day)} as band, ${TOTALS} from (${owing}) as owing group by 1, 2`.execute(db);
   return rows;
