@@ -114,7 +114,7 @@ export interface CopySelection {
   limit: number;
 }
 
-export interface CopyPage<T> {
+interface CopyPage<T> {
   items: T[];
   hasMore: boolean;
   totals: AccountTotals | null;

@@ -1,6 +1,6 @@
 import { addMonths, type Day, formatDay, startOfMonth } from './calendar';
 
-export interface CheckAllowance {
+interface CheckAllowance {
   includedChecksPerMonth: number;
   extraCheckFee: number;
   checkLimitPerMonth: number;

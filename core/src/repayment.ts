@@ -40,7 +40,7 @@ export function repaymentRefusal(
   return fieldRefusal('amount', message, 'overpayment');
 }
 
-export interface Settlement extends PaidInstalment {
+interface Settlement extends PaidInstalment {
   /** The part of the payment that goes to this instalment. */
   share: number;
 }

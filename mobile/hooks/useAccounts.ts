@@ -13,7 +13,7 @@ import { useNeedsCopy, usePhonePayments } from './useOffline';
 import { type Listing, useList } from './useRead';
 import { useMe } from './useSession';
 
-export interface AccountListing extends Listing<ListedAccount, { totals: AccountTotals | null }> {
+interface AccountListing extends Listing<ListedAccount, { totals: AccountTotals | null }> {
   fromCopy: boolean;
 }
 

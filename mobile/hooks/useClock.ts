@@ -6,7 +6,7 @@ import { useStoreState } from '@/store/store';
 type Instant = string | number | Date;
 
 /** The server's time in the organization's zone, whatever this device's clock and zone say. */
-export interface Clock {
+interface Clock {
   now: () => Date;
   dayOf: (instant: Instant) => Day;
   /** "6 Jan 2027, 14:05" */

@@ -8,7 +8,7 @@ export type Destination = {
     : [name: N, params: ScreenParams[N]];
 }[ScreenName];
 
-export interface Go {
+interface Go {
   open: (...to: Destination) => void;
   /** Opens a screen in place of this one, as after saving a form. */
   replace: (...to: Destination) => void;

@@ -7,7 +7,7 @@ import { useAttemptId, useSend } from './useSend';
 
 const POLL_MS = 1000;
 
-export interface Importer {
+interface Importer {
   fileName: string | undefined;
   result: ImportResult | undefined;
   problem: string | undefined;

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import type { Failure } from '@/services/failure';
 
-export interface Lockout {
+interface Lockout {
   /** When sign-in opens again, by this device's clock. Null while it is not locked. */
   untilMs: number | null;
   /** For a form's `onFailure`. */

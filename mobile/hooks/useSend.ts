@@ -4,7 +4,7 @@ import type { Failure, Outcome } from '@/services/failure';
 import { newId } from '@/services/ids';
 import { type Reply, send, type SendInput } from '@/store/send';
 
-export interface Sender<R extends Route> {
+interface Sender<R extends Route> {
   /** The same input sent again while it is on its way shares the first request. */
   send: (input: SendInput<R>) => Promise<Outcome<Reply<R>>>;
   busy: boolean;

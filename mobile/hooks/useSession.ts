@@ -18,7 +18,7 @@ export function useOnline(): boolean {
   return useStoreState((state) => state.network.online);
 }
 
-export interface Money {
+interface Money {
   currency: string;
   /** "UGX 1,200,000" */
   money: (minor: number) => string;

@@ -5,7 +5,7 @@ import type { Call } from '@/services/http';
 import { perform } from './calls';
 
 /** "No longer yours" is cached as an answer, so that it replaces the saved copy of the record. */
-export interface Answer<T = unknown> {
+interface Answer<T = unknown> {
   reply?: T;
   refused?: Failure;
 }

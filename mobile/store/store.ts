@@ -1,6 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import noop from 'lodash/noop';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
 import { cacheStorage } from '@/services/storage';
 import { removeStoredCopy } from '@/services/storedCopy';
@@ -61,4 +61,3 @@ listeners.startListening({
 
 export type StoreState = ReturnType<typeof store.getState>;
 export const useStoreState = useSelector.withTypes<StoreState>();
-export const useStoreDispatch = useDispatch.withTypes<typeof store.dispatch>();

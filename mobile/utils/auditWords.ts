@@ -61,7 +61,7 @@ const CODED_FIELDS = /^(status|role|channel|product|custody|type|kind|result|sou
 const PLAIN_NUMBERS = /^(termMonths|monthlyRatePct|score|.*PerMonth|.*[cC]ount)$/;
 const OTHER_IDS = /^(?!branch|national).*(Ids?|By)$/;
 
-export interface Wording {
+interface Wording {
   money: (minor: number) => string;
   formatInstant: (instant: string) => string;
   branchName: (id: string) => string;

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import moment from 'moment';
 import { addDays, type Day, daysBetween, formatDay, type Portfolio, sum } from '@lending/core';
 
-export interface Period {
+interface Period {
   label: string;
   longLabel: string;
   disbursed: number;

@@ -114,8 +114,8 @@ export const statementSchema = z.object({
 });
 export type Statement = z.output<typeof statementSchema>;
 
-export const markDefaultBody = z.object({ reason: reasonField });
-export const clearDefaultBody = z.object({ note: textField('a note', { min: 5, max: 300 }) });
+const markDefaultBody = z.object({ reason: reasonField });
+const clearDefaultBody = z.object({ note: textField('a note', { min: 5, max: 300 }) });
 
 export const accountRoutes = {
   list: route({

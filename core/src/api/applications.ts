@@ -35,7 +35,7 @@ export const bankAccountFields = z.object({
 });
 export type BankAccount = z.output<typeof bankAccountFields>;
 
-export const applicationFields = loanTermsSchema.extend({
+const applicationFields = loanTermsSchema.extend({
   product: z.enum(PRODUCTS, { error: 'Choose cash loan or credit sale' }),
   itemDescription: optionalTextField(300),
   collateralIds: z.array(idField).max(50, 'Link at most 50 items').optional(),

@@ -98,7 +98,7 @@ export const recordPaymentBody = z
   });
 export type RecordPaymentBody = z.output<typeof recordPaymentBody>;
 
-export const reversePaymentBody = z.object({ reason: reasonField });
+const reversePaymentBody = z.object({ reason: reasonField });
 
 export const repeatedReferenceSchema = z.object({
   /** The later payment's id. */

@@ -11,7 +11,7 @@ import { DividedRows } from './Card';
 import { StatementRow } from './StatementRow';
 import { Text } from './Text';
 
-export interface ChartPoint {
+interface ChartPoint {
   /** Short, for the axis. */
   label: string;
   /** For the list of figures. */

@@ -4,7 +4,7 @@ import { colors, corners, type Tone, tones } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface DiscProps {
+interface DiscProps {
   icon?: IconName;
   /** Shown as initials where there is no icon. */
   name?: string;

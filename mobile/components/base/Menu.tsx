@@ -8,7 +8,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface MenuItem {
+interface MenuItem {
   title: string;
   description?: string;
   icon: IconName;

@@ -1,7 +1,7 @@
 export { Badge, type BadgeProps } from './Badge';
 export { Button } from './Button';
 export { Card, DividedRows } from './Card';
-export { Chart, type ChartPoint } from './Chart';
+export { Chart } from './Chart';
 export { ConfirmProvider } from './ConfirmProvider';
 export { Disc } from './Disc';
 export { FilterPills, type Option } from './FilterPills';
@@ -9,7 +9,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Loaded } from './Loaded';
 export { MainAmount } from './MainAmount';
-export { Menu, type MenuItem } from './Menu';
+export { Menu } from './Menu';
 export { MonthStepper } from './MonthStepper';
 export { Notice } from './Notice';
 export { Page } from './Page';

@@ -4,7 +4,7 @@ import type { Option } from '@/components/base';
 import { Icon, Text, Touchable } from '@/components/base';
 import { colors, corners, space } from '@/theme';
 
-export interface ChoicesProps<T> {
+interface ChoicesProps<T> {
   label: string;
   options: readonly Option<T>[];
   chosen: readonly T[];

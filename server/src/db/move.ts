@@ -11,7 +11,7 @@ interface Column {
   type: string;
 }
 
-export interface MovedTable {
+interface MovedTable {
   table: string;
   rows: number;
 }

@@ -7,7 +7,7 @@ import { freePort } from './ports';
 const BUILT_COMMAND = [process.execPath, fileURLToPath(new URL('../../../dist/lending.js', import.meta.url))];
 const READY_WITHIN_MS = 180_000;
 
-export interface CommandOptions {
+interface CommandOptions {
   env?: Record<string, string>;
   cwd?: string;
   /** Turns the built command into another, for instance one under strace. */

@@ -3,7 +3,7 @@ import { DEMO_PASSWORD } from '@lending/core';
 import type { Json } from './api';
 import { TERMS, uploadOf } from './every-record';
 
-export interface Attempt {
+interface Attempt {
   /** Fills `:id` in the path. */
   id?: string | (() => Promise<string>);
   query?: Record<string, string>;

@@ -5,7 +5,7 @@ import type { Api, Json, Reply } from './api';
 import { startLender, type TestLender } from './lender';
 import { textsTo } from './sign-in';
 
-export interface PayoutScene {
+interface PayoutScene {
   lender: TestLender;
   client: Json;
   customer: Api;

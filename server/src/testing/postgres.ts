@@ -9,7 +9,7 @@ import { freePort } from './ports';
 const DEBIAN_HOME = '/usr/lib/postgresql';
 
 /** A throw-away PostgreSQL cluster on loopback. */
-export interface TestPostgres {
+interface TestPostgres {
   url: string;
   start(): Promise<void>;
   /** "immediate" is a crash: nothing is flushed, and the next start recovers from the log. */

@@ -11,8 +11,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { inScope, type Scope } from '../../db/scope';
 import type { Db, Row, Tables } from '../../db/tables';
 
-export type AccountRow = Row<'accounts'> &
-  Pick<AccountSummary, 'clientName' | 'clientPhone' | 'itemDescription'>;
+type AccountRow = Row<'accounts'> & Pick<AccountSummary, 'clientName' | 'clientPhone' | 'itemDescription'>;
 
 export function selectAccounts(
   db: Db,

@@ -5,7 +5,7 @@ import { randomDigits } from './challenges';
 import { auditPerson, ensureLogin, type Person } from './logins';
 import { hashPassword } from './passwords';
 
-export interface DrawnCode {
+interface DrawnCode {
   digits: string;
   hash: string;
 }

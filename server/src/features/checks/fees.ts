@@ -1,7 +1,7 @@
 import { dayIn, type Day } from '@lending/core';
 import type { Db } from '../../db/tables';
 
-export interface UnpaidFee {
+interface UnpaidFee {
   id: string;
   kind: 'credit' | 'id';
   day: Day;

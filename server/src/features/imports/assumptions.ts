@@ -2,7 +2,7 @@ import type { Book } from './book';
 import { type DateOrder, possibleOrders } from './dates';
 import { namesOtherOrder } from './units';
 
-export interface Assumptions {
+interface Assumptions {
   dateOrderInDoubt: boolean;
   /** Each thing taken for granted in reading this file, in words for whoever checks the dry run. */
   notes: string[];

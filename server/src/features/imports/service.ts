@@ -15,7 +15,7 @@ import { requireOwnUnits } from './units';
 const LOANS_PER_CHANGE = 100;
 const MOVED_NOTE = "Some clients are already in another branch. Their loans go to the client's branch.";
 
-export interface ImportOptions {
+interface ImportOptions {
   dryRun: boolean;
   onProgress?(done: number, total: number): unknown;
 }

@@ -117,7 +117,7 @@ export async function cancelAccount(change: Change, account: Row<'accounts'>, re
   });
 }
 
-export interface ImportedLoan {
+interface ImportedLoan {
   application: Lent;
   loanNo: string;
   disbursedOn: Day;

@@ -13,7 +13,7 @@ import { receiptText, reversalText } from './messages';
 
 type Payment = Row<'payments'>;
 
-export type NewPayment = Omit<
+type NewPayment = Omit<
   Insertable<Tables['payments']>,
   'orgId' | 'branchId' | 'clientId' | 'accountId' | 'held' | 'status' | 'createdAt'
 >;

@@ -1,7 +1,7 @@
 import type { Db, Row } from '../../db/tables';
 
 /** Each is JSON that holds secrets, or null where that provider is not connected. */
-export type StoredSettings = Pick<Row<'organizations'>, 'gatewaySettings' | 'checkSettings'>;
+type StoredSettings = Pick<Row<'organizations'>, 'gatewaySettings' | 'checkSettings'>;
 
 export function getStoredSettings(db: Db, orgId: string): Promise<StoredSettings> {
   return db

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { findGateway } from '../transfers/gateways';
 import { checkProviderOf } from './connections';
 
-export interface Trial {
+interface Trial {
   subject: string;
   /** False only for a fault. A provider that is not connected is none. */
   ok: boolean;

@@ -21,7 +21,7 @@ import { getRefusedCash } from './queries';
 
 type Cash = Row<'refusedCash'>;
 
-export type Resolution =
+type Resolution =
   { kind: 'applied' } | { kind: 'moved'; accountId: string } | { kind: 'returned'; note: string };
 
 /** The phone's date may be what was refused, so it is brought within the days that the account allows. */

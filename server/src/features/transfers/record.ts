@@ -14,7 +14,7 @@ export interface TransferHandler {
   apply(change: Change, transfer: Row<'transfers'>, news: TransferNews): Promise<void>;
 }
 
-export type NewTransfer = Movement & {
+type NewTransfer = Movement & {
   /** The id of the payment or the disbursement. */
   id: string;
   /** What leaves or reaches the customer: the total of a collection, the net of a payout. */

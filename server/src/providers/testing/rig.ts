@@ -35,7 +35,7 @@ export async function listen(
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
-export interface Exchange {
+interface Exchange {
   method: string;
   path: string;
   headers: IncomingMessage['headers'];
