@@ -4,7 +4,8 @@ const MONTH_FIRST_COUNTRIES = ['US', 'PH', 'PR', 'GU', 'FM', 'MH', 'PW'];
 const MONTHS = 'january february march april may june july august september october november december'.split(
   ' ',
 );
-const TIME = /[T ]\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[ap]m|Z)?$/i;
+// A time in UTC may fall on another local day, so only midnight, which stands for a plain date, is dropped.
+const TIME = /[T ]\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[ap]m)?$|T00:00:00(?:\.0+)?Z$/i;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
 const ALL_FIGURES = /^(\d{1,2})[/.-](\d{1,2})[/.-](?:\d{4}|\d\d)\b/;
 

@@ -139,6 +139,7 @@ test('a dry run stores nothing; the import shows arrears at once, moves no money
   expect((await upload(manager, book())).status).toBe(403);
   const expected = {
     accepted: 2,
+    notes: ['Some clients already have another phone number, which was kept.'],
     branches: [
       { name: 'Kampala', accepted: 1, balance: 900_000 },
       { name: 'Mbarara', accepted: 1, balance: 690_000 },
@@ -233,6 +234,7 @@ describe('what cannot be read', () => {
     [{ 'Disbursed on': '2027-01-16' }, /in the future/],
     [{ 'National ID': 'N/A' }, /not a national ID/],
     [{ 'Full name': '#REF!' }, /formula here has no result/],
+    [{ 'Disbursed on': '2026-10-01T21:00:00Z' }, /not a date/],
     [{ Branch: 'Gulu' }, /No branch has this name/],
     [{ Product: 'Credit sale' }, /^Item: A credit sale needs/],
   ])('%o is rejected with its row and cause', async (edits, message) => {

@@ -3,7 +3,7 @@ import type { Db, Row } from '../../db/tables';
 import { newId } from '../../ids';
 import { type LoanRow, type Rejection, rejection } from './loan-row';
 
-export type KnownClient = Pick<Row<'clients'>, 'id' | 'fullName' | 'dob' | 'branchId'>;
+export type KnownClient = Pick<Row<'clients'>, 'id' | 'fullName' | 'dob' | 'phone' | 'branchId'>;
 
 export interface MatchedLoan extends LoanRow {
   owner: KnownClient;
@@ -60,7 +60,7 @@ export async function matchLoans(
     .execute();
   const stored = await db
     .selectFrom('clients')
-    .select(['id', 'fullName', 'dob', 'branchId', 'nationalId'])
+    .select(['id', 'fullName', 'dob', 'phone', 'branchId', 'nationalId'])
     .where('orgId', '=', orgId)
     .where(
       'nationalId',
@@ -92,7 +92,7 @@ export async function matchLoans(
     } else if (known && !isSamePerson(known, loan.client)) {
       matches.rejected.push(rejection(loan.row, 'nationalId', `This ID belongs to ${known.fullName}.`));
     } else {
-      const owner = known ?? { id: newId(), fullName, dob, branchId };
+      const owner = known ?? { id: newId(), fullName, dob, branchId, phone: loan.client.phone };
       clients.set(nationalId, owner);
       matches.fresh.push({ ...loan, owner, isNewClient: !known });
     }

@@ -13,7 +13,11 @@ import { requireOwnUnits } from './units';
 
 /** Small enough that a payment never waits long behind one. */
 const LOANS_PER_CHANGE = 100;
-const MOVED_NOTE = "Some clients are already in another branch. Their loans go to the client's branch.";
+/** What to say where a row differs from the client whom it joins. */
+const KEPT_NOTES = [
+  ['branchId', "Some clients are already in another branch. Their loans go to the client's branch."],
+  ['phone', 'Some clients already have another phone number, which was kept.'],
+] as const;
 
 interface ImportOptions {
   dryRun: boolean;
@@ -62,8 +66,9 @@ function addUp(
     if (branch) Object.assign(branch, { accepted: branch.accepted + 1, balance: branch.balance + balance });
     result.accepted++;
     result.totalBalance += balance;
-    if (owner.branchId !== client.branchId && !result.notes.includes(MOVED_NOTE))
-      result.notes.push(MOVED_NOTE);
+    for (const [field, note] of KEPT_NOTES) {
+      if (owner[field] !== client[field] && !result.notes.includes(note)) result.notes.push(note);
+    }
   }
 }
 
