@@ -33,7 +33,7 @@ test.describe('on a small phone', () => {
     };
 
     for (const role of ['public', 'customer', 'admin', 'officer', 'manager'] as const) {
-      await (role === 'public' ? page.goto('') : signInAs(page, role));
+      await (role === 'public' ? page.goto('activate') : signInAs(page, role));
       for (const { name, path } of screensOf(role)) {
         await test.step(`${name} as ${role}`, async () => {
           const address = withIds(path, role === 'officer' ? ownRecords : records);
