@@ -38,6 +38,8 @@ test('money paid twice is held, applied and refunded, and is returned after a re
   await manager.post(`/applications/${id}/approve`);
   const offer = { id: randomUUID(), channel: 'mobile_money', net: 39_500, confirmBy: 'customer' };
   await manager.post(`/applications/${id}/disburse`, offer);
+  // A fresh start would go back to a payment that is still open.
+  await expect(shown(page, 'Payment in progress')).toBeHidden();
   await page.reload();
   await expect(shown(page, 'We owe you UGX 105,000')).toBeVisible();
   await expect(shown(page, 'Fully paid')).toBeVisible();
