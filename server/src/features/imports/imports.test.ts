@@ -135,7 +135,7 @@ test.each(Object.entries(FORMS))('%s gives the same book', async (_form, make) =
 
 test('a dry run stores nothing; the import shows arrears at once, moves no money, and is safe to repeat', async () => {
   const { admin, manager, officer, addClient, pay, work, standIn, demo } = await startLender();
-  const known = await addClient({ fullName: 'Akelo Zoe', nationalId: 'cf 900001' });
+  const known = await addClient({ fullName: 'Akelo Zoe', nationalId: 'cf 900001', phone: '0701555444' });
   expect((await upload(manager, book())).status).toBe(403);
   const expected = {
     accepted: 2,
