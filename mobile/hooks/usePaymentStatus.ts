@@ -10,12 +10,14 @@ const SLOW_AFTER_MS = 2 * MINUTE_MS;
 
 /** The payments whose status screen has been open since the app started. */
 const shownIds = new Set<string>();
+const STARTED_MS = Date.now();
 
 /** Brings back the status screen that a restart closed. Once the customer has left it, it stays closed. */
-export function useResumedPayment(inProgress: Payment[] = []): void {
+export function useResumedPayment(inProgress: Payment[] = [], fetchedAtMs = 0): void {
   const go = useGo();
   const focused = useIsFocused();
-  const id = inProgress.find((payment) => !isBeingChecked(payment))?.id;
+  // A Home saved before the restart may list a payment that has since ended.
+  const id = fetchedAtMs >= STARTED_MS && inProgress.find((payment) => !isBeingChecked(payment))?.id;
   useEffect(() => {
     if (id && focused && !shownIds.has(id)) go.open('PaymentStatus', { id });
   }, [id, focused, go]);

@@ -1,25 +1,27 @@
 import { type ReactElement, useEffect } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues, type PathValue, useController, type UseFormSetValue } from 'react-hook-form';
 import { FilterPills, Loaded } from '@/components/base';
 import { useBranches } from '@/hooks/useBranches';
 import { ChoiceField } from './ChoiceField';
 import type { FieldProps } from './FieldCard';
 
 /** Offers the active branches. Where there is only one, it chooses itself. */
-export function BranchField<V extends FieldValues>(
-  props: FieldProps<V> & { multiple?: boolean },
-): ReactElement {
+export function BranchField<V extends FieldValues>({
+  setValue,
+  ...props
+}: FieldProps<V> & { multiple?: boolean; setValue: UseFormSetValue<V> }): ReactElement {
   const branches = useBranches();
   const {
-    field: { value, onChange },
+    field: { value },
   } = useController({ control: props.control, name: props.name });
   const held: unknown[] = [value].flat();
   const offered = branches.data?.filter(({ id, active }) => active || held.includes(id)) ?? [];
-  const { multiple } = props;
+  const { name: path, multiple } = props;
   const only = !held.some(Boolean) && offered.length === 1 ? offered[0]?.id : undefined;
   useEffect(() => {
-    if (only) onChange(multiple ? [only] : only);
-  }, [only, multiple, onChange]);
+    // Not through the field, or leaving an untouched form would ask about unsaved changes.
+    if (only) setValue(path, (multiple ? [only] : only) as PathValue<V, typeof path>);
+  }, [only, multiple, path, setValue]);
   return (
     <Loaded read={branches}>
       {() => <ChoiceField {...props} options={offered.map(({ id, name }) => ({ value: id, label: name }))} />}

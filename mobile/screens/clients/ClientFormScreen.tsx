@@ -51,6 +51,7 @@ function ClientForm({ client }: { client?: ClientDetail }): ReactElement {
       />
       <DateField control={control} name="dob" label="Date of birth" max={today} />
       <BranchField
+        setValue={form.setValue}
         control={control}
         name="branchId"
         label="Branch"

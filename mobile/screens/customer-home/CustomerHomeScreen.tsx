@@ -21,7 +21,7 @@ export function CustomerHomeScreen(): ReactElement {
   const [paying, setPaying] = useState(false);
   const read = useRead(homeRoutes.get, { query: {} }, { pollMs: paying ? PAYMENT_POLL_MS : IDLE_POLL_MS });
   const home = read.data && 'paymentsInProgress' in read.data ? read.data : undefined;
-  useResumedPayment(home?.paymentsInProgress);
+  useResumedPayment(home?.paymentsInProgress, read.fetchedAt);
   const isPaying = Boolean(home?.paymentsInProgress.some((payment) => !isBeingChecked(payment)));
   if (isPaying !== paying) setPaying(isPaying);
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import pick from 'lodash/pick';
-import { type Control, type FieldValues, type Path, useWatch } from 'react-hook-form';
+import { type Control, type FieldValues, type Path, type UseFormReturn, useWatch } from 'react-hook-form';
 import { ADMINS, formatPhone, mayManage, STAFF, type StaffMember, staffRoutes } from '@lending/core';
 import { AccessCard } from '@/components/access/AccessCard';
 import { HistoryCard } from '@/components/audit/HistoryCard';
@@ -22,7 +22,10 @@ const ROLE_HINTS: Record<string, string> = {
   admin: 'A manager who also adds managers and changes roles.',
 };
 
-function StaffFields<V extends FieldValues>({ control }: { control: Control<V> }): ReactElement {
+function StaffFields<V extends FieldValues>({
+  control,
+  setValue,
+}: Pick<UseFormReturn<V>, 'control' | 'setValue'>): ReactElement {
   const isAdmin = useHasRole(ADMINS);
   const field = (name: keyof StaffMember): { control: Control<V>; name: Path<V> } => ({
     control,
@@ -40,7 +43,9 @@ function StaffFields<V extends FieldValues>({ control }: { control: Control<V> }
         options={isAdmin ? ROLE_OPTIONS : ROLE_OPTIONS.slice(0, 1)}
         hint={isAdmin ? ROLE_HINTS[role] : 'Only an administrator can make someone a manager.'}
       />
-      {role === 'officer' && <BranchField {...field('branchIds')} label="Branches" multiple />}
+      {role === 'officer' && (
+        <BranchField {...field('branchIds')} label="Branches" multiple setValue={setValue} />
+      )}
     </>
   );
 }
@@ -56,7 +61,7 @@ export function NewStaffScreen(): ReactElement {
   });
   return (
     <Page title="New staff member" footer={<SaveButton form={form} label="Save" needsConnection />}>
-      <StaffFields control={form.control} />
+      <StaffFields control={form.control} setValue={form.setValue} />
     </Page>
   );
 }
@@ -79,7 +84,7 @@ function EditStaff({ member }: { member: StaffMember }): ReactElement {
   return (
     <>
       {active && id !== me.id && <AccessCard kind="staff" id={id} name={name} hasPassword={hasPassword} />}
-      <StaffFields control={form.control} />
+      <StaffFields control={form.control} setValue={form.setValue} />
       <SwitchField
         control={form.control}
         name="active"
