@@ -1,15 +1,5 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-function chromiumPath(): string {
-  const onPath = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
-    (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name)),
-  );
-  const path = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
-  if (!path) throw new Error('The browser tests need Chromium on PATH, or its location in CHROMIUM_PATH.');
-  return path;
-}
+import { launchOptions } from './support/chromium';
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -26,6 +16,6 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Africa/Kampala',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: launchOptions(),
   },
 });

@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import manifest from '../package.json';
+import { trimIconFont } from './icon-font';
 import { makeIfStale, npm } from './steps';
 
 const SHARED_INPUTS = ['core/src', 'package.json', 'package-lock.json', 'scripts/build.ts'];
@@ -43,11 +44,12 @@ async function precompress(file: string): Promise<void> {
 }
 
 export function buildWeb(): Promise<void> {
-  const inputs = ['mobile', ...SHARED_INPUTS];
+  const inputs = ['mobile', 'scripts/icon-font.ts', ...SHARED_INPUTS];
   return makeIfStale({ title: 'Building the web app', inputs, stamp: `${WEB_FOLDER}/.stamp` }, async () => {
     await npm(['run', 'export:web', '--workspace', 'mobile'], EXPO_ENV);
     await rm(WEB_FOLDER, { recursive: true, force: true });
     await cp('mobile/dist', WEB_FOLDER, { recursive: true });
+    await trimIconFont(WEB_FOLDER);
     const files = (await readdir(WEB_FOLDER, { recursive: true })).filter((name) => COMPRESSIBLE.test(name));
     await Promise.all(files.map((name) => precompress(join(WEB_FOLDER, name))));
   });

@@ -19,7 +19,7 @@ const baseQuery: BaseQueryFn<Call, Answer, Failure> = async (call, store) => {
 export const reads = createApi({
   reducerPath: 'reads',
   baseQuery,
-  // By default an entry goes a minute after its screen closes, and would be missing offline.
+  // By default an entry goes a minute after its screen closes, and would be missing offline. The store bounds the cache.
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   endpoints: (build) => ({

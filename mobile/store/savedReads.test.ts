@@ -1,4 +1,4 @@
-import { readsToSave, SAVED_READS_BYTES } from './savedReads';
+import { readsToForget, readsToSave, SAVED_READS_BYTES, UNSAVED_READS_KEPT } from './savedReads';
 
 function read(at, text, call = {}) {
   return { originalArgs: { method: 'GET', ...call }, data: { reply: { text } }, fulfilledTimeStamp: at };
@@ -21,4 +21,19 @@ test('leaves out searches, quotes and a read too large to be worth its room', ()
     quote: read(4, 'a', { method: 'POST' }),
   });
   expect(Object.keys(kept)).toEqual(['small']);
+});
+
+test('saves the first ten pages of a long list', () => {
+  const numbers = Array.from({ length: 70 }, (_, page) => page);
+  const { list } = readsToSave({ list: { ...read(1, ''), data: { pages: numbers, pageParams: numbers } } });
+  expect(list.data).toEqual({ pages: numbers.slice(0, 10), pageParams: numbers.slice(0, 10) });
+});
+
+test('forgets the oldest reads, but none that is saved or on a screen', () => {
+  const searches = Array.from({ length: UNSAVED_READS_KEPT + 3 }, (_, at) => [
+    `s${at}`,
+    { ...read(at, 'a', { query: { search: 'a' } }), startedTimeStamp: at + 1 },
+  ]);
+  const cache = { saved: read(0, 'a'), ...Object.fromEntries(searches) };
+  expect(readsToForget(cache, (key) => key === 's0')).toEqual(['s2', 's1']);
 });

@@ -3,6 +3,10 @@ import type { Call } from '@/services/http';
 /** Android cannot read back a stored value of 2 MB, and the offline queue needs room beside this one. */
 export const SAVED_READS_BYTES = 900_000;
 const ENTRY_BYTES = 300_000;
+/** Of a long list only the start is saved, so that scrolling it does not get slower with each page. */
+const SAVED_PAGES = 10;
+/** Searches, quotes and older reads that stay in memory beside those that are saved. */
+export const UNSAVED_READS_KEPT = 50;
 
 /** Blanked, not masked, so that a form filled from the saved copy cannot send a wrong value. */
 const SECRET_KEYS = new Set(['nationalId', 'setupCode']);
@@ -10,6 +14,7 @@ const SECRET_KEYS = new Set(['nationalId', 'setupCode']);
 export interface CachedRead {
   originalArgs?: unknown;
   data?: unknown;
+  startedTimeStamp?: number;
   fulfilledTimeStamp?: number;
 }
 
@@ -20,11 +25,17 @@ interface SavedRead {
 
 const prepared = new WeakMap<CachedRead, SavedRead>();
 
+function startOf(data: unknown): unknown {
+  const { pages, pageParams } = data as { pages?: unknown[]; pageParams?: unknown[] };
+  return pages ? { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams?.slice(0, SAVED_PAGES) } : data;
+}
+
 function prepare(read: CachedRead): SavedRead {
   const known = prepared.get(read);
   if (known) return known;
-  const json = JSON.stringify({ ...read, status: 'fulfilled', error: undefined }, (key, value: unknown) =>
-    SECRET_KEYS.has(key) ? '' : value,
+  const json = JSON.stringify(
+    { ...read, data: startOf(read.data), status: 'fulfilled', error: undefined },
+    (key, value: unknown) => (SECRET_KEYS.has(key) ? '' : value),
   );
   // redux-persist stores JSON inside JSON.
   const saved = {
@@ -56,4 +67,17 @@ export function readsToSave(cache: Record<string, CachedRead>): Record<string, C
     kept[key] = entry;
   }
   return kept;
+}
+
+/** The keys of the reads that are neither saved, on a screen nor recent. */
+export function readsToForget(
+  cache: Record<string, CachedRead>,
+  isShown: (key: string) => boolean,
+): string[] {
+  const saved = readsToSave(cache);
+  return Object.entries(cache)
+    .filter(([key]) => !(key in saved) && !isShown(key))
+    .sort(([, a], [, b]) => (b.startedTimeStamp ?? 0) - (a.startedTimeStamp ?? 0))
+    .slice(UNSAVED_READS_KEPT)
+    .map(([key]) => key);
 }

@@ -1,4 +1,4 @@
-import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import noop from 'lodash/noop';
 import { useSelector } from 'react-redux';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
@@ -7,7 +7,7 @@ import { removeStoredCopy } from '@/services/storedCopy';
 import { networkSlice } from './networkSlice';
 import { copySlice, queueSlice, sentSlice } from './offline/slices';
 import { reads } from './reads';
-import { readsToSave } from './savedReads';
+import { type CachedRead, readsToForget, readsToSave } from './savedReads';
 import { cacheWiped, sessionSlice } from './sessionSlice';
 
 // A full disk only costs the saved copy: the next change tries again.
@@ -56,6 +56,17 @@ listeners.startListening({
   effect: async (_, { dispatch }) => {
     dispatch(reads.util.resetApiState());
     await Promise.all([persistor.flush(), removeStoredCopy()]);
+  },
+});
+
+listeners.startListening({
+  matcher: isAnyOf(reads.endpoints.one.matchFulfilled, reads.endpoints.pages.matchFulfilled),
+  effect: (_, { dispatch }) => {
+    const { queries, subscriptions } = store.getState().reads;
+    const isShown = (key: string): boolean => Object.keys(subscriptions[key] ?? {}).length > 0;
+    for (const key of readsToForget(queries as Record<string, CachedRead>, isShown)) {
+      dispatch(reads.internalActions.removeQueryResult({ queryCacheKey: key as never }));
+    }
   },
 });
 

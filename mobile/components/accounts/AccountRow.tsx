@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { type AccountFilter, formatDay, listedFigureOf } from '@lending/core';
 import { EntryCard, IconButton } from '@/components/base';
@@ -8,7 +8,7 @@ import { useMoney } from '@/hooks/useSession';
 import type { ListedAccount } from '@/utils/unsynced';
 import { accountBadge, dueWords, takesPayments } from './standing';
 
-export function AccountRow({
+export const AccountRow = memo(function AccountRow({
   account,
   filter = 'open',
 }: {
@@ -66,4 +66,4 @@ export function AccountRow({
       }
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { usePull } from '@/hooks/usePull';
 import type { Listing, Reading } from '@/hooks/useRead';
@@ -22,24 +22,31 @@ interface Props<T> {
   joined?: boolean;
 }
 
+type CellProps<T> = Pick<Props<T>, 'renderItem' | 'joined'> & { item: T; first: boolean; last: boolean };
+
+function PlainCell<T>({ item, renderItem, joined, first, last }: CellProps<T>): ReactElement {
+  if (!joined) return <View style={styles.apart}>{renderItem(item)}</View>;
+  return (
+    <View style={[styles.joined, first && styles.first, last && styles.last]}>
+      {first ? <DividedRows>{renderItem(item)}</DividedRows> : renderItem(item)}
+    </View>
+  );
+}
+
+/** The list would otherwise draw every row again at each step of a scroll. */
+const Cell = memo(PlainCell) as typeof PlainCell;
+
 /** The body of `<Page scroll={false}>`. */
 export function PagedList<T>({ list, renderItem, keyOf, empty, header, joined }: Props<T>): ReactElement {
   const pull = usePull([list]);
   const last = (list.data?.length ?? 0) - 1;
 
-  function draw({ item, index }: { item: T; index: number }): ReactElement {
-    if (!joined) return <View style={styles.apart}>{renderItem(item)}</View>;
-    return (
-      <View style={[styles.joined, index === 0 && styles.first, index === last && styles.last]}>
-        {index === 0 ? <DividedRows>{renderItem(item)}</DividedRows> : renderItem(item)}
-      </View>
-    );
-  }
-
   return (
     <FlatList
       data={list.data}
-      renderItem={draw}
+      renderItem={({ item, index }) => (
+        <Cell item={item} renderItem={renderItem} joined={joined} first={index === 0} last={index === last} />
+      )}
       keyExtractor={keyOf}
       ListHeaderComponent={
         <Stack style={header ? styles.header : undefined}>
@@ -60,8 +67,9 @@ export function PagedList<T>({ list, renderItem, keyOf, empty, header, joined }:
         ) : null
       }
       onEndReached={() => !list.failure && list.loadMore?.()}
-      windowSize={7}
-      maxToRenderPerBatch={6}
+      initialNumToRender={6}
+      windowSize={5}
+      maxToRenderPerBatch={4}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       showsVerticalScrollIndicator={false}
