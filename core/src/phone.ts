@@ -16,10 +16,11 @@ export function isCountry(code: string): code is CountryCode {
 export function normalizePhone(text: string, country: string): string | null {
   const typed = text.trim();
   const defaultCountry = isCountry(country) ? country : undefined;
-  const readings = [typed, `+${typed}`].map((reading) =>
-    parsePhoneNumberFromString(reading, { defaultCountry, extract: false }),
-  );
-  return readings.find((phone) => phone?.isValid() && !phone.ext)?.number ?? null;
+  for (const reading of [typed, `+${typed}`]) {
+    const phone = parsePhoneNumberFromString(reading, { defaultCountry, extract: false });
+    if (phone?.isValid() && !phone.ext) return phone.number;
+  }
+  return null;
 }
 
 export const PHONE_PROBLEM = 'This is not a full phone number. Check its digits.';

@@ -19,7 +19,8 @@ const statementNames = new Map<string, string>();
 
 /** A named statement is planned once per connection. */
 function nameOf(text: string, values: unknown[]): string | undefined {
-  const worthNaming = values.length > 0 && values.length <= MAX_NAMED_PARAMETERS;
+  // A search's best plan depends on its text. One kept from a common name reads every client to find a rare one.
+  const worthNaming = values.length > 0 && values.length <= MAX_NAMED_PARAMETERS && !text.includes(' like ');
   if (worthNaming && !statementNames.has(text) && statementNames.size < MAX_NAMED_STATEMENTS) {
     statementNames.set(text, `s${statementNames.size}`);
   }
