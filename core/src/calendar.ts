@@ -15,9 +15,20 @@ export function addDays(day: Day, days: number): Day {
   return dayOfUtc(Date.parse(day) + days * DAY_MS);
 }
 
+// A book has few distinct due dates, and working one out costs far more than looking it up.
+const MAX_KNOWN_DAYS = 20_000;
+const knownDays = new Map<string, Day>();
+
 /** Clamped to the month's end: 31 January plus one month is 28 February. */
 export function addMonths(day: Day, months: number): Day {
-  return dayOfUtc(moment.utc(Date.parse(day)).add(months, 'months').valueOf());
+  const key = `${day}+${months}`;
+  let later = knownDays.get(key);
+  if (!later) {
+    if (knownDays.size === MAX_KNOWN_DAYS) knownDays.clear();
+    later = dayOfUtc(moment.utc(Date.parse(day)).add(months, 'months').valueOf());
+    knownDays.set(key, later);
+  }
+  return later;
 }
 
 export function daysBetween(from: Day, to: Day): number {

@@ -21,19 +21,22 @@ class CompilerWithoutRowLocks extends SqliteQueryCompiler {
   }
 }
 
-/** A Kysely dialect over one SQLite connection, lent to one caller at a time. */
-export function sqliteDialect(run: RunSql, begin: 'begin' | 'begin immediate'): Dialect {
-  const connection: DatabaseConnection = {
+function connectionOf(run: RunSql): DatabaseConnection {
+  return {
     executeQuery: async <R>({ sql, parameters }: CompiledQuery) =>
       (await run(sql, parameters)) as QueryResult<R>,
     streamQuery: () => {
       throw new Error('Read in batches instead of streaming');
     },
   };
-  const execute = async (sql: string): Promise<void> =>
+}
+
+/** A Kysely dialect over SQLite connections, each lent to one caller at a time. */
+export function sqliteDialect(runs: RunSql[], begin: 'begin' | 'begin immediate'): Dialect {
+  const idle = runs.map(connectionOf);
+  const waiting: ((connection: DatabaseConnection) => void)[] = [];
+  const execute = async (connection: DatabaseConnection, sql: string): Promise<void> =>
     void (await connection.executeQuery(CompiledQuery.raw(sql)));
-  const waiting: (() => void)[] = [];
-  let lent = false;
 
   return {
     createAdapter: () => new SqliteAdapter(),
@@ -42,19 +45,16 @@ export function sqliteDialect(run: RunSql, begin: 'begin' | 'begin immediate'): 
     createDriver: () => ({
       init: async () => {},
       destroy: async () => {},
-      async acquireConnection() {
-        if (lent) await new Promise<void>((resolve) => waiting.push(resolve));
-        lent = true;
-        return connection;
-      },
-      async releaseConnection() {
+      acquireConnection: async () =>
+        idle.pop() ?? new Promise<DatabaseConnection>((resolve) => waiting.push(resolve)),
+      async releaseConnection(connection) {
         const next = waiting.shift();
-        if (next) next();
-        else lent = false;
+        if (next) next(connection);
+        else idle.push(connection);
       },
-      beginTransaction: () => execute(begin),
-      commitTransaction: () => execute('commit'),
-      rollbackTransaction: () => execute('rollback'),
+      beginTransaction: (connection) => execute(connection, begin),
+      commitTransaction: (connection) => execute(connection, 'commit'),
+      rollbackTransaction: (connection) => execute(connection, 'rollback'),
     }),
   };
 }

@@ -29,8 +29,9 @@ export function openSqlite(file: string, log?: Logger): Store {
   for (const setting of SQLITE_SETTINGS) database.pragma(setting);
 
   const run = createRunner(database);
-  const db = new Kysely<Tables>({ dialect: sqliteDialect(run, 'begin immediate'), log });
-  const readerThread = openReaderThread(file);
+  const db = new Kysely<Tables>({ dialect: sqliteDialect([run], 'begin immediate'), log });
+  // With two, a report's sums run side by side, and Home need not wait for them.
+  const readerThreads = [openReaderThread(file), openReaderThread(file)];
   const waiting: Waiting[] = [];
 
   async function runAlone(tx: Db, { work, reject }: Waiting): Promise<() => void> {
@@ -63,14 +64,19 @@ export function openSqlite(file: string, log?: Logger): Store {
   return {
     engine: 'sqlite',
     db,
-    reader: new Kysely<Tables>({ dialect: sqliteDialect(readerThread.run, 'begin') }),
+    reader: new Kysely<Tables>({
+      dialect: sqliteDialect(
+        readerThreads.map((thread) => thread.run),
+        'begin',
+      ),
+    }),
     transact: (work) =>
       new Promise((resolve, reject) => {
         if (waiting.length === 0) setImmediate(commitWaiting);
         waiting.push({ work: (tx) => work(tx).then((value) => () => resolve(value)), reject });
       }),
     async close() {
-      await readerThread.close();
+      await Promise.all(readerThreads.map((thread) => thread.close()));
       database.close();
     },
   };
