@@ -34,3 +34,23 @@ test('the OpenAPI document describes the routes', async () => {
     'nextCursor',
   ]);
 });
+
+test('malformed or oversized JSON gets a clear refusal and stores nothing', async () => {
+  const { officer } = await startLender();
+  const post = (payload) =>
+    officer.request({
+      method: 'POST',
+      url: '/clients',
+      headers: { 'content-type': 'application/json' },
+      payload,
+    });
+  expect(await post('{"fullName": ')).toMatchObject({
+    status: 400,
+    body: { code: 'invalid', message: expect.stringMatching(/JSON/) },
+  });
+  expect(await post(JSON.stringify({ fullName: 'x'.repeat(70_000) }))).toMatchObject({
+    status: 413,
+    body: { code: 'too_large' },
+  });
+  expect((await officer.get('/clients')).items).toEqual([]);
+});
