@@ -1,0 +1,28 @@
+import type { Generated } from 'kysely';
+import type { Instant, Json } from './columns';
+
+export interface CheckoutTables {
+  checkoutQuotes: {
+    id: string;
+    accountId: string;
+    chosenAmount: number | null;
+    chosenPhone: string | null;
+    /** The figures as the customer saw them. */
+    shown: Json;
+    /** The last payment that it was confirmed for. */
+    paymentId: string | null;
+    expiresAt: Instant;
+  };
+  paymentRequests: {
+    number: Generated<number>;
+    id: string;
+    accountId: string;
+    amount: number;
+    /** The account's balance once this much has been paid. */
+    paidAtBalance: number;
+    endedAs: 'declined' | 'replaced' | null;
+    createdBy: string;
+    createdAt: Instant;
+    expiresAt: Instant;
+  };
+}

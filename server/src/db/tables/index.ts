@@ -1,0 +1,28 @@
+import type { Kysely, Selectable } from 'kysely';
+import type { AccessTables } from './access';
+import type { CashTables } from './cash';
+import type { CheckoutTables } from './checkout';
+import type { CollateralTables } from './collateral';
+import type { LendingTables } from './lending';
+import type { MoneyTables } from './money';
+import type { PayoutTables } from './payouts';
+import type { PeopleTables } from './people';
+import type { RecordTables } from './records';
+import type { TransferTables } from './transfers';
+
+/** Grouped as the migration groups them. Money is in minor units, and an insert may leave out a nullable column. */
+export interface Tables
+  extends
+    PeopleTables,
+    AccessTables,
+    LendingTables,
+    CollateralTables,
+    PayoutTables,
+    MoneyTables,
+    CashTables,
+    TransferTables,
+    CheckoutTables,
+    RecordTables {}
+
+export type Db = Kysely<Tables>;
+export type Row<T extends keyof Tables> = Selectable<Tables[T]>;

@@ -1,0 +1,90 @@
+import type { Day } from '@lending/core';
+import type { Generated } from 'kysely';
+import type { Instant } from './columns';
+
+export interface LendingTables {
+  applications: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    branchId: string;
+    clientId: string;
+    product: 'cash_loan' | 'credit_sale';
+    itemDescription: string | null;
+    principal: number;
+    termMonths: number;
+    monthlyRatePct: number;
+    status: 'draft' | 'submitted' | 'approved' | 'rejected' | 'disbursed';
+    rejectReason: string | null;
+    /** The destination, frozen at approval. */
+    walletPhone: string | null;
+    bankName: string | null;
+    bankAccountNumber: string | null;
+    bankAccountName: string | null;
+    imported: boolean;
+    revision: Generated<number>;
+    createdBy: string | null;
+    createdAt: Instant;
+    decidedBy: string | null;
+    decidedAt: Instant | null;
+  };
+  accounts: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    branchId: string;
+    clientId: string;
+    applicationId: string;
+    product: 'cash_loan' | 'credit_sale';
+    principal: number;
+    termMonths: number;
+    monthlyRatePct: number;
+    totalDue: number;
+    balance: number;
+    status: 'active' | 'defaulted' | 'closed';
+    /** Kept when a defaulted account is paid off, so that a reversal returns it to default. */
+    defaultReason: string | null;
+    defaultedAt: Instant | null;
+    defaultedBy: string | null;
+    /** Null while awaiting payout. */
+    disbursedAt: Instant | null;
+    disbursedOn: Day | null;
+    /** The branch that lent it, which a client's move does not change. */
+    disbursedBranchId: string;
+    /** The day it enters reports and starts taking payments: its disbursement or its import. */
+    bookedOn: Day | null;
+    /** The lender's own number for an imported loan; null for any other. */
+    loanNo: string | null;
+    cancelledAt: Instant | null;
+    /** Null when nothing is unpaid. */
+    oldestUnpaidDue: Day | null;
+    createdAt: Instant;
+  };
+  instalments: {
+    accountNumber: number;
+    seq: number;
+    dueDate: Day;
+    amountDue: number;
+    amountPaid: number;
+  };
+  defaultPeriods: { accountNumber: number; fromDay: Day; clearedOn: Day | null };
+  checks: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    clientId: string;
+    kind: 'credit' | 'id';
+    /** Null while the provider is being asked. */
+    result: 'pass' | 'fail' | 'error' | null;
+    score: number | null;
+    band: string | null;
+    providerRef: string | null;
+    month: string;
+    fee: number;
+    feePaid: boolean;
+    feePaymentId: string | null;
+    feeWaivedReason: string | null;
+    createdBy: string;
+    createdAt: Instant;
+  };
+}

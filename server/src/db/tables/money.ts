@@ -1,0 +1,74 @@
+import type { Day } from '@lending/core';
+import type { Generated } from 'kysely';
+import type { Instant, Json } from './columns';
+
+export interface MoneyTables {
+  payments: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    /** The branch that took it. */
+    branchId: string;
+    clientId: string;
+    accountId: string;
+    channel: 'cash' | 'bank' | 'mobile_money';
+    source: 'staff' | 'gateway';
+    amount: number;
+    charge: number;
+    feesIncluded: number;
+    /** The checks whose fees it was meant to pay. */
+    feeCheckIds: Json | null;
+    /** The part of `amount` and `feesIncluded` that did not fit and became held money. */
+    held: number;
+    reference: string;
+    status: 'pending' | 'received_verifying' | 'received' | 'failed';
+    failureReason: string | null;
+    gatewayRef: string | null;
+    paidOn: Day;
+    /** Set once the payment counts. */
+    countedAt: Instant | null;
+    balanceAfter: number | null;
+    reversedAt: Instant | null;
+    reversalReason: string | null;
+    recordedBy: string | null;
+    handedInBy: string | null;
+    recordedOffline: boolean;
+    /** The reference as it is compared; null for cash. */
+    referenceKey: string | null;
+    /** The payment on another account that used its reference first. */
+    repeatsPaymentId: string | null;
+    repeatAcceptedAt: Instant | null;
+    /** The count that took in its cash. */
+    cashCountId: string | null;
+    /** The first count after its reversal. */
+    reversalCountId: string | null;
+    createdAt: Instant;
+  };
+  ledger: {
+    number: Generated<number>;
+    orgId: string;
+    branchId: string;
+    accountNumber: number;
+    paymentId: string | null;
+    kind: 'opening' | 'payment' | 'reversal';
+    /** What it takes off the balance: negative for a reversal. */
+    amount: number;
+    day: Day;
+    createdAt: Instant;
+  };
+  heldMoney: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    clientId: string;
+    paymentId: string;
+    /** Still held. With what was applied and refunded, it adds up to the payment's `held` until a reversal. */
+    amount: number;
+    applied: number;
+    refunded: number;
+    refundReference: string | null;
+    /** What was refunded before the payment was reversed, until the client gives it back. */
+    owedByClient: number;
+    createdAt: Instant;
+  };
+}

@@ -1,0 +1,60 @@
+import type { Day, StaffRole } from '@lending/core';
+import type { Generated } from 'kysely';
+import type { Instant, Json } from './columns';
+
+export interface PeopleTables {
+  settings: { key: string; value: string };
+  plans: {
+    id: string;
+    name: string;
+    includedChecksPerMonth: number;
+    extraCheckFee: number;
+    checkLimitPerMonth: number;
+    /** Set when the provider reports a limit of its own. */
+    checksBlockedThrough: Day | null;
+  };
+  organizations: {
+    id: string;
+    name: string;
+    country: string;
+    currency: string;
+    timezone: string;
+    planId: string;
+    bankName: string | null;
+    bankAccountNumber: string | null;
+    bankAccountName: string | null;
+    gatewaySettings: Json | null;
+    checkSettings: Json | null;
+    createdAt: Instant;
+  };
+  branches: { id: string; orgId: string; name: string; code: string; active: boolean };
+  staff: {
+    id: string;
+    orgId: string;
+    name: string;
+    phone: string;
+    email: string | null;
+    role: StaffRole;
+    branchIds: Json;
+    active: boolean;
+    createdAt: Instant;
+  };
+  clients: {
+    number: Generated<number>;
+    id: string;
+    orgId: string;
+    branchId: string;
+    fullName: string;
+    searchName: string;
+    phone: string;
+    email: string | null;
+    nationalId: string;
+    dob: Day;
+    address: string;
+    employer: string;
+    reminderSmsOn: boolean;
+    reminderChangedBy: 'customer' | 'staff' | null;
+    reminderChangedAt: Instant | null;
+    createdAt: Instant;
+  };
+}
