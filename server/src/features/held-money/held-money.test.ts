@@ -69,7 +69,7 @@ test('a refund and an application at once spend it only once', async () => {
 });
 
 test('a reversal takes back what was applied, and lists what was refunded until the client returns it', async () => {
-  const { act, list, answer, lendAgain, balanceOf, texts, expectBooks } = await startHeld();
+  const { account, act, list, answer, lendAgain, balanceOf, texts, expectBooks } = await startHeld();
   const small = await lendAgain(50_000);
   await act('apply', { accountId: small.id });
   await act('refund', { reference: 'FT-1' });
@@ -79,6 +79,10 @@ test('a reversal takes back what was applied, and lists what was refunded until 
   expect(await balanceOf(small)).toBe(50_000);
   expect(await list()).toMatchObject([{ amount: 0, owedByClient: 150_000 }]);
   await expectBooks({ balance: 100_000, receipts: 2 });
+  expect(texts().at(-1)).toContain(
+    `was reversed. The balance of account ${account.accountNo} is UGX 100,000. ` +
+      `The balance of account ${small.accountNo} is UGX 50,000.`,
+  );
 
   await Promise.all([1, 2].map(() => act('recover', { reference: 'CASH-1' })));
   expect(await list()).toEqual([]);

@@ -15,9 +15,16 @@ export function receiptText({ organization }: Author, account: Account, payment:
   );
 }
 
-export function reversalText({ organization }: Author, account: Account, payment: Row<'payments'>): string {
-  return (
-    `Payment ${receiptNoOf(payment.number)} of ${formatMoney(payment.amount, organization.currency)} was reversed. ` +
-    `The balance of account ${accountNoOf(account.number)} is ${formatMoney(account.balance, organization.currency)}.`
-  );
+export function reversalText(
+  { organization }: Author,
+  accounts: Account[],
+  payment: Row<'payments'>,
+): string {
+  const money = (amount: number): string => formatMoney(amount, organization.currency);
+  return [
+    `Payment ${receiptNoOf(payment.number)} of ${money(payment.amount)} was reversed.`,
+    ...accounts.map(
+      ({ number, balance }) => `The balance of account ${accountNoOf(number)} is ${money(balance)}.`,
+    ),
+  ].join(' ');
 }

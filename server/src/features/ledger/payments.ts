@@ -127,8 +127,15 @@ export function countPendingPayment(
   );
 }
 
-/** Undoes the payment's entries on every account of the client, where its held money may have gone. */
-async function undoEntries(change: Change, account: LockedAccount, paymentId: string): Promise<number> {
+/**
+ * Undoes the payment's entries on every account of the client, where its held money may have gone.
+ * Returns those accounts as they now are, the payment's own first.
+ */
+async function undoEntries(
+  change: Change,
+  account: LockedAccount,
+  paymentId: string,
+): Promise<[LockedAccount, ...LockedAccount[]]> {
   const entries = await change.tx
     .selectFrom('accounts')
     .innerJoin('ledger', 'ledger.accountNumber', 'accounts.number')
@@ -136,7 +143,8 @@ async function undoEntries(change: Change, account: LockedAccount, paymentId: st
     .where('accounts.clientId', '=', account.clientId)
     .where('ledger.paymentId', '=', paymentId)
     .execute();
-  let { balance } = account;
+  let own = account;
+  const others = new Map<string, LockedAccount>();
   for (const { accountId, amount, branchId } of entries) {
     const before = await lockAccount(change.tx, wholeOrganization(account.orgId), accountId);
     const after = await postEntry(change, before, {
@@ -146,9 +154,10 @@ async function undoEntries(change: Change, account: LockedAccount, paymentId: st
       paymentId,
       branchId,
     });
-    if (accountId === account.id) balance = after.balance;
+    if (accountId === account.id) own = after;
+    else others.set(accountId, after);
   }
-  return balance;
+  return [own, ...others.values()];
 }
 
 /** Final: reopens the balance and the fees, and takes held money back. `payment` must have been read after locking `account`. */
@@ -161,7 +170,8 @@ export async function reversePayment(
   if (payment.reversedAt) return payment;
   const { tx } = change;
   const { id, clientId } = payment;
-  const balance = await undoEntries(change, account, id);
+  const accounts = await undoEntries(change, account, id);
+  const [{ balance }] = accounts;
   await tx
     .updateTable('checks')
     .set({ feePaid: false, feePaymentId: null })
@@ -191,7 +201,7 @@ export async function reversePayment(
     after: { status: edits.status, balance },
   });
   if (payment.countedAt) {
-    const text = reversalText(change, { ...account, balance }, payment);
+    const text = reversalText(change, accounts, payment);
     await queueSms(change, { kind: 'receipt', phone: account.phone, clientId, text });
   }
   return { ...payment, ...edits };
