@@ -32,6 +32,8 @@ export const clientSchema = z.object({
   reminderSmsOn: z.boolean(),
   reminderChangedBy: z.enum(['customer', 'staff']).nullable(),
   reminderChangedAt: z.string().nullable(),
+  /** The id of their login, which the first setup code makes. */
+  authSubject: z.string().nullable(),
   createdAt: z.string(),
 });
 export type Client = z.output<typeof clientSchema>;

@@ -12,6 +12,8 @@ export function mayManage(callerRole: Role, staffRole: StaffRole): boolean {
 const staffSchema = z.object({
   id: z.string(),
   orgId: z.string(),
+  /** The id of their login. */
+  authSubject: z.string(),
   name: z.string(),
   phone: z.string(),
   email: z.string().nullable(),

@@ -15,10 +15,8 @@ import { differences, recordAudit } from '../audit/record';
 import { requireRecentPassword } from '../auth/sessions';
 import { changeClientPhone } from '../phone-change/service';
 import { isPhoneProtected, requireActiveBranch, requireBirthDate, requireUnusedNationalId } from './guards';
-import { getClient, lockClient } from './queries';
+import { type ClientRow, getClient, lockClient } from './queries';
 import { setReminderChoice } from './reminder-choice';
-
-type ClientRow = Row<'clients'>;
 
 function requireManager({ role }: Caller, field: string, message: string): void {
   if (!hasRole(role, MANAGERS)) throw fieldRefusal(field, message, 'forbidden');
@@ -28,7 +26,7 @@ async function editDetails(
   change: Change,
   caller: Caller,
   client: ClientRow,
-  edits: Partial<ClientRow>,
+  edits: Partial<Row<'clients'>>,
 ): Promise<void> {
   const changed = differences(client, edits);
   if (!changed) return;

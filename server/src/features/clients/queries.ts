@@ -1,4 +1,4 @@
-import { type ClientsQuery, found, type Page } from '@lending/core';
+import { type Client, type ClientsQuery, found, type Page } from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Caller } from '../../caller';
 import { readPage } from '../../db/paging';
@@ -8,38 +8,48 @@ import type { Store } from '../../db/store';
 import type { Db, Row, Tables } from '../../db/tables';
 import { narrowToBranch } from '../branches/queries';
 
-function selectClients(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'clients', Row<'clients'>> {
-  return db.selectFrom('clients').selectAll().where(inScope(scope, 'clients'));
+export type ClientRow = Row<'clients'> & Pick<Client, 'authSubject'>;
+
+function selectClients(db: Db): SelectQueryBuilder<Tables, 'clients', ClientRow> {
+  return db
+    .selectFrom('clients')
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('logins')
+        .select('logins.id')
+        .whereRef('logins.clientId', '=', 'clients.id')
+        .as('authSubject'),
+    );
 }
 
-export function findClient(db: Db, scope: Scope, id: string): Promise<Row<'clients'> | undefined> {
-  return selectClients(db, scope).where('id', '=', id).executeTakeFirst();
+function selectClient(db: Db, scope: Scope, id: string): SelectQueryBuilder<Tables, 'clients', ClientRow> {
+  return selectClients(db).where(inScope(scope, 'clients')).where('id', '=', id);
 }
 
-export async function getClient(db: Db, scope: Scope, id: string): Promise<Row<'clients'>> {
+export function findClient(db: Db, scope: Scope, id: string): Promise<ClientRow | undefined> {
+  return selectClient(db, scope, id).executeTakeFirst();
+}
+
+export async function getClient(db: Db, scope: Scope, id: string): Promise<ClientRow> {
   return found(await findClient(db, scope, id), 'Client');
 }
 
 /** Take this lock before any on the client's applications, accounts, checks or collateral. */
-export async function lockClient(tx: Db, scope: Scope, id: string): Promise<Row<'clients'>> {
-  return found(
-    await selectClients(tx, scope).where('id', '=', id).forNoKeyUpdate().executeTakeFirst(),
-    'Client',
-  );
+export async function lockClient(tx: Db, scope: Scope, id: string): Promise<ClientRow> {
+  return found(await selectClient(tx, scope, id).forNoKeyUpdate().executeTakeFirst(), 'Client');
 }
 
 export async function listClients(
   store: Store,
   caller: Caller,
   query: ClientsQuery,
-): Promise<Page<Row<'clients'>>> {
+): Promise<Page<ClientRow>> {
   const scope = await narrowToBranch(store.db, caller.scope, query.branchId);
   const { condition, areFew } = await clientMatches(store, query.search, caller.organization.country);
   const visible = inScope(scope, 'clients');
   return readPage(
-    store.db
-      .selectFrom('clients')
-      .selectAll()
+    selectClients(store.db)
       .where(condition)
       .where(areFew ? checkedLast(visible) : visible),
     query,

@@ -7,14 +7,14 @@ import type { Db, Row } from '../../db/tables';
 import { newId } from '../../ids';
 import { differences, recordAudit } from '../audit/record';
 import { requireActiveBranch, requireBirthDate, requireUnusedNationalId } from './guards';
-import { findClient } from './queries';
+import { type ClientRow, findClient } from './queries';
 
 async function findRepeat(
   tx: Db,
   scope: Scope,
   id: string,
   details: Partial<Row<'clients'>>,
-): Promise<Row<'clients'> | null> {
+): Promise<ClientRow | null> {
   if (!(await tx.selectFrom('clients').select('id').where('id', '=', id).executeTakeFirst())) return null;
   const first = await findClient(tx, scope, id);
   if (first && !differences(first, details)) return first;
@@ -25,7 +25,7 @@ export function registerClient(
   context: Context,
   caller: Caller,
   { id, ...typed }: NewClient,
-): Promise<Row<'clients'>> {
+): Promise<ClientRow> {
   const { organization, scope } = caller;
   const details = {
     ...typed,
@@ -57,6 +57,6 @@ export function registerClient(
       action: 'registered',
       after: details,
     });
-    return client;
+    return { ...client, authSubject: null };
   });
 }

@@ -45,7 +45,8 @@ test('nothing else about a person can be changed there', async () => {
   ]) {
     expect((await customer.try.patch('/me', body)).status).toBe(400);
   }
-  expect(await lender.manager.get(`/clients/${client.id}`)).toMatchObject(client);
+  const { authSubject } = await customer.get('/me');
+  expect(await lender.manager.get(`/clients/${client.id}`)).toMatchObject({ ...client, authSubject });
   expect((await lender.officer.try.patch('/me', { role: 'admin' })).status).toBe(403);
   expect(await lender.officer.get('/me')).toMatchObject({
     role: 'officer',

@@ -29,6 +29,7 @@ export async function readMe({ store, clock }: Context, caller: Caller): Promise
     ...(await readPerson(store.db, caller)),
     id,
     orgId: organization.id,
+    authSubject: caller.loginId,
     role,
     branchIds: [...(scope.branchIds ?? [])],
     organization,

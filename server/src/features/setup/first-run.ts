@@ -12,7 +12,7 @@ import { readSetting, writeSetting } from '../../db/settings';
 import type { Db } from '../../db/tables';
 import { hashSecret, newSecret } from '../../ids';
 import { makeAttempt, shiftedBy } from '../auth/attempt';
-import { ensureLogin, factsOf, findLoginOf } from '../auth/logins';
+import { factsOf, findLoginOf } from '../auth/logins';
 import { hashPassword, requireImpersonal, requireUncommon } from '../auth/passwords';
 import { completeSignIn, replacePassword } from '../auth/second-step';
 import { listOrganizations } from '../organization/queries';
@@ -68,8 +68,7 @@ export async function completeSetup(
       .returning('key')
       .execute();
     if (links.length === 0) throw spentLink();
-    const { change, admin } = await foundOrganization(tx, now, typed);
-    await ensureLogin(change, admin);
+    const { admin } = await foundOrganization(tx, now, typed);
     const login = found(await findLoginOf(tx, admin), 'Administrator');
     requireImpersonal(password, factsOf(login));
     await replacePassword(attempt, login, passwordHash);

@@ -4,29 +4,29 @@ import { mapPage, readPage } from '../../db/paging';
 import type { Scope } from '../../db/scope';
 import type { Db, Row, Tables } from '../../db/tables';
 
-type StaffRow = Row<'staff'> & { loginWithPassword: string | null };
+type StaffRow = Row<'staff'> & { authSubject: string; loginWithPassword: string | null };
 
 function selectStaff(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'staff', StaffRow> {
   return db
     .selectFrom('staff')
     .selectAll()
-    .select((eb) =>
-      eb
-        .selectFrom('logins')
-        .select('logins.id')
-        .whereRef('logins.staffId', '=', 'staff.id')
-        .where('passwordHash', 'is not', null)
-        .as('loginWithPassword'),
-    )
+    .select((eb) => {
+      const login = eb.selectFrom('logins').select('logins.id').whereRef('logins.staffId', '=', 'staff.id');
+      return [
+        login.$asScalar().$notNull().as('authSubject'),
+        login.where('passwordHash', 'is not', null).as('loginWithPassword'),
+      ];
+    })
     .where('orgId', '=', scope.orgId);
 }
 
 function presentStaff(row: StaffRow): StaffMember {
-  const { id, orgId, name, phone, email, role, active } = row;
+  const { id, orgId, authSubject, name, phone, email, role, active } = row;
   const branchIds = JSON.parse(row.branchIds) as string[];
   return {
     id,
     orgId,
+    authSubject,
     name,
     phone,
     email,

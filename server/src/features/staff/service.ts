@@ -64,6 +64,7 @@ export async function hireStaff(change: Change, typed: NewStaff): Promise<StaffM
     .insertInto('staff')
     .values({ id, orgId: organization.id, name, phone, email, role, branchIds, active, createdAt: now })
     .execute();
+  await ensureLogin(change, { kind: 'staff', id });
   const after = { name, phone, role, branchIds: JSON.parse(branchIds) as string[] };
   await auditPerson(change, { kind: 'staff', id }, 'added', { after });
   return getStaff(tx, wholeOrganization(organization.id), id);
