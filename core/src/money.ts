@@ -18,9 +18,14 @@ export function toMajor(minor: number, currency: string): string {
   return minor < 0 ? `-${plain}` : plain;
 }
 
+/** "1,234". `toLocaleString` would do, but it is slow enough to hold up a list on a cheap phone. */
+export function groupThousands(figure: number | string): string {
+  return String(figure).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
 /** "1,234.50" */
 export function formatAmount(minor: number, currency: string): string {
-  return toMajor(minor, currency).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+  return groupThousands(toMajor(minor, currency));
 }
 
 /** "KES 1,234.50", in plain ASCII so that it survives an SMS. */

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { changedParts, type CheckoutQuote, checkoutRoutes, type QuotePart } from '@lending/core';
 import { type Failure, isRefusal } from '@/services/failure';
 import { newId } from '@/services/ids';
-import { send } from '@/store/send';
+import { ask } from '@/store/send';
 import { useSend } from './useSend';
 import { useOnline } from './useSession';
 
@@ -51,7 +51,7 @@ export function useCheckout(
   useEffect(() => {
     if (!needsQuote) return;
     let wanted = true;
-    void send(checkoutRoutes.quote, { body: { ...choice, accountId } }).then((outcome) => {
+    void ask(checkoutRoutes.quote, { body: { ...choice, accountId } }).then((outcome) => {
       if (!wanted) return;
       setState(
         outcome.ok ? { choice, offer: offerOf(outcome.reply) } : { choice, quoteFailure: outcome.failure },

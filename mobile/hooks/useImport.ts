@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { getDocumentAsync } from 'expo-document-picker';
-import { IMPORT_LIMITS, type ImportResult, importRoutes } from '@lending/core';
+import { groupThousands, IMPORT_LIMITS, type ImportResult, importRoutes } from '@lending/core';
 import type { Upload } from '@/services/upload';
 import { useRead } from './useRead';
 import { useAttemptId, useSend } from './useSend';
@@ -46,10 +46,12 @@ export function useImport(): Importer {
     else setProblem(`This file is over ${IMPORT_LIMITS.fileMb} MB. Use a smaller one.`);
   }
 
-  const count = (value: number): string => value.toLocaleString('en');
   const progress =
     sent && rows
-      ? { label: `${count(rows.done)} of ${count(rows.total)} rows`, share: rows.done / rows.total }
+      ? {
+          label: `${groupThousands(rows.done)} of ${groupThousands(rows.total)} rows`,
+          share: rows.done / rows.total,
+        }
       : { label: sent ? 'Reading the file' : 'Sending the file', share: sent ? 0 : sender.progress };
   return {
     fileName: file?.name,

@@ -1,4 +1,6 @@
+import { groupThousands } from '@lending/core';
+
 /** "1 day", "3 days" */
 export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${groupThousands(count)} ${noun}${count === 1 ? '' : 's'}`;
 }

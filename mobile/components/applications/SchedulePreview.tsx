@@ -1,13 +1,15 @@
-import { type ReactElement, useState } from 'react';
-import { buildSchedule, formatDay, type LoanTerms, totalDueOf } from '@lending/core';
-import { Button, Card, StatementRow } from '@/components/base';
+import { memo, type ReactElement, startTransition, useDeferredValue, useState } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { buildSchedule, formatDay, type LoanTerms, loanTermsSchema, totalDueOf } from '@lending/core';
+import { Button, Card, StatementRow, Text } from '@/components/base';
+import type { ApplicationValues } from '@/hooks/useApplicationForm';
 import { useToday } from '@/hooks/useClock';
 import { useMoney } from '@/hooks/useSession';
 
 const ROWS_AT_FIRST = 6;
 
-/** The same arithmetic as the real schedule, counted as if the money went out today. */
-export function SchedulePreview({ terms }: { terms: LoanTerms }): ReactElement {
+/** Takes each term by itself, so that it is drawn again only when one changes. */
+function PlainSchedule(terms: LoanTerms): ReactElement {
   const { money, amount } = useMoney();
   const [whole, setWhole] = useState(false);
   const schedule = buildSchedule(terms, useToday());
@@ -31,9 +33,25 @@ export function SchedulePreview({ terms }: { terms: LoanTerms }): ReactElement {
           small
           kind="text"
           label={`Show all ${schedule.length} instalments`}
-          onPress={() => setWhole(true)}
+          onPress={() => startTransition(() => setWhole(true))}
         />
       )}
+    </Card>
+  );
+}
+
+/** The same arithmetic as the real schedule, counted as if the money went out today. */
+export const SchedulePreview = memo(PlainSchedule);
+
+/** Follows a form's terms a moment behind the typing, which it would otherwise hold up. */
+export function TypedSchedulePreview({ control }: { control: Control<ApplicationValues> }): ReactElement {
+  const { data: terms } = loanTermsSchema.safeParse(useDeferredValue(useWatch({ control })));
+  if (terms) return <SchedulePreview {...terms} />;
+  return (
+    <Card title="Schedule preview">
+      <Text variant="caption">
+        Enter the principal, a term of 1 to 60 months and a rate of 0 to 30% to see the instalments.
+      </Text>
     </Card>
   );
 }

@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { auditRoutes } from '@lending/core';
 import { Card, Loaded, Text } from '@/components/base';
-import { useBranches } from '@/hooks/useBranches';
 import { useGo } from '@/hooks/useGo';
-import { useRead } from '@/hooks/useRead';
+import type { History } from '@/hooks/useHistory';
 import { AuditRow } from './AuditRow';
 import { space } from '@/theme';
 
-const SHOWN = 3;
-
 /** A record's latest changes, for staff. */
-export function HistoryCard({ entityId }: { entityId: string }): ReactElement {
+export function HistoryCard({ history }: { history: History }): ReactElement {
   const go = useGo();
-  const branches = useBranches().data;
-  const history = useRead(auditRoutes.list, { query: { entityId, limit: SHOWN } });
+  const { entityId, branches } = history;
   return (
     <Card
       rows

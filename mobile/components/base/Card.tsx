@@ -49,12 +49,10 @@ export function DividedRows({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-export const cardSurface: ViewStyle = {
-  backgroundColor: colors.card,
-  borderRadius: corners.card,
-  boxShadow: shadows.card,
-};
-export const rowDivider: ViewStyle = { borderTopWidth: 1, borderTopColor: colors.divider };
+export const { cardSurface, rowDivider } = StyleSheet.create({
+  cardSurface: { backgroundColor: colors.card, borderRadius: corners.card, boxShadow: shadows.card },
+  rowDivider: { borderTopWidth: 1, borderTopColor: colors.divider },
+});
 
 const styles = StyleSheet.create({
   standard: { padding: space.lg, gap: space.md },

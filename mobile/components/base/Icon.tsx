@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { colors, type Tone, tones } from '@/theme';
 
@@ -19,9 +18,5 @@ export function Icon({
   tone,
   color = tone ? tones[tone].ink : colors.accentBright,
 }: Props): ReactElement {
-  return (
-    <View aria-hidden>
-      <Ionicons name={name} size={size} color={color} />
-    </View>
-  );
+  return <Ionicons aria-hidden name={name} size={size} color={color} />;
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { usePull } from '@/hooks/usePull';
 import type { Listing, Reading } from '@/hooks/useRead';
@@ -36,8 +36,7 @@ function PlainCell<T>({ item, renderItem, joined, first, last }: CellProps<T>): 
 /** The list would otherwise draw every row again at each step of a scroll. */
 const Cell = memo(PlainCell) as typeof PlainCell;
 
-/** The body of `<Page scroll={false}>`. */
-export function PagedList<T>({ list, renderItem, keyOf, empty, header, joined }: Props<T>): ReactElement {
+function PlainList<T>({ list, renderItem, keyOf, empty, header, joined }: Props<T>): ReactElement {
   const pull = usePull([list]);
   const last = (list.data?.length ?? 0) - 1;
 
@@ -69,7 +68,8 @@ export function PagedList<T>({ list, renderItem, keyOf, empty, header, joined }:
       onEndReached={() => !list.failure && list.loadMore?.()}
       initialNumToRender={6}
       windowSize={5}
-      maxToRenderPerBatch={4}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       showsVerticalScrollIndicator={false}
@@ -78,6 +78,13 @@ export function PagedList<T>({ list, renderItem, keyOf, empty, header, joined }:
       {...pull}
     />
   );
+}
+
+const List = memo(PlainList) as typeof PlainList;
+
+/** The body of `<Page scroll={false}>`. New rows are drawn in short slices, so that typing and scrolling go on. */
+export function PagedList<T>(props: Props<T>): ReactElement {
+  return <List {...useDeferredValue(props)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import type { TextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
+import mapValues from 'lodash/mapValues';
 import { type Tone, tones, typography } from '@/theme';
 
 interface Props extends TextProps {
@@ -13,11 +12,14 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone, center, style, ...rest }: Props): ReactElement {
   return (
-    <PaperText
+    <PlainText
       {...rest}
-      style={[typography[variant], tone && { color: tones[tone].ink }, center && styles.center, style]}
+      style={[variants[variant], tone && inks[tone], center ? styles.center : styles.left, style]}
     />
   );
 }
 
-const styles = StyleSheet.create({ center: { textAlign: 'center' } });
+// In a browser a style sheet becomes classes, which cost a long list far less than a style on each element.
+const variants = StyleSheet.create(typography);
+const inks = StyleSheet.create(mapValues(tones, ({ ink }) => ({ color: ink })));
+const styles = StyleSheet.create({ left: { textAlign: 'left' }, center: { textAlign: 'center' } });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CHECK_LABELS, type CheckoutQuote, formatDay, type QuotePart } from '@lending/core';
-import { Card, StatementRow } from '@/components/base';
+import { Card, LoadingState, StatementRow } from '@/components/base';
 import { useMoney } from '@/hooks/useSession';
 
 interface Props {
@@ -37,6 +37,17 @@ export function BreakdownCard({ quote, changed, label }: Props): ReactElement {
       <StatementRow label="Mobile money charge" {...figure('charge')} />
       <StatementRow total label="Total" {...figure('total')} />
       <StatementRow label="Balance after" {...figure('balanceAfter')} />
+    </Card>
+  );
+}
+
+/** What is known before the quote comes. Fees and the charge are never shown from an earlier one. */
+export function AwaitedBreakdownCard({ label, amount }: { label: string; amount: number }): ReactElement {
+  const { money } = useMoney();
+  return (
+    <Card rows>
+      <StatementRow label={label} value={money(amount)} />
+      <LoadingState message="Working out the total…" />
     </Card>
   );
 }

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
-import { type AccountSummary, type PaymentRequest, paymentRequestRoutes } from '@lending/core';
+import {
+  type AccountSummary,
+  type PaymentRequest,
+  paymentRequestRoutes,
+  type RouteReply,
+} from '@lending/core';
 import { Button, Card, Notice, Text, toast } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
-import { useRead } from '@/hooks/useRead';
 import { useAttemptId, useSend } from '@/hooks/useSend';
 import { useMoney } from '@/hooks/useSession';
 import type { Tone } from '@/theme';
@@ -15,22 +19,21 @@ const OUTCOMES: Record<PaymentRequest['status'], { title: string; tone: Tone }> 
   replaced: { title: 'Replaced by a newer request', tone: 'neutral' },
 };
 
-/** For staff whose client is not with them. */
-export function RequestCard({
-  account,
-  amount,
-}: {
+export type LatestRequest = RouteReply<typeof paymentRequestRoutes.latest>;
+
+interface Props {
   account: AccountSummary;
   amount: number;
-}): ReactElement | null {
+  latest: LatestRequest;
+}
+
+/** For staff whose client is not with them. */
+export function RequestCard({ account, amount, latest: { usesApp, request } }: Props): ReactElement {
   const { money } = useMoney();
   const { formatInstant } = useClock();
   const params = { id: account.id };
-  const latest = useRead(paymentRequestRoutes.latest, { params }).data;
   const asking = useSend(paymentRequestRoutes.ask);
   const [id, renewId] = useAttemptId();
-  if (!latest) return null;
-  const { usesApp, request } = latest;
 
   async function ask(): Promise<void> {
     const outcome = await asking.send({ params, body: { id, amount: Math.min(amount, account.balance) } });

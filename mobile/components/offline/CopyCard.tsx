@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import sumBy from 'lodash/sumBy';
+import { groupThousands } from '@lending/core';
 import { Card, Notice, StatementRow, Text } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
 import type { Copy } from '@/services/storedCopy';
 import { useStoreState } from '@/store/store';
 
-const countIn = ({ parts }: Copy): string =>
-  sumBy(parts, ({ accounts }) => accounts.length).toLocaleString('en');
+const countIn = ({ parts }: Copy): string => groupThousands(sumBy(parts, ({ accounts }) => accounts.length));
 
 /** Draws nothing where every open account is on the phone. */
 export function LeftOutNotice(): ReactElement | null {
@@ -15,7 +15,7 @@ export function LeftOutNotice(): ReactElement | null {
   return (
     <Notice
       title="Not every account is on this phone"
-      message={`It holds the newest ${countIn(copy)} open accounts. The other ${copy.leftOut.toLocaleString('en')} need a connection, and offline lists and totals leave them out.`}
+      message={`It holds the newest ${countIn(copy)} open accounts. The other ${groupThousands(copy.leftOut)} need a connection, and offline lists and totals leave them out.`}
     />
   );
 }

@@ -1,6 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { ACCOUNT_FILTER_LABELS, ACCOUNT_FILTERS, type AccountFilter, listedFigureOf } from '@lending/core';
+import {
+  ACCOUNT_FILTER_LABELS,
+  ACCOUNT_FILTERS,
+  type AccountFilter,
+  groupThousands,
+  listedFigureOf,
+} from '@lending/core';
 import { AccountRow } from '@/components/accounts/AccountRow';
 import { Card, FilterPills, Page, PagedList, SearchBox, SummaryStrip } from '@/components/base';
 import type { EmptyProps } from '@/components/base/States';
@@ -75,7 +81,7 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
               <Card compact>
                 <SummaryStrip
                   figures={[
-                    { label: 'Accounts', value: totals.count.toLocaleString('en') },
+                    { label: 'Accounts', value: groupThousands(totals.count) },
                     {
                       label: TOTAL_LABELS[listedFigureOf(filter)],
                       value: money(totals.amount),

@@ -4,13 +4,12 @@ import {
   type ApplicationReview,
   applicationRoutes,
   clientRoutes,
-  loanTermsSchema,
   PRODUCT_LABELS,
   PRODUCTS,
 } from '@lending/core';
 import { CollateralLinks } from '@/components/applications/CollateralLinks';
-import { SchedulePreview } from '@/components/applications/SchedulePreview';
-import { Button, Card, Loaded, Notice, Page, Text } from '@/components/base';
+import { TypedSchedulePreview } from '@/components/applications/SchedulePreview';
+import { Button, Loaded, Notice, Page } from '@/components/base';
 import { ClientList } from '@/components/clients/ClientList';
 import {
   AmountField,
@@ -37,9 +36,7 @@ interface Props {
 function ApplicationForm({ clientId, clientName, application }: Props): ReactElement {
   const { form, toBank, setToBank, saveDraft } = useApplicationForm(clientId, application);
   const { control } = form;
-  const values = useWatch({ control });
-  const { data: terms } = loanTermsSchema.safeParse(values);
-  const sale = values.product === 'credit_sale';
+  const sale = useWatch({ control, name: 'product' }) === 'credit_sale';
   const unsent = !application || application.status === 'draft';
   return (
     <Page
@@ -71,15 +68,7 @@ function ApplicationForm({ clientId, clientName, application }: Props): ReactEle
       />
       <WholeNumberField control={control} name="termMonths" label="Term in months" />
       <RateField control={control} name="monthlyRatePct" label="Interest rate per month" />
-      {terms ? (
-        <SchedulePreview terms={terms} />
-      ) : (
-        <Card title="Schedule preview">
-          <Text variant="caption">
-            Enter the principal, a term of 1 to 60 months and a rate of 0 to 30% to see the instalments.
-          </Text>
-        </Card>
-      )}
+      <TypedSchedulePreview control={control} />
       <CollateralLinks control={control} clientId={clientId} application={application} />
       {!sale && (
         <SwitchRow

@@ -8,6 +8,7 @@ import { Card, IconButton, Loaded, Notice, Page, Text } from '@/components/base'
 import { ChecksCards } from '@/components/checks/ChecksCards';
 import { CollateralRow } from '@/components/collateral/CollateralRow';
 import { useGo } from '@/hooks/useGo';
+import { useHistory } from '@/hooks/useHistory';
 import { useRead } from '@/hooks/useRead';
 import type { ScreenProps } from '@/navigation/screen';
 
@@ -24,8 +25,7 @@ function Review({ application }: { application: ApplicationReview }): ReactEleme
           <CollateralRow key={item.id} item={item} inCard />
         ))}
       </Card>
-      {application.status !== 'disbursed' && <SchedulePreview terms={application} />}
-      <HistoryCard entityId={application.id} />
+      {application.status !== 'disbursed' && <SchedulePreview {...application} />}
     </>
   );
 }
@@ -33,6 +33,7 @@ function Review({ application }: { application: ApplicationReview }): ReactEleme
 export function ApplicationScreen({ route: { params } }: ScreenProps<'Application'>): ReactElement {
   const go = useGo();
   const application = useRead(applicationRoutes.get, { params });
+  const history = useHistory(params.id);
   const { data } = application;
   return (
     <Page
@@ -47,10 +48,17 @@ export function ApplicationScreen({ route: { params } }: ScreenProps<'Applicatio
           />
         )
       }
-      reads={[application]}
+      reads={[application, history]}
       footer={data && <NextStep application={data} />}
     >
-      <Loaded read={application}>{(loaded) => <Review application={loaded} />}</Loaded>
+      <Loaded read={application}>
+        {(loaded) => (
+          <>
+            <Review application={loaded} />
+            <HistoryCard history={history} />
+          </>
+        )}
+      </Loaded>
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { HistoryCard } from '@/components/audit/HistoryCard';
 import { Loaded, Page, toast } from '@/components/base';
 import { SaveButton, SwitchField, TextField } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
+import { useHistory } from '@/hooks/useHistory';
 import { useRead } from '@/hooks/useRead';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import type { ScreenProps } from '@/navigation/screen';
@@ -50,13 +51,14 @@ export function NewBranchScreen(): ReactElement {
 
 export function BranchScreen({ route: { params } }: ScreenProps<'Branch'>): ReactElement {
   const read = useRead(branchRoutes.get, { params: { id: params.id } });
+  const history = useHistory(params.id);
   return (
-    <Page title={read.data?.name ?? 'Branch'} reads={[read]}>
+    <Page title={read.data?.name ?? 'Branch'} reads={[read, history]}>
       <Loaded read={read}>
         {(branch) => (
           <>
             <BranchForm branch={branch} />
-            <HistoryCard entityId={branch.id} />
+            <HistoryCard history={history} />
           </>
         )}
       </Loaded>

@@ -1,25 +1,17 @@
 import { type ReactElement, useState } from 'react';
-import { type AccountSummary, formatPhone, PRODUCT_LABELS, STAFF } from '@lending/core';
+import { type AccountSummary, formatPhone, paymentRequestRoutes, PRODUCT_LABELS, STAFF } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
 import { takesPayments } from '@/components/accounts/standing';
-import {
-  Card,
-  EmptyState,
-  ErrorState,
-  Loaded,
-  LoadingState,
-  Notice,
-  Page,
-  StatementRow,
-} from '@/components/base';
-import { BreakdownCard } from '@/components/checkout/BreakdownCard';
+import { Card, EmptyState, ErrorState, Loaded, Notice, Page, StatementRow } from '@/components/base';
+import { AwaitedBreakdownCard, BreakdownCard } from '@/components/checkout/BreakdownCard';
 import { AmountSheet, WalletSheet } from '@/components/checkout/ChoiceSheets';
 import { ConfirmFooter } from '@/components/checkout/ConfirmFooter';
-import { RequestCard } from '@/components/checkout/RequestCard';
+import { type LatestRequest, RequestCard } from '@/components/checkout/RequestCard';
 import { Choices, FieldCard } from '@/components/form';
 import { useAccount } from '@/hooks/useAccount';
 import { type Checkout, useCheckout } from '@/hooks/useCheckout';
 import { useGo } from '@/hooks/useGo';
+import { useRead } from '@/hooks/useRead';
 import { useHasRole } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
 
@@ -27,6 +19,7 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
   const go = useGo();
   const staff = useHasRole(STAFF);
   const read = useAccount(params.accountId);
+  const latest = useRead(paymentRequestRoutes.latest, { params: { id: params.accountId } }, { skip: !staff });
   const showStatus = (id: string): void => go.replace('PaymentStatus', { id });
   const checkout = useCheckout(params.accountId, { amount: Number(params.amount) || undefined }, showStatus);
   const { quote } = checkout;
@@ -43,7 +36,7 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
       }
     >
       <Loaded read={read}>
-        {(loaded) => <CheckoutBody account={loaded} checkout={checkout} staff={staff} />}
+        {(loaded) => <CheckoutBody account={loaded} checkout={checkout} staff={staff} latest={latest.data} />}
       </Loaded>
     </Page>
   );
@@ -62,7 +55,12 @@ interface Props {
   staff: boolean;
 }
 
-function CheckoutBody({ account, checkout, staff }: Props): ReactElement {
+function CheckoutBody({
+  account,
+  checkout,
+  staff,
+  latest,
+}: Props & { latest?: LatestRequest }): ReactElement {
   const [sheet, setSheet] = useState<'amount' | 'wallet'>();
   const { choice, quote, changed, choose } = checkout;
   if (!takesPayments(account) && !quote) {
@@ -77,6 +75,7 @@ function CheckoutBody({ account, checkout, staff }: Props): ReactElement {
     balance: 'Whole balance',
     other: 'Other amount',
   };
+  const label = portion === 'other' ? 'Repayment' : labels[portion];
   const portions: Portion[] =
     account.toCollect < account.balance ? ['due', 'balance', 'other'] : ['due', 'other'];
   function pick(next: Portion): void {
@@ -99,11 +98,7 @@ function CheckoutBody({ account, checkout, staff }: Props): ReactElement {
       </FieldCard>
       {quote ? (
         <>
-          <BreakdownCard
-            quote={quote}
-            changed={changed}
-            label={portion === 'other' ? 'Repayment' : labels[portion]}
-          />
+          <BreakdownCard quote={quote} changed={changed} label={label} />
           <Card rows>
             <StatementRow
               icon="phone-portrait-outline"
@@ -113,10 +108,10 @@ function CheckoutBody({ account, checkout, staff }: Props): ReactElement {
               onPress={staff || locked ? undefined : () => setSheet('wallet')}
             />
           </Card>
-          {staff && !locked && <RequestCard account={account} amount={quote.amount} />}
+          {latest && !locked && <RequestCard account={account} amount={quote.amount} latest={latest} />}
         </>
       ) : (
-        <NoQuote account={account} checkout={checkout} staff={staff} />
+        <NoQuote account={account} checkout={checkout} staff={staff} label={label} />
       )}
       {sheet === 'amount' && <AmountSheet {...sheetProps} />}
       {sheet === 'wallet' && <WalletSheet {...sheetProps} />}
@@ -124,9 +119,9 @@ function CheckoutBody({ account, checkout, staff }: Props): ReactElement {
   );
 }
 
-function NoQuote({ account, checkout, staff }: Props): ReactElement {
+function NoQuote({ account, checkout, staff, label }: Props & { label: string }): ReactElement {
   const { quoteFailure: failure, choice, choose } = checkout;
-  if (!failure) return <LoadingState message="Working out the total…" />;
+  if (!failure) return <AwaitedBreakdownCard label={label} amount={choice.amount ?? account.toCollect} />;
   const retry = (): void => choose(choice);
   if (failure.kind !== 'refusal') {
     return (

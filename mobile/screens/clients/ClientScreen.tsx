@@ -8,6 +8,7 @@ import { ClientProfile } from '@/components/clients/ClientProfile';
 import { ClientRecords } from '@/components/clients/ClientRecords';
 import { ReminderSwitch } from '@/components/sms/ReminderSwitch';
 import { useGo } from '@/hooks/useGo';
+import { useHistory } from '@/hooks/useHistory';
 import { useRead } from '@/hooks/useRead';
 import { useSend } from '@/hooks/useSend';
 import type { ScreenProps } from '@/navigation/screen';
@@ -48,7 +49,6 @@ function ClientBody({ client }: { client: ClientDetail }): ReactElement {
           },
         ]}
       />
-      <HistoryCard entityId={clientId} />
     </>
   );
 }
@@ -56,6 +56,7 @@ function ClientBody({ client }: { client: ClientDetail }): ReactElement {
 export function ClientScreen({ route: { params } }: ScreenProps<'Client'>): ReactElement {
   const go = useGo();
   const client = useRead(clientRoutes.get, { params });
+  const history = useHistory(params.id);
   return (
     <Page
       title={client.data?.fullName ?? 'Client'}
@@ -69,9 +70,16 @@ export function ClientScreen({ route: { params } }: ScreenProps<'Client'>): Reac
           />
         )
       }
-      reads={[client]}
+      reads={[client, history]}
     >
-      <Loaded read={client}>{(loaded) => <ClientBody client={loaded} />}</Loaded>
+      <Loaded read={client}>
+        {(loaded) => (
+          <>
+            <ClientBody client={loaded} />
+            <HistoryCard history={history} />
+          </>
+        )}
+      </Loaded>
     </Page>
   );
 }

@@ -6,6 +6,7 @@ import { custodyBadge } from '@/components/collateral/CollateralRow';
 import { CustodyActions } from '@/components/collateral/CustodyActions';
 import { StoredPhoto } from '@/components/collateral/Photo';
 import { useGo } from '@/hooks/useGo';
+import { useHistory } from '@/hooks/useHistory';
 import { useRead } from '@/hooks/useRead';
 import { useHasRole, useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
@@ -67,7 +68,6 @@ function Details({ item }: { item: Collateral }): ReactElement {
           />
         )}
       </Card>
-      <HistoryCard entityId={item.id} />
     </>
   );
 }
@@ -76,6 +76,7 @@ export function CollateralScreen({ route: { params } }: ScreenProps<'Collateral'
   const go = useGo();
   const manager = useHasRole(MANAGERS);
   const item = useRead(collateralRoutes.get, { params });
+  const history = useHistory(params.id);
   return (
     <Page
       title="Collateral"
@@ -88,10 +89,17 @@ export function CollateralScreen({ route: { params } }: ScreenProps<'Collateral'
           />
         )
       }
-      reads={[item]}
+      reads={[item, history]}
       footer={manager && item.data && <CustodyActions item={item.data} />}
     >
-      <Loaded read={item}>{(loaded) => <Details item={loaded} />}</Loaded>
+      <Loaded read={item}>
+        {(loaded) => (
+          <>
+            <Details item={loaded} />
+            <HistoryCard history={history} />
+          </>
+        )}
+      </Loaded>
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type AccountFilter, type Day, formatDay, type StaffHome } from '@lending/core';
+import { type AccountFilter, type Day, formatDay, groupThousands, type StaffHome } from '@lending/core';
 import { Card, SummaryStrip } from '@/components/base';
 import { useToday } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
@@ -53,7 +53,7 @@ export function HomeFigures({
           figures={[
             {
               label: 'Overdue',
-              value: standing.overdueCount.toLocaleString('en'),
+              value: groupThousands(standing.overdueCount),
               note: `of ${countOf(standing.openCount, 'open account')}`,
               tone: standing.overdueCount > 0 ? 'warning' : undefined,
               onPress: list('overdue'),

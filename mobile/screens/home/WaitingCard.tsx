@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { StaffHome } from '@lending/core';
+import { groupThousands, type StaffHome } from '@lending/core';
 import { Card, type IconName, StatementRow } from '@/components/base';
 import { type Destination, useGo } from '@/hooks/useGo';
 
@@ -31,7 +31,7 @@ export function WaitingCard({ waiting }: Pick<StaffHome, 'waiting'>): ReactEleme
           key={key}
           label={label}
           icon={icon}
-          value={waiting[key].toLocaleString('en')}
+          value={groupThousands(waiting[key])}
           tone={key === 'needsAttention' ? 'warning' : 'accent'}
           onPress={() => go.open(...to)}
         />

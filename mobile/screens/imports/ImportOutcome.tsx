@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import type { ImportResult } from '@lending/core';
+import { groupThousands, type ImportResult } from '@lending/core';
 import {
   Button,
   Card,
@@ -29,11 +29,11 @@ export function ImportOutcome({ result }: { result: ImportResult }): ReactElemen
       <Card>
         <SummaryStrip
           figures={[
-            { label: dryRun ? 'Good' : 'Imported', value: accepted.toLocaleString('en'), tone: 'good' },
-            { label: 'Already in', value: alreadyImported.toLocaleString('en') },
+            { label: dryRun ? 'Good' : 'Imported', value: groupThousands(accepted), tone: 'good' },
+            { label: 'Already in', value: groupThousands(alreadyImported) },
             {
               label: 'Left out',
-              value: rejected.length.toLocaleString('en'),
+              value: groupThousands(rejected.length),
               tone: rejected.length > 0 ? 'bad' : undefined,
             },
           ]}

@@ -7,6 +7,7 @@ import { HistoryCard } from '@/components/audit/HistoryCard';
 import { Card, Loaded, Notice, Page, StatementRow, toast } from '@/components/base';
 import { BranchField, ChoiceField, PhoneField, SaveButton, SwitchField, TextField } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
+import { useHistory } from '@/hooks/useHistory';
 import { useRead } from '@/hooks/useRead';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import { useHasRole, useMe } from '@/hooks/useSession';
@@ -113,13 +114,14 @@ function ReadOnlyStaff({ role, phone, email, active }: StaffMember): ReactElemen
 export function StaffMemberScreen({ route: { params } }: ScreenProps<'StaffMember'>): ReactElement {
   const { role } = useMe();
   const read = useRead(staffRoutes.get, { params: { id: params.id } });
+  const history = useHistory(params.id);
   return (
-    <Page title={read.data?.name ?? 'Staff member'} reads={[read]}>
+    <Page title={read.data?.name ?? 'Staff member'} reads={[read, history]}>
       <Loaded read={read}>
         {(member) => (
           <>
             {mayManage(role, member.role) ? <EditStaff member={member} /> : <ReadOnlyStaff {...member} />}
-            <HistoryCard entityId={member.id} />
+            <HistoryCard history={history} />
           </>
         )}
       </Loaded>
