@@ -42,7 +42,10 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app' },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: '#0066D6' }],
-    ['expo-secure-store', { configureAndroidBackup: false }],
+    // Android's own dialogs follow `userInterfaceStyle` only through this.
+    'expo-system-ui',
+    // From Android 12, moving to a new phone ignores `allowBackup`. These rules leave the token and saved records out.
+    ['expo-secure-store', { configureAndroidBackup: true }],
     ['expo-local-authentication', { faceIDPermission: 'Lending uses Face ID to unlock the app.' }],
     [
       'expo-image-picker',

@@ -1,9 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Portal } from 'react-native-paper';
 import type { Role } from '@lending/core';
-import { ConfirmProvider } from '@/components/base';
+import { ConfirmProvider, OverlayHost } from '@/components/base';
 import { PasswordSheet } from '@/components/session/PasswordSheet';
 import { navigationTheme } from '@/theme/libraries';
 import { layoutFor } from './layout';
@@ -28,7 +27,7 @@ export function Navigator({ table, role, onMove }: Props): ReactElement {
         documentTitle={{ formatter: (options) => [options?.title, 'Lending'].filter(Boolean).join(' – ') }}
         onStateChange={onMove}
       >
-        <Portal.Host>
+        <OverlayHost>
           <ConfirmProvider>
             <Stack.Navigator initialRouteName={role ? TABS : 'SignIn'} screenOptions={{ headerShown: false }}>
               {role && <Stack.Screen name={TABS}>{() => <Tabs tabs={tabs} />}</Stack.Screen>}
@@ -38,7 +37,7 @@ export function Navigator({ table, role, onMove }: Props): ReactElement {
             </Stack.Navigator>
             <PasswordSheet />
           </ConfirmProvider>
-        </Portal.Host>
+        </OverlayHost>
       </NavigationContainer>
     </OpenScreensContext>
   );

@@ -31,13 +31,14 @@ async function describeServer(): Promise<void> {
 
 export async function resumeSession(): Promise<void> {
   await restored;
-  setServerAddress(BUILT_IN_ADDRESS ?? store.getState().session.serverAddress);
+  const { serverAddress } = store.getState().session;
+  // The iOS keychain outlives an uninstall, but the saved address does not.
+  const newInstall = Platform.OS !== 'web' && serverAddress === null;
+  setServerAddress(BUILT_IN_ADDRESS ?? serverAddress);
   const token = await restoreActivity()
     .then(() => secretStorage.getItem(TOKEN_KEY))
     .catch(() => null);
-  // The iOS keychain outlives an uninstall, but the server's address does not.
-  if (!token || store.getState().session.serverAddress === null)
-    return forgetSession(store, { expired: false });
+  if (!token || newInstall) return forgetSession(store, { expired: false });
   connection.token = token;
   store.dispatch(session.signedIn());
 }

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { type AccountFilter, formatDay, listedFigureOf } from '@lending/core';
-import { EntryCard, IconButton } from '@/components/base';
+import { CallButton, EntryCard, IconButton } from '@/components/base';
 import { queuedBadge } from '@/components/offline/queuedLook';
 import { useGo } from '@/hooks/useGo';
 import { useMoney } from '@/hooks/useSession';
@@ -55,12 +55,7 @@ export const AccountRow = memo(function AccountRow({
               label={`Record payment for ${clientName}`}
               onPress={() => go.open('RecordPayment', { accountId: id })}
             />
-            <IconButton
-              disc
-              icon="call"
-              label={`Call ${clientName}`}
-              onPress={() => Linking.openURL(`tel:${account.clientPhone}`)}
-            />
+            <CallButton disc name={clientName} phone={account.clientPhone} />
           </View>
         )
       }

@@ -28,6 +28,17 @@ test('a sheet puts away the keyboard of the screen underneath', async () => {
   expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
+test('a screen reader reaches only the top sheet or dialog', async () => {
+  const reachable = () => screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
+  await openApp({ table: tableOf(Home) });
+  await press('Open');
+  expect(reachable()).toEqual(['Close']);
+  await press('Close');
+  expect(reachable()).toEqual(expect.not.arrayContaining(['Close', 'Open']));
+  await press('Leave');
+  expect(screen.getByRole('button', { name: 'Open' })).toBeTruthy();
+});
+
 test('a redraw does not put a sheet ahead of later listeners for Back', async () => {
   const listeners = new Set();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {

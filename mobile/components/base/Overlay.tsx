@@ -10,6 +10,7 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { NavigationContext, NavigationRouteContext, PreventRemoveContext } from '@react-navigation/native';
 import { Portal } from 'react-native-paper';
 import { ConfirmContext } from '@/hooks/useConfirm';
+import { useIsCovered } from './OverlayHost';
 
 interface Props {
   label: string;
@@ -23,6 +24,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
   const route = useContext(NavigationRouteContext);
   const preventRemove = useContext(PreventRemoveContext);
   const confirm = useContext(ConfirmContext);
+  const covered = useIsCovered();
 
   // A phone's keyboard would stay up for the field underneath, and hide whatever opens.
   useLayoutEffect(() => {
@@ -45,7 +47,14 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
         <NavigationRouteContext value={route}>
           <PreventRemoveContext value={preventRemove}>
             <ConfirmContext value={confirm}>
-              <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+              <View
+                role="dialog"
+                aria-modal
+                aria-label={label}
+                aria-hidden={covered}
+                onAccessibilityEscape={onClose}
+                style={StyleSheet.absoluteFill}
+              >
                 {children}
               </View>
             </ConfirmContext>

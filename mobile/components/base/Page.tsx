@@ -28,6 +28,7 @@ export function Page({ children, reads = [], scroll = true, footer, ...header }:
   const [footerHeight, setFooterHeight] = useState(0);
   const pull = usePull(reads);
   const bottomInset = tabBarHeight ? 0 : insets.bottom;
+  // The footer rides on the keyboard, and hides this much more of the screen than the keyboard alone.
   const covered = footer ? footerHeight - bottomInset : 0;
 
   return (
@@ -41,7 +42,6 @@ export function Page({ children, reads = [], scroll = true, footer, ...header }:
         {scroll ? (
           <KeyboardAwareScrollView
             bottomOffset={covered + ERROR_ROOM}
-            extraKeyboardSpace={covered}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
             tabIndex={Platform.OS === 'web' ? 0 : undefined}

@@ -1,5 +1,6 @@
 export { Badge, type BadgeProps } from './Badge';
 export { Button } from './Button';
+export { CallButton } from './CallButton';
 export { Card, DividedRows } from './Card';
 export { Chart } from './Chart';
 export { ConfirmProvider } from './ConfirmProvider';
@@ -12,6 +13,7 @@ export { MainAmount } from './MainAmount';
 export { Menu } from './Menu';
 export { MonthStepper } from './MonthStepper';
 export { Notice } from './Notice';
+export { OverlayHost } from './OverlayHost';
 export { Page } from './Page';
 export { PagedList } from './PagedList';
 export { ProgressBar } from './ProgressBar';

@@ -1,19 +1,10 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { type ClientDetail, formatDay, formatPhone } from '@lending/core';
-import { Card, IconButton, StatementRow } from '@/components/base';
+import { CallButton, Card, StatementRow } from '@/components/base';
 
 export function ClientProfile({ client }: { client: ClientDetail }): ReactElement {
-  const call = (
-    <IconButton
-      icon="call"
-      size={20}
-      label={`Call ${client.fullName}`}
-      onPress={() => Linking.openURL(`tel:${client.phone}`)}
-    />
-  );
   return (
-    <Card rows title="Profile" right={call}>
+    <Card rows title="Profile" right={<CallButton name={client.fullName} phone={client.phone} />}>
       <StatementRow dense label="Phone" value={formatPhone(client.phone)} />
       <StatementRow dense label="National ID" value={client.nationalId || 'Shown when online'} />
       <StatementRow dense label="Date of birth" value={formatDay(client.dob)} />

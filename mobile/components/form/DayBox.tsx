@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { type Day, formatDay } from '@lending/core';
@@ -17,13 +17,15 @@ export function DayBox({ label, value, onChange, min, max, invalid, disabled }: 
   const pick = (date: Date): void => onChange(moment(date).format('YYYY-MM-DD'));
   const picker = {
     mode: 'date' as const,
-    value: noonOf(value ?? max) ?? new Date(),
+    value: noonOf(value || max) ?? new Date(),
     minimumDate: noonOf(min ?? '1900-01-01'),
     maximumDate: noonOf(max),
     onValueChange: (_: unknown, date: Date): void => pick(date),
   };
 
   function choose(): void {
+    // The last field's keyboard would cover the wheel, or come back after the dialog.
+    Keyboard.dismiss();
     if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
     // The wheel reports only changes, so the day it opens on has to be taken as chosen.
     if (!value) pick(picker.value);

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 import { type FieldValues, useController } from 'react-hook-form';
 import { parseAmount, type Parsed } from '@lending/core';
 import { useMoney } from '@/hooks/useSession';
@@ -65,12 +65,19 @@ function ParsedField<V extends FieldValues>({
   );
 }
 
+/** An iPhone's decimal pad has only its region's decimal mark, and amounts are written with a point. */
+function amountKeypad(): TextInputProps {
+  const lacksPoint = Platform.OS === 'ios' && !(0.5).toLocaleString().includes('.');
+  return lacksPoint ? { keyboardType: 'numbers-and-punctuation' } : { inputMode: 'decimal' };
+}
+
 /** Typed in major units, held in minor units. */
 export function AmountField<V extends FieldValues>(props: Props<V>): ReactElement {
   const { currency, amount } = useMoney();
+  const [keypad] = useState(amountKeypad);
   return (
     <ParsedField
-      inputMode="decimal"
+      {...keypad}
       end={currency}
       style={styles.amount}
       parse={(text) => parseAmount(text, currency)}

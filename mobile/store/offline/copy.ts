@@ -51,6 +51,7 @@ async function fetchChanges(held: Copy | null): Promise<Changes | undefined> {
 
 function accountsThatLeft(held: CopyPart[], changed: CopyPart[]): CopiedAccount[] {
   const replaced = held.filter((part) => changed.some(({ index }) => index === part.index));
+  if (replaced.length === 0) return [];
   return differenceBy(replaced.flatMap(accountsIn), changed.flatMap(accountsIn), 'id');
 }
 

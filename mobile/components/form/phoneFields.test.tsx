@@ -1,0 +1,39 @@
+import { Keyboard, Platform } from 'react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+import { AmountField } from '@/components/form';
+import { openApp, tableOf } from '@/testing/app';
+import { DayBox } from './DayBox';
+
+afterEach(() => jest.restoreAllMocks());
+
+test("the date picker replaces the keyboard, opens on an allowed day and answers in the phone's zone", () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  const onChange = jest.fn();
+  render(<DayBox label="Born" value="" max="2009-01-06" onChange={onChange} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Born: Choose a date' }));
+  const picker =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+      : screen.UNSAFE_getByType('DateTimePicker').props;
+  expect(dismiss).toHaveBeenCalled();
+  expect(picker.value).toEqual(new Date(2009, 0, 6, 12));
+
+  act(() => picker.onValueChange({}, new Date(1990, 4, 17, 0, 30)));
+  expect(onChange).toHaveBeenLastCalledWith('1990-05-17');
+});
+
+function Amount() {
+  return <AmountField control={useForm().control} name="amount" label="Amount" />;
+}
+
+test.each([
+  ['0.5', { android: 'decimal', ios: 'decimal' }],
+  ['0,5', { android: 'decimal', ios: 'numbers-and-punctuation' }],
+])("where a half is written %s, an amount's keypad has a point", async (half, keypads) => {
+  jest.spyOn(Number.prototype, 'toLocaleString').mockReturnValue(half);
+  await openApp({ table: tableOf(Amount) });
+  const { inputMode, keyboardType } = (await screen.findByLabelText('Amount')).props;
+  expect(inputMode ?? keyboardType).toBe(keypads[Platform.OS]);
+});
