@@ -170,7 +170,7 @@ test('five wrong passwords lock sign-in, and a setup code recovers the password 
     ({ phone }: { phone: string }) => phone === PHONES.officer,
   );
   const { setupCode } = await manager.post(`/staff/${officer.id}/setup-code`);
-  await lender.standIn.setClock(new Date(Date.now() + 16 * 60_000).toISOString());
+  await lender.standIn.setClock('2027-01-15T05:20:00Z');
   await openSetPassword(page, lender, PHONES.officer, setupCode);
   await savePassword(page, 'remembered this time');
   await expect(tab(page, 'Clients')).toBeVisible();
@@ -219,7 +219,7 @@ test('a role change asks for the password again without losing the form', async 
 }) => {
   await signInAs(page, 'admin', 'staff');
   await page.getByRole('button', { name: /Oliver Ssemwanga/ }).click();
-  await lender.standIn.setClock(new Date(Date.now() + 16 * 60_000).toISOString());
+  await lender.standIn.setClock('2027-01-15T05:20:00Z');
   await page.getByRole('radio', { name: 'Manager' }).click();
   await button(page, 'Save').click();
   await field(page, 'Password').fill('a wrong one');

@@ -3,8 +3,6 @@ import type { Page } from '@playwright/test';
 import { expect, type Lender, snap, test } from './support';
 import { lendTo } from './support/accounts';
 
-test.use({ lenderOptions: { now: '2027-01-15T05:00:00Z' } });
-
 const TERMS = { product: 'cash_loan', principal: 1_000_000, termMonths: 4, monthlyRatePct: 5 };
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });

@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, snap, test } from './support';
 
-test.use({ lenderOptions: { now: '2027-01-15T05:00:00Z' } });
-
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
 const text = (page: Page, words: string) =>
   page.getByText(words, { exact: true }).filter({ visible: true }).first();

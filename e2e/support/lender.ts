@@ -6,19 +6,22 @@ import { type JsonApi, jsonApi } from './api';
 import { credentialsOf, type Who } from './people';
 import { standInAt } from './standin';
 
+const START = '2027-01-15T05:00:00Z';
+
 export interface LenderOptions {
   /** "empty" (the default) is the demo without clients; "live" is `lending serve`, which has no stand-in. */
   kind?: 'empty' | 'demo' | 'live';
+  /** The default is 08:00 on 15 January 2027 in Kampala. A live server has the system's clock. */
   now?: string;
   currency?: string;
 }
 
-function commandLine(data: string, { kind = 'empty', now, currency }: LenderOptions) {
+function commandLine(data: string, { kind = 'empty', now = START, currency }: LenderOptions) {
   return [
     kind === 'live' ? 'serve' : 'demo',
     ...['--data', data],
     ...(kind === 'empty' ? ['--empty'] : []),
-    ...(now ? ['--now', now] : []),
+    ...(kind === 'live' ? [] : ['--now', now]),
     ...(currency ? ['--currency', currency] : []),
   ];
 }
