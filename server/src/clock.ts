@@ -7,14 +7,16 @@ export const systemClock: Clock = { now: () => new Date() };
 /** Keeps running from wherever it is put. Only the demo and the tests have one. */
 export interface MovableClock extends Clock {
   moveTo(instant: Date): void;
+  /** How far it is from the clock that drives it. */
+  aheadMs(): number;
 }
 
-export function movableClock(start: Date): MovableClock {
-  let offsetMs = start.getTime() - Date.now();
+export function movableClock(base: Clock, aheadMs: number): MovableClock {
   return {
-    now: () => new Date(Date.now() + offsetMs),
+    now: () => new Date(base.now().getTime() + aheadMs),
     moveTo(instant) {
-      offsetMs = instant.getTime() - Date.now();
+      aheadMs = instant.getTime() - base.now().getTime();
     },
+    aheadMs: () => aheadMs,
   };
 }

@@ -5,6 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@lending/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { runLending } from '../testing/command';
+import { inRealTime } from '../testing/lender';
 import { freePort } from '../testing/ports';
 import { startPostgres } from '../testing/postgres';
 import { payOverHttp, serveForTest, startLenderOn, tokenOf } from '../testing/served';
@@ -21,7 +22,7 @@ async function startCluster() {
 
 /** The test's own lender sets the scene and keeps the stand-in alive. The servers under test are real processes on its database. */
 async function startScene(database, applicationCount) {
-  const lender = await startLenderOn(database, { now: new Date().toISOString() });
+  const lender = await startLenderOn(database, inRealTime());
   const { standIn } = lender.demo;
   const { dataDir, databaseUrl } = lender.location;
   await standIn.script({ collectionCharge: 10, payoutCharge: 500 });
@@ -207,7 +208,7 @@ test(
 );
 
 test('on SQLite a payment is synced to disk before it is acknowledged', async () => {
-  const lender = await startLenderOn('sqlite', { now: new Date().toISOString() });
+  const lender = await startLenderOn('sqlite', inRealTime());
   const [account, token] = [await lender.lend(), await tokenOf(lender, 'officer')];
   const trace = join(lender.location.dataDir, 'trace');
   const calls = 'trace=read,write,writev,pwrite64,fsync,fdatasync';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DEMO_PASSWORD } from '@lending/core';
 import { expect, onTestFinished, test } from 'vitest';
+import { inRealTime } from '../testing/lender';
 import { startPostgres } from '../testing/postgres';
 import { payOverHttp, serveForTest, startLenderOn, tokenOf } from '../testing/served';
 
@@ -9,7 +10,7 @@ const MONTHLY_LIMIT = 20;
 test('sessions, lock-outs, the check quota and payment ids hold across two servers', async () => {
   const postgres = await startPostgres();
   onTestFinished(postgres.remove);
-  const lender = await startLenderOn(postgres.url, { now: new Date().toISOString() });
+  const lender = await startLenderOn(postgres.url, inRealTime());
   const { dataDir, databaseUrl } = lender.location;
   const serve = () => serveForTest(['serve', '--data', dataDir], { env: { DATABASE_URL: databaseUrl } });
   const servers = await Promise.all([serve(), serve()]);

@@ -1,6 +1,7 @@
 import { type Day, MINUTE_MS } from '@lending/core';
 import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
+import { type Clock, systemClock } from '../clock';
 import { openStore, type StoreLocation } from '../db/open';
 import { type DemoOptions, type RunningDemo, startDemo } from '../demo/demo';
 import {
@@ -46,6 +47,17 @@ export interface TestLender extends Team {
 
 const START = '2027-01-15T05:00:00Z';
 
+/** Gains a millisecond at each reading, so events keep their order and no deadline passes because the machine is slow. */
+function steppingClock(): Clock {
+  let nowMs = Date.now();
+  return { now: () => new Date(++nowMs) };
+}
+
+/** For a lender that shares its database with a real command, which reads the system's clock. */
+export function inRealTime(): { now: string; baseClock: Clock } {
+  return { now: new Date().toISOString(), baseClock: systemClock };
+}
+
 /** A real server on a real database, with the demo's staff and no clients. The caller closes it. */
 export async function openLender({
   now = START,
@@ -58,6 +70,7 @@ export async function openLender({
     standInPort: 0,
     currency: 'UGX',
     now: new Date(now),
+    baseClock: steppingClock(),
     ...overrides,
   };
   const start = async (): Promise<RunningDemo> =>

@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { launch } from '../../testing/command';
+import { inRealTime } from '../../testing/lender';
 import { payOverHttp, serveForTest, startLenderOn, tokenOf } from '../../testing/served';
 import { findBreaches } from '../verify/service';
 import { COLUMNS } from './columns';
@@ -9,7 +10,7 @@ import { COLUMNS } from './columns';
 const LOANS = 6000;
 
 test('on SQLite, an import killed half way is finished by a second run while a server takes payments', async () => {
-  const lender = await startLenderOn('sqlite', { now: new Date().toISOString() });
+  const lender = await startLenderOn('sqlite', inRealTime());
   const { dataDir } = lender.location;
   const [account, token] = [await lender.lend(), await tokenOf(lender, 'officer')];
   const server = await serveForTest(['serve', '--data', dataDir]);

@@ -4,7 +4,7 @@ import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { runLending } from '../../testing/command';
-import { openLender, startLender } from '../../testing/lender';
+import { inRealTime, openLender, startLender } from '../../testing/lender';
 import { findBreaches } from '../verify/service';
 import { COLUMNS } from './columns';
 
@@ -199,7 +199,7 @@ test('a loan number that lost its leading zeros is not imported twice', async ()
 });
 
 test('the command imports through the same service', async () => {
-  const { admin, location } = await startLender({ now: new Date().toISOString() });
+  const { admin, location } = await startLender(inRealTime());
   const file = join(location.dataDir, 'book.xlsx');
   writeFileSync(file, await workbook([HEADER, ZOE, edited(OKOT, { Phone: '12' })]));
   const run = (...more) =>

@@ -240,6 +240,6 @@ test('a slow gateway is answered for as pending, and its late reply still starts
   expect(status).toBe('pending');
   await lender.standIn('/script', { gatewayDelayMs: 0 });
   expect((await disburse({ id })).status).toBe(200);
-  await expect.poll(async () => (await disbursement()).stage, { timeout: 20_000 }).toBe('done');
+  await expect.poll(async () => (await disbursement()).stage).toBe('done');
   expect(await arrived()).toEqual([98_500]);
-}, 60_000);
+});

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import type { Json, Reply } from '../../testing/api';
 import { runLending, startLending } from '../../testing/command';
 
@@ -21,7 +21,7 @@ async function serveEmpty() {
   const data = await mkdtemp(join(tmpdir(), 'lending-setup-'));
   const server = await startLending(['serve', '--data', data]);
   onTestFinished(() => server.stop().then(() => rm(data, { recursive: true })));
-  await vi.waitFor(() => expect(server.output()).toContain('setup?token='));
+  await expect.poll(server.output).toContain('setup?token=');
   const run = async (...args) => (await runLending([...args, '--data', data])).output;
 
   async function call(path, body?, bearer = ''): Promise<Reply> {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { startDemo } from '../../demo/demo';
 import { connectStandIn } from '../../demo/lender';
 import type { Script } from '../../standin/script';
@@ -251,13 +251,10 @@ test("a gateway that hangs does not hold up another organization's payments", as
   const skip = (ms: number) => lender.demo.clock.moveTo(new Date(lender.demo.clock.now().getTime() + ms));
   skip(30_000);
   const working = lender.work();
-  await vi.waitFor(() => expect(silent.waiting()).toBeGreaterThan(0), 10_000);
+  await expect.poll(silent.waiting).toBeGreaterThan(0);
   await answer('approve', prompts()[1]);
   skip(30_000);
-  await vi.waitFor(
-    async () => expect((await other.officer.get(`/payments/${id}`)).status).toBe('received'),
-    10_000,
-  );
+  await expect.poll(() => other.officer.get(`/payments/${id}`)).toMatchObject({ status: 'received' });
   expect(silent.waiting()).toBeGreaterThan(0);
   silent.close();
   await working;
