@@ -8,6 +8,8 @@ import { setServerAddress } from '@/store/session';
 import { restored, store } from '@/store/store';
 import { refusal, scriptServer } from './server';
 
+const QUIET_TURNS = 5;
+
 export function meAs(role, changes = {}) {
   return {
     id: `${role}-1`,
@@ -58,9 +60,16 @@ export async function openApp({ role = 'officer', replies = {}, link = null, tab
   return server;
 }
 
-/** Lets requests that are on their way finish. */
+/**
+ * Lets requests finish, and those that their answers start. Each step of that is a turn of the event loop however
+ * slow the machine is, so this counts turns in which the store did not change.
+ */
 export async function settle() {
-  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+  for (let quietTurns = 0; quietTurns < QUIET_TURNS;) {
+    const before = store.getState();
+    await act(() => new Promise((resolve) => setTimeout(resolve, 10)));
+    quietTurns = store.getState() === before ? quietTurns + 1 : 0;
+  }
 }
 
 export async function press(name, role = 'button') {
