@@ -8,15 +8,12 @@ export interface PaidInstalment extends ScheduledInstalment {
  * Fills the oldest instalments first. It depends only on the total paid, so the order of payments,
  * back-dating and reversals cannot change the result.
  */
-export function allocate<T extends ScheduledInstalment>(
-  schedule: readonly T[],
-  totalPaid: number,
-): (T & PaidInstalment)[] {
+export function allocate(schedule: readonly ScheduledInstalment[], totalPaid: number): PaidInstalment[] {
   let left = totalPaid;
-  return schedule.map((instalment) => {
-    const amountPaid = Math.min(left, instalment.amountDue);
+  return schedule.map(({ seq, dueDate, amountDue }) => {
+    const amountPaid = Math.min(left, amountDue);
     left -= amountPaid;
-    return { ...instalment, amountPaid };
+    return { seq, dueDate, amountDue, amountPaid };
   });
 }
 

@@ -163,6 +163,8 @@ export function listCopied<T extends AccountSummary>(
   return {
     items: listed.slice(0, limit),
     hasMore: listed.length > limit,
-    totals: { count: listed.length, amount: sum(listed.map((account) => account[figure])) },
+    totals: search.trim()
+      ? null
+      : { count: listed.length, amount: sum(listed.map((account) => account[figure])) },
   };
 }

@@ -121,7 +121,8 @@ export const accountRoutes = {
   list: route({
     method: 'GET',
     path: '/accounts',
-    summary: 'Accounts. The first page of a due, overdue, at-risk or defaulted list carries its totals',
+    summary:
+      'Accounts. Unless searched, the first page of a due, overdue, at-risk or defaulted list has its totals',
     roles: EVERYONE,
     query: accountsQuery,
     reply: pageOf(accountSummarySchema).extend({ totals: accountTotalsSchema.nullable() }),

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { sql } from 'kysely';
 import { existingDatabaseFile } from '../../db/folder';
 import { copyToPostgres } from '../../db/move';
 import { openStore } from '../../db/open';
@@ -20,6 +21,8 @@ async function move({ data: dataDir }: { data: string }): Promise<void> {
   try {
     const moved = await copyToPostgres(source, store);
     markMoved(source);
+    // Until a vacuum, PostgreSQL cannot answer from an index alone, and reports are several times slower.
+    await sql`vacuum`.execute(store.db);
     for (const { table, rows } of moved) console.log(`${String(rows).padStart(10)}  ${table}`);
     console.log('Every count and total is equal on both sides. Serve with DATABASE_URL set from now on.');
     await reportBreaches({ store });

@@ -3,11 +3,9 @@ import {
   type AccountsQuery,
   type AccountSummary,
   type AccountTotals,
-  addDays,
   arrearsRangeOf,
   type Day,
   dueRangeOf,
-  endOfMonth,
   listedFigureOf,
   type Page,
   type PageQuery,
@@ -17,6 +15,7 @@ import { type PageKey, readPage } from '../../db/paging';
 import { inScope, type Scope } from '../../db/scope';
 import type { Db, Tables } from '../../db/tables';
 import { selectAccounts, summarizeAccounts } from './queries';
+import { overdueAmount } from './schedule-sql';
 
 type Selection = Pick<AccountsQuery, 'filter' | 'clientId'> & { matching?: Expression<SqlBool> };
 type Matches = SelectQueryBuilder<Tables, 'accounts' | 'instalments', object>;
@@ -47,23 +46,6 @@ function selectMatches(db: Db, scope: Scope, { filter, matching, clientId }: Sel
   if (filter === 'defaulted') query = query.where('accounts.defaultedAt', 'is not', null);
   if (clientId) query = query.where('accounts.clientId', '=', clientId);
   return matching ? query.where(matching) : query;
-}
-
-/**
- * What an account in arrears has overdue. Instalments but the last are equal and a month apart, so this
- * follows from the account's own row, which is several times faster than reading its instalments.
- */
-function overdueAmount(today: Day): Expression<number> {
-  const yesterday = addDays(today, -1);
-  const [year = 0, month = 0, day = 0] = yesterday.split('-').map(Number);
-  // By a month's last day its instalment has fallen due, whichever day the account started on.
-  const dayReached = yesterday === endOfMonth(yesterday) ? 31 : day;
-  const started = (from: number, length: number): Expression<number> =>
-    sql`cast(substr("disbursedOn", ${sql.lit(from)}, ${sql.lit(length)}) as integer)`;
-  const fallenDue = sql`(${year * 12 + month} - ${started(1, 4)} * 12 - ${started(6, 2)}
-    - case when ${started(9, 2)} > ${dayReached} then 1 else 0 end)`;
-  return sql`balance - case when ${fallenDue} >= "termMonths" then 0
-    else "totalDue" - ${fallenDue} * ("totalDue" / "termMonths") end`;
 }
 
 function listedFigure(filter: AccountFilter, today: Day): Expression<number> {

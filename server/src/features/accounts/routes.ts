@@ -17,7 +17,7 @@ export const accountEndpoints: Endpoint[] = [
       ...query,
       matching: search ? await accountMatches(context.store, caller, search) : undefined,
     };
-    const totalled = !cursor && filter && filter !== 'open' && filter !== 'closed';
+    const totalled = !cursor && !search && filter && filter !== 'open' && filter !== 'closed';
     const [totals, page] = await Promise.all([
       totalled ? accountTotals(reader, scope, { ...selection, filter }, today) : null,
       listAccounts(db, scope, selection, today),

@@ -18,8 +18,12 @@ export interface AuditEvent {
 const insertRows = prepared((tx, rows: Insertable<Tables['audit']>[]) => tx.insertInto('audit').values(rows));
 
 export async function recordAudit(change: Change, ...events: AuditEvent[]): Promise<void> {
-  const rows = events.map(({ before, after, ...event }) => ({
-    ...event,
+  const rows = events.map(({ entity, entityId, parentId, action, reason, before, after }) => ({
+    entity,
+    entityId,
+    parentId,
+    action,
+    reason,
     orgId: change.organization.id,
     actorKind: change.actor.kind,
     actorId: change.actor.id,

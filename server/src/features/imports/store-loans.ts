@@ -1,5 +1,6 @@
 import { foldText } from '@lending/core';
 import type { Change } from '../../change';
+import { insertMany } from '../../db/bulk';
 import { newId } from '../../ids';
 import { recordAudit } from '../audit/record';
 import { openImportedAccounts } from '../ledger/opening';
@@ -7,18 +8,18 @@ import type { MatchedLoan } from './matching';
 
 async function storeClients(change: Change, loans: MatchedLoan[]): Promise<void> {
   if (loans.length === 0) return;
-  const common = { orgId: change.organization.id, reminderSmsOn: true, createdAt: change.now };
-  await change.tx
-    .insertInto('clients')
-    .values(
-      loans.map(({ client, owner }) => ({
-        ...common,
-        ...client,
-        id: owner.id,
-        searchName: foldText(client.fullName),
-      })),
-    )
-    .execute();
+  await insertMany(
+    change.tx,
+    'clients',
+    loans.map(({ client, owner }) => ({
+      id: owner.id,
+      orgId: change.organization.id,
+      searchName: foldText(client.fullName),
+      reminderSmsOn: true,
+      createdAt: change.now,
+      ...client,
+    })),
+  ).execute();
   await recordAudit(
     change,
     ...loans.map(({ client, owner }) => ({
@@ -42,7 +43,6 @@ export async function storeLoans(change: Change, loans: MatchedLoan[]): Promise<
     disbursedOn,
     paidToDate,
     application: {
-      ...terms,
       id: newId(),
       orgId: change.organization.id,
       branchId: owner.branchId,
@@ -51,11 +51,13 @@ export async function storeLoans(change: Change, loans: MatchedLoan[]): Promise<
       imported: true,
       createdBy: change.actor.id,
       createdAt: change.now,
+      ...terms,
     },
   }));
-  await change.tx
-    .insertInto('applications')
-    .values(opened.map(({ application }) => application))
-    .execute();
+  await insertMany(
+    change.tx,
+    'applications',
+    opened.map(({ application }) => application),
+  ).execute();
   await openImportedAccounts(change, opened);
 }

@@ -1,6 +1,7 @@
 import { allocate, buildSchedule, type Day, oldestUnpaid, totalDueOf } from '@lending/core';
 import type { Insertable } from 'kysely';
 import type { Change } from '../../change';
+import { insertMany } from '../../db/bulk';
 import type { Row, Tables } from '../../db/tables';
 import { newId } from '../../ids';
 import { recordAudit } from '../audit/record';
@@ -124,15 +125,14 @@ interface ImportedLoan {
   paidToDate: number;
 }
 
-/** Opens accounts on their original dates, each with one opening entry for what was already paid. Up to 100 a call. */
+/** Opens accounts on their original dates, each with one opening entry for what was already paid. */
 export async function openImportedAccounts(change: Change, loans: readonly ImportedLoan[]): Promise<void> {
   const { tx, now, today } = change;
   const opened = loans.map(({ application, loanNo, disbursedOn, paidToDate }) => {
     const instalments = allocate(buildSchedule(application, disbursedOn), paidToDate);
     const fresh = accountOf(change, application);
     const balance = fresh.totalDue - paidToDate;
-    const account = {
-      ...fresh,
+    const account = Object.assign(fresh, {
       loanNo,
       balance,
       status: statusAt(balance, { defaultedAt: null }),
@@ -141,39 +141,39 @@ export async function openImportedAccounts(change: Change, loans: readonly Impor
       disbursedOn,
       bookedOn: today,
       oldestUnpaidDue: oldestUnpaid(instalments)?.dueDate ?? null,
-    };
+    });
     return { account, instalments, paidToDate };
   });
-  const inserted = await tx
-    .insertInto('accounts')
-    .values(opened.map(({ account }) => account))
+  const inserted = await insertMany(
+    tx,
+    'accounts',
+    opened.map(({ account }) => account),
+  )
     .returning(['id', 'number'])
     .execute();
   const numbers = new Map(inserted.map(({ id, number }) => [id, number]));
-  const numbered = opened.map((loan) => ({ ...loan, accountNumber: numbers.get(loan.account.id) as number }));
+  const numbered = opened.map((loan) => ({ accountNumber: numbers.get(loan.account.id) as number, ...loan }));
 
-  await tx
-    .insertInto('instalments')
-    .values(
-      numbered.flatMap(({ instalments, accountNumber }) =>
-        instalments.map((row) => ({ ...row, accountNumber })),
-      ),
-    )
-    .execute();
-  await tx
-    .insertInto('ledger')
-    .values(
-      numbered.map(({ account: { orgId, branchId }, accountNumber, paidToDate }) => ({
-        orgId,
-        branchId,
-        accountNumber,
-        kind: 'opening' as const,
-        amount: paidToDate,
-        day: today,
-        createdAt: now,
-      })),
-    )
-    .execute();
+  await insertMany(
+    tx,
+    'instalments',
+    numbered.flatMap(({ instalments, accountNumber }) =>
+      instalments.map((row) => ({ accountNumber, ...row })),
+    ),
+  ).execute();
+  await insertMany(
+    tx,
+    'ledger',
+    numbered.map(({ account: { orgId, branchId }, accountNumber, paidToDate }) => ({
+      orgId,
+      branchId,
+      accountNumber,
+      kind: 'opening' as const,
+      amount: paidToDate,
+      day: today,
+      createdAt: now,
+    })),
+  ).execute();
   await recordAudit(
     change,
     ...opened.map(({ account: { id, loanNo, totalDue, balance } }) => ({

@@ -2,6 +2,7 @@ import { addDays, type Day, OVERDUE_BANDS } from '@lending/core';
 import { type RawBuilder, sql } from 'kysely';
 import { inBranches, inScope, type Scope } from '../../db/scope';
 import type { Db } from '../../db/tables';
+import { dayKey, oldestUnpaidKey } from '../accounts/schedule-sql';
 import type { DailyTotal, DayRange } from '../collections/queries';
 
 export function disbursedByDay(db: Db, scope: Scope, { from, to }: DayRange): Promise<DailyTotal[]> {
@@ -50,30 +51,23 @@ function enteredTwice({ orgId }: Scope, day: Day): RawBuilder<unknown> {
     group by undone."accountNumber", undone.amount`;
 }
 
-/**
- * The same at the end of an earlier day, found by undoing the ledger entries dated after it.
- * Instalments but the last are equal, so what had been paid says which one was the oldest unpaid.
- */
+/** The same at the end of an earlier day, found by undoing the ledger entries dated after it. Its `due` is a `dayKey`. */
 function openOn(scope: Scope, day: Day): RawBuilder<unknown> {
   return sql`
-    with twice as materialized (${enteredTwice(scope, day)}), past as materialized (
-      select number, "branchId", "totalDue", "termMonths", "totalDue" / "termMonths" as part,
-        "oldestUnpaidDue", "totalDue" - balance as "paidNow",
+    with twice as materialized (${enteredTwice(scope, day)})
+    select "branchId", "totalDue" - paid as balance, ${oldestUnpaidKey(sql`paid`)} as due,
+      number in (
+        select "accountNumber" from "defaultPeriods" where "fromDay" <= ${day} and ("clearedOn" is null or "clearedOn" > ${day})
+      ) as defaulted
+    from (
+      select number, "branchId", "totalDue", "termMonths", "disbursedOn",
         "totalDue" - balance - coalesce(twice.amount, 0) - coalesce((
           select cast(sum(amount) as bigint) from ledger where "accountNumber" = accounts.number and day > ${day}
         ), 0) as paid
       from accounts left join twice on twice."accountNumber" = accounts.number
       where ${inScope(scope, 'accounts')} and "bookedOn" <= ${day}
-    )
-    select "branchId", "totalDue" - paid as balance,
-      case when paid = "paidNow" then "oldestUnpaidDue" else (
-        select "dueDate" from instalments where "accountNumber" = number
-          and seq = case when paid >= part * ("termMonths" - 1) then "termMonths" else paid / part + 1 end
-      ) end as due,
-      number in (
-        select "accountNumber" from "defaultPeriods" where "fromDay" <= ${day} and ("clearedOn" is null or "clearedOn" > ${day})
-      ) as defaulted
-    from past
+      ${KEEP_APART}
+    ) as past
     where paid < "totalDue"
     ${KEEP_APART}`;
 }
@@ -89,9 +83,9 @@ export interface Position {
 export type BranchPosition = Position & { branchId: string };
 
 /** The place in `OVERDUE_BANDS` of a `due` date, as it was on `day`. */
-function bandOn(day: Day): RawBuilder<number> {
+function bandOn(day: Day, asDue: (day: Day) => Day | number = String): RawBuilder<number> {
   const bands = OVERDUE_BANDS.map(
-    ({ fromDays }, index) => sql`when due > ${addDays(day, -fromDays)} then ${sql.lit(index)}`,
+    ({ fromDays }, index) => sql`when due > ${asDue(addDays(day, -fromDays))} then ${sql.lit(index)}`,
   );
   return sql`case ${sql.join(bands, sql` `)} else ${sql.lit(bands.length)} end`;
 }
@@ -100,9 +94,10 @@ const TOTALS = sql`count(*) as count, sum(balance) as balance, count(*) filter (
 
 /** The open accounts at the end of `day`, by branch and by how long overdue. */
 export async function positionsOn(db: Db, scope: Scope, day: Day, today: Day): Promise<BranchPosition[]> {
-  const owing = day < today ? openOn(scope, day) : openNow(scope);
+  const [owing, band] =
+    day < today ? [openOn(scope, day), bandOn(day, dayKey)] : [openNow(scope), bandOn(day)];
   const { rows } = await sql<BranchPosition>`
-    select "branchId", ${bandOn(day)} as band, ${TOTALS} from (${owing}) as owing group by 1, 2`.execute(db);
+    select "branchId", ${band} as band, ${TOTALS} from (${owing}) as owing group by 1, 2`.execute(db);
   return rows;
 }
 

@@ -1,3 +1,4 @@
+import { addDays } from '@lending/core';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 import { startLender } from '../../testing/lender';
@@ -132,4 +133,36 @@ test('the export opens in a spreadsheet: accents, major units, and names as text
   ]);
   const reversalDay = await manager.get('/reports/portfolio.csv?from=2027-01-16');
   expect(parse(reversalDay, { bom: true, columns: true }).at(-1).Collected).toBe('-10.25');
+});
+
+test('looking back gives what the report said on the day, for loans that start at the end of a month', async () => {
+  const { lend, manager, moveTo } = await startLender();
+  const standing = async (query = '') => {
+    const { outstanding, atRisk, overdueCount, arrears } = await manager.get(`/reports/portfolio${query}`);
+    return { outstanding, atRisk, overdueCount, arrears };
+  };
+  for (const [date, amount] of [
+    [27, 1],
+    [28, 299_999],
+    [29, 300_000],
+    [30, 600_001],
+    [31, 1],
+    [31, 1_199_999],
+  ]) {
+    await moveTo(`2027-01-${date}`);
+    const { id } = await lend();
+    await manager.post(`/accounts/${id}/payments`, { id: crypto.randomUUID(), channel: 'cash', amount });
+  }
+  const said = new Map();
+  for (const month of ['02', '03', '04', '05']) {
+    for (let after = 0; after < 6; after++) {
+      const day = addDays(`2027-${month}-27`, after);
+      await moveTo(day);
+      said.set(day, await standing());
+    }
+  }
+  await moveTo('2027-07-01');
+  for (const [day, figures] of said) expect(await standing(`?to=${day}`), day).toEqual(figures);
+  expect(said.get('2027-02-28').overdueCount).toBe(1);
+  expect(said.get('2027-03-01').overdueCount).toBe(3);
 });

@@ -53,10 +53,11 @@ export async function readPortfolio(
   const range = { from: query.from ?? '', to: query.to && query.to < today ? query.to : today };
   if (range.from > today) throw fieldRefusal('from', 'The first day cannot be after today');
 
-  const [disbursed, collected, positions, branches] = await Promise.all([
-    disbursedByDay(reader, scope, range),
-    collectedByDay(reader, scope, range),
+  // The longest first, so that the other two run beside it.
+  const [positions, collected, disbursed, branches] = await Promise.all([
     positionsOn(reader, scope, range.to, today),
+    collectedByDay(reader, scope, range),
+    disbursedByDay(reader, scope, range),
     listBranches(db, scope, { limit: Number.MAX_SAFE_INTEGER - 1 }),
   ]);
   const totals = { disbursed, collected, positions };
