@@ -5,11 +5,15 @@ import type { QueryResult } from 'kysely';
 import type { RunSql } from './sqlite-dialect';
 import { createRunner } from './sqlite-runner';
 
+/** A long read passes over its pages once, so a larger cache would only hold memory. */
+const CACHE_KB = 2000;
+
 const THREAD = `
   const { parentPort, workerData } = require('node:worker_threads');
   const Database = require(workerData.driver);
   const database = new Database(workerData.file, { readonly: true });
   database.pragma('temp_store = MEMORY');
+  database.pragma('cache_size = -${CACHE_KB}');
   const run = (${createRunner.toString()})(database);
   parentPort.on('message', ({ sql, parameters }) => {
     try {
@@ -30,7 +34,12 @@ export function openReaderThread(file: string): { run: RunSql; close(): Promise<
   let thread: Worker | undefined;
   const start = (): Worker => {
     const driver = createRequire(import.meta.url).resolve('better-sqlite3');
-    return new Worker(THREAD, { eval: true, execArgv: [], workerData: { driver, file } }).once('exit', () => {
+    return new Worker(THREAD, {
+      eval: true,
+      execArgv: [],
+      resourceLimits: { maxYoungGenerationSizeMb: 4 },
+      workerData: { driver, file },
+    }).once('exit', () => {
       thread = undefined;
     });
   };

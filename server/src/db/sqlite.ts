@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { Kysely, type Logger } from 'kysely';
-import { sqliteDialect } from './sqlite-dialect';
+import { Kysely, type Logger, type QueryResult } from 'kysely';
+import { codeOf } from './faults';
+import { type RunSql, sqliteDialect } from './sqlite-dialect';
 import { openReaderThread } from './sqlite-reader';
 import { createRunner } from './sqlite-runner';
 import type { Store } from './store';
@@ -11,6 +13,9 @@ interface Waiting {
   work(tx: Db): Promise<() => void>;
   reject(error: unknown): void;
 }
+
+const BEGIN = 'begin immediate';
+const LONGEST_WAIT_MS = 10_000;
 
 export const SQLITE_SETTINGS = [
   'journal_mode = WAL',
@@ -24,12 +29,33 @@ export const SQLITE_SETTINGS = [
   `journal_size_limit = ${64 * 2 ** 20}`,
 ];
 
+/**
+ * SQLite's own wait for another process's write stops the event loop, and looks so seldom that it misses the
+ * pauses in an import.
+ */
+async function beginWhenFree(database: Database.Database): Promise<QueryResult<unknown>> {
+  const endMs = performance.now() + LONGEST_WAIT_MS;
+  for (;;) {
+    try {
+      database.exec(`pragma busy_timeout = 0; ${BEGIN}`);
+      return { rows: [] };
+    } catch (error) {
+      if (!codeOf(error).startsWith('SQLITE_BUSY') || performance.now() > endMs) throw error;
+    } finally {
+      database.exec(`pragma busy_timeout = ${LONGEST_WAIT_MS}`);
+    }
+    await sleep(1);
+  }
+}
+
 export function openSqlite(file: string, log?: Logger): Store {
-  const database = new Database(file, { timeout: 10_000 });
+  const database = new Database(file, { timeout: LONGEST_WAIT_MS });
   for (const setting of SQLITE_SETTINGS) database.pragma(setting);
 
   const run = createRunner(database);
-  const db = new Kysely<Tables>({ dialect: sqliteDialect([run], 'begin immediate'), log });
+  const runInTurn: RunSql = (sql, parameters) =>
+    sql === BEGIN ? beginWhenFree(database) : run(sql, parameters);
+  const db = new Kysely<Tables>({ dialect: sqliteDialect([runInTurn], BEGIN), log });
   // With two, a report's sums run side by side, and Home need not wait for them.
   const readerThreads = [openReaderThread(file), openReaderThread(file)];
   const waiting: Waiting[] = [];

@@ -58,6 +58,7 @@ test('each filter holds exactly its accounts, its total is the sum of its rows, 
     const amount = sum(list.items.map((account) => account[listedFigureOf(filter as AccountFilter)]));
     expect(list.totals, filter).toEqual({ count: list.ids.length, amount });
   }
+  expect((await lender.manager.get('/accounts?filter=overdue&search=a')).totals).toBeNull();
   expect(lists.due_today!.totals.amount).toBe(850_000);
   expect((await wholeList(lender.officer, 'filter=closed')).ids).toEqual([ids.closed]);
   expect((await wholeList(lender.officer, 'filter=open')).ids).toHaveLength(10);

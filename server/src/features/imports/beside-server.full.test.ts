@@ -7,7 +7,7 @@ import { payOverHttp, serveForTest, startLenderOn, tokenOf } from '../../testing
 import { findBreaches } from '../verify/service';
 import { COLUMNS } from './columns';
 
-const LOANS = 6000;
+const LOANS = 15_000;
 
 test('on SQLite, an import killed half way is finished by a second run while a server takes payments', async () => {
   const lender = await startLenderOn('sqlite', inRealTime());

@@ -1,18 +1,20 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Branch, ImportResult } from '@lending/core';
 import pLimit from 'p-limit';
 import type { Author } from '../../caller';
 import { makeChange, todayOf } from '../../change';
 import type { Context } from '../../context';
 import { findAssumptions } from './assumptions';
+import { readBatches } from './batches';
 import { type Book, openBook } from './book';
 import { dateOrderIn } from './dates';
-import { type LoanRow, type Reading, readLoanRow, type Rejection, rejection } from './loan-row';
+import type { LoanRow } from './loan-row';
 import { type KnownClient, type Matches, matchLoans } from './matching';
 import { storeLoans } from './store-loans';
 import { requireOwnUnits } from './units';
 
-/** Small enough that a payment never waits long behind one. */
-const LOANS_PER_CHANGE = 100;
+/** After each batch, so that waiting requests, and a server beside the command, get their turn. */
+const PAUSE_MS = 3;
 /** What to say where a row differs from the client whom it joins. */
 const KEPT_NOTES = [
   ['branchId', "Some clients are already in another branch. Their loans go to the client's branch."],
@@ -22,36 +24,6 @@ const KEPT_NOTES = [
 interface ImportOptions {
   dryRun: boolean;
   onProgress?(done: number, total: number): unknown;
-}
-
-/** Good rows in groups, each with how many rows have been read so far. Bad ones go to `rejected`. */
-async function* readLoans(
-  book: Book,
-  reading: Reading,
-  rejected: Rejection[],
-): AsyncGenerator<[LoanRow[], number]> {
-  const firstRows = new Map<string, number>();
-  let loans: LoanRow[] = [];
-  let done = 0;
-  for await (const rows of book.rows()) {
-    for (const bookRow of rows) {
-      done++;
-      const read = readLoanRow(bookRow, reading);
-      if ('message' in read) rejected.push(read);
-      else if (firstRows.has(read.loanNo)) {
-        rejected.push(
-          rejection(read.row, 'loanNo', `${read.loanNo} is also on row ${firstRows.get(read.loanNo)}.`),
-        );
-      } else {
-        firstRows.set(read.loanNo, read.row);
-        loans.push(read);
-      }
-      if (loans.length < LOANS_PER_CHANGE) continue;
-      yield [loans, done];
-      loans = [];
-    }
-  }
-  if (loans.length > 0) yield [loans, done];
 }
 
 function addUp(
@@ -121,9 +93,10 @@ async function importBook(
       return matches;
     });
 
-  for await (const [loans, done] of readLoans(book, reading, result.rejected)) {
+  for await (const [loans, done] of readBatches(book, reading, result.rejected)) {
     addUp(result, branches, await (options.dryRun ? plan(loans) : store(loans)));
     await options.onProgress?.(done, book.rowCount);
+    await sleep(PAUSE_MS);
   }
   result.rejected.sort((a, b) => a.row - b.row);
   return { ...result, branches: result.branches.filter(({ accepted }) => accepted > 0) };
