@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Book } from './book';
 import { type LoanRow, type Reading, readLoanRow, type Rejection, rejection } from './loan-row';
 
@@ -35,7 +34,7 @@ export async function* readBatches(
   let rowsRead = 0;
   for await (const rows of book.rows()) {
     for (const bookRow of rows) {
-      if (++rowsRead % LOANS_PER_BATCH === 0) await nextTurn();
+      rowsRead++;
       const read = readLoanRow(bookRow, reading);
       if ('message' in read) rejected.push(read);
       else if (firstRows.has(read.loanNo)) {
