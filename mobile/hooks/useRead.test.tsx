@@ -6,7 +6,7 @@ import { send } from '@/store/send';
 import { endSession } from '@/store/session';
 import { persistor } from '@/store/store';
 import { meAs, openApp, press, settle, tableOf } from '@/testing/app';
-import { refusal, unreachable } from '@/testing/server';
+import { refusal, timedOut, unreachable } from '@/testing/server';
 import { useToday } from './useClock';
 import { useGo } from './useGo';
 import { useList, useRead } from './useRead';
@@ -108,6 +108,17 @@ test('a failed first read offers a retry', async () => {
   const server = await open({ 'GET /people/p1': refusal('internal', 'Something broke') });
   await press('p1');
   expect(await screen.findByText('Something broke')).toBeVisible();
+  server.replies['GET /people/p1'] = { name: 'Okello' };
+  await press('Try again');
+  expect(await screen.findByText('Okello')).toBeVisible();
+});
+
+test('a first read that timed out keeps its retry when the server answers something else', async () => {
+  const server = await open({ 'GET /people/p1': timedOut });
+  await press('p1');
+  expect(await screen.findByText(/took too long/)).toBeVisible();
+  await write();
+  expect(server.sent('GET /people/p1')).toHaveLength(1);
   server.replies['GET /people/p1'] = { name: 'Okello' };
   await press('Try again');
   expect(await screen.findByText('Okello')).toBeVisible();

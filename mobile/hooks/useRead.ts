@@ -48,6 +48,14 @@ function failureIn(error: Failure | SerializedError | undefined): Failure | unde
   return !error || 'kind' in error ? error : { kind: 'network', message: 'Something went wrong. Try again.' };
 }
 
+/**
+ * A slow server soon counts as reachable again. Reading again by itself then would replace "Try again" with
+ * another 20 seconds of loading, over and over.
+ */
+function awaitsRetry(query: { currentData?: unknown; error?: Failure | SerializedError }): boolean {
+  return query.currentData === undefined && failureIn(query.error)?.kind === 'timeout';
+}
+
 export function useRead<R extends Route>(
   route: R,
   input: RouteInput<R>,
@@ -56,7 +64,7 @@ export function useRead<R extends Route>(
   const pollingInterval = useIsFocused() ? pollMs : 0;
   const query = reads.useOneQuery(callOf(route, input), { skip, pollingInterval });
   const refresh = async (): Promise<unknown> => query.isUninitialized || query.refetch();
-  useKeptFresh(!query.isUninitialized, query.isFetching, refresh);
+  useKeptFresh(!query.isUninitialized && !awaitsRetry(query), query.isFetching, refresh);
   return {
     data: query.currentData?.reply as RouteReply<R> | undefined,
     failure: query.currentData?.refused ?? failureIn(query.error),
@@ -78,7 +86,7 @@ export function useList<R extends Route>(
   // Every loaded page is read again, so that the list keeps its place.
   const refresh = async (): Promise<unknown> =>
     query.isUninitialized || query.refetch({ refetchCachedPages: true });
-  useKeptFresh(!query.isUninitialized, query.isFetching, refresh);
+  useKeptFresh(!query.isUninitialized && !awaitsRetry(query), query.isFetching, refresh);
 
   const pages = query.currentData?.pages;
   const refused = pages?.find((page) => page.refused)?.refused;
