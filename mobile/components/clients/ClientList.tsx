@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { type Client, clientRoutes, formatPhone } from '@lending/core';
 import { EntryCard, Page, PagedList, SearchBox } from '@/components/base';
+import type { EmptyProps } from '@/components/base/States';
 import { BranchFilter } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
 import { useList } from '@/hooks/useRead';
@@ -18,23 +19,41 @@ export function ClientList({ title, startBranchId, onChoose }: Props): ReactElem
   const [branchId, setBranchId] = useState(startBranchId);
   const clients = useList(clientRoutes.list, { query: { search: search || undefined, branchId } });
   const onPress = (): void => go.open('NewClient');
-  const empty = search
-    ? { title: 'No client found', message: 'Check the spelling, or try their phone number or national ID.' }
-    : {
-        title: branchId ? 'No clients in this branch yet' : 'Add your first client',
-        message: 'You need their name, phone number, national ID and date of birth.',
+  const searchingOffline = search !== '' && !clients.data && clients.failure?.kind === 'network';
+
+  function empty(): EmptyProps {
+    if (searchingOffline) {
+      return {
+        icon: 'cloud-offline',
+        title: 'Searching clients needs a connection',
+        message: 'Open accounts are saved on this phone, so you can still find theirs and take cash.',
+        action: { label: 'Find their account', onPress: () => go.open('Accounts') },
       };
+    }
+    const action = { label: 'Add client', onPress };
+    if (search) {
+      const message = 'Check the spelling, or try their phone number or national ID.';
+      return { icon: 'search', title: 'No client found', message, action };
+    }
+    return {
+      icon: 'people',
+      title: branchId ? 'No clients in this branch yet' : 'Add your first client',
+      message: 'You need their name, phone number, national ID and date of birth.',
+      action,
+    };
+  }
+
   return (
     <Page title={title} add={{ label: 'New client', onPress }} reads={[clients]} scroll={false}>
       <PagedList
-        list={clients}
+        list={searchingOffline ? { ...clients, data: [] } : clients}
         header={
           <>
             <SearchBox label="Name, phone or ID" onSearch={setSearch} />
             <BranchFilter value={branchId} onChange={setBranchId} />
           </>
         }
-        empty={{ ...empty, icon: search ? 'search' : 'people', action: { label: 'Add client', onPress } }}
+        empty={empty()}
         renderItem={(client) => (
           <EntryCard
             title={client.fullName}

@@ -5,6 +5,8 @@ import { useBranches } from '@/hooks/useBranches';
 import { ChoiceField } from './ChoiceField';
 import type { FieldProps } from './FieldCard';
 
+const NONE_ACTIVE = 'No branch is active. A manager can switch one on under More, then Branches.';
+
 /** Offers the active branches. Where there is only one, it chooses itself. */
 export function BranchField<V extends FieldValues>({
   setValue,
@@ -24,7 +26,13 @@ export function BranchField<V extends FieldValues>({
   }, [only, multiple, path, setValue]);
   return (
     <Loaded read={branches}>
-      {() => <ChoiceField {...props} options={offered.map(({ id, name }) => ({ value: id, label: name }))} />}
+      {() => (
+        <ChoiceField
+          {...props}
+          hint={offered.length === 0 ? NONE_ACTIVE : props.hint}
+          options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
     </Loaded>
   );
 }

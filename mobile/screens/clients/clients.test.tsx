@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, press, type } from '@/testing/app';
+import { refusal, unreachable } from '@/testing/server';
+
+const NOBODY = { items: [], nextCursor: null };
+const branches = (active) => ({ items: [{ id: 'branch-1', name: 'Kampala', active }], nextCursor: null });
+
+test('an officer whose only branch is not active is told why there is none to choose', async () => {
+  await openApp({
+    link: 'new-client',
+    replies: {
+      'GET /home': refusal('unavailable', 'Not part of this test'),
+      'GET /branches': branches(false),
+    },
+  });
+  expect(await screen.findByText(/No branch is active/)).toBeVisible();
+});
+
+test('searching for a client offline leads to the accounts saved on the phone', async () => {
+  const { replies } = await openApp({
+    link: 'clients',
+    replies: { 'GET /branches': branches(true), 'GET /clients': NOBODY },
+  });
+  expect(await screen.findByText('Add your first client')).toBeVisible();
+  for (const line of Object.keys(replies)) replies[line] = unreachable;
+  await type('Name, phone or ID', 'Okello');
+  await press('Find their account');
+  expect(await screen.findByLabelText('Name, phone, ID or account number')).toBeVisible();
+});
