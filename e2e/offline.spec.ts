@@ -132,6 +132,34 @@ test('Offline cash outlasts a lost reply, a full cache, a restart and an ended s
   });
 });
 
+test('Cash outlasts an app that dies while saving it online, and is stored once', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  const { id } = await lendTo(lender, 'Sarah Namubiru');
+  await signInAs(page, 'officer');
+  for (const [amount, arrives, balance] of [
+    [100_000, false, 'UGX 1,100,000'],
+    [200_000, true, 'UGX 900,000'],
+  ] as const) {
+    let sent = false;
+    await page.route('**/payments', async (route) => {
+      if (sent) return route.continue();
+      if (arrives) await route.fetch();
+      sent = true;
+    });
+    await page.goto(`accounts/${id}/record-payment`);
+    await page.getByRole('textbox', { name: 'Amount' }).fill(String(amount));
+    await button(page, /^Save payment/).click();
+    await expect.poll(() => sent).toBe(true);
+    await page.goto(`accounts/${id}`);
+    await expect.poll(() => queued(page)).toBe(0);
+    await expect(text(page, balance)).toBeVisible();
+  }
+  expect((await stored(lender, id)).payments).toMatchObject([{ amount: 200_000 }, { amount: 100_000 }]);
+});
+
 test('A refused payment does not hold up the queue, with two tabs open', async ({
   page,
   context,

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { type Account, paymentRoutes, repaymentRefusal } from '@lending/core';
 import { toast } from '@/components/base/toast';
 import { takePayment } from '@/store/offline/takePayment';
@@ -14,6 +15,11 @@ export function usePaymentForm(account: Account, id: string): PaymentForm {
   const go = useGo();
   const today = useToday();
   const { currency } = useMoney();
+  const open = useRef(false);
+  useEffect(() => {
+    open.current = true;
+    return () => void (open.current = false);
+  }, []);
   const isOwed = (checkId: string): boolean => account.unpaidFees.some((fee) => fee.id === checkId);
   return useRouteForm(paymentRoutes.record, {
     params: { id: account.id },
@@ -28,10 +34,15 @@ export function usePaymentForm(account: Account, id: string): PaymentForm {
         ? repaymentRefusal(account, { amount, paidOn }, { today, currency })?.details.fields
         : { paidOn: 'Enter the day it was paid' },
     deliver: (body) =>
-      takePayment(account, { ...paymentRoutes.record.body.parse(body), paidOn: body.paidOn ?? today }),
+      takePayment(
+        account,
+        { ...paymentRoutes.record.body.parse(body), paidOn: body.paidOn ?? today },
+        () => open.current,
+      ),
     onSaved: () => {
-      if (store.getState().session.me) go.replace('Receipt', { id });
-      else toast.success('The payment is saved on this phone. Sign in to send it.');
+      if (!store.getState().session.me)
+        toast.success('The payment is saved on this phone. Sign in to send it.');
+      else go.replace('Receipt', { id });
     },
   });
 }

@@ -23,6 +23,8 @@ const queuedCashSchema = z.object({
   paidOn: z.string(),
   /** As far as the phone knew when the cash was taken. */
   balanceAfter: z.int(),
+  /** Written ahead of an online save, so that the cash is still known if the app dies before the answer. */
+  writtenAhead: z.literal(true).optional(),
   /** `kept` where the server has listed it for a manager. */
   refusal: z.object({ message: z.string(), kept: z.boolean() }).nullable(),
 });

@@ -4,9 +4,10 @@ import { packAccount } from '@lending/core';
 import { openApp, press, type } from '@/testing/app';
 import sample from '@/testing/samples/queue-v1.json';
 import { refusal, timedOut, unreachable } from '@/testing/server';
+import { networkSlice } from '../networkSlice';
 import { store } from '../store';
 import { refreshCopy } from './copy';
-import { sendQueue } from './queue';
+import { loadQueue, sendQueue } from './queue';
 import { queueSlice } from './slices';
 
 const PAY = 'POST /accounts/account-1/payments';
@@ -181,4 +182,57 @@ test('a payment stays on its account, counted once, although the account cannot 
   await waitFor(() => expect(screen.queryByText('Not synced')).toBeNull());
   expect(screen.getByText('+250,000')).toBeTruthy();
   expect(screen.getByText('250,000 repaid')).toBeTruthy();
+});
+
+/** Saves 250,000 online. The server's answer waits for `answer`. */
+async function saveOnline() {
+  const server = await openPaymentForm();
+  const waiting = [];
+  server.replies[PAY] = (request) =>
+    new Promise((resolve) => waiting.push((reply) => resolve(reply(request))));
+  // Any request with no answer would take the app offline.
+  Object.setPrototypeOf(server.replies, new Proxy({}, { get: () => refusal('unavailable', 'Not now') }));
+  await act(async () => void store.dispatch(networkSlice.actions.reached(true)));
+  await press(/^Save payment/);
+  await waitFor(() => expect(waiting).toHaveLength(1));
+  return { server, answer: (reply) => act(async () => waiting[0](reply)) };
+}
+const PAID_OFF = () => refusal('conflict', 'This account is fully paid.');
+
+test('cash saved online is on the phone before the answer, but is neither shown nor sent again', async () => {
+  const { server, answer } = await saveOnline();
+  expect(await storedKeys()).toEqual([`queue:${server.sent(PAY)[0].body.id}`]);
+  await act(() => loadQueue({ starting: true }));
+  await send();
+  expect(store.getState().queue.items).toEqual([]);
+  await answer(receiptFor);
+  await waitFor(async () => expect(await storedKeys()).toEqual([]));
+  expect(server.sent(PAY)).toHaveLength(1);
+});
+
+test('cash that is refused on the form is dropped', async () => {
+  const { answer } = await saveOnline();
+  await answer(PAID_OFF);
+  expect(await screen.findByText('This account is fully paid.')).toBeTruthy();
+  expect(await storedKeys()).toEqual([]);
+});
+
+test('cash that is refused after its form has gone is queued', async () => {
+  const { answer } = await saveOnline();
+  screen.unmount();
+  await answer(PAID_OFF);
+  await waitFor(() => expect(store.getState().queue.items).toMatchObject([{ amount: 250_000 }]));
+  expect(await storedKeys()).toHaveLength(1);
+});
+
+test('cash written ahead is left to the tab that is saving it, and sent after a restart', async () => {
+  await storeItems({ id: 'a', writtenAhead: true });
+  await loadQueue({ starting: false });
+  expect(store.getState().queue.items).toEqual([]);
+  const server = await openApp({ link: 'queue' });
+  await screen.findByText('Not synced');
+  server.replies[PAY] = receiptFor;
+  await send();
+  expect(server.sent(PAY).at(-1).body).toMatchObject({ id: 'a', recordedOffline: true });
+  expect(await storedKeys()).toEqual([]);
 });

@@ -21,12 +21,21 @@ import { copySlice, queueSlice, sentSlice } from './slices';
 
 const queue = queueSlice.actions;
 
-export async function loadQueue(): Promise<void> {
+/** The ids of payments that a form on this device is saving now. */
+export const beingSaved = new Set<string>();
+
+/**
+ * Cash written ahead belongs to the form that is saving it, which may be in another tab.
+ * What is found when `starting` has lost its form, and joins the queue.
+ */
+export async function loadQueue({ starting }: { starting: boolean }): Promise<void> {
+  const saving = new Set(beingSaved);
   const stored = await readStoredQueue().catch(() => null);
   const { session, queue: known } = store.getState();
-  store.dispatch(
-    queue.loaded({ ...(stored ?? { items: known.items, unreadable: 1 }), ownerId: session.me?.id }),
-  );
+  const isQueued = ({ id, writtenAhead }: QueuedCash): boolean =>
+    !writtenAhead || (starting && !saving.has(id)) || known.items.some((item) => item.id === id);
+  const { items, unreadable } = stored ?? { items: known.items, unreadable: 1 };
+  store.dispatch(queue.loaded({ items: items.filter(isQueued), unreadable, ownerId: session.me?.id }));
 }
 
 /** What can be fetched again gives way to cash: first the saved lists, then the copy. */
@@ -35,17 +44,14 @@ const WAYS_TO_MAKE_ROOM = [
   () => removeStoredCopy().then(() => void store.dispatch(copySlice.actions.written(false))),
 ];
 
-/** The payment shows as "Not synced" only if this returns true. */
-export async function enqueue(cash: Omit<QueuedCash, 'version' | 'position' | 'refusal'>): Promise<boolean> {
-  const position = (store.getState().queue.items.at(-1)?.position ?? 0) + 1;
-  const item: QueuedCash = { version: 1, position, refusal: null, ...cash };
+/** True once the cash is safe on the device. It shows nowhere until it is put in the queue's state. */
+export async function keepCash(item: QueuedCash): Promise<boolean> {
   let stored = await storeQueued(item);
   for (const makeRoom of WAYS_TO_MAKE_ROOM) {
     if (stored) break;
     await makeRoom().catch(noop);
     stored = await storeQueued(item);
   }
-  if (stored) store.dispatch(queue.stored(item));
   return stored;
 }
 

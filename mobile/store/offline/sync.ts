@@ -27,7 +27,7 @@ function restAfterRefreshMs(): number {
 
 /** For one signed-in staff member: sends their queue and then refreshes their copy, whenever either may be due. */
 function syncFor(ownerId: string): () => void {
-  const ready = Promise.all([loadQueue(), restoreCopy(ownerId)]);
+  const ready = Promise.all([loadQueue({ starting: true }), restoreCopy(ownerId)]);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let dueAt = Infinity;
   let restUntil = 0;
@@ -94,7 +94,7 @@ export function watchOfflineWork(): () => void {
   }
 
   const unsubscribe = store.subscribe(follow);
-  const unwatch = queueStorage.watch(loadQueue);
+  const unwatch = queueStorage.watch(() => loadQueue({ starting: false }));
   follow();
   return () => {
     unsubscribe();

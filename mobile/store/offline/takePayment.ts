@@ -1,9 +1,14 @@
+import noop from 'lodash/noop';
 import type { Account, RecordPaymentBody } from '@lending/core';
 import type { Failure, Outcome } from '@/services/failure';
+import { type QueuedCash, removeQueued } from '@/services/storedQueue';
 import { networkSlice } from '../networkSlice';
 import { store } from '../store';
-import { enqueue, isWorthRetrying, postPayment } from './queue';
+import { beingSaved, isWorthRetrying, keepCash, postPayment } from './queue';
 import { isWaiting, selectOwnCash } from './selectors';
+import { queueSlice } from './slices';
+
+type Body = RecordPaymentBody & { paidOn: string };
 
 const failed = (message: string): { ok: false; failure: Failure } => ({
   ok: false,
@@ -18,42 +23,21 @@ const CHANGED_IN_DOUBT =
 
 /** The channel and amount of each payment whose reply never came and which is not in the queue. */
 const inDoubt = new Map<string, string>();
-let onTheirWay = 0;
 
 /** While this holds, a balance from the server may or may not include a payment that the phone still counts. */
 export function hasUnconfirmedCash(): boolean {
-  return onTheirWay > 0 || selectOwnCash(store.getState()).some(isWaiting);
+  return beingSaved.size > 0 || selectOwnCash(store.getState()).some(isWaiting);
 }
 
-async function sendOrQueue(
-  account: Account,
-  body: RecordPaymentBody & { paidOn: string },
-): Promise<Outcome<'stored' | 'queued'>> {
-  const state = store.getState();
-  const { me, serverAddress, clockSkewMs } = state.session;
-  if (!me || serverAddress === null) return failed('You were signed out. Sign in and try again.');
-  const { id, channel, amount, paidOn } = body;
-  const attempt = `${channel} ${amount}`;
-  const cash = channel === 'cash';
-  const behindOthers =
-    cash && selectOwnCash(state).some((item) => isWaiting(item) && item.accountId === account.id);
-
-  if (state.network.online && !behindOthers) {
-    const outcome = await postPayment(account.id, body);
-    if (outcome.ok || !isWorthRetrying(outcome.failure)) {
-      inDoubt.delete(id);
-      store.dispatch(networkSlice.actions.readsOutdated());
-      return outcome.ok ? { ok: true, reply: 'stored' } : outcome;
-    }
-    if (!inDoubt.has(id)) inDoubt.set(id, attempt);
-    if (!cash) return outcome;
-  }
-  if (!cash) return failed(CASH_ONLY);
-  // The server would refuse the changed payment for ever, and nothing can be taken out of the queue.
-  if ((inDoubt.get(id) ?? attempt) !== attempt) return failed(CHANGED_IN_DOUBT);
-
-  const queued = await enqueue({
+/** Null where nobody is signed in. */
+function asQueued(account: Account, { id, amount, paidOn, feeCheckIds }: Body): QueuedCash | null {
+  const { session, queue } = store.getState();
+  const { me, serverAddress, clockSkewMs } = session;
+  if (!me || serverAddress === null) return null;
+  return {
+    version: 1,
     id,
+    position: (queue.items.at(-1)?.position ?? 0) + 1,
     serverAddress,
     orgId: me.organization.id,
     takenBy: me.id,
@@ -64,24 +48,64 @@ async function sendOrQueue(
     clientName: account.clientName,
     amount,
     fees: account.unpaidFees
-      .filter((fee) => body.feeCheckIds?.includes(fee.id))
+      .filter((fee) => feeCheckIds?.includes(fee.id))
       .map((fee) => ({ id: fee.id, fee: fee.fee })),
     paidOn,
     balanceAfter: account.balance - amount,
-  });
-  if (!queued) return failed(NOT_STORED);
+    refusal: null,
+  };
+}
+
+async function sendOrQueue(
+  account: Account,
+  body: Body,
+  isFormOpen: () => boolean,
+): Promise<Outcome<'stored' | 'queued'>> {
+  const state = store.getState();
+  const item = asQueued(account, body);
+  if (!item) return failed('You were signed out. Sign in and try again.');
+  const { id, channel, amount } = body;
+  const attempt = `${channel} ${amount}`;
+  const cash = channel === 'cash';
+  // The server would refuse a changed payment for ever, and nothing can be taken out of the queue.
+  const canQueue = cash && (inDoubt.get(id) ?? attempt) === attempt;
+  const behindOthers =
+    cash && selectOwnCash(state).some((other) => isWaiting(other) && other.accountId === account.id);
+  let keptAhead = false;
+
+  if (state.network.online && !behindOthers) {
+    keptAhead = canQueue && (await keepCash({ ...item, writtenAhead: true }));
+    const outcome = await postPayment(account.id, body);
+    // Refused cash is dropped only where the officer is there to be told.
+    if (outcome.ok || (!isWorthRetrying(outcome.failure) && (isFormOpen() || !canQueue))) {
+      if (keptAhead && !outcome.ok) await removeQueued(id).catch(noop);
+      inDoubt.delete(id);
+      store.dispatch(networkSlice.actions.readsOutdated());
+      return outcome.ok ? { ok: true, reply: 'stored' } : outcome;
+    }
+    if (!inDoubt.has(id)) inDoubt.set(id, attempt);
+    if (!cash) return outcome;
+  }
+  if (!canQueue) return failed(cash ? CHANGED_IN_DOUBT : CASH_ONLY);
+  if (!(await keepCash(item)) && !keptAhead) return failed(NOT_STORED);
+  store.dispatch(queueSlice.actions.stored(item));
   inDoubt.delete(id);
   return { ok: true, reply: 'queued' };
 }
 
-/** Records a payment on the server. Cash that gets no definite answer goes into the queue under the same id. */
+/**
+ * Records a payment on the server. Cash is written to the device first, and goes into the queue
+ * under the same id if it gets no definite answer.
+ */
 export async function takePayment(
-  ...payment: Parameters<typeof sendOrQueue>
+  account: Account,
+  body: Body,
+  isFormOpen: () => boolean,
 ): ReturnType<typeof sendOrQueue> {
-  onTheirWay += 1;
+  beingSaved.add(body.id);
   try {
-    return await sendOrQueue(...payment);
+    return await sendOrQueue(account, body, isFormOpen);
   } finally {
-    onTheirWay -= 1;
+    beingSaved.delete(body.id);
   }
 }
