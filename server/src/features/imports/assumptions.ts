@@ -10,7 +10,7 @@ interface Assumptions {
 
 export async function findAssumptions(book: Book, dateOrder: DateOrder): Promise<Assumptions> {
   const dates = { ours: 0, theirs: 0, either: '' };
-  const some = { noBalance: false, noPaid: false, fraction: false };
+  const some = { noBalance: false, noPaid: false };
   for await (const rows of book.rows()) {
     for (const { cells } of rows) {
       if (!cells.nationalId) continue;
@@ -21,7 +21,6 @@ export async function findAssumptions(book: Book, dateOrder: DateOrder): Promise
       }
       some.noBalance ||= !cells.balance;
       some.noPaid ||= !cells.paidToDate;
-      some.fraction ||= book.hasPercentCells && /^0\.\d+$/.test(cells.monthlyRatePct);
     }
   }
   const { ignored } = book.header;
@@ -32,7 +31,6 @@ export async function findAssumptions(book: Book, dateOrder: DateOrder): Promise
       `Dates such as ${dates.either} were read ${dateOrder}, as is usual in your country.`,
     some.noBalance && 'Where there is no Balance, it was worked out at flat monthly interest.',
     some.noPaid && 'An empty Paid to date was read as nothing paid.',
-    some.fraction && 'Rates below 1 were read as cells formatted as percentages: 0.05 is 5%.',
     ignored.length > 0 && `These columns were not used: ${ignored.slice(0, 20).join(', ')}.`,
   ];
   return { dateOrderInDoubt, notes: notes.filter((note): note is string => Boolean(note)) };

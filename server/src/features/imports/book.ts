@@ -2,10 +2,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { IMPORT_LIMITS } from '@lending/core';
 import { fileTypeFromBuffer } from 'file-type';
 import { ALL_COLUMNS, AMOUNTS, type Column, type Header, readHeader } from './columns';
-import { cellKey } from './failed-formulas';
 import { readCsv } from './read-csv';
 import { readWorkbook } from './read-workbook';
-import { fileRefusal, type Rows, type Sheet, tooManyRows } from './sheet';
+import { cellKey, fileRefusal, type Rows, type Sheet, tooManyRows } from './sheet';
 
 const MAX_TITLE_ROWS = 100;
 
@@ -20,7 +19,6 @@ export interface BookRow {
 /** A loan book as found in a file: its header, and the rows under it that are not blank. */
 export interface Book {
   header: Header;
-  hasPercentCells: boolean;
   rowCount: number;
   rows(): AsyncGenerator<BookRow[]>;
 }
@@ -56,8 +54,13 @@ function overflows(values: string[], { places, width }: Header): boolean {
   return values.slice(width).some((value) => value.trim()) || AMOUNTS.some((name) => isSplit(places[name]));
 }
 
+function asShown(value: string, mark: 'percent' | 'failed' | undefined): string {
+  if (mark === 'percent') return `${Number((Number(value) * 100).toPrecision(12))}%`;
+  return mark === 'failed' ? '#ERROR!' : value;
+}
+
 async function* rowsOf(
-  { batches, failedCells }: Sheet,
+  { batches, marks }: Sheet,
   header: Header,
   headerRow: number,
 ): AsyncGenerator<BookRow[]> {
@@ -69,7 +72,10 @@ async function* rowsOf(
       const cells = {} as BookRow['cells'];
       for (const column of ALL_COLUMNS) {
         const place = header.places[column] ?? -1;
-        cells[column] = values[place]?.trim() || (failedCells?.has(cellKey(row, place)) ? '#ERROR!' : '');
+        cells[column] = asShown(
+          values[place]?.trim() ?? '',
+          place < 0 ? undefined : marks?.get(cellKey(row, place)),
+        );
       }
       rows.push({ row, cells, overflows: overflows(values, header) });
     }
@@ -99,5 +105,5 @@ export async function openBook(bytes: Buffer): Promise<Book> {
     rowCount += batch.length;
     if (rowCount > IMPORT_LIMITS.rows) throw tooManyRows();
   }
-  return { header, hasPercentCells: sheet.hasPercentCells, rowCount, rows };
+  return { header, rowCount, rows };
 }

@@ -67,6 +67,16 @@ function upload(person, content, query = '') {
   return person.request({ method: 'POST', url: `/imports${query}`, payload });
 }
 
+/** The typed workbook, with pieces of its XML replaced: [part, from, to]. */
+async function alteredWorkbook(...edits) {
+  const files = unzipSync(await typedWorkbook());
+  for (const [part, from, to] of edits) {
+    expect(strFromU8(files[part])).toMatch(from);
+    files[part] = Buffer.from(strFromU8(files[part]).replace(from, to));
+  }
+  return zipSync(files);
+}
+
 async function typedWorkbook() {
   const date = (day) => ({ value: new Date(day), type: Date, format: 'dd/mm/yyyy' });
   const percent = (value) => ({ value, type: Number, format: '0.0%' });
@@ -114,6 +124,15 @@ const FORMS = {
   'day-first dates': () => book({ 'Date of birth': '12/04/1990', 'Disbursed on': '2.10.26' }),
   'named months': () => book({ 'Date of birth': 'April 12th, 1990', 'Disbursed on': '02-Oct-26' }),
   'a workbook with date, number and percentage cells': typedWorkbook,
+  'a workbook with a chart on a sheet of its own': () =>
+    alteredWorkbook(
+      ['xl/workbook.xml', '<sheets>', '$&<sheet name="Chart" sheetId="9" r:id="chart"/>'],
+      [
+        'xl/_rels/workbook.xml.rels',
+        '</Relationships>',
+        '<Relationship Id="chart" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/chartsheet" Target="chartsheets/sheet1.xml"/>$&',
+      ],
+    ),
 };
 
 test.each(Object.entries(FORMS))('%s gives the same book', async (_form, make) => {
@@ -152,6 +171,7 @@ test('a dry run stores nothing; the import shows arrears at once, moves no money
   expect((await upload(admin, book({ 'Paid to date': '0', Balance: '1200000' }))).body).toMatchObject({
     accepted: 0,
     alreadyImported: 2,
+    notes: [expect.stringMatching(/already in have another balance/)],
   });
   expect((await admin.get('/clients')).items).toHaveLength(2);
   expect(await admin.get('/reports/portfolio')).toMatchObject({
@@ -198,6 +218,28 @@ test('a loan number that lost its leading zeros is not imported twice', async ()
   });
 });
 
+test('a loan that is in already with other terms is reported by column, and changes nothing', async () => {
+  const { admin } = await startLender();
+  await upload(admin, book());
+  const before = await admin.get('/accounts');
+  for (const [column, value, words] of [
+    ['Principal', '2000000', 'UGX 1,000,000, not UGX 2,000,000'],
+    ['Monthly rate %', '5.25', '5%, not 5.25%'],
+    ['Term months', '6', '4, not 6'],
+    ['Disbursed on', '2026-02-10', '2 Oct 2026, not 10 Feb 2026'],
+    ['Product', 'Credit sale', 'cash loan, not credit sale'],
+  ]) {
+    expect((await upload(admin, book({ [column]: value, Item: 'Lamp', Balance: '' }))).body).toMatchObject({
+      accepted: 0,
+      alreadyImported: 1,
+      rejected: [
+        { row: 2, column, message: expect.stringContaining(`L-1 was already imported with ${words}.`) },
+      ],
+    });
+  }
+  expect(await admin.get('/accounts')).toEqual(before);
+});
+
 test('the command imports through the same service', async () => {
   const { admin, location } = await startLender(inRealTime());
   const file = join(location.dataDir, 'book.xlsx');
@@ -226,6 +268,7 @@ describe('what cannot be read', () => {
     [{ Balance: '850000' }, /says UGX 850,000, but at flat monthly interest it is UGX 900,000/],
     [{ 'Paid to date': '1200001' }, /more than the total due/],
     [{ Principal: '1.000' }, /thousands or decimals/],
+    [{ Principal: '1.00E+06' }, /Excel shortened this amount/],
     [{ Principal: '-5' }, /^Principal/],
     [{ 'Monthly rate %': '0.05' }, /could mean 5% or 0.05%/],
     [{ 'Term months': '61' }, /^Term months/],
@@ -302,6 +345,27 @@ describe('what cannot be read', () => {
     );
   });
 
+  test.each([
+    [0.05, '0%', 900_000],
+    [0.0025, '0.00%', 710_000],
+    [0.25, '#,##0.0 %', 1_700_000],
+    [0.5, undefined, 720_000],
+    [5, '0.0"%"', 900_000],
+    [5, '0\\%', 900_000],
+    [0.25, undefined, /could mean 25% or 0.25%/],
+    [5, '0%', /"500%"/],
+  ])('a rate cell of %d in the format %s is read by that format alone', async (value, format, expected) => {
+    const percent = { value: 0.025, type: Number, format: '0.0%' };
+    const rated = (row, rate) => edited(row, { 'Monthly rate %': rate, Balance: '' });
+    const loans = [HEADER, rated(ZOE, { value, type: Number, format }), rated(OKOT, percent)];
+    const otherSheet = [['Rates'], HEADER.map(() => percent)];
+    expect(await dryRun(await workbook(otherSheet, loans))).toMatchObject(
+      typeof expected === 'number'
+        ? { totalBalance: 690_000 + expected, rejected: [] }
+        : { totalBalance: 690_000, rejected: [{ row: 2, message: expect.stringMatching(expected) }] },
+    );
+  });
+
   test('an amount split by its comma is caught even where the last column is empty', async () => {
     const row = [...ZOE.slice(0, -2), '300', '000', ''];
     expect((await dryRun(csv([[...HEADER.slice(0, -1), 'Notes'], row]))).rejected).toMatchObject([
@@ -347,6 +411,12 @@ describe('what cannot be read', () => {
       async () => (await typedWorkbook()).subarray(0, 2500),
       400,
       /damaged|not a spreadsheet/,
+    ],
+    [
+      "a workbook with LibreOffice's 1904 dates",
+      () => alteredWorkbook(['xl/workbook.xml', /<workbookPr[^>]*>/, '<workbookPr date1904="true"/>']),
+      400,
+      /from 1904/,
     ],
     ['loans on two sheets', () => workbook([HEADER, ZOE], [HEADER, OKOT]), 400, /Several sheets/],
     ['too many rows', () => many(100_001), 413, /more than 100,000 rows/],

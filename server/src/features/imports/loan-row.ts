@@ -62,7 +62,6 @@ export interface Reading {
   dateOrder: DateOrder;
   /** The file's unmistakable dates are mostly in the other order, so the rest cannot be trusted. */
   dateOrderInDoubt: boolean;
-  hasPercentCells: boolean;
 }
 
 export function rejection(row: number, column: Column | null, cause: string): Rejection {
@@ -139,9 +138,7 @@ function readLoan({ row, cells }: BookRow, reading: Reading): LoanRow {
     product,
     itemDescription: product === 'credit_sale' ? item : null,
     principal: cell('principal', (text) => checked(readAmount(text, currency), limits.principal)),
-    monthlyRatePct: cell('monthlyRatePct', (text) =>
-      checked(readRate(text, reading.hasPercentCells), limits.monthlyRatePct),
-    ),
+    monthlyRatePct: cell('monthlyRatePct', (text) => checked(readRate(text), limits.monthlyRatePct)),
     termMonths: cell('termMonths', (text) => checked(readMonths(text), limits.termMonths)),
   };
   const disbursedOn = cell('disbursedOn', (text) => pastDate(text, reading));

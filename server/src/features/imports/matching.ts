@@ -1,6 +1,7 @@
-import { foldText } from '@lending/core';
+import { foldText, formatDay, formatMoney, type Organization } from '@lending/core';
 import type { Db, Row } from '../../db/tables';
 import { newId } from '../../ids';
+import type { Column } from './columns';
 import { type LoanRow, type Rejection, rejection } from './loan-row';
 
 export type KnownClient = Pick<Row<'clients'>, 'id' | 'fullName' | 'dob' | 'phone' | 'branchId'>;
@@ -13,6 +14,8 @@ export interface MatchedLoan extends LoanRow {
 export interface Matches {
   fresh: MatchedLoan[];
   alreadyImported: number;
+  /** Some of those have another balance here than in the file. */
+  balancesDiffer: boolean;
   rejected: Rejection[];
 }
 
@@ -27,14 +30,51 @@ function isSamePerson(a: Pick<KnownClient, 'fullName' | 'dob'>, b: typeof a): bo
 const loanKey = (clientId: string, loanNo: string | null): string =>
   `${clientId} ${loanNo?.replace(/^0+(?=\d+$)/, '')}`;
 
-async function readLoanKeys(db: Db, clientIds: string[]): Promise<Set<string>> {
-  if (clientIds.length === 0) return new Set();
+type StoredLoan = Pick<
+  Row<'accounts'>,
+  'principal' | 'monthlyRatePct' | 'termMonths' | 'disbursedOn' | 'product' | 'balance'
+>;
+
+async function readStoredLoans(db: Db, clientIds: string[]): Promise<Map<string, StoredLoan>> {
+  if (clientIds.length === 0) return new Map();
   const accounts = await db
     .selectFrom('accounts')
-    .select(['clientId', 'loanNo'])
+    .select([
+      'clientId',
+      'loanNo',
+      'principal',
+      'monthlyRatePct',
+      'termMonths',
+      'disbursedOn',
+      'product',
+      'balance',
+    ])
     .where('clientId', 'in', clientIds)
     .execute();
-  return new Set(accounts.map(({ clientId, loanNo }) => loanKey(clientId, loanNo)));
+  return new Map(accounts.map((account) => [loanKey(account.clientId, account.loanNo), account]));
+}
+
+/** Other terms under a number that is in already are a correction or a second loan, and neither may pass unseen. */
+function otherTerms(
+  { row, loanNo, terms, disbursedOn }: LoanRow,
+  stored: StoredLoan,
+  currency: string,
+): Rejection | null {
+  function differs<T>(column: Column, was: T, is: T, show: (value: T) => string): Rejection | null {
+    if (was === is) return null;
+    return rejection(
+      row,
+      column,
+      `${loanNo} was already imported with ${show(was)}, not ${show(is)}. Nothing was changed. If this is another loan, give it its own Loan no.`,
+    );
+  }
+  return (
+    differs('principal', stored.principal, terms.principal, (amount) => formatMoney(amount, currency)) ??
+    differs('monthlyRatePct', stored.monthlyRatePct, terms.monthlyRatePct, (rate) => `${rate}%`) ??
+    differs('termMonths', stored.termMonths, terms.termMonths, String) ??
+    differs('disbursedOn', stored.disbursedOn ?? disbursedOn, disbursedOn, formatDay) ??
+    differs('product', stored.product, terms.product, (product) => product.replace('_', ' '))
+  );
 }
 
 /**
@@ -43,7 +83,7 @@ async function readLoanKeys(db: Db, clientIds: string[]): Promise<Set<string>> {
  */
 export async function matchLoans(
   db: Db,
-  orgId: string,
+  { id: orgId, currency }: Organization,
   loans: LoanRow[],
   planned: ReadonlyMap<string, KnownClient>,
 ): Promise<Matches> {
@@ -69,19 +109,24 @@ export async function matchLoans(
     )
     .forShare()
     .execute();
-  const loanKeys = await readLoanKeys(
+  const storedLoans = await readStoredLoans(
     db,
     stored.map(({ id }) => id),
   );
   const taken = new Set(imported.map(({ loanNo }) => loanNo));
   const clients = new Map<string, KnownClient>(stored.map((client) => [client.nationalId, client]));
 
-  const matches: Matches = { fresh: [], alreadyImported: 0, rejected: [] };
+  const matches: Matches = { fresh: [], alreadyImported: 0, balancesDiffer: false, rejected: [] };
   for (const loan of loans) {
     const { nationalId, fullName, dob, branchId } = loan.client;
     const known = clients.get(nationalId) ?? planned.get(nationalId);
-    if (known && loanKeys.has(loanKey(known.id, loan.loanNo))) matches.alreadyImported++;
-    else if (taken.has(loan.loanNo)) {
+    const storedLoan = known && storedLoans.get(loanKey(known.id, loan.loanNo));
+    const clash = storedLoan && otherTerms(loan, storedLoan, currency);
+    if (clash) matches.rejected.push(clash);
+    else if (storedLoan) {
+      matches.alreadyImported++;
+      matches.balancesDiffer ||= storedLoan.balance !== loan.balance;
+    } else if (taken.has(loan.loanNo)) {
       matches.rejected.push(
         rejection(
           loan.row,

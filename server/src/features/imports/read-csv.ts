@@ -51,7 +51,7 @@ export function readCsv(bytes: Buffer): Promise<Sheet> {
         if (lines > MAX_LINES) return refuse(tooManyRows());
         batches.push(JSON.stringify(data));
       },
-      complete: () => resolve({ batches, hasPercentCells: false }),
+      complete: () => resolve({ batches }),
       error: reject,
     });
   });

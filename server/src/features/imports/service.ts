@@ -20,6 +20,8 @@ const KEPT_NOTES = [
   ['branchId', "Some clients are already in another branch. Their loans go to the client's branch."],
   ['phone', 'Some clients already have another phone number, which was kept.'],
 ] as const;
+const BALANCE_NOTE =
+  'Some loans that are already in have another balance in this file. It was not used: record any missing payment on the account.';
 
 interface ImportOptions {
   dryRun: boolean;
@@ -29,10 +31,11 @@ interface ImportOptions {
 function addUp(
   result: ImportResult,
   branches: Branch[],
-  { fresh, alreadyImported, rejected }: Matches,
+  { fresh, alreadyImported, balancesDiffer, rejected }: Matches,
 ): void {
   result.alreadyImported += alreadyImported;
   result.rejected.push(...rejected);
+  if (balancesDiffer && !result.notes.includes(BALANCE_NOTE)) result.notes.push(BALANCE_NOTE);
   for (const { owner, client, balance } of fresh) {
     const branch = result.branches[branches.findIndex(({ id }) => id === owner.branchId)];
     if (branch) Object.assign(branch, { accepted: branch.accepted + 1, balance: branch.balance + balance });
@@ -68,7 +71,6 @@ async function importBook(
     branches,
     dateOrder,
     dateOrderInDoubt,
-    hasPercentCells: book.hasPercentCells,
   };
   const result: ImportResult = {
     dryRun: options.dryRun,
@@ -82,13 +84,13 @@ async function importBook(
   const planned = new Map<string, KnownClient>();
 
   async function plan(loans: LoanRow[]): Promise<Matches> {
-    const matches = await matchLoans(db, organization.id, loans, planned);
+    const matches = await matchLoans(db, organization, loans, planned);
     for (const { client, owner } of matches.fresh) planned.set(client.nationalId, owner);
     return matches;
   }
   const store = (loans: LoanRow[]): Promise<Matches> =>
     makeChange(context, author, async (change) => {
-      const matches = await matchLoans(change.tx, organization.id, loans, planned);
+      const matches = await matchLoans(change.tx, organization, loans, planned);
       await storeLoans(change, matches.fresh);
       return matches;
     });

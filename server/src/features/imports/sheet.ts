@@ -6,11 +6,19 @@ export type Rows = string[][];
 export interface Sheet {
   /** Batches of rows as JSON, which takes a fifth of the memory and is unpacked a batch at a time. */
   batches: string[];
-  /** A workbook's cell that shows 5% holds 0.05. */
-  hasPercentCells: boolean;
-  /** The cells of a workbook that read as empty because their formula has no result. */
-  failedCells?: Set<string>;
+  marks?: CellMarks;
 }
+
+/**
+ * What the workbook reader leaves out, by `cellKey`. It gives a cell that shows 5% as 0.05, and one that
+ * shows #REF!, or whose formula was saved without its result, as empty.
+ */
+export type CellMarks = Map<number, 'percent' | 'failed'>;
+
+const MAX_COLUMNS = 2 ** 14;
+
+/** "A1" counts as column 0 of row 1. */
+export const cellKey = (row: number, place: number): number => row * MAX_COLUMNS + place;
 
 export function fileRefusal(message: string): Refusal {
   return fieldRefusal('file', message);

@@ -4,6 +4,7 @@ import type { Row } from '../../db/tables';
 
 /** As a fraction this would be 30% a month, the highest rate there is. */
 const HIGHEST_FRACTION = 0.3;
+const SHORTENED = /^\d(?:[.,]\d+)?e\+\d+$/i;
 const FILLER = /^(?:0*|x+|na|no|none|nil|null|noid|unknown|missing|lost|pending|tb[acd]|not[a-z]+)$/i;
 
 export const good = <T>(value: T): Parsed<T> => ({ ok: true, value });
@@ -16,7 +17,7 @@ export function bySchema<T>(schema: z.ZodType<T>, value: unknown): Parsed<T> {
 
 /** A phone number, an ID or a loan number: digits that a spreadsheet may have treated as a quantity. */
 export function readDigits(text: string): Parsed<string> {
-  if (/^\d(?:[.,]\d+)?e\+\d+$/i.test(text)) {
+  if (SHORTENED.test(text)) {
     return bad(
       'Excel shortened this long number and its digits are lost. Format the column as Text and enter it again',
     );
@@ -43,20 +44,20 @@ export function readAmount(text: string, currency: string): Parsed<number> {
     .replace(currency, '')
     .replace(/^[UKT]?SHS?\.?/, '')
     .trim();
+  if (SHORTENED.test(bare))
+    return bad('Excel shortened this amount. Format the column as Number and save again');
   if (bare === '-' || bare === '–') return good(0);
   const decimalComma = /^(?:\d+|\d{1,3}(?:[.\s]\d{3})+),\d\d?$|^\d{1,3}(?:\.\d{3}){2,}$/.test(bare);
   return parseAmount(decimalComma ? bare.replaceAll('.', '').replace(',', '.') : bare, currency);
 }
 
-export function readRate(text: string, hasPercentCells: boolean): Parsed<number> {
+export function readRate(text: string): Parsed<number> {
   const [, figure, sign] = /^(\d*[.,]?\d+)\s*(%)?$/.exec(text) ?? [];
   if (!figure) return bad('Write the monthly rate like 5 or 2.5%');
   const rate = Number(figure.replace(',', '.'));
-  if (sign || rate === 0 || rate >= 1) return good(rate);
+  if (sign || rate === 0 || rate > HIGHEST_FRACTION) return good(rate);
   const asFraction = Number((rate * 100).toPrecision(12));
-  const plausibleFraction = rate <= HIGHEST_FRACTION;
-  if (hasPercentCells === plausibleFraction) return good(hasPercentCells ? asFraction : rate);
-  return bad(`This could mean ${asFraction}% or ${rate}%. Write it as text with a % sign`);
+  return bad(`This could mean ${asFraction}% or ${rate}%. Write it with a % sign`);
 }
 
 export function readMonths(text: string): Parsed<number> {

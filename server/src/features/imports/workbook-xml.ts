@@ -1,0 +1,56 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { IMPORT_LIMITS } from '@lending/core';
+import { Unzip, UnzipInflate } from 'fflate';
+import { Parser } from 'saxen';
+import { workbookTooLarge } from './sheet';
+
+const SLICE_BYTES = 8 * 1024;
+/** The parser looks through an unfinished tag or text again with each piece. A cell holds 32,767 characters at most. */
+const MAX_BYTES_BETWEEN_TAGS = 2 ** 22;
+
+export interface XmlReader {
+  open(tag: string, attributes: () => Record<string, string | undefined>): void;
+  close?(tag: string): void;
+  text?(text: string): void;
+}
+
+const withoutPrefix = (name: string): string => name.slice(name.indexOf(':') + 1);
+
+function parserFor(reader: XmlReader): (piece: Uint8Array) => void {
+  const decoder = new TextDecoder();
+  const parser = new Parser();
+  let sinceTag = 0;
+  parser.on('openTag', (name, attributes) => {
+    sinceTag = 0;
+    reader.open(withoutPrefix(name), attributes);
+  });
+  parser.on('closeTag', (name) => reader.close?.(withoutPrefix(name)));
+  parser.on('text', (text) => reader.text?.(text));
+  return (piece) => {
+    sinceTag += piece.length;
+    parser.write(decoder.decode(piece, { stream: true }));
+    if (sinceTag > MAX_BYTES_BETWEEN_TAGS) throw new Error('The XML does not end');
+  };
+}
+
+/** Streams each named part of a workbook to its reader. Other requests are served between slices. */
+export async function readParts(bytes: Buffer, readers: Map<string, XmlReader>): Promise<void> {
+  let room = IMPORT_LIMITS.unpackedMb * 2 ** 20;
+  const unzip = new Unzip((file) => {
+    const reader = readers.get(file.name);
+    if (!reader) return;
+    const parse = parserFor(reader);
+    file.ondata = (error, piece) => {
+      if (error) throw error;
+      room -= piece.length;
+      if (room < 0) throw workbookTooLarge();
+      parse(piece);
+    };
+    file.start();
+  });
+  unzip.register(UnzipInflate);
+  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    unzip.push(bytes.subarray(start, start + SLICE_BYTES), start + SLICE_BYTES >= bytes.length);
+    await nextTurn();
+  }
+}
