@@ -4,9 +4,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import { ALL_COLUMNS, AMOUNTS, type Column, type Header, readHeader } from './columns';
 import { readCsv } from './read-csv';
 import { readWorkbook } from './read-workbook';
-import { cellKey, fileRefusal, type Rows, type Sheet, tooManyRows } from './sheet';
-
-const MAX_TITLE_ROWS = 100;
+import { cellKey, fileRefusal, MAX_TITLE_ROWS, type Rows, type Sheet, tooManyRows } from './sheet';
 
 export interface BookRow {
   /** As a spreadsheet shows it. */

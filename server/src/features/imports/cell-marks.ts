@@ -1,5 +1,6 @@
+import { IMPORT_LIMITS } from '@lending/core';
 import { decode } from 'saxen';
-import { cellKey, type CellMarks, fileRefusal, MAX_LINES } from './sheet';
+import { cellKey, type CellMarks, fileRefusal, MAX_LINES, MAX_TITLE_ROWS, tooManyRows } from './sheet';
 import { readParts, type XmlReader } from './workbook-xml';
 
 const BUILT_IN_PERCENT_FORMATS = ['9', '10'];
@@ -58,12 +59,15 @@ async function readLayout(bytes: Buffer): Promise<Layout> {
   return { sheetPaths: sheetIds.map((id) => paths.get(id) ?? ''), isPercent };
 }
 
+/** It runs ahead of the workbook reader, so it also refuses a sheet that is plainly too long. */
 function markingReader({ isPercent }: Layout, marks: CellMarks): XmlReader {
   let cell: Record<string, string | undefined> = {};
-  let [inValue, hasValue, hasFormula] = [false, false, false];
+  let [inValue, hasValue, hasFormula, rowHasValue] = [false, false, false, false];
+  let rowsLeft = IMPORT_LIMITS.rows + MAX_TITLE_ROWS;
   return {
     open(tag, attributes) {
-      inValue = tag === 'v';
+      inValue = tag === 'v' || tag === 't';
+      if (tag === 'row') rowHasValue = false;
       hasFormula ||= tag === 'f';
       if (tag !== 'c') return;
       cell = attributes();
@@ -72,7 +76,9 @@ function markingReader({ isPercent }: Layout, marks: CellMarks): XmlReader {
     text: () => void (hasValue ||= inValue),
     close(tag) {
       inValue = false;
+      if (tag === 'row' && rowHasValue && --rowsLeft < 0) throw tooManyRows();
       if (tag !== 'c') return;
+      rowHasValue ||= hasValue;
       const { r: address, s: style = 0, t: type = 'n' } = cell;
       if (type === 'e' || (hasFormula && !hasValue && type !== 'str')) marks.set(keyOf(address), 'failed');
       else if (type === 'n' && hasValue && isPercent[Number(style)]) marks.set(keyOf(address), 'percent');

@@ -420,6 +420,18 @@ describe('what cannot be read', () => {
     ],
     ['loans on two sheets', () => workbook([HEADER, ZOE], [HEADER, OKOT]), 400, /Several sheets/],
     ['too many rows', () => many(100_001), 413, /more than 100,000 rows/],
+    [
+      'a workbook with too many rows',
+      () =>
+        alteredWorkbook([
+          'xl/worksheets/sheet2.xml',
+          '</sheetData>',
+          Array.from({ length: 101_000 }, (_, n) => `<row><c r="A${n + 7}"><v>1</v></c></row>`).join('') +
+            '$&',
+        ]),
+      413,
+      /more than 100,000 rows/,
+    ],
     ['too many bytes', () => Buffer.alloc(51 * 2 ** 20, 'a'), 413, /over 50 MB/],
     ['a workbook that unpacks too far', hugeSheet, 413, /more than 150 MB/],
   ])('%s is refused whole', async (_file, make, status, message) => {

@@ -38,5 +38,6 @@ export function workbookTooLarge(): Refusal {
   return fieldRefusal('file', message, 'too_large');
 }
 
+export const MAX_TITLE_ROWS = 100;
 /** Room for titles and blank lines, which do not count against the limit. */
 export const MAX_LINES = 3 * IMPORT_LIMITS.rows;
