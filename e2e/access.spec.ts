@@ -69,6 +69,7 @@ test('a manager invites an officer to a new branch, and the audit trail tells th
   await button(page, 'Save').click();
   await expect(page.getByText('Choose at least one branch')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Gulu' }).click();
+  await expect(page.getByRole('switch', { name: 'Active' })).toBeChecked();
   await snap(page, 'staff-form');
   await button(page, 'Save').click();
   await expect(page.getByText('Peter Odongo cannot sign in yet.')).toBeVisible();

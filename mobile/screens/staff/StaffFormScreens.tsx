@@ -54,7 +54,7 @@ function StaffFields<V extends FieldValues>({
 export function NewStaffScreen(): ReactElement {
   const go = useGo();
   const form = useRouteForm(staffRoutes.create, {
-    defaults: { name: '', phone: '', email: '', role: 'officer', branchIds: [] },
+    defaults: { name: '', phone: '', email: '', role: 'officer', branchIds: [], active: true },
     onSaved({ id, name }) {
       toast.success(`${name} added`);
       go.replace('StaffMember', { id });
@@ -63,6 +63,12 @@ export function NewStaffScreen(): ReactElement {
   return (
     <Page title="New staff member" footer={<SaveButton form={form} label="Save" needsConnection />}>
       <StaffFields control={form.control} setValue={form.setValue} />
+      <SwitchField
+        control={form.control}
+        name="active"
+        label="Active"
+        hint="Only active staff can sign in."
+      />
     </Page>
   );
 }
