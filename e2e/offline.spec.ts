@@ -47,6 +47,7 @@ test('Acceptance 12: Offline cash payment, on an account never opened before', a
   await page.getByRole('searchbox').fill('namu');
   await expect(text(page, 'Joan Akello')).toBeHidden();
   await button(page, 'Record payment for Sarah Namubiru').click();
+  await page.getByRole('textbox', { name: 'Reference' }).fill('BOOK 0412');
   await takeCash(page, 300_000);
   await expect(text(page, 'Not synced')).toBeVisible();
   const code = await text(page, /^T-/).innerText();
@@ -71,7 +72,7 @@ test('Acceptance 12: Offline cash payment, on an account never opened before', a
   await expect(text(page, 'UGX 850,000')).toBeVisible();
   expect((await stored(lender, id)).payments).toMatchObject([
     { amount: 50_000, balanceAfter: 850_000 },
-    { amount: 300_000, paidOn: '2027-01-15', recordedOffline: true },
+    { amount: 300_000, paidOn: '2027-01-15', reference: 'BOOK 0412', recordedOffline: true },
   ]);
   await expect.poll(async () => JSON.stringify(await lender.standIn.messages(clientPhone))).toContain(code);
 });

@@ -24,11 +24,7 @@ export function usePaymentForm(account: Account, id: string): PaymentForm {
   return useRouteForm(paymentRoutes.record, {
     params: { id: account.id },
     defaults: { channel: 'cash', amount: account.toCollect, reference: '', paidOn: today, feeCheckIds: [] },
-    extra: ({ channel, reference, feeCheckIds }) => ({
-      id,
-      reference: channel === 'cash' ? undefined : reference,
-      feeCheckIds: feeCheckIds?.filter(isOwed),
-    }),
+    extra: ({ feeCheckIds }) => ({ id, feeCheckIds: feeCheckIds?.filter(isOwed) }),
     check: ({ amount, paidOn }) =>
       paidOn
         ? repaymentRefusal(account, { amount, paidOn }, { today, currency })?.details.fields

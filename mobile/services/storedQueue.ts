@@ -21,6 +21,7 @@ const queuedCashSchema = z.object({
   /** Check fees taken on top of `amount`, where the connection failed in the middle of saving. */
   fees: z.array(z.object({ id: z.string(), fee: z.int() })),
   paidOn: z.string(),
+  reference: z.string().nullish(),
   /** As far as the phone knew when the cash was taken. */
   balanceAfter: z.int(),
   /** Written ahead of an online save, so that the cash is still known if the app dies before the answer. */

@@ -60,6 +60,7 @@ export function ProvisionalReceipt({ item }: { item: QueuedCash }): ReactElement
           onPress={() => go.backTo('Account', { id: item.accountId })}
         />
         <StatementRow label="Paid on" value={formatDay(item.paidOn)} />
+        {item.reference ? <StatementRow label="Reference" value={item.reference} /> : null}
         <StatementRow label="Taken by" value={item.takenByName} />
         {total > item.amount && <StatementRow label="Check fees" value={money(total - item.amount)} />}
         {!item.refusal && <StatementRow label="Balance once sent" value={money(item.balanceAfter)} />}

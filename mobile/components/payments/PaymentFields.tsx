@@ -17,6 +17,11 @@ import { useMoney, useOnline } from '@/hooks/useSession';
 import { SettlementCard } from './SettlementCard';
 
 const CHANNELS = PAYMENT_CHANNELS.map((value) => ({ value, label: CHANNEL_LABELS[value] }));
+const REFERENCE_HINTS = {
+  cash: 'Optional. The number in your receipt book',
+  bank: 'From the bank slip',
+  mobile_money: 'The transaction ID in the message',
+};
 
 export function PaymentFields({ account, form }: { account: Account; form: PaymentForm }): ReactElement {
   const { control } = form;
@@ -52,16 +57,14 @@ export function PaymentFields({ account, form }: { account: Account; form: Payme
         }
       />
       <ChoiceField control={control} name="channel" label="Paid by" look="segments" options={CHANNELS} />
-      {channel !== 'cash' && (
-        <TextField
-          control={control}
-          name="reference"
-          label="Reference"
-          hint={channel === 'bank' ? 'From the bank slip' : 'The transaction ID in the message'}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      )}
+      <TextField
+        control={control}
+        name="reference"
+        label="Reference"
+        hint={REFERENCE_HINTS[channel]}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <DateField
         control={control}
         name="paidOn"

@@ -82,12 +82,12 @@ export async function postPayment(accountId: string, body: RecordPaymentBody): P
 
 /** Returns the failure that pauses the queue, if there is one. */
 async function sendItem(item: QueuedCash): Promise<Failure | null> {
-  const { id, accountId, amount, paidOn, takenBy, fees, clientName, accountNo } = item;
+  const { id, accountId, amount, paidOn, reference, takenBy, fees, clientName, accountNo } = item;
   const feeCheckIds = fees.map((fee) => fee.id);
   const outcome = await postPayment(accountId, {
     id,
     channel: 'cash',
-    reference: undefined,
+    reference,
     amount,
     paidOn,
     feeCheckIds,

@@ -30,7 +30,7 @@ export function hasUnconfirmedCash(): boolean {
 }
 
 /** Null where nobody is signed in. */
-function asQueued(account: Account, { id, amount, paidOn, feeCheckIds }: Body): QueuedCash | null {
+function asQueued(account: Account, { id, amount, paidOn, reference, feeCheckIds }: Body): QueuedCash | null {
   const { session, queue } = store.getState();
   const { me, serverAddress, clockSkewMs } = session;
   if (!me || serverAddress === null) return null;
@@ -51,6 +51,7 @@ function asQueued(account: Account, { id, amount, paidOn, feeCheckIds }: Body): 
       .filter((fee) => feeCheckIds?.includes(fee.id))
       .map((fee) => ({ id: fee.id, fee: fee.fee })),
     paidOn,
+    reference,
     balanceAfter: account.balance - amount,
     refusal: null,
   };

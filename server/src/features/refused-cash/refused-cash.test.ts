@@ -158,7 +158,7 @@ test('cash for an account or a check that the server has lost still reaches a ma
   const { lender, account, sync, waiting, balance } = await setUp();
   const { manager, officer } = lender;
   const shown = { clientName: 'Sarah Namubiru', accountNo: 'A10099', fees: 5_000 };
-  const lost = { shown, feeCheckIds: [randomUUID()] };
+  const lost = { shown, reference: 'BOOK 0412', feeCheckIds: [randomUUID()] };
   const [moved, returned] = [offline(300_000, lost), offline(100_000, lost)];
   const path = `/accounts/${randomUUID()}/payments`;
   for (const body of [moved, moved, returned])
@@ -172,6 +172,7 @@ test('cash for an account or a check that the server has lost still reaches a ma
   await manager.post(`/refused-cash/${moved.id}/move`, { accountId: account.id });
   await manager.post(`/refused-cash/${returned.id}/return`, { note: 'Returned at the stall' });
   expect(await balance()).toBe(895_000);
+  expect((await officer.get(`/payments/${moved.id}`)).reference).toBe('BOOK 0412');
   expect((await officer.try.post(path, moved)).body).toMatchObject({ code: 'refused_cash', resolved: true });
   expect((await sync(offline(1_000, lost))).body).toMatchObject({ total: 6_000, held: 5_000 });
 

@@ -28,6 +28,7 @@ export async function keepUnmatchedCash(
     .executeTakeFirst();
   const recordedBy = taker && hasRole(caller.role, MANAGERS) ? taker.id : caller.id;
   const recorders = { recordedBy, handedInBy: recordedBy === caller.id ? null : caller.id };
-  const taken = { id, amount, paidOn, reference: '', feesIncluded: shown.fees, feeCheckIds: null };
+  const reference = body.reference ?? '';
+  const taken = { id, amount, paidOn, reference, feesIncluded: shown.fees, feeCheckIds: null };
   return keepRefusedCash(change, shown, { ...taken, ...recorders }, UNMATCHED);
 }
