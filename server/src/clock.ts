@@ -4,6 +4,11 @@ export interface Clock {
 
 export const systemClock: Clock = { now: () => new Date() };
 
+/** As the database holds an instant. */
+export function shiftedBy(instant: Date | string, ms: number): string {
+  return new Date(new Date(instant).getTime() + ms).toISOString();
+}
+
 /** Keeps running from wherever it is put. Only the demo and the tests have one. */
 export interface MovableClock extends Clock {
   moveTo(instant: Date): void;

@@ -1,8 +1,9 @@
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS, Refusal } from '@lending/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { shiftedBy } from '../clock';
 import type { Context } from '../context';
-import { retryDetails, shiftedBy } from '../features/auth/attempt';
+import { retryDetails } from '../features/auth/attempt';
 
 /** Requests a minute from one address. A whole office, or a mobile network's customers, may share one. */
 export interface RateLimits {

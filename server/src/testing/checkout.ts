@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@lending/core';
 import { expect } from 'vitest';
+import { shiftedBy } from '../clock';
 import { findBreaches } from '../features/verify/service';
 import type { GatewaySettings } from '../providers/gateway';
 import type { Script } from '../standin/script';
@@ -46,8 +47,7 @@ export async function startCheckout({ currency = 'UGX', terms = {} } = {}) {
     /** Answers the newest prompt, unless another is named. */
     answer: (outcome: string, prompt = prompts().at(-1)) =>
       lender.standIn(`/prompts/${prompt?.id}`, { outcome }),
-    wait: (minutes: number) =>
-      lender.moveTo(new Date(lender.demo.clock.now().getTime() + minutes * MINUTE_MS).toISOString()),
+    wait: (minutes: number) => lender.moveTo(shiftedBy(lender.demo.clock.now(), minutes * MINUTE_MS)),
     /** Each costs the client 5,000. */
     runCheck: (kind = 'credit') =>
       lender.officer.post(`/clients/${client.id}/checks`, { id: randomUUID(), kind }),

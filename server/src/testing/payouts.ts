@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@lending/core';
 import { expect, onTestFinished } from 'vitest';
+import { shiftedBy } from '../clock';
 import { findBreaches } from '../features/verify/service';
 import type { Api, Json, Reply } from './api';
 import { startLender, type TestLender } from './lender';
@@ -46,7 +48,6 @@ export async function startPayoutScene(terms: object = {}): Promise<PayoutScene>
     },
     texts: () => textsTo(lender, client.phone),
     stuck: async () => (await lender.manager.get('/stuck-payouts')).items,
-    waitMinutes: (minutes) =>
-      lender.moveTo(new Date(lender.demo.clock.now().getTime() + minutes * 60_000).toISOString()),
+    waitMinutes: (minutes) => lender.moveTo(shiftedBy(lender.demo.clock.now(), minutes * MINUTE_MS)),
   };
 }

@@ -37,10 +37,6 @@ export async function makeAttempt<T>(
   return outcome;
 }
 
-export function shiftedBy(instant: string, ms: number): string {
-  return new Date(Date.parse(instant) + ms).toISOString();
-}
-
 /** The wait is given in seconds too, because a phone's clock may be wrong. */
 export function retryDetails(retryAt: string, now: string): { retryAt: string; retryAfterSeconds: number } {
   return { retryAt, retryAfterSeconds: Math.ceil((Date.parse(retryAt) - Date.parse(now)) / 1000) };

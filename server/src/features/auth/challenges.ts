@@ -1,9 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { type Challenge, HOUR_MS, MINUTE_MS, Refusal, RESEND_AFTER_SECONDS } from '@lending/core';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
 import type { Row } from '../../db/tables';
 import { hashSecret, newSecret } from '../../ids';
-import { type Attempt, incorrectDetails, makeAttempt, retryDetails, shiftedBy } from './attempt';
+import { type Attempt, incorrectDetails, makeAttempt, retryDetails } from './attempt';
 import { type Counter, countFailure, holdCounters, isOpen, lockRefusal } from './lockout';
 import { findLogins, type Login, textPerson } from './logins';
 

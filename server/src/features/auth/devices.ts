@@ -1,9 +1,9 @@
 import { type Device, found, type Page, type PageQuery, SESSION_IDLE_MS } from '@lending/core';
 import type { Caller } from '../../caller';
 import { type Change, makeChange } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
 import { mapPage, readPage } from '../../db/paging';
-import { shiftedBy } from './attempt';
 import { auditPerson, findLoginOf, type Person } from './logins';
 import { endSessions } from './sessions';
 

@@ -1,6 +1,7 @@
 import { MINUTE_MS, Refusal } from '@lending/core';
+import { shiftedBy } from '../../clock';
 import type { Row } from '../../db/tables';
-import { type Attempt, incorrectDetails, retryDetails, shiftedBy } from './attempt';
+import { type Attempt, incorrectDetails, retryDetails } from './attempt';
 import { auditPerson, type Login } from './logins';
 
 const MAX_FAILURES = 5;

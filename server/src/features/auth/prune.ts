@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@lending/core';
+import { shiftedBy } from '../../clock';
 import type { Job } from '../../worker/job';
-import { shiftedBy } from './attempt';
 import { UNKNOWN_SUBJECT } from './logins';
 
 const UNKNOWN_KEPT_MS = 90 * DAY_MS;

@@ -1,6 +1,6 @@
 import { HOUR_MS, SETUP_CODE_HOURS, type SetupCode } from '@lending/core';
 import type { Change } from '../../change';
-import { shiftedBy } from './attempt';
+import { shiftedBy } from '../../clock';
 import { randomDigits } from './challenges';
 import { auditPerson, ensureLogin, type Person } from './logins';
 import { hashPassword } from './passwords';

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { changedParts, type ConfirmBody, found, type Payment, PROMPT_OPEN_MS, Refusal } from '@lending/core';
 import type { Caller } from '../../caller';
 import { type Change, makeChange } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
 import { inScope } from '../../db/scope';
 import type { Db, Row } from '../../db/tables';
@@ -123,7 +124,7 @@ async function savePrompt(
     amount: total,
     charge,
     // Any later, the client may have started another payment, and would get two prompts.
-    sendBy: new Date(Date.parse(change.now) + PROMPT_OPEN_MS).toISOString(),
+    sendBy: shiftedBy(change.now, PROMPT_OPEN_MS),
   });
   await change.tx.updateTable('checkoutQuotes').set({ paymentId: id }).where('id', '=', quote.id).execute();
   await auditPayment(change, payment, {

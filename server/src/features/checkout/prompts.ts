@@ -9,6 +9,7 @@ import {
   utcOffsetMinutes,
 } from '@lending/core';
 import type { Change } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Row } from '../../db/tables';
 
 type Prompt = Pick<Row<'payments'>, 'id' | 'status' | 'recordedBy' | 'createdAt'>;
@@ -21,7 +22,7 @@ function promptsWithin({ tx, now }: Change, clientId: string, periodMs: number):
     .select(['payments.id', 'payments.status', 'payments.recordedBy', 'payments.createdAt'])
     .where('accounts.clientId', '=', clientId)
     .where('payments.source', '=', 'gateway')
-    .where('payments.createdAt', '>', new Date(Date.parse(now) - periodMs).toISOString())
+    .where('payments.createdAt', '>', shiftedBy(now, -periodMs))
     .orderBy('payments.number', 'desc')
     .execute();
 }

@@ -12,6 +12,7 @@ import {
 } from '@lending/core';
 import type { Caller } from '../../caller';
 import { type Change, makeChange } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
 import type { Row } from '../../db/tables';
 import { newId } from '../../ids';
@@ -80,9 +81,9 @@ export async function saveQuote(
 ): Promise<Omit<CheckoutQuote, 'openPaymentId'>> {
   const { accountId } = breakdown;
   const quoteId = newId();
-  const expiresAt = new Date(Date.parse(now) + QUOTE_LIFE_MS).toISOString();
+  const expiresAt = shiftedBy(now, QUOTE_LIFE_MS);
   // An expired quote is kept for a while, so that a screen left open can be told what has changed.
-  const longAgo = new Date(Date.parse(now) - 7 * DAY_MS).toISOString();
+  const longAgo = shiftedBy(now, -7 * DAY_MS);
   await tx
     .deleteFrom('checkoutQuotes')
     .where('accountId', '=', accountId)

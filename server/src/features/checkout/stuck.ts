@@ -1,5 +1,6 @@
 import { HOUR_MS, type Page, type PageQuery, type StuckPayment } from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
+import { shiftedBy } from '../../clock';
 import { mapPage, readPage } from '../../db/paging';
 import type { Db, Row, Tables } from '../../db/tables';
 import { presentPayment, selectPayments, type Viewer } from '../payments/queries';
@@ -19,9 +20,7 @@ export function selectStuckIds(
     .where('orgId', '=', orgId)
     .where('direction', '=', 'collection');
   const inStateFor = (state: Row<'transfers'>['state'], periodMs: number): typeof ours =>
-    ours
-      .where('state', '=', state)
-      .where('stateSince', '<', new Date(now.getTime() - periodMs).toISOString());
+    ours.where('state', '=', state).where('stateSince', '<', shiftedBy(now, -periodMs));
   return ours
     .where('problem', 'is not', null)
     .union(inStateFor('pending', UNANSWERED_MS))

@@ -1,5 +1,6 @@
 import { checkFeeAfter, type Day, MINUTE_MS, monthOf, type Quota, quotaResetDay } from '@lending/core';
 import type { Change } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Db, Row } from '../../db/tables';
 
 /** Far longer than a provider may take. A check unanswered after this was left behind by a server that stopped. */
@@ -7,7 +8,7 @@ const RESERVATION_MS = 2 * MINUTE_MS;
 
 /** Checks reserved before this instant no longer hold a place. */
 export function reservationCutOff(now: string): string {
-  return new Date(Date.parse(now) - RESERVATION_MS).toISOString();
+  return shiftedBy(now, -RESERVATION_MS);
 }
 
 type OrganizationPlan = Row<'plans'> & { checkSettings: string | null };

@@ -1,6 +1,7 @@
 import { type AccountSummary, type CustomerHome, DAY_MS } from '@lending/core';
 import type { Caller } from '../../caller';
 import { todayOf } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
 import { selectAccounts, summarizeAccounts } from '../accounts/queries';
 import { totalHeldMoney } from '../held-money/queries';
@@ -19,7 +20,7 @@ export async function readCustomerHome(context: Context, caller: Caller): Promis
   const { db } = context.store;
   const { scope } = caller;
   const now = context.clock.now();
-  const dayAgo = new Date(now.getTime() - DAY_MS).toISOString();
+  const dayAgo = shiftedBy(now, -DAY_MS);
   const payments = selectPayments(db, scope).orderBy('payments.number', 'desc');
   const [rows, requests, withdrawals, pending, recent, heldMoney] = await Promise.all([
     selectAccounts(db, scope)

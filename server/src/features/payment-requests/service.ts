@@ -1,6 +1,7 @@
 import { accountNoOf, type AskBody, DAY_MS, formatMoney, type PaymentRequest, Refusal } from '@lending/core';
 import type { Caller } from '../../caller';
 import { type Change, makeChange } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
 import { getAccountRow } from '../accounts/queries';
 import { recordAudit } from '../audit/record';
@@ -45,7 +46,7 @@ async function saveRequest(
     .where('accountId', '=', accountId)
     .where('endedAs', 'is', null)
     .execute();
-  const expiresAt = new Date(Date.parse(now) + REQUEST_LIFE_MS).toISOString();
+  const expiresAt = shiftedBy(now, REQUEST_LIFE_MS);
   const paidAtBalance = account.balance - amount;
   await tx
     .insertInto('paymentRequests')

@@ -10,6 +10,7 @@ import {
 import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../../caller';
 import { makeChange } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
 import { mapPage, readPage } from '../../db/paging';
 import type { Scope } from '../../db/scope';
@@ -25,7 +26,7 @@ const SLOW_CUSTOMER_MS = 3 * DAY_MS;
 
 /** A query for the ids. Its first condition is the one on the index of unfinished payouts. */
 function stuckPayoutIds({ orgId }: Scope, now: Date): RawBuilder<string> {
-  const ago = (ms: number): string => new Date(now.getTime() - ms).toISOString();
+  const ago = (ms: number): string => shiftedBy(now, -ms);
   return sql`(
     select p.id from payouts p
     where p."orgId" = ${orgId} and (p.status <> 'sent' or p.problem is not null) and (

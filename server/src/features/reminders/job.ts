@@ -15,6 +15,7 @@ import {
 } from '@lending/core';
 import { automatic } from '../../caller';
 import { type Change, makeChange } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
 import { readSetting, writeSetting } from '../../db/settings';
 import type { Db } from '../../db/tables';
@@ -108,7 +109,7 @@ async function continueRound(context: Context, organization: Organization, round
 function roundsAt(now: Date, timeZone: string): Round[] {
   const sinceMidnightMs = (now.getTime() + utcOffsetMinutes(now, timeZone) * MINUTE_MS) % DAY_MS;
   if (sinceMidnightMs < SENDING_STARTS_MS) return [];
-  const expiresAt = new Date(now.getTime() + DAY_MS - sinceMidnightMs).toISOString();
+  const expiresAt = shiftedBy(now, DAY_MS - sinceMidnightMs);
   return DAYS_BEFORE.map((daysBefore) => ({
     daysBefore,
     dueDate: addDays(dayIn(now, timeZone), daysBefore),

@@ -7,11 +7,12 @@ import {
   type SetupChoices,
   type SignedIn,
 } from '@lending/core';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
 import { readSetting, writeSetting } from '../../db/settings';
 import type { Db } from '../../db/tables';
 import { hashSecret, newSecret } from '../../ids';
-import { makeAttempt, shiftedBy } from '../auth/attempt';
+import { makeAttempt } from '../auth/attempt';
 import { factsOf, findLoginOf } from '../auth/logins';
 import { hashPassword, requireImpersonal, requireUncommon } from '../auth/passwords';
 import { completeSignIn, replacePassword } from '../auth/second-step';

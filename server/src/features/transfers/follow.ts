@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@lending/core';
 import { automatic } from '../../caller';
 import { makeChange } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
 import type { Db, Row } from '../../db/tables';
 import type { Transfer, TransferReport } from '../../providers/gateway';
@@ -23,7 +24,7 @@ export async function waitAtMost(limitMs: number, work: Promise<unknown>): Promi
 export function leaseTransfers(tx: Db, ids: string[], now: Date): Promise<Row<'transfers'>[]> {
   return tx
     .updateTable('transfers')
-    .set({ leasedUntil: new Date(now.getTime() + LEASE_MS).toISOString() })
+    .set({ leasedUntil: shiftedBy(now, LEASE_MS) })
     .where('id', 'in', ids)
     .where((row) => row('leasedUntil', 'is', null).or('leasedUntil', '<=', now.toISOString()))
     .returningAll()

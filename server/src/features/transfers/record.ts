@@ -1,5 +1,6 @@
 import { HOUR_MS, Refusal } from '@lending/core';
 import type { Change } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Db, Row } from '../../db/tables';
 import { newSecret } from '../../ids';
 import type { Movement, Tracking, TransferReport, TransferStatus } from '../../providers/gateway';
@@ -45,7 +46,7 @@ export async function saveTransfer(change: Change, { party, ...transfer }: NewTr
       callbackSecret: newSecret(),
       state: 'pending',
       stateSince: now,
-      nextCheckAt: new Date(Date.parse(now) + HEAD_START_MS).toISOString(),
+      nextCheckAt: shiftedBy(now, HEAD_START_MS),
       createdAt: now,
     })
     .execute();

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@lending/core';
+import { shiftedBy } from '../../clock';
 import type { Row } from '../../db/tables';
 
 type TransferState = Row<'transfers'>['state'];
@@ -30,5 +31,5 @@ export function nextCheckOf(state: TransferState, stateSince: string, now: strin
   if ((state === 'failed' || state === 'mismatch') && ageMs > LATE_SUCCESS_MS) return null;
   const waitMs = state === 'pending' ? ageMs / 20 : ageMs;
   const boundedMs = Math.min(Math.max(waitMs, SHORTEST_WAIT_MS), LONGEST_WAIT_MS);
-  return new Date(Date.parse(now) + boundedMs).toISOString();
+  return shiftedBy(now, boundedMs);
 }

@@ -1,6 +1,7 @@
 import { formatMoney, MINUTE_MS, sum } from '@lending/core';
 import { automatic } from '../../caller';
 import { type Change, makeChange } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
 import type { Db, Row } from '../../db/tables';
 import type { Reversal } from '../../providers/gateway';
@@ -16,7 +17,7 @@ const BETWEEN_SWEEPS_MS = 10 * MINUTE_MS;
 function claimSweeps(tx: Db, now: Date): Promise<Row<'reversalSweeps'>[]> {
   return tx
     .updateTable('reversalSweeps')
-    .set({ nextSweepAt: new Date(now.getTime() + BETWEEN_SWEEPS_MS).toISOString() })
+    .set({ nextSweepAt: shiftedBy(now, BETWEEN_SWEEPS_MS) })
     .where('nextSweepAt', '<=', now.toISOString())
     .returningAll()
     .execute();

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@lending/core';
+import { shiftedBy } from '../../clock';
 import type { Gateway, GatewaySettings } from '../gateway';
 import { connect, describeTrouble, saysAbsent, type Connection } from './client';
 import { quote } from './quotes';
@@ -9,7 +11,7 @@ import { advance, recheck } from './transfers';
 async function diagnose(connection: Connection): Promise<string | null> {
   const reply = await connection.get(`/responses/${randomUUID()}`);
   if (!saysAbsent(reply)) return `The gateway did not answer an enquiry: ${describeTrouble(reply)}`;
-  const fromDateTime = new Date(Date.now() - 60 * 60_000).toISOString();
+  const fromDateTime = shiftedBy(new Date(), -HOUR_MS);
   const listing = await listTransactions(connection, { transactionType: 'reversal', fromDateTime });
   if ('transactions' in listing) return null;
   return `The gateway did not list the account's transactions: ${describeTrouble(listing.trouble)}`;

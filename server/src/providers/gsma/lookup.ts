@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '@lending/core';
 import { z } from 'zod';
+import { shiftedBy } from '../../clock';
 import type { Tracking, Transfer, TransferStatus } from '../gateway';
 import { bodyOf, type Reply } from '../http';
 import { describeTrouble, pathUnderBase, saysAbsent, type Connection } from './client';
@@ -23,7 +25,7 @@ export interface Enquiry {
 /** Null where that source knows nothing, so that the next one is asked. */
 type Finding = TransferStatus | null;
 
-const CLOCK_SKEW_MS = 15 * 60_000;
+const CLOCK_SKEW_MS = 15 * MINUTE_MS;
 const linkSchema = z.object({ link: z.string().min(1) });
 
 export function inconclusive(reply: Reply): TransferStatus {
@@ -111,7 +113,7 @@ async function byReferenceWithReason(enquiry: Enquiry): Promise<Finding> {
 async function byStatement(enquiry: Enquiry): Promise<Finding> {
   const { connection, transfer } = enquiry;
   const transactionType = transactionTypeOf(transfer);
-  const fromDateTime = new Date(transfer.createdAt.getTime() - CLOCK_SKEW_MS).toISOString();
+  const fromDateTime = shiftedBy(transfer.createdAt, -CLOCK_SKEW_MS);
   const listing = await listTransactions(connection, { transactionType, fromDateTime });
   if ('trouble' in listing) return saysAbsent(listing.trouble) ? null : inconclusive(listing.trouble);
   const ours = listing.transactions.find(

@@ -1,4 +1,6 @@
+import { DAY_MS } from '@lending/core';
 import { z } from 'zod';
+import { shiftedBy } from '../../clock';
 import type { Reversal, ReversalSweep } from '../gateway';
 import { bodyOf, type Reply } from '../http';
 import { describeTrouble, type Connection } from './client';
@@ -6,7 +8,7 @@ import { errorSchema, minorUnits, transactionSchema, type GsmaTransaction } from
 
 const PAGE_SIZE = 100;
 /** Providers filter on the day a reversal was begun, and it may complete days later. */
-const REVERSAL_LOOKBACK_MS = 3 * 24 * 60 * 60_000;
+const REVERSAL_LOOKBACK_MS = 3 * DAY_MS;
 const pageSchema = z.array(transactionSchema);
 
 interface Filter {
@@ -54,7 +56,7 @@ export async function sweepReversals(
 ): Promise<ReversalSweep> {
   const listing = await listTransactions(connection, {
     transactionType: 'reversal',
-    fromDateTime: new Date(since.getTime() - REVERSAL_LOOKBACK_MS).toISOString(),
+    fromDateTime: shiftedBy(since, -REVERSAL_LOOKBACK_MS),
     toDateTime: until.toISOString(),
   });
   if ('trouble' in listing) return { outcome: 'unavailable', reason: describeTrouble(listing.trouble) };
