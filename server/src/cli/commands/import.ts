@@ -19,7 +19,8 @@ function report(result: ImportResult, currency: string): string[] {
     ...rejected.map(({ row, message }) => `Row ${row}: ${message}`),
     ...result.notes,
     ...result.branches.map(
-      (branch) => `${branch.name}: ${branch.accepted} loans, ${formatMoney(branch.balance, currency)}`,
+      (branch) =>
+        `${branch.name}: ${branch.accepted}, with a balance of ${formatMoney(branch.balance, currency)}`,
     ),
     `${accepted} ${result.dryRun ? 'can be imported' : 'imported'}, with a balance of ${formatMoney(result.totalBalance, currency)}. ` +
       `${alreadyImported} already imported. ${rejected.length} rejected.`,
