@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { requireActiveBranch } from '../clients/guards';
 import { pledgedIds, requirePledgeable } from '../collateral/pledges';
 import { bankAccountOf, getApplication, lockApplication } from './queries';
-import { auditApplication, requireStep } from './steps';
+import { moveApplication, requireStep } from './steps';
 
 export function approveApplication(
   context: Context,
@@ -24,17 +24,16 @@ export function approveApplication(
     }
     await requireActiveBranch(tx, caller.scope, application.branchId);
     await requirePledgeable(tx, application, await pledgedIds(tx, id));
-    const frozen = { status: 'approved', walletPhone: application.clientPhone } as const;
-    await tx
-      .updateTable('applications')
-      .set({ ...frozen, decidedBy: caller.id, decidedAt: change.now })
-      .where('id', '=', id)
-      .execute();
-    await auditApplication(change, application, {
-      action: 'approved',
-      before: { status: application.status },
-      after: { ...frozen, principal: application.principal, ...bankAccountOf(application) },
-    });
+    const walletPhone = application.clientPhone;
+    await moveApplication(
+      change,
+      application,
+      { status: 'approved', walletPhone, decidedBy: caller.id, decidedAt: change.now },
+      {
+        action: 'approved',
+        after: { walletPhone, principal: application.principal, ...bankAccountOf(application) },
+      },
+    );
     return getApplication(tx, caller, id);
   });
 }
@@ -49,17 +48,12 @@ export function rejectApplication(
     const { tx } = change;
     const application = await lockApplication(tx, caller.scope, id);
     requireStep(application, 'decide');
-    await tx
-      .updateTable('applications')
-      .set({ status: 'rejected', rejectReason: reason, decidedBy: caller.id, decidedAt: change.now })
-      .where('id', '=', id)
-      .execute();
-    await auditApplication(change, application, {
-      action: 'rejected',
-      reason,
-      before: { status: application.status },
-      after: { status: 'rejected' },
-    });
+    await moveApplication(
+      change,
+      application,
+      { status: 'rejected', rejectReason: reason, decidedBy: caller.id, decidedAt: change.now },
+      { action: 'rejected', reason },
+    );
     return getApplication(tx, caller, id);
   });
 }

@@ -24,6 +24,21 @@ export function auditApplication(
   return recordAudit(change, { ...event, entity: 'application', entityId: id, parentId: clientId });
 }
 
+/** Sets the status, with any columns that go with it, and audits the step. */
+export async function moveApplication(
+  change: Change,
+  application: Row<'applications'>,
+  edits: Pick<Row<'applications'>, 'status'> & Partial<Omit<Row<'applications'>, 'number'>>,
+  event: Pick<AuditEvent, 'action' | 'reason' | 'after'>,
+): Promise<void> {
+  await change.tx.updateTable('applications').set(edits).where('id', '=', application.id).execute();
+  await auditApplication(change, application, {
+    ...event,
+    before: { status: application.status },
+    after: { status: edits.status, ...event.after },
+  });
+}
+
 /** Drops any decision. A staff member who does this becomes the creator, and so cannot be the one to approve. */
 export async function reopenApplication(
   change: Change,

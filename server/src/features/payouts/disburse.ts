@@ -13,7 +13,7 @@ import { type Change, makeChange } from '../../change';
 import type { Context } from '../../context';
 import type { Db, Row, Tables } from '../../db/tables';
 import { lockApplication, type LockedApplication } from '../applications/queries';
-import { auditApplication } from '../applications/steps';
+import { moveApplication } from '../applications/steps';
 import { requireActiveBranch } from '../clients/guards';
 import type { LockedAccount } from '../ledger/balance';
 import { createAccount, startAccount } from '../ledger/opening';
@@ -59,16 +59,7 @@ async function openAccount(
   application: LockedApplication,
   id?: string,
 ): Promise<Row<'accounts'>> {
-  await change.tx
-    .updateTable('applications')
-    .set({ status: 'disbursed' })
-    .where('id', '=', application.id)
-    .execute();
-  await auditApplication(change, application, {
-    action: 'disbursed',
-    before: { status: application.status },
-    after: { status: 'disbursed' },
-  });
+  await moveApplication(change, application, { status: 'disbursed' }, { action: 'disbursed' });
   return createAccount(change, application, id);
 }
 

@@ -4,7 +4,7 @@ import { type Change, makeChange } from '../../change';
 import type { Context } from '../../context';
 import type { Row } from '../../db/tables';
 import { bankAccountOf, lockApplication, type LockedApplication } from '../applications/queries';
-import { auditApplication, resubmitForNewPhone } from '../applications/steps';
+import { moveApplication, resubmitForNewPhone } from '../applications/steps';
 import { lockAccount } from '../ledger/balance';
 import { cancelAccount } from '../ledger/opening';
 import { findGateway } from '../transfers/gateways';
@@ -71,17 +71,12 @@ async function returnToApproved(
   application: LockedApplication,
   reason: string,
 ): Promise<void> {
-  await change.tx
-    .updateTable('applications')
-    .set({ status: 'approved' })
-    .where('id', '=', application.id)
-    .execute();
-  await auditApplication(change, application, {
-    action: 'disbursement_cancelled',
-    reason,
-    before: { status: application.status },
-    after: { status: 'approved' },
-  });
+  await moveApplication(
+    change,
+    application,
+    { status: 'approved' },
+    { action: 'disbursement_cancelled', reason },
+  );
   if (application.walletPhone === application.clientPhone) return;
   // The number changed while the account was waiting, so whoever changed it must not be the one to approve.
   const actor = await lastPhoneChanger(change, application.clientId);
