@@ -4,9 +4,9 @@ import { LoadingState, Notice, type Option } from '@/components/base';
 import { AmountField, ChoiceField, Choices, FieldCard, SaveButton, TextField } from '@/components/form';
 import { PayoutFigures } from '@/components/payouts/PayoutFigures';
 import { RepaymentTerms } from '@/components/payouts/RepaymentTerms';
+import { usePayoutForm, type Way } from '@/hooks/usePayoutForm';
 import { useMoney } from '@/hooks/useSession';
 import { DisbursePage, type DisburseProps } from './DisbursePage';
-import { usePayoutForm, type Way } from './usePayoutForm';
 
 const CHANNELS = (['mobile_money', 'bank'] as const).map((value) => ({
   value,

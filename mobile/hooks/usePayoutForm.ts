@@ -8,13 +8,13 @@ import {
   type PayoutQuote,
   payoutRoutes,
 } from '@lending/core';
-import { useConfirm } from '@/hooks/useConfirm';
-import { type Reading, useRead } from '@/hooks/useRead';
-import { type BodyOf, type RouteForm, useRouteForm } from '@/hooks/useRouteForm';
-import { useAttemptId } from '@/hooks/useSend';
-import { useMoney } from '@/hooks/useSession';
 import { isRefusal } from '@/services/failure';
 import { send } from '@/store/send';
+import { useConfirm } from './useConfirm';
+import { type Reading, useRead } from './useRead';
+import { type BodyOf, type RouteForm, useRouteForm } from './useRouteForm';
+import { useAttemptId } from './useSend';
+import { useMoney } from './useSession';
 
 export type Way = 'staff' | 'customer' | 'outside';
 type Body = BodyOf<typeof payoutRoutes.disburse>;
