@@ -41,9 +41,9 @@ function selectMatches(db: Db, scope: Scope, { filter, matching, clientId }: Sel
   if (arrears) query = query.where('accounts.oldestUnpaidDue', '<=', arrears.to);
   if (arrears?.from) query = query.where('accounts.oldestUnpaidDue', '>=', arrears.from);
   if (filter === 'open') query = query.where('accounts.status', '!=', 'closed');
-  if (filter === 'defaulted' || filter === 'closed') query = query.where('accounts.status', '=', filter);
-  // Always true of them. Without it SQLite adds up their balances by reading every account's.
-  if (filter === 'defaulted') query = query.where('accounts.defaultedAt', 'is not', null);
+  if (filter === 'closed') query = query.where('accounts.status', '=', filter);
+  // As a literal, so that the partial index on this same condition is used.
+  if (filter === 'defaulted') query = query.where('accounts.status', '=', sql.lit(filter));
   if (clientId) query = query.where('accounts.clientId', '=', clientId);
   return matching ? query.where(matching) : query;
 }

@@ -48,12 +48,19 @@ export async function listClients(
   const scope = await narrowToBranch(store.db, caller.scope, query.branchId);
   const { condition, areFew } = await clientMatches(store, query.search, caller.organization.country);
   const visible = inScope(scope, 'clients');
-  return readPage(
-    selectClients(store.db)
+  // The page is cut from an index alone, and only its own rows are then read.
+  const { items, nextCursor } = await readPage(
+    store.db
+      .selectFrom('clients')
+      .select(['searchName', 'number'])
       .where(condition)
       .where(areFew ? checkedLast(visible) : visible),
     query,
     { searchName: 'text', number: 'int' },
     'asc',
   );
+  const numbers = items.map(({ number }) => number);
+  if (numbers.length === 0) return { items: [], nextCursor };
+  const rows = selectClients(store.db).where('number', 'in', numbers).where(checkedLast(visible));
+  return { items: await rows.orderBy('searchName').orderBy('number').execute(), nextCursor };
 }

@@ -65,6 +65,9 @@ export async function createLendingTables({ table, index }: Ddl): Promise<void> 
   await index('accounts', ['orgId', 'oldestUnpaidDue', 'number', ...owed]);
   await index('accounts', ['orgId', 'number']);
   await index('accounts', ['orgId', 'status', 'number', 'branchId']);
+  await index('accounts', ['orgId', 'number', 'branchId', 'balance', 'status'], {
+    where: `status = 'defaulted'`,
+  });
   await index('accounts', ['orgId', 'disbursedOn', 'disbursedBranchId', 'principal', 'loanNo']);
 
   await table(
