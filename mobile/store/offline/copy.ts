@@ -35,6 +35,9 @@ export async function restoreCopy(ownerId: string): Promise<void> {
     store.dispatch(received(copy));
 }
 
+/** Reading, checking and saving a whole copy in one go would freeze a cheap phone for a moment. */
+const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
 async function fetchChanges(held: Copy | null): Promise<Changes | undefined> {
   const routes = offlineCopyRoutes;
   if (held) {
@@ -46,7 +49,11 @@ async function fetchChanges(held: Copy | null): Promise<Changes | undefined> {
   const digestAt = new Map(held?.parts.map(({ index, digest }) => [index, digest]));
   const body = held ? { digests: range(COPY_PARTS).map((index) => digestAt.get(index) ?? '') } : {};
   const outcome = await perform(store, callOf(routes.changes, { body }));
-  return outcome.ok ? routes.changes.reply.safeParse(outcome.reply).data : undefined;
+  if (!outcome.ok) return undefined;
+  await letScreenDraw();
+  const changes = routes.changes.reply.safeParse(outcome.reply).data;
+  await letScreenDraw();
+  return changes;
 }
 
 function accountsThatLeft(held: CopyPart[], changed: CopyPart[]): CopiedAccount[] {
