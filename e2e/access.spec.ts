@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, type Lender, PASSWORD, PHONES, snap, test } from './support';
+import { button, field } from './support/locators';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByLabel(name, { exact: true }).filter({ visible: true });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 async function trySignIn(page: Page, identifier: string, password: string) {

@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { expect, type JsonApi, snap, test } from './support';
 import { lendTo, loginFor } from './support/accounts';
+import { button, text } from './support/locators';
 
 // The phone is in another zone, where it is still the day before.
-test.use({ lenderOptions: { now: '2027-01-15T05:00:00Z' }, timezoneId: 'America/Los_Angeles' });
+test.use({ timezoneId: 'America/Los_Angeles' });
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const text = (page: Page, words: string | RegExp) =>
-  page.getByText(words, { exact: true }).filter({ visible: true }).first();
 const pay = (api: JsonApi, accountId: string, amount: number, fields = {}) =>
   api.post(`/accounts/${accountId}/payments`, { id: randomUUID(), channel: 'cash', amount, ...fields });
 

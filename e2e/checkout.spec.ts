@@ -2,12 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, type Lender, snap, test } from './support';
 import { lendTo, loginFor } from './support/accounts';
+import { button, shown } from './support/locators';
 
 test.use({ lenderOptions: { now: '2027-01-15T06:00:00Z' } });
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 /** The statement row that has this label. */
 const row = (page: Page, label: string) => shown(page, label).last().locator('../..');
 

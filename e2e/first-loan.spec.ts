@@ -1,14 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, snap, test } from './support';
+import { button, fill, text } from './support/locators';
 
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-const text = (page: Page, words: string) =>
-  page.getByText(words, { exact: true }).filter({ visible: true }).first();
-
-async function fill(page: Page, values: Record<string, string>) {
-  for (const [label, value] of Object.entries(values))
-    await page.getByLabel(label, { exact: true }).fill(value);
-}
+const press = (page: Page, name: string | RegExp) => button(page, name).click();
 
 test('The first loan: register, apply, approve, disburse, repay, restart', async ({
   page,

@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { expect, snap, test } from './support';
 import { lendTo, loginFor } from './support/accounts';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+import { button, shown } from './support/locators';
 
 test('money paid twice is held, applied and refunded, and is returned after a reversal', async ({
   page,

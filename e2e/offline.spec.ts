@@ -2,13 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, type Lender, snap, test } from './support';
 import { lendTo } from './support/accounts';
+import { button, text } from './support/locators';
 
 // The phone is in another zone, where it is still the day before.
-test.use({ lenderOptions: { now: '2027-01-15T05:00:00Z' }, timezoneId: 'America/Los_Angeles' });
+test.use({ timezoneId: 'America/Los_Angeles' });
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const text = (page: Page, words: string | RegExp) =>
-  page.getByText(words, { exact: true }).filter({ visible: true }).first();
 const cache = (page: Page) => page.evaluate(() => JSON.stringify({ ...sessionStorage }));
 const queued = (page: Page) =>
   page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('queue:')).length);

@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, snap, test } from './support';
 import { approveFor, lendTo, loginFor } from './support/accounts';
+import { button, text } from './support/locators';
 
-test.use({ lenderOptions: { now: '2027-01-15T05:00:00Z' } });
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const text = (page: Page, words: string | RegExp) =>
-  page.getByText(words, { exact: true }).filter({ visible: true }).first();
 const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click();
 
 test('Acceptance 11: Withdrawal net', async ({ page, lender, signInAs }) => {
