@@ -43,6 +43,7 @@ test('Acceptance 6: Mark default, then Acceptance 7: Clear default', async ({ pa
 
   await button(page, 'Clear default').click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Paid both months');
+  await snap(page, 'account-clear-default');
   await button(page, 'Make active').click();
   await expect(text(page, 'Active')).toBeVisible();
 });
@@ -141,7 +142,7 @@ test('A manager resolves refused cash and a repeated reference, and counts the c
   await expect(button(page, 'Apply what fits')).toHaveCount(1);
   await button(page, 'Apply what fits').click();
   await expect(text(page, /UGX 50,000 is held for Peter Mugisha/)).toBeVisible();
-  await button(page, 'Apply').click();
+  await button(page, 'Yes, apply it').click();
   await expect(text(page, 'No refused cash')).toBeVisible();
 
   await signInAs(page, 'manager', 'repeated-references');

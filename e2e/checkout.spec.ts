@@ -187,14 +187,14 @@ test('a manager prompts face to face, records a wrong amount, and refunds what i
   await snap(page, 'payment-being-checked');
 
   await page.goto('stuck-payments');
-  await expect(shown(page, 'The provider reports UGX 156000')).toBeVisible();
+  await expect(shown(page, 'The provider reports UGX 156,000')).toBeVisible();
   await snap(page, 'stuck-payments');
   await button(page, "Record the provider's answer").click();
   await page.getByRole('radio', { name: 'Money arrived' }).click();
   await page.getByRole('textbox', { name: 'How you checked' }).fill('It is on the statement');
   await snap(page, 'stuck-payment-sheet');
   await button(page, 'Record it').click();
-  await expect(shown(page, 'No stuck payments')).toBeVisible();
+  await expect(shown(page, 'No payments to check')).toBeVisible();
 
   await page.goto('held-money');
   await expect(shown(page, '50,000')).toBeVisible();

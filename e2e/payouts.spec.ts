@@ -193,7 +193,7 @@ test('Needs attention leads to refused cash, held money and failed SMS until it 
   await page.goBack();
   await text(page, 'Refused cash').click();
   await button(page, 'Apply what fits').click();
-  await button(page, 'Apply').click();
+  await button(page, 'Yes, apply it').click();
   await expect(text(page, 'No refused cash')).toBeVisible();
   await page.goBack();
   await text(page, 'Held money').click();

@@ -22,8 +22,8 @@ test("Home's cards open their lists, and the report agrees and exports", async (
   await signInAs(page, 'manager');
   await expect(page.getByRole('button', { name: /Due today UGX 600,000/ })).toBeVisible();
   await snap(page, 'staff-home');
-  await page.getByRole('button', { name: /Collected today UGX 200,000/ }).click();
-  await expect(page.getByRole('heading', { name: 'Collections' })).toBeVisible();
+  await page.getByRole('button', { name: /Collections today UGX 200,000/ }).click();
+  await expect(page.getByRole('heading', { name: 'Collections today' })).toBeVisible();
   await expect(page.getByRole('button', { name: /Sarah Nabirye.*\+200,000/ })).toBeVisible();
   await snap(page, 'collections');
   await page.getByRole('button', { name: 'Back' }).click();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ACCOUNT_FILTERS } from '../account-filters';
 import { EVERYONE, STAFF } from '../roles';
-import { idField, idParams, pageOf, pageQuery, reasonField, searchField, textField } from './fields';
+import { idField, idParams, pageOf, pageQuery, noteField, reasonField, searchField } from './fields';
 import { PAYMENT_CHANNELS, paymentSchema } from './payments';
 import { route } from './route';
 
@@ -115,7 +115,7 @@ export const statementSchema = z.object({
 export type Statement = z.output<typeof statementSchema>;
 
 const markDefaultBody = z.object({ reason: reasonField });
-const clearDefaultBody = z.object({ note: textField('a note', { min: 5, max: 300 }) });
+const clearDefaultBody = z.object({ note: noteField });
 
 export const accountRoutes = {
   list: route({

@@ -44,6 +44,7 @@ export const emailField = optionalTextField(254)
   .optional();
 
 export const reasonField = textField('a reason', { min: 5, max: 300 });
+export const noteField = textField('a note', { min: 5, max: 300 });
 export const searchField = textField('a search', { min: 0, max: 100 }).optional();
 
 export const pageQuery = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MANAGERS } from '../roles';
-import { idField, idParams, pageOf, pageQuery, reasonField } from './fields';
+import { idField, idParams, noteField, pageOf, pageQuery } from './fields';
 import { route } from './route';
 
 export const refusedCashSchema = z.object({
@@ -60,7 +60,7 @@ export const refusedCashRoutes = {
     roles: MANAGERS,
     sensitive: true,
     params: idParams,
-    body: z.object({ note: reasonField }),
+    body: z.object({ note: noteField }),
     reply: refusedCashSchema,
   }),
 };

@@ -2,11 +2,26 @@ import { type ReactElement, useState } from 'react';
 import { formatDay, type RefusedCash, refusedCashRoutes } from '@lending/core';
 import { Button, Card, DividedRows, MoneyRow, Notice, Row, toast } from '@/components/base';
 import { ReasonSheet } from '@/components/form';
-import { useConfirm } from '@/hooks/useConfirm';
+import { type Question, useConfirm } from '@/hooks/useConfirm';
 import { useGo } from '@/hooks/useGo';
 import { useSend } from '@/hooks/useSend';
 import { useMoney } from '@/hooks/useSession';
 import { MoveCashSheet } from './MoveCashSheet';
+
+/** The account takes what it still owes and the rest is held, so the words follow how much that is. */
+function applyWords(cash: RefusedCash, money: (amount: number) => string): Question & { label: string } {
+  const repayment = cash.amount - cash.feesIncluded;
+  const fits = Math.min(repayment, cash.balance ?? 0);
+  const fees = cash.feesIncluded > 0 ? ` ${money(cash.feesIncluded)} is for check fees.` : '';
+  const rest = fits < repayment ? ` ${money(repayment - fits)} is held for ${cash.clientName}.` : '';
+  if (fits === 0 && repayment > 0) {
+    const message = `Nothing is owed on account ${cash.accountNo}.${fees}${rest}`;
+    return { label: 'Hold for the client', title: 'Hold this cash?', message, action: 'Yes, hold it' };
+  }
+  const message = `${money(fits)} goes to account ${cash.accountNo}.${fees}${rest}`;
+  const label = rest ? 'Apply what fits' : 'Apply to account';
+  return { label, title: 'Apply this cash?', message, action: 'Yes, apply it' };
+}
 
 export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
   const go = useGo();
@@ -17,14 +32,10 @@ export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
   const close = (): void => setSheet(undefined);
   const params = { id: cash.id };
   const { accountId, balance } = cash;
+  const { label, ...question } = applyWords(cash, money);
 
   async function apply(): Promise<void> {
-    const repayment = cash.amount - cash.feesIncluded;
-    const fits = Math.min(repayment, balance ?? 0);
-    const fees = cash.feesIncluded > 0 ? ` ${money(cash.feesIncluded)} is for check fees.` : '';
-    const rest = fits < repayment ? ` ${money(repayment - fits)} is held for ${cash.clientName}.` : '';
-    const message = `${money(fits)} goes to account ${cash.accountNo}.${fees}${rest}`;
-    if (!(await confirm({ title: 'Apply this cash?', message, action: 'Apply' }))) return;
+    if (!(await confirm(question))) return;
     if ((await applying.send({ params })).ok) toast.success('Payment recorded');
   }
 
@@ -35,19 +46,24 @@ export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
           icon="cash-outline"
           title={cash.clientName}
           amount={amount(cash.amount)}
-          note={`Taken by ${cash.recordedByName} on ${formatDay(cash.paidOn)}`}
-          meta={`${cash.provisionalCode} • ${cash.accountNo}${balance === null ? '' : `, balance ${amount(balance)}`}`}
+          note={`${cash.accountNo}${balance === null ? '' : `, balance ${amount(balance)}`}\nTaken by ${cash.recordedByName}`}
+          meta={`${cash.provisionalCode} • ${formatDay(cash.paidOn)}`}
           onPress={accountId ? () => go.open('Account', { id: accountId }) : undefined}
         />
       </DividedRows>
       <Notice message={cash.reason} />
       <Notice tone="bad" message={applying.failure?.message} />
-      {accountId && (
-        <Button small label="Apply what fits" busy={applying.busy} needsConnection onPress={apply} />
-      )}
+      {accountId && <Button small label={label} busy={applying.busy} needsConnection onPress={apply} />}
       <Row>
-        <Button small grow kind="outlined" label="Move" onPress={() => setSheet('move')} />
-        <Button small grow kind="outlined" label="Cash returned" onPress={() => setSheet('return')} />
+        <Button small grow kind="outlined" label="Move" needsConnection onPress={() => setSheet('move')} />
+        <Button
+          small
+          grow
+          kind="outlined"
+          label="Cash returned"
+          needsConnection
+          onPress={() => setSheet('return')}
+        />
       </Row>
       {sheet === 'move' && <MoveCashSheet cash={cash} onClose={close} />}
       {sheet === 'return' && (

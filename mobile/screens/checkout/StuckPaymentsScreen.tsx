@@ -7,13 +7,13 @@ import { useList } from '@/hooks/useRead';
 export function StuckPaymentsScreen(): ReactElement {
   const list = useList(stuckPaymentRoutes.list, { query: {} });
   return (
-    <Page title="Stuck payments" reads={[list]} scroll={false}>
+    <Page title="Payments to check" reads={[list]} scroll={false}>
       <PagedList
         list={list}
         renderItem={(payment) => <StuckPaymentCard payment={payment} />}
         empty={{
           icon: 'checkmark-circle',
-          title: 'No stuck payments',
+          title: 'No payments to check',
           message: 'Mobile money payments that get no clear answer from the provider wait here.',
         }}
       />

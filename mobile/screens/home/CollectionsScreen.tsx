@@ -18,7 +18,11 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
   const unsynced = useUnsyncedAmount(day ?? today);
   const total = collections.firstPage?.total;
   return (
-    <Page title="Collections" reads={[collections]} scroll={false}>
+    <Page
+      title={(day ?? today) === today ? 'Collections today' : 'Collections'}
+      reads={[collections]}
+      scroll={false}
+    >
       <PagedList
         joined
         list={collections}

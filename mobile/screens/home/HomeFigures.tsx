@@ -39,7 +39,7 @@ export function HomeFigures({
               onPress: list('due_today'),
             },
             {
-              label: `Collected ${when(home.today)}`,
+              label: `Collections ${when(home.today)}`,
               value: money(home.collectedToday),
               note: unsynced > 0 ? `${money(unsynced)} more not synced` : undefined,
               tone: home.collectedToday < 0 ? 'bad' : 'good',

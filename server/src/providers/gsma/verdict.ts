@@ -1,3 +1,4 @@
+import { formatMoney } from '@lending/core';
 import type { FailureReason, Transfer, TransferStatus } from '../gateway';
 import type { Connection } from './client';
 import { minorUnits, type GsmaError, type GsmaTransaction, type Party } from './messages';
@@ -70,8 +71,10 @@ function mismatchIn(
   const requested = amountToRequest(transfer, settings);
   const moved = transaction.currency === currency ? minorUnits(transaction.amount, currency) : null;
   if (moved === requested) return null;
+  const reported =
+    moved === null ? `${transaction.currency} ${transaction.amount}` : formatMoney(moved, currency);
   return {
-    detail: `The provider reports ${transaction.currency} ${transaction.amount}`.slice(0, 100),
+    detail: `The provider reports ${reported}`.slice(0, 100),
     amount: moved === null ? null : moved + transfer.amount - requested,
   };
 }
