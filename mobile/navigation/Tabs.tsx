@@ -21,6 +21,8 @@ export function Tabs({ tabs }: Pick<Layout, 'tabs'>): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecond,
         tabBarLabelPosition: 'below-icon',
+        // Five labels cannot grow in one bar without being cut short. iOS enlarges one on a long press.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: space.xs, paddingHorizontal },
       }}

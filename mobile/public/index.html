@@ -23,6 +23,9 @@
         outline: 2px solid #0066d6;
         outline-offset: -2px;
       }
+      [aria-invalid='true']:focus-visible {
+        outline-color: #c82e26;
+      }
       :is(button, [role='radio'], [role='checkbox']):focus-visible {
         box-shadow: inset 0 0 0 4px #fff;
       }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { clientAccessRoutes, MANAGERS, type SetupCode, staffRoutes } from '@lending/core';
-import { Button, Card, Notice, Row, Sheet, StatementRow, Text, toast } from '@/components/base';
+import { Button, Card, DividedRows, Notice, Row, Sheet, StatementRow, Text, toast } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSend } from '@/hooks/useSend';
@@ -18,7 +18,9 @@ function SetupCodeSheet({
   const { formatInstant } = useClock();
   return (
     <Sheet title={`Setup code for ${name}`} onClose={onClose}>
-      <StatementRow total copyable label="Setup code" value={code.setupCode} />
+      <DividedRows>
+        <StatementRow total copyable label="Setup code" value={code.setupCode} />
+      </DividedRows>
       <Text>1. They open the app and tap “First time or forgot password”.</Text>
       <Text>2. They enter their phone number and this code.</Text>
       <Text>3. They enter the code from our SMS and choose a password.</Text>
@@ -72,7 +74,6 @@ export function AccessCard({ kind, id, name, hasPassword }: Props): ReactElement
           grow
           small
           kind="outlined"
-          icon="key-outline"
           label="Give setup code"
           needsConnection
           busy={issuing.busy}
@@ -84,7 +85,6 @@ export function AccessCard({ kind, id, name, hasPassword }: Props): ReactElement
             small
             kind="outlined"
             tone="bad"
-            icon="log-out-outline"
             label="End sessions"
             needsConnection
             busy={ending.busy}

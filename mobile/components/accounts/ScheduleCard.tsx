@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import clamp from 'lodash/clamp';
 import {
   formatDay,
@@ -28,6 +28,8 @@ export function ScheduleCard({ instalments }: { instalments: PaidInstalment[] })
   const today = useToday();
   const { amount } = useMoney();
   const [whole, setWhole] = useState(false);
+  // Under large text the amount drops below its date, and lines up with it.
+  const beside = useWindowDimensions().fontScale < 1.5;
   const { length } = instalments;
   const start = clamp((oldestUnpaid(instalments)?.seq ?? length) - 2, 0, Math.max(0, length - ROWS_AT_FIRST));
   const shown = whole ? instalments : instalments.slice(start, start + ROWS_AT_FIRST);
@@ -45,7 +47,7 @@ export function ScheduleCard({ instalments }: { instalments: PaidInstalment[] })
             label={formatDay(dueDate)}
             note={`${seq} of ${length}${left}`}
             value={
-              <Stack gap="xs" style={styles.end}>
+              <Stack gap="xs" style={beside && styles.end}>
                 <Text variant="strong">{amount(amountDue)}</Text>
                 {badge && <Badge {...badge} />}
               </Stack>

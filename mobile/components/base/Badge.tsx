@@ -10,12 +10,18 @@ export interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+/** A `fixed` one keeps its size under large text, where it would crowd out something more important. */
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  fixed,
+}: BadgeProps & { fixed?: boolean }): ReactElement {
   return (
     <View style={styles.line}>
       <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
-        <Text variant="hint" tone={tone} style={styles.label}>
+        <Text variant="hint" tone={tone} allowFontScaling={!fixed} style={styles.label}>
           {label}
         </Text>
       </View>

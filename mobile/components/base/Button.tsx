@@ -26,7 +26,8 @@ export interface ButtonProps {
 
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, kind = 'filled', tone = 'accent', icon, busy, small, grow } = props;
-  const cutOff = !useOnline() && props.needsConnection;
+  const online = useOnline();
+  const cutOff = !online && props.needsConnection;
   const { fontScale } = useWindowDimensions();
   const disabled = Boolean(props.disabled || cutOff);
   const color = disabled ? colors.textThird : tones[tone].ink;
@@ -40,13 +41,13 @@ export function Button(props: ButtonProps): ReactElement {
     text: { borderWidth: 0 },
   }[kind];
   return (
-    <View style={[styles.frame, grow && { flexGrow: 1, flexBasis: 130 * fontScale }]}>
+    <View style={[styles.frame, grow && [styles.grow, { flexBasis: 130 * fontScale }]]}>
       <Touchable
         aria-label={props.accessibleName ?? label}
         aria-busy={busy}
         disabled={disabled || busy}
         onPress={() => onPress()}
-        style={[styles.button, !small && styles.large, surface]}
+        style={[styles.button, !small && styles.large, grow && online && styles.level, surface]}
       >
         {busy ? (
           <ActivityIndicator aria-hidden size={18} color={ink} />
@@ -77,6 +78,9 @@ const styles = StyleSheet.create({
     borderRadius: corners.card,
     borderWidth: 1,
   },
+  grow: { flexGrow: 1, alignSelf: 'stretch' },
+  // As tall as a neighbour whose label wraps. Offline, a neighbour's extra height may be its note.
+  level: { flexGrow: 1 },
   large: { minHeight: 48 },
   label: { flexShrink: 1 },
 });

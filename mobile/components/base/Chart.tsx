@@ -32,15 +32,21 @@ export function Chart({
   kind = 'line',
   points,
   legend,
+  empty = 'Nothing to show.',
 }: {
   kind?: 'line' | 'bar';
   points: ChartPoint[];
   /** Names the two lines, where there are two. */
   legend?: [string, string];
+  /** In place of a chart whose every figure is zero. */
+  empty?: string;
 }): ReactElement {
   const { currency, money, amount } = useMoney();
   const [width, setWidth] = useState(0);
   const [listed, setListed] = useState(false);
+  if (points.every(({ value, secondValue }) => !value && !secondValue)) {
+    return <Text variant="caption">{empty}</Text>;
+  }
   return (
     <View>
       <View
@@ -48,7 +54,7 @@ export function Chart({
         style={styles.plot}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
-        {width > 0 && points.length > 0 && (
+        {width > 0 && (
           <Plot
             key={`${width} ${points.length}`}
             kind={kind}
@@ -122,6 +128,7 @@ function Plot({
     yAxisLabelTexts: Array.from({ length: LEVELS + 1 }, (_, level) => shortFigure(level * step)),
     yAxisLabelWidth: AXIS_WIDTH,
     yAxisTextStyle: styles.axis,
+    allowFontScaling: false,
     yAxisThickness: 0,
     xAxisColor: colors.border,
     rulesColor: colors.divider,

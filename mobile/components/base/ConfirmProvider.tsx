@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { type Confirm, ConfirmContext, type Question } from '@/hooks/useConfirm';
 import { colors, corners, space } from '@/theme';
@@ -27,14 +27,16 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
         <Overlay label={asked.title} onClose={() => answer(false)}>
           <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
             <Stack gap="lg" style={styles.content}>
-              <Text role="heading" variant="figure" center>
-                {asked.title}
-              </Text>
-              {asked.message !== undefined && (
-                <Text tone="neutral" center>
-                  {asked.message}
+              <ScrollView contentContainerStyle={styles.words}>
+                <Text role="heading" variant="figure" center>
+                  {asked.title}
                 </Text>
-              )}
+                {asked.message !== undefined && (
+                  <Text tone="neutral" center>
+                    {asked.message}
+                  </Text>
+                )}
+              </ScrollView>
               <Row>
                 <Button
                   grow
@@ -62,9 +64,11 @@ const styles = StyleSheet.create({
   dialog: {
     width: '88%',
     maxWidth: 400,
+    maxHeight: '90%',
     alignSelf: 'center',
     borderRadius: corners.dialog,
     backgroundColor: colors.card,
   },
-  content: { marginTop: 0, padding: space.xl },
+  words: { gap: space.lg },
+  content: { flexShrink: 1, marginTop: 0, padding: space.xl },
 });

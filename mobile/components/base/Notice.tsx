@@ -20,6 +20,8 @@ interface Props {
   title?: string;
   tone?: Tone;
   icon?: IconName;
+  /** It does not scroll away, so under large text it must leave room for the page. */
+  pinned?: boolean;
   action?: { label: string; onPress: () => unknown };
 }
 
@@ -28,10 +30,12 @@ export function Notice({
   title,
   tone = 'warning',
   icon = ICONS[tone],
+  pinned,
   action,
 }: Props): ReactElement | null {
   useAnnouncement(tone === 'bad' ? message : undefined);
   if (!message) return null;
+  const maxFontSizeMultiplier = pinned ? 1.2 : undefined;
   return (
     <View
       role={tone === 'bad' ? 'alert' : 'status'}
@@ -40,11 +44,18 @@ export function Notice({
       <Icon name={icon} size={18} tone={tone} />
       <View style={styles.words}>
         {title !== undefined && (
-          <Text variant="label" tone={tone} style={styles.title}>
+          <Text
+            variant="label"
+            tone={tone}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            style={styles.title}
+          >
             {title}
           </Text>
         )}
-        <Text variant="caption">{message}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+          {message}
+        </Text>
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>

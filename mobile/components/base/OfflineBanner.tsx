@@ -7,7 +7,7 @@ export function OfflineBanner({ fetchedAt }: { fetchedAt: number | undefined }):
   const { formatInstant, fromDevice } = useClock();
   if (useOnline()) return null;
   const message = fetchedAt
-    ? `Showing what was saved on ${formatInstant(fromDevice(fetchedAt))}.`
+    ? `Last updated ${formatInstant(fromDevice(fetchedAt))}.`
     : 'The app will reconnect by itself.';
-  return <Notice icon="cloud-offline" title="Offline" message={message} />;
+  return <Notice icon="cloud-offline" title="Offline" message={message} pinned />;
 }

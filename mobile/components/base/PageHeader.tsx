@@ -48,7 +48,7 @@ export function PageHeader({ title, subtitle, right, add }: HeaderProps): ReactE
           </Text>
         ) : null}
       </View>
-      {demo && <Badge label="Demo" tone="warning" />}
+      {demo && <Badge fixed label="Demo" tone="warning" />}
       {right}
       {add && <IconButton icon="add-circle" size={30} {...add} />}
     </View>

@@ -27,9 +27,12 @@ interface RowProps {
   actions?: ReactNode;
 }
 
+const LONG_TITLE = 24;
+
 function RowBody({ chevron, ...row }: RowProps & { chevron?: boolean }): ReactElement {
   // The amount drops to its own line before it would squeeze the name away.
-  const lead = [styles.lead, { flexBasis: 96 * useWindowDimensions().fontScale }];
+  const { fontScale } = useWindowDimensions();
+  const lead = [styles.lead, { flexBasis: (row.title.length > LONG_TITLE ? 180 : 96) * fontScale }];
   const content = (
     <>
       <Disc icon={row.icon} name={row.title} tone={row.discTone} />
@@ -44,7 +47,7 @@ function RowBody({ chevron, ...row }: RowProps & { chevron?: boolean }): ReactEl
             </Text>
           )}
         </View>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.notes]}>
           {row.note ? (
             <Text variant="caption" numberOfLines={3} style={lead}>
               {row.note}
@@ -106,6 +109,8 @@ const styles = StyleSheet.create({
   actions: { marginLeft: space.xs, paddingVertical: space.xs },
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  // Wrapping upwards keeps the amount's note under the amount.
+  notes: { flexWrap: 'wrap-reverse', alignItems: 'flex-end' },
   lead: { flexGrow: 1, flexShrink: 1 },
   amount: { maxWidth: '100%', marginLeft: 'auto', fontVariant: ['tabular-nums'] },
   badge: { marginTop: 2 },

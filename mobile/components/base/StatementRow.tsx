@@ -65,6 +65,7 @@ export function StatementRow({
             <Text
               variant={total ? 'title' : 'strong'}
               tone={changed ? 'warning' : tone}
+              maxFontSizeMultiplier={total ? 1.5 : undefined}
               style={styles.figure}
             >
               {shown}

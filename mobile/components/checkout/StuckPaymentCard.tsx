@@ -72,7 +72,7 @@ export function StuckPaymentCard({ payment }: { payment: StuckPayment }): ReactE
         <StatementRow dense copyable label="Reference" value={payment.providerReference ?? payment.id} />
       </DividedRows>
       <Notice title={title} message={payment.detail ?? advice} />
-      <Button small label="Record the provider's answer" onPress={() => setResolving(true)} />
+      <Button small label="Record the provider's answer" needsConnection onPress={() => setResolving(true)} />
       {resolving && <ResolveSheet payment={payment} onClose={() => setResolving(false)} />}
     </Card>
   );

@@ -31,7 +31,7 @@ export function CheckRow({ check }: { check: Check }): ReactElement {
         badge={RESULT_BADGES[check.result]}
       />
       {manager && isFeeOwed(check) && (
-        <Button small kind="text" label="Waive fee" onPress={() => setWaiving(true)} />
+        <Button small kind="text" label="Waive fee" needsConnection onPress={() => setWaiving(true)} />
       )}
       {waiving && (
         <ReasonSheet

@@ -3,11 +3,16 @@ import { type Collateral, collateralRoutes, CUSTODIES, type Custody } from '@len
 import { Button, Row } from '@/components/base';
 import { ReasonSheet } from '@/components/form';
 
-const WORDS: Record<Custody, { button: string; message: string }> = {
-  held: { button: 'Hold again', message: 'The item is back with us as collateral.' },
-  released: { button: 'Release', message: 'The item goes back to the client.' },
+const WORDS: Record<Custody, { button: string; title: string; message: string }> = {
+  held: {
+    button: 'Hold again',
+    title: 'Hold this item again',
+    message: 'The item is back with us as collateral.',
+  },
+  released: { button: 'Release', title: 'Release this item', message: 'The item goes back to the client.' },
   seized: {
     button: 'Seize',
+    title: 'Seize this item',
     message: 'We keep the item. The balance changes only when a payment is recorded.',
   },
 };
@@ -33,7 +38,7 @@ export function CustodyActions({ item }: { item: Collateral }): ReactElement {
         <ReasonSheet
           route={collateralRoutes.changeCustody}
           options={{ params: { id: item.id }, extra: { custody: next } }}
-          title={WORDS[next].button}
+          title={WORDS[next].title}
           message={WORDS[next].message + warning}
           action={`Mark as ${next}`}
           danger={next === 'seized'}

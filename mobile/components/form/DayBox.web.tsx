@@ -38,16 +38,17 @@ export function DayBox({
         onChange={({ target }) => onChange(target.value || null)}
         style={{ ...style, borderStyle: 'solid', boxSizing: 'border-box', width: '100%' }}
       />
-      {value && !typing ? (
+      {typing ? null : (
         <View aria-hidden style={[styles.words, { backgroundColor: disabled ? colors.inset : colors.card }]}>
-          <Text>{formatDay(value)}</Text>
+          <Text style={!value && styles.prompt}>{value ? formatDay(value) : 'Choose a date'}</Text>
         </View>
-      ) : null}
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  prompt: { color: colors.textThird },
   words: {
     position: 'absolute',
     top: space.xs,

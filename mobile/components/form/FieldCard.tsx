@@ -47,6 +47,6 @@ export const fieldStyles = StyleSheet.create({
     borderRadius: corners.field,
     backgroundColor: colors.card,
   },
-  invalid: { borderColor: tones.bad.ink, outlineColor: tones.bad.ink },
+  invalid: { borderColor: tones.bad.ink },
   disabled: { backgroundColor: colors.inset, borderColor: colors.border },
 });

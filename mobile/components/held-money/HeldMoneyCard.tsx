@@ -31,12 +31,19 @@ export function HeldMoneyCard({ held }: { held: HeldMoney }): ReactElement {
         />
       </DividedRows>
       {owed ? (
-        <Button small label="Client paid it back" onPress={() => setSheet('recover')} />
+        <Button small label="Client paid it back" needsConnection onPress={() => setSheet('recover')} />
       ) : (
         <Row>
-          <Button small grow kind="outlined" label="Refund" onPress={() => setSheet('refund')} />
+          <Button
+            small
+            grow
+            kind="outlined"
+            label="Refund"
+            needsConnection
+            onPress={() => setSheet('refund')}
+          />
           {held.openAccounts.length > 0 && (
-            <Button small grow label="Apply to account" onPress={() => setSheet('apply')} />
+            <Button small grow label="Apply to account" needsConnection onPress={() => setSheet('apply')} />
           )}
         </Row>
       )}

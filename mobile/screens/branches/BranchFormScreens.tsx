@@ -1,16 +1,22 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type Branch, branchRoutes } from '@lending/core';
 import { HistoryCard } from '@/components/audit/HistoryCard';
 import { Loaded, Page, toast } from '@/components/base';
 import { SaveButton, SwitchField, TextField } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
 import { useHistory } from '@/hooks/useHistory';
-import { useRead } from '@/hooks/useRead';
+import { type Reading, useRead } from '@/hooks/useRead';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import type { ScreenProps } from '@/navigation/screen';
 import { send } from '@/store/send';
 
-function BranchForm({ branch }: { branch?: Branch }): ReactElement {
+interface Props {
+  branch?: Branch;
+  reads?: Reading<unknown>[];
+  children?: ReactNode;
+}
+
+function BranchForm({ branch, reads, children }: Props): ReactElement {
   const go = useGo();
   const form = useRouteForm(branchRoutes.create, {
     defaults: { name: branch?.name ?? '', code: branch?.code ?? '', active: branch?.active ?? true },
@@ -21,7 +27,11 @@ function BranchForm({ branch }: { branch?: Branch }): ReactElement {
     },
   });
   return (
-    <>
+    <Page
+      title={branch?.name ?? 'New branch'}
+      reads={reads}
+      footer={<SaveButton form={form} label="Save" needsConnection />}
+    >
       <TextField control={form.control} name="name" label="Name" autoCapitalize="words" />
       <TextField
         control={form.control}
@@ -36,32 +46,28 @@ function BranchForm({ branch }: { branch?: Branch }): ReactElement {
         label="Active"
         hint="When off, it takes no new clients or loans. It still collects repayments."
       />
-      <SaveButton form={form} label="Save" needsConnection />
-    </>
+      {children}
+    </Page>
   );
 }
 
 export function NewBranchScreen(): ReactElement {
-  return (
-    <Page title="New branch">
-      <BranchForm />
-    </Page>
-  );
+  return <BranchForm />;
 }
 
 export function BranchScreen({ route: { params } }: ScreenProps<'Branch'>): ReactElement {
   const read = useRead(branchRoutes.get, { params: { id: params.id } });
   const history = useHistory(params.id);
+  if (read.data) {
+    return (
+      <BranchForm branch={read.data} reads={[read, history]}>
+        <HistoryCard history={history} />
+      </BranchForm>
+    );
+  }
   return (
-    <Page title={read.data?.name ?? 'Branch'} reads={[read, history]}>
-      <Loaded read={read}>
-        {(branch) => (
-          <>
-            <BranchForm branch={branch} />
-            <HistoryCard history={history} />
-          </>
-        )}
-      </Loaded>
+    <Page title="Branch">
+      <Loaded read={read}>{() => null}</Loaded>
     </Page>
   );
 }

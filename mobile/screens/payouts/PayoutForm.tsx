@@ -57,7 +57,7 @@ export function PayoutForm({ loan, read }: DisburseProps): ReactElement {
       <ChoiceField control={form.control} name="channel" label="Pay by" look="segments" options={CHANNELS} />
       {loan.gatewayConnected && (
         <FieldCard label="When" hint={WAY_HINTS[way]}>
-          <Choices label="When" look="segments" options={WAYS} chosen={[way]} onPress={setWay} />
+          <Choices label="When" options={WAYS} chosen={[way]} onPress={setWay} />
         </FieldCard>
       )}
       {way === 'customer' && !loan.clientHasLogin && (

@@ -41,6 +41,7 @@ export function ReportCards({ portfolio }: { portfolio: Portfolio }): ReactEleme
       </Card>
       <Card title="Disbursed and collected">
         <Chart
+          empty="No money went out or came in during this period."
           legend={[disbursed.label, collected.label]}
           points={periodsOf(portfolio).map((period) => ({
             ...period,
@@ -52,6 +53,7 @@ export function ReportCards({ portfolio }: { portfolio: Portfolio }): ReactEleme
       <Card title="Balances by days overdue">
         <Chart
           kind="bar"
+          empty="Nothing is overdue."
           points={portfolio.arrears.map(({ label, count, balance }) => ({
             label: label.replace(' days', ''),
             longLabel: `${label}, ${countOf(count, 'account')}`,

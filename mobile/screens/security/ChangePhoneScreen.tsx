@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { type Challenge, formatPhone, phoneChangeRoutes } from '@lending/core';
 import { ResendCode, SecurityCodeField } from '@/components/access/SecurityCode';
 import { Button, Notice, Page, toast } from '@/components/base';
@@ -7,6 +7,11 @@ import { useGo } from '@/hooks/useGo';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import { useMe } from '@/hooks/useSession';
 
+function StepPage(props: { footer: ReactNode; children: ReactNode }): ReactElement {
+  const { phone } = useMe();
+  return <Page title="Change number" subtitle={`Now ${formatPhone(phone)}`} {...props} />;
+}
+
 function NumberStep({ onSent }: { onSent: (challenge: Challenge) => void }): ReactElement {
   const form = useRouteForm(phoneChangeRoutes.start, {
     defaults: { phone: '', password: '' },
@@ -14,7 +19,7 @@ function NumberStep({ onSent }: { onSent: (challenge: Challenge) => void }): Rea
     onSaved: onSent,
   });
   return (
-    <>
+    <StepPage footer={<SaveButton form={form} label="Send code" needsConnection />}>
       <Notice
         tone="accent"
         message="Your codes, receipts and loans will go to the new number. A loan that is approved but not yet paid out must be approved again."
@@ -26,8 +31,7 @@ function NumberStep({ onSent }: { onSent: (challenge: Challenge) => void }): Rea
         hint="Have that phone with you. We send it a code."
       />
       <PasswordField control={form.control} name="password" label="Password" onSubmitEditing={form.submit} />
-      <SaveButton form={form} label="Send code" needsConnection />
-    </>
+    </StepPage>
   );
 }
 
@@ -44,25 +48,19 @@ function CodeStep({ challenge, onRestart }: { challenge: Challenge; onRestart: (
     },
   });
   return (
-    <>
+    <StepPage footer={<SaveButton form={form} label="Change my number" needsConnection />}>
       <SecurityCodeField control={form.control} name="code" phoneEnd={phoneEnd} onSubmit={form.submit} />
-      <SaveButton form={form} label="Change my number" needsConnection />
       <ResendCode challengeId={challengeId} />
       <Button kind="text" label="Use another number" onPress={onRestart} />
-    </>
+    </StepPage>
   );
 }
 
 export function ChangePhoneScreen(): ReactElement {
-  const { phone } = useMe();
   const [challenge, setChallenge] = useState<Challenge>();
-  return (
-    <Page title="Change number" subtitle={`Now ${formatPhone(phone)}`}>
-      {challenge ? (
-        <CodeStep challenge={challenge} onRestart={() => setChallenge(undefined)} />
-      ) : (
-        <NumberStep onSent={setChallenge} />
-      )}
-    </Page>
+  return challenge ? (
+    <CodeStep challenge={challenge} onRestart={() => setChallenge(undefined)} />
+  ) : (
+    <NumberStep onSent={setChallenge} />
   );
 }

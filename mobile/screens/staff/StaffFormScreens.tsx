@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import pick from 'lodash/pick';
 import { type Control, type FieldValues, type Path, type UseFormReturn, useWatch } from 'react-hook-form';
 import { ADMINS, formatPhone, mayManage, STAFF, type StaffMember, staffRoutes } from '@lending/core';
@@ -8,7 +8,7 @@ import { Card, Loaded, Notice, Page, StatementRow, toast } from '@/components/ba
 import { BranchField, ChoiceField, PhoneField, SaveButton, SwitchField, TextField } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
 import { useHistory } from '@/hooks/useHistory';
-import { useRead } from '@/hooks/useRead';
+import { type Reading, useRead } from '@/hooks/useRead';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import { useHasRole, useMe } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
@@ -73,13 +73,19 @@ export function NewStaffScreen(): ReactElement {
   );
 }
 
-function EditStaff({ member }: { member: StaffMember }): ReactElement {
+interface EditProps {
+  member: StaffMember;
+  reads: Reading<unknown>[];
+  children: ReactNode;
+}
+
+function EditStaff({ member, reads, children }: EditProps): ReactElement {
   const go = useGo();
   const me = useMe();
   const { id, name, phone, email, role, branchIds, active, hasPassword } = member;
   const form = useRouteForm(staffRoutes.edit, {
     params: { id },
-    defaults: { name, phone, email: email ?? '', role, branchIds, active },
+    defaults: { name, phone: formatPhone(phone), email: email ?? '', role, branchIds, active },
     // Only what was touched is sent, so that a colleague's change to the rest, such as a deactivation, stands.
     deliver: (body): Promise<Outcome<StaffMember>> =>
       send(staffRoutes.edit, { params: { id }, body: pick(body, Object.keys(form.formState.dirtyFields)) }),
@@ -89,7 +95,7 @@ function EditStaff({ member }: { member: StaffMember }): ReactElement {
     },
   });
   return (
-    <>
+    <Page title={name} reads={reads} footer={<SaveButton form={form} label="Save" needsConnection />}>
       {active && id !== me.id && <AccessCard kind="staff" id={id} name={name} hasPassword={hasPassword} />}
       <StaffFields control={form.control} setValue={form.setValue} />
       <SwitchField
@@ -98,8 +104,8 @@ function EditStaff({ member }: { member: StaffMember }): ReactElement {
         label="Active"
         hint="Switch off when they leave. They are signed out at once."
       />
-      <SaveButton form={form} label="Save" needsConnection />
-    </>
+      {children}
+    </Page>
   );
 }
 
@@ -121,12 +127,19 @@ export function StaffMemberScreen({ route: { params } }: ScreenProps<'StaffMembe
   const { role } = useMe();
   const read = useRead(staffRoutes.get, { params: { id: params.id } });
   const history = useHistory(params.id);
+  if (read.data && mayManage(role, read.data.role)) {
+    return (
+      <EditStaff member={read.data} reads={[read, history]}>
+        <HistoryCard history={history} />
+      </EditStaff>
+    );
+  }
   return (
     <Page title={read.data?.name ?? 'Staff member'} reads={[read, history]}>
       <Loaded read={read}>
         {(member) => (
           <>
-            {mayManage(role, member.role) ? <EditStaff member={member} /> : <ReadOnlyStaff {...member} />}
+            <ReadOnlyStaff {...member} />
             <HistoryCard history={history} />
           </>
         )}
