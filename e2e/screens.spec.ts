@@ -1,7 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
-import { expect, PASSWORD, PHONES, snap, test } from './support';
-import { lendTo } from './support/accounts';
+import type { Page } from '@playwright/test';
+import { expect, snap, test } from './support';
 import { demoRecords, drawn, layoutFaults, screensOf, withIds } from './support/screens';
+import { waysToSheets } from './support/sheets';
 
 /** Opens an address as the browser's Forward button would, which is quicker than loading the app again. */
 async function follow(page: Page, address: string) {
@@ -50,46 +50,42 @@ test.describe('on a small phone', () => {
   });
 });
 
-async function tabTo(page: Page, control: Locator) {
-  await expect(control).toBeVisible();
-  const focused = () => control.evaluate((element) => element === document.activeElement);
-  for (let presses = 0; presses < 40 && !(await focused()); presses++) await page.keyboard.press('Tab');
-  await expect(control).toBeFocused();
-  await expect(control).not.toHaveCSS('outline-style', 'none');
-}
+test.describe('with no clients, on a small phone', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
 
-test('an officer signs in and records a payment with the keyboard alone', async ({ page, lender }) => {
-  const account = await lendTo(lender, 'Amina Nakato');
-  const { keyboard } = page;
-  await page.goto('');
+  // Those that need a longer story, such as a stuck payment's, are checked by the journey that tells it.
+  test('sheets and dialogs fit, can be used by anyone, and close on Escape', async ({
+    page,
+    lender,
+    signInAs,
+  }) => {
+    test.slow();
+    const dialog = page.getByRole('dialog');
+    for (const [who, ways] of await waysToSheets(lender)) {
+      for (const [name, address, button] of ways) {
+        await test.step(name, async () => {
+          await signInAs(page, who, address);
+          await page.getByRole('button', { name: button, exact: true }).click();
+          await expect(dialog.getByRole('heading')).toBeInViewport();
+          await snap(page, `sheets/${name}`);
+          await expect.poll(() => layoutFaults(page), `layout of ${name}`).toEqual([]);
+          await page.keyboard.press('Escape');
+          await expect(dialog).toBeHidden();
+        });
+      }
+    }
+  });
 
-  await tabTo(page, page.getByRole('textbox', { name: 'Phone number or e-mail' }));
-  await keyboard.type(PHONES.officer);
-  await tabTo(page, page.getByLabel('Password', { exact: true }));
-  await keyboard.type(PASSWORD);
-  const code = await lender.standIn.codeSentBy(PHONES.officer, () => keyboard.press('Enter'));
-  await tabTo(page, page.getByRole('textbox', { name: 'Security code' }));
-  await keyboard.type(code);
-  await keyboard.press('Enter');
-
-  await tabTo(page, page.getByRole('tab', { name: 'Accounts' }));
-  await keyboard.press('Enter');
-  await tabTo(page, page.getByRole('button', { name: 'Record payment for Amina Nakato' }));
-  await keyboard.press('Enter');
-
-  await tabTo(page, page.getByRole('textbox', { name: 'Amount' }));
-  await keyboard.press('ControlOrMeta+A');
-  await keyboard.type('120000');
-  await tabTo(page, page.getByRole('radio', { name: 'Bank transfer' }));
-  await keyboard.press('Space');
-  await tabTo(page, page.getByRole('textbox', { name: 'Reference' }));
-  await keyboard.type('SLIP-204');
-  await tabTo(page, page.getByRole('button', { name: 'Save payment of UGX 120,000' }));
-  await keyboard.press('Enter');
-
-  await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();
-  expect(await (await lender.as('officer')).get(`/accounts/${account.id}`)).toMatchObject({
-    balance: 1_080_000,
-    payments: [{ channel: 'bank', reference: 'SLIP-204' }],
+  test('a list that fails says so, and Try again reads it', async ({ page, signInAs }) => {
+    const isList = ({ pathname }: URL) => pathname === '/applications';
+    const json = { code: 'internal', message: 'Something went wrong on the server.' };
+    await page.route(isList, (route) => route.fulfill({ status: 500, json }));
+    await signInAs(page, 'manager', 'applications');
+    await expect(page.getByRole('alert')).toHaveText(json.message);
+    await snap(page, 'list-error');
+    await page.unroute(isList);
+    await page.getByRole('button', { name: 'Try again' }).click();
+    await expect(page.getByText('No applications')).toBeVisible();
+    await snap(page, 'list-empty');
   });
 });

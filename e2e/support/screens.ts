@@ -66,7 +66,7 @@ export function layoutFaults(page: Page) {
     const slidesSideways = (element) =>
       element &&
       (/auto|scroll/.test(getComputedStyle(element).overflowX) || slidesSideways(element.parentElement));
-    return [...document.querySelectorAll('#root *')].flatMap((element) => {
+    return [...document.querySelectorAll('#root *, [role=dialog] *')].flatMap((element) => {
       const { width, height, left, right } = element.getBoundingClientRect();
       if (width === 0 || element.closest('[aria-hidden=true], [inert]')) return [];
       const name = element.getAttribute('aria-label') ?? element.textContent;
