@@ -3,7 +3,7 @@ import { type FieldValues, type PathValue, useController, type UseFormSetValue }
 import { FilterPills, Loaded } from '@/components/base';
 import { useBranches } from '@/hooks/useBranches';
 import { ChoiceField } from './ChoiceField';
-import type { FieldProps } from './FieldCard';
+import { FieldCard, type FieldProps } from './FieldCard';
 
 const NONE_ACTIVE = 'No branch is active. A manager can switch one on under More, then Branches.';
 
@@ -24,16 +24,19 @@ export function BranchField<V extends FieldValues>({
     // Not through the field, or leaving an untouched form would ask about unsaved changes.
     if (only) setValue(path, (multiple ? [only] : only) as PathValue<V, typeof path>);
   }, [only, multiple, path, setValue]);
+  if (!branches.data) {
+    return (
+      <FieldCard label={props.label}>
+        <Loaded read={branches}>{() => null}</Loaded>
+      </FieldCard>
+    );
+  }
   return (
-    <Loaded read={branches}>
-      {() => (
-        <ChoiceField
-          {...props}
-          hint={offered.length === 0 ? NONE_ACTIVE : props.hint}
-          options={offered.map(({ id, name }) => ({ value: id, label: name }))}
-        />
-      )}
-    </Loaded>
+    <ChoiceField
+      {...props}
+      hint={offered.length === 0 ? NONE_ACTIVE : props.hint}
+      options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+    />
   );
 }
 
