@@ -246,6 +246,8 @@ test("A moved client leaves the old officer's phone, and a manager hands in the 
   expect((await stored(lender, staying.id)).payments).toEqual([]);
   await snap(page, 'offline-hand-in');
   await button(page, 'Hand in 1 payment').click();
+  await expect(button(page, 'Yes, hand in')).toBeVisible();
+  await snap(page, 'sheets/hand-in');
   await button(page, 'Yes, hand in').click();
   await expect(text(page, 'Everything is sent')).toBeVisible();
   const idOf = async (who: 'officer' | 'manager') => (await (await lender.as(who)).get('/me')).id;

@@ -83,6 +83,8 @@ test('A declined payout is retried, fails, is cancelled, and is then recorded by
   await expect(text(page, 'UGX 97,000')).toBeVisible();
   await snap(page, 'disburse-outside');
   await button(page, 'Record transfer').click();
+  await expect(button(page, 'Yes, record it')).toBeVisible();
+  await snap(page, 'sheets/start-loan');
   await button(page, 'Yes, record it').click();
   await expect(text(page, 'Money sent')).toBeVisible();
   await snap(page, 'disburse-done');
@@ -185,6 +187,10 @@ test('Needs attention leads to refused cash, held money and failed SMS until it 
   await text(page, 'Failed SMS').click();
   await expect(text(page, 'Sarah Nambi')).toBeVisible();
   await snap(page, 'failed-sms');
+  await button(page, 'Clear list').click();
+  await expect(button(page, 'Yes, clear it')).toBeVisible();
+  await snap(page, 'sheets/clear-sms');
+  await button(page, 'Cancel').click();
   await lender.standIn.script({ smsDown: false });
   await button(page, 'Send all again').click();
   await expect(text(page, 'No failed messages')).toBeVisible();

@@ -99,7 +99,7 @@ test('offline, a record seen before shows with the time it was saved', async () 
   await press('Back');
   await press('p1');
   expect(screen.getByText('Okello')).toBeVisible();
-  expect(screen.getByText(/saved on 1 Mar 2027, 12:0/)).toBeVisible();
+  expect(screen.getByText(/Last updated 1 Mar 2027, 12:0/)).toBeVisible();
   expect(await savedReads()).toContain('Okello');
   expect(await savedReads()).not.toContain('CM90012345ABCD');
 });
