@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import { expect, PASSWORD, PHONES, snap, test } from './support';
 import { lendTo, loginFor } from './support/accounts';
+import { button } from './support/locators';
 
 async function tabTo(page: Page, control: Locator) {
   await expect(control).toBeVisible();
@@ -12,7 +13,7 @@ async function tabTo(page: Page, control: Locator) {
 }
 
 async function press(page: Page, name: string) {
-  await tabTo(page, page.getByRole('button', { name, exact: true }));
+  await tabTo(page, button(page, name));
   await page.keyboard.press('Enter');
 }
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, snap, test } from './support';
+import { button } from './support/locators';
 import { demoRecords, drawn, layoutFaults, screensOf, withIds } from './support/screens';
 import { waysToSheets } from './support/sheets';
 
@@ -62,10 +63,10 @@ test.describe('with no clients, on a small phone', () => {
     test.slow();
     const dialog = page.getByRole('dialog');
     for (const [who, ways] of await waysToSheets(lender)) {
-      for (const [name, address, button] of ways) {
+      for (const [name, address, opener] of ways) {
         await test.step(name, async () => {
           await signInAs(page, who, address);
-          await page.getByRole('button', { name: button, exact: true }).click();
+          await button(page, opener).click();
           await expect(dialog.getByRole('heading')).toBeInViewport();
           await snap(page, `sheets/${name}`);
           await expect.poll(() => layoutFaults(page), `layout of ${name}`).toEqual([]);
