@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { createContext, memo, type ReactElement, type ReactNode, useContext, useDeferredValue } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { usePull } from '@/hooks/usePull';
 import type { Listing, Reading } from '@/hooks/useRead';
@@ -36,7 +36,20 @@ function PlainCell<T>({ item, renderItem, joined, first, last }: CellProps<T>): 
 /** The list would otherwise draw every row again at each step of a scroll. */
 const Cell = memo(PlainCell) as typeof PlainCell;
 
-function PlainList<T>({ list, renderItem, keyOf, empty, header, joined }: Props<T>): ReactElement {
+/** Carries the header past the list's delay, because a field must get its value back as it is typed. */
+const HeaderContext = createContext<ReactNode>(null);
+
+function Header({ children }: { children: ReactNode }): ReactElement {
+  const header = useContext(HeaderContext);
+  return (
+    <Stack style={header ? styles.header : undefined}>
+      {header}
+      {children}
+    </Stack>
+  );
+}
+
+function PlainList<T>({ list, renderItem, keyOf, empty, joined }: Props<T>): ReactElement {
   const pull = usePull([list]);
   const last = (list.data?.length ?? 0) - 1;
 
@@ -47,12 +60,7 @@ function PlainList<T>({ list, renderItem, keyOf, empty, header, joined }: Props<
         <Cell item={item} renderItem={renderItem} joined={joined} first={index === 0} last={index === last} />
       )}
       keyExtractor={keyOf}
-      ListHeaderComponent={
-        <Stack style={header ? styles.header : undefined}>
-          {header}
-          {list.data && <NotRenewed read={list} />}
-        </Stack>
-      }
+      ListHeaderComponent={<Header>{list.data && <NotRenewed read={list} />}</Header>}
       ListEmptyComponent={list.data ? <EmptyState {...empty} /> : <Waiting read={list} />}
       ListFooterComponent={
         list.hasMore ? (
@@ -84,7 +92,11 @@ const List = memo(PlainList) as typeof PlainList;
 
 /** The body of `<Page scroll={false}>`. New rows are drawn in short slices, so that typing and scrolling go on. */
 export function PagedList<T>(props: Props<T>): ReactElement {
-  return <List {...useDeferredValue(props)} />;
+  return (
+    <HeaderContext value={props.header}>
+      <List {...useDeferredValue(props)} />
+    </HeaderContext>
+  );
 }
 
 const styles = StyleSheet.create({
