@@ -1,7 +1,6 @@
-import { IMPORT_LIMITS } from '@lending/core';
 import { decode } from 'saxen';
-import { cellKey, type CellMarks, fileRefusal, MAX_LINES, MAX_TITLE_ROWS, tooManyRows } from './sheet';
-import { readParts, type XmlReader } from './workbook-xml';
+import { cellKey, type CellMarks, fileRefusal, MAX_LINES } from './sheet';
+import { parserFor, readParts, type XmlReader } from './workbook-xml';
 
 const BUILT_IN_PERCENT_FORMATS = ['9', '10'];
 const MAX_MARKS = 5 * MAX_LINES;
@@ -23,7 +22,7 @@ interface Layout {
   isPercent: boolean[];
 }
 
-async function readLayout(bytes: Buffer): Promise<Layout> {
+export async function readLayout(bytes: Buffer): Promise<Layout> {
   const sheetIds: (string | undefined)[] = [];
   const paths = new Map<string | undefined, string>();
   const percentFormats = new Set<string | undefined>(BUILT_IN_PERCENT_FORMATS);
@@ -51,23 +50,20 @@ async function readLayout(bytes: Buffer): Promise<Layout> {
   await readParts(
     bytes,
     new Map([
-      ['xl/workbook.xml', { open: workbook }],
-      ['xl/_rels/workbook.xml.rels', { open: links }],
-      ['xl/styles.xml', { open: styles }],
+      ['xl/workbook.xml', parserFor({ open: workbook })],
+      ['xl/_rels/workbook.xml.rels', parserFor({ open: links })],
+      ['xl/styles.xml', parserFor({ open: styles })],
     ]),
   );
   return { sheetPaths: sheetIds.map((id) => paths.get(id) ?? ''), isPercent };
 }
 
-/** It runs ahead of the workbook reader, so it also refuses a sheet that is plainly too long. */
 function markingReader({ isPercent }: Layout, marks: CellMarks): XmlReader {
   let cell: Record<string, string | undefined> = {};
-  let [inValue, hasValue, hasFormula, rowHasValue] = [false, false, false, false];
-  let rowsLeft = IMPORT_LIMITS.rows + MAX_TITLE_ROWS;
+  let [inValue, hasValue, hasFormula] = [false, false, false];
   return {
     open(tag, attributes) {
       inValue = tag === 'v' || tag === 't';
-      if (tag === 'row') rowHasValue = false;
       hasFormula ||= tag === 'f';
       if (tag !== 'c') return;
       cell = attributes();
@@ -76,9 +72,7 @@ function markingReader({ isPercent }: Layout, marks: CellMarks): XmlReader {
     text: () => void (hasValue ||= inValue),
     close(tag) {
       inValue = false;
-      if (tag === 'row' && rowHasValue && --rowsLeft < 0) throw tooManyRows();
       if (tag !== 'c') return;
-      rowHasValue ||= hasValue;
       const { r: address, s: style = 0, t: type = 'n' } = cell;
       if (type === 'e' || (hasFormula && !hasValue && type !== 'str')) marks.set(keyOf(address), 'failed');
       else if (type === 'n' && hasValue && isPercent[Number(style)]) marks.set(keyOf(address), 'percent');
@@ -89,9 +83,11 @@ function markingReader({ isPercent }: Layout, marks: CellMarks): XmlReader {
 }
 
 /** For each sheet, in the workbook's order. */
-export async function findCellMarks(bytes: Buffer): Promise<CellMarks[]> {
-  const layout = await readLayout(bytes);
+export async function findCellMarks(bytes: Buffer, layout: Layout): Promise<CellMarks[]> {
   const sheets = layout.sheetPaths.map((path): [string, CellMarks] => [path, new Map()]);
-  await readParts(bytes, new Map(sheets.map(([path, marks]) => [path, markingReader(layout, marks)])));
+  await readParts(
+    bytes,
+    new Map(sheets.map(([path, marks]) => [path, parserFor(markingReader(layout, marks))])),
+  );
   return sheets.map(([, marks]) => marks);
 }

@@ -124,6 +124,8 @@ const FORMS = {
   'day-first dates': () => book({ 'Date of birth': '12/04/1990', 'Disbursed on': '2.10.26' }),
   'named months': () => book({ 'Date of birth': 'April 12th, 1990', 'Disbursed on': '02-Oct-26' }),
   'a workbook with date, number and percentage cells': typedWorkbook,
+  'a workbook that passes for a plain archive, as a large one from LibreOffice does': async () =>
+    zipSync(unzipSync(await typedWorkbook(), { filter: ({ name }) => name !== '[Content_Types].xml' })),
   'a workbook with a chart on a sheet of its own': () =>
     alteredWorkbook(
       ['xl/workbook.xml', '<sheets>', '$&<sheet name="Chart" sheetId="9" r:id="chart"/>'],

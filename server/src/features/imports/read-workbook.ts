@@ -4,8 +4,9 @@ import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 import { IMPORT_LIMITS, Refusal } from '@lending/core';
 import { unzipSync } from 'fflate';
-import { findCellMarks } from './cell-marks';
-import { fileRefusal, MAX_LINES, type Sheet, tooManyRows, workbookTooLarge } from './sheet';
+import { findCellMarks, readLayout } from './cell-marks';
+import { fileRefusal, MAX_LINES, MAX_TITLE_ROWS, type Sheet, tooManyRows, workbookTooLarge } from './sheet';
+import { type PartReader, readParts } from './workbook-xml';
 
 const HEAP_MB = 256;
 
@@ -19,6 +20,16 @@ function requireRoom(bytes: Buffer): void {
       return false;
     },
   });
+}
+
+/** Refuses a sheet that is plainly too long, in a tenth of the time that parsing takes. It never counts too many. */
+function rowLimiter(): PartReader {
+  let rowsLeft = IMPORT_LIMITS.rows + MAX_TITLE_ROWS;
+  return (piece) => {
+    const rows = piece.split('</row>').slice(0, -1);
+    rowsLeft -= rows.filter((row) => /[^>]<\/[vt]>/.test(row)).length;
+    if (rowsLeft < 0) throw tooManyRows();
+  };
 }
 
 /** Runs on the reading thread, which is started from this function's text, so it may use nothing from outside itself. */
@@ -52,7 +63,7 @@ async function readOnThread(bytes: Buffer, signal: AbortSignal): Promise<(string
     eval: true,
     execArgv: [],
     workerData: { bytes, library: createRequire(import.meta.url).resolve('read-excel-file/universal') },
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MB, maxYoungGenerationSizeMb: 16 },
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MB, maxYoungGenerationSizeMb: 4 },
   });
   const [sheets] = await once(thread, 'message', { signal }).finally(() => thread.terminate());
   return sheets as (string[] | null)[];
@@ -62,7 +73,12 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   const reading = new AbortController();
   try {
     requireRoom(bytes);
-    const [sheets, marks] = await Promise.all([readOnThread(bytes, reading.signal), findCellMarks(bytes)]);
+    const layout = await readLayout(bytes);
+    await readParts(bytes, new Map(layout.sheetPaths.map((path) => [path, rowLimiter()])));
+    const [sheets, marks] = await Promise.all([
+      readOnThread(bytes, reading.signal),
+      findCellMarks(bytes, layout),
+    ]);
     assert(sheets.length === marks.length, 'both readers find the same sheets');
     return sheets.map((batches, index) => {
       if (!batches) throw tooManyRows();

@@ -16,8 +16,10 @@ export interface XmlReader {
 
 const withoutPrefix = (name: string): string => name.slice(name.indexOf(':') + 1);
 
-function parserFor(reader: XmlReader): (piece: Uint8Array) => void {
-  const decoder = new TextDecoder();
+/** Takes a part's text a piece at a time. */
+export type PartReader = (piece: string) => void;
+
+export function parserFor(reader: XmlReader): PartReader {
   const parser = new Parser();
   let sinceTag = 0;
   parser.on('openTag', (name, attributes) => {
@@ -28,23 +30,23 @@ function parserFor(reader: XmlReader): (piece: Uint8Array) => void {
   parser.on('text', (text) => reader.text?.(text));
   return (piece) => {
     sinceTag += piece.length;
-    parser.write(decoder.decode(piece, { stream: true }));
+    parser.write(piece);
     if (sinceTag > MAX_BYTES_BETWEEN_TAGS) throw new Error('The XML does not end');
   };
 }
 
 /** Streams each named part of a workbook to its reader. Other requests are served between slices. */
-export async function readParts(bytes: Buffer, readers: Map<string, XmlReader>): Promise<void> {
+export async function readParts(bytes: Buffer, readers: Map<string, PartReader>): Promise<void> {
   let room = IMPORT_LIMITS.unpackedMb * 2 ** 20;
   const unzip = new Unzip((file) => {
-    const reader = readers.get(file.name);
-    if (!reader) return;
-    const parse = parserFor(reader);
+    const read = readers.get(file.name);
+    if (!read) return;
+    const decoder = new TextDecoder();
     file.ondata = (error, piece) => {
       if (error) throw error;
       room -= piece.length;
       if (room < 0) throw workbookTooLarge();
-      parse(piece);
+      read(decoder.decode(piece, { stream: true }));
     };
     file.start();
   });
