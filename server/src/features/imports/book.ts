@@ -26,8 +26,8 @@ async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   // Text can begin with the bytes that mark some other kind of file: a title's letters, or UTF-16's mark, which reads as MPEG.
   if (!type || type.mime === 'audio/mpeg' || !bytes.includes(0)) return [await readCsv(bytes)];
   // The detector gives up on a large workbook from LibreOffice, and calls it a plain archive.
-  if (['xlsx', 'xlsm', 'zip'].includes(type.ext) && bytes.includes('xl/workbook.xml'))
-    return readWorkbook(bytes);
+  const isLargeWorkbook = type.ext === 'zip' && bytes.includes('xl/workbook.xml');
+  if (type.ext === 'xlsx' || type.ext === 'xlsm' || isLargeWorkbook) return readWorkbook(bytes);
   if (type.ext === 'cfb' || type.ext === 'ods') {
     throw fileRefusal('This kind of workbook cannot be read. Save it as .xlsx or CSV, with no password.');
   }
