@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
+import { shiftedBy } from '../../clock';
 import type { Db, Row, Tables } from '../../db/tables';
 import { SMS_PRIORITY } from './outbox';
 
@@ -10,8 +11,6 @@ const BATCH = 50;
 export const claimMsOf = (priority: number): number =>
   priority === SMS_PRIORITY.security_code ? MINUTE_MS : 2 * MINUTE_MS;
 const TURN_MS = 1000;
-
-export const later = (now: Date, ms: number): string => new Date(now.getTime() + ms).toISOString();
 
 export function selectDue(db: Db, priority: number, now: Date): SelectQueryBuilder<Tables, 'sms', Message> {
   return db
@@ -53,7 +52,7 @@ async function findWaiting(tx: Db, due: Message[], now: Date): Promise<Map<Messa
     .where('number', '<', Math.max(...numbers))
     .where('number', 'not in', numbers)
     .execute();
-  const soon = later(now, TURN_MS);
+  const soon = shiftedBy(now, TURN_MS);
   const waiting = new Map<Message, string>();
   for (const message of due) {
     const { phone, priority, number } = message;
@@ -81,6 +80,6 @@ export async function claimDue(tx: Db, priority: number, now: Date): Promise<Mes
   }
   const claimed = due.filter((message) => !waiting.has(message));
   // While it is on its way it does not read as failed, so nobody can send it again beside this try.
-  await putOff(tx, claimed, later(now, claimMsOf(priority)), { status: 'queued' });
+  await putOff(tx, claimed, shiftedBy(now, claimMsOf(priority)), { status: 'queued' });
   return claimed.sort((a, b) => a.number - b.number);
 }

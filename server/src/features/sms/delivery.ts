@@ -1,11 +1,12 @@
 import { MINUTE_MS } from '@lending/core';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import type { Row } from '../../db/tables';
 import type { SmsResult, SmsSender } from '../../providers/sms';
 import type { Job } from '../../worker/job';
 import { skipUnwanted } from '../reminders/skipping';
-import { claimDue, claimMsOf, later, putOff, selectDue } from './claim';
+import { claimDue, claimMsOf, putOff, selectDue } from './claim';
 import { dropStaleReceipts, expireMessages } from './expiry';
 import { isSecret, SECURITY_SMS_JOB, SMS_JOB, SMS_PRIORITY } from './outbox';
 
@@ -33,7 +34,7 @@ function outcomeOf(message: Message, result: SmsResult, now: Date): Partial<Mess
     attempts,
     failureReason,
     status: attempts < ATTEMPTS_BEFORE_FAILED ? 'queued' : 'failed',
-    nextAttemptAt: later(now, Math.min(FIRST_RETRY_MS * 3 ** message.attempts, longestMs)),
+    nextAttemptAt: shiftedBy(now, Math.min(FIRST_RETRY_MS * 3 ** message.attempts, longestMs)),
   };
 }
 
@@ -86,7 +87,7 @@ async function sendBatch(context: Context, sender: SmsSender, priority: number):
     return { claimed: due, wanted: priority === SMS_PRIORITY.reminder ? await skipUnwanted(tx, due) : due };
   });
   const phones = [...new Set(wanted.map(({ phone }) => phone))];
-  const stopAt = later(now, claimMsOf(priority) - CLAIM_MARGIN_MS);
+  const stopAt = shiftedBy(now, claimMsOf(priority) - CLAIM_MARGIN_MS);
   let answered = phones.length === 0 && claimed.length > 0;
 
   async function takeTurns(): Promise<void> {
