@@ -172,3 +172,21 @@ test('a full disk does not stop a read', async () => {
   expect(screen.getByText('Okello')).toBeVisible();
   logged.mockRestore();
 });
+
+test('a read that always fails does not keep the ones beside it repeating', async () => {
+  function Both() {
+    const lost = useRead(oneRoute, { params: { id: 'lost' } });
+    const found = useRead(oneRoute, { params: { id: 'p1' } });
+    return (
+      <Page title="Both" reads={[lost, found]}>
+        <Loaded read={found}>{({ name }) => <Text>{name}</Text>}</Loaded>
+      </Page>
+    );
+  }
+  const server = await openApp({
+    table: tableOf(Both),
+    replies: { 'GET /people/lost': unreachable, 'GET /people/p1': async () => ({ name: 'Okello' }) },
+  });
+  expect(await screen.findByText('Okello')).toBeVisible();
+  expect(server.sent('GET /people/lost')).toHaveLength(1);
+});

@@ -19,13 +19,19 @@ interface StoreAccess {
 const session = sessionSlice.actions;
 const SESSION_CHANGED: Failure = { kind: 'network', message: 'You were signed out. Sign in and try again.' };
 
+const isOnline = (store: StoreAccess): boolean =>
+  (store.getState() as { network: { online: boolean } }).network.online;
+
 /** Every request goes through here, so that each one keeps the session and the Offline banner true. */
 export async function perform(store: StoreAccess, call: Call): Promise<Outcome<unknown>> {
   const { token } = connection;
+  const wasOnline = isOnline(store);
   const outcome = await exchange(call);
   // A late answer must not reach, or sign out, the next person to use this device.
   if (token && token !== connection.token) return { ok: false, failure: SESSION_CHANGED };
-  store.dispatch(networkSlice.actions.reached(outcome.ok || outcome.failure.kind === 'refusal'));
+  const answered = outcome.ok || outcome.failure.kind === 'refusal';
+  // Coming online reads the screen again. If a request sent beside a failing one could do that, the pair would never rest.
+  if (!answered || !wasOnline) store.dispatch(networkSlice.actions.reached(answered));
   if (outcome.ok || !token) return outcome;
 
   const { failure } = outcome;

@@ -28,6 +28,7 @@ function openDisburse(loan, replies) {
       },
       // Home lies underneath, and with no answer the app would take itself to be offline.
       'GET /home': refusal('unavailable', 'Not part of this test'),
+      'GET /branches': { items: [], nextCursor: null },
       [QUOTE]: quote(1500),
       ...replies,
     },
