@@ -23,8 +23,8 @@ export const SQLITE_SETTINGS = [
   'synchronous = FULL',
   'foreign_keys = ON',
   'temp_store = MEMORY',
-  // In pages. Copying the log back less often writes each busy page fewer times.
-  'wal_autocheckpoint = 4000',
+  // In pages. Copying the log back less often writes each busy page fewer times, but stops the server for longer.
+  'wal_autocheckpoint = 2500',
   // The log grows while a backup reads, and would otherwise stay that large.
   `journal_size_limit = ${64 * 2 ** 20}`,
 ];

@@ -52,22 +52,23 @@ function enteredTwice({ orgId }: Scope, day: Day): RawBuilder<unknown> {
 }
 
 /** The same at the end of an earlier day, found by undoing the ledger entries dated after it. Its `due` is a `dayKey`. */
-function openOn(scope: Scope, day: Day): RawBuilder<unknown> {
+function openOn(scope: Scope, day: Day, half: 0 | 1): RawBuilder<unknown> {
   return sql`
-    with twice as materialized (${enteredTwice(scope, day)})
+    with twice as materialized (${enteredTwice(scope, day)}), past as materialized (
+      select number, "branchId", "totalDue", "termMonths", "disbursedOn",
+        "totalDue" - balance - coalesce((
+          select cast(sum(amount) as bigint) from ledger where "accountNumber" = accounts.number and day > ${day}
+        ), 0) - case when number in (select "accountNumber" from twice)
+          then (select amount from twice where "accountNumber" = accounts.number) else 0
+        end as paid
+      from accounts
+      where ${inScope(scope, 'accounts')} and "bookedOn" <= ${day} and number % 2 = ${sql.lit(half)}
+    )
     select "branchId", "totalDue" - paid as balance, ${oldestUnpaidKey(sql`paid`)} as due,
       number in (
         select "accountNumber" from "defaultPeriods" where "fromDay" <= ${day} and ("clearedOn" is null or "clearedOn" > ${day})
       ) as defaulted
-    from (
-      select number, "branchId", "totalDue", "termMonths", "disbursedOn",
-        "totalDue" - balance - coalesce(twice.amount, 0) - coalesce((
-          select cast(sum(amount) as bigint) from ledger where "accountNumber" = accounts.number and day > ${day}
-        ), 0) as paid
-      from accounts left join twice on twice."accountNumber" = accounts.number
-      where ${inScope(scope, 'accounts')} and "bookedOn" <= ${day}
-      ${KEEP_APART}
-    ) as past
+    from past
     where paid < "totalDue"
     ${KEEP_APART}`;
 }
@@ -92,13 +93,17 @@ function bandOn(day: Day, asDue: (day: Day) => Day | number = String): RawBuilde
 
 const TOTALS = sql`count(*) as count, sum(balance) as balance, count(*) filter (where defaulted) as "defaultedCount"`;
 
-/** The open accounts at the end of `day`, by branch and by how long overdue. */
+/** The open accounts at the end of `day`, by branch and by how long overdue. One pair of those may have two rows. */
 export async function positionsOn(db: Db, scope: Scope, day: Day, today: Day): Promise<BranchPosition[]> {
-  const [owing, band] =
-    day < today ? [openOn(scope, day), bandOn(day, dayKey)] : [openNow(scope), bandOn(day)];
-  const { rows } = await sql<BranchPosition>`
-    select "branchId", ${band} as band, ${TOTALS} from (${owing}) as owing group by 1, 2`.execute(db);
-  return rows;
+  async function addUp(owing: RawBuilder<unknown>, band: RawBuilder<number>): Promise<BranchPosition[]> {
+    const { rows } = await sql<BranchPosition>`
+      select "branchId", ${band} as band, ${TOTALS} from (${owing}) as owing group by 1, 2`.execute(db);
+    return rows;
+  }
+  if (day >= today) return addUp(openNow(scope), bandOn(day));
+  // Looking back reads every account's ledger, so two connections share the work.
+  const halves = ([0, 1] as const).map((half) => addUp(openOn(scope, day, half), bandOn(day, dayKey)));
+  return (await Promise.all(halves)).flat();
 }
 
 /** Today's, with the branches together. Added up for each due date, they are read in an index's order and need no sorting. */

@@ -53,7 +53,7 @@ export async function readPortfolio(
   const range = { from: query.from ?? '', to: query.to && query.to < today ? query.to : today };
   if (range.from > today) throw fieldRefusal('from', 'The first day cannot be after today');
 
-  // The longest first, so that the other two run beside it.
+  // The longest first, so that the others run beside it.
   const [positions, collected, disbursed, branches] = await Promise.all([
     positionsOn(reader, scope, range.to, today),
     collectedByDay(reader, scope, range),
