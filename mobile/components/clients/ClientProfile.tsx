@@ -2,9 +2,15 @@ import type { ReactElement } from 'react';
 import { type ClientDetail, formatDay, formatPhone } from '@lending/core';
 import { CallButton, Card, StatementRow } from '@/components/base';
 
+/** The header of a small phone may cut a longer name. */
+const LETTERS_IN_HEADER = 20;
+
 export function ClientProfile({ client }: { client: ClientDetail }): ReactElement {
   return (
     <Card rows title="Profile" right={<CallButton name={client.fullName} phone={client.phone} />}>
+      {client.fullName.length > LETTERS_IN_HEADER && (
+        <StatementRow dense label="Full name" value={client.fullName} />
+      )}
       <StatementRow dense label="Phone" value={formatPhone(client.phone)} />
       <StatementRow dense label="National ID" value={client.nationalId || 'Shown when online'} />
       <StatementRow dense label="Date of birth" value={formatDay(client.dob)} />
