@@ -223,7 +223,9 @@ test.each([
   await lender.standIn('/script', { nextWrongAmount: 50_000 });
   const id = randomUUID();
   expect((await disburse({ id })).body.status).toBe('pending');
-  expect(await stuck()).toMatchObject([{ needsOutcome: true, problem: expect.stringContaining('50000') }]);
+  expect(await stuck()).toMatchObject([
+    { needsOutcome: true, problem: expect.stringContaining('UGX 50,000') },
+  ]);
   const settle = (body: object) => lender.manager.try.post(`/payouts/${id}/settle`, body);
   expect((await settle({ note })).status).toBe(400);
   expect((await settle({ note, outcome })).body).toMatchObject({ status: outcome, problem: null });
