@@ -1,8 +1,6 @@
 import type { Book } from './book';
 import { type LoanRow, type Reading, readLoanRow, type Rejection, rejection } from './loan-row';
 
-/** Small enough that a payment never waits long behind one. */
-const LOANS_PER_BATCH = 100;
 const LOANS_SORTED_TOGETHER = 10_000;
 
 /**
@@ -18,9 +16,9 @@ function oldestFirst(loans: LoanRow[]): LoanRow[] {
 }
 
 /** Each batch comes with how many of the file's rows have been dealt with once it has. */
-function* inBatches(loans: LoanRow[], rowsRead: number): Generator<[LoanRow[], number]> {
+function* inBatches(loans: LoanRow[], size: number, rowsRead: number): Generator<[LoanRow[], number]> {
   const waiting = oldestFirst(loans);
-  while (waiting.length > 0) yield [waiting.splice(0, LOANS_PER_BATCH), rowsRead - waiting.length];
+  while (waiting.length > 0) yield [waiting.splice(0, size), rowsRead - waiting.length];
 }
 
 /** The good rows, a batch at a time. Bad ones go to `rejected`. */
@@ -28,6 +26,7 @@ export async function* readBatches(
   book: Book,
   reading: Reading,
   rejected: Rejection[],
+  size: number,
 ): AsyncGenerator<[LoanRow[], number]> {
   const firstRows = new Map<string, number>();
   const loans: LoanRow[] = [];
@@ -46,7 +45,7 @@ export async function* readBatches(
         loans.push(read);
       }
     }
-    if (loans.length >= LOANS_SORTED_TOGETHER) yield* inBatches(loans.splice(0), rowsRead);
+    if (loans.length >= LOANS_SORTED_TOGETHER) yield* inBatches(loans.splice(0), size, rowsRead);
   }
-  yield* inBatches(loans, rowsRead);
+  yield* inBatches(loans, size, rowsRead);
 }

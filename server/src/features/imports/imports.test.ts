@@ -197,17 +197,18 @@ test('payments go on during an import, its progress can be read, and a second at
   const { admin, lend, pay, demo } = await startLender();
   const account = await lend();
   const id = crypto.randomUUID();
-  const imports = Promise.all([upload(admin, many(3000), `?id=${id}`), upload(admin, many(3000))]);
+  const first = upload(admin, many(5000), `?id=${id}`);
   await expect
     .poll(async () => (await admin.get(`/imports/${id}/progress`)).rows?.total, {
       timeout: 60_000,
       interval: 5,
     })
-    .toBe(3000);
+    .toBe(5000);
+  const imports = Promise.all([first, upload(admin, many(5000))]);
   await pay(account.id, 1000);
-  expect((await admin.get('/home')).openCount).toBeLessThan(3001);
-  expect((await imports).map(({ body }) => body.accepted + body.alreadyImported)).toEqual([3000, 3000]);
-  expect((await admin.get('/home')).openCount).toBe(3001);
+  expect((await admin.get('/home')).openCount).toBeLessThan(5001);
+  expect((await imports).map(({ body }) => body.accepted + body.alreadyImported)).toEqual([5000, 5000]);
+  expect((await admin.get('/home')).openCount).toBe(5001);
   expect(await findBreaches(demo.context)).toEqual([]);
 });
 

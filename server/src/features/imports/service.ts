@@ -13,6 +13,8 @@ import { type KnownClient, type Matches, matchLoans } from './matching';
 import { storeLoans } from './store-loans';
 import { requireOwnUnits } from './units';
 
+/** On SQLite a payment waits behind a whole batch. */
+const LOANS_PER_BATCH = { sqlite: 100, postgres: 400 };
 /** After each batch, so that waiting requests, and a server beside the command, get their turn. */
 const PAUSE_MS = 3;
 /** What to say where a row differs from the client whom it joins. */
@@ -55,7 +57,7 @@ async function importBook(
 ): Promise<ImportResult> {
   const { organization } = author;
   requireOwnUnits(book.header, organization.currency);
-  const { db } = context.store;
+  const { db, engine } = context.store;
   const branches = await db
     .selectFrom('branches')
     .selectAll()
@@ -95,7 +97,7 @@ async function importBook(
       return matches;
     });
 
-  for await (const [loans, done] of readBatches(book, reading, result.rejected)) {
+  for await (const [loans, done] of readBatches(book, reading, result.rejected, LOANS_PER_BATCH[engine])) {
     addUp(result, branches, await (options.dryRun ? plan(loans) : store(loans)));
     await options.onProgress?.(done, book.rowCount);
     await sleep(PAUSE_MS);
