@@ -33,6 +33,7 @@ CREATE TABLE "accounts" ("number" integer primary key not null, "id" text not nu
 CREATE INDEX "accounts_clientId_orgId" on "accounts" ("clientId", "orgId");
 CREATE INDEX "accounts_branchId_number" on "accounts" ("branchId", "number");
 CREATE UNIQUE INDEX "accounts_applicationId" on "accounts" ("applicationId") where "cancelledAt" is null;
+CREATE INDEX "accounts_applicationId_number" on "accounts" ("applicationId", "number");
 CREATE UNIQUE INDEX "accounts_orgId_loanNo" on "accounts" ("orgId", "loanNo") where "loanNo" is not null;
 CREATE INDEX "accounts_orgId_oldestUnpaidDue_number_branchId_balance_status_t" on "accounts" ("orgId", "oldestUnpaidDue", "number", "branchId", "balance", "status", "totalDue", "termMonths", "disbursedOn");
 CREATE INDEX "accounts_orgId_number" on "accounts" ("orgId", "number");

@@ -59,6 +59,8 @@ export async function createLendingTables({ table, index }: Ddl): Promise<void> 
   await index('accounts', ['clientId', 'orgId']);
   await index('accounts', ['branchId', 'number']);
   await index('accounts', ['applicationId'], { unique: true, where: '"cancelledAt" is null' });
+  // Discarding a draft checks that no account names it, cancelled ones included.
+  await index('accounts', ['applicationId', 'number']);
   await index('accounts', ['orgId', 'loanNo'], { unique: true, where: '"loanNo" is not null' });
   // Wide, so that arrears are added up without reading the accounts themselves.
   const owed = ['branchId', 'balance', 'status', 'totalDue', 'termMonths', 'disbursedOn'];
