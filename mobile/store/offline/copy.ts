@@ -108,6 +108,8 @@ export async function refreshCopy(ownerId: string): Promise<boolean> {
   const copy = { ...changes, ownerId, fetchedAt, parts };
   store.dispatch(received(copy));
   if (left.length > 0) store.dispatch(sentSlice.actions.accountsLeft(left.map(({ id }) => id)));
+  await letScreenDraw();
+  if (wiped()) return false;
   const saved = await storeCopy(copy).then(
     () => true,
     () => false,
