@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { type AccountSummary, checkoutRoutes } from '@lending/core';
 import { Button, Sheet } from '@/components/base';
 import { AmountField, PhoneField, SaveButton } from '@/components/form';
@@ -19,11 +19,18 @@ function useChoiceForm(
   { account, checkout, onClose }: Props,
   field: keyof typeof MISSING,
 ): RouteForm<BodyOf<typeof checkoutRoutes.quote>> {
+  const open = useRef(false);
+  useEffect(() => {
+    open.current = true;
+    return () => void (open.current = false);
+  }, []);
   return useRouteForm(checkoutRoutes.quote, {
     extra: (values) => ({ ...checkout.choice, accountId: account.id, [field]: values[field] }),
     check: (values) => (values[field] ? undefined : { [field]: MISSING[field] }),
     askBeforeLeaving: false,
     onSaved: (quote, { amount, phone }) => {
+      // Closing the sheet gave this choice up, and the customer may be confirming the earlier total.
+      if (!open.current) return;
       checkout.choose({ amount, phone }, quote);
       onClose();
     },

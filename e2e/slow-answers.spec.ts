@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support';
+import { lendTo, loginFor } from './support/accounts';
+import { button } from './support/locators';
+
+/** Keeps such requests from the server. What it returns lets them go, and waits until the app has had an answer. */
+async function holdBack(page: Page, url: string) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(url, async (route) => {
+    if (route.request().method() === 'POST') await released;
+    await route.continue();
+  });
+  return async () => {
+    const answered = page.waitForResponse(url);
+    release();
+    await (await answered).finished();
+    await page.waitForTimeout(500);
+  };
+}
+
+test('an amount given up while it is being quoted leaves the total alone', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  const account = await lendTo(lender, 'Grace Nakato');
+  await lender.standIn.script({ collectionCharge: 3_000 });
+  await signInAs(page, await loginFor(lender, account), `accounts/${account.id}/checkout`);
+  await expect(button(page, 'Confirm UGX 303,000')).toBeVisible();
+  await page.getByRole('radio', { name: 'Other amount' }).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('1,000,000');
+  const answer = await holdBack(page, '**/checkout/quote');
+  await button(page, 'See the total').click();
+  await button(page, 'Close').click();
+  await answer();
+
+  await button(page, /^Confirm/).click();
+  expect(await lender.standIn.latestPrompt(account.clientPhone)).toMatchObject({ amount: 303_000 });
+});
