@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
 import { lendTo, loginFor } from './support/accounts';
-import { button } from './support/locators';
+import { button, shown } from './support/locators';
 
 /** Keeps such requests from the server. What it returns lets them go, and waits until the app has had an answer. */
 async function holdBack(page: Page, url: string) {
@@ -37,4 +37,22 @@ test('an amount given up while it is being quoted leaves the total alone', async
 
   await button(page, /^Confirm/).click();
   expect(await lender.standIn.latestPrompt(account.clientPhone)).toMatchObject({ amount: 303_000 });
+});
+
+test('a confirmation answered after leaving checkout leaves the next screen alone', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  const account = await lendTo(lender, 'Grace Nakato');
+  await signInAs(page, 'officer', `accounts/${account.id}`);
+  await button(page, 'Request mobile money payment').click();
+  const answer = await holdBack(page, '**/checkout/confirm');
+  await button(page, /^Confirm/).click();
+  await button(page, 'Back').click();
+  await answer();
+
+  await expect(button(page, 'Record payment')).toBeVisible();
+  await shown(page, 'Waiting for approval').click();
+  await expect(button(page, 'Check later')).toBeVisible();
 });
