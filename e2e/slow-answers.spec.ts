@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
-import { lendTo, loginFor } from './support/accounts';
+import { approveFor, lendTo, loginFor } from './support/accounts';
 import { button, shown } from './support/locators';
 
 /** Keeps such requests from the server. What it returns lets them go, and waits until the app has had an answer. */
@@ -55,4 +55,18 @@ test('a confirmation answered after leaving checkout leaves the next screen alon
   await expect(button(page, 'Record payment')).toBeVisible();
   await shown(page, 'Waiting for approval').click();
   await expect(button(page, 'Check later')).toBeVisible();
+});
+
+test("a payout's choices are fixed while it is being sent", async ({ page, lender, signInAs }) => {
+  const loan = await approveFor(lender, 'Grace Nakato');
+  await signInAs(page, 'manager', `applications/${loan.id}/disburse`);
+  await button(page, /^Send UGX/).click();
+  const answer = await holdBack(page, '**/applications/*/disburse');
+  await button(page, 'Yes, send').click();
+  await expect(button(page, 'Yes, send')).toBeHidden();
+  for (const name of ['Bank transfer', 'Customer confirms']) {
+    await expect(page.getByRole('radio', { name })).toBeDisabled();
+  }
+  await answer();
+  await expect(shown(page, 'Money sent')).toBeVisible();
 });

@@ -54,10 +54,17 @@ export function PayoutForm({ loan, read }: DisburseProps): ReactElement {
           message="Send the money yourself, then record the transfer here."
         />
       )}
-      <ChoiceField control={form.control} name="channel" label="Pay by" look="segments" options={CHANNELS} />
+      <ChoiceField
+        control={form.control}
+        name="channel"
+        label="Pay by"
+        look="segments"
+        options={CHANNELS}
+        disabled={form.busy}
+      />
       {loan.gatewayConnected && (
         <FieldCard label="When" hint={WAY_HINTS[way]}>
-          <Choices label="When" options={WAYS} chosen={[way]} onPress={setWay} />
+          <Choices label="When" options={WAYS} chosen={[way]} disabled={form.busy} onPress={setWay} />
         </FieldCard>
       )}
       {way === 'customer' && !loan.clientHasLogin && (
