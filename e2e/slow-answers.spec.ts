@@ -70,3 +70,17 @@ test("a payout's choices are fixed while it is being sent", async ({ page, lende
   await answer();
   await expect(shown(page, 'Money sent')).toBeVisible();
 });
+
+test('a running check cannot be closed and run a second time', async ({ page, lender, signInAs }) => {
+  const { clientId } = await lendTo(lender, 'Grace Nakato');
+  await signInAs(page, 'officer', `clients/${clientId}`);
+  await button(page, 'Run check').click();
+  const answer = await holdBack(page, '**/clients/*/checks');
+  await button(page, 'Run credit check').click();
+  await button(page, 'Close').click();
+  await expect(button(page, 'Run credit check')).toBeDisabled();
+  await answer();
+
+  await expect(button(page, 'Run credit check')).toBeHidden();
+  await expect(shown(page, 'Fee owed')).toHaveCount(1);
+});
