@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
 import { approveFor, lendTo, loginFor } from './support/accounts';
-import { button, shown } from './support/locators';
+import { button, fill, shown } from './support/locators';
 
 /** Keeps such requests from the server. What it returns lets them go, and waits until the app has had an answer. */
 async function holdBack(page: Page, url: string) {
@@ -77,10 +77,31 @@ test('a running check cannot be closed and run a second time', async ({ page, le
   await button(page, 'Run check').click();
   const answer = await holdBack(page, '**/clients/*/checks');
   await button(page, 'Run credit check').click();
-  await button(page, 'Close').click();
+  await expect(button(page, 'Close')).toBeDisabled();
+  await page.keyboard.press('Escape');
   await expect(button(page, 'Run credit check')).toBeDisabled();
   await answer();
 
   await expect(button(page, 'Run credit check')).toBeHidden();
   await expect(shown(page, 'Fee owed')).toHaveCount(1);
+});
+
+test('a typed form stays until its save is answered', async ({ page, lender, signInAs }) => {
+  const account = await lendTo(lender, 'Grace Nakato');
+  await signInAs(page, 'officer', `accounts/${account.id}`);
+  await button(page, 'Mark default').click();
+  await fill(page, { Reason: 'Moved away' });
+  const defaulted = await holdBack(page, '**/accounts/*/default');
+  await button(page, 'Mark as defaulted').click();
+  await expect(button(page, 'Close')).toBeDisabled();
+  await defaulted();
+
+  await button(page, 'Record payment').click();
+  await fill(page, { Amount: '50,000' });
+  const paid = await holdBack(page, '**/accounts/*/payments');
+  await button(page, /^Save payment/).click();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'Still saving. Wait for the answer.')).toBeVisible();
+  await paid();
+  await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();
 });

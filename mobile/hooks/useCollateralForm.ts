@@ -56,6 +56,6 @@ export function useCollateralForm(clientId: string, item?: Collateral): Collater
       go.back();
     },
   });
-  useLeaveGuard(form.unsaved || photo !== undefined, form.justSaved);
+  useLeaveGuard(form.unsaved || photo !== undefined, form);
   return { form, photo, setPhoto };
 }

@@ -20,6 +20,7 @@ interface Go {
   canOpen: (name: ScreenName) => boolean;
 }
 
+/** Only the screen in front moves. So a double tap moves once, and an answer that comes after Back moves nothing. */
 export function useGo(): Go {
   const navigation = useNavigation();
   const screens = useContext(OpenScreensContext);
@@ -28,7 +29,7 @@ export function useGo(): Go {
       (action: typeof StackActions.push | typeof StackActions.replace | typeof StackActions.popTo) =>
       (...[name, params]: Destination): void => {
         const screen = screens[name];
-        if (!screen) return;
+        if (!screen || !navigation.isFocused()) return;
         navigation.dispatch(
           screen.tab
             ? CommonActions.navigate(TABS, { screen: name, params }, { pop: true })
@@ -41,11 +42,10 @@ export function useGo(): Go {
       push(name);
     };
     return {
-      // The second tap of a double tap comes from a screen that is already covered.
-      open: (...to) => void (navigation.isFocused() && push(...to)),
+      open: push,
       replace: by(StackActions.replace),
       backTo: by(StackActions.popTo),
-      back: () => (navigation.canGoBack() ? navigation.goBack() : home()),
+      back: () => void (navigation.isFocused() && (navigation.canGoBack() ? navigation.goBack() : home())),
       home,
       canOpen: (name) => name in screens,
     };

@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { toast } from '@/components/base/toast';
 import { type Question, useConfirm } from './useConfirm';
 
 export const DISCARD_QUESTION: Question = {
@@ -10,10 +11,15 @@ export const DISCARD_QUESTION: Question = {
 };
 
 /** `justSaved` covers a screen that leaves in the same instant that it saves, before it has drawn again. */
-export function useLeaveGuard(unsaved: boolean, justSaved: () => boolean = () => false): void {
+export function useLeaveGuard(
+  unsaved: boolean,
+  { busy, justSaved }: { busy: boolean; justSaved: () => boolean },
+): void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   usePreventRemove(unsaved, async ({ data }) => {
-    if (justSaved() || (await confirm(DISCARD_QUESTION))) navigation.dispatch(data.action);
+    // Leaving would not stop the save, and whoever thought it lost would enter it again.
+    if (busy && !justSaved()) toast.error('Still saving. Wait for the answer.');
+    else if (justSaved() || (await confirm(DISCARD_QUESTION))) navigation.dispatch(data.action);
   });
 }

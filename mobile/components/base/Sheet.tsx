@@ -16,14 +16,17 @@ interface Props {
   onClose: () => void;
   /** Asks before closing. */
   unsaved?: boolean;
+  /** Keeps it open, because closing would not stop what is being sent. */
+  busy?: boolean;
   children: ReactNode;
 }
 
 /** A short form over the screen. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, unsaved, children }: Props): ReactElement {
+export function Sheet({ title, onClose, unsaved, busy, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const confirm = useConfirm();
   async function close(): Promise<void> {
+    if (busy) return;
     if (!unsaved || (await confirm(DISCARD_QUESTION))) onClose();
   }
   return (
@@ -54,7 +57,7 @@ export function Sheet({ title, onClose, unsaved, children }: Props): ReactElemen
                 <Text role="heading" variant="figure" style={styles.title}>
                   {title}
                 </Text>
-                <IconButton icon="close" label="Close" tone="neutral" onPress={close} />
+                <IconButton icon="close" label="Close" tone="neutral" disabled={busy} onPress={close} />
               </View>
               <InSheetContext value>{children}</InSheetContext>
             </Stack>

@@ -33,7 +33,7 @@ export function CountSheet({ cash, onOutdated, onClose }: Props): ReactElement {
   const expected = expectedCash(cash, enteredAgainIds);
   const difference = Number.isFinite(counted) ? differenceBadge(counted - expected, money) : null;
   return (
-    <Sheet title={`Count for ${cash.staffName}`} unsaved={form.unsaved} onClose={onClose}>
+    <Sheet title={`Count for ${cash.staffName}`} unsaved={form.unsaved} busy={form.busy} onClose={onClose}>
       {cash.staffId === me.id && <Notice message="This is your own cash, and the count will say so." />}
       {cash.reversedSinceCount.length > 0 && (
         <ChoiceField

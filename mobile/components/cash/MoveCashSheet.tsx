@@ -32,7 +32,7 @@ export function MoveCashSheet({ cash, onClose }: { cash: RefusedCash; onClose: (
       label: `${clientName}, ${accountNo}, balance ${amount(balance)}`,
     }));
   return (
-    <Sheet title={`Move ${money(cash.amount)}`} onClose={onClose}>
+    <Sheet title={`Move ${money(cash.amount)}`} busy={form.busy} onClose={onClose}>
       <InputBox
         label="Name, phone or account number"
         value={search}

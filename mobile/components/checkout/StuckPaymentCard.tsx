@@ -95,7 +95,7 @@ function ResolveSheet({ payment, onClose }: { payment: StuckPayment; onClose: ()
     ...(notReceived ? [{ value: 'not_received', label: notReceived }] : []),
   ];
   return (
-    <Sheet title={title} unsaved={form.unsaved} onClose={onClose}>
+    <Sheet title={title} unsaved={form.unsaved} busy={form.busy} onClose={onClose}>
       <Text tone="neutral">{advice}</Text>
       <ChoiceField control={form.control} name="outcome" label="What happened" options={options} />
       {arrived && trouble === 'mismatched' && (

@@ -36,11 +36,8 @@ export function RunCheckSheet({ clientId, quota, onClose }: Props): ReactElement
     onClose();
   }
 
-  // Closing would not stop a running check, and running it again would be a second fee.
-  const close = (): void => void (run.busy || onClose());
-
   return (
-    <Sheet title="Run check" onClose={close}>
+    <Sheet title="Run check" busy={run.busy} onClose={onClose}>
       <Choices
         label="Kind of check"
         look="segments"

@@ -34,7 +34,7 @@ export function ReasonSheet<R extends FormRoute>(props: Props<R>): ReactElement 
     },
   });
   return (
-    <Sheet title={props.title} unsaved={form.unsaved} onClose={onClose}>
+    <Sheet title={props.title} unsaved={form.unsaved} busy={form.busy} onClose={onClose}>
       {message !== undefined && <Text tone="neutral">{message}</Text>}
       <TextField control={form.control} name={name} label={label} multiline />
       <SaveButton form={form} label={props.action} tone={props.danger ? 'bad' : 'accent'} needsConnection />

@@ -60,7 +60,7 @@ export function ApplySheet({ held: { id, amount, openAccounts }, onClose }: Prop
     label: `${account.accountNo}, balance ${money(account.balance)}`,
   }));
   return (
-    <Sheet title={`Apply ${money(amount)}`} onClose={onClose}>
+    <Sheet title={`Apply ${money(amount)}`} busy={form.busy} onClose={onClose}>
       <Text tone="neutral">It repays the account, up to its balance. Anything left over stays held.</Text>
       <ChoiceField control={form.control} name="accountId" label="Account" options={options} />
       <SaveButton form={form} label="Apply it" needsConnection />

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { type AccountSummary, formatPhone, paymentRequestRoutes, PRODUCT_LABELS, STAFF } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
 import { takesPayments } from '@/components/accounts/standing';
@@ -18,13 +17,10 @@ import type { ScreenProps } from '@/navigation/screen';
 
 export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): ReactElement {
   const go = useGo();
-  const navigation = useNavigation();
   const staff = useHasRole(STAFF);
   const read = useAccount(params.accountId);
   const latest = useRead(paymentRequestRoutes.latest, { params: { id: params.accountId } }, { skip: !staff });
-  // An answer that comes after Back would replace whichever screen is then in front.
-  const showStatus = (id: string): void =>
-    void (navigation.isFocused() && go.replace('PaymentStatus', { id }));
+  const showStatus = (id: string): void => go.replace('PaymentStatus', { id });
   const checkout = useCheckout(params.accountId, { amount: Number(params.amount) || undefined }, showStatus);
   const { quote } = checkout;
   const account = read.data;

@@ -19,7 +19,7 @@ function SettleSheet({ payout, onClose }: { payout: Payout; onClose: () => void 
     },
   });
   return (
-    <Sheet title="Settle this payout" unsaved={form.unsaved} onClose={onClose}>
+    <Sheet title="Settle this payout" unsaved={form.unsaved} busy={form.busy} onClose={onClose}>
       <Text tone="neutral">Compare it with your statement from the provider first.</Text>
       {payout.needsOutcome && (
         <ChoiceField
