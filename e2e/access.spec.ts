@@ -212,6 +212,34 @@ test('nothing of one person is left for the next, and a deactivated officer is s
   await expect(page.getByText('Incorrect details', { exact: true })).toBeVisible();
 });
 
+test('a tab that nobody uses for 30 minutes signs out, unless its session is kept', async ({
+  page,
+  lender,
+  signInByHand,
+}) => {
+  await page.clock.install();
+  await signInByHand(page, 'officer');
+  for (const name of ['Clients', 'More']) {
+    await page.clock.fastForward('20:00');
+    await tab(page, name).click();
+  }
+  const token = await page.evaluate(() => sessionStorage.getItem('token'));
+  await page.clock.fastForward('31:00');
+  await expect(page.getByText('Your session has ended. Sign in again.')).toBeVisible();
+  const headers = { authorization: `Bearer ${token}` };
+  await expect.poll(async () => (await fetch(`${lender.url}/me`, { headers })).status).toBe(401);
+
+  await field(page, 'Security code').fill(
+    await lender.standIn.codeSentBy(PHONES.officer, () => trySignIn(page, PHONES.officer, PASSWORD)),
+  );
+  await page.getByRole('switch', { name: 'Keep me signed in' }).click();
+  await button(page, 'Continue').click();
+  await tab(page, 'Clients').click();
+  await page.clock.fastForward('31:00');
+  await tab(page, 'More').click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+});
+
 test('a role change asks for the password again without losing the form', async ({
   page,
   lender,

@@ -5,7 +5,6 @@ import { Button, Card, EmptyState, Notice, Stack } from '@/components/base';
 import { type AppLockControls, useAppLock } from '@/hooks/useAppLock';
 import { useClock } from '@/hooks/useClock';
 import { activity } from '@/services/activity';
-import { CAN_LOCK } from '@/services/screenLock';
 import { endSession } from '@/store/session';
 import { colors, space } from '@/theme';
 
@@ -60,7 +59,8 @@ function Cover({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-function Guarded({ children }: { children: ReactNode }): ReactElement {
+/** Covers the signed-in screens without closing them, so that a half-typed form is still there afterwards. */
+export function AppLock({ children }: { children: ReactNode }): ReactElement {
   const lock = useAppLock();
   const covered = lock.state !== 'open';
   return (
@@ -71,11 +71,6 @@ function Guarded({ children }: { children: ReactNode }): ReactElement {
       {covered && <Cover>{lock.state === 'lastDay' ? <LastDay {...lock} /> : <Locked {...lock} />}</Cover>}
     </View>
   );
-}
-
-/** Covers the signed-in screens without closing them, so that a half-typed form is still there afterwards. */
-export function AppLock({ children }: { children: ReactNode }): ReactNode {
-  return CAN_LOCK ? <Guarded>{children}</Guarded> : children;
 }
 
 const styles = StyleSheet.create({
