@@ -258,6 +258,22 @@ test('a role change asks for the password again without losing the form', async 
   await expect(page.getByRole('button', { name: /Oliver Ssemwanga.*Manager/ })).toBeVisible();
 });
 
+test('a manager who becomes an officer gets the only branch, as the form shows', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  const admin = await lender.as('admin');
+  const [, closed] = (await admin.get('/branches')).items;
+  await admin.patch(`/branches/${closed.id}`, { active: false });
+  await signInAs(page, 'admin', 'staff');
+  await page.getByRole('button', { name: /Moses Okello/ }).click();
+  await page.getByRole('radio', { name: 'Loan officer' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Kampala' })).toBeChecked();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: /Moses Okello.*Loan officer • Kampala/ })).toBeVisible();
+});
+
 test('two customers with one phone and one password choose after the code', async ({ page, lender }) => {
   const [phone, password] = ['+256772555030', 'our family secret'];
   for (const [name, nationalId] of Object.entries({

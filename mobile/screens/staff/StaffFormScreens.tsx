@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import { type Control, type FieldValues, type Path, type UseFormReturn, useWatch } from 'react-hook-form';
 import { ADMINS, formatPhone, mayManage, STAFF, type StaffMember, staffRoutes } from '@lending/core';
@@ -87,8 +88,12 @@ function EditStaff({ member, reads, children }: EditProps): ReactElement {
     params: { id },
     defaults: { name, phone: formatPhone(phone), email: email ?? '', role, branchIds, active },
     // Only what was touched is sent, so that a colleague's change to the rest, such as a deactivation, stands.
-    deliver: (body): Promise<Outcome<StaffMember>> =>
-      send(staffRoutes.edit, { params: { id }, body: pick(body, Object.keys(form.formState.dirtyFields)) }),
+    deliver(body): Promise<Outcome<StaffMember>> {
+      const touched = Object.keys(form.formState.dirtyFields);
+      // An only branch ticks itself, which the form does not count as a touch.
+      if (!isEqual(body.branchIds, branchIds)) touched.push('branchIds');
+      return send(staffRoutes.edit, { params: { id }, body: pick(body, touched) });
+    },
     onSaved() {
       toast.success('Saved');
       go.back();
