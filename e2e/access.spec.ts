@@ -212,6 +212,14 @@ test('nothing of one person is left for the next, and a deactivated officer is s
   await expect(page.getByText('Incorrect details', { exact: true })).toBeVisible();
 });
 
+test('a sign-in left at the code does not keep the password', async ({ page }) => {
+  await page.goto('');
+  await trySignIn(page, PHONES.officer, PASSWORD);
+  await button(page, 'Back').click();
+  await expect(field(page, 'Phone number or e-mail')).toHaveValue(PHONES.officer);
+  await expect(field(page, 'Password')).toHaveValue('');
+});
+
 test('a tab that nobody uses for 30 minutes signs out, unless its session is kept', async ({
   page,
   lender,

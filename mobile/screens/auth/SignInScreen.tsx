@@ -23,7 +23,11 @@ function SignInPage({ address }: { address: string }): ReactElement {
     defaults: { identifier: '', password: '' },
     askBeforeLeaving: false,
     onFailure: lockout.catchLock,
-    onSaved: (challenge) => go.open('Code', challengeParams(challenge)),
+    onSaved(challenge) {
+      // This screen stays under the next, where anyone who picks up the phone could go back and show it.
+      form.setValue('password', '');
+      go.open('Code', challengeParams(challenge));
+    },
   });
 
   function signInAs({ identifier, password }: { identifier: string; password: string }): void {
