@@ -16,7 +16,8 @@ export function isCountry(code: string): code is CountryCode {
 export function normalizePhone(text: string, country: string): string | null {
   const typed = text.trim();
   const defaultCountry = isCountry(country) ? country : undefined;
-  for (const reading of [typed, `+${typed}`]) {
+  // People write 00 for + even where it is dialled otherwise, as in East Africa.
+  for (const reading of [typed, typed.replace(/^(00)?/, '+')]) {
     const phone = parsePhoneNumberFromString(reading, { defaultCountry, extract: false });
     if (phone?.isValid() && !phone.ext) return phone.number;
   }
