@@ -10,10 +10,12 @@ import { findLogins, type Login, textPerson } from './logins';
 
 const CODE_LIFE_MS = 5 * MINUTE_MS;
 const CHALLENGE_LIFE_MS = 30 * MINUTE_MS;
-const CODES_PER_HOUR = 10;
 
 type Purpose = Row<'challenges'>['purpose'];
 type Logins = [Login, ...Login[]];
+
+/** Any customer can ask to change to any number, so that alone must not use up its owner's sign-ins. */
+const CODES_PER_HOUR: Record<Purpose, number> = { sign_in: 10, set_password: 10, change_phone: 5 };
 
 const PURPOSE_WORDS: Record<Purpose, string> = {
   sign_in: 'sign in',
@@ -42,7 +44,7 @@ function stampOf({ passwordHash, phone, setupCodeHash }: Login, purpose: Purpose
 const hashCode = (challengeId: string, code: string): string => hashSecret(`${challengeId}:${code}`);
 
 /** A challenge is deleted once answered, so only codes that led nowhere count towards the limit. */
-async function requireCodesLeft({ tx, now }: Attempt, phone: string): Promise<void> {
+async function requireCodesLeft({ tx, now }: Attempt, phone: string, purpose: Purpose): Promise<void> {
   const recent = await tx
     .selectFrom('challenges')
     .select(['codesSent', 'sentAt'])
@@ -51,7 +53,7 @@ async function requireCodesLeft({ tx, now }: Attempt, phone: string): Promise<vo
     .orderBy('sentAt')
     .execute();
   const sent = recent.reduce((sum, { codesSent }) => sum + codesSent, 0);
-  if (!recent[0] || sent < CODES_PER_HOUR) return;
+  if (!recent[0] || sent < CODES_PER_HOUR[purpose]) return;
   const retry = retryDetails(shiftedBy(recent[0].sentAt, HOUR_MS), now);
   throw new Refusal('too_fast', 'Too many codes have been sent to this number. Try again later.', retry);
 }
@@ -62,7 +64,7 @@ async function sendSecurityCode(
   login: Login,
   { challengeId, phone, purpose }: { challengeId: string; phone: string; purpose: Purpose },
 ): Promise<string> {
-  await requireCodesLeft(attempt, phone);
+  await requireCodesLeft(attempt, phone, purpose);
   const code = randomDigits(6);
   await textPerson(attempt.changeBy(login), login.person, {
     phone,

@@ -30,6 +30,18 @@ test("a customer's new number needs their password and its own code, and undoes 
   await signIn(lender, NEW_PHONE);
 });
 
+test("asking to change to someone's number does not stop them signing in", async () => {
+  const lender = await startLender();
+  const [client, other] = [await lender.addClient(), await lender.addClient()];
+  const body = { phone: other.phone, password: DEMO_PASSWORD };
+  await lender.customer(other.id).get('/me');
+  const statuses = [];
+  for (let turn = 0; turn < 10; turn++)
+    statuses.push((await lender.customer(client.id).try.post('/auth/change-phone', body)).status);
+  expect(statuses).toEqual([...Array(5).fill(200), ...Array(5).fill(429)]);
+  expect((await (await signIn(lender, other.phone)).get('/me')).phone).toBe(other.phone);
+});
+
 test('a customer cannot set their own role, branch, organization or number', async () => {
   const lender = await startLender();
   const other = await lender.addOrganization();
