@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { DAY_MS, LOCK_AFTER_MS, SESSION_IDLE_MS } from '@lending/core';
 import { activity, idleMs, noteActivity } from '@/services/activity';
-import { askToUnlock, hasScreenLock } from '@/services/screenLock';
+import { askToUnlock, CAN_LOCK, hasScreenLock } from '@/services/screenLock';
 import { endSession } from '@/store/session';
 import { useClock } from './useClock';
 
@@ -17,7 +17,8 @@ export interface AppLockControls {
   carryOn: () => void;
 }
 
-const awayTooLong = (): boolean => idleMs() >= (activity.keptUntil ? LOCK_AFTER_MS : SESSION_IDLE_MS);
+const awayTooLong = (): boolean =>
+  activity.keptUntil ? CAN_LOCK && idleMs() >= LOCK_AFTER_MS : idleMs() >= SESSION_IDLE_MS;
 
 /** A kept session locks when idle. Any other ends, as it does on the server, even with no connection. */
 export function useAppLock(): AppLockControls {
