@@ -86,6 +86,28 @@ test('From the list to a receipt: bad input is kept, and ten taps make one payme
   });
 });
 
+test('A card on Home opens its whole list, whatever was searched for before', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  await lendTo(lender, 'Sarah Namubiru');
+  await lendTo(lender, 'Joan Akello');
+  await lender.standIn.setClock('2027-02-15T05:00:00Z');
+  await signInAs(page, 'officer', 'accounts');
+  await expect(text(page, 'Joan Akello')).toBeVisible();
+  await page.getByRole('searchbox').fill('namu');
+  await expect(text(page, 'Joan Akello')).toBeHidden();
+  await text(page, 'Sarah Namubiru').click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('searchbox')).toHaveValue('namu');
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await button(page, /^Due today.*600,000/).click();
+  await expect(text(page, 'Joan Akello')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+});
+
 test('A manager reverses a payment, and the customer reads and prints the statement', async ({
   page,
   lender,

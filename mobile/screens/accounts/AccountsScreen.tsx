@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import {
   ACCOUNT_FILTER_LABELS,
   ACCOUNT_FILTERS,
@@ -34,6 +34,9 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
   const filter: AccountFilter = ACCOUNT_FILTERS.find((known) => known === params?.filter) ?? 'open';
   const branchId = params?.branchId;
   const [search, setSearch] = useState('');
+  // A search ends on changing tab, or it would hide part of the list that a card on Home opens.
+  const onThisTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Accounts');
+  if (!onThisTab && search) setSearch('');
   const accounts = useAccounts({ filter, search, branchId });
   const totals = accounts.firstPage?.totals;
   const lacksCash = useUnsyncedAmount() > 0 && !accounts.fromCopy;
@@ -68,7 +71,11 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
         renderItem={(account) => <AccountRow account={account} filter={filter} />}
         header={
           <>
-            <SearchBox label="Name, phone, ID or account number" onSearch={setSearch} />
+            <SearchBox
+              key={String(onThisTab)}
+              label="Name, phone, ID or account number"
+              onSearch={setSearch}
+            />
             <FilterPills
               label="Show"
               options={FILTERS}
