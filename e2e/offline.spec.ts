@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { expect, type Lender, snap, test } from './support';
 import { lendTo } from './support/accounts';
 import { button, text } from './support/locators';
@@ -157,6 +157,67 @@ test('Cash outlasts an app that dies while saving it online, and is stored once'
     await expect(text(page, balance)).toBeVisible();
   }
   expect((await stored(lender, id)).payments).toMatchObject([{ amount: 200_000 }, { amount: 100_000 }]);
+});
+
+test('A payment on its way keeps its form open, so that it is not entered again', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  const { id } = await lendTo(lender, 'Sarah Namubiru');
+  await signInAs(page, 'officer', 'accounts');
+  let held: Route | undefined;
+  await page.route('**/payments', (route) => void (held = route));
+  for (const typed of [undefined, '100000']) {
+    held = undefined;
+    await button(page, 'Record payment for Sarah Namubiru').click();
+    if (typed) {
+      await page.getByRole('textbox', { name: 'Amount' }).fill(typed);
+      await button(page, 'Back').click();
+      await button(page, 'Keep editing').click();
+    }
+    await button(page, /^Save payment/).click();
+    await expect.poll(() => held !== undefined).toBe(true);
+    await button(page, 'Back').click();
+    await expect(text(page, 'Wait a moment. This payment is being saved.')).toBeVisible();
+    await expect(text(page, 'Leave without saving?')).toBeHidden();
+    await held!.continue();
+    await expect(text(page, 'Receipt number')).toBeVisible();
+    await button(page, 'Done').click();
+  }
+  expect((await stored(lender, id)).payments).toMatchObject([{ amount: 100_000 }, { amount: 300_000 }]);
+});
+
+test("A late reply does not put its receipt in place of the next client's form", async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  await lendTo(lender, 'Sarah Namubiru');
+  await lendTo(lender, 'Joan Akello');
+  await signInAs(page, 'officer', 'accounts');
+  let reply: (() => Promise<void>) | undefined;
+  await page.route('**/payments', async (route) => {
+    const response = await route.fetch();
+    reply = () => route.fulfill({ response });
+  });
+  await button(page, 'Record payment for Sarah Namubiru').click();
+  await button(page, /^Save payment/).click();
+  await expect.poll(() => reply !== undefined).toBe(true);
+  // Coming back to the app reads the account again.
+  await page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+  await expect(text(page, 'This payment was saved')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Record payment for Joan Akello').click();
+  await reply!();
+  await expect.poll(() => queued(page)).toBe(0);
+  await page.getByRole('textbox', { name: 'Amount' }).fill('50000');
+  await expect(button(page, 'Save payment of UGX 50,000')).toBeVisible();
 });
 
 test('A refused payment does not hold up the queue, with two tabs open', async ({

@@ -1,11 +1,13 @@
 import { useEffect, useRef } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type Account, paymentRoutes, repaymentRefusal } from '@lending/core';
 import { toast } from '@/components/base/toast';
 import { takePayment } from '@/store/offline/takePayment';
 import { store } from '@/store/store';
 import { useToday } from './useClock';
 import { useGo } from './useGo';
-import { type BodyOf, type RouteForm, useRouteForm } from './useRouteForm';
+import { useLeaveGuard } from './useLeaveGuard';
+import { type BodyOf, type RouteForm, useUnguardedForm } from './useRouteForm';
 import { useMoney } from './useSession';
 
 export type PaymentForm = RouteForm<BodyOf<typeof paymentRoutes.record>>;
@@ -13,6 +15,7 @@ export type PaymentForm = RouteForm<BodyOf<typeof paymentRoutes.record>>;
 /** `id` must stay the same across retries, so that a payment whose reply was lost is stored once. */
 export function usePaymentForm(account: Account, id: string): PaymentForm {
   const go = useGo();
+  const navigation = useNavigation();
   const today = useToday();
   const { currency } = useMoney();
   const open = useRef(false);
@@ -21,7 +24,7 @@ export function usePaymentForm(account: Account, id: string): PaymentForm {
     return () => void (open.current = false);
   }, []);
   const isOwed = (checkId: string): boolean => account.unpaidFees.some((fee) => fee.id === checkId);
-  return useRouteForm(paymentRoutes.record, {
+  const form = useUnguardedForm(paymentRoutes.record, {
     params: { id: account.id },
     defaults: { channel: 'cash', amount: account.toCollect, reference: '', paidOn: today, feeCheckIds: [] },
     extra: ({ feeCheckIds }) => ({ id, feeCheckIds: feeCheckIds?.filter(isOwed) }),
@@ -38,7 +41,15 @@ export function usePaymentForm(account: Account, id: string): PaymentForm {
     onSaved: () => {
       if (!store.getState().session.me)
         toast.success('The payment is saved on this phone. Sign in to send it.');
-      else go.replace('Receipt', { id });
+      // A reply can come after a fresh read has shown the payment as saved, and the officer has moved on.
+      else if (navigation.isFocused()) go.replace('Receipt', { id });
     },
   });
+  useLeaveGuard(form.unsaved && !form.busy, form.justSaved);
+  // A payment on its way cannot be called back and shows on no other screen, so it would be entered again.
+  usePreventRemove(form.busy, ({ data }) => {
+    if (form.justSaved()) navigation.dispatch(data.action);
+    else toast.error('Wait a moment. This payment is being saved.');
+  });
+  return form;
 }
