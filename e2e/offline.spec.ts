@@ -220,6 +220,20 @@ test("A late reply does not put its receipt in place of the next client's form",
   await expect(button(page, 'Save payment of UGX 50,000')).toBeVisible();
 });
 
+test('A check fee chosen before the signal goes stays on the form', async ({ page, lender, signInAs }) => {
+  const { id, clientId } = await lendTo(lender, 'Sarah Namubiru');
+  await (
+    await lender.as('officer')
+  ).post(`/clients/${clientId}/checks`, { id: randomUUID(), kind: 'credit' });
+  await signInAs(page, 'officer', `accounts/${id}/record-payment`);
+  await text(page, /^Credit check, /).click();
+  await page.context().setOffline(true);
+  await expect(text(page, 'Offline')).toBeVisible();
+  await expect(button(page, 'Save payment of UGX 305,000')).toBeVisible();
+  await text(page, /^Credit check, /).click();
+  await expect(button(page, 'Save payment of UGX 300,000')).toBeVisible();
+});
+
 test('A refused payment does not hold up the queue, with two tabs open', async ({
   page,
   context,

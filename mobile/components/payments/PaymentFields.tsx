@@ -28,7 +28,10 @@ export function PaymentFields({ account, form }: { account: Account; form: Payme
   const today = useToday();
   const online = useOnline();
   const { amount } = useMoney();
-  const [channel, paying, paidOn] = useWatch({ control, name: ['channel', 'amount', 'paidOn'] });
+  const [channel, paying, paidOn, feeCheckIds = []] = useWatch({
+    control,
+    name: ['channel', 'amount', 'paidOn', 'feeCheckIds'],
+  });
   const usualAmounts = [
     { value: account.balance, label: 'Whole balance' },
     {
@@ -73,7 +76,7 @@ export function PaymentFields({ account, form }: { account: Account; form: Payme
         max={today}
         hint={paidOn && isBackDated(paidOn, today) ? 'This will be marked as back-dated' : undefined}
       />
-      {online && fees.length > 0 && (
+      {(online || feeCheckIds.length > 0) && fees.length > 0 && (
         <ChoiceField
           multiple
           control={control}
