@@ -234,6 +234,25 @@ test('A check fee chosen before the signal goes stays on the form', async ({ pag
   await expect(button(page, 'Save payment of UGX 300,000')).toBeVisible();
 });
 
+test('A saved statement names the unsynced cash that it lacks', async ({ page, lender, signInAs }) => {
+  const { id } = await lendTo(lender, 'Sarah Namubiru');
+  await signInAs(page, 'officer', `accounts/${id}`);
+  await button(page, 'Statement').click();
+  await expect(button(page, 'Print')).toBeVisible();
+  await button(page, 'Back').click();
+  await page.context().setOffline(true);
+  await button(page, 'Record payment').click();
+  await takeCash(page, 300_000);
+  await button(page, 'Done').click();
+  await button(page, 'Statement').click();
+  const lacking = text(page, 'This statement leaves out 1 payment (UGX 300,000) waiting to be sent.');
+  await expect(lacking).toBeVisible();
+  await snap(page, 'offline-statement');
+  await page.context().setOffline(false);
+  await expect(text(page, 'UGX 900,000')).toBeVisible();
+  await expect(lacking).toBeHidden();
+});
+
 test('A refused payment does not hold up the queue, with two tabs open', async ({
   page,
   context,
