@@ -371,6 +371,11 @@ test('Offline, Home counts unsynced cash as its lists do, and a capped copy says
   await expect(button(page, /^Due today.*350,000/)).toBeVisible();
   await expect(text(page, 'UGX 250,000 more not synced')).toBeVisible();
   await snap(page, 'offline-home-figures');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await button(page, /^Cash count/).click();
+  await expect(page.getByRole('heading', { name: 'Cash count' })).toBeVisible();
+  await expect(text(page, '1 payment (UGX 250,000) waiting to be sent.')).toBeVisible();
+  await snap(page, 'offline-cash-count');
 
   await page.route('**/offline-copy/*', async (route) => {
     const response = await route.fetch();

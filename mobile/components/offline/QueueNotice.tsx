@@ -9,7 +9,7 @@ import { countOf } from '@/utils/plural';
 import { describeCash } from '@/utils/queuedCash';
 import { queuedBadge } from './queuedLook';
 
-/** For staff Home. Draws nothing while the phone holds no cash. */
+/** Draws nothing while the phone holds no cash. */
 export function QueueNotice(): ReactElement | null {
   const go = useGo();
   const { currency } = useMoney();

@@ -3,6 +3,7 @@ import { cashCountRoutes, type CashInHand, MANAGERS } from '@lending/core';
 import { Card, EntryCard, MoneyRow, Page, PagedList, Text } from '@/components/base';
 import { CountSheet } from '@/components/cash/CountSheet';
 import { differenceBadge } from '@/components/cash/difference';
+import { QueueNotice } from '@/components/offline/QueueNotice';
 import { useClock } from '@/hooks/useClock';
 import { useList } from '@/hooks/useRead';
 import { useHasRole, useMoney } from '@/hooks/useSession';
@@ -21,14 +22,17 @@ export function CashCountsScreen(): ReactElement {
       <PagedList
         list={counts}
         header={
-          inHand && (
-            <>
-              <InHandCard inHand={inHand} onCount={manager ? setCountingId : undefined} />
-              <Text role="heading" aria-level={2} variant="strong">
-                Earlier counts
-              </Text>
-            </>
-          )
+          <>
+            <QueueNotice />
+            {inHand && (
+              <>
+                <InHandCard inHand={inHand} onCount={manager ? setCountingId : undefined} />
+                <Text role="heading" aria-level={2} variant="strong">
+                  Earlier counts
+                </Text>
+              </>
+            )}
+          </>
         }
         empty={{
           icon: 'calculator',
