@@ -179,7 +179,7 @@ test('A payment on its way keeps its form open, so that it is not entered again'
     await button(page, /^Save payment/).click();
     await expect.poll(() => held !== undefined).toBe(true);
     await button(page, 'Back').click();
-    await expect(text(page, 'Wait a moment. This payment is being saved.')).toBeVisible();
+    await expect(text(page, 'Still saving. Wait for the answer.')).toBeVisible();
     await expect(text(page, 'Leave without saving?')).toBeHidden();
     await held!.continue();
     await expect(text(page, 'Receipt number')).toBeVisible();

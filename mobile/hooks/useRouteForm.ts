@@ -145,6 +145,6 @@ export function useRouteForm<R extends FormRoute, Saved = Reply<R>>(
   options: RouteFormOptions<R, Saved>,
 ): RouteForm<BodyOf<R>> {
   const form = useUnguardedForm(route, options);
-  useLeaveGuard(form.unsaved && options.askBeforeLeaving !== false, form);
+  useLeaveGuard((form.unsaved || form.busy) && options.askBeforeLeaving !== false, form);
   return form;
 }
