@@ -23,6 +23,7 @@ const cashCountSchema = z.object({
   countedBy: z.string(),
   countedByName: z.string(),
   ownCash: z.boolean(),
+  /** Below zero where it corrects an earlier count that expected too much. */
   expected: z.int(),
   counted: z.int(),
   /** Below zero when cash is short. */

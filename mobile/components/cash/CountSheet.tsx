@@ -49,7 +49,12 @@ export function CountSheet({ cash, onOutdated, onClose }: Props): ReactElement {
         />
       )}
       <DividedRows>
-        <StatementRow total label="Expected" value={money(expected)} />
+        <StatementRow
+          total
+          label="Expected"
+          note={expected < 0 ? 'An earlier count expected too much' : undefined}
+          value={money(expected)}
+        />
       </DividedRows>
       <AmountField control={control} name="counted" label="Cash counted" />
       {difference && <Notice tone={difference.tone} message={difference.label} />}

@@ -94,9 +94,19 @@ test('cash already handed over is not expected again when it is applied, or reve
   await lender.pay(id, 4);
 
   expect((await inHand()).reversedSinceCount).toHaveLength(2);
-  expect((await count(1_004, { enteredAgainIds: [misplaced.id, imagined.id] })).status).toBe(400);
   const { body } = await count(1_004, { counted: 4, enteredAgainIds: [misplaced.id] });
   expect(body).toMatchObject({ expected: 4, difference: 0 });
+});
+
+test('an amount typed too large, counted and then corrected leaves the officer square', async () => {
+  const { lender, id, count, reverse } = await setUp();
+  const mistyped = await lender.pay(id, 500_000);
+  expect((await count(500_000, { counted: 50_000 })).body).toMatchObject({ difference: -450_000 });
+  await reverse(mistyped.id);
+  await lender.pay(id, 50_000);
+
+  const { body } = await count(50_000, { counted: 0, enteredAgainIds: [mistyped.id] });
+  expect(body).toMatchObject({ expected: -450_000, difference: 450_000 });
 });
 
 test('only a manager of the organization counts, and their own cash is marked', async () => {

@@ -2,7 +2,6 @@ import {
   type CashCount,
   type CountCashBody,
   expectedCash,
-  fieldRefusal,
   formatMoney,
   found,
   Refusal,
@@ -85,8 +84,6 @@ export function countCash(context: Context, caller: Caller, body: CountCashBody)
       );
     }
     const expected = expectedCash(cash, body.enteredAgainIds);
-    if (expected < 0)
-      throw fieldRefusal('enteredAgainIds', 'This is more than the cash recorded since the last count');
 
     await tx
       .insertInto('cashCounts')
