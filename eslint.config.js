@@ -73,6 +73,14 @@ export default defineConfig(
   { files: ['server/**/*.ts'], rules: forbidImports(APP_CODE) },
   {
     files: ['server/src/**/*.ts'],
+    ignores: [...TESTS, 'server/src/{demo,standin}/**', 'server/src/cli/run-demo.ts'],
+    rules: forbidImports(APP_CODE, {
+      regex: '/(demo|standin)/|/standin$',
+      message: 'A live server works without the demo.',
+    }),
+  },
+  {
+    files: ['server/src/**/*.ts'],
     ignores: TESTS,
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     // A write that nobody awaits escapes its transaction.

@@ -6,6 +6,8 @@ import { basename, dirname, join } from 'node:path';
 
 const NOT_AN_INPUT = /^(node_modules|dist|android|ios|testing|\..*)$|\.test\.tsx?$|\.tsbuildinfo$/;
 
+export const SHARED_INPUTS = ['core/src', 'package.json', 'package-lock.json'];
+
 export class StepFailed extends Error {}
 
 /** Progress goes to stderr, so that a command's own output can be piped. */

@@ -2,7 +2,8 @@ import { existsSync, realpathSync, unlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import manifest from '../package.json';
 import { startPostgres } from '../server/src/testing/postgres';
-import { buildServer, buildWeb, EXPO_ENV } from './build';
+import { buildServer } from './build-server';
+import { buildWeb, EXPO_ENV } from './build-web';
 import { npm, step, StepFailed, tool } from './steps';
 import { tryInstalls } from './try-install';
 

@@ -1,4 +1,4 @@
-import { buildServer } from './build';
+import { buildServer } from './build-server';
 
 /** Some tests run the built command. */
 export default function setup(): Promise<void> {

@@ -16,8 +16,7 @@ async function tryCommand(prefix: string): Promise<void> {
   assert(!existsSync(join(installed, 'node_modules/expo')), "the app's toolchain was installed too");
   const options = { cwd: prefix, wrap: ([, , ...args]: string[]) => [join(prefix, 'bin/lending'), ...args] };
 
-  assert.equal((await runLending(['--version'], options)).output.trim(), manifest.version);
-  for (const command of [['demo', '--empty'], ['serve']]) {
+  async function tryServing(command: string[]): Promise<void> {
     const server = await startLending(command, options);
     try {
       const page = await (await fetch(server.url)).text();
@@ -28,6 +27,11 @@ async function tryCommand(prefix: string): Promise<void> {
       assert.equal((await server.stop()).status, 0);
     }
   }
+
+  assert.equal((await runLending(['--version'], options)).output.trim(), manifest.version);
+  await tryServing(['demo', '--empty']);
+  await rm(join(installed, 'dist/demo.js'));
+  await tryServing(['serve']);
   assert.equal((await runLending(['backup'], options)).status, 0);
 }
 

@@ -20,7 +20,6 @@ export * from './roles';
 export * from './schedule';
 export * from './text';
 export * from './api/server';
-export * from './demo';
 export * from './api/collections';
 export * from './api/reports';
 export * from './api/applications';

@@ -1,4 +1,5 @@
 import type { EventEmitter } from 'node:events';
+import type { Demo } from '@lending/core';
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Store } from './db/store';
@@ -14,7 +15,7 @@ export interface Context {
   /** Where gateways and people reach this server, without a closing slash. Null means no callbacks. */
   publicUrl: string | null;
   /** Set only in the demo. */
-  standInUrl: string | null;
+  describeDemo?: () => Promise<Demo>;
   /** Emitting a job's name runs it now instead of at its next turn. */
   wake: EventEmitter;
 }

@@ -1,5 +1,13 @@
 import { z } from 'zod';
+import { EVERYONE } from '../roles';
 import { route } from './route';
+
+const demoSchema = z.object({
+  standInUrl: z.string(),
+  password: z.string(),
+  people: z.array(z.object({ name: z.string(), phone: z.string(), role: z.enum(EVERYONE) })),
+});
+export type Demo = z.infer<typeof demoSchema>;
 
 export const serverRoutes = {
   about: route({
@@ -11,7 +19,7 @@ export const serverRoutes = {
       smsConnected: z.boolean(),
       needsSetup: z.boolean(),
       /** Null on a live server. */
-      demo: z.object({ standInUrl: z.string(), hasCustomer: z.boolean() }).nullable(),
+      demo: demoSchema.nullable(),
     }),
   }),
 };

@@ -76,7 +76,6 @@ export async function openContext(dataDir: string): Promise<Context> {
     log: openLog(settings.LOG_LEVEL),
     sms: url ? createKannelSender({ url, username, password, from }) : null,
     publicUrl: settings.PUBLIC_URL?.replace(/\/$/, '') ?? null,
-    standInUrl: null,
     wake: new EventEmitter(),
   };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { DEMO_PASSWORD } from '@lending/core';
 import { expect, onTestFinished, test } from 'vitest';
+import { DEMO_PASSWORD } from '../demo/people';
 import { inRealTime } from '../testing/lender';
 import { startPostgres } from '../testing/postgres';
 import { payOverHttp, serveForTest, startLenderOn, tokenOf } from '../testing/served';

@@ -1,11 +1,11 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { DEMO_PEOPLE } from '@lending/core';
 import { expect, it, onTestFinished } from 'vitest';
 import { systemClock } from '../clock';
 import { openStore } from '../db/open';
 import { createDemoLender } from '../demo/lender';
+import { DEMO_PEOPLE } from '../demo/people';
 import { scratchDatabase } from '../testing/database';
 
 const JOURNEY = fileURLToPath(new URL('./testing/kannel-journey.ts', import.meta.url));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DEMO_PASSWORD } from '@lending/core';
+import { DEMO_PASSWORD } from '../demo/people';
 import type { Json } from './api';
 import { TERMS, uploadOf } from './every-record';
 

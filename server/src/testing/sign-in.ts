@@ -1,4 +1,4 @@
-import { DEMO_PASSWORD } from '@lending/core';
+import { DEMO_PASSWORD } from '../demo/people';
 import type { Api } from './api';
 import type { TestLender } from './lender';
 

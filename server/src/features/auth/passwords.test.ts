@@ -1,5 +1,5 @@
-import { DEMO_PASSWORD, DEMO_PEOPLE } from '@lending/core';
 import { expect, test } from 'vitest';
+import { DEMO_PASSWORD, DEMO_PEOPLE } from '../../demo/people';
 import { startLender } from '../../testing/lender';
 import { activate, beginSignIn, newestCode, signIn, textsTo } from '../../testing/sign-in';
 

@@ -39,10 +39,10 @@ export function requireImpersonal(password: string, facts: (string | null)[], fi
 
 export async function requireUncommon(password: string, field = 'password'): Promise<void> {
   // Loaded on first use, which keeps 49,000 words out of start-up.
-  const { dictionary } = await import('@zxcvbn-ts/language-common');
+  const { COMMON_PASSWORDS } = await import('./common-passwords');
   const folded = foldText(password);
   const repeats = /^(.{0,4})\1+$/su.test(folded);
-  if (repeats || dictionary['passwords-common'].includes(folded)) {
+  if (repeats || COMMON_PASSWORDS.includes(folded)) {
     throw fieldRefusal(field, 'This password is too common. Try three words that only you would think of.');
   }
 }

@@ -1,5 +1,6 @@
-import { DEMO_PASSWORD, DEMO_PEOPLE, MINUTE_MS } from '@lending/core';
+import { MINUTE_MS } from '@lending/core';
 import { expect, test } from 'vitest';
+import { DEMO_PASSWORD, DEMO_PEOPLE } from '../../demo/people';
 import { startLender } from '../../testing/lender';
 import { beginSignIn, signIn } from '../../testing/sign-in';
 

@@ -1,5 +1,5 @@
-import { DEMO_PASSWORD } from '@lending/core';
 import { expect, test } from 'vitest';
+import { DEMO_PASSWORD } from '../../demo/people';
 import { startLender } from '../../testing/lender';
 import { newestCode, signIn, textsTo } from '../../testing/sign-in';
 

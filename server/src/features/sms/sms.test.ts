@@ -1,7 +1,7 @@
-import { DEMO_PASSWORD, DEMO_PEOPLE } from '@lending/core';
 import { expect, test } from 'vitest';
 import { automatic } from '../../caller';
 import { makeChange } from '../../change';
+import { DEMO_PASSWORD, DEMO_PEOPLE } from '../../demo/people';
 import { startLender, type TestLender } from '../../testing/lender';
 import { textsTo } from '../../testing/sign-in';
 import { createWorker } from '../../worker/worker';

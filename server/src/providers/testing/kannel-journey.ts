@@ -5,7 +5,7 @@ import { writeFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DEMO_PASSWORD, DEMO_PEOPLE } from '@lending/core';
+import { DEMO_PASSWORD, DEMO_PEOPLE } from '../../demo/people';
 import { startLending } from '../../testing/command';
 import { createKannelSender } from '../kannel';
 
