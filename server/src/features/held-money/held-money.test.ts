@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { startCheckout } from '../../testing/checkout';
 
@@ -88,6 +89,23 @@ test('a reversal takes back what was applied, and lists what was refunded until 
   expect(await list()).toEqual([]);
   await expectBooks({ balance: 100_000, receipts: 2 });
   expect(texts().filter((text) => text.includes('that you owed'))).toHaveLength(1);
+});
+
+test('a loan that held money has repaid in part keeps running when its payout is reversed', async () => {
+  const { lender, client, act, balanceOf, expectBooks } = await startHeld();
+  const path = `/applications/${(await lender.approve({ clientId: client.id })).id}`;
+  const channel = 'mobile_money';
+  const { net } = await lender.manager.post(`${path}/payout-quote`, { channel });
+  const payout = { id: randomUUID(), channel, net, confirmBy: 'staff' };
+  const { accountId } = await lender.manager.post(`${path}/disburse`, payout);
+  await act('apply', { accountId });
+
+  await lender.standIn(`/payouts/${(await lender.standIn('/payouts')).at(-1).id}`, { outcome: 'reverse' });
+  await expectBooks({ balance: 0, receipts: 2 });
+  expect(await balanceOf({ id: accountId })).toBe(1_000_000);
+  expect((await lender.manager.get('/stuck-payouts')).items).toMatchObject([
+    { id: payout.id, status: 'sent', problem: expect.stringContaining('took this money back') },
+  ]);
 });
 
 test("only the organization's managers handle it", async () => {

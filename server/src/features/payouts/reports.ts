@@ -60,7 +60,14 @@ async function isUntouched({ tx }: Change, account: LockedAccount): Promise<bool
     .where('accountId', '=', account.id)
     .limit(1)
     .executeTakeFirst();
-  return !payment && !account.defaultedAt;
+  // Held money repays an account without being one of its payments.
+  const entry = await tx
+    .selectFrom('ledger')
+    .select('number')
+    .where('accountNumber', '=', account.number)
+    .limit(1)
+    .executeTakeFirst();
+  return !payment && !entry && !account.defaultedAt;
 }
 
 /** Nobody owes on money that was taken back. Once repayments have begun, only a manager can put it right. */
