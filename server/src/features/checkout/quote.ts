@@ -52,9 +52,11 @@ export async function drawUpBill(
   { chosenAmount, chosenPhone }: Choice,
   step: number,
 ): Promise<Bill> {
-  const wanted = await amountToRepay(change, account, chosenAmount);
   const fees = await unpaidFees(change.tx, account.clientId);
   const feesIncluded = sum(fees.map(({ fee }) => fee));
+  // Trying a failed payment again asks for its amount, which may be the balance already rounded up.
+  const isWhole = chosenAmount === roundUpToStep(account.balance, feesIncluded, step);
+  const wanted = await amountToRepay(change, account, isWhole ? account.balance : chosenAmount);
   const amount = roundUpToStep(wanted, feesIncluded, step);
   return {
     accountId: account.id,
