@@ -63,6 +63,7 @@ test('A declined payout is retried, fails, is cancelled, and is then recorded by
   await snap(page, 'stuck-payouts');
   await text(page, 'Peter Wasswa').click();
   await lender.standIn.script({ nextPayout: 'failed' });
+  await choose(page, 'Send now');
   await button(page, 'Send UGX 98,500').click();
   await button(page, 'Yes, send').click();
   await expect(text(page, /^The provider could not send the money\. Try again/)).toBeVisible();

@@ -38,7 +38,9 @@ export function usePayoutForm(loan: Disbursement): PayoutForm {
   const { money } = useMoney();
   const confirm = useConfirm();
   const [id, renewId] = useAttemptId();
-  const [chosenWay, setWay] = useState<Way>('staff');
+  // Another try starts as the last one was, so a loan that was declined is offered again and not just sent.
+  const [last] = loan.payouts;
+  const [chosenWay, setWay] = useState<Way>(last?.confirmBy ?? 'staff');
   const way = loan.gatewayConnected ? chosenWay : 'outside';
   const outside = way === 'outside';
   const params = { id: loan.applicationId };
@@ -57,7 +59,7 @@ export function usePayoutForm(loan: Disbursement): PayoutForm {
 
   const form = useRouteForm(payoutRoutes.disburse, {
     params,
-    defaults: { channel: 'mobile_money', reference: '', charge: 0 },
+    defaults: { channel: last?.channel ?? 'mobile_money', reference: '', charge: 0 },
     askBeforeLeaving: outside,
     extra: (): Partial<Body> =>
       outside

@@ -5,6 +5,7 @@ import { refusal } from '@/testing/server';
 const DISBURSE = 'POST /applications/a1/disburse';
 const QUOTE = 'POST /applications/a1/payout-quote';
 const quote = (charge) => ({ gross: 100_000, charge, net: 100_000 - charge });
+const PAYOUT = { ...quote(1500), id: 'p1', reference: null, createdAt: '2027-01-15T06:00:00Z' };
 
 function openDisburse(loan, replies) {
   return openApp({
@@ -63,6 +64,38 @@ test('a changed charge is marked, and waits for another tap', async () => {
   await screen.findByRole('button', { name: 'Send UGX 98,000' });
   expect(screen.getAllByText('Changed')).toHaveLength(2);
   expect(server.sent(DISBURSE)).toHaveLength(1);
+});
+
+test('a declined bank payout is offered again as it was, and not sent to the wallet', async () => {
+  const bankAccount = { bankName: 'Sample Bank', accountNumber: '0100200', accountName: 'Grace Nakato' };
+  const declined = {
+    ...PAYOUT,
+    channel: 'bank',
+    bankAccount,
+    confirmBy: 'customer',
+    status: 'failed',
+    failureReason: 'Declined by the customer',
+    problem: null,
+  };
+  const loan = { stage: 'failed', bankAccount, payouts: [declined] };
+  const server = await openDisburse(loan, { [DISBURSE]: { accountId: 'x' } });
+  await screen.findByText('Customer receives');
+  await press('Ask the customer to confirm');
+  expect(server.sent(DISBURSE)[0].body).toMatchObject({ channel: 'bank', confirmBy: 'customer' });
+});
+
+test('a payout that the provider is silent about is not said to have moved', async () => {
+  const silent = {
+    ...PAYOUT,
+    channel: 'mobile_money',
+    walletPhone: '+256772000001',
+    status: 'pending',
+    problem: 'The provider has given no final answer',
+    needsOutcome: true,
+  };
+  await openDisburse({ stage: 'sending', payouts: [silent] }, {});
+  await screen.findByText(/^We cannot tell what reached the customer/);
+  expect(screen.queryByText(/Money moved/)).toBeNull();
 });
 
 test('with no gateway it says so, and records a transfer made outside the app', async () => {

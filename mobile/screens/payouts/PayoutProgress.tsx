@@ -10,8 +10,9 @@ import { DisbursePage, type DisburseProps } from './DisbursePage';
 
 function outcomeOf({ stage, product, payouts }: Disbursement): OutcomeProps {
   if (payouts.some(({ needsOutcome }) => needsOutcome)) {
-    const message = 'Money moved, but not as we asked. Do not send it again until you have settled this.';
-    return { icon: 'help', tone: 'warning', title: 'Not as asked', message };
+    const message =
+      'We cannot tell what reached the customer. Do not send it again until you have settled this.';
+    return { icon: 'help', tone: 'warning', title: 'Not confirmed', message };
   }
   switch (stage) {
     case 'waiting_for_customer':
