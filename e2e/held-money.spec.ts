@@ -51,6 +51,8 @@ test('money paid twice is held, applied and refunded, and is returned after a re
   await snap(theirs, 'held-money-apply');
   await button(theirs, 'Apply it').click();
   await expect(shown(theirs, '63,000')).toBeVisible();
+  await button(page, 'View my loan').click();
+  await expect(shown(page, 'No receipts yet. The statement shows what has been repaid.')).toBeVisible();
   await button(theirs, 'Refund').click();
   await theirs.getByRole('textbox', { name: /^Reference/ }).fill('VOUCHER 17');
   await button(theirs, 'Record the refund').click();

@@ -1,27 +1,24 @@
 import { type ReactElement, useState } from 'react';
-import type { Payment } from '@lending/core';
 import { Button, Card, Text } from '@/components/base';
 import { PaymentRow } from '@/components/payments/PaymentRow';
+import type { ShownAccount } from '@/utils/unsynced';
 
 const ROWS_AT_FIRST = 5;
 
-/** `partial` where the account comes from the offline copy, so that payments may be missing. */
-export function AccountPayments({
-  payments,
-  partial,
-}: {
-  payments: Payment[];
-  partial: boolean;
-}): ReactElement {
+function whyNone({ partial, storedBalance, totalDue }: ShownAccount): string {
+  if (partial) return 'Earlier payments need a connection. The balance already counts them.';
+  // Held money and an import's opening entry repay an account with no payment of its own.
+  if (storedBalance < totalDue) return 'No receipts yet. The statement shows what has been repaid.';
+  return 'No payments yet. Each one will appear here with its receipt.';
+}
+
+export function AccountPayments({ account }: { account: ShownAccount }): ReactElement {
+  const { payments, partial } = account;
   const [whole, setWhole] = useState(false);
   if (payments.length === 0) {
     return (
       <Card title="Payments">
-        <Text variant="caption">
-          {partial
-            ? 'Earlier payments need a connection. The balance already counts them.'
-            : 'No payments yet. Each one will appear here with its receipt.'}
-        </Text>
+        <Text variant="caption">{whyNone(account)}</Text>
       </Card>
     );
   }

@@ -66,7 +66,7 @@ function AccountBody({ account, staff }: { account: ShownAccount; staff: boolean
       {account.bookedOn && (
         <>
           <ScheduleCard instalments={account.instalments} />
-          <AccountPayments payments={account.payments} partial={account.partial} />
+          <AccountPayments account={account} />
           <Button
             kind="outlined"
             icon="document-text-outline"
