@@ -134,6 +134,41 @@ test('a changed quote is shown again, and a declined prompt can be tried again',
   expect(await lender.standIn.prompts('+256701555123')).toMatchObject([{ amount: 124_500 }]);
 });
 
+test('a payment that the gateway is slow to report is pointed out, and listed if it is typed in too', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  const { account, customer, phone } = await customerWithLoan(lender);
+  const warning = shown(page, 'An earlier payment may still arrive');
+  await signInAs(page, customer, `accounts/${account.id}/checkout`);
+  await button(page, 'Confirm UGX 303,000').click();
+  await expect(button(page, 'Check later')).toBeVisible();
+  const prompt = await lender.standIn.latestPrompt(phone);
+
+  await lender.standIn.setClock('2027-01-15T06:25:00Z');
+  await page.goto(`accounts/${account.id}/checkout`);
+  await expect(button(page, 'Confirm UGX 303,000')).toBeVisible();
+  await expect(warning).toBeVisible();
+  await snap(page, 'checkout-earlier-payment');
+  await signInAs(page, 'manager', `accounts/${account.id}`);
+  await button(page, 'Record payment').click();
+  await expect(warning).toBeVisible();
+  await snap(page, 'record-earlier-payment');
+
+  const typed = { id: randomUUID(), channel: 'mobile_money', amount: 300_000, reference: prompt.id };
+  await (await lender.as('officer')).post(`/accounts/${account.id}/payments`, typed);
+  await lender.standIn.answer(prompt.id, 'approve');
+  const manager = await lender.as('manager');
+  await expect.poll(() => manager.get('/attention')).toMatchObject({ repeatedReferences: 1 });
+  await page.goto('attention');
+  await shown(page, 'Repeated references').click();
+  await expect(shown(page, 'Reported by the provider')).toBeVisible();
+  await snap(page, 'repeated-by-gateway');
+  await shown(page, /^Typed in by /).click();
+  await expect(button(page, 'Reverse payment')).toBeVisible();
+});
+
 test("a customer declines an officer's request, then approves another", async ({
   page,
   context,

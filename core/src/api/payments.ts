@@ -104,7 +104,7 @@ export const repeatedReferenceSchema = z.object({
   /** The later payment's id. */
   id: z.string(),
   payment: paymentSchema,
-  /** The payment on another account that used the reference first. */
+  /** The payment that used the reference first. */
   first: paymentSchema,
 });
 export type RepeatedReference = z.output<typeof repeatedReferenceSchema>;
@@ -148,7 +148,7 @@ export const paymentRoutes = {
   repeatedReferences: route({
     method: 'GET',
     path: '/repeated-references',
-    summary: 'Payments whose reference was already used on another account',
+    summary: 'Payments whose reference was already used on another account, or reported by the gateway',
     roles: MANAGERS,
     query: pageQuery,
     reply: pageOf(repeatedReferenceSchema),

@@ -45,7 +45,7 @@ const KINDS: Kind[] = [
   {
     count: 'repeatedReferences',
     title: 'Repeated references',
-    note: 'One slip used on two accounts',
+    note: 'One transfer may count twice',
     icon: 'copy',
     to: ['RepeatedReferences'],
   },

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { type AccountSummary, formatPhone, paymentRequestRoutes, PRODUCT_LABELS, STAFF } from '@lending/core';
+import { type Account, formatPhone, paymentRequestRoutes, PRODUCT_LABELS, STAFF } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
 import { takesPayments } from '@/components/accounts/standing';
 import { Card, EmptyState, ErrorState, Loaded, Notice, Page, StatementRow } from '@/components/base';
@@ -8,6 +8,7 @@ import { AmountSheet, WalletSheet } from '@/components/checkout/ChoiceSheets';
 import { ConfirmFooter } from '@/components/checkout/ConfirmFooter';
 import { type LatestRequest, RequestCard } from '@/components/checkout/RequestCard';
 import { Choices, FieldCard } from '@/components/form';
+import { UnfinishedPayment } from '@/components/payments/UnfinishedPayment';
 import { useAccount } from '@/hooks/useAccount';
 import { type Checkout, useCheckout } from '@/hooks/useCheckout';
 import { useGo } from '@/hooks/useGo';
@@ -44,13 +45,13 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
 
 type Portion = 'due' | 'balance' | 'other';
 
-function portionOf({ toCollect, balance }: AccountSummary, amount = toCollect): Portion {
+function portionOf({ toCollect, balance }: Account, amount = toCollect): Portion {
   if (amount === toCollect) return 'due';
   return amount === balance ? 'balance' : 'other';
 }
 
 interface Props {
-  account: AccountSummary;
+  account: Account;
   checkout: Checkout;
   staff: boolean;
 }
@@ -98,6 +99,7 @@ function CheckoutBody({
       </FieldCard>
       {quote ? (
         <>
+          {!quote.openPaymentId && !checkout.inDoubt && <UnfinishedPayment payments={account.payments} />}
           <BreakdownCard quote={quote} changed={changed} label={label} />
           <Card rows>
             <StatementRow

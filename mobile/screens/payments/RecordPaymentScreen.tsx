@@ -5,6 +5,7 @@ import { takesPayments } from '@/components/accounts/standing';
 import { EmptyState, Loaded, Page } from '@/components/base';
 import { SaveButton } from '@/components/form';
 import { PaymentFields } from '@/components/payments/PaymentFields';
+import { UnfinishedPayment } from '@/components/payments/UnfinishedPayment';
 import { useAccount } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
 import { usePaymentForm } from '@/hooks/usePaymentForm';
@@ -71,6 +72,7 @@ function PaymentPage({
         <SaveButton form={form} label={paying > 0 ? `Save payment of ${money(total)}` : 'Save payment'} />
       }
     >
+      <UnfinishedPayment payments={account.payments} />
       <PaymentFields account={account} form={form} />
     </Page>
   );

@@ -17,7 +17,7 @@ export function RepeatedReferencesScreen(): ReactElement {
         empty={{
           icon: 'checkmark-circle',
           title: 'Nothing to check',
-          message: 'A reference that is used on two accounts appears here.',
+          message: 'A reference that is on two payments appears here.',
         }}
       />
     </Page>
@@ -39,6 +39,7 @@ function RepeatCard({ repeat: { id, first, payment } }: { repeat: RepeatedRefere
             key={use.id}
             icon={CHANNEL_ICONS[use.channel]}
             title={use.clientName}
+            note={use.source === 'gateway' ? 'Reported by the provider' : `Typed in by ${use.recordedByName}`}
             amount={amount(use.total)}
             meta={`${use.accountNo} • ${formatDay(use.paidOn)}`}
             onPress={() => go.open('Receipt', { id: use.id })}

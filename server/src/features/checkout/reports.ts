@@ -4,6 +4,7 @@ import type { Row } from '../../db/tables';
 import { type AuditEvent, recordAudit } from '../audit/record';
 import { lockAccount, type LockedAccount } from '../ledger/balance';
 import { countPendingPayment, reversePayment } from '../ledger/payments';
+import { noteRepeats } from '../payments/references';
 import type { TransferHandler, TransferNews } from '../transfers/record';
 
 type Payment = Row<'payments'>;
@@ -53,7 +54,7 @@ async function takeMoney(
     const statuses = { before: { status: payment.status }, after: { status } };
     await auditPayment(change, payment, { action: 'succeeded_after_failure', ...statuses });
   }
-  await countPendingPayment(change, account, payment, edits);
+  await noteRepeats(change.tx, await countPendingPayment(change, account, payment, edits));
 }
 
 export const paymentHandler: TransferHandler = {

@@ -24,7 +24,8 @@ const selectUses = prepared((tx, { referenceKey, orgId }: { referenceKey: string
     .select(['id', 'number', 'accountId'])
     .where('referenceKey', '=', referenceKey)
     .where('orgId', '=', orgId)
-    .where('reversedAt', 'is', null),
+    .where('reversedAt', 'is', null)
+    .orderBy('number'),
 );
 
 /** Refuses a reference that is live on this account, and notes one that is live on another. */
@@ -40,8 +41,15 @@ export async function checkReference(
     const message = `This reference is already on receipt ${receiptNoOf(here.number)}`;
     throw fieldRefusal('reference', message, 'duplicate');
   }
-  const [first] = uses.sort((a, b) => a.number - b.number);
-  return { referenceKey, repeatsPaymentId: first?.id ?? null };
+  return { referenceKey, repeatsPaymentId: uses[0]?.id ?? null };
+}
+
+/** A gateway's payment cannot be refused, so where staff typed its reference in first, a manager is shown both. */
+export async function noteRepeats(tx: Db, { referenceKey, orgId }: Row<'payments'>): Promise<void> {
+  const [first, ...later] = referenceKey ? await selectUses(tx, { referenceKey, orgId }) : [];
+  for (const { id } of later) {
+    await tx.updateTable('payments').set({ repeatsPaymentId: first?.id }).where('id', '=', id).execute();
+  }
 }
 
 /** Repeats that no manager has accepted, where the reference still counts more than once. */
