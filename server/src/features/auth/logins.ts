@@ -114,8 +114,8 @@ export async function identify(db: Db, identifier: string): Promise<{ logins: Lo
 }
 
 /** What others know about a person, which therefore makes a poor password. */
-export function factsOf({ name, phone, email, nationalId, organization }: Login): (string | null)[] {
-  return [name, phone, email, nationalId, organization.name];
+export function factsOf({ name, phone, email, nationalId, organization }: Login): string[] {
+  return [name, phone, email, nationalId, organization.name, 'Lending'].filter((fact) => fact !== null);
 }
 
 export function auditPerson(

@@ -30,12 +30,13 @@ test('a setup code works once, for 72 hours, and only the newest', async () => {
 test('a weak password is refused without using up the code, and any other is taken whole', async () => {
   const lender = await startLender();
   const client = await lender.addClient({ fullName: 'Sarah Nambi', phone: '+256772555020' });
+  await lender.officer.patch(`/clients/${client.id}`, { email: 'snambi77@example.com' });
   const { setupCode } = await lender.officer.post(`/clients/${client.id}/setup-code`);
   const { challengeId } = await lender.nobody.post('/auth/activate', { identifier: client.phone, setupCode });
   const code = await newestCode(lender, client.phone);
   const choose = (password) => lender.nobody.try.post('/auth/set-password', { challengeId, code, password });
 
-  const long = 'é and a long story '.padEnd(128, 'z');
+  const long = 'é, Sarah and a long story '.padEnd(128, 'z');
   const weak = [
     'short12',
     'Password1',
@@ -44,6 +45,14 @@ test('a weak password is refused without using up the code, and any other is tak
     'aaaaaaaaa',
     '0772555020',
     'sarah nambi',
+    'Sarah1990!',
+    'nambi0772555020',
+    'NambiSarah',
+    'Harvest@2027',
+    'Lending123',
+    'snambi77',
+    'snambi77@example.com',
+    `${client.nationalId}#1`,
     `${long}!`,
   ];
   for (const password of weak) {

@@ -26,14 +26,22 @@ export function matchesHash(stored: string, password: string): Promise<boolean> 
 
 const lettersAndDigits = (text: string): string => foldText(text).replace(/[^\p{L}\p{N}]/gu, '');
 
-/** Refuses a password that is just something others know about the person, their number as dialled included. */
-export function requireImpersonal(password: string, facts: (string | null)[], field = 'password'): void {
+/** The whole fact, each of its words, and the digits that end a phone number however it is dialled. */
+const partsOf = (fact: string): string[] => [
+  lettersAndDigits(fact),
+  ...(foldText(fact).match(/\p{L}{3,}|\d{7}$/gu) ?? []),
+];
+
+/** Refuses a password that adds only digits and punctuation to what others know about the person. */
+export function requireImpersonal(password: string, facts: string[], field = 'password'): void {
   const bare = lettersAndDigits(password);
-  const dialled = /^0?(\d{7,})$/.exec(bare)?.[1];
-  const isFact = (fact: string): boolean =>
-    lettersAndDigits(fact) === bare || (!!dialled && fact.endsWith(dialled));
-  if (bare && facts.some((fact) => fact && isFact(fact))) {
-    throw fieldRefusal(field, 'Others know your name, phone and ID. Choose a password that only you know.');
+  const longestFirst = facts.flatMap(partsOf).sort((a, b) => b.length - a.length);
+  const rest = longestFirst.reduce((text, part) => text.replaceAll(part, ''), bare);
+  if (rest !== bare && !/\p{L}/u.test(rest)) {
+    throw fieldRefusal(
+      field,
+      'Others know your name, phone, ID and lender. Use words that only you would think of.',
+    );
   }
 }
 
