@@ -5,6 +5,7 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
 import { fieldRefusal } from './refusals';
+import { withoutInvisibles } from './text';
 
 export const COUNTRIES: readonly string[] = getCountries();
 
@@ -14,7 +15,7 @@ export function isCountry(code: string): code is CountryCode {
 
 /** The E.164 form of a number as people type it, or null where it cannot be one. */
 export function normalizePhone(text: string, country: string): string | null {
-  const typed = text.trim();
+  const typed = withoutInvisibles(text).trim();
   const defaultCountry = isCountry(country) ? country : undefined;
   // People write 00 for + even where it is dialled otherwise, as in East Africa.
   for (const reading of [typed, typed.replace(/^(00)?/, '+')]) {

@@ -1,9 +1,15 @@
+/** Contacts and chat apps put unseen direction marks around what is copied from them. */
+export function withoutInvisibles(text: string): string {
+  return text.replace(/\p{Cf}/gu, '');
+}
+
 /** Lower case, without accents, curly apostrophes or stray spaces: the form in which names are searched. */
 export function foldText(text: string): string {
-  return text
+  return withoutInvisibles(text)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’ʼ`]/g, "'")
+    .replace(/\p{Pd}/gu, '-')
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .trim();
@@ -11,5 +17,5 @@ export function foldText(text: string): string {
 
 /** The one stored form of a national ID. */
 export function normalizeNationalId(text: string): string {
-  return text.replace(/\s+/g, '').toUpperCase();
+  return withoutInvisibles(text).replace(/\s+/g, '').toUpperCase();
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MINUTE_MS } from '../calendar';
 import { EVERYONE } from '../roles';
+import { withoutInvisibles } from '../text';
 import { emptyReply, idField, idParams, pageOf, pageQuery, textField } from './fields';
 import { route } from './route';
 
@@ -25,7 +26,7 @@ export const newPasswordField = z
   .refine((text) => [...text].length >= 8, 'Use at least 8 characters')
   .refine((text) => [...text].length <= MAX_PASSWORD_LENGTH, TOO_LONG);
 
-const withoutSeparators = (text: string): string => text.replace(/[\s\p{Pd}]/gu, '');
+const withoutSeparators = (text: string): string => withoutInvisibles(text).replace(/[\s\p{Pd}]/gu, '');
 
 export const securityCodeField = z
   .string({ error: 'Enter the code' })
@@ -33,7 +34,7 @@ export const securityCodeField = z
   .regex(/^\d{6}$/, 'Enter the 6 digits from the SMS');
 
 export const challengeIdField = textField('the challenge', { max: 100 });
-const identifierField = textField('your phone number or e-mail', { max: 254 });
+const identifierField = textField('your phone number or e-mail', { max: 254 }).overwrite(withoutInvisibles);
 
 export const challengeSchema = z.object({
   challengeId: z.string(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Day } from '../calendar';
 import { STAFF } from '../roles';
+import { normalizeNationalId } from '../text';
 import { accountSummarySchema } from './accounts';
 import { applicationSchema } from './applications';
 import { clientChecksSchema } from './checks';
@@ -42,7 +43,7 @@ export const clientFields = z.object({
   fullName: textField('the full name', { max: 200 }),
   phone: phoneField,
   email: emailField,
-  nationalId: textField('the national ID', { max: 40 }),
+  nationalId: textField('the national ID', { max: 40 }).refine(normalizeNationalId, 'Enter the national ID'),
   dob: dayField,
   address: textField('an address', { min: 0, max: 300 }),
   employer: textField('an employer or business', { min: 0, max: 200 }),

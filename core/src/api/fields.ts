@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_AMOUNT } from '../money';
+import { withoutInvisibles } from '../text';
 
 // Control characters and half surrogate pairs cannot be stored or shown faithfully.
 const UNSTORABLE = /[\p{Cc}\p{Cs}]/u;
@@ -39,7 +40,7 @@ export const amountOrZeroField = wholeMinorUnits.min(0, 'Enter an amount of 0 or
 export const phoneField = textField('a phone number', { max: 30 });
 
 export const emailField = optionalTextField(254)
-  .transform((text) => text && text.toLowerCase())
+  .transform((text) => text && (withoutInvisibles(text).toLowerCase() || null))
   .refine((text) => !text || z.regexes.email.test(text), 'Enter an e-mail address like name@example.com')
   .optional();
 

@@ -15,6 +15,27 @@ test('a number signs in however it is typed, as often as its owner likes', async
   }
 });
 
+test('the invisible marks around pasted text change no number, e-mail, code or national ID', async () => {
+  const lender = await startLender();
+  const { officer, nobody } = lender;
+  const pasted = (text) => `\u202a${text}\u202c`;
+  const [number, email] = [pasted('+256\u00a0772\u2011555020'), pasted('sarah@example.com')];
+  const client = await lender.addClient();
+  const path = `/clients/${client.id}`;
+  const stored = { phone: '+256772555020', email: 'sarah@example.com', nationalId: 'CF90012345AB' };
+  const edits = { phone: number, email, nationalId: pasted(stored.nationalId) };
+  expect(await officer.patch(path, edits)).toMatchObject(stored);
+  expect((await officer.try.patch(path, { nationalId: pasted('') })).status).toBe(400);
+  expect((await officer.get(`/clients?search=${encodeURIComponent(number)}`)).items).toHaveLength(1);
+
+  const setupCode = pasted((await officer.post(`${path}/setup-code`)).setupCode);
+  const { challengeId } = await nobody.post('/auth/activate', { identifier: number, setupCode });
+  const [code, password] = [pasted(await newestCode(lender, stored.phone)), 'matooke for lunch'];
+  await nobody.post('/auth/set-password', { challengeId, code, password });
+  const customer = await signIn(lender, stored.phone, { identifier: email, password });
+  expect(await customer.get('/me')).toMatchObject({ id: client.id });
+});
+
 test('a code works once, for 5 minutes, and only for its own attempt', async () => {
   const lender = await startLender();
   const verify = (body) => lender.nobody.try.post('/auth/verify-code', body);
