@@ -25,7 +25,7 @@ export function ActivateScreen(): ReactElement {
         <>
           <Notice
             tone="accent"
-            message="To choose a password you need a setup code. Customers get one from their loan officer, and staff from their manager."
+            message="To choose a password you need a setup code. Customers get one from their loan officer, and staff from a manager or administrator. If you are the only administrator, ask the person who runs the server."
           />
           <IdentifierField
             control={form.control}
