@@ -161,6 +161,7 @@ export const authRoutes = {
     path: '/auth/sessions/:id',
     summary: "End one of the caller's own sessions",
     roles: EVERYONE,
+    sensitive: true,
     params: idParams,
     reply: emptyReply,
   }),

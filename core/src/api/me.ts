@@ -44,7 +44,8 @@ export const meRoutes = {
   edit: route({
     method: 'PATCH',
     path: '/me',
-    summary: "Change the customer's own contact details or reminder choice",
+    summary:
+      "Change the customer's own contact details or reminder choice. A new e-mail needs a recent password",
     roles: CUSTOMERS,
     body: profileEditsSchema,
     reply: meSchema,

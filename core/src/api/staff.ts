@@ -54,8 +54,9 @@ export const staffRoutes = {
   create: route({
     method: 'POST',
     path: '/staff',
-    summary: 'Add a staff member. Only an administrator, with a recent password, adds a manager',
+    summary: 'Add a staff member. Only an administrator adds a manager',
     roles: MANAGERS,
+    sensitive: true,
     body: staffFields.refine(({ role, branchIds }) => role !== 'officer' || branchIds?.length, {
       path: ['branchIds'],
       error: 'Choose at least one branch',
@@ -65,7 +66,8 @@ export const staffRoutes = {
   edit: route({
     method: 'PATCH',
     path: '/staff/:id',
-    summary: 'Change or deactivate a staff member. A new role or phone number needs a recent password',
+    summary:
+      'Change or deactivate a staff member. A new role, phone number or e-mail needs a recent password',
     roles: MANAGERS,
     params: idParams,
     body: staffFields.partial(),

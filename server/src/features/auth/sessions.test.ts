@@ -48,6 +48,34 @@ test('a sensitive action needs a password from the last 15 minutes, entered in t
   expect(await admin.patch(path, { role: 'manager' })).toMatchObject({ role: 'manager', branchIds: [] });
 });
 
+test('a sign-in e-mail, a new colleague and signing out elsewhere need the password too', async () => {
+  const lender = await startLender();
+  const [client, withoutLogin] = [await lender.addClient(), await lender.addClient()];
+  await lender.customer(client.id).get('/me');
+  const manager = await signIn(lender, DEMO_PEOPLE.manager.phone);
+  const customer = await signIn(lender, client.phone);
+  const elsewhere = (await customer.get('/auth/sessions')).items.find(({ current }) => !current);
+  const peter = { name: 'Peter', phone: '0772 555010', role: 'officer', branchIds: [client.branchId] };
+  const outcomes = async () =>
+    [
+      await manager.try.patch(`/staff/${lender.staffIds.officer}`, { email: 'oliver@example.com' }),
+      await manager.try.patch(`/clients/${client.id}`, { email: 'sarah@example.com' }),
+      await manager.try.post('/staff', peter),
+      await customer.try.patch('/me', { email: 'nambi@example.com' }),
+      await customer.try.delete(`/auth/sessions/${elsewhere.id}`),
+    ].map((reply) => reply.body.code ?? reply.status);
+
+  await minutesIn(lender, 16);
+  expect(await outcomes()).toEqual(Array(5).fill('password_required'));
+  await manager.patch(`/clients/${withoutLogin.id}`, { email: 'joseph@example.com' });
+  await manager.patch(`/clients/${client.id}`, { email: '', address: 'Plot 9' });
+  await customer.patch('/me', { email: '', reminderSmsOn: false });
+
+  for (const api of [manager, customer])
+    await api.post('/auth/confirm-password', { password: DEMO_PASSWORD });
+  expect(await outcomes()).toEqual(Array(5).fill(200));
+});
+
 test("people list and end their own sessions, and nobody else's", async () => {
   const lender = await startLender();
   const { body } = await lender.nobody.request({

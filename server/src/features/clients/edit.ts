@@ -12,6 +12,7 @@ import { type Change, makeChange } from '../../change';
 import type { Context } from '../../context';
 import type { Row } from '../../db/tables';
 import { differences, recordAudit } from '../audit/record';
+import { findLoginOf } from '../auth/logins';
 import { requireRecentPassword } from '../auth/sessions';
 import { changeClientPhone } from '../phone-change/service';
 import { isPhoneProtected, requireActiveBranch, requireBirthDate, requireUnusedNationalId } from './guards';
@@ -78,7 +79,9 @@ export function editClient(
     const newPhone = phone === client.phone ? undefined : phone;
     const isProtected = newPhone && (await isPhoneProtected(tx, id));
     if (isProtected) requireManager(caller, 'phone', "Only a manager can change this client's phone number");
-    if (newPhone) requireRecentPassword(context, caller);
+    const newSignInEmail =
+      differences(client, { email: details.email }) && (await findLoginOf(tx, { kind: 'client', id }));
+    if (newPhone || newSignInEmail) requireRecentPassword(context, caller);
     if (isProtected) {
       await changeClientPhone(change, client, newPhone);
       await editDetails(change, caller, client, { ...details, nationalId });

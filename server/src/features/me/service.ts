@@ -4,6 +4,7 @@ import { makeChange } from '../../change';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import { differences, recordAudit } from '../audit/record';
+import { requireRecentPassword } from '../auth/sessions';
 import { getClient, lockClient } from '../clients/queries';
 import { setReminderChoice } from '../clients/reminder-choice';
 
@@ -48,6 +49,7 @@ export async function editProfile(
     if (reminderSmsOn !== undefined) await setReminderChoice(change, client, reminderSmsOn);
     const edited = differences(client, details);
     if (!edited) return;
+    if ('email' in edited.after) requireRecentPassword(context, caller);
     await change.tx.updateTable('clients').set(edited.after).where('id', '=', client.id).execute();
     await recordAudit(change, { entity: 'client', entityId: client.id, action: 'edited', ...edited });
   });

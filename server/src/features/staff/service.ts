@@ -72,7 +72,6 @@ export async function hireStaff(change: Change, typed: NewStaff): Promise<StaffM
 
 export function addStaff(context: Context, caller: Caller, typed: NewStaff): Promise<StaffMember> {
   requireManages(caller, typed.role);
-  if (typed.role !== 'officer') requireRecentPassword(context, caller);
   return makeChange(context, caller, (change) => hireStaff(change, typed));
 }
 
@@ -118,7 +117,7 @@ export function editStaff(
     if (!mayManage(caller.role, role))
       throw fieldRefusal('role', 'Only an administrator can change a role', 'forbidden');
     const phone = edits.phone ? requirePhone(edits.phone, caller.organization.country) : member.phone;
-    if (role !== member.role || phone !== member.phone) requireRecentPassword(context, caller);
+    if (differences(member, { role, phone, email: edits.email })) requireRecentPassword(context, caller);
     if (otherAdmins === 0 && (role !== 'admin' || !active)) {
       const message = 'This is the only administrator. Make someone else an administrator first.';
       throw fieldRefusal(active ? 'role' : 'active', message, 'conflict');
