@@ -182,6 +182,8 @@ test('nothing of one person is left for the next, and a deactivated officer is s
   signInByHand,
 }) => {
   await addClient(lender, 'Sarah Nambi', '+256772555020', 'CF90012345AB');
+  // The officer's name would prove nothing, because the demo's Sign in screen lists it.
+  const { id: officerId } = await (await lender.as('officer')).get('/me');
   await signInByHand(page, 'officer');
   await tab(page, 'Clients').click();
   await expect(page.getByText('Sarah Nambi')).toBeVisible();
@@ -191,9 +193,10 @@ test('nothing of one person is left for the next, and a deactivated officer is s
   await button(page, 'Sign out there').click();
   await expect(button(page, 'Sign out there')).toBeHidden();
   await button(page, 'Back').click();
-  await signOut(page);
   const stored = () => page.evaluate(() => JSON.stringify([{ ...sessionStorage }, { ...localStorage }]));
-  await expect.poll(stored).not.toMatch(/Sarah|Oliver|"token"/);
+  await expect.poll(stored).toContain(officerId);
+  await signOut(page);
+  await expect.poll(stored).not.toMatch(new RegExp(`Sarah|${officerId}|"token"`));
 
   const pick = () => page.getByRole('button', { name: /Olivia Kyomugisha/ }).click();
   await field(page, 'Security code').fill(await lender.standIn.codeSentBy(PHONES.otherOfficer, pick));
