@@ -1,7 +1,10 @@
 import { getRandomValues } from 'expo-crypto';
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 
-/** Phones have no global `crypto`, so uuid is handed its random bytes. */
+/**
+ * Ordered by time, so that a day's payments share pages of the server's indexes. Phones have no global `crypto`,
+ * so uuid is handed its random bytes.
+ */
 export function newId(): string {
-  return v4({ random: getRandomValues(new Uint8Array(16)) });
+  return v7({ random: getRandomValues(new Uint8Array(16)) });
 }
