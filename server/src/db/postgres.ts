@@ -69,10 +69,10 @@ export function openPostgres(url: string, log?: Logger): Store {
   const { db, end } = openPool(url, SHORT_WORK, log);
   const long = openPool(url, LONG_READS);
 
-  async function transact<T>(work: (tx: Db) => Promise<T>): Promise<T> {
+  async function untilWon<T>(race: () => Promise<T>): Promise<T> {
     for (let attempt = 1; ; attempt++) {
       try {
-        return await db.transaction().execute(work);
+        return await race();
       } catch (error) {
         const lostRace = error instanceof pg.DatabaseError && LOST_RACE.includes(error.code ?? '');
         if (!lostRace || attempt === ATTEMPTS) throw error;
@@ -84,7 +84,8 @@ export function openPostgres(url: string, log?: Logger): Store {
     engine: 'postgres',
     db,
     reader: long.db,
-    transact,
+    transact: (work) => untilWon(() => db.transaction().execute(work)),
+    transactOne: (statement) => untilWon(() => statement(db)),
     close: async () => void (await Promise.all([end(), long.end()])),
   };
 }

@@ -87,6 +87,12 @@ export function openSqlite(file: string, log?: Logger): Store {
     }
   }
 
+  const transact: Store['transact'] = (work) =>
+    new Promise((resolve, reject) => {
+      if (waiting.length === 0) setImmediate(commitWaiting);
+      waiting.push({ work: (tx) => work(tx).then((value) => () => resolve(value)), reject });
+    });
+
   return {
     engine: 'sqlite',
     db,
@@ -96,11 +102,8 @@ export function openSqlite(file: string, log?: Logger): Store {
         'begin',
       ),
     }),
-    transact: (work) =>
-      new Promise((resolve, reject) => {
-        if (waiting.length === 0) setImmediate(commitWaiting);
-        waiting.push({ work: (tx) => work(tx).then((value) => () => resolve(value)), reject });
-      }),
+    transact,
+    transactOne: transact,
     async close() {
       await Promise.all(readerThreads.map((thread) => thread.close()));
       database.close();

@@ -13,5 +13,7 @@ export interface Store {
    * so it must await nothing but `tx`.
    */
   transact<T>(work: (tx: Db) => Promise<T>): Promise<T>;
+  /** The same for work that is one statement, which spares PostgreSQL a begin and a commit. */
+  transactOne<T>(statement: (tx: Db) => Promise<T>): Promise<T>;
   close(): Promise<void>;
 }

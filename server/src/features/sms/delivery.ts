@@ -74,7 +74,7 @@ async function sendInOrder(
     // What follows a message that must be retried shares its fate, and so keeps its place behind it.
     if (result?.outcome !== 'retry') result = await send(sender, message, clock.now());
     const outcome = outcomeOf(message, result, clock.now());
-    await store.transact((tx) => saveOutcome(tx, { number: message.number, outcome }));
+    await store.transactOne((tx) => saveOutcome(tx, { number: message.number, outcome }));
   }
   return result?.outcome !== 'retry';
 }
