@@ -12,6 +12,10 @@ export function buildServer(): Promise<void> {
       bundle: true,
       splitting: true,
       metafile: true,
+      // Node keeps a program's text in memory. Names stay, for stack traces.
+      minifyWhitespace: true,
+      lineLimit: 200,
+      legalComments: 'linked',
       platform: 'node',
       target: 'node20',
       format: 'esm',
@@ -26,7 +30,7 @@ const require = createBundleRequire(import.meta.url);`,
       logLevel: 'warning',
     });
     for (const name of await readdir('dist')) {
-      if (name.endsWith('.js') && !metafile.outputs[`dist/${name}`]) await rm(`dist/${name}`);
+      if (name.includes('.js') && !metafile.outputs[`dist/${name}`]) await rm(`dist/${name}`);
     }
   });
 }
