@@ -8,7 +8,7 @@ export function foldText(text: string): string {
   return withoutInvisibles(text)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’ʼ`]/g, "'")
+    .replace(/[\u2018\u2019\u02bc`]/g, "'")
     .replace(/\p{Pd}/gu, '-')
     .toLowerCase()
     .replace(/\s+/g, ' ')

@@ -35,7 +35,7 @@ export interface MoneyTables {
     recordedOffline: boolean;
     /** The reference as it is compared; null for cash. */
     referenceKey: string | null;
-    /** The payment on another account that used its reference first. */
+    /** The payment that used its reference first. */
     repeatsPaymentId: string | null;
     repeatAcceptedAt: Instant | null;
     /** The count that took in its cash. */
