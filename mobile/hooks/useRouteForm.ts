@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import get from 'lodash/get';
 import set from 'lodash/set';
 import {
   type DefaultValues,
@@ -14,6 +13,7 @@ import type { Route } from '@lending/core';
 import type { Failure, Outcome } from '@/services/failure';
 import { type Reply, send, type SendInput } from '@/store/send';
 import { checkBody, type FieldMessages } from '@/utils/validation';
+import { shownFields } from './useField';
 import { useLeaveGuard } from './useLeaveGuard';
 
 export type FormRoute = Route & { body: z.ZodType };
@@ -81,12 +81,12 @@ export function useUnguardedForm<R extends FormRoute, Saved = Reply<R>>(
     },
   });
 
-  const isShown = (name: string): boolean => Boolean(get(form.control._fields, `${name}._f.mount`));
+  const isShown = (name: string): boolean => shownFields(form.control).has(name);
 
   function summarize(messages: FieldMessages): string | undefined {
     const hidden = Object.keys(messages).find((name) => !isShown(name));
     if (hidden) return messages[hidden];
-    return form.control._names.mount.size > FIELDS_IN_VIEW ? 'Check the fields marked in red.' : undefined;
+    return shownFields(form.control).size > FIELDS_IN_VIEW ? 'Check the fields marked in red.' : undefined;
   }
 
   function showFailure(fault: Failure): void {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { type Control } from 'react-hook-form';
 import xor from 'lodash/xor';
 import { type Application, type Collateral, collateralRoutes } from '@lending/core';
 import { Button, Loaded, Text } from '@/components/base';
 import { Choices, FieldCard } from '@/components/form';
 import type { ApplicationValues } from '@/hooks/useApplicationForm';
+import { useField } from '@/hooks/useField';
 import { useGo } from '@/hooks/useGo';
 import { useList } from '@/hooks/useRead';
 import { useMoney } from '@/hooks/useSession';
@@ -20,7 +21,7 @@ export function CollateralLinks({ control, clientId, application }: Props): Reac
   const go = useGo();
   const { amount } = useMoney();
   const collateral = useList(collateralRoutes.list, { query: { clientId, limit: 200 } });
-  const { field, fieldState } = useController({ control, name: 'collateralIds' });
+  const { field, fieldState } = useField({ control, name: 'collateralIds' });
   const chosen = field.value ?? [];
   const isOffered = (item: Collateral): boolean =>
     chosen.includes(item.id) ||

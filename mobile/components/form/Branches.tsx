@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
-import { type FieldValues, type PathValue, useController, type UseFormSetValue } from 'react-hook-form';
+import { type FieldValues, type PathValue, type UseFormSetValue } from 'react-hook-form';
 import { FilterPills, Loaded } from '@/components/base';
 import { useBranches } from '@/hooks/useBranches';
+import { useField } from '@/hooks/useField';
 import { ChoiceField } from './ChoiceField';
 import { FieldCard, type FieldProps } from './FieldCard';
 
@@ -15,7 +16,7 @@ export function BranchField<V extends FieldValues>({
   const branches = useBranches();
   const {
     field: { value },
-  } = useController({ control: props.control, name: props.name });
+  } = useField({ control: props.control, name: props.name });
   const held: unknown[] = [value].flat();
   const offered = branches.data?.filter(({ id, active }) => active || held.includes(id)) ?? [];
   const { name: path, multiple } = props;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import xor from 'lodash/xor';
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
 import type { Option } from '@/components/base';
+import { useField } from '@/hooks/useField';
 import { Choices } from './Choices';
 import { FieldCard, type FieldProps } from './FieldCard';
 
@@ -18,7 +19,7 @@ export function ChoiceField<V extends FieldValues>({
   hint,
   ...choices
 }: Props<V>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useField({ control, name });
   const chosen: unknown[] = choices.multiple ? (field.value ?? []) : [field.value];
   return (
     <FieldCard label={choices.label} hint={hint} error={fieldState.error?.message}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
 import type { Day } from '@lending/core';
+import { useField } from '@/hooks/useField';
 import { DayBox } from './DayBox';
 import { FieldCard, type FieldProps } from './FieldCard';
 
@@ -10,7 +11,7 @@ export function DateField<V extends FieldValues>({
   hint,
   ...box
 }: FieldProps<V> & { min?: Day; max?: Day }): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useField({ control, name });
   return (
     <FieldCard label={box.label} hint={hint} error={fieldState.error?.message}>
       <DayBox {...box} value={field.value} onChange={field.onChange} invalid={fieldState.invalid} />

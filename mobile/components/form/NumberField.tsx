@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { Platform, StyleSheet, type TextInputProps } from 'react-native';
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
 import { parseAmount, type Parsed } from '@lending/core';
+import { useField } from '@/hooks/useField';
 import { useMoney } from '@/hooks/useSession';
 import { parseRate, parseWholeNumber } from '@/utils/typedNumbers';
 import type { FieldProps } from './FieldCard';
@@ -25,7 +26,7 @@ function ParsedField<V extends FieldValues>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useField({ control, name });
   const [typed, setTyped] = useState('');
 
   function read(text: string): number | null {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import sortBy from 'lodash/sortBy';
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
 import { foldText } from '@lending/core';
 import type { Option } from '@/components/base';
+import { useField } from '@/hooks/useField';
 import { Choices } from './Choices';
 import type { FieldProps } from './FieldCard';
 import { TextField } from './TextField';
@@ -22,7 +23,7 @@ interface Props<V extends FieldValues> extends FieldProps<V> {
 
 /** For a choice among hundreds: typing brings up the few that match. The form holds the text. */
 export function SuggestField<V extends FieldValues>({ options, ...box }: Props<V>): ReactElement {
-  const { field } = useController({ control: box.control, name: box.name });
+  const { field } = useField({ control: box.control, name: box.name });
   const typed = foldText(field.value ?? '');
   const placeIn = ({ label }: Option<string>): number => foldText(label).indexOf(typed);
   const settled = !typed || options.some(({ label }) => foldText(label) === typed);

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
 import { Switch } from 'react-native-paper';
 import { Stack, Text, Touchable } from '@/components/base';
+import { useField } from '@/hooks/useField';
 import { space } from '@/theme';
 import { FieldCard, type FieldProps } from './FieldCard';
 
@@ -41,7 +42,7 @@ export function SwitchRow({ label, hint, error, value, onChange, disabled }: Pro
 }
 
 export function SwitchField<V extends FieldValues>({ control, name, ...row }: FieldProps<V>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useField({ control, name });
   return (
     <SwitchRow
       {...row}

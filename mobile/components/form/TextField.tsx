@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
 import { IconButton } from '@/components/base';
+import { useField } from '@/hooks/useField';
 import type { FieldProps } from './FieldCard';
 import { InputBox, type InputBoxProps } from './InputBox';
 
@@ -15,7 +16,7 @@ export function TextField<V extends FieldValues>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useField({ control, name });
   function change(text: string): void {
     onChange(text);
     onChangeText?.(text);
