@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { Button, Loaded, Page, PagedList, Text } from '@/components/base';
+import { callOf } from '@/services/http';
 import { secretStorage } from '@/services/storage';
+import { reads } from '@/store/reads';
+import { UNSAVED_READS_KEPT } from '@/store/savedReads';
 import { send } from '@/store/send';
 import { endSession } from '@/store/session';
-import { persistor } from '@/store/store';
+import { persistor, store } from '@/store/store';
 import { meAs, openApp, press, settle, tableOf } from '@/testing/app';
 import { refusal, timedOut, unreachable } from '@/testing/server';
 import { useToday } from './useClock';
@@ -189,4 +192,18 @@ test('a read that always fails does not keep the ones beside it repeating', asyn
   });
   expect(await screen.findByText('Okello')).toBeVisible();
   expect(server.sent('GET /people/lost')).toHaveLength(1);
+});
+
+test('lets go of a search once there are too many, and keeps what the screen shows', async () => {
+  await open();
+  const searches = Array.from({ length: UNSAVED_READS_KEPT + 1 }, (_, at) =>
+    callOf(listRoute, { query: { search: `s${at}` } }),
+  );
+  for (const call of searches) {
+    await act(() => store.dispatch(reads.endpoints.pages.initiate(call, { subscribe: false })));
+  }
+  await settle();
+  const held = searches.filter((call) => reads.endpoints.pages.select(call)(store.getState()).data);
+  expect(held).toHaveLength(UNSAVED_READS_KEPT);
+  expect(screen.getByText('p1')).toBeOnTheScreen();
 });

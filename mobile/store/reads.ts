@@ -16,14 +16,23 @@ const baseQuery: BaseQueryFn<Call, Answer, Failure> = async (call, store) => {
   return isOutOfReach(outcome.failure) ? { data: { refused: outcome.failure } } : { error: outcome.failure };
 };
 
+/** Each read has a tag of its own, by which the store can let it go. */
+export function tagOf(call: Call): { type: 'read'; id: string } {
+  return { type: 'read', id: JSON.stringify(call) };
+}
+
 export const reads = createApi({
   reducerPath: 'reads',
   baseQuery,
+  tagTypes: ['read'],
   // By default an entry goes a minute after its screen closes, and would be missing offline. The store bounds the cache.
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   endpoints: (build) => ({
-    one: build.query<Answer, Call>({ query: (call) => call }),
+    one: build.query<Answer, Call>({
+      query: (call) => call,
+      providesTags: (_answer, _failure, call) => [tagOf(call)],
+    }),
     pages: build.infiniteQuery<Answer<Page<unknown>>, Call, string>({
       infiniteQueryOptions: {
         initialPageParam: '',
@@ -34,6 +43,7 @@ export const reads = createApi({
         ...queryArg,
         query: { ...(queryArg.query as object), cursor: pageParam || undefined },
       }),
+      providesTags: (_answer, _failure, call) => [tagOf(call)],
     }),
   }),
 });

@@ -29,11 +29,11 @@ test('saves the first ten pages of a long list', () => {
   expect(list.data).toEqual({ pages: numbers.slice(0, 10), pageParams: numbers.slice(0, 10) });
 });
 
-test('forgets the oldest reads, but none that is saved or on a screen', () => {
+test('forgets the oldest reads, but none that is saved', () => {
   const searches = Array.from({ length: UNSAVED_READS_KEPT + 3 }, (_, at) => [
     `s${at}`,
-    { ...read(at, 'a', { query: { search: 'a' } }), startedTimeStamp: at + 1 },
+    { ...read(at, 'a', { query: { search: `s${at}` } }), startedTimeStamp: at + 1 },
   ]);
   const cache = { saved: read(0, 'a'), ...Object.fromEntries(searches) };
-  expect(readsToForget(cache, (key) => key === 's0')).toEqual(['s2', 's1']);
+  expect(readsToForget(cache).map(({ query }) => query.search)).toEqual(['s2', 's1', 's0']);
 });

@@ -69,15 +69,12 @@ export function readsToSave(cache: Record<string, CachedRead>): Record<string, C
   return kept;
 }
 
-/** The keys of the reads that are neither saved, on a screen nor recent. */
-export function readsToForget(
-  cache: Record<string, CachedRead>,
-  isShown: (key: string) => boolean,
-): string[] {
+/** The reads that are neither saved nor recent. */
+export function readsToForget(cache: Record<string, CachedRead>): Call[] {
   const saved = readsToSave(cache);
   return Object.entries(cache)
-    .filter(([key]) => !(key in saved) && !isShown(key))
+    .filter(([key]) => !(key in saved))
     .sort(([, a], [, b]) => (b.startedTimeStamp ?? 0) - (a.startedTimeStamp ?? 0))
     .slice(UNSAVED_READS_KEPT)
-    .map(([key]) => key);
+    .map(([, read]) => read.originalArgs as Call);
 }

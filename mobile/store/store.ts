@@ -6,7 +6,7 @@ import { cacheStorage } from '@/services/storage';
 import { removeStoredCopy } from '@/services/storedCopy';
 import { networkSlice } from './networkSlice';
 import { copySlice, queueSlice, sentSlice } from './offline/slices';
-import { reads } from './reads';
+import { reads, tagOf } from './reads';
 import { type CachedRead, readsToForget, readsToSave } from './savedReads';
 import { cacheWiped, sessionSlice } from './sessionSlice';
 
@@ -62,11 +62,9 @@ listeners.startListening({
 listeners.startListening({
   matcher: isAnyOf(reads.endpoints.one.matchFulfilled, reads.endpoints.pages.matchFulfilled),
   effect: (_, { dispatch }) => {
-    const { queries, subscriptions } = store.getState().reads;
-    const isShown = (key: string): boolean => Object.keys(subscriptions[key] ?? {}).length > 0;
-    for (const key of readsToForget(queries as Record<string, CachedRead>, isShown)) {
-      dispatch(reads.internalActions.removeQueryResult({ queryCacheKey: key as never }));
-    }
+    const calls = readsToForget(store.getState().reads.queries as Record<string, CachedRead>);
+    // This drops those that no screen shows, and reads the others again.
+    if (calls.length > 0) dispatch(reads.util.invalidateTags(calls.map(tagOf)));
   },
 });
 
