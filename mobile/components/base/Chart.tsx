@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
-import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+import { BarChart, CurveType, LineChart } from 'react-native-gifted-charts';
 import { currencyDigits } from '@lending/core';
 import { useMoney } from '@/hooks/useSession';
 import { colors, fontFamily, space, tones } from '@/theme';
@@ -154,7 +153,7 @@ function Plot({
         <LineChart
           {...axes}
           curved
-          curveType={1}
+          curveType={CurveType.QUADRATIC}
           areaChart={secondData.length === 0}
           // The dots are drawn with the last line, so an empty one would hide them.
           data2={secondData.length > 0 ? secondData : undefined}
