@@ -63,8 +63,9 @@ test('every kind of wrong secret shares one counter, which a right password alon
     code: answer.code === '000000' ? '000001' : '000000',
   });
   await officer.post('/auth/confirm-password', { password: DEMO_PASSWORD });
-  await officer.try.post('/auth/confirm-password', { password: 'a wrong guess' });
+  const fifth = await officer.try.post('/auth/confirm-password', { password: 'a wrong guess' });
 
+  expect(fifth.body.fields).toEqual({ password: 'Too many wrong tries. Try again in 15 minutes.' });
   expect((await nobody.try.post('/auth/verify-code', answer)).status).toBe(429);
   expect((await officer.try.post('/auth/confirm-password', { password: DEMO_PASSWORD })).status).toBe(429);
   expect((await officer.try.get('/me')).status).toBe(200);

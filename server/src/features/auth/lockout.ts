@@ -1,4 +1,4 @@
-import { MINUTE_MS, Refusal } from '@lending/core';
+import { MINUTE_MS, Refusal, type RefusalDetails } from '@lending/core';
 import { shiftedBy } from '../../clock';
 import type { Row } from '../../db/tables';
 import { type Attempt, incorrectDetails, retryDetails } from './attempt';
@@ -31,14 +31,15 @@ export function isOpen(counters: Counter[], login: Login): boolean {
   return counters.some(({ subject, lockedUntil }) => subject === login.id && !lockedUntil);
 }
 
+function lockMessage(until: string, now: string): string {
+  const minutes = Math.ceil(retryDetails(until, now).retryAfterSeconds / 60);
+  return `Too many wrong tries. Try again in ${minutes === 1 ? '1 minute' : `${minutes} minutes`}.`;
+}
+
 /** Null where none of the counters is locked. */
 export function lockRefusal(counters: Counter[], now: string): Refusal | null {
   const until = counters.flatMap(({ lockedUntil }) => lockedUntil ?? []).sort()[0];
-  if (!until) return null;
-  const retry = retryDetails(until, now);
-  const minutes = Math.ceil(retry.retryAfterSeconds / 60);
-  const wait = minutes === 1 ? '1 minute' : `${minutes} minutes`;
-  return new Refusal('locked', `Too many wrong tries. Try again in ${wait}.`, retry);
+  return until ? new Refusal('locked', lockMessage(until, now), retryDetails(until, now)) : null;
 }
 
 /** Counts a failure against each counter that is not locked already, and returns what to answer. */
@@ -49,7 +50,7 @@ export async function countFailure(
   fields?: Record<string, string>,
 ): Promise<Refusal> {
   const { tx, now } = attempt;
-  let retry = {};
+  let details: RefusalDetails = { fields };
   for (const counter of counters.filter(({ lockedUntil }) => !lockedUntil)) {
     const failures = counter.failures + 1;
     const lockedUntil = failures >= MAX_FAILURES ? shiftedBy(now, LOCK_MS) : null;
@@ -59,12 +60,13 @@ export async function countFailure(
       .where('subject', '=', counter.subject)
       .execute();
     if (!lockedUntil) continue;
-    retry = retryDetails(lockedUntil, now);
+    const notices = fields && Object.keys(fields).map((name) => [name, lockMessage(lockedUntil, now)]);
+    details = { ...retryDetails(lockedUntil, now), fields: notices && Object.fromEntries(notices) };
     const login = logins.find(({ id }) => id === counter.subject);
     if (login)
       await auditPerson(attempt.changeBy(login, { kind: 'system', id: null }), login.person, 'locked');
   }
-  return lockRefusal(counters, now) ?? incorrectDetails({ ...retry, ...(fields && { fields }) });
+  return lockRefusal(counters, now) ?? incorrectDetails(details);
 }
 
 export async function resetCounter({ tx }: Pick<Attempt, 'tx'>, loginId: string): Promise<void> {
