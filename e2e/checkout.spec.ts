@@ -134,7 +134,7 @@ test('a changed quote is shown again, and a declined prompt can be tried again',
   expect(await lender.standIn.prompts('+256701555123')).toMatchObject([{ amount: 124_500 }]);
 });
 
-test('a payment that the gateway is slow to report is pointed out, and listed if it is typed in too', async ({
+test('a payment that the gateway is slow to report is pointed out, and listed if it is typed in for someone else', async ({
   page,
   lender,
   signInAs,
@@ -157,7 +157,8 @@ test('a payment that the gateway is slow to report is pointed out, and listed if
   await snap(page, 'record-earlier-payment');
 
   const typed = { id: randomUUID(), channel: 'mobile_money', amount: 300_000, reference: prompt.id };
-  await (await lender.as('officer')).post(`/accounts/${account.id}/payments`, typed);
+  const other = await lendTo(lender, 'Joan Akello');
+  await (await lender.as('officer')).post(`/accounts/${other.id}/payments`, typed);
   await lender.standIn.answer(prompt.id, 'approve');
   const manager = await lender.as('manager');
   await expect.poll(() => manager.get('/attention')).toMatchObject({ repeatedReferences: 1 });

@@ -4,7 +4,7 @@ import type { Row } from '../../db/tables';
 import { type AuditEvent, recordAudit } from '../audit/record';
 import { lockAccount, type LockedAccount } from '../ledger/balance';
 import { countPendingPayment, reversePayment } from '../ledger/payments';
-import { noteRepeats } from '../payments/references';
+import { claimReference } from '../payments/references';
 import type { TransferHandler, TransferNews } from '../transfers/record';
 
 type Payment = Row<'payments'>;
@@ -44,6 +44,7 @@ async function takeMoney(
 ): Promise<void> {
   const status = news.state === 'completed' ? 'received' : 'received_verifying';
   const edits = { status, gatewayRef: news.reference, reference: news.receipt ?? news.reference } as const;
+  await claimReference(change, account, payment, edits.reference);
   if (payment.countedAt) {
     if (payment.status === 'received_verifying' && status === 'received') {
       await restate(change, payment, edits, { action: 'verified' });
@@ -54,7 +55,9 @@ async function takeMoney(
     const statuses = { before: { status: payment.status }, after: { status } };
     await auditPayment(change, payment, { action: 'succeeded_after_failure', ...statuses });
   }
-  await noteRepeats(change.tx, await countPendingPayment(change, account, payment, edits));
+  // Reversing a typed copy changes the balance.
+  const current = await lockAccount(change.tx, wholeOrganization(account.orgId), account.id);
+  await countPendingPayment(change, current, payment, edits);
 }
 
 export const paymentHandler: TransferHandler = {

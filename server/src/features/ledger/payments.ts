@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { referenceKeyOf, sum } from '@lending/core';
+import { sum } from '@lending/core';
 import type { Insertable } from 'kysely';
 import type { Change } from '../../change';
 import { prepared } from '../../db/prepared';
@@ -115,12 +115,10 @@ export function countPendingPayment(
   report: Partial<Pick<Payment, 'gatewayRef' | 'reference'>> & { status: 'received_verifying' | 'received' },
 ): Promise<Payment> {
   assert(!payment.countedAt && !payment.reversedAt, 'a payment counts once');
-  // So that staff cannot type in the same transfer again from the customer's message.
-  const referenceKey = referenceKeyOf(report.reference ?? payment.reference) || null;
   return count(change, account, payment, (counted) =>
     change.tx
       .updateTable('payments')
-      .set({ ...report, ...counted, referenceKey, paidOn: change.today, failureReason: null })
+      .set({ ...report, ...counted, paidOn: change.today, failureReason: null })
       .where('id', '=', payment.id)
       .returningAll()
       .executeTakeFirstOrThrow(),

@@ -9,13 +9,15 @@ import {
 } from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Caller } from '../../caller';
-import { makeChange } from '../../change';
+import { type Change, makeChange } from '../../change';
 import type { Context } from '../../context';
 import { mapPage, readPage } from '../../db/paging';
 import { prepared } from '../../db/prepared';
 import type { Scope } from '../../db/scope';
 import type { Db, Row, Tables } from '../../db/tables';
 import { recordAudit } from '../audit/record';
+import type { LockedAccount } from '../ledger/balance';
+import { reversePayment } from '../ledger/payments';
 import { getPayment, type PaymentRow, presentPayment, selectPayments, type Viewer } from './queries';
 
 const selectUses = prepared((tx, { referenceKey, orgId }: { referenceKey: string; orgId: string }) =>
@@ -44,9 +46,30 @@ export async function checkReference(
   return { referenceKey, repeatsPaymentId: uses[0]?.id ?? null };
 }
 
-/** A gateway's payment cannot be refused, so where staff typed its reference in first, a manager is shown both. */
-export async function noteRepeats(tx: Db, { referenceKey, orgId }: Row<'payments'>): Promise<void> {
-  const [first, ...later] = referenceKey ? await selectUses(tx, { referenceKey, orgId }) : [];
+/**
+ * Stops a gateway's payment from also being typed in from the customer's message. It cannot itself be refused, so a copy
+ * that was typed first is reversed, or listed for a manager if it is on another account.
+ */
+export async function claimReference(
+  change: Change,
+  account: LockedAccount,
+  payment: Row<'payments'>,
+  reference: string,
+): Promise<void> {
+  const { tx } = change;
+  const referenceKey = referenceKeyOf(reference);
+  if (!referenceKey || referenceKey === payment.referenceKey) return;
+  await tx.updateTable('payments').set({ referenceKey }).where('id', '=', payment.id).execute();
+  const copy = await tx
+    .selectFrom('payments')
+    .selectAll()
+    .where((eb) => eb.and({ accountId: account.id, referenceKey, source: 'staff', channel: 'mobile_money' }))
+    .where('reversedAt', 'is', null)
+    .executeTakeFirst();
+  if (copy) {
+    await reversePayment(change, account, copy, `The provider reported it as ${receiptNoOf(payment.number)}`);
+  }
+  const [first, ...later] = await selectUses(tx, { referenceKey, orgId: account.orgId });
   for (const { id } of later) {
     await tx.updateTable('payments').set({ repeatsPaymentId: first?.id }).where('id', '=', id).execute();
   }

@@ -47,21 +47,30 @@ test('a callback that beats our own call is applied, and the late reply moves no
   await expectBooks(PAID_ONCE);
 });
 
-test('a transfer that staff typed in before the gateway reported it is listed until they reverse theirs', async () => {
-  const { lender, account, script, checkOut, answer, wait, expectBooks } = await startCheckout();
-  const listed = async () => (await lender.manager.get('/repeated-references')).items;
-  const reported = await checkOut();
-  await script({ gatewayDown: true });
-  const { id: reference } = await answer('approve');
-  const typed = await lender.pay(account.id, 300_000, { channel: 'mobile_money', reference });
-  await script({ gatewayDown: false });
-  await wait(5);
-  expect(await listed()).toMatchObject([{ first: { id: reported.id }, payment: { id: typed.id } }]);
+test.each([300_000, 1_200_000])(
+  'a transfer of %i that staff typed in before the gateway reported it counts once',
+  async (amount) => {
+    const { lender, account, script, checkOut, answer, wait, expectBooks } = await startCheckout();
+    const reported = await checkOut({ amount });
+    await script({ gatewayDown: true });
+    const { id: reference } = await answer('approve');
+    const typed = await lender.pay(account.id, amount, { channel: 'mobile_money', reference });
+    await script({ gatewayDown: false });
+    await wait(5);
 
-  await lender.manager.post(`/payments/${typed.id}/reverse`, { reason: 'The gateway reported it too' });
-  expect(await listed()).toEqual([]);
-  await expectBooks({ balance: 900_000, receipts: 2 });
-});
+    expect(await lender.manager.get(`/payments/${reported.id}`)).toMatchObject({
+      status: 'received',
+      held: 0,
+    });
+    expect(await lender.manager.get(`/payments/${typed.id}`)).toMatchObject({
+      statusLabel: 'Reversed',
+      reversalReason: `The provider reported it as ${reported.receiptNo}`,
+    });
+    expect(await lender.manager.get('/home')).toMatchObject({ collectedToday: amount });
+    expect((await lender.manager.get('/repeated-references')).items).toEqual([]);
+    await expectBooks({ balance: 1_200_000 - amount, receipts: 2 });
+  },
+);
 
 test('a callback is only a hint, and one with the wrong secret is not even that', async () => {
   const { lender, script, checkOut, answer, statusOf, expectBooks } = await startCheckout();
