@@ -86,6 +86,33 @@ test('From the list to a receipt: bad input is kept, and ten taps make one payme
   });
 });
 
+test('A run of taps presses one button, although the next screen has its own in that place', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  const { id } = await lendTo(lender, 'Joan Akello');
+  await page.clock.install({ time: '2027-01-15T05:00:00Z' });
+  await signInAs(page, 'officer', `accounts/${id}`);
+  await button(page, 'Record payment').click({ trial: true });
+  const { x, y, width, height } = (await button(page, 'Record payment').boundingBox())!;
+  // From here only the test moves the page's time, so the taps are quick on any machine.
+  await page.clock.pauseAt('2027-01-15T05:04:30Z');
+
+  async function tapTenTimesToOpen(name: string) {
+    for (let tap = 0; tap < 10; tap++) {
+      await page.mouse.click(x + width * 0.75, y + height / 2);
+      await page.clock.runFor(200);
+      await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+    }
+    await page.clock.runFor(1_000);
+  }
+  await tapTenTimesToOpen('Record payment');
+  await button(page, /^Save payment/).click({ trial: true });
+  await tapTenTimesToOpen('Receipt');
+  expect((await (await lender.as('officer')).get(`/accounts/${id}`)).payments).toHaveLength(1);
+});
+
 test('A card on Home opens its whole list, whatever was searched for before', async ({
   page,
   lender,

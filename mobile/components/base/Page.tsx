@@ -11,6 +11,7 @@ import { Motif } from './Motif';
 import { OfflineBanner } from './OfflineBanner';
 import { type HeaderProps, PageHeader } from './PageHeader';
 import { Stack } from './Stack';
+import { TapShield } from './TapShield';
 
 interface Props extends HeaderProps {
   children?: ReactNode;
@@ -61,6 +62,7 @@ export function Page({ children, reads = [], scroll = true, footer, ...header }:
               style={[styles.footer, { paddingBottom: space.md + bottomInset }]}
             >
               {footer}
+              <TapShield />
             </View>
           </KeyboardStickyView>
         ) : null}
