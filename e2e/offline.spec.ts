@@ -234,6 +234,46 @@ test('A check fee chosen before the signal goes stays on the form', async ({ pag
   await expect(button(page, 'Save payment of UGX 300,000')).toBeVisible();
 });
 
+test('The amount being taken stays when a newer balance arrives', async ({
+  page,
+  context,
+  lender,
+  signInAs,
+}) => {
+  const { id } = await lendTo(lender, 'Sarah Namubiru');
+  const manager = await lender.as('manager');
+  const payAtOffice = (amount: number) =>
+    manager.post(`/accounts/${id}/payments`, { id: randomUUID(), channel: 'cash', amount });
+  const amount = page.getByRole('textbox', { name: 'Amount' });
+  const usualAmount = page.getByRole('radio', { name: 'Next instalment' });
+  await signInAs(page, 'officer', `accounts/${id}`);
+  await expect(text(page, 'UGX 300,000')).toBeVisible();
+
+  // A form that opens on saved figures does take up the server's first answer.
+  await payAtOffice(50_000);
+  await button(page, 'Record payment').click();
+  await expect(amount).toHaveValue('250,000');
+
+  await context.setOffline(true);
+  await expect(text(page, 'Offline')).toBeVisible();
+  await payAtOffice(200_000);
+  await context.setOffline(false);
+  await expect(text(page, 'UGX 700,000')).toBeVisible();
+  await expect(amount).toHaveValue('250,000');
+
+  await button(page, 'Back').click();
+  await expect(text(page, 'UGX 50,000')).toBeVisible();
+  await payAtOffice(20_000);
+  let answer = () => {};
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  await page.route(`${lender.url}/accounts/${id}`, (route) => answered.then(() => route.continue()));
+  await button(page, 'Record payment').click();
+  await amount.fill('50000');
+  answer();
+  await expect(usualAmount).not.toBeChecked();
+  await expect(button(page, 'Save payment of UGX 50,000')).toBeVisible();
+});
+
 test('A saved statement names the unsynced cash that it lacks', async ({ page, lender, signInAs }) => {
   const { id } = await lendTo(lender, 'Sarah Namubiru');
   await signInAs(page, 'officer', `accounts/${id}`);

@@ -1,8 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type Account, paymentRoutes, repaymentRefusal } from '@lending/core';
 import { toast } from '@/components/base/toast';
 import { takePayment } from '@/store/offline/takePayment';
-import { store } from '@/store/store';
+import { store, useStoreState } from '@/store/store';
 import { useToday } from './useClock';
 import { useGo } from './useGo';
 import { type BodyOf, type RouteForm, useRouteForm } from './useRouteForm';
@@ -10,20 +10,33 @@ import { useMoney } from './useSession';
 
 export type PaymentForm = RouteForm<BodyOf<typeof paymentRoutes.record>>;
 
+/**
+ * Follows the account until it is kept or the screen reads a second time. By then it may be cash
+ * that the officer has counted, which a newer balance must not change.
+ */
+function useSuggestedAmount({ toCollect }: Account): [amount: number, keep: (amount: number) => void] {
+  const revision = useStoreState((state) => state.network.revision);
+  const [firstRevision] = useState(revision);
+  const [kept, keep] = useState<number>();
+  if (kept === undefined && revision !== firstRevision) keep(toCollect);
+  return [kept ?? toCollect, keep];
+}
+
 /** `id` must stay the same across retries, so that a payment whose reply was lost is stored once. */
 export function usePaymentForm(account: Account, id: string): PaymentForm {
   const go = useGo();
   const today = useToday();
   const { currency } = useMoney();
+  const [suggested, keepSuggested] = useSuggestedAmount(account);
   const open = useRef(false);
   useEffect(() => {
     open.current = true;
     return () => void (open.current = false);
   }, []);
   const isOwed = (checkId: string): boolean => account.unpaidFees.some((fee) => fee.id === checkId);
-  return useRouteForm(paymentRoutes.record, {
+  const form = useRouteForm(paymentRoutes.record, {
     params: { id: account.id },
-    defaults: { channel: 'cash', amount: account.toCollect, reference: '', paidOn: today, feeCheckIds: [] },
+    defaults: { channel: 'cash', amount: suggested, reference: '', paidOn: today, feeCheckIds: [] },
     extra: ({ feeCheckIds }) => ({ id, feeCheckIds: feeCheckIds?.filter(isOwed) }),
     check: ({ amount, paidOn }) =>
       paidOn
@@ -41,4 +54,11 @@ export function usePaymentForm(account: Account, id: string): PaymentForm {
       else go.replace('Receipt', { id });
     },
   });
+  // Typing the very amount that was suggested does not make its field dirty.
+  const { watch } = form;
+  useEffect(
+    () => watch((_values, { type }) => type === 'change' && keepSuggested(suggested)).unsubscribe,
+    [watch, keepSuggested, suggested],
+  );
+  return form;
 }
