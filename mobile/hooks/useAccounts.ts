@@ -24,7 +24,7 @@ export function useAccounts({ filter, search, branchId }: Omit<CopySelection, 'l
   const { country } = useMe().organization;
   const needsCopy = useNeedsCopy(list) && filter !== 'closed';
   const copy = useStoreState((state) => (needsCopy ? selectCopiedAccounts(state) : undefined));
-  const copiedAt = useStoreState((state) => state.offlineCopy.copy?.fetchedAt ?? 0);
+  const copiedAt = useStoreState((state) => (needsCopy && state.offlineCopy.copy?.fetchedAt) || 0);
   const selection = JSON.stringify([filter, search, branchId]);
   const [shown, setShown] = useState({ selection, limit: COPY_PAGE_SIZE });
   const limit = shown.selection === selection ? shown.limit : COPY_PAGE_SIZE;

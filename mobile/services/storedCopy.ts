@@ -1,5 +1,7 @@
 import range from 'lodash/range';
+import sumBy from 'lodash/sumBy';
 import type { CopyPart, CopyVersion } from '@lending/core';
+import { startPacing } from '@/utils/pacing';
 import { cacheStorage } from './storage';
 
 export interface Copy extends CopyVersion {
@@ -43,11 +45,13 @@ export function readStoredCopy(): Promise<Copy | null> {
 
 export function storeCopy({ parts, ...header }: Copy): Promise<void> {
   return inTurn(async () => {
+    const pace = startPacing();
     for (const [entry, key] of ENTRY_KEYS.entries()) {
       const held = parts.filter(({ index }) => index % ENTRIES === entry);
       if (storedDigests.get(key) === digestsOf(held)) continue;
       await cacheStorage.setItem(key, JSON.stringify(held));
       storedDigests.set(key, digestsOf(held));
+      await pace(sumBy(held, ({ accounts }) => accounts.length));
     }
     await cacheStorage.setItem(HEADER_KEY, JSON.stringify(header));
   });

@@ -2,6 +2,7 @@ import difference from 'lodash/difference';
 import differenceBy from 'lodash/differenceBy';
 import range from 'lodash/range';
 import unionBy from 'lodash/unionBy';
+import { z } from 'zod';
 import {
   type CopiedAccount,
   COPY_PARTS,
@@ -11,6 +12,7 @@ import {
 } from '@lending/core';
 import { type Call, callOf } from '@/services/http';
 import { type Copy, readStoredCopy, storeCopy } from '@/services/storedCopy';
+import { letScreenDraw, startPacing } from '@/utils/pacing';
 import { perform } from '../calls';
 import { reads } from '../reads';
 import type { CachedRead } from '../savedReads';
@@ -35,8 +37,23 @@ export async function restoreCopy(ownerId: string): Promise<void> {
     store.dispatch(received(copy));
 }
 
-/** Reading, checking and saving a whole copy in one go would freeze a cheap phone for a moment. */
-const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+const changesSchema = offlineCopyRoutes.changes.reply;
+const uncheckedPartsSchema = changesSchema.extend({ parts: z.array(z.unknown()) });
+
+/** Part by part, because a whole copy has thousands of accounts. */
+async function checkChanges(reply: unknown): Promise<Changes | undefined> {
+  const changes = uncheckedPartsSchema.safeParse(reply).data;
+  if (!changes) return undefined;
+  const pace = startPacing();
+  const parts: CopyPart[] = [];
+  for (const unchecked of changes.parts) {
+    const part = changesSchema.shape.parts.element.safeParse(unchecked).data;
+    if (!part) return undefined;
+    parts.push(part);
+    await pace(part.accounts.length);
+  }
+  return { ...changes, parts };
+}
 
 async function fetchChanges(held: Copy | null): Promise<Changes | undefined> {
   const routes = offlineCopyRoutes;
@@ -51,9 +68,7 @@ async function fetchChanges(held: Copy | null): Promise<Changes | undefined> {
   const outcome = await perform(store, callOf(routes.changes, { body }));
   if (!outcome.ok) return undefined;
   await letScreenDraw();
-  const changes = routes.changes.reply.safeParse(outcome.reply).data;
-  await letScreenDraw();
-  return changes;
+  return checkChanges(outcome.reply);
 }
 
 function accountsThatLeft(held: CopyPart[], changed: CopyPart[]): CopiedAccount[] {

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 import type { Payment } from '@lending/core';
 import type { Copy } from '@/services/storedCopy';
@@ -86,7 +86,8 @@ export const copySlice = createSlice({
   initialState: { copy: null, saved: true, wipes: 0 } as CopyState,
   reducers: {
     received(state, { payload }: PayloadAction<Copy>) {
-      state.copy = payload;
+      // Frozen at the top, it is not walked account by account.
+      state.copy = freeze(payload);
     },
     written(state, { payload: saved }: PayloadAction<boolean>) {
       state.saved = saved;
