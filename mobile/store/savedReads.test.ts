@@ -25,8 +25,9 @@ test('leaves out searches, quotes and a read too large to be worth its room', ()
 
 test('saves the first ten pages of a long list', () => {
   const numbers = Array.from({ length: 70 }, (_, page) => page);
-  const { list } = readsToSave({ list: { ...read(1, ''), data: { pages: numbers, pageParams: numbers } } });
-  expect(list.data).toEqual({ pages: numbers.slice(0, 10), pageParams: numbers.slice(0, 10) });
+  const pages = numbers.map((reply) => ({ reply }));
+  const { list } = readsToSave({ list: { ...read(1, ''), data: { pages, pageParams: numbers } } });
+  expect(list.data).toEqual({ pages: pages.slice(0, 10), pageParams: numbers.slice(0, 10) });
 });
 
 test('forgets the oldest reads, but none that is saved', () => {

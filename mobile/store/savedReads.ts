@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import type { Call } from '@/services/http';
 
 /** Android cannot read back a stored value of 2 MB, and the offline queue needs room beside this one. */
@@ -18,33 +19,46 @@ export interface CachedRead {
   fulfilledTimeStamp?: number;
 }
 
-interface SavedRead {
-  entry: CachedRead;
+interface Saved<T> {
+  value: T;
   bytes: number;
 }
 
-const prepared = new WeakMap<CachedRead, SavedRead>();
-
-function startOf(data: unknown): unknown {
-  const { pages, pageParams } = data as { pages?: unknown[]; pageParams?: unknown[] };
-  return pages ? { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams?.slice(0, SAVED_PAGES) } : data;
-}
-
-function prepare(read: CachedRead): SavedRead {
-  const known = prepared.get(read);
-  if (known) return known;
-  const json = JSON.stringify(
-    { ...read, data: startOf(read.data), status: 'fulfilled', error: undefined },
-    (key, value: unknown) => (SECRET_KEYS.has(key) ? '' : value),
-  );
+function withoutSecrets<T>(value: T): Saved<T> {
+  const json = JSON.stringify(value, (key, held: unknown) => (SECRET_KEYS.has(key) ? '' : held));
   // redux-persist stores JSON inside JSON.
-  const saved = {
-    entry: JSON.parse(json) as CachedRead,
-    bytes: new TextEncoder().encode(JSON.stringify(json)).length,
-  };
-  prepared.set(read, saved);
-  return saved;
+  return { value: JSON.parse(json) as T, bytes: new TextEncoder().encode(JSON.stringify(json)).length };
 }
+
+/** Works out each result once, and keeps it for as long as its object lives. */
+function remembering<K extends object, V>(work: (key: K) => V): (key: K) => V {
+  const known = new WeakMap<K, V>();
+  return (key) => {
+    const result = known.get(key) ?? work(key);
+    known.set(key, result);
+    return result;
+  };
+}
+
+/** A list's earlier pages stay the same objects when another loads. */
+const prepareAnswer = remembering(withoutSecrets<object>);
+
+function prepareData(data: object): Saved<object> {
+  const { pages, pageParams } = data as { pages?: object[]; pageParams?: unknown[] };
+  if (!pages) return prepareAnswer(data);
+  const answers = pages.slice(0, SAVED_PAGES).map(prepareAnswer);
+  const { value, bytes } = withoutSecrets({ pages: [], pageParams: pageParams?.slice(0, SAVED_PAGES) });
+  return {
+    value: { ...value, pages: answers.map((answer) => answer.value) },
+    bytes: bytes + sumBy(answers, 'bytes'),
+  };
+}
+
+const prepare = remembering((read: CachedRead): Saved<CachedRead> => {
+  const data = prepareData(read.data as object);
+  const { value, bytes } = withoutSecrets({ ...read, data: null, status: 'fulfilled', error: undefined });
+  return { value: { ...value, data: data.value }, bytes: bytes + data.bytes };
+});
 
 /** Searches stay out because what was typed may be a national ID. */
 function isWorthSaving(read: CachedRead): boolean {
@@ -60,11 +74,11 @@ export function readsToSave(cache: Record<string, CachedRead>): Record<string, C
   const kept: Record<string, CachedRead> = {};
   let room = SAVED_READS_BYTES;
   for (const [key, read] of newestFirst) {
-    const { entry, bytes } = prepare(read);
+    const { value, bytes } = prepare(read);
     if (bytes > ENTRY_BYTES) continue;
     room -= bytes + key.length * 2;
     if (room < 0) break;
-    kept[key] = entry;
+    kept[key] = value;
   }
   return kept;
 }
