@@ -1,4 +1,4 @@
-import { memo, type ReactElement, startTransition, useDeferredValue, useState } from 'react';
+import { memo, type ReactElement, startTransition, useDeferredValue, useEffect, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { buildSchedule, formatDay, type LoanTerms, loanTermsSchema, totalDueOf } from '@lending/core';
 import { Button, Card, StatementRow, Text } from '@/components/base';
@@ -7,13 +7,25 @@ import { useToday } from '@/hooks/useClock';
 import { useMoney } from '@/hooks/useSession';
 
 const ROWS_AT_FIRST = 6;
+const ROWS_A_FRAME = 12;
+
+/** The rows after the first few come in steps, because laying out 60 at once stalls a cheap phone. */
+function useRowsShown(total: number, whole: boolean): number {
+  const [count, setCount] = useState(ROWS_AT_FIRST);
+  useEffect(() => {
+    if (!whole || count >= total) return undefined;
+    const frame = requestAnimationFrame(() => startTransition(() => setCount(count + ROWS_A_FRAME)));
+    return () => cancelAnimationFrame(frame);
+  }, [whole, count, total]);
+  return count;
+}
 
 /** Takes each term by itself, so that it is drawn again only when one changes. */
 function PlainSchedule(terms: LoanTerms): ReactElement {
   const { money, amount } = useMoney();
   const [whole, setWhole] = useState(false);
   const schedule = buildSchedule(terms, useToday());
-  const shown = whole ? schedule : schedule.slice(0, ROWS_AT_FIRST);
+  const shown = schedule.slice(0, useRowsShown(schedule.length, whole));
   const totalDue = totalDueOf(terms);
   return (
     <Card rows title="Schedule preview">
@@ -28,12 +40,12 @@ function PlainSchedule(terms: LoanTerms): ReactElement {
           value={amount(amountDue)}
         />
       ))}
-      {shown.length < schedule.length && (
+      {!whole && shown.length < schedule.length && (
         <Button
           small
           kind="text"
           label={`Show all ${schedule.length} instalments`}
-          onPress={() => startTransition(() => setWhole(true))}
+          onPress={() => setWhole(true)}
         />
       )}
     </Card>

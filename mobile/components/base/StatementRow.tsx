@@ -58,33 +58,32 @@ export function StatementRow({
           {note !== undefined && <Text variant="meta">{note}</Text>}
           {changed && <Badge label="Changed" tone="warning" icon="swap-vertical" />}
         </View>
-        <View style={styles.value}>
-          {typeof shown === 'object' ? (
-            shown
-          ) : (
-            <Text
-              variant={total ? 'title' : 'strong'}
-              tone={changed ? 'warning' : tone}
-              maxFontSizeMultiplier={total ? 1.5 : undefined}
-              style={styles.figure}
-            >
-              {shown}
-            </Text>
-          )}
-        </View>
+        {typeof shown === 'object' ? (
+          <View style={styles.value}>{shown}</View>
+        ) : (
+          <Text
+            variant={total ? 'title' : 'strong'}
+            tone={changed ? 'warning' : tone}
+            maxFontSizeMultiplier={total ? 1.5 : undefined}
+            style={[styles.value, styles.figure]}
+          >
+            {shown}
+          </Text>
+        )}
       </View>
       {onPress && <Icon name="chevron-forward" color={colors.textThird} />}
     </>
   );
   const style = [styles.body, dense && styles.dense];
+  if (!onPress && !copyable) return <View style={[style, rowDivider]}>{content}</View>;
   return (
     <View style={[styles.row, rowDivider]}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={style}>
+        <Touchable onPress={() => onPress()} style={[style, styles.fill]}>
           {content}
         </Touchable>
       ) : (
-        <View style={style}>{content}</View>
+        <View style={[style, styles.fill]}>{content}</View>
       )}
       {copyable && typeof value === 'string' && value !== '' && (
         <IconButton
@@ -100,7 +99,8 @@ export function StatementRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.md },
+  fill: { flex: 1 },
+  body: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.md },
   dense: { paddingVertical: space.sm },
   disc: { marginRight: space.sm, marginVertical: -space.xs },
   pair: {

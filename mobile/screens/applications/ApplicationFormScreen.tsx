@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { memo, type ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
 import {
   type ApplicationReview,
   applicationRoutes,
@@ -20,7 +20,7 @@ import {
   TextField,
   WholeNumberField,
 } from '@/components/form';
-import { useApplicationForm } from '@/hooks/useApplicationForm';
+import { type ApplicationValues, useApplicationForm } from '@/hooks/useApplicationForm';
 import { useGo } from '@/hooks/useGo';
 import { useRead } from '@/hooks/useRead';
 import type { ScreenProps } from '@/navigation/screen';
@@ -32,6 +32,37 @@ interface Props {
   clientName?: string;
   application?: ApplicationReview;
 }
+
+/** The first key in each field draws the form again, which these can sit out. */
+const TermFields = memo(function TermFields({
+  control,
+  sale,
+}: {
+  control: Control<ApplicationValues>;
+  sale: boolean;
+}): ReactElement {
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="product"
+        label="Product"
+        look="segments"
+        options={PRODUCT_OPTIONS}
+      />
+      {sale && <TextField control={control} name="itemDescription" label="Item description" />}
+      <AmountField
+        control={control}
+        name="principal"
+        label="Principal"
+        hint={sale ? 'The price that is bought on credit' : 'The amount borrowed'}
+      />
+      <WholeNumberField control={control} name="termMonths" label="Term in months" />
+      <RateField control={control} name="monthlyRatePct" label="Interest rate per month" />
+      <TypedSchedulePreview control={control} />
+    </>
+  );
+});
 
 function ApplicationForm({ clientId, clientName, application }: Props): ReactElement {
   const { form, toBank, setToBank, saveDraft } = useApplicationForm(clientId, application);
@@ -52,23 +83,7 @@ function ApplicationForm({ clientId, clientName, application }: Props): ReactEle
             : 'This sends it for approval again, in your name. You cannot then approve it yourself.'
         }
       />
-      <ChoiceField
-        control={control}
-        name="product"
-        label="Product"
-        look="segments"
-        options={PRODUCT_OPTIONS}
-      />
-      {sale && <TextField control={control} name="itemDescription" label="Item description" />}
-      <AmountField
-        control={control}
-        name="principal"
-        label="Principal"
-        hint={sale ? 'The price that is bought on credit' : 'The amount borrowed'}
-      />
-      <WholeNumberField control={control} name="termMonths" label="Term in months" />
-      <RateField control={control} name="monthlyRatePct" label="Interest rate per month" />
-      <TypedSchedulePreview control={control} />
+      <TermFields control={control} sale={sale} />
       <CollateralLinks control={control} clientId={clientId} application={application} />
       {!sale && (
         <SwitchRow
