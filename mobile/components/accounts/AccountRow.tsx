@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { type AccountFilter, formatDay, listedFigureOf } from '@lending/core';
 import { CallButton, EntryCard, IconButton } from '@/components/base';
 import { queuedBadge } from '@/components/offline/queuedLook';
@@ -48,7 +47,7 @@ export const AccountRow = memo(function AccountRow({
       onPress={() => go.open('Account', { id })}
       actions={
         payable && (
-          <View>
+          <>
             <IconButton
               disc
               icon="cash-outline"
@@ -56,7 +55,7 @@ export const AccountRow = memo(function AccountRow({
               onPress={() => go.open('RecordPayment', { accountId: id })}
             />
             <CallButton disc name={clientName} phone={account.clientPhone} />
-          </View>
+          </>
         )
       }
     />

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOnline } from '@/hooks/useSession';
 import { colors, corners, space, type Tone, tones } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -50,7 +49,7 @@ export function Button(props: ButtonProps): ReactElement {
         style={[styles.button, !small && styles.large, grow && online && styles.level, surface]}
       >
         {busy ? (
-          <ActivityIndicator aria-hidden size={18} color={ink} />
+          <ActivityIndicator aria-hidden color={ink} />
         ) : (
           icon && <Icon name={icon} size={18} color={ink} />
         )}

@@ -33,6 +33,11 @@ function RowBody({ chevron, ...row }: RowProps & { chevron?: boolean }): ReactEl
   // The amount drops to its own line before it would squeeze the name away.
   const { fontScale } = useWindowDimensions();
   const lead = [styles.lead, { flexBasis: (row.title.length > LONG_TITLE ? 180 : 96) * fontScale }];
+  const note = row.note ? (
+    <Text variant="caption" numberOfLines={3} style={row.amountNote ? lead : undefined}>
+      {row.note}
+    </Text>
+  ) : null;
   const content = (
     <>
       <Disc icon={row.icon} name={row.title} tone={row.discTone} />
@@ -47,18 +52,16 @@ function RowBody({ chevron, ...row }: RowProps & { chevron?: boolean }): ReactEl
             </Text>
           )}
         </View>
-        <View style={[styles.line, styles.notes]}>
-          {row.note ? (
-            <Text variant="caption" numberOfLines={3} style={lead}>
-              {row.note}
-            </Text>
-          ) : null}
-          {row.amountNote ? (
+        {row.amountNote ? (
+          <View style={[styles.line, styles.notes]}>
+            {note}
             <Text variant="meta" style={styles.amount}>
               {row.amountNote}
             </Text>
-          ) : null}
-        </View>
+          </View>
+        ) : (
+          note
+        )}
         {row.meta ? <Text variant="meta">{row.meta}</Text> : null}
         {row.badge ? (
           <View style={styles.badge}>

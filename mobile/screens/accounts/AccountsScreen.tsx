@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import {
   ACCOUNT_FILTER_LABELS,
@@ -17,6 +17,7 @@ import { useGo } from '@/hooks/useGo';
 import { useUnsyncedAmount } from '@/hooks/useOffline';
 import { useMoney } from '@/hooks/useSession';
 import type { ScreenParams, ScreenProps } from '@/navigation/screen';
+import type { ListedAccount } from '@/utils/unsynced';
 
 const FILTERS = ACCOUNT_FILTERS.map((value) => ({ value, label: ACCOUNT_FILTER_LABELS[value] }));
 const TOTAL_LABELS = {
@@ -26,11 +27,37 @@ const TOTAL_LABELS = {
   balance: 'Balance',
 };
 
+/** The choices live in the params, so that a card on Home can set them while this tab stays mounted. */
+interface Choosing {
+  setParams(params: ScreenParams['Accounts']): void;
+}
+
+/** There is a pill for each branch, which every page that loads would otherwise draw again. */
+const Filters = memo(function Filters({
+  filter,
+  branchId,
+}: {
+  filter: AccountFilter;
+  branchId?: string;
+}): ReactElement {
+  const { setParams } = useNavigation<Choosing>();
+  return (
+    <>
+      <FilterPills
+        label="Show"
+        options={FILTERS}
+        value={filter}
+        onChange={(next) => setParams({ filter: next })}
+      />
+      <BranchFilter value={branchId} onChange={(next) => setParams({ branchId: next })} />
+    </>
+  );
+});
+
 export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): ReactElement {
   const go = useGo();
   const { money } = useMoney();
-  // The choices live in the params, so that a card on Home can set them while this tab stays mounted.
-  const { setParams } = useNavigation<{ setParams(params: ScreenParams['Accounts']): void }>();
+  const { setParams } = useNavigation<Choosing>();
   const filter: AccountFilter = ACCOUNT_FILTERS.find((known) => known === params?.filter) ?? 'open';
   const branchId = params?.branchId;
   const [search, setSearch] = useState('');
@@ -40,6 +67,10 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
   const accounts = useAccounts({ filter, search, branchId });
   const totals = accounts.firstPage?.totals;
   const lacksCash = useUnsyncedAmount() > 0 && !accounts.fromCopy;
+  const renderRow = useCallback(
+    (account: ListedAccount) => <AccountRow account={account} filter={filter} />,
+    [filter],
+  );
 
   function empty(): EmptyProps {
     if (search)
@@ -68,7 +99,7 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
       <PagedList
         list={accounts}
         empty={empty()}
-        renderItem={(account) => <AccountRow account={account} filter={filter} />}
+        renderItem={renderRow}
         header={
           <>
             <SearchBox
@@ -76,13 +107,7 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
               label="Name, phone, ID or account number"
               onSearch={setSearch}
             />
-            <FilterPills
-              label="Show"
-              options={FILTERS}
-              value={filter}
-              onChange={(next) => setParams({ filter: next })}
-            />
-            <BranchFilter value={branchId} onChange={(next) => setParams({ branchId: next })} />
+            <Filters filter={filter} branchId={branchId} />
             {accounts.fromCopy && <LeftOutNotice />}
             {totals && totals.count > 0 && (
               <Card compact>
