@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { packAccount } from '@lending/core';
 import { openApp, press, type } from '@/testing/app';
+import { COPIED_ACCOUNT } from '@/testing/copy';
 import sample from '@/testing/samples/queue-v1.json';
 import { refusal, timedOut, unreachable } from '@/testing/server';
 import { networkSlice } from '../networkSlice';
@@ -12,24 +13,7 @@ import { queueSlice } from './slices';
 
 const PAY = 'POST /accounts/account-1/payments';
 const [SAMPLE] = Object.values(sample);
-const account = packAccount({
-  number: 1,
-  id: 'account-1',
-  clientName: 'Sarah Namubiru',
-  clientPhone: '+256772000001',
-  nationalIdEnd: '01AB',
-  branchId: 'branch-1',
-  product: 'cash_loan',
-  status: 'active',
-  principal: 1_000_000,
-  termMonths: 4,
-  monthlyRatePct: 5,
-  balance: 1_200_000,
-  disbursedOn: '2027-02-01',
-  bookedOn: '2027-02-01',
-  oldestUnpaidDue: '2027-03-01',
-  loanNo: null,
-});
+const account = packAccount(COPIED_ACCOUNT);
 const COPY = {
   'POST /offline-copy/changes': {
     version: 'v1',

@@ -1,0 +1,37 @@
+import { act } from '@testing-library/react-native';
+import range from 'lodash/range';
+import { COPY_PARTS, packAccount } from '@lending/core';
+import { readStoredCopy } from '@/services/storedCopy';
+import { openApp } from '@/testing/app';
+import { COPIED_ACCOUNT } from '@/testing/copy';
+import { store } from '../store';
+import { refreshCopy } from './copy';
+
+const parts = range(COPY_PARTS).map((index) => ({
+  index,
+  digest: `d${index}`,
+  accounts: range(index, 1000, COPY_PARTS).map((number) => packAccount({ ...COPIED_ACCOUNT, number })),
+}));
+
+async function refreshWith(sent) {
+  const server = await openApp();
+  server.replies['POST /offline-copy/changes'] = {
+    version: 'v1',
+    leftOut: 0,
+    movedClientIds: [],
+    parts: sent,
+  };
+  await act(async () => void (await refreshCopy('officer-1')));
+}
+
+test('saves every part of a copy that takes several slices', async () => {
+  await refreshWith(parts);
+  const stored = await readStoredCopy();
+  expect(stored.parts.sort((a, b) => a.index - b.index)).toEqual(parts);
+});
+
+test('takes nothing from a copy whose last part is malformed', async () => {
+  await refreshWith([...parts.slice(0, -1), { ...parts.at(-1), accounts: [['short']] }]);
+  expect(store.getState().offlineCopy.copy).toBeNull();
+  expect(await readStoredCopy()).toBeNull();
+});
