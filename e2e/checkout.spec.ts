@@ -140,6 +140,7 @@ test('a payment that the gateway is slow to report is pointed out, and listed if
   signInAs,
 }) => {
   const { account, customer, phone } = await customerWithLoan(lender);
+  const other = await lendTo(lender, 'Joan Akello');
   const warning = shown(page, 'An earlier payment may still arrive');
   await signInAs(page, customer, `accounts/${account.id}/checkout`);
   await button(page, 'Confirm UGX 303,000').click();
@@ -157,7 +158,6 @@ test('a payment that the gateway is slow to report is pointed out, and listed if
   await snap(page, 'record-earlier-payment');
 
   const typed = { id: randomUUID(), channel: 'mobile_money', amount: 300_000, reference: prompt.id };
-  const other = await lendTo(lender, 'Joan Akello');
   await (await lender.as('officer')).post(`/accounts/${other.id}/payments`, typed);
   await lender.standIn.answer(prompt.id, 'approve');
   const manager = await lender.as('manager');
