@@ -40,7 +40,7 @@ export function CountSheet({ cash, onOutdated, onClose }: Props): ReactElement {
           multiple
           control={control}
           name="enteredAgainIds"
-          label="Reversed since the last count"
+          label="Reversed after being counted"
           hint="Tap any that were entered again. That cash has already been handed over."
           options={cash.reversedSinceCount.map((payment) => ({
             value: payment.id,

@@ -40,7 +40,7 @@ export interface MoneyTables {
     repeatAcceptedAt: Instant | null;
     /** The count that took in its cash. */
     cashCountId: string | null;
-    /** The first count after its reversal. */
+    /** The count that dealt with its reversal. */
     reversalCountId: string | null;
     createdAt: Instant;
   };

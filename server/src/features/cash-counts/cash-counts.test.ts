@@ -98,6 +98,26 @@ test('cash already handed over is not expected again when it is applied, or reve
   expect(body).toMatchObject({ expected: 4, difference: 0 });
 });
 
+test('a reversed payment is offered until it is ticked, or a count 30 days later', async () => {
+  const { lender, id, inHand, count, reverse } = await setUp();
+  const [misplaced, imagined] = [await lender.pay(id, 1_000), await lender.pay(id, 200)];
+  await count(1_200);
+  await reverse(misplaced.id);
+  await reverse(imagined.id);
+  await lender.pay(id, 4);
+  await count(4);
+
+  await lender.pay(id, 1_000);
+  const { body } = await count(1_000, { counted: 0, enteredAgainIds: [misplaced.id] });
+  expect(body).toMatchObject({ expected: 0, difference: 0 });
+  await lender.moveTo('2027-02-15');
+  await lender.pay(id, 5);
+  expect((await inHand()).reversedSinceCount).toMatchObject([{ id: imagined.id }]);
+  expect((await count(5, { enteredAgainIds: [misplaced.id] })).body.expected).toBe(5);
+  await lender.pay(id, 6);
+  expect((await inHand()).reversedSinceCount).toEqual([]);
+});
+
 test('an amount typed too large, counted and then corrected leaves the officer square', async () => {
   const { lender, id, count, reverse } = await setUp();
   const mistyped = await lender.pay(id, 500_000);

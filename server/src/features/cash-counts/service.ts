@@ -1,6 +1,7 @@
 import {
   type CashCount,
   type CountCashBody,
+  DAY_MS,
   expectedCash,
   formatMoney,
   found,
@@ -8,9 +9,9 @@ import {
   sum,
 } from '@lending/core';
 import type { Caller } from '../../caller';
-import { makeChange } from '../../change';
+import { type Change, makeChange } from '../../change';
+import { shiftedBy } from '../../clock';
 import type { Context } from '../../context';
-import type { Db } from '../../db/tables';
 import { recordAudit } from '../audit/record';
 import { idReused } from '../payments/id-use';
 import {
@@ -23,11 +24,18 @@ import {
   UNCOUNTED_REFUSAL,
 } from './queries';
 
+/** A reversed payment may be entered again after the next count, so counts go on offering it for this long. */
+const REVERSAL_OFFERED_MS = 30 * DAY_MS;
+
 /**
  * Stamps each record with the count that takes it in, rather than cutting off at a time or a number,
  * so that a payment which commits a moment later falls in the next count.
  */
-async function takeIn(tx: Db, holder: Holder, countId: string): Promise<Parameters<typeof expectedCash>[0]> {
+async function takeIn(
+  { tx, now }: Change,
+  holder: Holder,
+  { id: countId, enteredAgainIds = [] }: CountCashBody,
+): Promise<Parameters<typeof expectedCash>[0]> {
   // Refused cash goes first: if a manager is making a payment of it now, a later statement sees that payment.
   const refusals = await tx
     .updateTable('refusedCash')
@@ -42,6 +50,12 @@ async function takeIn(tx: Db, holder: Holder, countId: string): Promise<Paramete
     .where(heldBy(holder))
     .where(NEWLY_REVERSED)
     .where('cashCountId', 'is not', null)
+    .where((eb) =>
+      eb.or([
+        eb('reversedAt', '<', shiftedBy(now, -REVERSAL_OFFERED_MS)),
+        ...enteredAgainIds.map((id) => eb('id', '=', id)),
+      ]),
+    )
     .returning(['id', CASH_TAKEN.as('amount')])
     .execute();
   const payments = await tx
@@ -75,7 +89,7 @@ export function countCash(context: Context, caller: Caller, body: CountCashBody)
       return first;
     }
 
-    const cash = await takeIn(tx, holder, id);
+    const cash = await takeIn(change, holder, body);
     if (cash.recorded !== body.recorded) {
       const recorded = formatMoney(cash.recorded, organization.currency);
       throw new Refusal(
