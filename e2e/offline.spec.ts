@@ -427,3 +427,21 @@ test('Offline, Home counts unsynced cash as its lists do, and a capped copy says
   await expect(text(page, /The other 1,500 need a connection/)).toBeVisible();
   await snap(page, 'offline-capped');
 });
+
+test('Offline, a manager sees the figures of a branch that they never opened', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  await lendTo(lender, 'Sarah Namubiru');
+  await lender.standIn.setClock('2027-02-15T05:00:00Z');
+  await signInAs(page, 'manager');
+  await copyArrives(page);
+  const branch = page.getByRole('radio', { name: 'Kampala' });
+  await expect(branch).toBeVisible();
+  await page.context().setOffline(true);
+  await branch.click();
+  await expect(button(page, /^Collections today.*–/)).toBeVisible();
+  await expect(button(page, /^Due today.*300,000/)).toBeVisible();
+  await snap(page, 'offline-branch');
+});

@@ -15,7 +15,8 @@ export function HomeFigures({
   standing,
   branchId,
 }: {
-  home: StaffHome;
+  /** Missing offline, for a branch that was never read. */
+  home?: StaffHome;
   standing: HomeStanding;
   branchId?: string;
 }): ReactElement {
@@ -23,6 +24,7 @@ export function HomeFigures({
   const { money } = useMoney();
   const today = useToday();
   const unsynced = useUnsyncedAmount(today);
+  const { today: collectedOn = today, collectedToday = 0 } = home ?? {};
   // Offline, these may be an earlier day's figures, and must not pass for today's.
   const when = (day: Day): string => (day === today ? 'today' : formatDay(day));
   const list = (filter: AccountFilter) => (): void => go.open('Accounts', { filter, branchId });
@@ -39,11 +41,11 @@ export function HomeFigures({
               onPress: list('due_today'),
             },
             {
-              label: `Collections ${when(home.today)}`,
-              value: money(home.collectedToday),
+              label: `Collections ${when(collectedOn)}`,
+              value: home ? money(collectedToday) : '–',
               note: unsynced > 0 ? `${money(unsynced)} more not synced` : undefined,
-              tone: home.collectedToday < 0 ? 'bad' : 'good',
-              onPress: () => go.open('Collections', { branchId, day: home.today }),
+              tone: collectedToday < 0 ? 'bad' : 'good',
+              onPress: () => go.open('Collections', { branchId, day: collectedOn }),
             },
           ]}
         />

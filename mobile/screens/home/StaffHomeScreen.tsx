@@ -22,17 +22,21 @@ export function StaffHomeScreen(): ReactElement {
     <Page title="Home" subtitle={organization.name} reads={[home]}>
       <QueueNotice />
       {manager && <BranchFilter value={branchId} onChange={setBranchId} />}
-      <Loaded read={home}>
-        {(data) =>
-          'dueToday' in data && (
-            <>
-              <HomeFigures home={data} standing={standing ?? data} branchId={branchId} />
-              <WaitingCard waiting={data.waiting} />
-              <RecentCollections home={data} branchId={branchId} />
-            </>
-          )
-        }
-      </Loaded>
+      {standing && !home.data ? (
+        <HomeFigures standing={standing} branchId={branchId} />
+      ) : (
+        <Loaded read={home}>
+          {(data) =>
+            'dueToday' in data && (
+              <>
+                <HomeFigures home={data} standing={standing ?? data} branchId={branchId} />
+                <WaitingCard waiting={data.waiting} />
+                <RecentCollections home={data} branchId={branchId} />
+              </>
+            )
+          }
+        </Loaded>
+      )}
     </Page>
   );
 }
