@@ -26,7 +26,7 @@ export function MoveCashSheet({ cash, onClose }: { cash: RefusedCash; onClose: (
   });
   const chosenId = useWatch({ control: form.control, name: 'accountId' });
   const options = (accounts.data ?? [])
-    .filter(takesPayments)
+    .filter((account) => takesPayments(account) && account.balance >= cash.amount)
     .map(({ id, clientName, accountNo, balance }) => ({
       value: id,
       label: `${clientName}, ${accountNo}, balance ${amount(balance)}`,
@@ -44,7 +44,10 @@ export function MoveCashSheet({ cash, onClose }: { cash: RefusedCash; onClose: (
           options.length > 0 ? (
             <ChoiceField control={form.control} name="accountId" label="Move to" options={options} />
           ) : (
-            <Notice tone="neutral" message="No open account found. Search for the one that was meant." />
+            <Notice
+              tone="neutral"
+              message="No account found that owes this much. Search for the one that was meant."
+            />
           )
         }
       </Loaded>

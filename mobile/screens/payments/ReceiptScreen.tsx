@@ -12,6 +12,7 @@ import {
   Page,
   Row,
   StatementRow,
+  Text,
 } from '@/components/base';
 import { ReasonSheet } from '@/components/form';
 import { ProvisionalReceipt } from '@/components/offline/ProvisionalReceipt';
@@ -102,6 +103,7 @@ function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
 
 function Reverse({ payment }: { payment: Payment }): ReactElement {
   const { money } = useMoney();
+  const isOwn = [payment.recordedBy, payment.handedInBy].includes(useMe().id);
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -113,6 +115,11 @@ function Reverse({ payment }: { payment: Payment }): ReactElement {
         needsConnection
         onPress={() => setAsking(true)}
       />
+      {isOwn && (
+        <Text variant="caption" center>
+          You recorded it, so you can reverse it only if there is no other manager.
+        </Text>
+      )}
       {asking && (
         <ReasonSheet
           danger
