@@ -26,7 +26,8 @@ export const importRoutes = {
     summary: 'Bring in a loan book from a .csv or .xlsx file, or with `dryRun` only check it',
     roles: ADMINS,
     upload: true,
-    query: z.object({
+    // Strict, because a misspelt `dryRun` would import for good.
+    query: z.strictObject({
       dryRun: z.stringbool().default(false),
       /** Made by the caller, to ask for progress meanwhile. */
       id: idField.optional(),

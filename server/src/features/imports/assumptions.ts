@@ -10,7 +10,7 @@ interface Assumptions {
 
 export async function findAssumptions(book: Book, dateOrder: DateOrder): Promise<Assumptions> {
   const dates = { ours: 0, theirs: 0, either: '' };
-  const some = { noBalance: false, noPaid: false };
+  const some = { noBalance: false, noPaid: false, unusedItem: false };
   for await (const rows of book.rows()) {
     for (const { cells } of rows) {
       if (!cells.nationalId) continue;
@@ -21,6 +21,7 @@ export async function findAssumptions(book: Book, dateOrder: DateOrder): Promise
       }
       some.noBalance ||= !cells.balance;
       some.noPaid ||= !cells.paidToDate;
+      some.unusedItem ||= cells.item !== '' && cells.product === '';
     }
   }
   const { ignored } = book.header;
@@ -31,6 +32,8 @@ export async function findAssumptions(book: Book, dateOrder: DateOrder): Promise
       `Dates such as ${dates.either} were read ${dateOrder}, as is usual in your country.`,
     some.noBalance && 'Where there is no Balance, it was worked out at flat monthly interest.',
     some.noPaid && 'An empty Paid to date was read as nothing paid.',
+    some.unusedItem &&
+      'Rows with an Item but no Product were read as cash loans. If they are sales, write Credit sale under Product.',
     ignored.length > 0 && `These columns were not used: ${ignored.slice(0, 20).join(', ')}.`,
   ];
   return { dateOrderInDoubt, notes: notes.filter((note): note is string => Boolean(note)) };

@@ -119,6 +119,11 @@ const FORMS = {
       Balance: 'Shs 900 000/=',
       'Monthly rate %': '5%',
     }),
+  "the shilling's sign before or after an amount": () =>
+    book({ Principal: 'Ugx. 1,000,000', 'Paid to date': '300,000 Shs', Balance: 'USh900,000' }).replace(
+      'Principal',
+      'Principal (UShs)',
+    ),
   'a phone that lost its 0': () => book({ Phone: '772000001' }),
   'a phone that lost its +': () => book({ Phone: '256772000001' }),
   'day-first dates': () => book({ 'Date of birth': '12/04/1990', 'Disbursed on': '2.10.26' }),
@@ -191,6 +196,15 @@ test('a dry run stores nothing; the import shows arrears at once, moves no money
   await expect(pay(account.id, 1000, { paidOn: '2027-01-14' })).rejects.toThrow(/400/);
   expect((await pay(account.id, 600_000)).balanceAfter).toBe(300_000);
   expect(await findBreaches(demo.context)).toEqual([]);
+});
+
+test('a misspelt dryRun is refused, and nothing is imported', async () => {
+  const { admin } = await startLender();
+  expect(await upload(admin, book(), '?dryrun=true')).toMatchObject({
+    status: 400,
+    body: { message: expect.stringContaining('dryrun') },
+  });
+  expect((await admin.get('/accounts')).items).toEqual([]);
 });
 
 test('payments go on during an import, its progress can be read, and a second at once adds nothing', async () => {
@@ -273,6 +287,7 @@ describe('what cannot be read', () => {
     [{ Principal: '1.000' }, /thousands or decimals/],
     [{ Principal: '1.00E+06' }, /Excel shortened this amount/],
     [{ Principal: '-5' }, /^Principal/],
+    [{ Principal: 'KSh 1,000,000' }, /^Principal: "KSh 1,000,000"/],
     [{ 'Monthly rate %': '0.05' }, /could mean 5% or 0.05%/],
     [{ 'Term months': '61' }, /^Term months/],
     [{ 'Disbursed on': '10/25/2026' }, /not a date when read day first/],
@@ -288,6 +303,12 @@ describe('what cannot be read', () => {
       accepted: 1,
       rejected: [{ row: 2, message: expect.stringMatching(message) }],
     });
+  });
+
+  test('the dry run says when a row with an Item is taken for a cash loan', async () => {
+    expect((await dryRun(book({ Product: '', Item: 'Solar kit' }))).notes).toEqual([
+      expect.stringMatching(/Item.*Credit sale/),
+    ]);
   });
 
   test('rows are numbered as a spreadsheet shows them, and clashes and totals are reported', async () => {
@@ -407,6 +428,12 @@ describe('what cannot be read', () => {
       /UGX, written in full/,
     ],
     ['another currency', () => book().replace('Principal', 'Principal (USD)'), 400, /must be in UGX/],
+    [
+      "another country's shilling",
+      () => book().replace('Principal', 'Principal (KShs)'),
+      400,
+      /must be in UGX/,
+    ],
     ['terms in weeks', () => book().replace('Term months', 'Term months (weeks)'), 400, /must be in months/],
     ['an open quotation', () => book({ Address: '"Plot 1' }), 400, /Row 2 has a quotation mark/],
     [

@@ -6,6 +6,16 @@ const SCALED = /000|thousand|million|cents|\bk\b|\bmn?\b/i;
 const NOT_MONTHLY = /year|annu|\byrs?\b|\bp\.?a\b|week|\bwks?\b|day|daily|quarter/i;
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
+function namesOtherCurrency(unit: string, currency: string): boolean {
+  return unit
+    .split(/\W+/)
+    .some((word) =>
+      /^[UKT]SHS?$/i.test(word)
+        ? word.toUpperCase()[0] !== currency[0]
+        : word !== currency && CURRENCIES.has(word),
+    );
+}
+
 /** A heading such as "Principal (000s)" or "Balance (USD)" says that its figures are not what they seem. */
 export function requireOwnUnits({ units }: Header, currency: string): void {
   function refusal(column: Column, wanted: string): Error {
@@ -14,8 +24,7 @@ export function requireOwnUnits({ units }: Header, currency: string): void {
   }
   for (const column of AMOUNTS) {
     const unit = units[column] ?? '';
-    const codes: string[] = unit.match(/\b[A-Z]{3}\b/g) ?? [];
-    if (SCALED.test(unit) || codes.some((code) => code !== currency && CURRENCIES.has(code)))
+    if (SCALED.test(unit) || namesOtherCurrency(unit, currency))
       throw refusal(column, `${currency}, written in full`);
   }
   if (NOT_MONTHLY.test(units.monthlyRatePct ?? '')) throw refusal('monthlyRatePct', 'percent a month');

@@ -39,11 +39,9 @@ export function readPhone(text: string, country: string): Parsed<string> {
 
 /** Also reads the forms of other spreadsheets where they can mean one thing only: "1.000.000", "1000,50", "Shs 500", "-". */
 export function readAmount(text: string, currency: string): Parsed<number> {
-  const bare = text
-    .toUpperCase()
-    .replace(currency, '')
-    .replace(/^[UKT]?SHS?\.?/, '')
-    .trim();
+  // A shilling's sign starts with the same letter as its code, so KSh is not taken for UGX.
+  const ownSign = new RegExp(`(?:${currency}|${currency[0]}?SHS?)\\.?`);
+  const bare = text.toUpperCase().replace(ownSign, '').trim();
   if (SHORTENED.test(bare))
     return bad('Excel shortened this amount. Format the column as Number and save again');
   if (bare === '-' || bare === '–') return good(0);
