@@ -224,7 +224,9 @@ test('collateral is photographed, linked to an application and seized', async ({
     await chooser.setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
   }
   await choose(Buffer.from('not a picture'));
-  await expect(page.getByText(/This file is not a picture/)).toBeVisible();
+  // The buttons may be the last thing above the footer, which would hide a refusal under them.
+  const refusal = await page.getByText(/This file is not a picture/).boundingBox();
+  expect(refusal!.y).toBeLessThan((await button(page, 'Choose photo').boundingBox())!.y);
   const large = await page.evaluate(() => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 4000, height: 3000 });
     const pen = Object.assign(canvas.getContext('2d')!, { fillStyle: 'teal' });

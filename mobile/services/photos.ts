@@ -13,7 +13,8 @@ export type PhotoSource = 'camera' | 'library';
 /** Enough to read a title deed, and a few hundred KB on a slow line. */
 const LONG_SIDE_PX = 1600;
 
-async function pickAsset(source: PhotoSource): Promise<ImagePickerAsset | 'denied' | 'cancelled'> {
+/** Rejects where the camera cannot start. */
+export async function pickPhoto(source: PhotoSource): Promise<ImagePickerAsset | 'denied' | 'cancelled'> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   try {
@@ -25,11 +26,8 @@ async function pickAsset(source: PhotoSource): Promise<ImagePickerAsset | 'denie
   }
 }
 
-/** Rejects where the file is not a picture, or the camera cannot start. */
-export async function pickPhoto(source: PhotoSource): Promise<Upload | 'denied' | 'cancelled'> {
-  const asset = await pickAsset(source);
-  if (typeof asset === 'string') return asset;
-
+/** Rejects where the file is not a picture. */
+export async function shrinkPhoto(asset: ImagePickerAsset): Promise<Upload> {
   const { width, height } = asset;
   const editor = ImageManipulator.manipulate(asset.uri);
   if (Math.max(width, height) > LONG_SIDE_PX)

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { Linking } from 'react-native';
 import type { Collateral } from '@lending/core';
-import { Button, Notice, Row } from '@/components/base';
+import { Button, LoadingState, Notice, Row } from '@/components/base';
 import { FieldCard } from '@/components/form';
-import { type PhotoSource, pickPhoto } from '@/services/photos';
+import { type PhotoSource, pickPhoto, shrinkPhoto } from '@/services/photos';
 import type { Upload } from '@/services/upload';
 import { Photo, StoredPhoto } from './Photo';
 
@@ -16,9 +16,12 @@ interface Props {
   item?: Collateral;
   photo: Upload | undefined;
   onChange: (photo: Upload | undefined) => void;
+  /** A chosen photo is being shrunk, which takes seconds on a slow phone. */
+  preparing: boolean;
+  onPreparing: (preparing: boolean) => void;
 }
 
-export function PhotoField({ item, photo, onChange }: Props): ReactElement {
+export function PhotoField({ item, photo, onChange, preparing, onPreparing }: Props): ReactElement {
   const [denied, setDenied] = useState(false);
   const [error, setError] = useState<string>();
 
@@ -27,14 +30,19 @@ export function PhotoField({ item, photo, onChange }: Props): ReactElement {
     try {
       const picked = await pickPhoto(source);
       setDenied(picked === 'denied');
-      if (typeof picked === 'object') onChange(picked);
+      if (typeof picked === 'string') return;
+      onPreparing(true);
+      onChange(await shrinkPhoto(picked));
     } catch {
       setError(UNREADABLE[source]);
+    } finally {
+      onPreparing(false);
     }
   }
 
   return (
-    <FieldCard label="Photo (optional)" error={error}>
+    <FieldCard label="Photo (optional)">
+      {preparing && <LoadingState message="Preparing the photo…" />}
       {photo ? <Photo uri={photo.uri} /> : item?.photoId && <StoredPhoto item={item} />}
       {denied && (
         <Notice
@@ -42,6 +50,7 @@ export function PhotoField({ item, photo, onChange }: Props): ReactElement {
           action={{ label: 'Open settings', onPress: () => Linking.openSettings() }}
         />
       )}
+      <Notice tone="bad" message={error} />
       <Row>
         <Button grow small kind="outlined" icon="camera" label="Take photo" onPress={() => pick('camera')} />
         <Button

@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openApp, press, type } from '@/testing/app';
 import { refusal } from '@/testing/server';
@@ -13,11 +13,13 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {
     manipulate: () => ({
       resize: jest.fn(),
-      renderAsync: async () => ({ saveAsync: async () => ({ uri: 'file:///small.jpg' }) }),
+      renderAsync: async () => ({ saveAsync: mockShrink }),
     }),
   },
 }));
 
+const SHRUNK = { uri: 'file:///small.jpg' };
+const mockShrink = jest.fn(async () => SHRUNK);
 const CLIENT_ID = '11111111-1111-4111-8111-111111111111';
 
 async function fillForm(granted) {
@@ -54,6 +56,17 @@ test('with the camera denied, the form points to settings and saves without a ph
   expect(body).toMatchObject({ clientId: CLIENT_ID, type: 'vehicle', estimatedValue: 3_000_000 });
   expect(server.sent(`POST /collateral/${body.id}/photo`)).toEqual([]);
   expect(screen.queryByText('New collateral')).toBeNull();
+});
+
+test('the form cannot be saved without a photo that is still being shrunk', async () => {
+  let finish;
+  mockShrink.mockReturnValueOnce(new Promise((resolve) => (finish = resolve)));
+  await fillForm(true);
+  expect(screen.getByText('Preparing the photo…')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Save collateral' })).toBeDisabled();
+  await act(async () => finish(SHRUNK));
+  expect(screen.getByRole('button', { name: 'Remove this photo' })).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Save collateral' })).toBeEnabled();
 });
 
 test('a photo that fails to go up is kept, and a retry makes no second item', async () => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import {
   accountRoutes,
   type Collateral,
@@ -19,6 +19,7 @@ const TYPES = COLLATERAL_TYPES.map((value) => ({ value, label: COLLATERAL_TYPE_L
 
 function CollateralForm({ clientId, item }: { clientId: string; item?: Collateral }): ReactElement {
   const { form, photo, setPhoto } = useCollateralForm(clientId, item);
+  const [preparing, setPreparing] = useState(false);
   const { control } = form;
   const free = !item || (item.custody === 'held' && !item.inUse);
   const { data: accounts = [] } = useList(
@@ -29,7 +30,7 @@ function CollateralForm({ clientId, item }: { clientId: string; item?: Collatera
   return (
     <Page
       title={item ? 'Edit collateral' : 'New collateral'}
-      footer={<SaveButton form={form} label="Save collateral" needsConnection />}
+      footer={<SaveButton form={form} label="Save collateral" disabled={preparing} needsConnection />}
     >
       <ChoiceField control={control} name="type" label="Type" options={TYPES} />
       <TextField
@@ -39,7 +40,13 @@ function CollateralForm({ clientId, item }: { clientId: string; item?: Collatera
         hint="With any plate, serial or plot number"
       />
       <AmountField control={control} name="estimatedValue" label="Estimated value" />
-      <PhotoField item={item} photo={photo} onChange={setPhoto} />
+      <PhotoField
+        item={item}
+        photo={photo}
+        onChange={setPhoto}
+        preparing={preparing}
+        onPreparing={setPreparing}
+      />
       {free && accounts.length > 0 && (
         <ChoiceField
           control={control}
