@@ -39,4 +39,7 @@ test('a loan book is imported, its arrears show on Home, and it takes a payment'
   await page.getByRole('button', { name: /^Save payment/ }).click();
   await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();
   await expect(page.getByText('UGX 300,000').filter({ visible: true })).toBeVisible();
+
+  await page.goto('applications');
+  await expect(page.getByText('4 months at 5% • Imported 15 Jan 2027')).toBeVisible();
 });

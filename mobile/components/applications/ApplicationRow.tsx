@@ -47,9 +47,10 @@ export function ApplicationRow({
   const { dayOf } = useClock();
   const { id, product, termMonths, monthlyRatePct } = application;
   const what = application.itemDescription ?? PRODUCT_LABELS[product];
+  const day = formatDay(dayOf(application.createdAt));
   const row = {
     amount: amount(application.principal),
-    meta: `${termWords(termMonths)} at ${monthlyRatePct}% • ${formatDay(dayOf(application.createdAt))}`,
+    meta: `${termWords(termMonths)} at ${monthlyRatePct}% • ${application.imported ? `Imported ${day}` : day}`,
     badge: applicationBadge(application.status),
     onPress: () => go.open('Application', { id }),
   };
