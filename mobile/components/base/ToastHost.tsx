@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { colors, corners, shadows, space, tones } from '@/theme';
+import { colors, corners, shadows, sizes, space, tones } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -26,23 +26,28 @@ const config: ToastConfig = {
   error: bubble('alert-circle', tones.bad.ink),
 };
 
-/** Taps pass through, so a toast never blocks the control under it. */
+/** A toast covers the header from end to end, so that no half of a title shows beside it. Taps pass through. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={styles.layer}>
-      <Toast config={config} topOffset={top + space.xl} swipeable={false} />
+      <View style={styles.column}>
+        <Toast config={config} topOffset={top + space.lg} swipeable={false} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  layer: { position: 'absolute', inset: 0, alignItems: 'center', pointerEvents: 'none' },
+  column: { flex: 1, width: '100%', maxWidth: sizes.column, pointerEvents: 'none' },
   bubble: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    maxWidth: '88%',
+    alignSelf: 'stretch',
+    minHeight: 60,
+    marginHorizontal: space.lg,
     paddingVertical: space.md,
     paddingHorizontal: space.lg,
     borderRadius: corners.card,
