@@ -1,5 +1,5 @@
 import type { Book } from './book';
-import { type DateOrder, possibleOrders } from './dates';
+import { type DateOrder, hasUnclearYear, possibleOrders } from './dates';
 import { namesOtherOrder } from './units';
 
 interface Assumptions {
@@ -16,8 +16,8 @@ export async function findAssumptions(book: Book, dateOrder: DateOrder): Promise
       if (!cells.nationalId) continue;
       for (const text of [cells.disbursedOn, cells.dob]) {
         const orders = possibleOrders(text);
-        if (orders.length === 2) dates.either ||= text;
-        else if (orders.length === 1) dates[orders[0] === dateOrder ? 'ours' : 'theirs']++;
+        if (orders.length === 2 || hasUnclearYear(text)) dates.either ||= text;
+        if (orders.length === 1) dates[orders[0] === dateOrder ? 'ours' : 'theirs']++;
       }
       some.noBalance ||= !cells.balance;
       some.noPaid ||= !cells.paidToDate;

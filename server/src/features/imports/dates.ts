@@ -25,6 +25,11 @@ export function possibleOrders(text: string): DateOrder[] {
   ];
 }
 
+/** A date like 26-10-02 could also have been written year first. */
+export function hasUnclearYear(text: string): boolean {
+  return /^\d\d[/.-]\d\d?[/.-]\d\d\b/.test(text);
+}
+
 function monthNumber(part: string): string {
   const named = part.length >= 3 ? MONTHS.findIndex((month) => month.startsWith(part.toLowerCase())) : -1;
   return named === -1 ? part : String(named + 1);

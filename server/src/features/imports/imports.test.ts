@@ -344,6 +344,9 @@ describe('what cannot be read', () => {
       'Dates such as 02/10/2026 were read day first, as is usual in your country.',
       'Where there is no Balance, it was worked out at flat monthly interest.',
     ]);
+    expect((await dryRun(csv([HEADER, edited(ZOE, { 'Disbursed on': '26-10-02' })]))).notes).toContain(
+      'Dates such as 26-10-02 were read day first, as is usual in your country.',
+    );
     const american = [
       edited(ZOE, { 'Disbursed on': '10/02/2026' }),
       edited(OKOT, { 'Date of birth': '11/30/1985', 'Disbursed on': '12/20/2026' }),
