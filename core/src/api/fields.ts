@@ -48,9 +48,16 @@ export const reasonField = textField('a reason', { min: 5, max: 300 });
 export const noteField = textField('a note', { min: 5, max: 300 });
 export const searchField = textField('a search', { min: 0, max: 100 }).optional();
 
+const PAGE_RANGE = 'Ask for 1 to 200 records';
+
 export const pageQuery = z.object({
   cursor: textField('a cursor', { max: 1000 }).optional(),
-  limit: z.coerce.number<number>().int().min(1).max(200).default(30),
+  limit: z.coerce
+    .number<number>(PAGE_RANGE)
+    .int(PAGE_RANGE)
+    .min(1, PAGE_RANGE)
+    .max(200, PAGE_RANGE)
+    .default(30),
 });
 export type PageQuery = z.output<typeof pageQuery>;
 
