@@ -7,6 +7,7 @@ import { ChoiceField } from './ChoiceField';
 import { FieldCard, type FieldProps } from './FieldCard';
 
 const NONE_ACTIVE = 'No branch is active. A manager can switch one on under More, then Branches.';
+const NONE_GIVEN = 'You have no branch yet. Ask a manager to give you one.';
 
 /** Offers the active branches. Where there is only one, it chooses itself. */
 export function BranchField<V extends FieldValues>({
@@ -21,10 +22,11 @@ export function BranchField<V extends FieldValues>({
   const offered = branches.data?.filter(({ id, active }) => active || held.includes(id)) ?? [];
   const { name: path, multiple } = props;
   const only = !held.some(Boolean) && offered.length === 1 ? offered[0]?.id : undefined;
+  // At every render, because the form applies its defaults after its fields have mounted.
   useEffect(() => {
     // Not through the field, or leaving an untouched form would ask about unsaved changes.
     if (only) setValue(path, (multiple ? [only] : only) as PathValue<V, typeof path>);
-  }, [only, multiple, path, setValue]);
+  });
   if (!branches.data) {
     return (
       <FieldCard label={props.label}>
@@ -32,10 +34,11 @@ export function BranchField<V extends FieldValues>({
       </FieldCard>
     );
   }
+  const whyNone = branches.data.length === 0 ? NONE_GIVEN : NONE_ACTIVE;
   return (
     <ChoiceField
       {...props}
-      hint={offered.length === 0 ? NONE_ACTIVE : props.hint}
+      hint={offered.length === 0 ? whyNone : props.hint}
       options={offered.map(({ id, name }) => ({ value: id, label: name }))}
     />
   );

@@ -5,15 +5,15 @@ import { refusal, unreachable } from '@/testing/server';
 const NOBODY = { items: [], nextCursor: null };
 const branches = (active) => ({ items: [{ id: 'branch-1', name: 'Kampala', active }], nextCursor: null });
 
-test('an officer whose only branch is not active is told why there is none to choose', async () => {
+test.each([
+  ['whose only branch is not active', branches(false), /No branch is active/],
+  ['with no branch', NOBODY, /Ask a manager/],
+])('an officer %s is told why there is none to choose', async (_, theirs, reason) => {
   await openApp({
     link: 'new-client',
-    replies: {
-      'GET /home': refusal('unavailable', 'Not part of this test'),
-      'GET /branches': branches(false),
-    },
+    replies: { 'GET /home': refusal('unavailable', 'Not part of this test'), 'GET /branches': theirs },
   });
-  expect(await screen.findByText(/No branch is active/)).toBeVisible();
+  expect(await screen.findByText(reason)).toBeVisible();
 });
 
 test('searching for a client offline leads to the accounts saved on the phone', async () => {
