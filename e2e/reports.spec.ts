@@ -48,6 +48,11 @@ test("Home's cards open their lists, and the report agrees and exports", async (
     'Total,2027-01-01,2027-04-15,UGX,2000000,600000,1800000,66.67,0',
   );
   await snap(page, 'reports-charts');
+
+  await page.getByLabel('Last day').fill('2026-12-31');
+  await expect(page.getByText('The last day cannot be before the first')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Try again' })).toHaveCount(0);
+  await snap(page, 'reports-reversed');
 });
 
 test("an administrator changes the organization's name and bank details", async ({

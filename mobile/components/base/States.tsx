@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { type Failure, isOutOfReach } from '@/services/failure';
+import { type Failure, isOutOfReach, isRefusal } from '@/services/failure';
 import { space } from '@/theme';
 import { Button } from './Button';
 import { Disc } from './Disc';
@@ -62,9 +62,11 @@ export function ErrorState({ failure, onRetry }: { failure: Failure; onRetry: ()
           Go back and choose again.
         </Text>
       ) : (
-        <View style={styles.action}>
-          <Button icon="refresh" label="Try again" onPress={onRetry} />
-        </View>
+        !isRefusal(failure, 'invalid') && (
+          <View style={styles.action}>
+            <Button icon="refresh" label="Try again" onPress={onRetry} />
+          </View>
+        )
       )}
     </View>
   );
