@@ -257,3 +257,23 @@ test('collateral is photographed, linked to an application and seized', async ({
     { custody: 'seized', estimatedValue: 3_000_000 },
   ]);
 });
+
+test('collateral added from an application is linked to it', async ({ page, lender, signInAs }) => {
+  const { officer, clientId } = await addGrace(lender);
+  await signInAs(page, 'officer', `clients/${clientId}`);
+  await button(page, 'New application').click();
+  await fill(page, { Principal: '800000', 'Term in months': '3', 'Interest rate per month': '2.5' });
+  for (const Description of ['Motorcycle', 'Bicycle']) {
+    await button(page, 'Add collateral').click();
+    await page.getByRole('radio', { name: 'Vehicle' }).click();
+    await fill(page, { Description, 'Estimated value': '900000' });
+    await button(page, 'Save collateral').click();
+    await expect(page.getByRole('checkbox', { name: Description })).toBeChecked();
+  }
+  await snap(page, 'application-collateral');
+  await page.getByRole('checkbox', { name: 'Bicycle' }).click();
+  await button(page, 'Submit application').click();
+  await expect(page.getByRole('button', { name: /Motorcycle.*On an application/ })).toBeVisible();
+  const { items } = await officer.get('/collateral');
+  expect(items.filter((item) => item.inUse)).toMatchObject([{ description: 'Motorcycle' }]);
+});

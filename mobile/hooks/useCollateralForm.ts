@@ -17,11 +17,18 @@ interface CollateralForm {
   setPhoto: (photo: Upload | undefined) => void;
 }
 
+export interface CollateralSubject {
+  clientId: string;
+  item?: Collateral;
+  /** The id for a new item, from a screen that wants to know it again. */
+  itemId?: string;
+}
+
 /** Registers an item, or edits the one given. Its photo is sent after it. */
-export function useCollateralForm(clientId: string, item?: Collateral): CollateralForm {
+export function useCollateralForm({ clientId, item, itemId }: CollateralSubject): CollateralForm {
   const go = useGo();
   const [attemptId] = useAttemptId();
-  const id = item?.id ?? attemptId;
+  const id = item?.id ?? itemId ?? attemptId;
   const stored = useRef(item !== undefined);
   const [photo, setPhoto] = useState<Upload>();
 

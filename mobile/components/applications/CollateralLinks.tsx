@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { type Control } from 'react-hook-form';
+import union from 'lodash/union';
 import xor from 'lodash/xor';
 import { type Application, type Collateral, collateralRoutes } from '@lending/core';
 import { Button, Loaded, Text } from '@/components/base';
@@ -8,6 +9,7 @@ import type { ApplicationValues } from '@/hooks/useApplicationForm';
 import { useField } from '@/hooks/useField';
 import { useGo } from '@/hooks/useGo';
 import { useList } from '@/hooks/useRead';
+import { useAttemptId } from '@/hooks/useSend';
 import { useMoney } from '@/hooks/useSession';
 
 interface Props {
@@ -16,7 +18,7 @@ interface Props {
   application?: Application;
 }
 
-/** Offers the client's items that are held and back nothing else. */
+/** Offers the client's items that are held and back nothing else. One added from here comes back chosen. */
 export function CollateralLinks({ control, clientId, application }: Props): ReactElement {
   const go = useGo();
   const { amount } = useMoney();
@@ -29,6 +31,12 @@ export function CollateralLinks({ control, clientId, application }: Props): Reac
   const options = (collateral.data ?? [])
     .filter(isOffered)
     .map((item) => ({ value: item.id, label: `${item.description} • ${amount(item.estimatedValue)}` }));
+  const [itemId, renewItemId] = useAttemptId();
+  useEffect(() => {
+    if (!options.some(({ value }) => value === itemId)) return;
+    renewItemId();
+    field.onChange(union(chosen, [itemId]));
+  });
   return (
     <FieldCard label="Collateral (optional)" error={fieldState.error?.message}>
       <Loaded read={collateral}>
@@ -51,7 +59,7 @@ export function CollateralLinks({ control, clientId, application }: Props): Reac
         kind="text"
         icon="add"
         label="Add collateral"
-        onPress={() => go.open('NewCollateral', { clientId })}
+        onPress={() => go.open('NewCollateral', { clientId, itemId })}
       />
     </FieldCard>
   );

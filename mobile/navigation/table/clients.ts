@@ -27,7 +27,7 @@ declare module '../screen' {
     Application: { id: string };
     EditApplication: { id: string };
     CollateralList: { clientId?: string } | undefined;
-    NewCollateral: { clientId?: string } | undefined;
+    NewCollateral: { clientId?: string; itemId?: string } | undefined;
     Collateral: { id: string };
     EditCollateral: { id: string };
     Plan: undefined;

@@ -1,24 +1,19 @@
 import { type ReactElement, useState } from 'react';
-import {
-  accountRoutes,
-  type Collateral,
-  COLLATERAL_TYPE_LABELS,
-  COLLATERAL_TYPES,
-  collateralRoutes,
-} from '@lending/core';
+import { accountRoutes, COLLATERAL_TYPE_LABELS, COLLATERAL_TYPES, collateralRoutes } from '@lending/core';
 import { Loaded, Page } from '@/components/base';
 import { ClientList } from '@/components/clients/ClientList';
 import { PhotoField } from '@/components/collateral/PhotoField';
 import { AmountField, ChoiceField, SaveButton, TextField } from '@/components/form';
-import { useCollateralForm } from '@/hooks/useCollateralForm';
+import { type CollateralSubject, useCollateralForm } from '@/hooks/useCollateralForm';
 import { useGo } from '@/hooks/useGo';
 import { useList, useRead } from '@/hooks/useRead';
 import type { ScreenProps } from '@/navigation/screen';
 
 const TYPES = COLLATERAL_TYPES.map((value) => ({ value, label: COLLATERAL_TYPE_LABELS[value] }));
 
-function CollateralForm({ clientId, item }: { clientId: string; item?: Collateral }): ReactElement {
-  const { form, photo, setPhoto } = useCollateralForm(clientId, item);
+function CollateralForm(subject: CollateralSubject): ReactElement {
+  const { clientId, item } = subject;
+  const { form, photo, setPhoto } = useCollateralForm(subject);
   const [preparing, setPreparing] = useState(false);
   const { control } = form;
   const free = !item || (item.custody === 'held' && !item.inUse);
@@ -65,7 +60,7 @@ function CollateralForm({ clientId, item }: { clientId: string; item?: Collatera
 
 export function NewCollateralScreen({ route: { params } }: ScreenProps<'NewCollateral'>): ReactElement {
   const go = useGo();
-  if (params?.clientId) return <CollateralForm clientId={params.clientId} />;
+  if (params?.clientId) return <CollateralForm clientId={params.clientId} itemId={params.itemId} />;
   return (
     <ClientList title="Whose is it?" onChoose={({ id }) => go.replace('NewCollateral', { clientId: id })} />
   );
