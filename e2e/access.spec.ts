@@ -348,5 +348,15 @@ test.describe('a live server with an empty database', () => {
     await button(page, 'Continue').click();
     await expect(tab(page, 'Clients')).toBeVisible();
     expect(lender.output()).not.toMatch(new RegExp(`\\b${code}\\b|mandazi`));
+
+    await page.goto('staff');
+    await expect(page.getByText('Wanjiku Kamau')).toBeVisible();
+    await button(page, 'Add staff member').click();
+    await field(page, 'Full name').fill('Otieno Ouma');
+    await field(page, 'Phone number').fill('0712 345679');
+    await expect(page.getByRole('checkbox')).toBeChecked();
+    await snap(page, 'first-officer');
+    await button(page, 'Save').click();
+    await expect(page.getByText('Otieno Ouma cannot sign in yet.')).toBeVisible();
   });
 });
