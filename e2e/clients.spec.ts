@@ -258,16 +258,20 @@ test('collateral is photographed, linked to an application and seized', async ({
   ]);
 });
 
+async function addVehicle(page: Page, Description: string) {
+  await button(page, 'Add collateral').click();
+  await page.getByRole('radio', { name: 'Vehicle' }).click();
+  await fill(page, { Description, 'Estimated value': '900000' });
+  await button(page, 'Save collateral').click();
+}
+
 test('collateral added from an application is linked to it', async ({ page, lender, signInAs }) => {
   const { officer, clientId } = await addGrace(lender);
   await signInAs(page, 'officer', `clients/${clientId}`);
   await button(page, 'New application').click();
   await fill(page, { Principal: '800000', 'Term in months': '3', 'Interest rate per month': '2.5' });
   for (const Description of ['Motorcycle', 'Bicycle']) {
-    await button(page, 'Add collateral').click();
-    await page.getByRole('radio', { name: 'Vehicle' }).click();
-    await fill(page, { Description, 'Estimated value': '900000' });
-    await button(page, 'Save collateral').click();
+    await addVehicle(page, Description);
     await expect(page.getByRole('checkbox', { name: Description })).toBeChecked();
   }
   await snap(page, 'application-collateral');
@@ -276,4 +280,45 @@ test('collateral added from an application is linked to it', async ({ page, lend
   await expect(page.getByRole('button', { name: /Motorcycle.*On an application/ })).toBeVisible();
   const { items } = await officer.get('/collateral');
   expect(items.filter((item) => item.inUse)).toMatchObject([{ description: 'Motorcycle' }]);
+});
+
+test('another item can be added after the answer to the first was lost', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  const { officer, clientId } = await addGrace(lender);
+  await signInAs(page, 'officer', `clients/${clientId}`);
+  await button(page, 'New application').click();
+  await expect(shown(page, 'This client has no collateral free to link.')).toBeVisible();
+  let sendList = () => {};
+  const slowList = new Promise<void>((resolve) => (sendList = resolve));
+  await page.route(/\/collateral\?/, (route) => slowList.then(() => route.continue()));
+  await page.route(
+    '**/collateral',
+    async (route) => {
+      await route.fetch();
+      await route.fulfill({ status: 502, body: 'Bad gateway' });
+    },
+    { times: 1 },
+  );
+  await addVehicle(page, 'Motorcycle');
+  await expect(page.getByRole('alert').filter({ visible: true }).first()).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Leave').click();
+  await addVehicle(page, 'Bicycle');
+  sendList();
+  for (const name of ['Motorcycle', 'Bicycle'])
+    await expect(page.getByRole('checkbox', { name })).toBeChecked();
+  expect((await officer.get('/collateral')).items).toHaveLength(2);
+});
+
+test('an officer with no branch is told to ask a manager', async ({ page, lender, signInAs }) => {
+  const { id } = await (await lender.as('officer')).get('/me');
+  await (await lender.as('manager')).patch(`/staff/${id}`, { branchIds: [] });
+  await signInAs(page, 'officer', 'new-client');
+  const hint = shown(page, /Ask a manager to give you one/);
+  await expect(hint).toBeVisible();
+  await hint.scrollIntoViewIfNeeded();
+  await snap(page, 'client-form-no-branch');
 });

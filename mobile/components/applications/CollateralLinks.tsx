@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { type Control } from 'react-hook-form';
 import union from 'lodash/union';
 import xor from 'lodash/xor';
@@ -9,8 +9,8 @@ import type { ApplicationValues } from '@/hooks/useApplicationForm';
 import { useField } from '@/hooks/useField';
 import { useGo } from '@/hooks/useGo';
 import { useList } from '@/hooks/useRead';
-import { useAttemptId } from '@/hooks/useSend';
 import { useMoney } from '@/hooks/useSession';
+import { newId } from '@/services/ids';
 
 interface Props {
   control: Control<ApplicationValues>;
@@ -31,12 +31,18 @@ export function CollateralLinks({ control, clientId, application }: Props): Reac
   const options = (collateral.data ?? [])
     .filter(isOffered)
     .map((item) => ({ value: item.id, label: `${item.description} • ${amount(item.estimatedValue)}` }));
-  const [itemId, renewItemId] = useAttemptId();
+  const awaited = useRef(new Set<string>());
   useEffect(() => {
-    if (!options.some(({ value }) => value === itemId)) return;
-    renewItemId();
-    field.onChange(union(chosen, [itemId]));
+    const arrived = options.map(({ value }) => value).filter((id) => awaited.current.delete(id));
+    if (arrived.length > 0) field.onChange(union(chosen, arrived));
   });
+
+  function add(): void {
+    const itemId = newId();
+    awaited.current.add(itemId);
+    go.open('NewCollateral', { clientId, itemId });
+  }
+
   return (
     <FieldCard label="Collateral (optional)" error={fieldState.error?.message}>
       <Loaded read={collateral}>
@@ -54,13 +60,7 @@ export function CollateralLinks({ control, clientId, application }: Props): Reac
           )
         }
       </Loaded>
-      <Button
-        small
-        kind="text"
-        icon="add"
-        label="Add collateral"
-        onPress={() => go.open('NewCollateral', { clientId, itemId })}
-      />
+      <Button small kind="text" icon="add" label="Add collateral" onPress={add} />
     </FieldCard>
   );
 }
