@@ -9,7 +9,7 @@ import { tryInstalls } from './try-install';
 
 const QUICK_TESTS = ['vitest', 'run', '--exclude', '**/*.full.test.ts'];
 // These use no database, or only SQLite.
-const SAME_ON_POSTGRES = ['--exclude', '**/src/{providers,standin,features/backup}/**'];
+const SAME_ON_POSTGRES = ['--exclude', '**/src/{providers,standin,backup}/**'];
 const TYPED_FOLDERS = ['core', 'server', 'mobile', '.'];
 
 async function buildAll(): Promise<void> {

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from './context';
 import { endpoints } from './features';
-import { healthEndpoint } from './features/health/routes';
+import { healthEndpoint } from './features/views/health/routes';
 import { buildApp, type HttpSettings } from './http/app';
 import type { Job } from './worker/job';
 import { jobs } from './worker/jobs';

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import type { Organization } from '@lending/core';
 import { type Command, InvalidArgumentError, Option } from 'commander';
 import type { Context } from '../context';
-import { listOrganizations } from '../features/organization/queries';
+import { listOrganizations } from '../features/base/organizations/queries';
 
 export function dataOption(defaultDir = 'data'): Option {
   return new Option('--data <dir>', 'the data folder').default(defaultDir);

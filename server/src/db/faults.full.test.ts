@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { findBreaches } from '../features/verify/service';
+import { findBreaches } from '../features/views/verify/service';
 import { runLending } from '../testing/command';
 import { startPostgres } from '../testing/postgres';
 import {

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { findBreaches } from '../features/verify/service';
+import { findBreaches } from '../features/views/verify/service';
 import { runLending } from '../testing/command';
 import { scratchLocation, serveForTest } from '../testing/served';
 import { databaseFile } from './folder';

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { type Ddl, ddlFor } from './ddl';
 import { firstRelease } from './migrations/001-first-release';
+import { secondRelease } from './migrations/002-second-release';
 import type { Store } from './store';
 
 /** A database's version is the number of these that it has run. A released migration never changes. */
-const MIGRATIONS: ((ddl: Ddl) => Promise<void>)[] = [firstRelease];
+const MIGRATIONS: ((ddl: Ddl) => Promise<void>)[] = [firstRelease, secondRelease];
 
 const MIGRATION_LOCK = 5_363_464;
 

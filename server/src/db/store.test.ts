@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { automatic } from '../caller';
 import { makeChange } from '../change';
-import { recordAudit } from '../features/audit/record';
+import { recordAudit } from '../features/base/audit/record';
 import { startLender } from '../testing/lender';
 import { readSetting, writeSetting } from './settings';
 

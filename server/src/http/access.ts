@@ -2,7 +2,7 @@ import { Refusal, type Route } from '@lending/core';
 import type { FastifyInstance } from 'fastify';
 import type { Caller } from '../caller';
 import type { Context } from '../context';
-import { authenticate, requireRecentPassword } from '../features/auth/sessions';
+import { authenticate, requireRecentPassword } from '../features/people/access/sessions';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findBreaches } from '../features/verify/service';
+import { findBreaches } from '../features/views/verify/service';
 import { makeEveryRecord } from '../testing/every-record';
 import { expectationsFor, urlOf } from '../testing/every-route';
 import { startLender } from '../testing/lender';

@@ -3,7 +3,7 @@ import { MINUTE_MS, Refusal } from '@lending/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { shiftedBy } from '../clock';
 import type { Context } from '../context';
-import { retryDetails } from '../features/auth/attempt';
+import { retryDetails } from '../features/people/access/attempt';
 
 /** Requests a minute from one address. A whole office, or a mobile network's customers, may share one. */
 export interface RateLimits {

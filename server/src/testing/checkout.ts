@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@lending/core';
 import { expect } from 'vitest';
 import { shiftedBy } from '../clock';
-import { findBreaches } from '../features/verify/service';
+import { findBreaches } from '../features/views/verify/service';
 import type { GatewaySettings } from '../providers/gateway';
 import type { Script } from '../standin/script';
 import type { Api, Json } from './api';

@@ -11,7 +11,7 @@ import {
   demoPasswordHash,
   type StaffKey,
 } from '../demo/lender';
-import { openSession } from '../features/auth/sessions';
+import { openSession } from '../features/people/access/sessions';
 import { newId } from '../ids';
 import { type Api, apiOf, type Json } from './api';
 import { scratchDatabase } from './database';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@lending/core';
 import { expect, onTestFinished } from 'vitest';
 import { shiftedBy } from '../clock';
-import { findBreaches } from '../features/verify/service';
+import { findBreaches } from '../features/views/verify/service';
 import type { Api, Json, Reply } from './api';
 import { startLender, type TestLender } from './lender';
 import { textsTo } from './sign-in';

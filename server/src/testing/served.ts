@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';
 import type { StoreLocation } from '../db/open';
 import type { StaffKey } from '../demo/lender';
-import { openSession } from '../features/auth/sessions';
+import { openSession } from '../features/people/access/sessions';
 import type { Reply } from './api';
 import { type RunningServer, startLending } from './command';
 import { scratchDatabase } from './database';

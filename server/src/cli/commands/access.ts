@@ -2,8 +2,8 @@ import { newOrganizationSchema, SETUP_CODE_HOURS, type SetupCode } from '@lendin
 import { Command } from 'commander';
 import type { Context } from '../../context';
 import { claimDatabase } from '../../db/purpose';
-import { addOrganization } from '../../features/setup/found';
-import { recoverAdmin } from '../../features/staff/recover';
+import { addOrganization } from '../../features/operations/setup/found';
+import { recoverAdmin } from '../../features/people/staff/recover';
 import { withContext } from '../environment';
 import { chooseOrganization, dataOption, organizationOption } from '../options';
 

@@ -2,8 +2,8 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { Command } from 'commander';
 import { existingDatabaseFile } from '../../db/folder';
-import { restoreBackup } from '../../features/backup/restore';
-import { stampOf, takeBackup } from '../../features/backup/service';
+import { restoreBackup } from '../../backup/restore';
+import { stampOf, takeBackup } from '../../backup/service';
 import { backupFolderOf, readEnvironment } from '../environment';
 import { dataOption } from '../options';
 

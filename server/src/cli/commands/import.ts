@@ -2,8 +2,8 @@ import { readFile, stat } from 'node:fs/promises';
 import { formatMoney, IMPORT_LIMITS, type ImportResult } from '@lending/core';
 import { Command } from 'commander';
 import { automatic } from '../../caller';
-import { importLoans } from '../../features/imports/service';
-import { templateCsv } from '../../features/imports/template';
+import { importLoans } from '../../features/operations/imports/service';
+import { templateCsv } from '../../features/operations/imports/template';
 import { withContext } from '../environment';
 import { chooseOrganization, dataOption, organizationOption } from '../options';
 

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import type { Context } from '../../context';
-import { SECURITY_SMS_JOB } from '../../features/sms/outbox';
+import { SECURITY_SMS_JOB } from '../../features/base/sms/outbox';
 import { withContext } from '../environment';
 import { dataOption } from '../options';
 

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { requirePhone, type Organization } from '@lending/core';
 import { Command } from 'commander';
 import type { Context } from '../../context';
-import { setProviders, showProviders } from '../../features/providers/service';
-import { tryProviders } from '../../features/providers/trials';
+import { setProviders, showProviders } from '../../features/people/providers/service';
+import { tryProviders } from '../../features/people/providers/trials';
 import { withContext } from '../environment';
 import { chooseOrganization, dataOption, organizationOption } from '../options';
 

@@ -1,8 +1,8 @@
 import { Command } from 'commander';
 import { databaseFile } from '../../db/folder';
 import { claimDatabase } from '../../db/purpose';
-import { dailyBackupJob } from '../../features/backup/job';
-import { issueSetupLink } from '../../features/setup/first-run';
+import { dailyBackupJob } from '../../backup/job';
+import { issueSetupLink } from '../../features/operations/setup/first-run';
 import { startServer } from '../../server';
 import type { Job } from '../../worker/job';
 import { backupFolderOf, openContext, readEnvironment, readHttpLimits } from '../environment';

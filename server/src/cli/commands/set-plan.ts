@@ -2,7 +2,7 @@ import { formatMoney, parseAmount, textField } from '@lending/core';
 import { Command, InvalidArgumentError } from 'commander';
 import { automatic } from '../../caller';
 import type { Context } from '../../context';
-import { getPlan, setPlan } from '../../features/plan/service';
+import { getPlan, setPlan } from '../../features/people/plan/service';
 import { withContext } from '../environment';
 import { chooseOrganization, dataOption, organizationOption } from '../options';
 

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import type { Context } from '../../context';
 import { existingDatabaseFile } from '../../db/folder';
-import { findBreaches } from '../../features/verify/service';
+import { findBreaches } from '../../features/views/verify/service';
 import { readEnvironment, withContext } from '../environment';
 import { dataOption } from '../options';
 

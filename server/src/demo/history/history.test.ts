@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findBreaches } from '../../features/verify/service';
+import { findBreaches } from '../../features/views/verify/service';
 import { startLender } from '../../testing/lender';
 
 test('the sample year is a sound book with something to do in it', async () => {

@@ -1,0 +1,84 @@
+import { existsSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { codeOf } from '../db/faults';
+import { databaseFile, prepareDataFolder } from '../db/folder';
+import { migrated } from '../db/open';
+import { openSqlite } from '../db/sqlite';
+import { checkDatabaseFile, copyDatabase, openAlone } from '../db/sqlite-file';
+import { findBreaches } from '../features/views/verify/service';
+import { putInPlace, stampOf } from './service';
+
+/** SQLite keeps recent commits beside the database, and would apply them to whatever file has its name. */
+const PARTS = ['', '-wal', '-shm'];
+
+interface Restore {
+  backup: string;
+  dataDir: string;
+  replace: boolean;
+  despiteBreaches: boolean;
+  now: Date;
+}
+
+interface Restored {
+  breaches: string[];
+  /** Where the database that was there has gone. */
+  setAside: string | null;
+}
+
+function requireUnused(file: string): void {
+  try {
+    openAlone(file).close();
+  } catch (error) {
+    // A damaged database is the usual reason to restore.
+    if (!/^SQLITE_(NOTADB|CORRUPT)/.test(codeOf(error))) throw error;
+  }
+}
+
+async function removeParts(file: string): Promise<void> {
+  for (const part of PARTS) await rm(file + part, { force: true });
+}
+
+async function copyAndVerify(backup: string, copy: string): Promise<string[]> {
+  await checkDatabaseFile(backup).catch((error: Error) => {
+    throw new Error(`${backup} is not a whole backup (${error.message}). Nothing was changed.`);
+  });
+  await copyDatabase(backup, copy);
+  const store = await migrated(openSqlite(copy));
+  return findBreaches({ store }).finally(store.close);
+}
+
+/** Checks a copy of the backup first, and deletes nothing: a database that it replaces is set aside. */
+export async function restoreBackup({
+  backup,
+  dataDir,
+  replace,
+  despiteBreaches,
+  now,
+}: Restore): Promise<Restored> {
+  if (!existsSync(backup)) throw new Error(`There is no file at ${backup}.`);
+  prepareDataFolder(dataDir);
+  const file = databaseFile(dataDir);
+  const occupied = existsSync(file);
+  if (occupied && !replace) {
+    throw new Error(
+      `${dataDir} already holds a database. Add --replace to set it aside, or use another --data.`,
+    );
+  }
+
+  const copy = `${file}.restoring`;
+  await removeParts(copy);
+  try {
+    const breaches = await copyAndVerify(backup, copy);
+    if (breaches.length > 0 && !despiteBreaches) {
+      const advice = 'Nothing was changed. Try an earlier backup, or add --despite-breaches.';
+      throw new Error([...breaches, `The books in this backup do not add up. ${advice}`].join('\n'));
+    }
+    if (occupied) requireUnused(file);
+    const aside = `${file}.replaced-${stampOf(now)}`;
+    for (const part of PARTS) if (existsSync(file + part)) await rename(file + part, aside + part);
+    await putInPlace(copy, file);
+    return { breaches, setAside: occupied ? aside : null };
+  } finally {
+    await removeParts(copy);
+  }
+}

@@ -1,0 +1,31 @@
+import { accountNoOf, type AuditEntry } from '@lending/core';
+import type { Db } from '../../../db/tables';
+
+type Subject = NonNullable<AuditEntry['subject']>;
+
+/** What people call each of these ids, where it is a person's, a branch's or an account's. */
+export async function findSubjects(db: Db, ids: string[]): Promise<Map<string, Subject>> {
+  if (ids.length === 0) return new Map();
+  const [clients, staff, branches, accounts] = await Promise.all([
+    db.selectFrom('clients').select(['id', 'fullName as name']).where('id', 'in', ids).execute(),
+    db.selectFrom('staff').select(['id', 'name']).where('id', 'in', ids).execute(),
+    db.selectFrom('branches').select(['id', 'name']).where('id', 'in', ids).execute(),
+    db
+      .selectFrom('accounts')
+      .innerJoin('clients', 'clients.id', 'accounts.clientId')
+      .select(['accounts.id', 'accounts.number', 'fullName'])
+      .where('accounts.id', 'in', ids)
+      .execute(),
+  ]);
+  const subjects: Subject[] = [
+    ...clients.map((row): Subject => ({ ...row, kind: 'client' })),
+    ...staff.map((row): Subject => ({ ...row, kind: 'staff' })),
+    ...branches.map((row): Subject => ({ ...row, kind: 'branch' })),
+    ...accounts.map(({ id, number, fullName }): Subject => ({
+      id,
+      kind: 'account',
+      name: `${fullName}, ${accountNoOf(number)}`,
+    })),
+  ];
+  return new Map(subjects.map((subject) => [subject.id, subject]));
+}

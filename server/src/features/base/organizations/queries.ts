@@ -1,0 +1,27 @@
+import type { Organization } from '@lending/core';
+import type { Db } from '../../../db/tables';
+
+/** Everything about an organization but its providers' secrets. */
+export const ORGANIZATION_COLUMNS = [
+  'organizations.id',
+  'organizations.name',
+  'organizations.country',
+  'organizations.currency',
+  'organizations.timezone',
+  'organizations.planId',
+  'organizations.bankName',
+  'organizations.bankAccountNumber',
+  'organizations.bankAccountName',
+] as const;
+
+export function listOrganizations(db: Db): Promise<Organization[]> {
+  return db.selectFrom('organizations').select(ORGANIZATION_COLUMNS).orderBy('createdAt').execute();
+}
+
+export function getOrganization(db: Db, id: string): Promise<Organization> {
+  return db
+    .selectFrom('organizations')
+    .select(ORGANIZATION_COLUMNS)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,48 @@
+import type { Insertable } from 'kysely';
+import type { Change } from '../../../change';
+import { prepared } from '../../../db/prepared';
+import type { Row, Tables } from '../../../db/tables';
+
+export const SMS_JOB = 'sms';
+/** Security messages have a job of their own, so they never wait for another message to finish sending. */
+export const SECURITY_SMS_JOB = 'security-sms';
+
+/** Lower goes first. */
+export const SMS_PRIORITY = { security_code: 0, receipt: 1, reminder: 2 } as const;
+
+export interface OutgoingSms {
+  kind: Row<'sms'>['kind'];
+  phone: string;
+  /** Sent after the lender's name. */
+  text: string;
+  clientId?: string | null;
+  staffId?: string | null;
+  /** It is not sent after this. Unless it is a reminder, its text is a secret and is never kept. */
+  expiresAt?: string;
+}
+
+export function isSecret({ kind, expiresAt }: Row<'sms'>): boolean {
+  return expiresAt !== null && kind !== 'reminder';
+}
+
+export function outboxRowOf(change: Change, message: OutgoingSms): Insertable<Tables['sms']> {
+  return {
+    ...message,
+    orgId: change.organization.id,
+    text: `${change.organization.name}: ${message.text}`,
+    priority: SMS_PRIORITY[message.kind],
+    status: 'queued',
+    attempts: 0,
+    nextAttemptAt: change.now,
+    createdAt: change.now,
+  };
+}
+
+const insertRows = prepared((tx, rows: Insertable<Tables['sms']>[]) => tx.insertInto('sms').values(rows));
+
+/** Saves messages in the change's own transaction, so each exists exactly when what it reports does. */
+export async function queueSms(change: Change, ...messages: OutgoingSms[]): Promise<void> {
+  const rows = messages.map((message) => outboxRowOf(change, message));
+  await insertRows(change.tx, rows);
+  for (const { kind } of messages) change.wake(kind === 'security_code' ? SECURITY_SMS_JOB : SMS_JOB);
+}

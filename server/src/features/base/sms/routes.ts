@@ -1,0 +1,13 @@
+import { smsRoutes } from '@lending/core';
+import { endpoint, type Endpoint } from '../../../http/endpoint';
+import { dismissFailedSms, listClientSms, listFailedSms, resendFailedSms, resendSms } from './log';
+
+export const smsEndpoints: Endpoint[] = [
+  endpoint(smsRoutes.ofClient, (context, { caller, params, query }) =>
+    listClientSms(context, caller.scope, params.id, query),
+  ),
+  endpoint(smsRoutes.resend, (context, { caller, params }) => resendSms(context, caller, Number(params.id))),
+  endpoint(smsRoutes.failed, (context, { caller, query }) => listFailedSms(context, caller.scope, query)),
+  endpoint(smsRoutes.resendFailed, (context, { caller }) => resendFailedSms(context, caller)),
+  endpoint(smsRoutes.dismissFailed, (context, { caller }) => dismissFailedSms(context, caller)),
+];

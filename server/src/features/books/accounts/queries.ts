@@ -1,0 +1,93 @@
+import {
+  accountNoOf,
+  accountStatusLabel,
+  type AccountSummary,
+  type Day,
+  found,
+  type PaidInstalment,
+  standingOf,
+} from '@lending/core';
+import type { SelectQueryBuilder } from 'kysely';
+import { inScope, type Scope } from '../../../db/scope';
+import type { Db, Row, Tables } from '../../../db/tables';
+
+type AccountRow = Row<'accounts'> & Pick<AccountSummary, 'clientName' | 'clientPhone' | 'itemDescription'>;
+
+export function selectAccounts(
+  db: Db,
+  scope: Scope,
+): SelectQueryBuilder<Tables, 'accounts' | 'clients' | 'applications', AccountRow> {
+  return db
+    .selectFrom('accounts')
+    .innerJoin('clients', 'clients.id', 'accounts.clientId')
+    .innerJoin('applications', 'applications.id', 'accounts.applicationId')
+    .selectAll('accounts')
+    .select([
+      'clients.fullName as clientName',
+      'clients.phone as clientPhone',
+      'applications.itemDescription',
+    ])
+    .where(inScope(scope, 'accounts'));
+}
+
+export async function getAccountRow(db: Db, scope: Scope, id: string): Promise<AccountRow> {
+  return found(await selectAccounts(db, scope).where('accounts.id', '=', id).executeTakeFirst(), 'Account');
+}
+
+export function presentAccount(
+  scope: Scope,
+  row: AccountRow,
+  instalments: readonly PaidInstalment[],
+  today: Day,
+): AccountSummary {
+  const cancelled = row.cancelledAt !== null;
+  const state = { status: row.status, cancelled, awaitingPayout: !row.bookedOn && !cancelled };
+  const forStaff = !scope.clientId;
+  return {
+    id: row.id,
+    accountNo: accountNoOf(row.number),
+    loanNo: row.loanNo,
+    applicationId: row.applicationId,
+    clientId: row.clientId,
+    clientName: row.clientName,
+    clientPhone: row.clientPhone,
+    branchId: row.branchId,
+    product: row.product,
+    itemDescription: row.itemDescription,
+    principal: row.principal,
+    termMonths: row.termMonths,
+    monthlyRatePct: row.monthlyRatePct,
+    totalDue: row.totalDue,
+    balance: row.balance,
+    ...state,
+    statusLabel: accountStatusLabel(state),
+    defaultReason: forStaff ? row.defaultReason : null,
+    defaultedAt: row.defaultedAt,
+    defaultedBy: forStaff ? row.defaultedBy : null,
+    disbursedAt: row.disbursedAt,
+    disbursedOn: row.disbursedOn,
+    bookedOn: row.bookedOn,
+    ...standingOf(instalments, today),
+  };
+}
+
+/** Adds each account's standing, with one query for all of them. */
+export async function summarizeAccounts(
+  db: Db,
+  scope: Scope,
+  rows: readonly AccountRow[],
+  today: Day,
+): Promise<AccountSummary[]> {
+  if (rows.length === 0) return [];
+  const schedules = new Map(rows.map(({ number }): [number, PaidInstalment[]] => [number, []]));
+  const unpaid = await db
+    .selectFrom('instalments')
+    .selectAll()
+    .where('accountNumber', 'in', [...schedules.keys()])
+    .whereRef('amountPaid', '<', 'amountDue')
+    .orderBy('accountNumber')
+    .orderBy('seq')
+    .execute();
+  for (const instalment of unpaid) schedules.get(instalment.accountNumber)?.push(instalment);
+  return rows.map((row) => presentAccount(scope, row, schedules.get(row.number) ?? [], today));
+}

@@ -1,0 +1,33 @@
+import { accountRoutes } from '@lending/core';
+import { todayOf } from '../../../change';
+import { endpoint, type Endpoint } from '../../../http/endpoint';
+import { narrowToBranch } from '../../people/branches/queries';
+import { getAccount } from './detail';
+import { accountTotals, listAccounts } from './list';
+import { accountMatches } from './search';
+import { getStatement } from './statement';
+
+export const accountEndpoints: Endpoint[] = [
+  endpoint(accountRoutes.list, async (context, { caller, query }) => {
+    const { db, reader } = context.store;
+    const { filter, cursor, branchId, search } = query;
+    const today = todayOf(context, caller);
+    const scope = await narrowToBranch(db, caller.scope, branchId);
+    const selection = {
+      ...query,
+      matching: search ? await accountMatches(context.store, caller, search) : undefined,
+    };
+    const totalled = !cursor && !search && filter && filter !== 'open' && filter !== 'closed';
+    const [totals, page] = await Promise.all([
+      totalled ? accountTotals(reader, scope, { ...selection, filter }, today) : null,
+      listAccounts(db, scope, selection, today),
+    ]);
+    return { ...page, totals };
+  }),
+  endpoint(accountRoutes.get, (context, { caller, params }) =>
+    getAccount(context.store.db, caller, params.id, todayOf(context, caller)),
+  ),
+  endpoint(accountRoutes.statement, (context, { caller, params }) =>
+    getStatement(context.store.db, caller.scope, params.id, todayOf(context, caller)),
+  ),
+];

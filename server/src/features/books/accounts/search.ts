@@ -1,0 +1,46 @@
+import { parseAccountNo } from '@lending/core';
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import { clientMatches } from '../../../db/search';
+import type { Store } from '../../../db/store';
+import type { Tables } from '../../../db/tables';
+import type { Viewer } from '../payments/queries';
+
+/** Up to this many accounts are fetched by number. With more, walking a list in its own order soon fills a page. */
+const FEW_ACCOUNTS = 500;
+
+/** A condition on `accounts`: its number, its imported loan number, or its client. The query must still apply a scope. */
+export async function accountMatches(
+  store: Store,
+  { organization }: Viewer,
+  search: string,
+): Promise<Expression<SqlBool>> {
+  const eb = expressionBuilder<Tables, 'accounts'>();
+  const { condition: ofClient } = await clientMatches(store, search, organization.country);
+  const accounts = store.db.selectFrom('accounts').select('accounts.number');
+  const named = await accounts
+    .where('number', '=', parseAccountNo(search) ?? parseAccountNo(`A${search}`) ?? 0)
+    .union(
+      accounts.where('orgId', '=', organization.id).where('loanNo', 'in', [search, search.toUpperCase()]),
+    )
+    .execute();
+  const owned = await store.db
+    .selectFrom('clients')
+    .crossJoin('accounts')
+    .select('accounts.number')
+    .whereRef('accounts.clientId', '=', 'clients.id')
+    .where(ofClient)
+    .limit(FEW_ACCOUNTS + 1)
+    .execute();
+  const among = (rows: { number: number }[]): Expression<SqlBool> =>
+    rows.length > 0
+      ? eb(
+          'accounts.number',
+          'in',
+          rows.map(({ number }) => number),
+        )
+      : sql`1 = 0`;
+  if (owned.length <= FEW_ACCOUNTS) return among([...named, ...owned]);
+  // As a value and not as `exists`, which PostgreSQL answers by first reading every client.
+  const clientFits = sql<SqlBool>`(select ${ofClient} from clients where clients.id = accounts."clientId")`;
+  return eb.or([among(named), clientFits]);
+}

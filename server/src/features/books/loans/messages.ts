@@ -1,0 +1,30 @@
+import { accountNoOf, formatMoney, provisionalCodeOf, receiptNoOf } from '@lending/core';
+import type { Author } from '../../../caller';
+import type { Row } from '../../../db/tables';
+
+type Account = Pick<Row<'accounts'>, 'number' | 'balance'>;
+
+export function receiptText({ organization }: Author, account: Account, payment: Row<'payments'>): string {
+  const money = (amount: number): string => formatMoney(amount, organization.currency);
+  const provisional = payment.recordedOffline ? ` (${provisionalCodeOf(payment.id)})` : '';
+  const fees = payment.feesIncluded > 0 ? ` plus ${money(payment.feesIncluded)} in check fees` : '';
+  const held = payment.held > 0 ? ` We are holding ${money(payment.held)} for you.` : '';
+  return (
+    `Receipt ${receiptNoOf(payment.number)}${provisional}. Received ${money(payment.amount)}${fees} ` +
+    `for account ${accountNoOf(account.number)}. Balance ${money(payment.balanceAfter ?? account.balance)}.${held}`
+  );
+}
+
+export function reversalText(
+  { organization }: Author,
+  accounts: Account[],
+  payment: Row<'payments'>,
+): string {
+  const money = (amount: number): string => formatMoney(amount, organization.currency);
+  return [
+    `Payment ${receiptNoOf(payment.number)} of ${money(payment.amount)} was reversed.`,
+    ...accounts.map(
+      ({ number, balance }) => `The balance of account ${accountNoOf(number)} is ${money(balance)}.`,
+    ),
+  ].join(' ');
+}

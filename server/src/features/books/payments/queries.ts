@@ -1,0 +1,108 @@
+import {
+  accountNoOf,
+  dayIn,
+  found,
+  isBackDated,
+  type Organization,
+  type Page,
+  type PageQuery,
+  type Payment,
+  paymentStatusLabel,
+  receiptNoOf,
+  Refusal,
+} from '@lending/core';
+import type { SelectQueryBuilder } from 'kysely';
+import { mapPage, readPage } from '../../../db/paging';
+import { inScope, type Scope } from '../../../db/scope';
+import type { Db, Row, Tables } from '../../../db/tables';
+
+/** Whose eyes a record is read for. A `Caller` is one. */
+export interface Viewer {
+  organization: Organization;
+  scope: Scope;
+}
+
+export type PaymentRow = Row<'payments'> & {
+  accountNumber: number;
+  clientName: string;
+  recordedByName: string | null;
+  handedInByName: string | null;
+};
+
+/** A payment is seen by whoever sees its account now, whichever branch took it. */
+export function selectPayments(
+  db: Db,
+  scope: Scope,
+): SelectQueryBuilder<Tables, 'payments' | 'accounts' | 'clients', PaymentRow> {
+  return db
+    .selectFrom('payments')
+    .innerJoin('accounts', 'accounts.id', 'payments.accountId')
+    .innerJoin('clients', 'clients.id', 'accounts.clientId')
+    .selectAll('payments')
+    .select(['accounts.number as accountNumber', 'clients.fullName as clientName'])
+    .select(({ selectFrom }) => [
+      selectFrom('staff')
+        .select('name')
+        .whereRef('staff.id', '=', 'payments.recordedBy')
+        .as('recordedByName'),
+      selectFrom('staff')
+        .select('name')
+        .whereRef('staff.id', '=', 'payments.handedInBy')
+        .as('handedInByName'),
+    ])
+    .where(inScope(scope, 'accounts'));
+}
+
+export function presentPayment({ organization, scope }: Viewer, row: PaymentRow): Payment {
+  return {
+    id: row.id,
+    receiptNo: receiptNoOf(row.number),
+    accountId: row.accountId,
+    accountNo: accountNoOf(row.accountNumber),
+    clientId: row.clientId,
+    clientName: row.clientName,
+    channel: row.channel,
+    source: row.source,
+    amount: row.amount,
+    feesIncluded: row.feesIncluded,
+    charge: row.charge,
+    total: row.amount + row.feesIncluded + row.charge,
+    held: row.held,
+    reference: row.reference,
+    status: row.status,
+    statusLabel: paymentStatusLabel(row),
+    failureReason: row.failureReason,
+    gatewayRef: row.gatewayRef,
+    paidOn: row.paidOn,
+    backDated: isBackDated(row.paidOn, dayIn(new Date(row.createdAt), organization.timezone)),
+    balanceAfter: row.balanceAfter,
+    reversedAt: row.reversedAt,
+    reversalReason: scope.clientId ? null : row.reversalReason,
+    recordedBy: row.recordedBy,
+    recordedByName: row.recordedByName,
+    handedInBy: row.handedInBy,
+    handedInByName: row.handedInByName,
+    recordedOffline: row.recordedOffline,
+    createdAt: row.createdAt,
+  };
+}
+
+export async function getPayment(db: Db, viewer: Viewer, id: string): Promise<Payment> {
+  const row = await selectPayments(db, viewer.scope).where('payments.id', '=', id).executeTakeFirst();
+  return presentPayment(viewer, found(row, 'Payment'));
+}
+
+export async function listPayments(
+  db: Db,
+  viewer: Viewer,
+  { accountId, clientId, ...page }: PageQuery & { accountId?: string; clientId?: string },
+): Promise<Page<Payment>> {
+  if (!accountId && !clientId && !viewer.scope.clientId) {
+    throw new Refusal('invalid', 'Give an accountId or a clientId. GET /collections lists payments by day.');
+  }
+  let query = selectPayments(db, viewer.scope);
+  if (accountId) query = query.where('payments.accountId', '=', accountId);
+  if (clientId) query = query.where('accounts.clientId', '=', clientId);
+  const rows = await readPage(query, page, { 'payments.number': 'int' }, 'desc');
+  return mapPage(rows, (row) => presentPayment(viewer, row));
+}

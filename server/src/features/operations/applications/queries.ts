@@ -1,0 +1,97 @@
+import {
+  allowsStep,
+  type Application,
+  type ApplicationsQuery,
+  approverProblem,
+  type BankAccount,
+  found,
+  type Page,
+} from '@lending/core';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Caller } from '../../../caller';
+import { mapPage, readPage } from '../../../db/paging';
+import { inScope, type Scope } from '../../../db/scope';
+import type { Db, Row, Tables } from '../../../db/tables';
+import { narrowToBranch } from '../../people/branches/queries';
+
+/** An application that nobody else can change until the transaction ends, with its client's name and present number. */
+export type LockedApplication = Row<'applications'> & { clientName: string; clientPhone: string };
+
+/** Locks the client first, as the ledger does. */
+export async function lockApplication(tx: Db, scope: Scope, id: string): Promise<LockedApplication> {
+  const application = await tx
+    .selectFrom('clients')
+    .innerJoin('applications', 'applications.clientId', 'clients.id')
+    .selectAll('applications')
+    .select(['clients.fullName as clientName', 'clients.phone as clientPhone'])
+    .where('applications.id', '=', id)
+    .where(inScope(scope, 'applications'))
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return found(application, 'Application');
+}
+
+export function bankAccountOf(
+  application: Pick<Row<'applications'>, 'bankName' | 'bankAccountNumber' | 'bankAccountName'>,
+): BankAccount | null {
+  const { bankName, bankAccountNumber: accountNumber, bankAccountName: accountName } = application;
+  return bankName && accountNumber && accountName ? { bankName, accountNumber, accountName } : null;
+}
+
+type NamedRow = Row<'applications'> &
+  Record<'clientName' | 'createdByName' | 'decidedByName' | 'accountId', string | null>;
+
+function selectApplications(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'applications', NamedRow> {
+  return db
+    .selectFrom('applications')
+    .selectAll('applications')
+    .select(({ selectFrom }) => [
+      selectFrom('clients')
+        .select('fullName')
+        .whereRef('clients.id', '=', 'applications.clientId')
+        .as('clientName'),
+      selectFrom('staff')
+        .select('name')
+        .whereRef('staff.id', '=', 'applications.createdBy')
+        .as('createdByName'),
+      selectFrom('staff')
+        .select('name')
+        .whereRef('staff.id', '=', 'applications.decidedBy')
+        .as('decidedByName'),
+      selectFrom('accounts')
+        .select('accounts.id')
+        .whereRef('accounts.applicationId', '=', 'applications.id')
+        .where('accounts.cancelledAt', 'is', null)
+        .as('accountId'),
+    ])
+    .where(inScope(scope, 'applications'));
+}
+
+function present(row: NamedRow, caller: Caller): Application {
+  const undecided = allowsStep(row.status, 'decide');
+  const approvalNote = undecided ? approverProblem(row.createdBy, caller) : null;
+  return {
+    ...row,
+    clientName: row.clientName ?? '',
+    bankAccount: bankAccountOf(row),
+    canApprove: undecided && !approvalNote,
+    approvalNote,
+  };
+}
+
+export async function getApplication(db: Db, caller: Caller, id: string): Promise<Application> {
+  const row = await selectApplications(db, caller.scope).where('applications.id', '=', id).executeTakeFirst();
+  return present(found(row, 'Application'), caller);
+}
+
+export async function listApplications(
+  db: Db,
+  caller: Caller,
+  query: ApplicationsQuery,
+): Promise<Page<Application>> {
+  let matching = selectApplications(db, await narrowToBranch(db, caller.scope, query.branchId));
+  if (query.status) matching = matching.where('applications.status', '=', query.status);
+  if (query.clientId) matching = matching.where('applications.clientId', '=', query.clientId);
+  const page = await readPage(matching, query, { 'applications.number': 'int' }, 'desc');
+  return mapPage(page, (row) => present(row, caller));
+}

@@ -1,0 +1,45 @@
+import { type ApplicationReview, sum } from '@lending/core';
+import type { Caller } from '../../../caller';
+import { todayOf } from '../../../change';
+import type { Context } from '../../../context';
+import { listClientChecks } from '../checks/queries';
+import { getClient } from '../../people/clients/queries';
+import { listPledged } from '../collateral/queries';
+import { getApplication } from './queries';
+
+const LATEST_CHECKS = { limit: 5 };
+
+/** Everything a manager weighs before deciding. */
+export async function reviewApplication(
+  context: Context,
+  caller: Caller,
+  id: string,
+): Promise<ApplicationReview> {
+  const { db } = context.store;
+  const application = await getApplication(db, caller, id);
+  const { clientId, accountId } = application;
+  const [client, collateral, checks, open] = await Promise.all([
+    getClient(db, caller.scope, clientId),
+    listPledged(db, caller.scope, id),
+    listClientChecks(context, caller, clientId, LATEST_CHECKS),
+    db
+      .selectFrom('accounts')
+      .select(['id', 'balance', 'bookedOn', 'oldestUnpaidDue'])
+      .where('clientId', '=', clientId)
+      .where('status', '!=', 'closed')
+      .execute(),
+  ]);
+  const today = todayOf(context, caller);
+  const others = open.filter((account) => account.id !== accountId && account.bookedOn);
+  return {
+    ...application,
+    clientPhone: client.phone,
+    otherBalance: sum(others.map(({ balance }) => balance)),
+    otherAccountsOverdue: others.filter(({ oldestUnpaidDue }) => oldestUnpaidDue && oldestUnpaidDue < today)
+      .length,
+    awaitingPayout: open.some((account) => account.id === accountId && !account.bookedOn),
+    collateralIds: collateral.map((item) => item.id),
+    collateral,
+    checks,
+  };
+}

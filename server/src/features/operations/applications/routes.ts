@@ -1,0 +1,31 @@
+import { applicationRoutes } from '@lending/core';
+import { endpoint, type Endpoint } from '../../../http/endpoint';
+import { approveApplication, rejectApplication } from './decide';
+import { listApplications } from './queries';
+import { reviewApplication } from './review';
+import { createApplication, discardDraft, editApplication } from './write';
+
+export const applicationEndpoints: Endpoint[] = [
+  endpoint(applicationRoutes.list, ({ store }, { caller, query }) =>
+    listApplications(store.db, caller, query),
+  ),
+  endpoint(applicationRoutes.create, (context, { caller, body }) => createApplication(context, caller, body)),
+  endpoint(applicationRoutes.get, (context, { caller, params }) =>
+    reviewApplication(context, caller, params.id),
+  ),
+  endpoint(applicationRoutes.edit, (context, { caller, params, body }) =>
+    editApplication(context, caller, params.id, body),
+  ),
+  endpoint(applicationRoutes.submit, (context, { caller, params }) =>
+    editApplication(context, caller, params.id, { draft: false }),
+  ),
+  endpoint(applicationRoutes.discard, (context, { caller, params }) =>
+    discardDraft(context, caller, params.id),
+  ),
+  endpoint(applicationRoutes.approve, (context, { caller, params, body }) =>
+    approveApplication(context, caller, params.id, body?.revision),
+  ),
+  endpoint(applicationRoutes.reject, (context, { caller, params, body }) =>
+    rejectApplication(context, caller, params.id, body.reason),
+  ),
+];

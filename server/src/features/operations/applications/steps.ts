@@ -1,0 +1,83 @@
+import { allowsStep, type ApplicationStatus, type ApplicationStep, Refusal } from '@lending/core';
+import { sql } from 'kysely';
+import type { Change } from '../../../change';
+import type { Row } from '../../../db/tables';
+import { type AuditEvent, recordAudit } from '../../base/audit/record';
+
+const WHERE_IT_STANDS: Record<ApplicationStatus, string> = {
+  draft: 'is still a draft',
+  submitted: 'has already been submitted',
+  approved: 'has already been approved',
+  rejected: 'has already been rejected',
+  disbursed: 'has already been disbursed',
+};
+
+export function requireStep({ status }: Row<'applications'>, step: ApplicationStep): void {
+  if (!allowsStep(status, step)) throw new Refusal('conflict', `This application ${WHERE_IT_STANDS[status]}`);
+}
+
+export function auditApplication(
+  change: Change,
+  { id, clientId }: Pick<Row<'applications'>, 'id' | 'clientId'>,
+  event: Omit<AuditEvent, 'entity' | 'entityId'>,
+): Promise<void> {
+  return recordAudit(change, { ...event, entity: 'application', entityId: id, parentId: clientId });
+}
+
+/** Sets the status, with any columns that go with it, and audits the step. */
+export async function moveApplication(
+  change: Change,
+  application: Row<'applications'>,
+  edits: Pick<Row<'applications'>, 'status'> & Partial<Omit<Row<'applications'>, 'number'>>,
+  event: Pick<AuditEvent, 'action' | 'reason' | 'after'>,
+): Promise<void> {
+  await change.tx.updateTable('applications').set(edits).where('id', '=', application.id).execute();
+  await auditApplication(change, application, {
+    ...event,
+    before: { status: application.status },
+    after: { status: edits.status, ...event.after },
+  });
+}
+
+/** Drops any decision. A staff member who does this becomes the creator, and so cannot be the one to approve. */
+export async function reopenApplication(
+  change: Change,
+  application: Row<'applications'>,
+  status: 'draft' | 'submitted',
+): Promise<void> {
+  const { actor, tx } = change;
+  await tx
+    .updateTable('applications')
+    .set({
+      status,
+      createdBy: actor.kind === 'staff' ? actor.id : application.createdBy,
+      revision: sql`revision + 1`,
+      walletPhone: null,
+      rejectReason: null,
+      decidedBy: null,
+      decidedAt: null,
+    })
+    .where('id', '=', application.id)
+    .execute();
+}
+
+/** Call this, with the client locked, when their number changes: no loan goes to a wallet that a second person has not seen. */
+export async function resubmitForNewPhone(change: Change, clientId: string, onlyId?: string): Promise<void> {
+  const waiting = await change.tx
+    .selectFrom('applications')
+    .selectAll()
+    .where('clientId', '=', clientId)
+    .where('product', '=', 'cash_loan')
+    .where('status', 'in', ['submitted', 'approved'])
+    .$if(onlyId !== undefined, (query) => query.where('id', '=', onlyId as string))
+    .execute();
+  for (const application of waiting) {
+    await reopenApplication(change, application, 'submitted');
+    await auditApplication(change, application, {
+      action: 'resubmitted',
+      reason: "The client's phone number changed",
+      before: { status: application.status },
+      after: { status: 'submitted' },
+    });
+  }
+}

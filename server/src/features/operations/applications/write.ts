@@ -1,0 +1,143 @@
+import {
+  type Application,
+  type ApplicationEdits,
+  fieldRefusal,
+  itemProblem,
+  type NewApplication,
+  Refusal,
+} from '@lending/core';
+import type { Caller } from '../../../caller';
+import { makeChange } from '../../../change';
+import type { Context } from '../../../context';
+import type { Row } from '../../../db/tables';
+import { newId } from '../../../ids';
+import { differences } from '../../base/audit/record';
+import { requireActiveBranch } from '../../people/clients/guards';
+import { lockClient } from '../../people/clients/queries';
+import { addPledges, pledgedIds, replacePledges, requirePledgeable } from '../collateral/pledges';
+import { bankAccountOf, getApplication, lockApplication } from './queries';
+import { auditApplication, reopenApplication, requireStep } from './steps';
+
+type Terms = Pick<
+  Row<'applications'>,
+  | 'product'
+  | 'principal'
+  | 'termMonths'
+  | 'monthlyRatePct'
+  | 'itemDescription'
+  | 'bankName'
+  | 'bankAccountNumber'
+  | 'bankAccountName'
+>;
+
+/** Only a credit sale has an item, and only a cash loan is paid into a bank. */
+function termsOf(fields: Omit<NewApplication, 'id' | 'clientId'>): Terms {
+  const problem = itemProblem(fields);
+  if (problem) throw fieldRefusal('itemDescription', problem);
+  const { product, principal, termMonths, monthlyRatePct } = fields;
+  const bank = product === 'cash_loan' ? fields.bankAccount : null;
+  return {
+    product,
+    principal,
+    termMonths,
+    monthlyRatePct,
+    itemDescription: product === 'credit_sale' ? (fields.itemDescription ?? null) : null,
+    bankName: bank?.bankName ?? null,
+    bankAccountNumber: bank?.accountNumber ?? null,
+    bankAccountName: bank?.accountName ?? null,
+  };
+}
+
+export function createApplication(
+  context: Context,
+  caller: Caller,
+  fields: NewApplication,
+): Promise<Application> {
+  const { id = newId(), clientId, collateralIds = [] } = fields;
+  const terms = termsOf(fields);
+  return makeChange(context, caller, async (change) => {
+    const { tx } = change;
+    const { orgId, branchId } = await lockClient(tx, caller.scope, clientId);
+    const first = await tx.selectFrom('applications').selectAll().where('id', '=', id).executeTakeFirst();
+    if (first && differences(first, { ...terms, clientId })) {
+      throw new Refusal(
+        'id_reused',
+        'This was already saved with other details. Look in the list of applications.',
+      );
+    }
+    if (first) return getApplication(tx, caller, id);
+
+    await requireActiveBranch(tx, caller.scope, branchId);
+    await requirePledgeable(tx, { id, clientId }, collateralIds);
+    const status = fields.draft ? 'draft' : 'submitted';
+    await tx
+      .insertInto('applications')
+      .values({
+        ...terms,
+        id,
+        orgId,
+        branchId,
+        clientId,
+        status,
+        imported: false,
+        createdBy: caller.id,
+        createdAt: change.now,
+      })
+      .execute();
+    await addPledges(tx, id, collateralIds);
+    const action = fields.draft ? 'drafted' : 'submitted';
+    await auditApplication(change, { id, clientId }, { action, after: { ...terms, collateralIds } });
+    return getApplication(tx, caller, id);
+  });
+}
+
+function statusAfterEdit({ status }: Row<'applications'>, draft: boolean | undefined): 'draft' | 'submitted' {
+  return status === 'draft' && draft !== false ? 'draft' : 'submitted';
+}
+
+/** With `draft: false` the application is submitted in the caller's name, even where nothing in it changed. */
+export function editApplication(
+  context: Context,
+  caller: Caller,
+  id: string,
+  edits: ApplicationEdits,
+): Promise<Application> {
+  return makeChange(context, caller, async (change) => {
+    const { tx } = change;
+    const application = await lockApplication(tx, caller.scope, id);
+    requireStep(application, 'edit');
+    const terms = termsOf({ ...application, bankAccount: bankAccountOf(application), ...edits });
+    const pledged = await pledgedIds(tx, id);
+    const collateralIds = [...new Set(edits.collateralIds ?? pledged)].sort();
+    const status = statusAfterEdit(application, edits.draft);
+    const before = { ...application, collateralIds: pledged.join() };
+    const after = { ...terms, collateralIds: collateralIds.join() };
+    const handover = { status, createdBy: caller.id };
+    const changed = differences(before, after) ?? (edits.draft === false && differences(before, handover));
+    if (!changed) return getApplication(tx, caller, id);
+
+    await requireActiveBranch(tx, caller.scope, application.branchId);
+    await requirePledgeable(tx, application, collateralIds);
+    await tx.updateTable('applications').set(terms).where('id', '=', id).execute();
+    await replacePledges(tx, id, collateralIds);
+    await reopenApplication(change, application, status);
+    const submission = application.status === 'draft' ? 'submitted' : 'resubmitted';
+    await auditApplication(change, application, {
+      action: status === 'draft' ? 'edited' : submission,
+      ...differences(before, { ...after, ...handover }),
+    });
+    return getApplication(tx, caller, id);
+  });
+}
+
+export function discardDraft(context: Context, caller: Caller, id: string): Promise<Record<string, never>> {
+  return makeChange(context, caller, async (change) => {
+    const { tx } = change;
+    const application = await lockApplication(tx, caller.scope, id);
+    requireStep(application, 'discard');
+    await replacePledges(tx, id, []);
+    await tx.deleteFrom('applications').where('id', '=', id).execute();
+    await auditApplication(change, application, { action: 'discarded' });
+    return {};
+  });
+}

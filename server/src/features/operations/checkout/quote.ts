@@ -1,0 +1,126 @@
+import {
+  type CheckoutQuote,
+  DAY_MS,
+  fieldRefusal,
+  QUOTE_LIFE_MS,
+  type QuoteBody,
+  repaymentRefusal,
+  requirePhone,
+  roundUpToStep,
+  standingOf,
+  sum,
+} from '@lending/core';
+import type { Caller } from '../../../caller';
+import { type Change, makeChange } from '../../../change';
+import { shiftedBy } from '../../../clock';
+import type { Context } from '../../../context';
+import type { Row } from '../../../db/tables';
+import { newId } from '../../../ids';
+import type { Gateway } from '../../../providers/gateway';
+import { unpaidFees } from '../../books/accounts/check-fees';
+import { lockAccount, type LockedAccount, readInstalments } from '../../books/loans/balance';
+import { quoteCharge, requireGateway } from '../../base/transfers/gateways';
+import { findOpenPrompt } from './prompts';
+
+/** Null leaves it to the account: what is due, and the registered number. */
+export type Choice = Pick<Row<'checkoutQuotes'>, 'chosenAmount' | 'chosenPhone'>;
+
+/** Every figure on the checkout screen. */
+export type Breakdown = Omit<CheckoutQuote, 'quoteId' | 'expiresAt' | 'openPaymentId'>;
+
+/** The part of a breakdown that our own records decide. */
+export type Bill = Omit<Breakdown, 'charge' | 'total'>;
+
+/** The chosen amount, or else what is due. Refused where the account cannot take it. */
+export async function amountToRepay(
+  change: Change,
+  account: LockedAccount,
+  chosen: number | null,
+): Promise<number> {
+  const { tx, today, organization } = change;
+  const amount = chosen ?? standingOf(await readInstalments(tx, account.number), today).toCollect;
+  // Nothing is due only where nothing is owed, and then even the least amount is too much.
+  const attempt = { amount: Math.max(amount, 1), paidOn: today };
+  const refusal = repaymentRefusal(account, attempt, { today, currency: organization.currency });
+  if (refusal) throw refusal;
+  return amount;
+}
+
+export async function drawUpBill(
+  change: Change,
+  account: LockedAccount,
+  { chosenAmount, chosenPhone }: Choice,
+  step: number,
+): Promise<Bill> {
+  const fees = await unpaidFees(change.tx, account.clientId);
+  const feesIncluded = sum(fees.map(({ fee }) => fee));
+  // Trying a failed payment again asks for its amount, which may be the balance already rounded up.
+  const isWhole = chosenAmount === roundUpToStep(account.balance, feesIncluded, step);
+  const wanted = await amountToRepay(change, account, isWhole ? account.balance : chosenAmount);
+  const amount = roundUpToStep(wanted, feesIncluded, step);
+  return {
+    accountId: account.id,
+    phone: chosenPhone ?? account.phone,
+    amount,
+    fees,
+    feesIncluded,
+    balanceAfter: Math.max(account.balance - amount, 0),
+    roundedOver: Math.max(amount - account.balance, 0),
+  };
+}
+
+export async function priceBill(context: Context, gateway: Gateway, bill: Bill): Promise<Breakdown> {
+  const amount = bill.amount + bill.feesIncluded;
+  const party = { channel: 'mobile_money', phone: bill.phone } as const;
+  const charge = await quoteCharge(context, gateway, { direction: 'collection', party, amount });
+  return { ...bill, charge, total: amount + charge };
+}
+
+export async function saveQuote(
+  { tx, now }: Change,
+  choice: Choice,
+  breakdown: Breakdown,
+): Promise<Omit<CheckoutQuote, 'openPaymentId'>> {
+  const { accountId } = breakdown;
+  const quoteId = newId();
+  const expiresAt = shiftedBy(now, QUOTE_LIFE_MS);
+  // An expired quote is kept for a while, so that a screen left open can be told what has changed.
+  const longAgo = shiftedBy(now, -7 * DAY_MS);
+  await tx
+    .deleteFrom('checkoutQuotes')
+    .where('accountId', '=', accountId)
+    .where('expiresAt', '<', longAgo)
+    .execute();
+  await tx
+    .insertInto('checkoutQuotes')
+    .values({ ...choice, id: quoteId, accountId, shown: JSON.stringify(breakdown), expiresAt })
+    .execute();
+  return { ...breakdown, quoteId, expiresAt };
+}
+
+function otherWallet(caller: Caller, account: LockedAccount, typed: QuoteBody['phone']): string | null {
+  const phone = typed ? requirePhone(typed, caller.organization.country) : account.phone;
+  if (phone === account.phone) return null;
+  if (caller.role === 'customer') return phone;
+  throw fieldRefusal('phone', "Staff can send a prompt only to the client's registered number", 'forbidden');
+}
+
+export async function quoteCheckout(
+  context: Context,
+  caller: Caller,
+  body: QuoteBody,
+): Promise<CheckoutQuote> {
+  const gateway = await requireGateway(context, caller.scope.orgId);
+  const { choice, bill, openPaymentId } = await makeChange(context, caller, async (change) => {
+    const account = await lockAccount(change.tx, caller.scope, body.accountId);
+    const choice = {
+      chosenAmount: body.amount ?? null,
+      chosenPhone: otherWallet(caller, account, body.phone),
+    };
+    const bill = await drawUpBill(change, account, choice, gateway.amountStep);
+    return { choice, bill, openPaymentId: await findOpenPrompt(change, account.clientId) };
+  });
+  const breakdown = await priceBill(context, gateway, bill);
+  const quote = await makeChange(context, caller, (change) => saveQuote(change, choice, breakdown));
+  return { ...quote, openPaymentId };
+}

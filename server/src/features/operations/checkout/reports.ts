@@ -1,0 +1,86 @@
+import type { Change } from '../../../change';
+import { wholeOrganization } from '../../../db/scope';
+import type { Row } from '../../../db/tables';
+import { type AuditEvent, recordAudit } from '../../base/audit/record';
+import { lockAccount, type LockedAccount } from '../../books/loans/balance';
+import { countPendingPayment, reversePayment } from '../../books/loans/payments';
+import { claimReference } from '../payments/references';
+import type { TransferHandler, TransferNews } from '../../base/transfers/record';
+
+type Payment = Row<'payments'>;
+
+/** The payment as it is once nobody else can change it. */
+export async function lockPayment(change: Change, id: string): Promise<[LockedAccount, Payment]> {
+  const query = change.tx.selectFrom('payments').selectAll().where('id', '=', id);
+  const { accountId, orgId } = await query.executeTakeFirstOrThrow();
+  const account = await lockAccount(change.tx, wholeOrganization(orgId), accountId);
+  return [account, await query.executeTakeFirstOrThrow()];
+}
+
+export function auditPayment(
+  change: Change,
+  { id, accountId }: Payment,
+  event: Omit<AuditEvent, 'entity' | 'entityId'>,
+): Promise<void> {
+  return recordAudit(change, { ...event, entity: 'payment', entityId: id, parentId: accountId });
+}
+
+/** For a move that changes no balance. */
+async function restate(
+  change: Change,
+  payment: Payment,
+  edits: Pick<Payment, 'status'> & Partial<Payment>,
+  event: Pick<AuditEvent, 'action' | 'reason'>,
+): Promise<void> {
+  await change.tx.updateTable('payments').set(edits).where('id', '=', payment.id).execute();
+  await auditPayment(change, payment, { ...event, before: { status: payment.status }, after: edits });
+}
+
+async function takeMoney(
+  change: Change,
+  account: LockedAccount,
+  payment: Payment,
+  news: Extract<TransferNews, { state: 'verifying' | 'completed' }>,
+): Promise<void> {
+  const status = news.state === 'completed' ? 'received' : 'received_verifying';
+  const edits = { status, gatewayRef: news.reference, reference: news.receipt ?? news.reference } as const;
+  await claimReference(change, account, payment, edits.reference);
+  if (payment.countedAt) {
+    if (payment.status === 'received_verifying' && status === 'received') {
+      await restate(change, payment, edits, { action: 'verified' });
+    }
+    return;
+  }
+  if (payment.status === 'failed') {
+    const statuses = { before: { status: payment.status }, after: { status } };
+    await auditPayment(change, payment, { action: 'succeeded_after_failure', ...statuses });
+  }
+  // Reversing a typed copy changes the balance.
+  const current = await lockAccount(change.tx, wholeOrganization(account.orgId), account.id);
+  await countPendingPayment(change, current, payment, edits);
+}
+
+export const paymentHandler: TransferHandler = {
+  direction: 'collection',
+  async apply(change, { id }, news) {
+    const [account, payment] = await lockPayment(change, id);
+    if (payment.reversedAt) return;
+    switch (news.state) {
+      case 'verifying':
+      case 'completed':
+        return takeMoney(change, account, payment, news);
+      case 'failed': {
+        const edits = { status: 'failed', failureReason: news.message } as const;
+        return restate(change, payment, edits, { action: 'failed', reason: news.code });
+      }
+      case 'reversed':
+        return void (await reversePayment(change, account, payment, 'Reversed by the payment provider'));
+      case 'mismatch': {
+        // Nothing is posted until a manager has compared it with the provider's statement.
+        // Money has moved all the same, so an earlier failure no longer stands.
+        const edits = { status: 'pending', gatewayRef: news.reference, failureReason: null } as const;
+        return restate(change, payment, edits, { action: 'mismatched', reason: news.detail });
+      }
+    }
+  },
+};

@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import type { Api } from '../../../testing/api';
+import { startLender } from '../../../testing/lender';
+
+const BIKE = { type: 'vehicle', description: 'Motorcycle UEX 123A', estimatedValue: 3_000_000 };
+const MB = 1024 * 1024;
+
+function jpegOf(size: number) {
+  return Buffer.concat([Buffer.from('ffd8ffe000104a46494600', 'hex')], size);
+}
+
+function upload(api: Api, id: string, bytes: Buffer) {
+  const payload = new FormData();
+  payload.append('file', new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }), 'photo.jpg');
+  return api.request({ method: 'POST', url: `/collateral/${id}/photo`, payload });
+}
+
+async function start() {
+  const lender = await startLender();
+  const { id: clientId } = await lender.addClient();
+  const item = await lender.officer.post('/collateral', { ...BIKE, clientId });
+  const terms = {
+    clientId,
+    product: 'cash_loan',
+    principal: 1000,
+    termMonths: 1,
+    monthlyRatePct: 0,
+    collateralIds: [item.id],
+  };
+  return {
+    lender,
+    ...lender,
+    clientId,
+    item,
+    terms,
+    read: () => lender.officer.get(`/collateral/${item.id}`),
+  };
+}
+
+test('an item starts held and unlinked, and a retry makes no second one', async () => {
+  const { officer, clientId, item } = await start();
+  expect(item).toMatchObject({ ...BIKE, custody: 'held', accountId: null, photoUri: null, inUse: false });
+  expect(await officer.post('/collateral', { ...BIKE, clientId, id: item.id })).toEqual(item);
+  expect((await officer.get('/collateral')).items).toEqual([item]);
+});
+
+test('an item backs one open account at a time, and is free once that is paid off', async () => {
+  const { lender, officer, item, terms, read } = await start();
+  const account = await lender.lend(terms);
+  expect(await read()).toMatchObject({ accountId: account.id, inUse: true });
+  expect((await officer.get(`/applications/${account.applicationId}`)).collateral).toMatchObject([
+    { id: item.id },
+  ]);
+  expect((await officer.try.post('/applications', terms)).body.fields).toEqual({
+    collateralIds: `"Motorcycle UEX 123A" already backs account ${account.accountNo}`,
+  });
+  await lender.pay(account.id, 1000);
+  expect(await read()).toMatchObject({ accountId: account.id, inUse: false });
+  const next = await lender.lend(terms);
+  expect((await read()).accountId).toBe(next.id);
+});
+
+test('a reversal that reopens the old account does not take the item from the new one', async () => {
+  const { lender, manager, terms, read } = await start();
+  const payment = await lender.pay((await lender.lend(terms)).id, 1000);
+  const next = await lender.lend(terms);
+  await manager.post(`/payments/${payment.id}/reverse`, { reason: 'Counterfeit note' });
+  expect((await read()).accountId).toBe(next.id);
+});
+
+test('of two applications racing for an item one gets it, and drafts and rejections hold nothing', async () => {
+  const { officer, manager, terms } = await start();
+  const draft = await officer.post('/applications', { ...terms, draft: true });
+  const replies = await Promise.all([
+    officer.try.post('/applications', terms),
+    officer.try.post('/applications', terms),
+  ]);
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+  expect((await officer.try.post(`/applications/${draft.id}/submit`)).status).toBe(409);
+  await manager.post(`/applications/${replies.find(({ status }) => status === 200)?.body.id}/reject`, {
+    reason: 'No income',
+  });
+  expect((await officer.post(`/applications/${draft.id}/submit`)).status).toBe('submitted');
+});
+
+test("an item can be added to a running account, but never to another client's loan", async () => {
+  const { lender, officer, clientId, item, terms } = await start();
+  const [own, other] = [await lender.lend({ clientId }), await lender.lend()];
+  expect((await officer.try.patch(`/collateral/${item.id}`, { accountId: other.id })).status).toBe(404);
+  expect((await officer.try.post('/applications', { ...terms, clientId: other.clientId })).status).toBe(404);
+  expect((await officer.patch(`/collateral/${item.id}`, { accountId: own.id })).accountId).toBe(own.id);
+});
+
+test("custody is a manager's to change, with a reason, and a released item backs nothing new", async () => {
+  const { officer, manager, item, terms } = await start();
+  const waiting = await officer.post('/applications', terms);
+  const path = `/collateral/${item.id}/custody`;
+  const release = { custody: 'released', reason: 'Client took it home' };
+  expect((await officer.try.post(path, release)).status).toBe(403);
+  expect((await manager.try.post(path, { ...release, reason: '' })).status).toBe(400);
+  await manager.post(path, release);
+  expect((await manager.get(`/audit?entityId=${item.id}`)).items[0]).toMatchObject({
+    reason: release.reason,
+    before: { custody: 'held' },
+    after: { custody: 'released' },
+  });
+  expect((await officer.get('/collateral?custody=held')).items).toEqual([]);
+  expect((await manager.try.post(`/applications/${waiting.id}/approve`)).body.message).toContain(
+    'was released',
+  );
+});
+
+test('a photo is kept whole and served only to staff who may see the client', async () => {
+  const { lender, officer, secondOfficer, clientId, item } = await start();
+  const { body } = await upload(officer, item.id, jpegOf(5 * MB));
+  expect((await officer.get(body.photoUri)).length).toBe(5 * MB);
+  expect((await lender.nobody.try.get(body.photoUri)).status).toBe(401);
+  expect((await lender.customer(clientId).try.get(body.photoUri)).status).toBe(403);
+  for (const stranger of [secondOfficer, (await lender.addOrganization()).admin]) {
+    expect((await stranger.try.get(body.photoUri)).status).toBe(404);
+    expect((await upload(stranger, item.id, jpegOf(100))).status).toBe(404);
+    expect((await stranger.get('/collateral')).items).toEqual([]);
+  }
+  expect((await upload(officer, randomUUID(), jpegOf(100))).status).toBe(404);
+});
+
+test('a file that is too large or not a picture is refused, and the old photo stays', async () => {
+  const { officer, item, read } = await start();
+  const { body: before } = await upload(officer, item.id, jpegOf(100));
+  expect(await upload(officer, item.id, jpegOf(5 * MB + 1))).toMatchObject({
+    status: 413,
+    body: { message: 'This file is over 5 MB. Use a smaller one.' },
+  });
+  for (const text of ['', '%PDF-1.7', '<svg xmlns="http://www.w3.org/2000/svg"/>']) {
+    expect(await upload(officer, item.id, Buffer.from(text))).toMatchObject({
+      status: 400,
+      body: { message: expect.stringContaining('not a picture') },
+    });
+  }
+  expect((await officer.try.post(`/collateral/${item.id}/photo`, { file: 'x' })).status).toBe(400);
+  expect(await read()).toEqual(before);
+});

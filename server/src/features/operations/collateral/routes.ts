@@ -1,0 +1,31 @@
+import { collateralRoutes, MAX_PHOTO_MB } from '@lending/core';
+import { endpoint, type Endpoint } from '../../../http/endpoint';
+import { readUpload } from '../../../http/upload';
+import { getPhoto, savePhoto } from './photos';
+import { getCollateral, listCollateral } from './queries';
+import { changeCustody, editCollateral, registerCollateral } from './service';
+
+export const collateralEndpoints: Endpoint[] = [
+  endpoint(collateralRoutes.list, ({ store }, { caller, query }) =>
+    listCollateral(store.db, caller.scope, query),
+  ),
+  endpoint(collateralRoutes.create, (context, { caller, body }) => registerCollateral(context, caller, body)),
+  endpoint(collateralRoutes.get, ({ store }, { caller, params }) =>
+    getCollateral(store.db, caller.scope, params.id),
+  ),
+  endpoint(collateralRoutes.edit, (context, { caller, params, body }) =>
+    editCollateral(context, caller, params.id, body),
+  ),
+  endpoint(collateralRoutes.changeCustody, (context, { caller, params, body }) =>
+    changeCustody(context, caller, params.id, body),
+  ),
+  endpoint(collateralRoutes.savePhoto, async (context, { caller, params, http }) => {
+    await getCollateral(context.store.db, caller.scope, params.id);
+    return savePhoto(context, caller, params.id, await readUpload(http.request, MAX_PHOTO_MB));
+  }),
+  endpoint(collateralRoutes.photo, async ({ store }, { caller, params, http }) => {
+    const { mediaType, bytes } = await getPhoto(store.db, caller.scope, params.id);
+    http.reply.type(mediaType);
+    return bytes;
+  }),
+];

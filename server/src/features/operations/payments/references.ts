@@ -1,0 +1,156 @@
+import {
+  fieldRefusal,
+  found,
+  type Page,
+  type PageQuery,
+  receiptNoOf,
+  referenceKeyOf,
+  type RepeatedReference,
+} from '@lending/core';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Caller } from '../../../caller';
+import { type Change, makeChange } from '../../../change';
+import type { Context } from '../../../context';
+import { mapPage, readPage } from '../../../db/paging';
+import { prepared } from '../../../db/prepared';
+import type { Scope } from '../../../db/scope';
+import type { Db, Row, Tables } from '../../../db/tables';
+import { recordAudit } from '../../base/audit/record';
+import type { LockedAccount } from '../../books/loans/balance';
+import { reversePayment } from '../../books/loans/payments';
+import {
+  getPayment,
+  type PaymentRow,
+  presentPayment,
+  selectPayments,
+  type Viewer,
+} from '../../books/payments/queries';
+
+const selectUses = prepared((tx, { referenceKey, orgId }: { referenceKey: string; orgId: string }) =>
+  tx
+    .selectFrom('payments')
+    .select(['id', 'number', 'accountId'])
+    .where('referenceKey', '=', referenceKey)
+    .where('orgId', '=', orgId)
+    .where('reversedAt', 'is', null)
+    .orderBy('number'),
+);
+
+/** Refuses a reference that is live on this account, and notes one that is live on another. */
+export async function checkReference(
+  tx: Db,
+  account: Pick<Row<'accounts'>, 'id' | 'orgId'>,
+  reference: string,
+): Promise<Pick<Row<'payments'>, 'referenceKey' | 'repeatsPaymentId'>> {
+  const referenceKey = referenceKeyOf(reference);
+  const uses = await selectUses(tx, { referenceKey, orgId: account.orgId });
+  const here = uses.find(({ accountId }) => accountId === account.id);
+  if (here) {
+    const message = `This reference is already on receipt ${receiptNoOf(here.number)}`;
+    throw fieldRefusal('reference', message, 'duplicate');
+  }
+  return { referenceKey, repeatsPaymentId: uses[0]?.id ?? null };
+}
+
+/**
+ * Stops a gateway's payment from also being typed in from the customer's message. It cannot itself be refused, so a copy
+ * that was typed first is reversed, or listed for a manager if it is on another account.
+ */
+export async function claimReference(
+  change: Change,
+  account: LockedAccount,
+  payment: Row<'payments'>,
+  reference: string,
+): Promise<void> {
+  const { tx } = change;
+  const referenceKey = referenceKeyOf(reference);
+  if (!referenceKey || referenceKey === payment.referenceKey) return;
+  await tx.updateTable('payments').set({ referenceKey }).where('id', '=', payment.id).execute();
+  const copy = await tx
+    .selectFrom('payments')
+    .selectAll()
+    .where((eb) => eb.and({ accountId: account.id, referenceKey, source: 'staff', channel: 'mobile_money' }))
+    .where('reversedAt', 'is', null)
+    .executeTakeFirst();
+  if (copy) {
+    await reversePayment(change, account, copy, `The provider reported it as ${receiptNoOf(payment.number)}`);
+  }
+  const [first, ...later] = await selectUses(tx, { referenceKey, orgId: account.orgId });
+  for (const { id } of later) {
+    await tx.updateTable('payments').set({ repeatsPaymentId: first?.id }).where('id', '=', id).execute();
+  }
+}
+
+/** Repeats that no manager has accepted, where the reference still counts more than once. */
+function selectRepeatedReferences(
+  db: Db,
+  scope: Scope,
+): SelectQueryBuilder<Tables, 'payments' | 'accounts' | 'clients', PaymentRow & { firstId: string | null }> {
+  const earlierUses = db
+    .selectFrom('payments as earlier')
+    .select(({ fn }) => fn.min('earlier.id').as('id'))
+    .whereRef('earlier.referenceKey', '=', db.dynamic.ref('payments.referenceKey'))
+    .whereRef('earlier.orgId', '=', db.dynamic.ref('payments.orgId'))
+    .whereRef('earlier.number', '<', db.dynamic.ref('payments.number'))
+    .where('earlier.reversedAt', 'is', null);
+  return selectPayments(db, scope)
+    .select(earlierUses.as('firstId'))
+    .where('payments.orgId', '=', scope.orgId)
+    .where('payments.repeatsPaymentId', 'is not', null)
+    .where('payments.repeatAcceptedAt', 'is', null)
+    .where('payments.reversedAt', 'is', null)
+    .where(earlierUses, 'is not', null);
+}
+
+export async function countRepeatedReferences(db: Db, scope: Scope): Promise<number> {
+  const { count } = await selectRepeatedReferences(db, scope)
+    .clearSelect()
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function listRepeatedReferences(
+  db: Db,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<RepeatedReference>> {
+  const repeats = selectRepeatedReferences(db, viewer.scope);
+  const page = await readPage(repeats, query, { 'payments.number': 'int' }, 'asc');
+  if (page.items.length === 0) return { items: [], nextCursor: null };
+  const firstIds = page.items.map(({ firstId }) => firstId);
+  const firsts = await selectPayments(db, viewer.scope).where('payments.id', 'in', firstIds).execute();
+  return mapPage(page, (row) => ({
+    id: row.id,
+    payment: presentPayment(viewer, row),
+    first: presentPayment(
+      viewer,
+      found(
+        firsts.find(({ id }) => id === row.firstId),
+        'Payment',
+      ),
+    ),
+  }));
+}
+
+export function acceptRepeatedReference(context: Context, caller: Caller, id: string): Promise<void> {
+  return makeChange(context, caller, async (change) => {
+    const { accountId, reference } = await getPayment(change.tx, caller, id);
+    const accepted = await change.tx
+      .updateTable('payments')
+      .set({ repeatAcceptedAt: change.now })
+      .where('id', '=', id)
+      .where('repeatsPaymentId', 'is not', null)
+      .where('repeatAcceptedAt', 'is', null)
+      .returning('id')
+      .executeTakeFirst();
+    if (!accepted) return;
+    await recordAudit(change, {
+      entity: 'payment',
+      entityId: id,
+      parentId: accountId,
+      action: 'repeated_reference_accepted',
+      after: { reference },
+    });
+  });
+}

@@ -1,0 +1,109 @@
+import { awaitsCustomer, type Disbursement, type Payout, Refusal } from '@lending/core';
+import type { Actor, Caller } from '../../../caller';
+import { type Change, makeChange } from '../../../change';
+import type { Context } from '../../../context';
+import type { Row } from '../../../db/tables';
+import { bankAccountOf, lockApplication, type LockedApplication } from '../applications/queries';
+import { moveApplication, resubmitForNewPhone } from '../applications/steps';
+import { lockAccount } from '../../books/loans/balance';
+import { cancelAccount } from '../../books/loans/opening';
+import { findGateway } from '../../base/transfers/gateways';
+import { requireNoDoubt, requireNoLivePayout } from './guards';
+import { cancelledText, textClient } from './messages';
+import { findAccountOf, findLivePayout, listAttempts } from './queries';
+import { failPayout } from './steps';
+
+function stageOf(
+  application: LockedApplication,
+  account: Row<'accounts'> | undefined,
+  payouts: Payout[],
+): Disbursement['stage'] {
+  if (!account) return application.status === 'approved' ? 'ready' : 'not_approved';
+  if (account.disbursedAt) return 'done';
+  const live = payouts.find(({ status }) => status === 'pending');
+  if (!live) return 'failed';
+  return awaitsCustomer(live) ? 'waiting_for_customer' : 'sending';
+}
+
+export async function readDisbursement(
+  context: Context,
+  caller: Caller,
+  applicationId: string,
+): Promise<Disbursement> {
+  const gatewayConnected = (await findGateway(context, caller.scope.orgId)) !== null;
+  // Under the client's lock, the account and its payouts are read at one moment.
+  return context.store.transact(async (tx) => {
+    const application = await lockApplication(tx, caller.scope, applicationId);
+    const account = await findAccountOf(tx, applicationId);
+    const payouts = await listAttempts(tx, applicationId);
+    const login = await tx
+      .selectFrom('logins')
+      .select('id')
+      .where('clientId', '=', application.clientId)
+      .where('passwordHash', 'is not', null)
+      .executeTakeFirst();
+    return {
+      ...application,
+      applicationId,
+      bankAccount: bankAccountOf(application),
+      clientHasLogin: login !== undefined,
+      gatewayConnected,
+      stage: stageOf(application, account, payouts),
+      accountId: account?.id ?? null,
+      payouts,
+    };
+  });
+}
+
+async function lastPhoneChanger({ tx, actor }: Change, clientId: string): Promise<Actor> {
+  const entry = await tx
+    .selectFrom('audit')
+    .select(['actorKind as kind', 'actorId as id'])
+    .where('entityId', '=', clientId)
+    .where('action', '=', 'phone_changed')
+    .orderBy('number', 'desc')
+    .executeTakeFirst();
+  return entry ?? actor;
+}
+
+async function returnToApproved(
+  change: Change,
+  application: LockedApplication,
+  reason: string,
+): Promise<void> {
+  await moveApplication(
+    change,
+    application,
+    { status: 'approved' },
+    { action: 'disbursement_cancelled', reason },
+  );
+  if (application.walletPhone === application.clientPhone) return;
+  // The number changed while the account was waiting, so whoever changed it must not be the one to approve.
+  const actor = await lastPhoneChanger(change, application.clientId);
+  await resubmitForNewPhone({ ...change, actor }, application.clientId, application.id);
+}
+
+export async function cancelDisbursement(
+  context: Context,
+  caller: Caller,
+  accountId: string,
+  reason: string,
+): Promise<Disbursement> {
+  const applicationId = await makeChange(context, caller, async (change) => {
+    const { tx } = change;
+    const account = await lockAccount(tx, caller.scope, accountId);
+    if (account.cancelledAt) return account.applicationId;
+    if (account.disbursedAt)
+      throw new Refusal('conflict', 'This account has been paid out, so it cannot be cancelled');
+    const live = await findLivePayout(tx, accountId);
+    if (live && awaitsCustomer(live))
+      await failPayout(change, live, 'Cancelled by the lender', { action: 'cancelled', reason });
+    await requireNoLivePayout(tx, account);
+    await requireNoDoubt(tx, account.applicationId);
+    await cancelAccount(change, account, reason);
+    await returnToApproved(change, await lockApplication(tx, caller.scope, account.applicationId), reason);
+    await textClient(change, account, cancelledText(change, account));
+    return account.applicationId;
+  });
+  return readDisbursement(context, caller, applicationId);
+}

@@ -1,0 +1,119 @@
+import { accountNoOf, found, type Page, type PageQuery, type Payout, type Withdrawal } from '@lending/core';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { mapPage, readPage } from '../../../db/paging';
+import { inScope, type Scope } from '../../../db/scope';
+import type { Db, Row, Tables } from '../../../db/tables';
+import { bankAccountOf } from '../applications/queries';
+
+type PayoutRow = Row<'payouts'> &
+  Pick<Row<'accounts'>, 'totalDue' | 'termMonths' | 'monthlyRatePct' | 'disbursedOn'> &
+  Record<'clientName' | 'createdByName', string> &
+  Record<'providerDetail' | 'transferProblem', string | null> & { accountNumber: number };
+
+const PROBLEMS: Record<NonNullable<Row<'payouts'>['problem']>, string> = {
+  late_success: 'The provider first said that it failed, then delivered it. The loan has now started.',
+  paid_twice:
+    'The provider first said that it failed, then delivered it after another payout had been made. The customer may have been paid twice.',
+  paid_after_cancel:
+    'The provider delivered it after the loan was cancelled. Record it as a transfer made outside the app, or get the money back.',
+  reversed:
+    'The provider took this money back, but the loan is already running. Send the money again outside the app.',
+};
+
+/** Joined tables are left out of the type, so only the columns of `payouts` can be named later. */
+export function selectPayouts(db: Db): SelectQueryBuilder<Tables, 'payouts', PayoutRow> {
+  return db
+    .selectFrom('payouts')
+    .innerJoin('accounts', 'accounts.id', 'payouts.accountId')
+    .selectAll('payouts')
+    .select([
+      'accounts.number as accountNumber',
+      'accounts.totalDue',
+      'accounts.termMonths',
+      'accounts.monthlyRatePct',
+      'accounts.disbursedOn',
+    ])
+    .select(({ selectFrom }) => {
+      const transfer = selectFrom('transfers').whereRef('transfers.id', '=', 'payouts.id');
+      return [
+        selectFrom('clients')
+          .select('fullName')
+          .whereRef('clients.id', '=', 'payouts.clientId')
+          .$asScalar()
+          .$notNull()
+          .as('clientName'),
+        selectFrom('staff')
+          .select('name')
+          .whereRef('staff.id', '=', 'payouts.createdBy')
+          .$asScalar()
+          .$notNull()
+          .as('createdByName'),
+        transfer.select('transfers.detail').as('providerDetail'),
+        transfer.select('transfers.problem').as('transferProblem'),
+      ];
+    });
+}
+
+/** A customer's routes answer with the `Withdrawal` part alone. */
+export function presentPayout(row: PayoutRow): Payout {
+  const { problem, transferProblem, status } = row;
+  return {
+    ...row,
+    accountNo: accountNoOf(row.accountNumber),
+    bankAccount: bankAccountOf(row),
+    problem: transferProblem ?? (problem && PROBLEMS[problem]),
+    needsOutcome: transferProblem !== null && status === 'pending',
+  };
+}
+
+export async function getPayout(db: Db, scope: Scope, id: string): Promise<Payout> {
+  const row = await selectPayouts(db)
+    .where('payouts.id', '=', id)
+    .where(inScope(scope, 'accounts'))
+    .executeTakeFirst();
+  return presentPayout(found(row, scope.clientId ? 'Withdrawal' : 'Payout'));
+}
+
+/** Newest first. */
+export async function listAttempts(db: Db, applicationId: string): Promise<Payout[]> {
+  const rows = await selectPayouts(db)
+    .where('payouts.applicationId', '=', applicationId)
+    .orderBy('payouts.number', 'desc')
+    .execute();
+  return rows.map(presentPayout);
+}
+
+export async function listWithdrawals(db: Db, clientId: string, page: PageQuery): Promise<Page<Withdrawal>> {
+  const query = selectPayouts(db).where('payouts.clientId', '=', clientId);
+  return mapPage(await readPage(query, page, { 'payouts.number': 'int' }, 'desc'), presentPayout);
+}
+
+/** Those that wait for this customer's answer, oldest first. */
+export async function listWaitingWithdrawals(db: Db, clientId: string): Promise<Withdrawal[]> {
+  const rows = await selectPayouts(db)
+    .where('payouts.clientId', '=', clientId)
+    .where('payouts.status', '=', 'pending')
+    .where('payouts.confirmedAt', 'is', null)
+    .orderBy('payouts.number')
+    .execute();
+  return rows.map(presentPayout);
+}
+
+export function findLivePayout(db: Db, accountId: string): Promise<Row<'payouts'> | undefined> {
+  return db
+    .selectFrom('payouts')
+    .selectAll()
+    .where('accountId', '=', accountId)
+    .where('status', '<>', sql.lit('failed'))
+    .executeTakeFirst();
+}
+
+/** The application's account, unless that was cancelled. */
+export function findAccountOf(db: Db, applicationId: string): Promise<Row<'accounts'> | undefined> {
+  return db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('applicationId', '=', applicationId)
+    .where('cancelledAt', 'is', null)
+    .executeTakeFirst();
+}

@@ -1,0 +1,247 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { startPayoutScene } from '../../../testing/payouts';
+
+async function startFailed() {
+  const scene = await startPayoutScene();
+  await scene.lender.standIn('/script', { nextPayout: 'failed' });
+  const first = (await scene.disburse()).body;
+  expect(first.status).toBe('failed');
+  return { ...scene, first };
+}
+
+const note = 'Checked against the statement';
+
+test.each([
+  { loseNextReply: true },
+  { loseNextReply: true, forgetIds: true, callbacks: 'none' },
+  { nextRequest: 'error_before' },
+  { nextRequest: 'error_after' },
+  { nextRequest: 'dropped' },
+  { nextRequest: 'rate_limited' },
+  { expireTokens: true },
+  { flow: 'callback', callbacks: 'none' },
+  { flow: 'callback', callbacks: 'twice' },
+  { flow: 'callback', nextCallbackEarly: true },
+  { flow: 'callback', nextCallbackAmount: 5 },
+  { flow: 'polling' },
+])('%o still pays and texts exactly once', async (script) => {
+  const { lender, disburse, disbursement, arrived, texts, waitMinutes } = await startPayoutScene();
+  await lender.standIn('/script', script);
+  expect((await disburse()).body.status).not.toBe('failed');
+  await waitMinutes(5);
+  await waitMinutes(60);
+  expect(await disbursement()).toMatchObject({ stage: 'done', payouts: [{ status: 'sent', problem: null }] });
+  expect(await arrived()).toEqual([98_500]);
+  expect(await texts()).toHaveLength(1);
+});
+
+test('a gateway that is down gives no quote, and nothing is stored', async () => {
+  const { lender, disburse, disbursement } = await startPayoutScene();
+  await lender.standIn('/script', { gatewayDown: true });
+  expect((await disburse()).status).toBe(503);
+  expect((await disbursement()).stage).toBe('ready');
+});
+
+test.each([{ gatewayDown: true }, { statusWord: 'ambiguous' }])(
+  'with %o it stays pending for days, and allows no second attempt',
+  async (script) => {
+    const { lender, disburse, disbursement, arrived, stuck, endAttempt } = await startPayoutScene();
+    await lender.standIn('/script', { nextPayout: 'pending', callbacks: 'none' });
+    const { id } = (await disburse()).body;
+    expect(await stuck()).toEqual([]);
+    await lender.standIn('/script', script);
+    await endAttempt(0, 'settle');
+    await lender.moveTo('2027-01-20');
+    expect(await stuck()).toMatchObject([{ id, status: 'pending' }]);
+    expect((await disburse()).status).toBe(409);
+    expect((await disburse({ reference: 'SLIP-1' })).status).toBe(409);
+
+    await lender.standIn('/script', { gatewayDown: false, statusWord: null });
+    expect((await lender.manager.post(`/payouts/${id}/ask-again`)).status).toBe('sent');
+    expect((await disbursement()).stage).toBe('done');
+    expect(await arrived()).toEqual([98_500]);
+  },
+);
+
+async function startSilent(script: object) {
+  const scene = await startPayoutScene();
+  await scene.lender.standIn('/script', script);
+  const { id } = (await scene.disburse()).body;
+  await scene.lender.standIn('/script', { gatewayDown: true });
+  await scene.waitMinutes(47 * 60);
+  expect(await scene.stuck()).toMatchObject([{ needsOutcome: false }]);
+  await scene.waitMinutes(2 * 60);
+  expect(await scene.stuck()).toMatchObject([{ status: 'pending', needsOutcome: true }]);
+  await scene.lender.standIn('/script', { gatewayDown: false });
+  const settle = (outcome: string) => scene.lender.manager.post(`/payouts/${id}/settle`, { note, outcome });
+  return { ...scene, settle };
+}
+
+test('after 48 silent hours a manager can end a payout, and it never goes out beside the next', async () => {
+  const { settle, disburse, waitMinutes, arrived, stuck } = await startSilent({ nextRequest: 'dropped' });
+  await settle('failed');
+  expect((await disburse()).body.status).toBe('sent');
+  await waitMinutes(3 * 24 * 60);
+  expect(await arrived()).toEqual([98_500]);
+  expect(await stuck()).toEqual([]);
+});
+
+test("a silent payout recorded as arrived gives way to the provider's later failure", async () => {
+  const { settle, endAttempt, disbursement } = await startSilent({ nextPayout: 'pending', flow: 'callback' });
+  await settle('sent');
+  expect((await disbursement()).stage).toBe('done');
+  await endAttempt(0, 'fail');
+  expect((await disbursement()).stage).toBe('failed');
+});
+
+test('a partly reversed payout leaves the loan running and reaches a manager once', async () => {
+  const { lender, disburse, disbursement, waitMinutes, stuck } = await startPayoutScene();
+  const { id } = (await disburse()).body;
+  lender.demo.standIn.reversePart((await lender.standIn('/payouts'))[0].id, 40_000);
+  await waitMinutes(11);
+  expect(await stuck()).toMatchObject([{ status: 'sent', problem: expect.stringContaining('UGX 40,000') }]);
+  await lender.manager.post(`/payouts/${id}/settle`, { note });
+  await waitMinutes(11);
+  expect(await stuck()).toEqual([]);
+  expect((await disbursement()).stage).toBe('done');
+});
+
+test('a payout that was saved but never reached the provider is sent after a restart', async () => {
+  const { lender, disburse, disbursement, arrived, waitMinutes } = await startPayoutScene();
+  await lender.standIn('/script', { nextRequest: 'dropped' });
+  expect((await disburse()).body.status).toBe('pending');
+  expect(await arrived()).toEqual([]);
+  await lender.restart();
+  await waitMinutes(5);
+  expect((await disbursement()).stage).toBe('done');
+  expect(await arrived()).toEqual([98_500]);
+});
+
+test('a success after a failure starts the loan, withdraws a waiting offer and reaches a manager', async () => {
+  const { lender, first, disburse, disbursement, endAttempt, waitMinutes, stuck, texts } =
+    await startFailed();
+  await disburse({ confirmBy: 'customer' });
+  await endAttempt(0, 'settle');
+  await waitMinutes(60);
+  expect(await disbursement()).toMatchObject({
+    stage: 'done',
+    payouts: [{ status: 'failed' }, { id: first.id, status: 'sent' }],
+  });
+  expect(await stuck()).toMatchObject([
+    { id: first.id, problem: expect.stringContaining('has now started') },
+  ]);
+  expect((await texts()).filter((text) => text.includes('We sent'))).toHaveLength(1);
+  const actions = (await lender.manager.get(`/audit?entityId=${first.id}`)).items.map(
+    ({ action }: { action: string }) => action,
+  );
+  expect(actions).toContain('succeeded_after_failure');
+  await lender.manager.post(`/payouts/${first.id}/settle`, { note });
+  expect(await stuck()).toEqual([]);
+});
+
+test('a late success on top of a second payout is listed as paid twice until one comes back', async () => {
+  const { first, disburse, disbursement, endAttempt, waitMinutes, stuck } = await startFailed();
+  await disburse();
+  await endAttempt(0, 'settle');
+  await waitMinutes(60);
+  expect(await stuck()).toMatchObject([{ id: first.id, problem: expect.stringContaining('paid twice') }]);
+  await endAttempt(1, 'reverse');
+  await waitMinutes(60);
+  expect(await disbursement()).toMatchObject({
+    stage: 'done',
+    payouts: [{ status: 'failed' }, { status: 'sent' }],
+  });
+});
+
+test('a late success takes the place of a second attempt that then fails', async () => {
+  const { lender, disburse, disbursement, endAttempt, waitMinutes, arrived } = await startFailed();
+  await lender.standIn('/script', { nextPayout: 'pending' });
+  await disburse();
+  await endAttempt(0, 'settle');
+  await waitMinutes(60);
+  await endAttempt(1, 'fail');
+  await waitMinutes(60);
+  expect(await disbursement()).toMatchObject({
+    stage: 'done',
+    payouts: [{ status: 'failed' }, { status: 'sent' }],
+  });
+  expect(await arrived()).toEqual([98_500]);
+});
+
+test('money that arrives after a cancellation blocks another payout, and can be recorded', async () => {
+  const { lender, first, disburse, endAttempt, waitMinutes, stuck, arrived } = await startFailed();
+  await lender.manager.post(`/accounts/${first.accountId}/cancel`, { reason: 'Wallet not found' });
+  await endAttempt(0, 'settle');
+  await waitMinutes(60);
+  expect(await stuck()).toMatchObject([{ problem: expect.stringContaining('cancelled') }]);
+  expect((await disburse()).status).toBe(409);
+  expect((await disburse({ reference: 'LATE-1' })).body.status).toBe('sent');
+  expect(await arrived()).toEqual([98_500]);
+});
+
+test.each([false, true])(
+  'a reversal before any repayment stops the loan (found only by the sweep: %s)',
+  async (quietReversals) => {
+    const { lender, disburse, endAttempt, waitMinutes, stuck, texts } = await startPayoutScene();
+    await lender.standIn('/script', { quietReversals });
+    const { accountId } = (await disburse()).body;
+    await endAttempt(0, 'reverse');
+    await waitMinutes(60);
+    expect(await lender.manager.get(`/accounts/${accountId}`)).toMatchObject({
+      statusLabel: 'Awaiting payout',
+      instalments: [],
+    });
+    expect(await stuck()).toMatchObject([
+      { status: 'failed', failureReason: expect.stringContaining('reversed') },
+    ]);
+    expect((await texts()).at(-1)).toContain('reversed the UGX 98,500');
+
+    await endAttempt(0, 'settle');
+    await lender.moveTo('2027-01-17');
+    expect((await disburse()).body).toMatchObject({ status: 'sent', accountId, disbursedOn: '2027-01-17' });
+  },
+);
+
+test('a reversal after a repayment leaves the books alone and reaches a manager', async () => {
+  const { lender, disburse, endAttempt, waitMinutes, stuck } = await startPayoutScene();
+  const { accountId } = (await disburse()).body;
+  await lender.pay(accountId, 30_000);
+  await endAttempt(0, 'reverse');
+  await waitMinutes(60);
+  expect((await lender.manager.get(`/accounts/${accountId}`)).balance).toBe(90_000);
+  expect(await stuck()).toMatchObject([
+    { status: 'sent', problem: expect.stringContaining('took this money back') },
+  ]);
+});
+
+test.each([
+  ['sent', 'done'],
+  ['failed', 'failed'],
+])('a wrong amount starts nothing until a manager says that it was %s', async (outcome, stage) => {
+  const { lender, disburse, disbursement, stuck, waitMinutes } = await startPayoutScene();
+  await lender.standIn('/script', { nextWrongAmount: 50_000 });
+  const id = randomUUID();
+  expect((await disburse({ id })).body.status).toBe('pending');
+  expect(await stuck()).toMatchObject([
+    { needsOutcome: true, problem: expect.stringContaining('UGX 50,000') },
+  ]);
+  const settle = (body: object) => lender.manager.try.post(`/payouts/${id}/settle`, body);
+  expect((await settle({ note })).status).toBe(400);
+  expect((await settle({ note, outcome })).body).toMatchObject({ status: outcome, problem: null });
+  expect((await settle({ note, outcome: 'sent' })).body.status).toBe(outcome);
+  await waitMinutes(120);
+  expect(await disbursement()).toMatchObject({ stage, payouts: [{ problem: null }] });
+});
+
+test('a slow gateway is answered for as pending, and its late reply still starts the loan once', async () => {
+  const { lender, application, disburse, disbursement, arrived } = await startPayoutScene();
+  await lender.manager.post(`/applications/${application.id}/payout-quote`, { channel: 'mobile_money' });
+  await lender.standIn('/script', { gatewayDelayMs: 2700 });
+  const { id, status } = (await disburse()).body;
+  expect(status).toBe('pending');
+  await lender.standIn('/script', { gatewayDelayMs: 0 });
+  expect((await disburse({ id })).status).toBe(200);
+  await expect.poll(async () => (await disbursement()).stage).toBe('done');
+  expect(await arrived()).toEqual([98_500]);
+});

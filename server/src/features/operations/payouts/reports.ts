@@ -1,0 +1,115 @@
+import { awaitsCustomer } from '@lending/core';
+import type { Change } from '../../../change';
+import type { Row } from '../../../db/tables';
+import type { LockedAccount } from '../../books/loans/balance';
+import { suspendAccount } from '../../books/loans/opening';
+import type { TransferHandler } from '../../base/transfers/record';
+import { notSentText, takenBackText, textClient } from './messages';
+import { findLivePayout } from './queries';
+import { auditPayout, completePayout, editPayout, failPayout, lockPayout } from './steps';
+
+type Payout = Row<'payouts'>;
+
+const REVERSED = 'The provider reversed the transfer';
+
+/** Money that we called failed has arrived. It starts the loan where nothing else has, and a manager always hears of it. */
+async function takeLateSuccess(
+  change: Change,
+  account: LockedAccount,
+  payout: Payout,
+  reference: string,
+): Promise<void> {
+  const rival = await findLivePayout(change.tx, account.id);
+  if (account.cancelledAt || (rival && !awaitsCustomer(rival))) {
+    const problem = account.cancelledAt ? 'paid_after_cancel' : 'paid_twice';
+    await editPayout(change, payout, { problem, reference }, { action: problem });
+    return;
+  }
+  if (rival) await failPayout(change, rival, 'An earlier transfer arrived instead', { action: 'withdrawn' });
+  await completePayout(change, account, payout, { problem: 'late_success', reference });
+}
+
+/** An attempt that arrived on top of the live one, and so can take its place. */
+function findSecondArrival(change: Change, account: LockedAccount): Promise<Payout | undefined> {
+  return change.tx
+    .selectFrom('payouts')
+    .selectAll()
+    .where('applicationId', '=', account.applicationId)
+    .where('accountId', '=', account.id)
+    .where('problem', '=', 'paid_twice')
+    .executeTakeFirst();
+}
+
+export async function takeFailure(
+  change: Change,
+  account: LockedAccount,
+  payout: Payout,
+  message: string,
+  reason: string,
+): Promise<void> {
+  await failPayout(change, payout, message, { action: 'failed', reason });
+  const arrived = await findSecondArrival(change, account);
+  if (arrived) await completePayout(change, account, arrived, { problem: 'late_success' });
+  else if (payout.confirmBy === 'customer') await textClient(change, account, notSentText(change, payout));
+}
+
+async function isUntouched({ tx }: Change, account: LockedAccount): Promise<boolean> {
+  const payment = await tx
+    .selectFrom('payments')
+    .select('id')
+    .where('accountId', '=', account.id)
+    .limit(1)
+    .executeTakeFirst();
+  // Held money repays an account without being one of its payments.
+  const entry = await tx
+    .selectFrom('ledger')
+    .select('number')
+    .where('accountNumber', '=', account.number)
+    .limit(1)
+    .executeTakeFirst();
+  return !payment && !entry && !account.defaultedAt;
+}
+
+/** Nobody owes on money that was taken back. Once repayments have begun, only a manager can put it right. */
+async function takeBack(change: Change, account: LockedAccount, payout: Payout): Promise<void> {
+  const spare = await findSecondArrival(change, account);
+  if (spare || (await isUntouched(change, account))) {
+    const edits = { status: 'failed', failureReason: REVERSED, problem: null, endedAt: change.now } as const;
+    await editPayout(change, payout, edits, { action: 'reversed' });
+    if (spare) {
+      const sent = { status: 'sent', failureReason: null, problem: 'late_success' } as const;
+      await editPayout(change, spare, sent, { action: 'succeeded_after_failure' });
+    } else await suspendAccount(change, account, REVERSED);
+  } else await editPayout(change, payout, { problem: 'reversed' }, { action: 'reversed' });
+  await textClient(change, account, takenBackText(change, payout));
+}
+
+export const payoutHandler: TransferHandler = {
+  direction: 'payout',
+  async apply(change, { id }, news) {
+    const [account, payout] = await lockPayout(change, id);
+    const { status } = payout;
+    switch (news.state) {
+      case 'verifying':
+        // The loan starts only once the money has arrived.
+        return;
+      case 'completed': {
+        const reference = news.receipt ?? news.reference;
+        if (status === 'pending') await completePayout(change, account, payout, { reference });
+        if (status === 'failed') await takeLateSuccess(change, account, payout, reference);
+        return;
+      }
+      case 'failed':
+        if (status === 'pending') await takeFailure(change, account, payout, news.message, news.code);
+        // A manager had recorded it as arrived while the provider was silent.
+        if (status === 'sent') await takeBack(change, account, payout);
+        return;
+      case 'reversed':
+        if (status === 'pending') return takeFailure(change, account, payout, REVERSED, REVERSED);
+        if (status === 'sent') return takeBack(change, account, payout);
+        return void (await editPayout(change, payout, { problem: null }, { action: 'reversed' }));
+      case 'mismatch':
+        return auditPayout(change, payout, { action: 'mismatched', reason: news.detail });
+    }
+  },
+};

@@ -1,0 +1,67 @@
+import type { Change } from '../../../change';
+import { type Scope, wholeOrganization } from '../../../db/scope';
+import type { Row } from '../../../db/tables';
+import { type AuditEvent, differences, recordAudit } from '../../base/audit/record';
+import { lockAccount, type LockedAccount } from '../../books/loans/balance';
+import { startAccount } from '../../books/loans/opening';
+import { sentText, textClient } from './messages';
+import { getPayout } from './queries';
+
+type Payout = Row<'payouts'>;
+type Event = Omit<AuditEvent, 'entity' | 'entityId'>;
+
+/** The payout as it is once nobody else can change it. Its account's lock guards it. */
+export async function lockPayout(
+  change: Change,
+  id: string,
+  scope: Scope = wholeOrganization(change.organization.id),
+): Promise<[LockedAccount, Payout]> {
+  const { accountId } = await getPayout(change.tx, scope, id);
+  const query = change.tx.selectFrom('payouts').selectAll().where('id', '=', id);
+  const account = await lockAccount(change.tx, scope, accountId);
+  return [account, await query.executeTakeFirstOrThrow()];
+}
+
+export function auditPayout(change: Change, { id, accountId }: Payout, event: Event): Promise<void> {
+  return recordAudit(change, { ...event, entity: 'disbursement', entityId: id, parentId: accountId });
+}
+
+/** Saves and audits the edits, and returns the payout as it now is. */
+export async function editPayout(
+  change: Change,
+  payout: Payout,
+  edits: Partial<Payout>,
+  event: Event,
+): Promise<Payout> {
+  await change.tx.updateTable('payouts').set(edits).where('id', '=', payout.id).execute();
+  await auditPayout(change, payout, { ...differences(payout, edits), ...event });
+  return { ...payout, ...edits };
+}
+
+/** The customer reads `failureReason`; only staff see the event. */
+export async function failPayout(
+  change: Change,
+  payout: Payout,
+  failureReason: string,
+  event: Event,
+): Promise<void> {
+  await editPayout(change, payout, { status: 'failed', failureReason, endedAt: change.now }, event);
+}
+
+/** The money has reached the customer, so the loan starts and they are told. */
+export async function completePayout(
+  change: Change,
+  account: LockedAccount,
+  payout: Payout,
+  edits: Partial<Payout> = {},
+): Promise<void> {
+  const action = payout.status === 'failed' ? 'succeeded_after_failure' : 'sent';
+  await editPayout(
+    change,
+    payout,
+    { ...edits, status: 'sent', failureReason: null, endedAt: change.now },
+    { action },
+  );
+  await startAccount(change, account);
+  await textClient(change, account, sentText(change, account, payout));
+}

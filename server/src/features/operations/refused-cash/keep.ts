@@ -1,0 +1,64 @@
+import { type RecordPaymentBody, Refusal } from '@lending/core';
+import type { Change } from '../../../change';
+import type { Row } from '../../../db/tables';
+import { recordAudit } from '../../base/audit/record';
+import { idReused } from '../../base/ids/id-use';
+
+type Account = Pick<Row<'accounts'>, 'id'>;
+type Shown = NonNullable<RecordPaymentBody['shown']>;
+type Taken = Pick<
+  Row<'refusedCash'>,
+  'id' | 'amount' | 'feesIncluded' | 'feeCheckIds' | 'reference' | 'paidOn' | 'recordedBy' | 'handedInBy'
+>;
+
+/** `resolved` tells the phone that it can stop showing the payment as needing attention. */
+function refusalOf(reason: string, resolved: boolean): Refusal {
+  const next = resolved ? 'A manager has dealt with it.' : 'It is saved for a manager to deal with.';
+  return new Refusal('refused_cash', `${reason}. ${next}`, { resolved });
+}
+
+/** Saves cash that was taken offline and cannot be posted. Returns the refusal to send after the commit. */
+export async function keepRefusedCash(
+  change: Change,
+  meantFor: Account | Shown,
+  taken: Taken,
+  reason: string,
+): Promise<Refusal> {
+  const accountId = 'id' in meantFor ? meantFor.id : undefined;
+  const shown =
+    'id' in meantFor ? {} : { shownClientName: meantFor.clientName, shownAccountNo: meantFor.accountNo };
+  await change.tx
+    .insertInto('refusedCash')
+    .values({ ...taken, ...shown, orgId: change.organization.id, accountId, reason, createdAt: change.now })
+    .execute();
+  await recordAudit(change, {
+    entity: 'refused_cash',
+    entityId: taken.id,
+    parentId: accountId,
+    action: 'refused',
+    reason,
+    after: { amount: taken.amount + taken.feesIncluded, paidOn: taken.paidOn, recordedBy: taken.recordedBy },
+  });
+  return refusalOf(reason, false);
+}
+
+/** The reason can name the balance, so it goes only to someone who sees the account. */
+export async function repeatRefusal(
+  { tx, organization }: Change,
+  accountId: string,
+  { id, channel, amount }: RecordPaymentBody,
+  seesAccount: boolean,
+): Promise<Refusal> {
+  const kept = await tx
+    .selectFrom('refusedCash')
+    .select(['amount', 'reason', 'resolution', 'accountId'])
+    .where('id', '=', id)
+    .where('orgId', '=', organization.id)
+    .where((row) => row('accountId', '=', accountId).or('accountId', 'is', null))
+    .executeTakeFirst();
+  if (!kept || kept.amount !== amount || channel !== 'cash') return idReused();
+  return refusalOf(
+    seesAccount || !kept.accountId ? kept.reason : 'The account is not in your branches',
+    kept.resolution !== null,
+  );
+}

@@ -1,0 +1,93 @@
+import { expect, test } from 'vitest';
+import { startLender } from '../../../testing/lender';
+import { textsTo } from '../../../testing/sign-in';
+import { createWorker } from '../../../worker/worker';
+import { reminderJob } from './job';
+
+/** The first instalment is 300,000, due on 15 February. 09:00 in Kampala is 06:00 UTC. */
+async function startLoan() {
+  const lender = await startLender();
+  const client = await lender.addClient();
+  const account = await lender.lend({ clientId: client.id });
+  const reminders = async () =>
+    (await textsTo(lender, client.phone)).filter((text) => text.includes('Reminder'));
+  const logged = async () =>
+    (await lender.officer.get(`/clients/${client.id}/sms`)).items.filter(
+      ({ kind }: { kind: string }) => kind === 'reminder',
+    );
+  return { lender, client, account, reminders, logged };
+}
+
+test('they go at 09:00 three days before and on the day, once each, for what is still unpaid', async () => {
+  const { lender, account, reminders } = await startLoan();
+  await lender.moveTo('2027-02-11T06:00:00Z');
+  await lender.moveTo('2027-02-12T05:59:00Z');
+  expect(await reminders()).toEqual([]);
+  await lender.moveTo('2027-02-12T06:00:00Z');
+  await lender.pay(account.id, 100_000);
+  for (const when of ['12T15', '13T06', '14T06', '15T06', '15T07', '16T06'])
+    await lender.moveTo(`2027-02-${when}:00:00Z`);
+  expect(await reminders()).toEqual([
+    expect.stringContaining('UGX 300,000 is due on 15 Feb 2027'),
+    expect.stringContaining('UGX 200,000 is due today'),
+  ]);
+});
+
+test('one missed at 09:00 goes later that day, and once across servers and restarts', async () => {
+  const { lender, logged } = await startLoan();
+  lender.demo.clock.moveTo(new Date('2027-02-15T13:00:00Z'));
+  await Promise.all([1, 2, 3].map(() => createWorker(lender.demo.context, [reminderJob]).runDue()));
+  await lender.moveTo('2027-02-15T13:01:00Z');
+  await lender.restart();
+  await lender.moveTo('2027-02-15T14:00:00Z');
+  expect(await logged()).toMatchObject([{ status: 'sent' }]);
+});
+
+test('a paid instalment or a closed account gets none', async () => {
+  const { lender, account, logged } = await startLoan();
+  await lender.pay(account.id, 300_000);
+  await lender.moveTo('2027-02-15T06:00:00Z');
+  await lender.pay(account.id, 900_000);
+  await lender.moveTo('2027-03-15T06:00:00Z');
+  expect(await logged()).toEqual([]);
+});
+
+test('switched off, a reminder is logged as skipped and a receipt is still sent', async () => {
+  const { lender, client, account, reminders, logged } = await startLoan();
+  await lender.customer(client.id).patch('/me', { reminderSmsOn: false });
+  await lender.moveTo('2027-02-12T06:00:00Z');
+  await lender.pay(account.id, 1000);
+  expect((await textsTo(lender, client.phone)).at(-1)).toContain('Receipt');
+  await lender.customer(client.id).patch('/me', { reminderSmsOn: true });
+  await lender.moveTo('2027-02-15T06:00:00Z');
+  expect(await logged()).toMatchObject([{ status: 'sent' }, { status: 'skipped' }]);
+  expect(await reminders()).toHaveLength(1);
+});
+
+test.each([
+  ['switched off', 'skipped'],
+  ['paid', 'skipped'],
+  ['a day old', 'failed'],
+])('one held up by an outage is not sent once it is %s', async (event, status) => {
+  const { lender, client, account, reminders, logged } = await startLoan();
+  await lender.standIn('/script', { smsDown: true });
+  await lender.moveTo('2027-02-15T06:00:00Z');
+  if (event === 'switched off') await lender.customer(client.id).patch('/me', { reminderSmsOn: false });
+  if (event === 'paid') await lender.pay(account.id, 300_000);
+  await lender.standIn('/script', { smsDown: false });
+  await lender.moveTo(event === 'a day old' ? '2027-02-15T21:01:00Z' : '2027-02-15T07:00:00Z');
+  expect(await logged()).toMatchObject([{ status, canResend: false }]);
+  expect(await reminders()).toEqual([]);
+});
+
+test('a day with more than one batch reminds everyone, in the name of their own lender', async () => {
+  const { lender, client, reminders } = await startLoan();
+  const other = await lender.addOrganization();
+  await other.lend();
+  for (let count = 0; count < 104; count++) await lender.lend({ clientId: client.id });
+  await lender.moveTo('2027-02-15T06:00:00Z');
+  expect(new Set(await reminders()).size).toBe(105);
+  const texts = (await lender.standIn('/messages')).map(({ text }: { text: string }) => text);
+  expect(texts.filter((text: string) => text.includes('Reminder'))).toHaveLength(106);
+  expect(texts.filter((text: string) => text.startsWith('Other Lender: Reminder'))).toHaveLength(1);
+}, 60_000);

@@ -1,0 +1,105 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, Refusal, SESSION_IDLE_MS } from '@lending/core';
+import type { Caller } from '../../../caller';
+import type { Context } from '../../../context';
+import { prepared } from '../../../db/prepared';
+import type { Db } from '../../../db/tables';
+import { hashSecret, newId, newSecret } from '../../../ids';
+import { ORGANIZATION_COLUMNS } from '../../base/organizations/queries';
+
+const LIFE_MS = 12 * HOUR_MS;
+const KEPT_LIFE_MS = 7 * DAY_MS;
+const RECENT_PASSWORD_MS = 15 * MINUTE_MS;
+// Noting every request would double the writes.
+const SEEN_STEP_MS = MINUTE_MS;
+
+export function sessionEnd(now: string, keepSignedIn: boolean): string {
+  return new Date(Date.parse(now) + (keepSignedIn ? KEPT_LIFE_MS : LIFE_MS)).toISOString();
+}
+
+/** Returns the token, which is stored only as a hash. */
+export async function openSession(
+  tx: Db,
+  session: { loginId: string; device: string; keepSignedIn: boolean },
+  now: string,
+): Promise<string> {
+  const token = newSecret();
+  await tx
+    .insertInto('sessions')
+    .values({
+      ...session,
+      id: newId(),
+      tokenHash: hashSecret(token),
+      createdAt: now,
+      lastSeenAt: now,
+      passwordEnteredAt: now,
+      expiresAt: sessionEnd(now, session.keepSignedIn),
+    })
+    .execute();
+  return token;
+}
+
+/** Returns how many there were. */
+export async function endSessions(tx: Db, loginId: string, exceptSessionId = ''): Promise<number> {
+  const ended = await tx
+    .deleteFrom('sessions')
+    .where('loginId', '=', loginId)
+    .where('id', '!=', exceptSessionId)
+    .returning('id')
+    .execute();
+  return ended.length;
+}
+
+const selectSession = prepared((db, { tokenHash, now }: { tokenHash: string; now: string }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('logins', 'logins.id', 'sessions.loginId')
+    .innerJoin('organizations', 'organizations.id', 'logins.orgId')
+    .leftJoin('staff', 'staff.id', 'logins.staffId')
+    .select(ORGANIZATION_COLUMNS)
+    .select(['sessions.id as sessionId', 'loginId', 'keepSignedIn', 'lastSeenAt', 'passwordEnteredAt'])
+    .select(['logins.staffId', 'logins.clientId', 'staff.role', 'staff.branchIds', 'staff.active'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now),
+);
+
+/** Reads the person's role and branches afresh, so that a change applies at their next request. */
+export async function authenticate(
+  { store, clock }: Pick<Context, 'store' | 'clock'>,
+  token: string,
+): Promise<Caller | null> {
+  const now = clock.now();
+  const [row] = await selectSession(store.db, { tokenHash: hashSecret(token), now: now.toISOString() });
+  if (!row) return null;
+
+  const { sessionId, loginId, keepSignedIn, lastSeenAt, passwordEnteredAt, ...person } = row;
+  const { staffId, clientId, role, branchIds, active, ...organization } = person;
+  const id = staffId ?? clientId;
+  const idleMs = now.getTime() - Date.parse(lastSeenAt);
+  if (!id || active === false || (!keepSignedIn && idleMs > SESSION_IDLE_MS)) return null;
+  if (idleMs > SEEN_STEP_MS) {
+    await store.transact((tx) =>
+      tx.updateTable('sessions').set({ lastSeenAt: now.toISOString() }).where('id', '=', sessionId).execute(),
+    );
+  }
+  return {
+    id,
+    role: role ?? 'customer',
+    organization,
+    actor: { kind: staffId ? 'staff' : 'customer', id },
+    scope: {
+      orgId: organization.id,
+      branchIds: role === 'officer' ? (JSON.parse(branchIds ?? '[]') as string[]) : null,
+      clientId,
+    },
+    loginId,
+    sessionId,
+    passwordEnteredAt,
+  };
+}
+
+/** For a route that is sensitive only for some of its fields. Others set `sensitive`. */
+export function requireRecentPassword({ clock }: Context, caller: Caller): void {
+  if (clock.now().getTime() - Date.parse(caller.passwordEnteredAt) > RECENT_PASSWORD_MS) {
+    throw new Refusal('password_required', 'Enter your password to continue');
+  }
+}

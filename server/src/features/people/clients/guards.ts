@@ -1,0 +1,45 @@
+import { birthDateProblem, type Day, fieldRefusal, found } from '@lending/core';
+import type { Scope } from '../../../db/scope';
+import type { Db } from '../../../db/tables';
+import { findBranch } from '../branches/queries';
+
+/** An inactive branch goes on collecting, but takes no new clients and lends nothing more. */
+export async function requireActiveBranch(db: Db, scope: Scope, branchId: string): Promise<void> {
+  const branch = found(await findBranch(db, scope, branchId), 'Branch');
+  if (!branch.active) {
+    throw fieldRefusal('branchId', `${branch.name} is not active, so it takes no new business`, 'conflict');
+  }
+}
+
+export function requireBirthDate(dob: Day, today: Day): void {
+  const problem = birthDateProblem(dob, today);
+  if (problem) throw fieldRefusal('dob', problem);
+}
+
+/** Names the holder only to someone who may see them. */
+export async function requireUnusedNationalId(db: Db, scope: Scope, nationalId: string): Promise<void> {
+  const holder = await db
+    .selectFrom('clients')
+    .select(['fullName', 'branchId'])
+    .where('orgId', '=', scope.orgId)
+    .where('nationalId', '=', nationalId)
+    .executeTakeFirst();
+  if (!holder) return;
+  const message =
+    !scope.branchIds || scope.branchIds.includes(holder.branchId)
+      ? `This national ID is already registered to ${holder.fullName}`
+      : 'This national ID is already registered, ask a manager';
+  throw fieldRefusal('nationalId', message, 'duplicate');
+}
+
+/** A number that receives codes, receipts or loans is no longer an officer's to change. */
+export async function isPhoneProtected(db: Db, clientId: string): Promise<boolean> {
+  const use = await db
+    .selectFrom('applications')
+    .select('id')
+    .where('clientId', '=', clientId)
+    .unionAll(db.selectFrom('logins').select('id').where('clientId', '=', clientId))
+    .limit(1)
+    .executeTakeFirst();
+  return use !== undefined;
+}

@@ -1,0 +1,27 @@
+import type { Db, Row } from '../../../db/tables';
+
+/** Each is JSON that holds secrets, or null where that provider is not connected. */
+type StoredSettings = Pick<Row<'organizations'>, 'gatewaySettings' | 'checkSettings'>;
+
+export function getStoredSettings(db: Db, orgId: string): Promise<StoredSettings> {
+  return db
+    .selectFrom('organizations')
+    .select(['gatewaySettings', 'checkSettings'])
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function storeSettings(tx: Db, orgId: string, settings: Partial<StoredSettings>): Promise<void> {
+  await tx.updateTable('organizations').set(settings).where('id', '=', orgId).execute();
+}
+
+/** Prompts and payouts that only the present gateway can bring to an end. */
+export async function countOpenTransfers(db: Db, orgId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('transfers')
+    .select((row) => row.fn.countAll<number>().as('count'))
+    .where('orgId', '=', orgId)
+    .where('state', 'in', ['pending', 'verifying'])
+    .executeTakeFirstOrThrow();
+  return count;
+}

@@ -1,0 +1,23 @@
+import { type Attention, sum } from '@lending/core';
+import type { Caller } from '../../../caller';
+import type { Context } from '../../../context';
+import { countStuckPayments } from '../../operations/checkout/stuck';
+import { countHeldMoney } from '../../operations/held-money/queries';
+import { countRepeatedReferences } from '../../operations/payments/references';
+import { countStuckPayouts } from '../../operations/payouts/stuck';
+import { countRefusedCash } from '../../operations/refused-cash/queries';
+import { countFailedSms } from '../../base/sms/log';
+
+/** Each count reads an index of unresolved items alone, so Home can afford it. */
+export async function countAttention({ store: { db }, clock }: Context, caller: Caller): Promise<Attention> {
+  const { scope } = caller;
+  const counts = {
+    stuckPayouts: await countStuckPayouts(db, scope, clock.now()),
+    refusedCash: await countRefusedCash(db, scope),
+    heldMoney: await countHeldMoney(db, scope),
+    stuckPayments: await countStuckPayments(db, caller, clock.now()),
+    repeatedReferences: await countRepeatedReferences(db, scope),
+    failedSms: await countFailedSms(db, scope),
+  };
+  return { ...counts, total: sum(Object.values(counts)) };
+}

@@ -1,0 +1,13 @@
+import { reportRoutes } from '@lending/core';
+import { endpoint, type Endpoint } from '../../../http/endpoint';
+import { portfolioCsv } from './csv';
+import { readPortfolio } from './service';
+
+export const reportEndpoints: Endpoint[] = [
+  endpoint(reportRoutes.portfolio, (context, { caller, query }) => readPortfolio(context, caller, query)),
+  endpoint(reportRoutes.portfolioCsv, async (context, { caller, query, http }) => {
+    const portfolio = await readPortfolio(context, caller, query);
+    http.reply.header('content-disposition', `attachment; filename="portfolio-${portfolio.to}.csv"`);
+    return portfolioCsv(portfolio, caller.organization.currency);
+  }),
+];

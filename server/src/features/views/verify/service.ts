@@ -1,0 +1,60 @@
+import { accountNoOf, receiptNoOf } from '@lending/core';
+import type { Context } from '../../../context';
+import { accountFaults } from './account-rules';
+import { groupedBy } from './groups';
+import { feeFaults, paymentFaults } from './payment-rules';
+import { payoutFaults } from './payout-rules';
+import { type Batch, readBook } from './queries';
+
+function* breachesIn(batch: Batch): Generator<string> {
+  const instalmentsOf = groupedBy(batch.instalments, 'accountNumber');
+  const entriesOn = groupedBy(batch.entries, 'accountNumber');
+  const entriesOf = groupedBy(batch.entries, 'paymentId');
+  const payoutsOf = groupedBy(batch.payouts, 'accountId');
+  const receiptsOf = groupedBy(batch.receipts, 'entityId');
+  const checksOf = groupedBy(batch.checks, 'feePaymentId');
+  const runsOf = groupedBy(batch.checkRuns, 'entityId');
+  const heldOf = groupedBy(batch.heldMoney, 'paymentId');
+  const payments = new Map<string | null, Batch['payments'][number]>(
+    batch.payments.map((row) => [row.id, row]),
+  );
+
+  for (const account of batch.accounts) {
+    const entries = entriesOn(account.number);
+    const faults = [
+      ...accountFaults(account, instalmentsOf(account.number), entries),
+      ...payoutFaults(account, payoutsOf(account.id)),
+      ...entries
+        .filter(({ paymentId }) => paymentId !== null && !payments.has(paymentId))
+        .map(({ paymentId }) => `its ledger names payment ${paymentId}, which this client does not have`),
+    ];
+    for (const fault of faults) yield `Account ${accountNoOf(account.number)} (${account.id}): ${fault}`;
+  }
+  for (const payment of batch.payments) {
+    const { id, number } = payment;
+    const effects = {
+      entries: entriesOf(id),
+      receipts: receiptsOf(id),
+      settledChecks: checksOf(id),
+      held: heldOf(id)[0],
+    };
+    for (const fault of paymentFaults(payment, effects))
+      yield `Payment ${receiptNoOf(number)} (${id}): ${fault}`;
+  }
+  for (const check of batch.checks) {
+    for (const fault of feeFaults(check, payments.get(check.feePaymentId), runsOf(check.id)))
+      yield `Check ${check.id}: ${fault}`;
+  }
+}
+
+/** One sentence for each break of a rule that is always true. It reads a snapshot, so the server may be running. */
+export function findBreaches({ store }: Pick<Context, 'store'>): Promise<string[]> {
+  return store.reader
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (snapshot) => {
+      const breaches: string[] = [];
+      for await (const batch of readBook(snapshot)) breaches.push(...breachesIn(batch));
+      return breaches;
+    });
+}

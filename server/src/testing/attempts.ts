@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import type { Json } from './api';
+
+export interface Attempt {
+  /** Fills `:id` in the path. */
+  id?: string | (() => Promise<string>);
+  query?: Record<string, string>;
+  body?: object;
+}
+
+/** Who may call a route: customer, officer, manager, administrator, or the public. Written apart from the routes' own roles, on purpose. */
+type Allowed = 'public' | 'c' | 'coma' | 'oma' | 'ma' | 'a';
+
+export type Expectations = Record<string, [Allowed, ...Attempt[]]>;
+
+export const of = ({ id }: Json, body?: object): Attempt => ({ id, body });
+export const fresh = (body = {}): object => ({ id: randomUUID(), ...body });
+export const inBranch = ({ branchId }: Json): Attempt => ({ query: { branchId } });
+export const ofClient = ({ client }: Json): Attempt => ({ query: { clientId: client.id } });
+export const searches = ({ client, account }: Json): Attempt[] =>
+  ['private', client.phone, 'PRIVATE123', account.accountNo].map((search) => ({ query: { search } }));
+
+export const reason = { reason: 'A good reason' };
+export const note = { note: 'A good reason' };
+export const reference = { reference: 'FT-1' };
+export const code = { challengeId: 'none', code: '123456' };
+export const person = { phone: '0701999777', name: 'New Person' };
+export const cash = { channel: 'cash', amount: 10 };

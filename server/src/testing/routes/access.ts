@@ -1,0 +1,55 @@
+import { DEMO_PASSWORD } from '../../demo/people';
+import type { Json } from '../api';
+import { type Expectations, code, of, person } from '../attempts';
+
+export default (r: Json): Expectations => ({
+  'GET /about': ['public', {}],
+  'GET /setup': ['public', { query: { token: 'none' } }],
+  'POST /setup': [
+    'public',
+    {
+      body: {
+        ...person,
+        token: 'none',
+        password: DEMO_PASSWORD,
+        organizationName: 'New',
+        country: 'UG',
+        currency: 'UGX',
+        timezone: 'Africa/Kampala',
+        branchName: 'New',
+        branchCode: 'NEW',
+      },
+    },
+  ],
+  'POST /auth/sign-in': ['public', { body: { identifier: '0701000111', password: 'wrong' } }],
+  'POST /auth/verify-code': ['public', { body: code }],
+  'POST /auth/resend-code': ['public', { body: code }],
+  'POST /auth/activate': ['public', { body: { identifier: '0701000222', setupCode: 'AAAA-AAAA' } }],
+  'POST /auth/set-password': ['public', { body: { ...code, password: DEMO_PASSWORD } }],
+  'POST /auth/confirm-password': ['coma', { body: { password: DEMO_PASSWORD } }],
+  'POST /auth/change-password': [
+    'coma',
+    { body: { currentPassword: DEMO_PASSWORD, newPassword: 'password' } },
+  ],
+  'POST /auth/sign-out': ['coma', {}],
+  'GET /auth/sessions': ['coma', {}],
+  'DELETE /auth/sessions/:id': ['coma', { id: r.ownSession }],
+  'POST /auth/change-phone': ['c', { body: { phone: '12', password: DEMO_PASSWORD } }],
+  'POST /auth/confirm-phone': ['c', { body: { ...code, code: '1' } }],
+  'GET /me': ['coma', {}],
+  'PATCH /me': ['c', { body: { address: 'Kalerwe' } }],
+  'GET /staff': ['ma', {}],
+  'POST /staff': ['ma', { body: { ...person, role: 'officer', branchIds: [r.branchId] } }],
+  'GET /staff/:id': ['ma', of(r.colleague)],
+  'PATCH /staff/:id': ['ma', of(r.colleague, { active: true })],
+  'POST /staff/:id/setup-code': ['ma', of(r.colleague)],
+  'POST /staff/:id/end-sessions': ['ma', of(r.colleague)],
+  'GET /audit': [
+    'oma',
+    ...[r.client, r.account, r.payment, r.submitted, r.check, r.collateral].map(({ id }) => ({
+      query: { entityId: id },
+    })),
+  ],
+  'POST /clients/:id/setup-code': ['oma', of(r.client)],
+  'POST /clients/:id/end-sessions': ['ma', of(r.client)],
+});

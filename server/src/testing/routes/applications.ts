@@ -1,0 +1,14 @@
+import type { Json } from '../api';
+import { type Expectations, inBranch, of, ofClient, reason } from '../attempts';
+import { TERMS } from '../every-record';
+
+export default (r: Json): Expectations => ({
+  'GET /applications': ['oma', {}, ofClient(r), inBranch(r)],
+  'POST /applications': ['oma', { body: { ...TERMS, clientId: r.client.id } }],
+  'GET /applications/:id': ['oma', of(r.submitted)],
+  'POST /applications/:id/approve': ['ma', of(r.submitted, {})],
+  'POST /applications/:id/reject': ['ma', of(r.submitted, reason)],
+  'PATCH /applications/:id': ['oma', of(r.submitted, { termMonths: 5 })],
+  'POST /applications/:id/submit': ['oma', of(r.submitted)],
+  'DELETE /applications/:id': ['oma', { id: async () => (await r.newDraft()).id }],
+});

@@ -1,0 +1,27 @@
+import type { Json } from '../api';
+import { type Expectations, fresh, inBranch, of, person, reason, searches } from '../attempts';
+
+export default (r: Json): Expectations => ({
+  'GET /clients': ['oma', {}, inBranch(r), ...searches(r)],
+  'POST /clients': [
+    'oma',
+    {
+      body: {
+        fullName: 'New Person',
+        phone: person.phone,
+        nationalId: 'NEW1',
+        dob: '1990-01-01',
+        branchId: r.branchId,
+      },
+    },
+  ],
+  'GET /clients/:id': ['oma', of(r.client)],
+  'PATCH /clients/:id': ['oma', of(r.client, { employer: 'Tailor' })],
+  'GET /clients/:id/checks': ['oma', of(r.client)],
+  'POST /clients/:id/checks': [
+    'oma',
+    of(r.client, fresh({ kind: 'id' })),
+    of(r.client, { id: r.check.id, kind: 'credit' }),
+  ],
+  'POST /checks/:id/waive': ['ma', of(r.check, reason)],
+});

@@ -1,0 +1,16 @@
+import type { Json } from '../api';
+import { type Expectations, of, ofClient, reason } from '../attempts';
+import { uploadOf } from '../every-record';
+
+export default (r: Json): Expectations => ({
+  'GET /collateral': ['oma', {}, ofClient(r)],
+  'POST /collateral': [
+    'oma',
+    { body: { clientId: r.client.id, type: 'other', description: 'Bicycle', estimatedValue: 1 } },
+  ],
+  'GET /collateral/:id': ['oma', of(r.collateral)],
+  'PATCH /collateral/:id': ['oma', of(r.collateral, { estimatedValue: 2 })],
+  'GET /collateral/:id/photo': ['oma', of(r.collateral)],
+  'POST /collateral/:id/photo': ['oma', of(r.collateral, uploadOf())],
+  'POST /collateral/:id/custody': ['ma', of(r.collateral, { custody: 'released', ...reason })],
+});

@@ -1,0 +1,6 @@
+import { type Expectations } from '../attempts';
+
+export default (): Expectations => ({
+  'GET /offline-copy/version': ['oma', {}],
+  'POST /offline-copy/changes': ['oma', { body: {} }],
+});
