@@ -18,6 +18,8 @@ export * from './phone';
 export * from './refusals';
 export * from './roles';
 export * from './schedule';
+export * from './due-dates';
+export * from './pricing';
 export * from './text';
 export * from './api/server';
 export * from './api/collections';

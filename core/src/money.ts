@@ -74,10 +74,37 @@ export function sum(amounts: readonly number[]): number {
   return amounts.reduce((total, amount) => total + amount, 0);
 }
 
-/** `amount × ratePct / 100 × times`, computed exactly and rounded half up once. The rate has up to four decimals. */
+/** An exact fraction, with a denominator above 0. */
+export type Ratio = readonly [numerator: bigint, denominator: bigint];
+
+export function ratio(numerator: number, denominator = 1): Ratio {
+  return [BigInt(numerator), BigInt(denominator)];
+}
+
+/** The rate has up to four decimals. */
+export function ratioOfPct(ratePct: number): Ratio {
+  return ratio(Math.round(ratePct * 10_000), 1_000_000);
+}
+
+export function productOf(...factors: Ratio[]): Ratio {
+  return factors.reduce(([a, b], [c, d]) => [a * c, b * d]);
+}
+
+/** `amount × share`, computed exactly and rounded half up once. Neither is negative. */
+export function partOf(amount: number, [numerator, denominator]: Ratio): number {
+  const two = BigInt(2);
+  return Number((two * BigInt(amount) * numerator + denominator) / (two * denominator));
+}
+
+/** The same, rounded up to a multiple of `step`. */
+export function partRoundedUp(amount: number, [numerator, denominator]: Ratio, step = 1): number {
+  const divisor = denominator * BigInt(step);
+  return Number((BigInt(amount) * numerator + divisor - BigInt(1)) / divisor) * step;
+}
+
+/** `amount × ratePct / 100 × times`, rounded half up once. */
 export function percentOf(amount: number, ratePct: number, times = 1): number {
-  const millionths = BigInt(amount) * BigInt(Math.round(ratePct * 10_000)) * BigInt(times);
-  return Number((millionths + BigInt(500_000)) / BigInt(1_000_000));
+  return partOf(amount, productOf(ratioOfPct(ratePct), ratio(times)));
 }
 
 /** A share from 0 to 100 with two decimals, or null where there is nothing to divide by. */

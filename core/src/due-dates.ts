@@ -1,0 +1,77 @@
+import { addDays, addMonths, type Day, daysBetween } from './calendar';
+import { type Ratio, ratio } from './money';
+
+export const FREQUENCIES = ['daily', 'weekly', 'fortnightly', 'monthly'] as const;
+export type Frequency = (typeof FREQUENCIES)[number];
+
+export const PERIODS_IN_YEAR: Record<Frequency, number> = {
+  daily: 365,
+  weekly: 52,
+  fortnightly: 26,
+  monthly: 12,
+};
+
+const LATER: Record<Frequency, (day: Day, periods: number) => Day> = {
+  daily: addDays,
+  weekly: (day, periods) => addDays(day, 7 * periods),
+  fortnightly: (day, periods) => addDays(day, 14 * periods),
+  monthly: addMonths,
+};
+
+/** When a loan's instalments fall due. Left out, it is monthly from the day the loan starts. */
+export interface Rhythm {
+  frequency?: Frequency;
+  /** For a daily loan, the days with no instalment. At least one day of the week remains. */
+  skipWeekdays?: readonly number[] | null;
+  /** After the day the loan starts. Later dates count from it. */
+  firstDueOn?: Day | null;
+}
+
+export interface InterestPeriod {
+  dueDate: Day;
+  /** How many periods of interest it bears: more than one across skipped days, and any share of one at the start. */
+  length: Ratio;
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function weekdayOf(day: Day): number {
+  return new Date(day).getUTCDay() || 7;
+}
+
+export function isSkipped({ frequency, skipWeekdays }: Rhythm, day: Day): boolean {
+  return frequency === 'daily' && !!skipWeekdays?.includes(weekdayOf(day));
+}
+
+function dailyPeriods(rhythm: Rhythm, count: number, startsOn: Day): InterestPeriod[] {
+  const periods: InterestPeriod[] = [];
+  let previous = startsOn;
+  for (let day = rhythm.firstDueOn ?? addDays(startsOn, 1); periods.length < count; day = addDays(day, 1)) {
+    if (isSkipped(rhythm, day)) continue;
+    periods.push({ dueDate: day, length: ratio(daysBetween(previous, day)) });
+    previous = day;
+  }
+  return periods;
+}
+
+export function interestPeriodsOf(rhythm: Rhythm, count: number, startsOn: Day): InterestPeriod[] {
+  const { frequency = 'monthly', firstDueOn } = rhythm;
+  if (firstDueOn && firstDueOn <= startsOn) throw new RangeError('The first due date is not after the start');
+  if (new Set(rhythm.skipWeekdays).size >= 7) throw new RangeError('Every day is skipped');
+  if (frequency === 'daily') return dailyPeriods(rhythm, count, startsOn);
+
+  const later = LATER[frequency];
+  const whole = ratio(1);
+  const first = firstDueOn
+    ? ratio(daysBetween(startsOn, firstDueOn), daysBetween(startsOn, later(startsOn, 1)))
+    : whole;
+  return Array.from({ length: count }, (_, index) => ({
+    // Always counted from one day, so that 31 January gives 28 February and then 31 March.
+    dueDate: firstDueOn ? later(firstDueOn, index) : later(startsOn, index + 1),
+    length: index === 0 ? first : whole,
+  }));
+}
+
+/** In periods. Only the first can be a fraction, so the denominator stays small. */
+export function totalLengthOf(periods: readonly InterestPeriod[]): Ratio {
+  return periods.map(({ length }) => length).reduce(([a, b], [c, d]) => [a * d + c * b, b * d]);
+}
