@@ -11,6 +11,11 @@ const SERVER_CODE = { regex: '^@lending/server|/server/', message: 'Only the ser
 const APP_CODE = { regex: '^@lending/mobile|/mobile/|^@/', message: 'Only the app imports its code.' };
 const COLOUR = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\(|white$|black$)/i';
 
+/** The server's features, from the bottom up. */
+const LAYERS = ['base', 'people', 'books', 'operations', 'views'].map(
+  (name) => `server/src/features/${name}`,
+);
+
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const forbidSyntax = (message, ...selectors) => ({
   'no-restricted-syntax': ['error', ...selectors.map((selector) => ({ selector, message }))],
@@ -85,6 +90,23 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     // A write that nobody awaits escapes its transaction.
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  {
+    files: ['server/src/features/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: LAYERS.slice(0, -1).map((target, index) => ({
+            target,
+            from: LAYERS.slice(index + 1),
+            message: 'A layer imports only those below it.',
+          })),
+        },
+      ],
+    },
   },
   {
     files: ['server/src/**/*.ts'],
