@@ -55,3 +55,4 @@ export * from './api/home';
 export * from './api/imports';
 export * from './api/offline-copy';
 export * from './offline-copy';
+export * from './journal';

@@ -3,6 +3,7 @@ import type { AccessTables } from './access';
 import type { CashTables } from './cash';
 import type { CheckoutTables } from './checkout';
 import type { CollateralTables } from './collateral';
+import type { JournalTables } from './journal';
 import type { LendingTables } from './lending';
 import type { MoneyTables } from './money';
 import type { PayoutTables } from './payouts';
@@ -19,6 +20,7 @@ export interface Tables
     CollateralTables,
     PayoutTables,
     MoneyTables,
+    JournalTables,
     CashTables,
     TransferTables,
     CheckoutTables,

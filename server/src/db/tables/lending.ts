@@ -1,4 +1,4 @@
-import type { Day } from '@lending/core';
+import type { ClosedAs, Day } from '@lending/core';
 import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
@@ -39,8 +39,17 @@ export interface LendingTables {
     principal: number;
     termMonths: number;
     monthlyRatePct: number;
+    /** The present sum of its instalments. */
     totalDue: number;
+    /** `totalDue` less what was paid to instalments, plus `penaltiesDue`. */
     balance: number;
+    /** The principal within the balance. */
+    principalBalance: Generated<number>;
+    /** Penalties that are still unpaid. */
+    penaltiesDue: Generated<number>;
+    /** The number of its latest journal entry, or 0. The higher it is, the newer the balance. */
+    lastEntry: Generated<number>;
+    closedAs: ClosedAs | null;
     status: 'active' | 'defaulted' | 'closed';
     /** Kept when a defaulted account is paid off, so that a reversal returns it to default. */
     defaultReason: string | null;
@@ -58,6 +67,7 @@ export interface LendingTables {
     cancelledAt: Instant | null;
     /** Null when nothing is unpaid. */
     oldestUnpaidDue: Day | null;
+    oldestUnpaidSeq: number | null;
     createdAt: Instant;
   };
   instalments: {
@@ -65,6 +75,10 @@ export interface LendingTables {
     seq: number;
     dueDate: Day;
     amountDue: number;
+    principalDue: Generated<number>;
+    interestDue: Generated<number>;
+    /** The sum of `amountDue` from the first instalment through this one. */
+    dueThrough: Generated<number>;
     amountPaid: number;
   };
   defaultPeriods: { accountNumber: number; fromDay: Day; clearedOn: Day | null };

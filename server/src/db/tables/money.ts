@@ -28,6 +28,8 @@ export interface MoneyTables {
     /** Set once the payment counts. */
     countedAt: Instant | null;
     balanceAfter: number | null;
+    /** Its journal entry, whose postings are its split. */
+    entryNumber: number | null;
     reversedAt: Instant | null;
     reversalReason: string | null;
     recordedBy: string | null;

@@ -1,7 +1,8 @@
 import type { Ddl } from '../../ddl';
+import { createJournalTables } from './journal';
 
 /** In order: a step may rely on the tables of those before it. */
-const STEPS: ((ddl: Ddl) => Promise<void>)[] = [];
+const STEPS: ((ddl: Ddl) => Promise<void>)[] = [createJournalTables];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {
   for (const step of STEPS) await step(ddl);

@@ -37,7 +37,10 @@ export const readInstalments = prepared<number, PaidInstalment>((db, accountNumb
 const insertEntry = prepared((tx, row: Insertable<Tables['ledger']>) => tx.insertInto('ledger').values(row));
 
 const setAmountPaid = prepared(
-  (tx, { accountNumber, seq, amountPaid }: Omit<Row<'instalments'>, 'dueDate' | 'amountDue'>) =>
+  (
+    tx,
+    { accountNumber, seq, amountPaid }: Pick<Row<'instalments'>, 'accountNumber' | 'seq' | 'amountPaid'>,
+  ) =>
     tx
       .updateTable('instalments')
       .set({ amountPaid })

@@ -1,0 +1,82 @@
+/** The fixed list of books, in the order of a trial balance. */
+export const BOOKS = [
+  'cash',
+  'bank',
+  'mobile_money',
+  'loans',
+  'owed_by_clients',
+  'held',
+  'unmatched',
+  'shares',
+  'deposits',
+  'savings',
+  'tax',
+  'capital',
+  'opening',
+  'interest',
+  'fees',
+  'penalties',
+  'recoveries',
+  'sales',
+  'write_offs',
+  'member_returns',
+  'cash_differences',
+  'expenses',
+] as const;
+export type Book = (typeof BOOKS)[number];
+
+/** Books that are kept for each client, so that a posting to one says whose money it is. */
+export const CLIENT_BOOKS: readonly Book[] = ['owed_by_clients', 'held', 'shares', 'deposits', 'savings'];
+
+export type CountsAs = 'disbursed' | 'collected' | 'neither';
+
+/** Every kind of entry, with the total that its `amount` adds to. */
+export const ENTRY_KINDS = {
+  payout: 'disbursed',
+  hand_over: 'disbursed',
+  /** The provider took the payout back, and the account awaits another. */
+  payout_returned: 'disbursed',
+  /** A payout that arrived on top of another, or after its account was cancelled. */
+  stray_payout: 'neither',
+  /** A payout that came back and changed no account. */
+  stray_payout_returned: 'neither',
+  import: 'neither',
+  payment: 'collected',
+  held_applied: 'collected',
+  /** Mirrors a `payment` or a `held_applied`. */
+  reversal: 'collected',
+  /** After a reversal, the payments that stand divide differently between principal and interest. */
+  resplit: 'neither',
+  held_refunded: 'neither',
+  /** The payment behind a refund was reversed, so the client owes the refund back. */
+  refund_owed: 'neither',
+  refund_recovered: 'neither',
+  unmatched_received: 'neither',
+  /** Takes the money out of `unmatched`, beside the payment that it becomes. */
+  unmatched_assigned: 'neither',
+  unmatched_returned: 'neither',
+} as const satisfies Record<string, CountsAs>;
+export type EntryKind = keyof typeof ENTRY_KINDS;
+
+export function kindsCountedAs(total: CountsAs): EntryKind[] {
+  return (Object.keys(ENTRY_KINDS) as EntryKind[]).filter((kind) => ENTRY_KINDS[kind] === total);
+}
+
+export const CLOSED_AS = ['repaid', 'paid_off', 'refinanced', 'written_off', 'cancelled'] as const;
+export type ClosedAs = (typeof CLOSED_AS)[number];
+
+/** One side of an entry. A debit is positive and a credit negative. */
+export interface Posting {
+  book: Book;
+  amount: number;
+  /** For one of `CLIENT_BOOKS`, where it is not the entry's own client. */
+  clientId?: string | null;
+}
+
+export function debit(book: Book, amount: number): Posting {
+  return { book, amount };
+}
+
+export function credit(book: Book, amount: number): Posting {
+  return { book, amount: -amount };
+}
