@@ -16,7 +16,7 @@ import { sum } from './money';
 import { accountNoOf, parseAccountNo } from './numbering';
 import { buildSchedule, type LoanTerms, totalDueOf } from './schedule';
 import { readSearch, type SearchWord } from './search';
-import { foldText } from './text';
+import { searchTextOf } from './text';
 
 /** The order of the values in a `PackedAccount`. */
 const FIELDS = [
@@ -50,7 +50,7 @@ export function packAccount(account: CopiedFields): PackedAccount {
 
 export function unpackAccount(packed: PackedAccount): CopiedAccount {
   const fields = Object.fromEntries(FIELDS.map((field, index) => [field, packed[index]])) as CopiedFields;
-  return { ...fields, searchName: foldText(fields.clientName) };
+  return { ...fields, searchName: searchTextOf(fields.clientName) };
 }
 
 /** The instalments follow from the terms and the balance alone. */

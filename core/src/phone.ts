@@ -1,3 +1,4 @@
+import { parsePhoneNumberFromString as parseWithKind } from 'libphonenumber-js/max';
 import {
   type CountryCode,
   getCountries,
@@ -25,11 +26,21 @@ export function normalizePhone(text: string, country: string): string | null {
   return null;
 }
 
-export const PHONE_PROBLEM = 'This is not a full phone number. Check its digits.';
+const PHONE_PROBLEM = 'This is not a full phone number. Check its digits.';
+
+/** What keeps a typed number from receiving codes and money, or null. One of no known kind may be a new mobile range. */
+export function phoneProblem(text: string, country: string): string | null {
+  const phone = normalizePhone(text, country);
+  if (!phone) return PHONE_PROBLEM;
+  return parseWithKind(phone)?.getType() === 'FIXED_LINE'
+    ? 'This is a landline. Enter a mobile number.'
+    : null;
+}
 
 export function requirePhone(text: string, country: string, field = 'phone'): string {
   const phone = normalizePhone(text, country);
-  if (!phone) throw fieldRefusal(field, PHONE_PROBLEM);
+  const problem = phoneProblem(text, country);
+  if (!phone || problem) throw fieldRefusal(field, problem ?? PHONE_PROBLEM);
   return phone;
 }
 

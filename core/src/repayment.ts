@@ -9,11 +9,6 @@ export function isBackDated(paidOn: Day, recordedOn: Day): boolean {
   return daysBetween(paidOn, recordedOn) > BACK_DATED_AFTER_DAYS;
 }
 
-/** The form in which references are compared: "ft 2301-77" and "FT230177" are one transfer. */
-export function referenceKeyOf(reference: string): string {
-  return reference.replace(/[\s-]/g, '').toUpperCase();
-}
-
 interface Repayable {
   balance: number;
   /** The first day that it takes payments; null until it is paid out. */

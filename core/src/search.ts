@@ -1,6 +1,6 @@
 import { getCountryCallingCode } from 'libphonenumber-js/min';
 import { isCountry, normalizePhone } from './phone';
-import { foldText } from './text';
+import { foldText, searchTextOf } from './text';
 
 /** One word of a search. A client matches a search when they match every word of it. */
 export interface SearchWord {
@@ -18,16 +18,17 @@ function spellingsOfNumber(typed: string, country: string): string[] {
   const digits = typed.replace(/\D/g, '');
   const countryCode = isCountry(country) ? getCountryCallingCode(country) : '';
   const asDialled = digits.replace(/^00(?=[1-9])/, '+').replace(/^0/, `+${countryCode}`);
-  return [...new Set([digits, typed.replace(/\s/g, ''), normalizePhone(typed, country) ?? asDialled])];
+  return [...new Set([digits, normalizePhone(typed, country) ?? asDialled])];
 }
 
 export function readSearch(text: string, country: string): SearchWord[] {
   const folded = foldText(text);
-  const words = TYPED_NUMBER.test(folded)
-    ? [folded]
-    : (folded.match(/[^\s,-]+/g) ?? folded.match(/.+/) ?? []);
+  if (!folded) return [];
+  const words = TYPED_NUMBER.test(folded) ? [folded] : folded.split(/[\s,-]+/).filter(searchTextOf);
+  // No stored text has punctuation, so a search of nothing else finds nobody.
+  if (words.length === 0) return [{ spellings: [folded], nameOnly: true }];
   return words.slice(0, MAX_WORDS).map((word) => ({
-    spellings: TYPED_NUMBER.test(word) ? spellingsOfNumber(word, country) : [word],
-    nameOnly: word.length < 4 && !/\d/.test(folded),
+    spellings: TYPED_NUMBER.test(word) ? spellingsOfNumber(word, country) : [searchTextOf(word)],
+    nameOnly: searchTextOf(word).length < 4 && !/\d/.test(folded),
   }));
 }

@@ -3,7 +3,7 @@ export function withoutInvisibles(text: string): string {
   return text.replace(/\p{Cf}/gu, '');
 }
 
-/** Lower case, without accents, curly apostrophes or stray spaces: the form in which names are searched. */
+/** Lower case, without accents, curly apostrophes or stray spaces: the form in which names are compared. */
 export function foldText(text: string): string {
   return withoutInvisibles(text)
     .normalize('NFKD')
@@ -15,7 +15,25 @@ export function foldText(text: string): string {
     .trim();
 }
 
-/** The one stored form of a national ID. */
+/** Typed text without those marks. A joiner stays after a letter or picture that it can shape, as in Persian. */
+export function withoutStrayMarks(text: string): string {
+  return text.replace(/(?![\u200c\u200d])\p{Cf}|(?<![^ -~])[\u200c\u200d]+/gu, '');
+}
+
+/** Folded words without punctuation: "Ng'ang'a, J." is searched as "nganga j". */
+export function searchTextOf(text: string): string {
+  return foldText(foldText(text).replace(/[^\p{L}\p{M}\p{N} ]/gu, ''));
+}
+
+/**
+ * The one form in which typed IDs, references and serial numbers are compared: letters and digits alone.
+ * "mp 2703.10-12" and "MP27031012" have one key. Keys are stored, so changing this takes a migration.
+ */
+export function keyOf(text: string): string {
+  return searchTextOf(text).replaceAll(' ', '').toUpperCase();
+}
+
+/** A national ID as it is shown and sent to providers. It is compared by its `keyOf`. */
 export function normalizeNationalId(text: string): string {
   return withoutInvisibles(text).replace(/\s+/g, '').toUpperCase();
 }

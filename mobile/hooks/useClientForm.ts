@@ -1,12 +1,5 @@
 import pickBy from 'lodash/pickBy';
-import {
-  birthDateProblem,
-  type Client,
-  clientRoutes,
-  formatPhone,
-  normalizePhone,
-  PHONE_PROBLEM,
-} from '@lending/core';
+import { birthDateProblem, type Client, clientRoutes, formatPhone, phoneProblem } from '@lending/core';
 import { toast } from '@/components/base';
 import { send } from '@/store/send';
 import { useToday } from './useClock';
@@ -53,7 +46,7 @@ export function useClientForm(client?: Client): RouteForm<ClientValues> {
     extra: client ? {} : { id },
     check: ({ dob, phone }) => ({
       dob: birthDateProblem(dob, today) ?? undefined,
-      phone: phone && !normalizePhone(phone, country) ? PHONE_PROBLEM : undefined,
+      phone: (phone && phoneProblem(phone, country)) || undefined,
     }),
     deliver:
       client &&

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MANAGERS, STAFF } from '../roles';
-import { idParams, pageOf, pageQuery, textField } from './fields';
+import { idParams, pageOf, pageQuery, nameField, textField } from './fields';
 import { route } from './route';
 
 export const branchSchema = z.object({
@@ -13,7 +13,7 @@ export const branchSchema = z.object({
 export type Branch = z.output<typeof branchSchema>;
 
 export const branchFields = z.object({
-  name: textField("the branch's name", { max: 60 }),
+  name: nameField("the branch's name", 60),
   code: textField('a short code', { max: 20 }).toUpperCase(),
   active: z.boolean().optional(),
 });

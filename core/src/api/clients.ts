@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Day } from '../calendar';
 import { STAFF } from '../roles';
-import { normalizeNationalId } from '../text';
+import { keyOf } from '../text';
 import { accountSummarySchema } from './accounts';
 import { applicationSchema } from './applications';
 import { clientChecksSchema } from './checks';
@@ -11,6 +11,7 @@ import {
   emailField,
   idField,
   idParams,
+  nameField,
   pageOf,
   pageQuery,
   phoneField,
@@ -40,10 +41,13 @@ export const clientSchema = z.object({
 export type Client = z.output<typeof clientSchema>;
 
 export const clientFields = z.object({
-  fullName: textField('the full name', { max: 200 }),
+  fullName: nameField('the full name', 200),
   phone: phoneField,
   email: emailField,
-  nationalId: textField('the national ID', { max: 40 }).refine(normalizeNationalId, 'Enter the national ID'),
+  nationalId: textField('the national ID', { max: 40 }).refine(
+    (text) => !text || keyOf(text),
+    'Enter the letters and digits of the national ID',
+  ),
   dob: dayField,
   address: textField('an address', { min: 0, max: 300 }),
   employer: textField('an employer or business', { min: 0, max: 200 }),

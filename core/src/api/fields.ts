@@ -1,22 +1,30 @@
 import { z } from 'zod';
 import { MAX_AMOUNT } from '../money';
-import { withoutInvisibles } from '../text';
+import { withoutInvisibles, withoutStrayMarks } from '../text';
 
 // Control characters and half surrogate pairs cannot be stored or shown faithfully.
 const UNSTORABLE = /[\p{Cc}\p{Cs}]/u;
 
-/** One line of typed text. Runs of white space become one space. */
+/** One line of typed text. Runs of white space become one space, and unseen marks are dropped. */
 export function textField(label: string, { min = 1, max }: { min?: number; max: number }): z.ZodString {
   const required = `Enter ${label}`;
   return z
     .string({ error: required })
-    .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+    .overwrite((text) => withoutStrayMarks(text).replace(/\s+/g, ' ').trim())
     .min(min, min === 1 ? required : `${required} of at least ${min} characters`)
     .max(max, `Use at most ${max} characters`)
     .refine((text) => !UNSTORABLE.test(text), 'Remove the invisible characters');
 }
 
-/** The same, where blank means none. */
+/** What a person or a business is called. */
+export function nameField(label: string, max: number): z.ZodString {
+  return textField(label, { max }).refine(
+    (text) => !text || /\p{L}/u.test(text),
+    'A name needs at least one letter',
+  );
+}
+
+/** Typed text, where blank means none. */
 export function optionalTextField(max: number): z.ZodOptional<z.ZodType<string | null, string | null>> {
   return textField('text', { min: 0, max })
     .transform((text) => text || null)

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ADMINS } from '../roles';
-import { optionalTextField, textField } from './fields';
+import { optionalTextField, nameField } from './fields';
 import { route } from './route';
 
 export const organizationSchema = z.object({
@@ -24,7 +24,7 @@ export const organizationRoutes = {
     roles: ADMINS,
     sensitive: true,
     body: z.object({
-      name: textField("the organization's name", { max: 60 }).optional(),
+      name: nameField("the organization's name", 60).optional(),
       bankName: optionalTextField(100),
       bankAccountNumber: optionalTextField(40),
       bankAccountName: optionalTextField(100),

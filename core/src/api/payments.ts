@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_AMOUNT } from '../money';
-import { referenceKeyOf } from '../repayment';
+import { keyOf } from '../text';
 import { EVERYONE, MANAGERS, STAFF } from '../roles';
 import {
   amountField,
@@ -84,7 +84,7 @@ export const recordPaymentBody = z
       })
       .optional(),
   })
-  .refine(({ channel, reference }) => channel === 'cash' || referenceKeyOf(reference ?? '') !== '', {
+  .refine(({ channel, reference }) => channel === 'cash' || keyOf(reference ?? '') !== '', {
     path: ['reference'],
     error: 'Enter the reference from the slip or message',
   })

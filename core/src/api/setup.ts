@@ -1,17 +1,17 @@
 import { z } from 'zod';
 import { newPasswordField, signedInSchema } from './auth';
 import { branchFields } from './branches';
-import { emailField, phoneField, textField } from './fields';
+import { emailField, phoneField, nameField, textField } from './fields';
 import { route } from './route';
 
 export const newOrganizationSchema = z.object({
-  organizationName: textField("the organization's name", { max: 60 }),
+  organizationName: nameField("the organization's name", 60),
   country: textField('a country', { max: 60 }).toUpperCase(),
   currency: textField('a currency', { max: 60 }).toUpperCase(),
   timezone: textField('a time zone', { max: 60 }),
   branchName: branchFields.shape.name,
   branchCode: branchFields.shape.code,
-  name: textField("the administrator's full name", { max: 100 }),
+  name: nameField("the administrator's full name", 100),
   phone: phoneField,
   email: emailField,
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MANAGERS, type Role, STAFF, type StaffRole } from '../roles';
 import { endedSessionsSchema, setupCodeSchema } from './auth';
-import { emailField, idField, idParams, pageOf, pageQuery, phoneField, textField } from './fields';
+import { emailField, idField, idParams, pageOf, pageQuery, phoneField, nameField } from './fields';
 import { route } from './route';
 
 /** Managers look after officers. Only an administrator looks after managers and other administrators. */
@@ -26,7 +26,7 @@ const staffSchema = z.object({
 export type StaffMember = z.output<typeof staffSchema>;
 
 const staffFields = z.object({
-  name: textField('their full name', { max: 100 }),
+  name: nameField('their full name', 100),
   phone: phoneField,
   email: emailField,
   role: z.enum(STAFF, { error: 'Choose a role' }),

@@ -4,6 +4,8 @@ import type { Db } from './tables';
 
 export interface Ddl {
   engine: Engine;
+  /** For a step that reads or rewrites rows. */
+  db: Db;
   run(statement: string): Promise<void>;
   /**
    * Each column is `name: 'type constraints'`, with a type of serial, text, int, real, bool or blob.
@@ -48,6 +50,7 @@ export function ddlFor(db: Db, engine: Engine): Ddl {
 
   return {
     engine,
+    db,
     run,
     table(name, columns, { key } = {}) {
       const parts = [

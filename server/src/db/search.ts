@@ -8,7 +8,7 @@ type Condition = RawBuilder<SqlBool>;
 const FEW_MATCHES = 1000;
 
 /** The expression that the trigram index is built on. */
-const INDEXED_TEXT = sql`(clients."searchName" || ' ' || clients.phone || ' ' || lower(clients."nationalId"))`;
+const INDEXED_TEXT = sql`(clients."searchName" || ' ' || clients.phone || ' ' || lower(clients."nationalIdKey"))`;
 
 const allOf = (conditions: Condition[]): Condition => sql`(${sql.join(conditions, sql` and `)})`;
 const anyOf = (conditions: Condition[]): Condition => sql`(${sql.join(conditions, sql` or `)})`;
@@ -20,7 +20,7 @@ function wordMatches(engine: Engine, { spellings, nameOnly }: SearchWord): Condi
     spellings.flatMap((text) => [
       holds('clients.searchName', text),
       ...(/^\+?\d+$/.test(text) ? [holds('clients.phone', text)] : []),
-      ...(nameOnly ? [] : [holds('clients.nationalId', text.toUpperCase())]),
+      ...(nameOnly ? [] : [holds('clients.nationalIdKey', text.toUpperCase())]),
     ]),
   );
 }

@@ -49,6 +49,10 @@ export interface PeopleTables {
     phone: string;
     email: string | null;
     nationalId: string;
+    nationalIdKey: string;
+    /** An earlier client whose national ID the first release took for a different one. */
+    repeatsClientId: string | null;
+    repeatAcceptedAt: Instant | null;
     dob: Day;
     address: string;
     employer: string;

@@ -1,8 +1,9 @@
 import type { Ddl } from '../../ddl';
 import { createJournalTables } from './journal';
+import { rekeyTypedText } from './typed-keys';
 
 /** In order: a step may rely on the tables of those before it. */
-const STEPS: ((ddl: Ddl) => Promise<void>)[] = [createJournalTables];
+const STEPS: ((ddl: Ddl) => Promise<void>)[] = [rekeyTypedText, createJournalTables];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {
   for (const step of STEPS) await step(ddl);

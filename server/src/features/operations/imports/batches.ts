@@ -9,9 +9,9 @@ const LOANS_SORTED_TOGETHER = 10_000;
  */
 function oldestFirst(loans: LoanRow[]): LoanRow[] {
   const firstDays = new Map(
-    loans.toReversed().map((loan) => [loan.client.nationalId, Date.parse(loan.disbursedOn)]),
+    loans.toReversed().map((loan) => [loan.nationalIdKey, Date.parse(loan.disbursedOn)]),
   );
-  const dayOf = ({ client }: LoanRow): number => firstDays.get(client.nationalId) ?? 0;
+  const dayOf = ({ nationalIdKey }: LoanRow): number => firstDays.get(nationalIdKey) ?? 0;
   return loans.sort((a, b) => dayOf(a) - dayOf(b));
 }
 

@@ -5,6 +5,7 @@ import {
   type Day,
   foldText,
   formatMoney,
+  keyOf,
   type LoanTerms,
   loanTermsSchema,
   normalizeNationalId,
@@ -15,6 +16,7 @@ import {
 } from '@lending/core';
 import type { z } from 'zod';
 import type { Row } from '../../../db/tables';
+import type { ImportedClient } from '../../people/clients/register';
 import type { BookRow } from './book';
 import { type Column, COLUMNS } from './columns';
 import { type DateOrder, possibleOrders, readDate } from './dates';
@@ -39,10 +41,8 @@ const itemField = textField('the item', { min: 0, max: 300 });
 export interface LoanRow {
   row: number;
   loanNo: string;
-  client: Pick<
-    Row<'clients'>,
-    'fullName' | 'phone' | 'nationalId' | 'dob' | 'address' | 'employer' | 'branchId'
-  >;
+  nationalIdKey: string;
+  client: ImportedClient;
   terms: LoanTerms & Pick<Row<'applications'>, 'product' | 'itemDescription'>;
   disbursedOn: Day;
   paidToDate: number;
@@ -163,7 +163,8 @@ function readLoan({ row, cells }: BookRow, reading: Reading): LoanRow {
       `The file says ${money(stated)}, but at flat monthly interest it is ${money(balance)}.`,
     );
   }
-  return { row, loanNo, client: person, terms, disbursedOn, paidToDate, balance };
+  const nationalIdKey = keyOf(person.nationalId);
+  return { row, loanNo, nationalIdKey, client: person, terms, disbursedOn, paidToDate, balance };
 }
 
 /** The loan on a row, or the first thing wrong with it. */

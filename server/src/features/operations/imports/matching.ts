@@ -1,4 +1,4 @@
-import { foldText, formatDay, formatMoney, type Organization } from '@lending/core';
+import { formatDay, formatMoney, type Organization, searchTextOf } from '@lending/core';
 import type { Db, Row } from '../../../db/tables';
 import { newId } from '../../../ids';
 import type { Column } from './columns';
@@ -21,22 +21,22 @@ export interface Matches {
 
 /** A mistyped ID must not put a loan on the record of a stranger, or of a relative with the same surname. */
 function isSamePerson(a: Pick<KnownClient, 'fullName' | 'dob'>, b: typeof a): boolean {
-  const [ours, theirs] = [foldText(a.fullName).split(' '), foldText(b.fullName).split(' ')];
+  const [ours, theirs] = [searchTextOf(a.fullName).split(' '), searchTextOf(b.fullName).split(' ')];
   const shared = ours.filter((word) => theirs.includes(word)).length;
   return shared >= (a.dob === b.dob ? 1 : Math.min(ours.length, theirs.length));
 }
 
 /** A spreadsheet that saves a file again turns loan 00123 into 123. */
-const loanKey = (clientId: string, loanNo: string | null): string =>
-  `${clientId} ${loanNo?.replace(/^0+(?=\d+$)/, '')}`;
+const loanKey = (nationalIdKey: string | undefined, loanNo: string | null): string =>
+  `${nationalIdKey} ${loanNo?.replace(/^0+(?=\d+$)/, '')}`;
 
 type StoredLoan = Pick<
   Row<'accounts'>,
   'principal' | 'monthlyRatePct' | 'termMonths' | 'disbursedOn' | 'product' | 'balance'
 >;
 
-async function readStoredLoans(db: Db, clientIds: string[]): Promise<Map<string, StoredLoan>> {
-  if (clientIds.length === 0) return new Map();
+async function readStoredLoans(db: Db, keyOfClient: Map<string, string>): Promise<Map<string, StoredLoan>> {
+  if (keyOfClient.size === 0) return new Map();
   const accounts = await db
     .selectFrom('accounts')
     .select([
@@ -49,9 +49,11 @@ async function readStoredLoans(db: Db, clientIds: string[]): Promise<Map<string,
       'product',
       'balance',
     ])
-    .where('clientId', 'in', clientIds)
+    .where('clientId', 'in', [...keyOfClient.keys()])
     .execute();
-  return new Map(accounts.map((account) => [loanKey(account.clientId, account.loanNo), account]));
+  return new Map(
+    accounts.map((account) => [loanKey(keyOfClient.get(account.clientId), account.loanNo), account]),
+  );
 }
 
 /** Other terms under a number that is in already are a correction or a second loan, and neither may pass unseen. */
@@ -100,27 +102,28 @@ export async function matchLoans(
     .execute();
   const stored = await db
     .selectFrom('clients')
-    .select(['id', 'fullName', 'dob', 'phone', 'branchId', 'nationalId'])
+    .select(['id', 'fullName', 'dob', 'phone', 'branchId', 'nationalIdKey'])
     .where('orgId', '=', orgId)
     .where(
-      'nationalId',
+      'nationalIdKey',
       'in',
-      loans.map(({ client }) => client.nationalId),
+      loans.map(({ nationalIdKey }) => nationalIdKey),
     )
+    .orderBy('number', 'desc')
     .forShare()
     .execute();
-  const storedLoans = await readStoredLoans(
-    db,
-    stored.map(({ id }) => id),
-  );
   const taken = new Set(imported.map(({ loanNo }) => loanNo));
-  const clients = new Map<string, KnownClient>(stored.map((client) => [client.nationalId, client]));
+  const clients = new Map<string, KnownClient>(stored.map((client) => [client.nationalIdKey, client]));
+  // Where the first release stored one ID on two clients, a loan may be with either.
+  const keyOfClient = new Map(stored.map(({ id, nationalIdKey }) => [id, nationalIdKey]));
+  const storedLoans = await readStoredLoans(db, keyOfClient);
 
   const matches: Matches = { fresh: [], alreadyImported: 0, balancesDiffer: false, rejected: [] };
   for (const loan of loans) {
-    const { nationalId, fullName, dob, branchId } = loan.client;
-    const known = clients.get(nationalId) ?? planned.get(nationalId);
-    const storedLoan = known && storedLoans.get(loanKey(known.id, loan.loanNo));
+    const { nationalIdKey } = loan;
+    const { fullName, dob, branchId } = loan.client;
+    const known = clients.get(nationalIdKey) ?? planned.get(nationalIdKey);
+    const storedLoan = storedLoans.get(loanKey(nationalIdKey, loan.loanNo));
     const clash = storedLoan && otherTerms(loan, storedLoan, currency);
     if (clash) matches.rejected.push(clash);
     else if (storedLoan) {
@@ -138,7 +141,7 @@ export async function matchLoans(
       matches.rejected.push(rejection(loan.row, 'nationalId', `This ID belongs to ${known.fullName}.`));
     } else {
       const owner = known ?? { id: newId(), fullName, dob, branchId, phone: loan.client.phone };
-      clients.set(nationalId, owner);
+      clients.set(nationalIdKey, owner);
       matches.fresh.push({ ...loan, owner, isNewClient: !known });
     }
   }

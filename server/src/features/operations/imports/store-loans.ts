@@ -1,42 +1,18 @@
-import { foldText } from '@lending/core';
 import type { Change } from '../../../change';
-import { insertMany } from '../../../db/bulk';
 import { newId } from '../../../ids';
-import { recordAudit } from '../../base/audit/record';
 import { openImportedAccounts } from '../../books/loans/opening';
+import { registerImportedClients } from '../../people/clients/register';
+import { saveImportedApplications } from '../applications/imported';
 import type { MatchedLoan } from './matching';
-
-async function storeClients(change: Change, loans: MatchedLoan[]): Promise<void> {
-  if (loans.length === 0) return;
-  await insertMany(
-    change.tx,
-    'clients',
-    loans.map(({ client, owner }) => ({
-      id: owner.id,
-      orgId: change.organization.id,
-      searchName: foldText(client.fullName),
-      reminderSmsOn: true,
-      createdAt: change.now,
-      ...client,
-    })),
-  ).execute();
-  await recordAudit(
-    change,
-    ...loans.map(({ client, owner }) => ({
-      entity: 'client',
-      entityId: owner.id,
-      action: 'imported',
-      after: client,
-    })),
-  );
-}
 
 /** Clients, applications and accounts go in together, so an interruption leaves none half made. */
 export async function storeLoans(change: Change, loans: MatchedLoan[]): Promise<void> {
   if (loans.length === 0) return;
-  await storeClients(
+  await registerImportedClients(
     change,
-    loans.filter(({ isNewClient }) => isNewClient),
+    loans
+      .filter(({ isNewClient }) => isNewClient)
+      .map(({ client, owner }) => ({ id: owner.id, details: client })),
   );
   const opened = loans.map(({ terms, owner, loanNo, disbursedOn, paidToDate }) => ({
     loanNo,
@@ -54,10 +30,9 @@ export async function storeLoans(change: Change, loans: MatchedLoan[]): Promise<
       ...terms,
     },
   }));
-  await insertMany(
+  await saveImportedApplications(
     change.tx,
-    'applications',
     opened.map(({ application }) => application),
-  ).execute();
+  );
   await openImportedAccounts(change, opened);
 }

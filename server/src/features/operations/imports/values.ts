@@ -1,4 +1,4 @@
-import { foldText, normalizePhone, parseAmount, type Parsed } from '@lending/core';
+import { foldText, keyOf, normalizePhone, parseAmount, type Parsed, phoneProblem } from '@lending/core';
 import type { z } from 'zod';
 import type { Row } from '../../../db/tables';
 
@@ -27,14 +27,15 @@ export function readDigits(text: string): Parsed<string> {
 
 /** A filler such as "N/A" or "0000" would make one client of everyone who has it. */
 export function readNationalId(text: string): Parsed<string> {
-  return FILLER.test(text.replace(/[^\p{L}\d]/gu, '')) ? bad('This is not a national ID') : readDigits(text);
+  return FILLER.test(keyOf(text)) ? bad('This is not a national ID') : readDigits(text);
 }
 
 export function readPhone(text: string, country: string): Parsed<string> {
   const digits = readDigits(text);
   if (!digits.ok) return digits;
   const phone = normalizePhone(digits.value, country);
-  return phone ? good(phone) : bad('This is not one full phone number');
+  if (!phone) return bad('This is not one full phone number');
+  return phoneProblem(phone, country) ? bad('This is a landline. Give a mobile number') : good(phone);
 }
 
 /** Also reads the forms of other spreadsheets where they can mean one thing only: "1.000.000", "1000,50", "Shs 500", "-". */

@@ -4,7 +4,7 @@ import {
   type Page,
   type PageQuery,
   receiptNoOf,
-  referenceKeyOf,
+  keyOf,
   type RepeatedReference,
 } from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
@@ -42,7 +42,7 @@ export async function checkReference(
   account: Pick<Row<'accounts'>, 'id' | 'orgId'>,
   reference: string,
 ): Promise<Pick<Row<'payments'>, 'referenceKey' | 'repeatsPaymentId'>> {
-  const referenceKey = referenceKeyOf(reference);
+  const referenceKey = keyOf(reference);
   const uses = await selectUses(tx, { referenceKey, orgId: account.orgId });
   const here = uses.find(({ accountId }) => accountId === account.id);
   if (here) {
@@ -63,7 +63,7 @@ export async function claimReference(
   reference: string,
 ): Promise<void> {
   const { tx } = change;
-  const referenceKey = referenceKeyOf(reference);
+  const referenceKey = keyOf(reference);
   if (!referenceKey || referenceKey === payment.referenceKey) return;
   await tx.updateTable('payments').set({ referenceKey }).where('id', '=', payment.id).execute();
   const copy = await tx

@@ -3,7 +3,7 @@ import {
   fieldRefusal,
   type LoginChoice,
   NATIONAL_ID_END_LENGTH,
-  normalizeNationalId,
+  keyOf,
   Refusal,
   type RouteRequest,
   type SignedIn,
@@ -55,14 +55,15 @@ async function chooseLogin(
   if (locked) return locked;
   if (login.nationalId === null) return login;
 
-  const typed = normalizeNationalId(nationalIdEnd);
-  if (typed.length < Math.min(NATIONAL_ID_END_LENGTH, login.nationalId.length)) {
+  const typed = keyOf(nationalIdEnd);
+  const stored = keyOf(login.nationalId);
+  if (typed.length < Math.min(NATIONAL_ID_END_LENGTH, stored.length)) {
     return fieldRefusal(
       'nationalIdEnd',
       `Enter the last ${NATIONAL_ID_END_LENGTH} characters of your national ID`,
     );
   }
-  if (login.nationalId.endsWith(typed)) return login;
+  if (stored.endsWith(typed)) return login;
   return countFailure(attempt, own, logins, { nationalIdEnd: 'Incorrect details' });
 }
 

@@ -1,7 +1,6 @@
 import {
   type ClientEdits,
   fieldRefusal,
-  foldText,
   hasRole,
   MANAGERS,
   normalizeNationalId,
@@ -16,6 +15,7 @@ import { findLoginOf } from '../access/logins';
 import { requireRecentPassword } from '../access/sessions';
 import { changeClientPhone } from '../../operations/phone-change/service';
 import { isPhoneProtected, requireActiveBranch, requireBirthDate, requireUnusedNationalId } from './guards';
+import { clientKeys } from './keys';
 import { type ClientRow, getClient, lockClient } from './queries';
 import { setReminderChoice } from './reminder-choice';
 
@@ -31,12 +31,14 @@ async function editDetails(
 ): Promise<void> {
   const changed = differences(client, edits);
   if (!changed) return;
-  const { dob, nationalId, fullName = client.fullName } = changed.after;
+  const { dob } = changed.after;
   if (dob) requireBirthDate(dob, change.today);
-  if (nationalId) await requireUnusedNationalId(change.tx, caller.scope, nationalId);
+  const keys = clientKeys({ ...client, ...changed.after });
+  const newId = keys.nationalIdKey !== client.nationalIdKey;
+  if (newId) await requireUnusedNationalId(change.tx, caller.scope, keys.nationalIdKey);
   await change.tx
     .updateTable('clients')
-    .set({ ...changed.after, searchName: foldText(fullName) })
+    .set({ ...changed.after, ...keys, ...(newId && { repeatsClientId: null }) })
     .where('id', '=', client.id)
     .execute();
   await recordAudit(change, { entity: 'client', entityId: client.id, action: 'edited', ...changed });

@@ -1,4 +1,4 @@
-import { birthDateProblem, type Day, fieldRefusal, found } from '@lending/core';
+import { birthDateProblem, type Day, fieldRefusal, found, keyOf } from '@lending/core';
 import type { Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
 import { findBranch } from '../branches/queries';
@@ -22,7 +22,7 @@ export async function requireUnusedNationalId(db: Db, scope: Scope, nationalId: 
     .selectFrom('clients')
     .select(['fullName', 'branchId'])
     .where('orgId', '=', scope.orgId)
-    .where('nationalId', '=', nationalId)
+    .where('nationalIdKey', '=', keyOf(nationalId))
     .executeTakeFirst();
   if (!holder) return;
   const message =

@@ -1,12 +1,14 @@
-import { foldText, type NewClient, normalizeNationalId, Refusal, requirePhone } from '@lending/core';
+import { type NewClient, normalizeNationalId, Refusal, requirePhone } from '@lending/core';
 import type { Caller } from '../../../caller';
-import { makeChange } from '../../../change';
+import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Scope } from '../../../db/scope';
 import type { Db, Row } from '../../../db/tables';
 import { newId } from '../../../ids';
+import { insertMany } from '../../../db/bulk';
 import { differences, recordAudit } from '../../base/audit/record';
 import { requireActiveBranch, requireBirthDate, requireUnusedNationalId } from './guards';
+import { clientKeys } from './keys';
 import { type ClientRow, findClient } from './queries';
 
 async function findRepeat(
@@ -45,7 +47,7 @@ export function registerClient(
         ...details,
         id: id ?? newId(),
         orgId: organization.id,
-        searchName: foldText(details.fullName),
+        ...clientKeys(details),
         reminderSmsOn: true,
         createdAt: change.now,
       })
@@ -59,4 +61,32 @@ export function registerClient(
     });
     return { ...client, authSubject: null };
   });
+}
+
+export type ImportedClient = Pick<
+  Row<'clients'>,
+  'fullName' | 'phone' | 'nationalId' | 'dob' | 'address' | 'employer' | 'branchId'
+>;
+
+/** The importer has already checked each of them. */
+export async function registerImportedClients(
+  change: Change,
+  clients: { id: string; details: ImportedClient }[],
+): Promise<void> {
+  if (clients.length === 0) return;
+  const shared = { orgId: change.organization.id, reminderSmsOn: true, createdAt: change.now };
+  await insertMany(
+    change.tx,
+    'clients',
+    clients.map(({ id, details }) => ({ id, ...shared, ...details, ...clientKeys(details) })),
+  ).execute();
+  await recordAudit(
+    change,
+    ...clients.map(({ id, details }) => ({
+      entity: 'client',
+      entityId: id,
+      action: 'imported',
+      after: details,
+    })),
+  );
 }

@@ -40,13 +40,13 @@ test.each([
     '3456',
   ].map((text) => [text, 'Renée']),
   ...['CF880177XKAB', 'cf 8801 77', 'xkab', 'okello 0772'].map((text) => [text, 'Renée']),
-  ...["o'brien", 'O’B', "'", '4410-22'].map((text) => [text, 'Peter']),
-  ...['%', '_', '"', '"fresh"', '00%', 'h_c', 'co\\'].map((text) => [text, '100%']),
+  ...["o'brien", 'O’B', 'obrien', '4410-22', '441022', '44.10/22'].map((text) => [text, 'Peter']),
+  ...['"fresh"', '00%', 'h_c', 'co\\'].map((text) => [text, '100%']),
 ])('%j finds only %s', async (text, name) => {
   expect(await search(lender.admin, text)).toEqual([name]);
 });
 
-test.each(['nobody', 'r_nee', 'ren%ee', "' or 1=1 --", 'renee OR peter', 'ren*', '0123456', '-,'])(
+test.each(['nobody', 'r_nee', 're%ee', "' or 1=1 --", 'renee OR peter', '%', '_', '"', '0123456', '-,'])(
   '%j finds nobody',
   async (text) => {
     expect(await search(lender.admin, text)).toEqual([]);

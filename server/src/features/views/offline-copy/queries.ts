@@ -24,7 +24,7 @@ export async function readOpenAccounts(db: Db, scope: Scope, limit: number): Pro
       'loanNo',
       'clients.fullName as clientName',
       'clients.phone as clientPhone',
-      'clients.nationalId',
+      'clients.nationalIdKey',
     ])
     .where(inScope(scope, 'accounts'))
     .where('accounts.status', '!=', 'closed')
@@ -32,7 +32,7 @@ export async function readOpenAccounts(db: Db, scope: Scope, limit: number): Pro
     .limit(limit)
     .execute();
   return rows.map((row) =>
-    packAccount({ ...row, nationalIdEnd: row.nationalId.slice(-NATIONAL_ID_END_LENGTH) }),
+    packAccount({ ...row, nationalIdEnd: row.nationalIdKey.slice(-NATIONAL_ID_END_LENGTH) }),
   );
 }
 
