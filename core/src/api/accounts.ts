@@ -32,6 +32,8 @@ export const accountSummarySchema = z.object({
   status: z.enum(['active', 'defaulted', 'closed']),
   statusLabel: z.string(),
   awaitingPayout: z.boolean(),
+  /** Present while it awaits a payout whose last attempt came to nothing. */
+  unsent: z.enum(['declined', 'failed']).optional(),
   cancelled: z.boolean(),
   /** Null for customers, like `defaultedBy`. */
   defaultReason: z.string().nullable(),

@@ -35,6 +35,8 @@ export const withdrawalSchema = payoutQuoteSchema.extend({
   bankAccount: bankAccountSchema.nullable(),
   reference: z.string().nullable(),
   failureReason: z.string().nullable(),
+  /** A failed one that arrived after all, beside the loan or after its cancellation; or a sent one that was reversed. */
+  laterNews: z.enum(['arrived_to_return', 'arrived_and_settled', 'taken_back']).nullable(),
   /** The debt is on the gross. */
   totalDue: z.int(),
   termMonths: z.int(),
@@ -76,6 +78,8 @@ const disbursementSchema = z.object({
   gatewayConnected: z.boolean(),
   stage: z.enum(['not_approved', 'ready', 'waiting_for_customer', 'sending', 'failed', 'done']),
   accountId: z.string().nullable(),
+  /** What changed after approval. Nothing more is sent: cancelling sends the application to be approved again. */
+  outdatedReason: z.string().nullable(),
   /** Every attempt, newest first. */
   payouts: z.array(payoutSchema),
 });

@@ -26,7 +26,9 @@ export const AccountRow = memo(function AccountRow({
   return (
     <EntryCard
       title={clientName}
-      amount={amount(payable || unsynced ? account[figure] : account.totalDue)}
+      amount={
+        account.awaitingPayout ? undefined : amount(payable || unsynced ? account[figure] : account.totalDue)
+      }
       amountTone={payable ? (late && !alsoDue ? 'bad' : 'accent') : 'neutral'}
       discTone={late ? 'bad' : 'accent'}
       note={

@@ -41,7 +41,7 @@ export function BalanceCard({ account }: { account: AccountSummary }): ReactElem
           <Text variant="label">Balance</Text>
           <Badge {...accountBadge(account)} />
         </Row>
-        <MainAmount value={money(balance)} />
+        <MainAmount value={money(account.awaitingPayout ? 0 : balance)} />
       </Stack>
       {account.bookedOn && (
         <ProgressBar

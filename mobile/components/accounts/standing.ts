@@ -1,5 +1,6 @@
 import { type AccountSummary, formatDay } from '@lending/core';
 import type { BadgeProps } from '@/components/base';
+import { unsentBadge } from '@/components/payouts/payoutBadge';
 import { countOf } from '@/utils/plural';
 
 export function takesPayments({ balance, awaitingPayout }: AccountSummary): boolean {
@@ -9,10 +10,18 @@ export function takesPayments({ balance, awaitingPayout }: AccountSummary): bool
 
 export function accountBadge(account: AccountSummary): BadgeProps {
   const label = account.statusLabel;
+  if (account.unsent) return unsentBadge(account.unsent === 'declined');
   if (account.awaitingPayout) return { label, tone: 'warning', icon: 'hourglass' };
   if (account.status === 'defaulted') return { label, tone: 'bad', icon: 'alert-circle' };
   if (account.cancelled) return { label, icon: 'close-circle' };
   return { label, tone: account.status === 'active' ? 'good' : 'neutral', icon: 'checkmark-circle' };
+}
+
+/** For an account that awaits its payout. */
+export function unpaidOutWords({ unsent }: AccountSummary): string {
+  return unsent
+    ? 'No money was paid out, so nothing is owed.'
+    : 'Repayments start once the money has been paid out.';
 }
 
 /** When money is next wanted, or null where none is. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type AccountSummary, formatDay, PRODUCT_LABELS } from '@lending/core';
-import { accountBadge, dueWords, takesPayments } from '@/components/accounts/standing';
+import { accountBadge, dueWords, takesPayments, unpaidOutWords } from '@/components/accounts/standing';
 import { PRODUCT_ICONS } from '@/components/applications/ApplicationRow';
 import { Badge, Button, Card, Disc, MainAmount, ProgressBar, Row, Stack, Text } from '@/components/base';
 import { useGo } from '@/hooks/useGo';
@@ -38,7 +38,7 @@ export function ProgressCard({ account }: { account: AccountSummary }): ReactEle
           />
         </>
       ) : (
-        <Text variant="caption">Repayments start once the money has been paid out.</Text>
+        <Text variant="caption">{unpaidOutWords(account)}</Text>
       )}
       <Row>
         <Button

@@ -22,7 +22,7 @@ export function PayoutRow({ payout, reader, title, note, onPress }: Props): Reac
     <MoneyRow
       icon={CHANNEL_ICONS[payout.channel]}
       title={title ?? destinationOf(payout)}
-      note={note ?? payout.failureReason}
+      note={note ?? (payout.laterNews ? null : payout.failureReason)}
       meta={formatInstant(payout.createdAt)}
       amount={money(payout.net)}
       amountTone={payout.status === 'sent' ? 'good' : 'neutral'}

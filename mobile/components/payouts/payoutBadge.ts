@@ -1,9 +1,17 @@
-import { awaitsCustomer, type Withdrawal } from '@lending/core';
+import { awaitsCustomer, DECLINED_BY_CUSTOMER, type Withdrawal } from '@lending/core';
 import type { BadgeProps } from '@/components/base';
 
+export function unsentBadge(declined: boolean): BadgeProps {
+  return declined
+    ? { label: 'Declined', tone: 'neutral', icon: 'close-circle' }
+    : { label: 'Not sent', tone: 'bad', icon: 'close-circle' };
+}
+
 export function payoutBadge(payout: Withdrawal, reader: 'customer' | 'staff'): BadgeProps {
+  if (payout.laterNews === 'taken_back') return { label: 'Reversed', tone: 'bad', icon: 'arrow-undo' };
+  if (payout.laterNews) return { label: 'Arrived late', tone: 'warning', icon: 'alert-circle' };
   if (payout.status === 'sent') return { label: 'Sent', tone: 'good', icon: 'checkmark-circle' };
-  if (payout.status === 'failed') return { label: 'Not sent', tone: 'bad', icon: 'close-circle' };
+  if (payout.status === 'failed') return unsentBadge(payout.failureReason === DECLINED_BY_CUSTOMER);
   if (!awaitsCustomer(payout)) return { label: 'On its way', tone: 'accent', icon: 'paper-plane' };
   return {
     label: reader === 'customer' ? 'Waiting for you' : 'Waiting for the customer',

@@ -5,7 +5,7 @@ import { AccountPayments } from '@/components/accounts/AccountPayments';
 import { BalanceCard } from '@/components/accounts/BalanceCard';
 import { ClearDefault, MarkDefault } from '@/components/accounts/DefaultActions';
 import { ScheduleCard } from '@/components/accounts/ScheduleCard';
-import { takesPayments } from '@/components/accounts/standing';
+import { takesPayments, unpaidOutWords } from '@/components/accounts/standing';
 import { Button, Loaded, Notice, Page } from '@/components/base';
 import { AccountQueueCard } from '@/components/offline/AccountQueueCard';
 import { useAccount } from '@/hooks/useAccount';
@@ -49,7 +49,7 @@ function AccountBody({ account, staff }: { account: ShownAccount; staff: boolean
       <AccountQueueCard account={account} />
       {account.awaitingPayout && (
         <Notice
-          message="Repayments start once the money has been paid out."
+          message={unpaidOutWords(account)}
           action={go.canOpen('Disburse') && applicationId ? payout : undefined}
         />
       )}

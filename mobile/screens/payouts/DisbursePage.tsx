@@ -11,7 +11,7 @@ export interface DisburseProps {
   read: Reading<Disbursement>;
 }
 
-function CancelButton({ accountId }: { accountId: string }): ReactElement {
+function CancelButton({ accountId, outdated }: { accountId: string; outdated: boolean }): ReactElement {
   const [cancelling, setCancelling] = useState(false);
   return (
     <>
@@ -28,7 +28,7 @@ function CancelButton({ accountId }: { accountId: string }): ReactElement {
           route={payoutRoutes.cancel}
           options={{ params: { id: accountId } }}
           title="Cancel this payout"
-          message="The account closes with nothing owed, and the application can be disbursed again."
+          message={`The account closes with nothing owed, and the application ${outdated ? 'goes back for review' : 'can be disbursed again'}.`}
           action="Cancel payout"
           done="Payout cancelled"
           onClose={() => setCancelling(false)}
@@ -59,7 +59,7 @@ export function DisbursePage({
         </Card>
       )}
       {accountId && (stage === 'failed' || stage === 'waiting_for_customer') && (
-        <CancelButton accountId={accountId} />
+        <CancelButton accountId={accountId} outdated={Boolean(loan.outdatedReason)} />
       )}
     </Page>
   );

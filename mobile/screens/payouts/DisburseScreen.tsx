@@ -21,7 +21,8 @@ export function DisburseScreen({ route: { params } }: ScreenProps<'Disburse'>): 
       </Page>
     );
   }
-  if (loan.stage !== 'ready' && loan.stage !== 'failed') return <PayoutProgress loan={loan} read={read} />;
+  const maySend = loan.stage === 'ready' || (loan.stage === 'failed' && !loan.outdatedReason);
+  if (!maySend) return <PayoutProgress loan={loan} read={read} />;
   if (loan.product === 'credit_sale') return <HandOver loan={loan} read={read} />;
   // Each attempt gets a fresh form, scrolled to the reason why the last one failed.
   return <PayoutForm key={loan.payouts.length} loan={loan} read={read} />;

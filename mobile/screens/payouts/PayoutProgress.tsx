@@ -8,7 +8,7 @@ import { useGo } from '@/hooks/useGo';
 import { useSend } from '@/hooks/useSend';
 import { DisbursePage, type DisburseProps } from './DisbursePage';
 
-function outcomeOf({ stage, product, payouts }: Disbursement): OutcomeProps {
+function outcomeOf({ stage, product, payouts, outdatedReason }: Disbursement): OutcomeProps {
   if (payouts.some(({ needsOutcome }) => needsOutcome)) {
     const message =
       'We cannot tell what reached the customer. Do not send it again until you have settled this.';
@@ -28,6 +28,13 @@ function outcomeOf({ stage, product, payouts }: Disbursement): OutcomeProps {
         tone: 'accent',
         title: 'On its way',
         message: 'Do not send it again. We keep asking the provider, and the loan starts when it arrives.',
+      };
+    case 'failed':
+      return {
+        icon: 'alert',
+        tone: 'warning',
+        title: 'Needs approving again',
+        message: `${outdatedReason} after approval, so nothing more is sent. Cancel this payout to send the application back for review.`,
       };
     case 'done':
       return {

@@ -15,7 +15,35 @@ import { isRefusal } from '@/services/failure';
 
 const NET_LABELS = { pending: 'You will receive', sent: 'You received', failed: 'Was to be sent' };
 
-function outcomeOf({ status, failureReason }: Withdrawal): OutcomeProps {
+const LATER_NEWS: Record<NonNullable<Withdrawal['laterNews']>, OutcomeProps> = {
+  arrived_to_return: {
+    icon: 'alert',
+    tone: 'warning',
+    title: 'Arrived late',
+    message:
+      'It had failed, then reached you after all. It is not part of a loan. Keep it aside and contact us.',
+  },
+  arrived_and_settled: {
+    icon: 'checkmark',
+    tone: 'neutral',
+    title: 'Arrived late',
+    message: 'It had failed, then reached you after all. Your branch has since dealt with it.',
+  },
+  taken_back: {
+    icon: 'arrow-undo',
+    tone: 'bad',
+    title: 'Reversed',
+    message: 'The provider took this money back. Contact us, so that we can send it again.',
+  },
+};
+
+function netLabelOf({ status, laterNews }: Withdrawal): string {
+  if (!laterNews) return NET_LABELS[status];
+  return laterNews === 'taken_back' ? 'Was taken back' : NET_LABELS.sent;
+}
+
+function outcomeOf({ status, failureReason, laterNews, disbursedOn }: Withdrawal): OutcomeProps {
+  if (laterNews) return LATER_NEWS[laterNews];
   if (status === 'sent')
     return { icon: 'checkmark', tone: 'good', title: 'Money sent', message: 'Your loan has started.' };
   if (status === 'pending') {
@@ -26,12 +54,15 @@ function outcomeOf({ status, failureReason }: Withdrawal): OutcomeProps {
       message: 'You can close this screen. We will send you an SMS.',
     };
   }
-  const reason = failureReason === DECLINED_BY_CUSTOMER ? 'You declined it' : failureReason;
+  const declined = failureReason === DECLINED_BY_CUSTOMER;
+  const next = disbursedOn
+    ? 'This loan was paid out by another withdrawal.'
+    : 'You owe nothing for this withdrawal. If you still want it, contact us.';
   return {
     icon: 'close',
-    tone: 'bad',
-    title: 'Not sent',
-    message: `${reason}. You owe nothing for this withdrawal. If you still want it, contact us.`,
+    tone: declined ? 'neutral' : 'bad',
+    title: declined ? 'Declined' : 'Not sent',
+    message: declined ? next : `${failureReason}. ${next}`,
   };
 }
 
@@ -54,7 +85,7 @@ function Details({ withdrawal, changed }: { withdrawal: Withdrawal; changed: boo
       <PayoutFigures
         figures={withdrawal}
         to={withdrawal}
-        netLabel={NET_LABELS[status]}
+        netLabel={netLabelOf(withdrawal)}
         changed={waiting && changed}
       >
         {status === 'sent' && endedAt && <StatementRow label="Sent on" value={formatInstant(endedAt)} />}

@@ -21,6 +21,7 @@ import { clientEndpoints } from './people/clients/routes';
 import { meEndpoints } from './people/me/routes';
 import { payoutEndpoints } from './operations/payouts/routes';
 import { transferEndpoints } from './base/transfers/routes';
+import { transferHandlers } from './transfer-handlers';
 import { smsEndpoints } from './base/sms/routes';
 import { checkoutEndpoints } from './operations/checkout/routes';
 import { paymentRequestEndpoints } from './operations/payment-requests/routes';
@@ -38,7 +39,7 @@ export const endpoints: Endpoint[] = [
   ...heldMoneyEndpoints,
   ...paymentRequestEndpoints,
   ...checkoutEndpoints,
-  ...transferEndpoints,
+  ...transferEndpoints(transferHandlers),
   ...authEndpoints,
   ...phoneChangeEndpoints,
   ...setupEndpoints,

@@ -3,13 +3,14 @@ import { reminderJob } from '../features/operations/reminders/job';
 import { securitySmsJob, smsJob } from '../features/base/sms/delivery';
 import { transferJob } from '../features/base/transfers/job';
 import { reversalSweepJob } from '../features/base/transfers/sweep';
+import { transferHandlers } from '../features/transfer-handlers';
 import type { Job } from './job';
 
 /** In the order in which one feeds the next: everything may queue an SMS, so those jobs are last. */
 export const jobs: Job[] = [
   pruneAccessJob,
-  transferJob,
-  reversalSweepJob,
+  transferJob(transferHandlers),
+  reversalSweepJob(transferHandlers),
   reminderJob,
   securitySmsJob,
   smsJob,

@@ -29,6 +29,9 @@ export interface PayoutTables {
     failureReason: string | null;
     /** Something that the gateway reported and a manager must look into. */
     problem: 'late_success' | 'paid_twice' | 'paid_after_cancel' | 'reversed' | null;
+    /** What changed after approval, and the staff member who changed it, unless the customer did. */
+    outdatedReason: string | null;
+    outdatedBy: string | null;
     createdBy: string;
     createdAt: Instant;
     endedAt: Instant | null;

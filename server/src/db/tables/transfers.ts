@@ -12,6 +12,10 @@ export interface TransferTables {
     amount: number;
     charge: number;
     sendBy: Instant | null;
+    /** When a payout first went to the provider. Saved before the call, and cleared if the provider turned it away. */
+    sentAt: Instant | null;
+    /** When a payout of unknown outcome was put to a manager. */
+    raisedAt: Instant | null;
     callbackSecret: string;
     tracking: Json | null;
     state: 'pending' | 'verifying' | 'completed' | 'failed' | 'reversed' | 'mismatch';
@@ -20,7 +24,7 @@ export interface TransferTables {
     reference: string | null;
     /** Why it is still pending, or the provider's code for a failure. */
     detail: string | null;
-    /** A mismatch or a partial reversal, until a manager has dealt with it. */
+    /** A mismatch, a partial reversal, another fee or an unknown outcome, until a manager has dealt with it. */
     problem: string | null;
     /** What the provider says moved, in a mismatch. */
     movedAmount: number | null;
@@ -30,5 +34,7 @@ export interface TransferTables {
     leasedUntil: Instant | null;
     createdAt: Instant;
   };
+  /** A gateway that has been seen to refuse a repeated payout. */
+  provedGateways: { orgId: string; baseUrl: string; provedAt: Instant };
   reversalSweeps: { orgId: string; sweptUntil: Instant; nextSweepAt: Instant };
 }

@@ -3,7 +3,7 @@ import type { Context } from '../../../context';
 import type { Db, Tables } from '../../../db/tables';
 import type { Job } from '../../../worker/job';
 import { followTransfer, leaseTransfers, waitAtMost } from './follow';
-import { handlerOf } from './handlers';
+import type { TransferHandlers } from './record';
 
 const EVERY_MS = 1000;
 /** Enquiries in flight at one organization's gateway. Providers allow about ten a second. */
@@ -16,7 +16,7 @@ function due(db: Db, now: Date): SelectQueryBuilder<Tables, 'transfers', object>
     .where((row) => row('leasedUntil', 'is', null).or('leasedUntil', '<=', now.toISOString()));
 }
 
-async function followBatch(context: Context, orgId: string): Promise<void> {
+async function followBatch(context: Context, handlers: TransferHandlers, orgId: string): Promise<void> {
   const transfers = await context.store.transact(async (tx) => {
     const now = context.clock.now();
     const rows = await due(tx, now)
@@ -32,17 +32,23 @@ async function followBatch(context: Context, orgId: string): Promise<void> {
     return ids.length > 0 ? leaseTransfers(tx, ids, now) : [];
   });
   await Promise.all(
-    transfers.map((transfer) => followTransfer(context, handlerOf(transfer), transfer, { leased: true })),
+    transfers.map((transfer) =>
+      followTransfer(context, handlers[transfer.direction], transfer, { leased: true }),
+    ),
   );
 }
 
 /** Starts a batch for each organization that has transfers due and no batch running. */
-async function startBatches(context: Context, running: Map<string, Promise<void>>): Promise<Promise<void>[]> {
+async function startBatches(
+  context: Context,
+  handlers: TransferHandlers,
+  running: Map<string, Promise<void>>,
+): Promise<Promise<void>[]> {
   const organizations = await due(context.store.db, context.clock.now()).select('orgId').distinct().execute();
   return organizations
     .filter(({ orgId }) => !running.has(orgId))
     .map(({ orgId }) => {
-      const batch = followBatch(context, orgId)
+      const batch = followBatch(context, handlers, orgId)
         .catch((error: unknown) => context.log.error({ err: error, orgId }, 'could not follow transfers'))
         .finally(() => running.delete(orgId));
       running.set(orgId, batch);
@@ -50,20 +56,20 @@ async function startBatches(context: Context, running: Map<string, Promise<void>
     });
 }
 
-export const transferJob: Job = {
+export const transferJob = (handlers: TransferHandlers): Job => ({
   name: 'transfers',
   everyMs: EVERY_MS,
   async run(context) {
     const running = new Map<string, Promise<void>>();
-    const first = await startBatches(context, running);
+    const first = await startBatches(context, handlers, running);
     let finished = first.length === 0;
     const all = Promise.all(first).then(() => (finished = true));
     // While a slow gateway answers, the other organizations go on being served.
     while (!finished) {
       await waitAtMost(EVERY_MS, all);
-      if (!finished) void (await startBatches(context, running));
+      if (!finished) void (await startBatches(context, handlers, running));
     }
     await Promise.all(running.values());
     return first.length > 0;
   },
-};
+});

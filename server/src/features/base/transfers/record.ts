@@ -10,10 +10,11 @@ export type TransferNews = Exclude<TransferStatus, { state: 'pending' }>;
 
 /** What a gateway's word means for one kind of record. */
 export interface TransferHandler {
-  direction: Movement['direction'];
   /** Called once for each allowed move, in the transaction that saves it. `transfer` is as it was before. */
   apply(change: Change, transfer: Row<'transfers'>, news: TransferNews): Promise<void>;
 }
+
+export type TransferHandlers = Record<Movement['direction'], TransferHandler>;
 
 type NewTransfer = Movement & {
   /** The id of the payment or the disbursement. */

@@ -3,10 +3,14 @@ import type { Context } from '../../../context';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import { hashSecret } from '../../../ids';
 import { readTransferBack } from './follow';
-import { handlerOf } from './handlers';
+import type { TransferHandlers } from './record';
 
 /** What the provider sent is never read: it could be forged, stale or wrong. */
-async function takeHint(context: Context, { id, secret }: { id: string; secret: string }): Promise<void> {
+async function takeHint(
+  context: Context,
+  handlers: TransferHandlers,
+  { id, secret }: { id: string; secret: string },
+): Promise<void> {
   const row = await context.store.db
     .selectFrom('transfers')
     .selectAll()
@@ -17,13 +21,14 @@ async function takeHint(context: Context, { id, secret }: { id: string; secret: 
     row && hashSecret(secret) === hashSecret(row.callbackSecret) ? row : null,
     'Transfer',
   );
-  await readTransferBack(context, handlerOf(transfer), transfer);
+  await readTransferBack(context, handlers[transfer.direction], transfer);
 }
 
-export const transferEndpoints: Endpoint[] = Object.values(callbackRoutes).map((route) =>
-  endpoint(route, async (context, { params, http }) => {
-    await takeHint(context, params);
-    http.reply.code(204);
-    return {};
-  }),
-);
+export const transferEndpoints = (handlers: TransferHandlers): Endpoint[] =>
+  Object.values(callbackRoutes).map((route) =>
+    endpoint(route, async (context, { params, http }) => {
+      await takeHint(context, handlers, params);
+      http.reply.code(204);
+      return {};
+    }),
+  );

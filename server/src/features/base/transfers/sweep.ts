@@ -9,8 +9,7 @@ import type { Job } from '../../../worker/job';
 import { recordAudit } from '../audit/record';
 import { getOrganization } from '../organizations/queries';
 import { findGateway } from './gateways';
-import { handlerOf } from './handlers';
-import { editTransfer, moveTransfer } from './record';
+import { editTransfer, moveTransfer, type TransferHandlers } from './record';
 
 const BETWEEN_SWEEPS_MS = 10 * MINUTE_MS;
 
@@ -26,6 +25,7 @@ function claimSweeps(tx: Db, now: Date): Promise<Row<'reversalSweeps'>[]> {
 /** Each sweep repeats the last few days, so a reversal is remembered by its own reference. */
 async function applyReversal(
   change: Change,
+  handlers: TransferHandlers,
   { reference, originalReference, amount }: Reversal,
 ): Promise<void> {
   const { tx, organization } = change;
@@ -46,7 +46,7 @@ async function applyReversal(
   const moved = transfer.movedAmount ?? transfer.amount;
   // A provider may keep its charge when it gives a payment back.
   if (undone >= (transfer.direction === 'collection' ? moved - transfer.charge : moved)) {
-    await moveTransfer(change, handlerOf(transfer), transfer, {
+    await moveTransfer(change, handlers[transfer.direction], transfer, {
       state: 'reversed',
       reference: originalReference,
     });
@@ -59,7 +59,11 @@ async function applyReversal(
   await recordAudit(change, { entity, entityId: transfer.id, action: 'partly_reversed', reason: problem });
 }
 
-async function sweep(context: Context, { orgId, sweptUntil }: Row<'reversalSweeps'>): Promise<void> {
+async function sweep(
+  context: Context,
+  handlers: TransferHandlers,
+  { orgId, sweptUntil }: Row<'reversalSweeps'>,
+): Promise<void> {
   const until = context.clock.now();
   const result = await (await findGateway(context, orgId))?.sweepReversals(new Date(sweptUntil), until);
   if (!result) return;
@@ -68,7 +72,7 @@ async function sweep(context: Context, { orgId, sweptUntil }: Row<'reversalSweep
   }
   const author = automatic(await getOrganization(context.store.db, orgId), 'gateway');
   for (const reversal of result.reversals) {
-    await makeChange(context, author, (change) => applyReversal(change, reversal));
+    await makeChange(context, author, (change) => applyReversal(change, handlers, reversal));
   }
   await context.store.transact((tx) =>
     tx
@@ -80,18 +84,18 @@ async function sweep(context: Context, { orgId, sweptUntil }: Row<'reversalSweep
 }
 
 /** Providers do not announce a reversal that they start themselves, so their statement is read for them. */
-export const reversalSweepJob: Job = {
+export const reversalSweepJob = (handlers: TransferHandlers): Job => ({
   name: 'reversal-sweep',
   everyMs: MINUTE_MS,
   async run(context) {
     const claimed = await context.store.transact((tx) => claimSweeps(tx, context.clock.now()));
     await Promise.all(
       claimed.map((row) =>
-        sweep(context, row).catch((error: unknown) =>
+        sweep(context, handlers, row).catch((error: unknown) =>
           context.log.error({ err: error, orgId: row.orgId }, 'could not sweep for reversals'),
         ),
       ),
     );
     return false;
   },
-};
+});

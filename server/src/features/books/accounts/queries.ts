@@ -3,15 +3,23 @@ import {
   accountStatusLabel,
   type AccountSummary,
   type Day,
+  DECLINED_BY_CUSTOMER,
   found,
   type PaidInstalment,
   standingOf,
 } from '@lending/core';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { inScope, type Scope } from '../../../db/scope';
 import type { Db, Row, Tables } from '../../../db/tables';
 
-type AccountRow = Row<'accounts'> & Pick<AccountSummary, 'clientName' | 'clientPhone' | 'itemDescription'>;
+type AccountRow = Row<'accounts'> &
+  Pick<AccountSummary, 'clientName' | 'clientPhone' | 'itemDescription'> & { payoutFailure?: string | null };
+
+/** Why the last payout came to nothing, for an account that still awaits one. */
+const PAYOUT_FAILURE = sql<
+  string | null
+>`case when accounts."bookedOn" is null and accounts."cancelledAt" is null then (
+  select "failureReason" from payouts where "applicationId" = accounts."applicationId" order by number desc limit 1) end`;
 
 export function selectAccounts(
   db: Db,
@@ -26,6 +34,7 @@ export function selectAccounts(
       'clients.fullName as clientName',
       'clients.phone as clientPhone',
       'applications.itemDescription',
+      PAYOUT_FAILURE.as('payoutFailure'),
     ])
     .where(inScope(scope, 'accounts'));
 }
@@ -60,6 +69,7 @@ export function presentAccount(
     totalDue: row.totalDue,
     balance: row.balance,
     ...state,
+    ...(row.payoutFailure && { unsent: row.payoutFailure === DECLINED_BY_CUSTOMER ? 'declined' : 'failed' }),
     statusLabel: accountStatusLabel(state),
     defaultReason: forStaff ? row.defaultReason : null,
     defaultedAt: row.defaultedAt,

@@ -62,22 +62,28 @@ export async function reopenApplication(
 }
 
 /** Call this, with the client locked, when their number changes: no loan goes to a wallet that a second person has not seen. */
-export async function resubmitForNewPhone(change: Change, clientId: string, onlyId?: string): Promise<void> {
+export async function resubmitForNewPhone(change: Change, clientId: string): Promise<void> {
   const waiting = await change.tx
     .selectFrom('applications')
     .selectAll()
     .where('clientId', '=', clientId)
     .where('product', '=', 'cash_loan')
     .where('status', 'in', ['submitted', 'approved'])
-    .$if(onlyId !== undefined, (query) => query.where('id', '=', onlyId as string))
     .execute();
-  for (const application of waiting) {
-    await reopenApplication(change, application, 'submitted');
-    await auditApplication(change, application, {
-      action: 'resubmitted',
-      reason: "The client's phone number changed",
-      before: { status: application.status },
-      after: { status: 'submitted' },
-    });
-  }
+  for (const application of waiting) await resubmit(change, application, "The client's phone number changed");
+}
+
+/** Sends it back to be approved again, because of a change that the actor made. */
+export async function resubmit(
+  change: Change,
+  application: Row<'applications'>,
+  reason: string,
+): Promise<void> {
+  await reopenApplication(change, application, 'submitted');
+  await auditApplication(change, application, {
+    action: 'resubmitted',
+    reason,
+    before: { status: application.status },
+    after: { status: 'submitted' },
+  });
 }

@@ -61,7 +61,6 @@ async function takeMoney(
 }
 
 export const paymentHandler: TransferHandler = {
-  direction: 'collection',
   async apply(change, { id }, news) {
     const [account, payment] = await lockPayment(change, id);
     if (payment.reversedAt) return;

@@ -22,6 +22,7 @@ import { sendTransfer } from '../../base/transfers/follow';
 import { saveTransfer } from '../../base/transfers/record';
 import { requireNoDoubt, requireNoLivePayout } from './guards';
 import { handedOverText, offerText, textClient } from './messages';
+import { requireApprovalStands } from './outdated';
 import { findAccountOf, getPayout } from './queries';
 import { chargeChanged, type Party, partyOf, quoteTo, requireApproved } from './quote';
 import { payoutHandler } from './reports';
@@ -151,8 +152,10 @@ async function attempt(
   if (await isRepeat(tx, application, request)) return { done };
   requireApproved(application);
   const existing = await findAccountOf(tx, applicationId);
-  if (existing) await requireNoLivePayout(tx, existing);
-  else await requireActiveBranch(tx, caller.scope, application.branchId);
+  if (existing) {
+    await requireNoLivePayout(tx, existing);
+    await requireApprovalStands(tx, existing);
+  } else await requireActiveBranch(tx, caller.scope, application.branchId);
   const open = async (id?: string): Promise<LockedAccount> => ({
     ...(existing ?? (await openAccount(change, application, id))),
     phone,

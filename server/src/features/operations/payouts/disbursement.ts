@@ -4,12 +4,13 @@ import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
 import { bankAccountOf, lockApplication, type LockedApplication } from '../applications/queries';
-import { moveApplication, resubmitForNewPhone } from '../applications/steps';
+import { moveApplication, resubmit } from '../applications/steps';
 import { lockAccount } from '../../books/loans/balance';
 import { cancelAccount } from '../../books/loans/opening';
 import { findGateway } from '../../base/transfers/gateways';
 import { requireNoDoubt, requireNoLivePayout } from './guards';
 import { cancelledText, textClient } from './messages';
+import { findOutdated } from './outdated';
 import { findAccountOf, findLivePayout, listAttempts } from './queries';
 import { failPayout } from './steps';
 
@@ -36,6 +37,7 @@ export async function readDisbursement(
     const application = await lockApplication(tx, caller.scope, applicationId);
     const account = await findAccountOf(tx, applicationId);
     const payouts = await listAttempts(tx, applicationId);
+    const outdated = account && !account.disbursedAt ? await findOutdated(tx, account) : undefined;
     const login = await tx
       .selectFrom('logins')
       .select('id')
@@ -50,24 +52,15 @@ export async function readDisbursement(
       gatewayConnected,
       stage: stageOf(application, account, payouts),
       accountId: account?.id ?? null,
+      outdatedReason: outdated?.outdatedReason ?? null,
       payouts,
     };
   });
 }
 
-async function lastPhoneChanger({ tx, actor }: Change, clientId: string): Promise<Actor> {
-  const entry = await tx
-    .selectFrom('audit')
-    .select(['actorKind as kind', 'actorId as id'])
-    .where('entityId', '=', clientId)
-    .where('action', '=', 'phone_changed')
-    .orderBy('number', 'desc')
-    .executeTakeFirst();
-  return entry ?? actor;
-}
-
 async function returnToApproved(
   change: Change,
+  account: Row<'accounts'>,
   application: LockedApplication,
   reason: string,
 ): Promise<void> {
@@ -77,10 +70,12 @@ async function returnToApproved(
     { status: 'approved' },
     { action: 'disbursement_cancelled', reason },
   );
-  if (application.walletPhone === application.clientPhone) return;
-  // The number changed while the account was waiting, so whoever changed it must not be the one to approve.
-  const actor = await lastPhoneChanger(change, application.clientId);
-  await resubmitForNewPhone({ ...change, actor }, application.clientId, application.id);
+  const outdated = await findOutdated(change.tx, account);
+  if (!outdated) return;
+  // Whoever made the change must not be the one to approve it.
+  const { outdatedBy: id, outdatedReason } = outdated;
+  const actor: Actor = { kind: id ? 'staff' : 'system', id };
+  await resubmit({ ...change, actor }, { ...application, status: 'approved' }, outdatedReason);
 }
 
 export async function cancelDisbursement(
@@ -101,7 +96,12 @@ export async function cancelDisbursement(
     await requireNoLivePayout(tx, account);
     await requireNoDoubt(tx, account.applicationId);
     await cancelAccount(change, account, reason);
-    await returnToApproved(change, await lockApplication(tx, caller.scope, account.applicationId), reason);
+    await returnToApproved(
+      change,
+      account,
+      await lockApplication(tx, caller.scope, account.applicationId),
+      reason,
+    );
     await textClient(change, account, cancelledText(change, account));
     return account.applicationId;
   });

@@ -44,6 +44,14 @@ export function offerText(change: Change, { gross }: Payout): string {
   return `Your loan of ${money(change, gross)} is ready. Open the app to see what you will receive, and confirm it.`;
 }
 
+export function offerWithdrawnText(change: Change, { gross }: Payout): string {
+  return `Your details changed, so your loan of ${money(change, gross)} must be approved again. Nothing was sent, and you owe nothing on it.`;
+}
+
+export function arrivedLateText(change: Change, { net }: Payout): string {
+  return `An earlier transfer of ${money(change, net)} that had failed has now reached you. It is not part of a loan. Please keep it aside and contact us.`;
+}
+
 export function notSentText(change: Change, { gross }: Payout): string {
   return `We could not send your loan of ${money(change, gross)}. You owe nothing on it. Please contact us.`;
 }

@@ -8,7 +8,7 @@ import { bankAccountOf } from '../applications/queries';
 type PayoutRow = Row<'payouts'> &
   Pick<Row<'accounts'>, 'totalDue' | 'termMonths' | 'monthlyRatePct' | 'disbursedOn'> &
   Record<'clientName' | 'createdByName', string> &
-  Record<'providerDetail' | 'transferProblem', string | null> & { accountNumber: number };
+  Record<'providerDetail' | 'transferProblem' | 'transferState', string | null> & { accountNumber: number };
 
 const PROBLEMS: Record<NonNullable<Row<'payouts'>['problem']>, string> = {
   late_success: 'The provider first said that it failed, then delivered it. The loan has now started.',
@@ -49,9 +49,16 @@ export function selectPayouts(db: Db): SelectQueryBuilder<Tables, 'payouts', Pay
           .$notNull()
           .as('createdByName'),
         transfer.select('transfers.detail').as('providerDetail'),
+        transfer.select('transfers.state').as('transferState'),
         transfer.select('transfers.problem').as('transferProblem'),
       ];
     });
+}
+
+function laterNewsOf({ status, problem, transferState }: PayoutRow): Withdrawal['laterNews'] {
+  if (problem === 'reversed') return 'taken_back';
+  if (status !== 'failed' || transferState !== 'completed') return null;
+  return problem ? 'arrived_to_return' : 'arrived_and_settled';
 }
 
 /** A customer's routes answer with the `Withdrawal` part alone. */
@@ -61,6 +68,7 @@ export function presentPayout(row: PayoutRow): Payout {
     ...row,
     accountNo: accountNoOf(row.accountNumber),
     bankAccount: bankAccountOf(row),
+    laterNews: laterNewsOf(row),
     problem: transferProblem ?? (problem && PROBLEMS[problem]),
     needsOutcome: transferProblem !== null && status === 'pending',
   };

@@ -141,11 +141,17 @@ test('a success after a failure starts the loan, withdraws a waiting offer and r
 });
 
 test('a late success on top of a second payout is listed as paid twice until one comes back', async () => {
-  const { first, disburse, disbursement, endAttempt, waitMinutes, stuck } = await startFailed();
+  const { customer, texts, first, disburse, disbursement, endAttempt, waitMinutes, stuck } =
+    await startFailed();
   await disburse();
   await endAttempt(0, 'settle');
   await waitMinutes(60);
   expect(await stuck()).toMatchObject([{ id: first.id, problem: expect.stringContaining('paid twice') }]);
+  expect((await customer.get('/withdrawals')).items).toMatchObject([
+    { status: 'sent', laterNews: null },
+    { id: first.id, laterNews: 'arrived_to_return' },
+  ]);
+  expect((await texts()).at(-1)).toContain('UGX 98,500 that had failed has now reached you');
   await endAttempt(1, 'reverse');
   await waitMinutes(60);
   expect(await disbursement()).toMatchObject({
@@ -203,6 +209,23 @@ test.each([false, true])(
   },
 );
 
+test('a prompt that was declined does not keep a reversed loan running, and holds its money if it comes late', async () => {
+  const { lender, customer, disburse, endAttempt, waitMinutes } = await startPayoutScene();
+  const { accountId } = (await disburse()).body;
+  const { quoteId, total, amount } = await customer.post('/checkout/quote', { accountId });
+  await customer.post('/checkout/confirm', { id: randomUUID(), quoteId, total });
+  const [prompt] = await lender.standIn('/prompts');
+  await lender.standIn(`/prompts/${prompt.id}`, { outcome: 'decline' });
+  await endAttempt(0, 'reverse');
+  await waitMinutes(60);
+  const waiting = { statusLabel: 'Awaiting payout', unsent: 'failed', balance: 120_000 };
+  expect(await customer.get(`/accounts/${accountId}`)).toMatchObject(waiting);
+
+  await lender.standIn(`/prompts/${prompt.id}`, { outcome: 'approve' });
+  expect(await customer.get('/home')).toMatchObject({ accounts: [waiting], held: amount });
+  expect((await disburse()).body.status).toBe('sent');
+});
+
 test('a reversal after a repayment leaves the books alone and reaches a manager', async () => {
   const { lender, disburse, endAttempt, waitMinutes, stuck } = await startPayoutScene();
   const { accountId } = (await disburse()).body;
@@ -211,7 +234,7 @@ test('a reversal after a repayment leaves the books alone and reaches a manager'
   await waitMinutes(60);
   expect((await lender.manager.get(`/accounts/${accountId}`)).balance).toBe(90_000);
   expect(await stuck()).toMatchObject([
-    { status: 'sent', problem: expect.stringContaining('took this money back') },
+    { status: 'sent', laterNews: 'taken_back', problem: expect.stringContaining('took this money back') },
   ]);
 });
 

@@ -4,7 +4,7 @@ import type { Row } from '../../../db/tables';
 import type { LockedAccount } from '../../books/loans/balance';
 import { suspendAccount } from '../../books/loans/opening';
 import type { TransferHandler } from '../../base/transfers/record';
-import { notSentText, takenBackText, textClient } from './messages';
+import { arrivedLateText, notSentText, takenBackText, textClient } from './messages';
 import { findLivePayout } from './queries';
 import { auditPayout, completePayout, editPayout, failPayout, lockPayout } from './steps';
 
@@ -23,7 +23,7 @@ async function takeLateSuccess(
   if (account.cancelledAt || (rival && !awaitsCustomer(rival))) {
     const problem = account.cancelledAt ? 'paid_after_cancel' : 'paid_twice';
     await editPayout(change, payout, { problem, reference }, { action: problem });
-    return;
+    return textClient(change, account, arrivedLateText(change, payout));
   }
   if (rival) await failPayout(change, rival, 'An earlier transfer arrived instead', { action: 'withdrawn' });
   await completePayout(change, account, payout, { problem: 'late_success', reference });
@@ -54,20 +54,13 @@ export async function takeFailure(
 }
 
 async function isUntouched({ tx }: Change, account: LockedAccount): Promise<boolean> {
-  const payment = await tx
-    .selectFrom('payments')
-    .select('id')
-    .where('accountId', '=', account.id)
-    .limit(1)
-    .executeTakeFirst();
-  // Held money repays an account without being one of its payments.
   const entry = await tx
     .selectFrom('ledger')
     .select('number')
     .where('accountNumber', '=', account.number)
     .limit(1)
     .executeTakeFirst();
-  return !payment && !entry && !account.defaultedAt;
+  return !entry && !account.defaultedAt;
 }
 
 /** Nobody owes on money that was taken back. Once repayments have begun, only a manager can put it right. */
@@ -85,7 +78,6 @@ async function takeBack(change: Change, account: LockedAccount, payout: Payout):
 }
 
 export const payoutHandler: TransferHandler = {
-  direction: 'payout',
   async apply(change, { id }, news) {
     const [account, payout] = await lockPayout(change, id);
     const { status } = payout;

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { startPayoutScene } from '../../../testing/payouts';
+import { textsTo } from '../../../testing/sign-in';
 
 async function startOffer() {
   const scene = await startPayoutScene();
@@ -57,13 +58,16 @@ test('a changed charge is shown again before anything is sent', async () => {
 });
 
 test('a declined withdrawal fails with that reason, reaches a manager and can be offered again', async () => {
-  const { confirm, decline, disburse, stuck, arrived } = await startOffer();
+  const { customer, confirm, decline, disburse, stuck, arrived } = await startOffer();
+  const unsent = async () => (await customer.get('/home')).accounts[0].unsent;
   const declined = { status: 'failed', failureReason: 'Declined by the customer' };
   expect((await decline()).body).toMatchObject(declined);
   expect((await decline()).body).toMatchObject(declined);
   expect((await confirm()).status).toBe(409);
   expect(await stuck()).toMatchObject([declined]);
+  expect(await unsent()).toBe('declined');
   expect((await disburse({ confirmBy: 'customer' })).body.status).toBe('pending');
+  expect(await unsent()).toBeUndefined();
   expect(await stuck()).toEqual([]);
   expect(await arrived()).toEqual([]);
 });
@@ -99,11 +103,16 @@ test("a withdrawal is its customer's alone, and holds nothing meant for staff", 
 });
 
 test('after a change of number nothing goes to either wallet until a second person approves again', async () => {
-  const { lender, client, application, confirm, cancel, arrived, disburse } = await startOffer();
+  const { lender, client, application, confirm, cancel, arrived, disburse, stuck } = await startOffer();
   await lender.secondManager.patch(`/clients/${client.id}`, { phone: '0772 999888' });
+  expect(await stuck()).toMatchObject([
+    { status: 'failed', failureReason: "The client's phone number changed" },
+  ]);
+  expect((await textsTo(lender, '+256772999888')).at(-1)).toContain('must be approved again');
+  expect((await disburse({ reference: 'SLIP-1' })).body.message).toContain('approved again');
   expect(await confirm(98_500, lender.customer(client.id))).toMatchObject({
     status: 409,
-    body: { message: expect.stringContaining('number has changed') },
+    body: { message: expect.stringContaining('number changed') },
   });
   expect((await cancel()).body.stage).toBe('not_approved');
   expect(await arrived()).toEqual([]);

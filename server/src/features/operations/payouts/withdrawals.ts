@@ -25,7 +25,8 @@ async function lockWaiting(
 ): Promise<{ payout: Row<'payouts'>; party: Party } | null> {
   const [account, payout] = await lockPayout(change, id, caller.scope);
   if (payout.confirmedAt) return null;
-  if (!awaitsCustomer(payout)) throw new Refusal('conflict', 'This withdrawal is no longer waiting for you');
+  if (!awaitsCustomer(payout))
+    throw new Refusal('conflict', `This withdrawal is no longer waiting for you. ${payout.failureReason}.`);
   await requireNoDoubt(change.tx, payout.applicationId);
   return { payout, party: partyOf(payout, payout.channel, account.phone) };
 }

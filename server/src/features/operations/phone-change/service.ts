@@ -1,6 +1,7 @@
 import type { Change } from '../../../change';
 import type { Row } from '../../../db/tables';
 import { resubmitForNewPhone } from '../applications/steps';
+import { outdatePayouts } from '../payouts/outdated';
 import { auditPerson, findLoginOf, type Person, textPerson } from '../../people/access/logins';
 import { endSessions } from '../../people/access/sessions';
 
@@ -23,6 +24,7 @@ export async function changePhone(
   if (login) await endSessions(tx, login.id, keepSessionId);
   if (person.kind === 'staff') return;
   await resubmitForNewPhone(change, person.id);
+  await outdatePayouts(change, { clientId: person.id }, "The client's phone number changed");
 }
 
 /** Call it with the client locked, and with the number in E.164. */
