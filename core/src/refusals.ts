@@ -12,6 +12,7 @@ export const REFUSAL_STATUS = {
   not_found: 404,
 
   conflict: 409,
+  changed: 409,
   choose_login: 409,
   duplicate: 409,
   id_reused: 409,
@@ -36,6 +37,8 @@ export type RefusalCode = keyof typeof REFUSAL_STATUS;
 export interface RefusalDetails {
   /** A message for each field at fault, keyed by its path in the request. */
   fields?: Record<string, string>;
+  /** With `changed`: the present value of each field that is no longer as it was seen. */
+  current?: Record<string, unknown>;
   retryAt?: string;
   retryAfterSeconds?: number;
   [extra: string]: unknown;

@@ -4,7 +4,7 @@ import { type Reading, useList } from './useRead';
 
 /** Every branch that the signed-in staff member works in. */
 export function useBranches(): Reading<Branch[]> {
-  const branches = useList(branchRoutes.list, { query: { limit: 200 } });
+  const branches = useList(branchRoutes.list, { query: { limit: 200 } }, { pollMs: 0 });
   useEffect(() => {
     if (!branches.failure) branches.loadMore();
   });

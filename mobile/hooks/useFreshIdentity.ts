@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import type { Failure } from '@/services/failure';
 import { refreshMe } from '@/store/session';
 import { useStoreState } from '@/store/store';
+import { KEEP_FRESH_MS } from './useRead';
 
 const FRESH_FOR_MS = 15_000;
 
@@ -11,7 +12,10 @@ interface FreshIdentity {
   refreshIfOld: () => void;
 }
 
-/** Asks who is signed in again whenever reads go out of date: after a write, a reconnection or a return to the app. */
+/**
+ * Asks who is signed in again after a write, a reconnection or a return to the app, and while the app stays in
+ * front. So an ended session, a new role and a lost branch all reach a screen that is left open.
+ */
 export function useFreshIdentity(signedIn: boolean): FreshIdentity {
   const revision = useStoreState((state) => state.network.revision);
   const [failure, setFailure] = useState<Failure>();
@@ -23,6 +27,12 @@ export function useFreshIdentity(signedIn: boolean): FreshIdentity {
     void refreshMe().then((outcome) => setFailure(outcome.ok ? undefined : outcome.failure));
   }, [signedIn]);
   useEffect(refresh, [refresh, revision]);
+
+  const watched = useStoreState(({ network }) => network.inFront && network.online);
+  useEffect(() => {
+    const timer = watched && signedIn ? setInterval(refresh, KEEP_FRESH_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [refresh, revision, watched, signedIn]);
 
   return {
     failure,

@@ -12,5 +12,9 @@ export interface History extends Reading<RouteReply<typeof auditRoutes.list>> {
 /** A record's latest changes. Call it beside the record's own read, so that both take one round trip. */
 export function useHistory(entityId: string): History {
   const branches = useBranches().data;
-  return { ...useRead(auditRoutes.list, { query: { entityId, limit: SHOWN } }), entityId, branches };
+  return {
+    ...useRead(auditRoutes.list, { query: { entityId, limit: SHOWN } }, { pollMs: 0 }),
+    entityId,
+    branches,
+  };
 }

@@ -26,7 +26,17 @@ export interface Listing<T, P = unknown> extends Reading<T[]> {
 
 interface ReadOptions {
   skip?: boolean;
+  /** How often to read again while the screen is in front. 0 is never, for what is costly or cannot change. */
   pollMs?: number;
+}
+
+/** Under a minute, with time for a slow answer. */
+export const KEEP_FRESH_MS = 45_000;
+
+/** Nothing is read for a screen that nobody can see, which would only use up a data bundle. */
+function usePolling(pollMs: number): number {
+  const watched = useStoreState(({ network }) => network.inFront && network.online);
+  return useIsFocused() && watched ? pollMs : 0;
 }
 
 /** Reads again after a write and on coming back to the screen, but only while the screen is in front. */
@@ -59,9 +69,9 @@ function awaitsRetry(query: { currentData?: unknown; error?: Failure | Serialize
 export function useRead<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  { skip = false, pollMs = 0 }: ReadOptions = {},
+  { skip = false, pollMs = KEEP_FRESH_MS }: ReadOptions = {},
 ): Reading<RouteReply<R>> {
-  const pollingInterval = useIsFocused() ? pollMs : 0;
+  const pollingInterval = usePolling(pollMs);
   const query = reads.useOneQuery(callOf(route, input), { skip, pollingInterval });
   const refresh = async (): Promise<unknown> => query.isUninitialized || query.refetch();
   useKeptFresh(!query.isUninitialized && !awaitsRetry(query), query.isFetching, refresh);
@@ -79,10 +89,15 @@ type ItemOf<R extends Route> = RouteReply<R> extends Page<infer T> ? T : never;
 export function useList<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  { skip = false, pollMs = 0 }: ReadOptions = {},
+  { skip = false, pollMs = KEEP_FRESH_MS }: ReadOptions = {},
 ): Listing<ItemOf<R>, RouteReply<R>> {
-  const pollingInterval = useIsFocused() ? pollMs : 0;
-  const query = reads.usePagesInfiniteQuery(callOf(route, input), { skip, pollingInterval });
+  const call = callOf(route, input);
+  // A poll reads only the first page, and would take the others from someone who has scrolled to them.
+  const scrolled = useStoreState(
+    (state) => (reads.endpoints.pages.select(call)(state).data?.pages.length ?? 0) > 1,
+  );
+  const pollingInterval = usePolling(scrolled ? 0 : pollMs);
+  const query = reads.usePagesInfiniteQuery(call, { skip, pollingInterval });
   // Every loaded page is read again, so that the list keeps its place.
   const refresh = async (): Promise<unknown> =>
     query.isUninitialized || query.refetch({ refetchCachedPages: true });

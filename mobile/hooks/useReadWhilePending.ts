@@ -11,7 +11,7 @@ export function useReadWhilePending<R extends Route>(
   isPending: (reply: RouteReply<R>) => boolean,
 ): Reading<RouteReply<R>> {
   const [polling, setPolling] = useState(false);
-  const read = useRead(route, input, { pollMs: polling ? POLL_MS : 0 });
+  const read = useRead(route, input, { pollMs: polling ? POLL_MS : undefined });
   const pending = read.data !== undefined && isPending(read.data);
   if (pending !== polling) setPolling(pending);
   return read;

@@ -1,4 +1,8 @@
 import { useRef, useState } from 'react';
+import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
 import set from 'lodash/set';
 import {
   type DefaultValues,
@@ -15,6 +19,7 @@ import { type Reply, send, type SendInput } from '@/store/send';
 import { checkBody, type FieldMessages } from '@/utils/validation';
 import { shownFields } from './useField';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useSeen } from './useSeen';
 
 export type FormRoute = Route & { body: z.ZodType };
 export type BodyOf<R extends FormRoute> = Extract<z.input<R['body']>, FieldValues>;
@@ -24,10 +29,17 @@ export type RouteFormOptions<R extends FormRoute, Saved = Reply<R>> = Omit<SendI
   defaults?: DefaultValues<BodyOf<R>>;
   /** Parts of the body that are not typed, such as the attempt's id. They win over the fields. */
   extra?: Partial<BodyOf<R>> | ((values: BodyOf<R>) => Partial<BodyOf<R>>);
+  /** For a decision: the figures that it rests on. They are sent as they were when the form opened. */
+  seen?: BodyOf<R> extends { seen?: infer Seen } ? Seen : never;
+  /** Makes it an edit of this record: only what changed goes to this route, with what each field held before. */
+  editing?: { route: FormRoute; params?: object; record: object };
   /** Rules that the schema cannot know, as a message for each field at fault. */
   check?: (values: BodyOf<R>) => Partial<FieldMessages> | undefined;
-  /** Replaces the plain request, to ask first or to queue it. Null means that nothing was sent. */
-  deliver?: (body: BodyOf<R>) => Promise<Outcome<Saved> | null>;
+  /** Replaces or wraps the `plain` request, to ask first or to queue it. Null means that nothing was sent. */
+  deliver?: (
+    body: BodyOf<R>,
+    plain: (body: BodyOf<R>) => Promise<Outcome<Reply<R>>>,
+  ) => Promise<Outcome<Saved> | null>;
   onSaved?: (reply: Saved, body: BodyOf<R>) => unknown;
   /** Return true where the screen shows the failure in its own way. */
   onFailure?: (failure: Failure, body: BodyOf<R>) => boolean | void;
@@ -48,6 +60,7 @@ export type RouteForm<V extends FieldValues> = UseFormReturn<V> & FormStatus & {
 
 /** On a longer form the field at fault may be scrolled out of sight. */
 const FIELDS_IN_VIEW = 3;
+const CHANGED_MEANWHILE = 'Someone changed this while you were editing. This is what it holds now.';
 
 /** The same as `useRouteForm`, for use outside any screen. */
 export function useUnguardedForm<R extends FormRoute, Saved = Reply<R>>(
@@ -55,7 +68,18 @@ export function useUnguardedForm<R extends FormRoute, Saved = Reply<R>>(
   options: RouteFormOptions<R, Saved>,
 ): RouteForm<BodyOf<R>> {
   type Values = BodyOf<R>;
-  const { defaults, extra, check, deliver, onSaved, onFailure, askBeforeLeaving: _, ...input } = options;
+  const {
+    defaults,
+    extra,
+    seen: figures,
+    editing,
+    check,
+    deliver,
+    onSaved,
+    onFailure,
+    askBeforeLeaving: _,
+    ...input
+  } = options;
   const [failure, setFailure] = useState<Failure>();
   const [problem, setProblem] = useState<string>();
   const submitting = useRef(false);
@@ -81,6 +105,12 @@ export function useUnguardedForm<R extends FormRoute, Saved = Reply<R>>(
     },
   });
 
+  const { isSubmitting, dirtyFields, errors } = form.formState;
+  const seen = useSeen(
+    editing?.record ?? (figures as object | undefined),
+    editing && Object.keys(dirtyFields),
+  );
+
   const isShown = (name: string): boolean => shownFields(form.control).has(name);
 
   function summarize(messages: FieldMessages): string | undefined {
@@ -89,8 +119,17 @@ export function useUnguardedForm<R extends FormRoute, Saved = Reply<R>>(
     return shownFields(form.control).size > FIELDS_IN_VIEW ? 'Check the fields marked in red.' : undefined;
   }
 
+  /** Puts what someone else saved in place of what was typed over it. */
+  function takeChanges(current: Record<string, unknown>): FieldMessages {
+    seen.accept(current);
+    const shown = editing ? pickBy(current, (_, name) => isShown(name)) : {};
+    for (const name of Object.keys(shown)) form.resetField(name as Path<Values>);
+    return mapValues(shown, () => CHANGED_MEANWHILE);
+  }
+
   function showFailure(fault: Failure): void {
-    const fields = (fault.kind === 'refusal' && fault.fields) || {};
+    const fields =
+      (fault.kind === 'refusal' && (fault.current ? takeChanges(fault.current) : fault.fields)) || {};
     Object.keys(fields)
       .filter(isShown)
       .forEach((name, index) =>
@@ -99,10 +138,22 @@ export function useUnguardedForm<R extends FormRoute, Saved = Reply<R>>(
     setProblem(Object.keys(fields).length > 0 ? summarize(fields) : fault.message);
   }
 
+  function sendPlainly(body: Values): Promise<Outcome<Reply<R>>> {
+    if (!editing) return send(route, { ...input, body } as unknown as SendInput<R>);
+    const stored = [defaults, editing.record] as (FieldValues | undefined)[];
+    const edits = pickBy(body, (value, name) => !stored.some((values) => isEqual(value, values?.[name])));
+    const request = {
+      params: editing.params,
+      body: { ...edits, seen: pick(seen.values(), Object.keys(edits)) },
+    };
+    return send(editing.route as R, request as unknown as SendInput<R>);
+  }
+
   async function save(values: Values): Promise<void> {
-    const { body } = examine(values);
-    const request = { ...input, body } as unknown as SendInput<R>;
-    const outcome = deliver ? await deliver(body) : ((await send(route, request)) as Outcome<Saved>);
+    const body = { ...examine(values).body, ...(figures ? { seen: seen.values() } : {}) };
+    const outcome = deliver
+      ? await deliver(body, sendPlainly)
+      : ((await sendPlainly(body)) as Outcome<Saved>);
     if (!outcome) return;
     if (!outcome.ok) {
       setFailure(outcome.failure);
@@ -127,7 +178,6 @@ export function useUnguardedForm<R extends FormRoute, Saved = Reply<R>>(
     }
   }
 
-  const { isSubmitting, dirtyFields, errors } = form.formState;
   return {
     ...form,
     submit,

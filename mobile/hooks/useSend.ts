@@ -43,7 +43,7 @@ export function useSend<R extends Route>(route: R): Sender<R> {
   return { send: start, busy, failure, progress };
 }
 
-/** The id that makes a retry safe. Renew it only once the server has given a definite answer. */
+/** The id that makes a retry safe. Never renew it while `isInDoubt` holds of the last failure. */
 export function useAttemptId(): [id: string, renew: () => void] {
   const [id, setId] = useState(newId);
   return [id, useCallback(() => setId(newId()), [])];

@@ -21,7 +21,7 @@ export function useStartUp(): boolean {
     const stopWatching = watchConnectivity();
     const stopSyncing = watchOfflineWork();
     const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') store.dispatch(networkSlice.actions.readsOutdated());
+      store.dispatch(networkSlice.actions.appMoved(state === 'active'));
     });
     return () => {
       stopWatching();

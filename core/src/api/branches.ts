@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MANAGERS, STAFF } from '../roles';
 import { idParams, pageOf, pageQuery, nameField, textField } from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
 export const branchSchema = z.object({
   id: z.string(),
@@ -49,7 +50,7 @@ export const branchRoutes = {
     summary: 'Change a branch. An inactive one goes on collecting but takes no new business',
     roles: MANAGERS,
     params: idParams,
-    body: branchFields.partial(),
+    body: branchFields.partial().extend({ seen: seenOf(branchSchema, ['name', 'code', 'active']) }),
     reply: branchSchema,
   }),
 };

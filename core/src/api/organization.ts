@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ADMINS } from '../roles';
 import { optionalTextField, nameField } from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
 export const organizationSchema = z.object({
   id: z.string(),
@@ -28,6 +29,7 @@ export const organizationRoutes = {
       bankName: optionalTextField(100),
       bankAccountNumber: optionalTextField(40),
       bankAccountName: optionalTextField(100),
+      seen: seenOf(organizationSchema, ['name', 'bankName', 'bankAccountNumber', 'bankAccountName']),
     }),
     reply: organizationSchema,
   }),

@@ -3,6 +3,7 @@ import { type FieldValues, type PathValue, type UseFormSetValue } from 'react-ho
 import { FilterPills, Loaded } from '@/components/base';
 import { useBranches } from '@/hooks/useBranches';
 import { useField } from '@/hooks/useField';
+import { useMe } from '@/hooks/useSession';
 import { ChoiceField } from './ChoiceField';
 import { FieldCard, type FieldProps } from './FieldCard';
 
@@ -49,9 +50,14 @@ interface FilterProps {
   onChange: (branchId: string | undefined) => void;
 }
 
-/** Draws nothing for someone with one branch. */
+/** Draws nothing for someone with one branch. It lets go of a branch that is no longer theirs. */
 export function BranchFilter({ value, onChange }: FilterProps): ReactElement | null {
   const { data: branches = [] } = useBranches();
+  const { role, branchIds } = useMe();
+  const lost = role === 'officer' && value !== undefined && !branchIds.includes(value);
+  useEffect(() => {
+    if (lost) onChange(undefined);
+  });
   if (branches.length < 2) return null;
   const options = [
     { value: undefined, label: 'All branches' },

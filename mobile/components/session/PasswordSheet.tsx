@@ -3,12 +3,14 @@ import { authRoutes } from '@lending/core';
 import { Sheet, Text } from '@/components/base';
 import { PasswordField, SaveButton } from '@/components/form';
 import { useUnguardedForm } from '@/hooks/useRouteForm';
+import { ask } from '@/store/send';
 import { closePasswordPrompt } from '@/store/session';
 import { useStoreState } from '@/store/store';
 
 function PasswordForm(): ReactElement {
   const form = useUnguardedForm(authRoutes.confirmPassword, {
     defaults: { password: '' },
+    deliver: (body) => ask(authRoutes.confirmPassword, { body }),
     onSaved: () => closePasswordPrompt(true),
   });
   return (

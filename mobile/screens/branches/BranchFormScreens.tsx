@@ -8,7 +8,6 @@ import { useHistory } from '@/hooks/useHistory';
 import { type Reading, useRead } from '@/hooks/useRead';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import type { ScreenProps } from '@/navigation/screen';
-import { send } from '@/store/send';
 
 interface Props {
   branch?: Branch;
@@ -20,7 +19,7 @@ function BranchForm({ branch, reads, children }: Props): ReactElement {
   const go = useGo();
   const form = useRouteForm(branchRoutes.create, {
     defaults: { name: branch?.name ?? '', code: branch?.code ?? '', active: branch?.active ?? true },
-    deliver: branch && ((body) => send(branchRoutes.edit, { params: { id: branch.id }, body })),
+    editing: branch && { route: branchRoutes.edit, params: { id: branch.id }, record: branch },
     onSaved({ name }) {
       toast.success(`${name} saved`);
       go.back();

@@ -16,6 +16,7 @@ export function OrganizationScreen(): ReactElement {
       bankAccountNumber: organization.bankAccountNumber ?? '',
       bankAccountName: organization.bankAccountName ?? '',
     },
+    editing: { route: organizationRoutes.edit, record: organization },
     onSaved: () => {
       toast.success('Organization saved');
       go.back();

@@ -1,5 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import { addMonths, type Day, endOfMonth, monthOf, reportRoutes, startOfMonth } from '@lending/core';
+import {
+  addMonths,
+  type Day,
+  endOfMonth,
+  monthOf,
+  MINUTE_MS,
+  reportRoutes,
+  startOfMonth,
+} from '@lending/core';
 import {
   Button,
   Card,
@@ -34,7 +42,7 @@ export function ReportsScreen(): ReactElement {
       ? { from: `${month}-01`, to: endOfMonth(`${month}-01`) }
       : { from: from ?? undefined, to: to ?? undefined };
   const query = { ...range, branchId };
-  const report = useRead(reportRoutes.portfolio, { query });
+  const report = useRead(reportRoutes.portfolio, { query }, { pollMs: 5 * MINUTE_MS });
   const csv = useShareFile(reportRoutes.portfolioCsv);
 
   return (

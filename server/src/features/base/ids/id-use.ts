@@ -21,5 +21,8 @@ export async function findIdUse(db: Db, id: string): Promise<(typeof TABLES)[num
 }
 
 export function idReused(): Refusal {
-  return new Refusal('id_reused', 'This id was already used for something else');
+  return new Refusal(
+    'id_reused',
+    'This was already saved with other details. Check what was saved before you enter it again.',
+  );
 }

@@ -20,6 +20,10 @@ export function findBranch(db: Db, scope: Scope, id: string): Promise<Branch | u
   return selectBranches(db, scope).where('id', '=', id).executeTakeFirst();
 }
 
+export function lockBranch(tx: Db, scope: Scope, id: string): Promise<Branch | undefined> {
+  return selectBranches(tx, scope).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+}
+
 /** Narrows a scope to the branch that a filter names. A branch outside the scope is not found. */
 export async function narrowToBranch(db: Db, scope: Scope, branchId: string | undefined): Promise<Scope> {
   if (!branchId) return scope;

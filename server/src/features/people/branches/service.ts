@@ -1,9 +1,17 @@
-import { type Branch, fieldRefusal, foldText, found } from '@lending/core';
+import {
+  type Branch,
+  type branchRoutes,
+  fieldRefusal,
+  foldText,
+  found,
+  type RouteRequest,
+} from '@lending/core';
 import type { Change } from '../../../change';
 import { wholeOrganization } from '../../../db/scope';
 import { newId } from '../../../ids';
+import { requireAsSeen } from '../../../seen';
 import { differences, editAction, recordAudit } from '../../base/audit/record';
-import { findBranch } from './queries';
+import { lockBranch } from './queries';
 
 /** People and import files name a branch by either its name or its code, so each must point to one branch. */
 async function requireDistinct({ tx, organization }: Change, branch: Branch): Promise<void> {
@@ -40,9 +48,10 @@ export async function addBranch(
 export async function editBranch(
   change: Change,
   id: string,
-  edits: Partial<Omit<Branch, 'id' | 'orgId'>>,
+  { seen, ...edits }: RouteRequest<typeof branchRoutes.edit>['body'],
 ): Promise<Branch> {
-  const branch = found(await findBranch(change.tx, wholeOrganization(change.organization.id), id), 'Branch');
+  const branch = found(await lockBranch(change.tx, wholeOrganization(change.organization.id), id), 'Branch');
+  requireAsSeen(branch, seen, edits);
   const edited = differences(branch, edits);
   if (!edited) return branch;
   const updated = { ...branch, ...edited.after };

@@ -4,10 +4,13 @@ import { startLender } from '../../../testing/lender';
 test('an administrator changes the name and bank details, but not the currency', async () => {
   const { admin, manager, organization } = await startLender();
   expect((await manager.try.patch('/organization', { name: 'Mine' })).status).toBe(403);
-  await admin.patch('/organization', { name: ' Hill  Top SACCO ', bankName: '', currency: 'KES' });
+  expect((await admin.try.patch('/organization', { bankName: '' })).body.fields).toEqual({
+    bankName: expect.stringContaining('Enter the bank'),
+  });
+  await admin.patch('/organization', { name: ' Hill  Top SACCO ', bankAccountName: '', currency: 'KES' });
   expect((await manager.get('/me')).organization).toMatchObject({
     name: 'Hill Top SACCO',
-    bankName: null,
+    bankAccountName: null,
     bankAccountNumber: organization.bankAccountNumber,
     currency: 'UGX',
   });
