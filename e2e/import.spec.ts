@@ -29,7 +29,12 @@ test('a loan book is imported, its arrears show on Home, and it takes a payment'
   await expect(page.getByText(/Row 3\. Phone: .* Excel shortened/)).toBeVisible();
   await expect(page.getByText(/were read day first/)).toBeVisible();
   await snap(page, 'import-dry-run');
+  await page.route(/dryRun=false/, (route) => route.abort(), { times: 1 });
   await page.getByRole('button', { name: 'Import 1 loan' }).click();
+  await expect(page.getByText(/Some or all of these loans may be in already.*again is safe/)).toBeVisible();
+  await expect(page.getByText(/Nothing is saved yet/)).toBeHidden();
+  await snap(page, 'import-reply-lost');
+  await page.getByRole('button', { name: 'Import again' }).click();
   await expect(page.getByText('Imported 1 loan.')).toBeVisible();
   await page.getByRole('button', { name: 'Go to Home' }).click();
 

@@ -11,6 +11,8 @@ interface Importer {
   fileName: string | undefined;
   result: ImportResult | undefined;
   problem: string | undefined;
+  /** The import was started and its end has not been heard, so some loans may be in. */
+  unfinished: boolean;
   /** Set while a file is being sent, checked or imported. */
   progress: { label: string; share: number } | null;
   /** Asks for a file and gives it a dry run. */
@@ -22,6 +24,7 @@ export function useImport(): Importer {
   const [file, setFile] = useState<Upload>();
   const [result, setResult] = useState<ImportResult>();
   const [problem, setProblem] = useState<string>();
+  const [unfinished, setUnfinished] = useState(false);
   const [id, renewId] = useAttemptId();
   const sender = useSend(importRoutes.run);
   const sent = sender.busy && sender.progress >= 1;
@@ -30,10 +33,12 @@ export function useImport(): Importer {
 
   async function run(chosen: Upload, dryRun: boolean): Promise<void> {
     setProblem(undefined);
+    setUnfinished(!dryRun);
     const outcome = await sender.send({ file: chosen, query: { id, dryRun: String(dryRun) } });
     renewId();
-    if (outcome.ok) setResult(outcome.reply);
-    else setProblem(outcome.failure.message);
+    if (!outcome.ok) return setProblem(outcome.failure.message);
+    setResult(outcome.reply);
+    setUnfinished(false);
   }
 
   async function choose(): Promise<void> {
@@ -57,6 +62,7 @@ export function useImport(): Importer {
     fileName: file?.name,
     result,
     problem,
+    unfinished,
     progress: sender.busy ? progress : null,
     choose,
     confirm: async () => file && run(file, false),

@@ -21,11 +21,6 @@ export function ImportOutcome({ result }: { result: ImportResult }): ReactElemen
   const { dryRun, accepted, alreadyImported, rejected } = result;
   return (
     <>
-      {dryRun ? (
-        <Notice tone="accent" message="Nothing is saved yet. Compare the balances with your own sheet." />
-      ) : (
-        <Notice tone="good" message={`Imported ${countOf(accepted, 'loan')}.`} />
-      )}
       <Card>
         <SummaryStrip
           figures={[

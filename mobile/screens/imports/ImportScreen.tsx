@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { importRoutes } from '@lending/core';
+import type { ComponentProps, ReactElement } from 'react';
+import { type ImportResult, importRoutes } from '@lending/core';
 import { Button, Card, Notice, Page, ProgressBar, Stack, Text } from '@/components/base';
 import { useShareFile } from '@/hooks/useFile';
 import { useGo } from '@/hooks/useGo';
@@ -7,9 +7,26 @@ import { useImport } from '@/hooks/useImport';
 import { countOf } from '@/utils/plural';
 import { ImportOutcome } from './ImportOutcome';
 
+function standingOf(
+  { dryRun, accepted }: ImportResult,
+  unfinished: boolean,
+  busy: boolean,
+): ComponentProps<typeof Notice> {
+  if (!dryRun) return { tone: 'good', message: `Imported ${countOf(accepted, 'loan')}.` };
+  if (!unfinished)
+    return { tone: 'accent', message: 'Nothing is saved yet. Compare the balances with your own sheet.' };
+  const state = busy
+    ? 'Loans are being saved, and some may be in already.'
+    : 'Some or all of these loans may be in already.';
+  return {
+    tone: busy ? 'accent' : 'warning',
+    message: `${state} Importing the file again is safe: no loan is added twice.`,
+  };
+}
+
 export function ImportScreen(): ReactElement {
   const go = useGo();
-  const { fileName, result, problem, progress, choose, confirm } = useImport();
+  const { fileName, result, problem, unfinished, progress, choose, confirm } = useImport();
   const template = useShareFile(importRoutes.template);
   const busy = progress !== null;
   const ready = result?.dryRun && result.accepted > 0;
@@ -17,7 +34,7 @@ export function ImportScreen(): ReactElement {
 
   const footer = ready ? (
     <Button
-      label={`Import ${countOf(result.accepted, 'loan')}`}
+      label={unfinished && !busy ? 'Import again' : `Import ${countOf(result.accepted, 'loan')}`}
       busy={busy}
       needsConnection
       onPress={confirm}
@@ -36,6 +53,7 @@ export function ImportScreen(): ReactElement {
           <ProgressBar label={progress.label} share={progress.share} />
         </Card>
       )}
+      {result && <Notice {...standingOf(result, unfinished, busy)} />}
       {result ? (
         <ImportOutcome result={result} />
       ) : (

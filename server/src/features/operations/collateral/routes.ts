@@ -21,7 +21,8 @@ export const collateralEndpoints: Endpoint[] = [
   ),
   endpoint(collateralRoutes.savePhoto, async (context, { caller, params, http }) => {
     await getCollateral(context.store.db, caller.scope, params.id);
-    return savePhoto(context, caller, params.id, await readUpload(http.request, MAX_PHOTO_MB));
+    const { bytes } = await readUpload(http, MAX_PHOTO_MB);
+    return savePhoto(context, caller, params.id, bytes);
   }),
   endpoint(collateralRoutes.photo, async ({ store }, { caller, params, http }) => {
     const { mediaType, bytes } = await getPhoto(store.db, caller.scope, params.id);

@@ -1,10 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { IMPORT_LIMITS } from '@lending/core';
-import { fileTypeFromBuffer } from 'file-type';
+import { readSheets } from '../../base/spreadsheets/read';
+import { fileRefusal, findHeader, rowsOf, type Sheet, tooManyRows } from '../../base/spreadsheets/sheet';
 import { ALL_COLUMNS, AMOUNTS, type Column, type Header, readHeader } from './columns';
-import { readCsv } from './read-csv';
-import { readWorkbook } from './read-workbook';
-import { cellKey, fileRefusal, MAX_TITLE_ROWS, type Rows, type Sheet, tooManyRows } from './sheet';
 
 export interface BookRow {
   /** As a spreadsheet shows it. */
@@ -21,31 +18,6 @@ export interface Book {
   rows(): AsyncGenerator<BookRow[]>;
 }
 
-async function readSheets(bytes: Buffer): Promise<Sheet[]> {
-  const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
-  // Text can begin with the bytes that mark some other kind of file: a title's letters, or UTF-16's mark, which reads as MPEG.
-  if (!type || type.mime === 'audio/mpeg' || !bytes.includes(0)) return [await readCsv(bytes)];
-  // The detector gives up on a large workbook from LibreOffice, and calls it a plain archive.
-  const isLargeWorkbook = type.ext === 'zip' && bytes.includes('xl/workbook.xml');
-  if (type.ext === 'xlsx' || type.ext === 'xlsm' || isLargeWorkbook) return readWorkbook(bytes);
-  if (type.ext === 'cfb' || type.ext === 'ods') {
-    throw fileRefusal('This kind of workbook cannot be read. Save it as .xlsx or CSV, with no password.');
-  }
-  throw fileRefusal(`This is a .${type.ext} file, not a spreadsheet. Choose a .csv or .xlsx file.`);
-}
-
-function findHeader({ batches }: Sheet): { header: Header; headerRow: number } | null {
-  let row = 0;
-  for (const batch of batches) {
-    for (const cells of JSON.parse(batch) as Rows) {
-      if (++row > MAX_TITLE_ROWS) return null;
-      const header = readHeader(cells);
-      if (header) return { header, headerRow: row };
-    }
-  }
-  return null;
-}
-
 /** An unquoted 300,000 pushes the rest along, which shows even where the last column was empty. */
 function overflows(values: string[], { places, width }: Header): boolean {
   if (values.length <= width) return false;
@@ -54,40 +26,25 @@ function overflows(values: string[], { places, width }: Header): boolean {
   return values.slice(width).some((value) => value.trim()) || AMOUNTS.some((name) => isSplit(places[name]));
 }
 
-function asShown(value: string, mark: 'percent' | 'failed' | undefined): string {
-  if (mark === 'percent') return `${Number((Number(value) * 100).toPrecision(12))}%`;
-  return mark === 'failed' ? '#ERROR!' : value;
-}
-
-async function* rowsOf(
-  { batches, marks }: Sheet,
-  header: Header,
-  headerRow: number,
-): AsyncGenerator<BookRow[]> {
-  let row = 0;
-  for (const batch of batches) {
+async function* loanRowsOf(sheet: Sheet, header: Header, headerRow: number): AsyncGenerator<BookRow[]> {
+  for await (const batch of rowsOf(sheet)) {
     const rows: BookRow[] = [];
-    for (const values of JSON.parse(batch) as Rows) {
-      if (++row <= headerRow || !values.some((value) => value.trim())) continue;
+    for (const [row, values] of batch) {
       const cells = {} as BookRow['cells'];
-      for (const column of ALL_COLUMNS) {
-        const place = header.places[column] ?? -1;
-        cells[column] = asShown(
-          values[place]?.trim() ?? '',
-          place < 0 ? undefined : marks?.get(cellKey(row, place)),
-        );
-      }
-      rows.push({ row, cells, overflows: overflows(values, header) });
+      for (const column of ALL_COLUMNS) cells[column] = values[header.places[column] ?? -1]?.trim() ?? '';
+      // A note or a stray key beside the table is no loan.
+      if (row <= headerRow || !Object.values(cells).some(Boolean)) continue;
+      rows.push({ row, cells, overflows: sheet.kind === 'csv' && overflows(values, header) });
     }
     yield rows;
-    await nextTurn();
   }
 }
 
 /** Reads the whole file before anything is stored, so a file that is refused leaves nothing behind. */
-export async function openBook(bytes: Buffer): Promise<Book> {
-  const [found, ...others] = (await readSheets(bytes)).flatMap((sheet) => {
-    const heading = findHeader(sheet);
+export async function openBook(bytes: Buffer, signal?: AbortSignal): Promise<Book> {
+  const sheets = await readSheets(bytes, { headerPattern: /national[\W_]*id/i, signal });
+  const [found, ...others] = sheets.flatMap((sheet) => {
+    const heading = findHeader(sheet, readHeader);
     return heading ? [{ sheet, ...heading }] : [];
   });
   if (!found) {
@@ -99,7 +56,7 @@ export async function openBook(bytes: Buffer): Promise<Book> {
     throw fileRefusal('Several sheets hold loans. Put them on one sheet, or in a file each.');
 
   const { sheet, header, headerRow } = found;
-  const rows = (): AsyncGenerator<BookRow[]> => rowsOf(sheet, header, headerRow);
+  const rows = (): AsyncGenerator<BookRow[]> => loanRowsOf(sheet, header, headerRow);
   let rowCount = 0;
   for await (const batch of rows()) {
     rowCount += batch.length;

@@ -1,5 +1,5 @@
 import { foldText } from '@lending/core';
-import { fileRefusal } from './sheet';
+import { fileRefusal } from '../../base/spreadsheets/sheet';
 
 export const COLUMNS = {
   loanNo: 'Loan no',

@@ -74,7 +74,7 @@ async function alteredWorkbook(...edits) {
     expect(strFromU8(files[part])).toMatch(from);
     files[part] = Buffer.from(strFromU8(files[part]).replace(from, to));
   }
-  return zipSync(files);
+  return zipSync(files, { level: 1 });
 }
 
 async function typedWorkbook() {
@@ -131,6 +131,32 @@ const FORMS = {
   'a workbook with date, number and percentage cells': typedWorkbook,
   'a workbook that passes for a plain archive, as a large one from LibreOffice does': async () =>
     zipSync(unzipSync(await typedWorkbook(), { filter: ({ name }) => name !== '[Content_Types].xml' })),
+  'a workbook formatted to its last row, with stray cells in its last column': () =>
+    alteredWorkbook(
+      ['xl/worksheets/sheet2.xml', /(<row r="4".*?)<\/row>/, '$1<c r="XFD4"><v>1</v></c></row>'],
+      [
+        'xl/worksheets/sheet2.xml',
+        '</sheetData>',
+        '<row r="7"><c r="Z7"><v>1</v></c><c r="XFD7"><v>1</v></c></row>' +
+          Array.from(
+            { length: 2 ** 20 - 8 },
+            (_, n) => `<row r="${n + 8}"><c r="A${n + 8}" s="1"/></row>`,
+          ).join('') +
+          '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>$&',
+      ],
+    ),
+  'a CSV with a blank line for each row to the last': () => book() + ',,\n'.repeat(2 ** 20 - 3),
+  "a workbook with Excel's 1904 dates": () =>
+    alteredWorkbook(
+      ['xl/workbook.xml', /<workbookPr[^>]*>/, '<workbookPr date1904="1"/>'],
+      ['xl/worksheets/sheet2.xml', /(?<=<c r="[EN][46]"[^>]*><v>)\d+/g, (days) => days - 1462],
+    ),
+  'a workbook with a name in two fonts': () =>
+    alteredWorkbook([
+      'xl/sharedStrings.xml',
+      /<t[^>]*>Zoë Akélo<\/t>/,
+      '<r><t>Zo&#235; </t></r><r><t>Ak_x00E9_lo</t></r><rPh><t>zo</t></rPh>',
+    ]),
   'a workbook with a chart on a sheet of its own': () =>
     alteredWorkbook(
       ['xl/workbook.xml', '<sheets>', '$&<sheet name="Chart" sheetId="9" r:id="chart"/>'],
@@ -224,6 +250,37 @@ test('payments go on during an import, its progress can be read, and a second at
   expect((await imports).map(({ body }) => body.accepted + body.alreadyImported)).toEqual([5000, 5000]);
   expect((await admin.get('/home')).openCount).toBe(5001);
   expect(await findBreaches(demo.context)).toEqual([]);
+});
+
+test("a lender's small file does not wait for another's large one", async () => {
+  const { admin, addOrganization } = await startLender();
+  const other = await addOrganization();
+  const id = crypto.randomUUID();
+  const progress = async () => (await admin.get(`/imports/${id}/progress`)).rows;
+  const large = upload(admin, many(10_000), `?dryRun=true&id=${id}`);
+  await expect.poll(progress, { timeout: 60_000, interval: 5 }).not.toBeNull();
+  expect((await upload(other.admin, book())).body.accepted).toBe(2);
+  expect((await progress()).done).toBeLessThan(10_000);
+  expect((await large).body.accepted).toBe(10_000);
+});
+
+test('a dry run is dropped when its caller leaves', async () => {
+  const { admin, demo, tokenFor, staffIds } = await startLender();
+  const [id, leaving, body] = [crypto.randomUUID(), new AbortController(), new FormData()];
+  body.set('file', new Blob([many(20_000)]), 'book.csv');
+  const headers = { authorization: `Bearer ${await tokenFor('staffId', staffIds.admin)}` };
+  const sent = fetch(`${demo.url}/imports?dryRun=true&id=${id}`, {
+    method: 'POST',
+    headers,
+    body,
+    signal: leaving.signal,
+  });
+  const progress = async () => (await admin.get(`/imports/${id}/progress`)).rows;
+  await expect.poll(progress, { timeout: 60_000, interval: 5 }).not.toBeNull();
+  leaving.abort();
+  await expect(sent).rejects.toThrow('aborted');
+  expect((await upload(admin, book(), '?dryRun=true')).body.accepted).toBe(2);
+  expect((await progress()).done).toBeLessThan(20_000);
 });
 
 test('a loan number that lost its leading zeros is not imported twice', async () => {
@@ -444,12 +501,6 @@ describe('what cannot be read', () => {
       async () => (await typedWorkbook()).subarray(0, 2500),
       400,
       /damaged|not a spreadsheet/,
-    ],
-    [
-      "a workbook with LibreOffice's 1904 dates",
-      () => alteredWorkbook(['xl/workbook.xml', /<workbookPr[^>]*>/, '<workbookPr date1904="true"/>']),
-      400,
-      /from 1904/,
     ],
     ['loans on two sheets', () => workbook([HEADER, ZOE], [HEADER, OKOT]), 400, /Several sheets/],
     ['too many rows', () => many(100_001), 413, /more than 100,000 rows/],

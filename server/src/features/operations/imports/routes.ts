@@ -7,9 +7,9 @@ import { templateCsv } from './template';
 
 export const importEndpoints: Endpoint[] = [
   endpoint(importRoutes.run, async (context, { caller, query: { dryRun, id }, http }) => {
-    const file = await readUpload(http.request, IMPORT_LIMITS.fileMb);
+    const { bytes, signal } = await readUpload(http, IMPORT_LIMITS.fileMb);
     const onProgress = id ? progressWriter(context, caller.organization.id, id) : undefined;
-    return importLoans(context, caller, file, { dryRun, onProgress });
+    return importLoans(context, caller, bytes, { dryRun, signal, onProgress });
   }),
   endpoint(importRoutes.progress, async (context, { caller, params }) => ({
     rows: await readProgress(context, caller.organization.id, params.id),

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Branch, ImportResult } from '@lending/core';
-import pLimit from 'p-limit';
 import type { Author } from '../../../caller';
 import { makeChange, todayOf } from '../../../change';
 import type { Context } from '../../../context';
+import { inLendersTurn } from '../../base/spreadsheets/turns';
 import { findAssumptions } from './assumptions';
 import { readBatches } from './batches';
 import { type Book, openBook } from './book';
@@ -27,6 +27,8 @@ const BALANCE_NOTE =
 
 interface ImportOptions {
   dryRun: boolean;
+  /** Drops the work, unless loans are already being saved. */
+  signal?: AbortSignal;
   onProgress?(done: number, total: number): unknown;
 }
 
@@ -98,6 +100,7 @@ async function importBook(
     });
 
   for await (const [loans, done] of readBatches(book, reading, result.rejected, LOANS_PER_BATCH[engine])) {
+    if (options.dryRun) options.signal?.throwIfAborted();
     addUp(result, branches, await (options.dryRun ? plan(loans) : store(loans)));
     await options.onProgress?.(done, book.rowCount);
     await sleep(PAUSE_MS);
@@ -106,14 +109,13 @@ async function importBook(
   return { ...result, branches: result.branches.filter(({ accepted }) => accepted > 0) };
 }
 
-// A large file takes a few hundred megabytes to read, so files take turns.
-const oneAtATime = pLimit(1);
-
 export function importLoans(
   context: Context,
   author: Author,
   file: Buffer,
   options: ImportOptions,
 ): Promise<ImportResult> {
-  return oneAtATime(async () => importBook(context, author, await openBook(file), options));
+  return inLendersTurn(author.organization.id, async () =>
+    importBook(context, author, await openBook(file, options.signal), options),
+  );
 }

@@ -1,6 +1,6 @@
 import { AMOUNTS, type Column, COLUMNS, type Header } from './columns';
 import type { DateOrder } from './dates';
-import { fileRefusal } from './sheet';
+import { fileRefusal } from '../../base/spreadsheets/sheet';
 
 const SCALED = /000|thousand|million|cents|\bk\b|\bmn?\b/i;
 const NOT_MONTHLY = /year|annu|\byrs?\b|\bp\.?a\b|week|\bwks?\b|day|daily|quarter/i;

@@ -2,20 +2,23 @@ import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import Papa from 'papaparse';
-import { fileRefusal, MAX_LINES, type Sheet, tooManyRows } from './sheet';
+import { fileRefusal, isFilled, MAX_FILLED_ROWS, type Sheet, type SheetRow, tooManyRows } from './sheet';
 
 const SLICE_CHARS = 32 * 1024;
 const HEADER_SEARCH_CHARS = 64 * 1024;
+/** As many as a spreadsheet has, which writes a line for each formatted row however blank. */
+const MAX_LINES = 2 ** 20;
 
 /** Other requests are served between slices. */
-async function* slicesOf(text: string): AsyncGenerator<string> {
+async function* slicesOf(text: string, signal?: AbortSignal): AsyncGenerator<string> {
   for (let start = 0; start < text.length; start += SLICE_CHARS) {
+    signal?.throwIfAborted();
     yield text.slice(start, start + SLICE_CHARS);
     await nextTurn();
   }
 }
 
-export function readCsv(bytes: Buffer): Promise<Sheet> {
+export function readCsv(bytes: Buffer, headerPattern: RegExp, signal?: AbortSignal): Promise<Sheet> {
   if (!isUtf8(bytes) || bytes.includes(0)) {
     throw fileRefusal(
       'This file is not UTF-8 text. In Excel, save it as "CSV UTF-8" or as an .xlsx workbook.',
@@ -26,13 +29,13 @@ export function readCsv(bytes: Buffer): Promise<Sheet> {
   const header = text
     .slice(0, HEADER_SEARCH_CHARS)
     .split('\n')
-    .find((line) => /national[\W_]*id/i.test(line));
+    .find((line) => headerPattern.test(line));
   const { delimiter } = Papa.parse(header ?? '').meta;
 
   return new Promise((resolve, reject) => {
-    const source = Readable.from(slicesOf(text), { highWaterMark: 1 });
+    const source = Readable.from(slicesOf(text, signal), { highWaterMark: 1 });
     const batches: string[] = [];
-    let lines = 0;
+    let [lines, filledRows] = [0, 0];
     function refuse(refusal: Error): void {
       source.destroy();
       reject(refusal);
@@ -47,11 +50,12 @@ export function readCsv(bytes: Buffer): Promise<Sheet> {
           const row = lines + (fault.row ?? 0) + 1;
           return refuse(fileRefusal(`Row ${row} has a quotation mark (") that is not closed. Remove it.`));
         }
-        lines += data.length;
-        if (lines > MAX_LINES) return refuse(tooManyRows());
-        batches.push(JSON.stringify(data));
+        const rows = data.map((cells): SheetRow => [++lines, cells]).filter(([, cells]) => isFilled(cells));
+        filledRows += rows.length;
+        if (lines > MAX_LINES || filledRows > MAX_FILLED_ROWS) return refuse(tooManyRows());
+        if (rows.length > 0) batches.push(JSON.stringify(rows));
       },
-      complete: () => resolve({ batches }),
+      complete: () => resolve({ kind: 'csv', batches }),
       error: reject,
     });
   });

@@ -1,0 +1,58 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { fieldRefusal, IMPORT_LIMITS, type Refusal } from '@lending/core';
+
+/** The number that a spreadsheet shows beside the row, and each cell as text. */
+export type SheetRow = [row: number, cells: string[]];
+
+/** The rows that are not blank. */
+export interface Sheet {
+  kind: 'csv' | 'workbook';
+  /** Batches of rows as JSON, which takes a fifth of the memory and is unpacked a batch at a time. */
+  batches: string[];
+}
+
+export const MAX_TITLE_ROWS = 100;
+export const MAX_FILLED_ROWS = IMPORT_LIMITS.rows + MAX_TITLE_ROWS;
+
+export const isFilled = (cells: string[]): boolean => cells.some((cell) => cell.trim());
+
+/** Other requests are served between batches. */
+export async function* rowsOf({ batches }: Sheet): AsyncGenerator<SheetRow[]> {
+  for (const batch of batches) {
+    yield JSON.parse(batch) as SheetRow[];
+    await nextTurn();
+  }
+}
+
+/** The first row, under any title, that `read` takes for the column names. */
+export function findHeader<Header>(
+  { batches }: Sheet,
+  read: (cells: string[]) => Header | null,
+): { header: Header; headerRow: number } | null {
+  for (const batch of batches) {
+    for (const [row, cells] of JSON.parse(batch) as SheetRow[]) {
+      if (row > MAX_TITLE_ROWS) return null;
+      const header = read(cells);
+      if (header) return { header, headerRow: row };
+    }
+  }
+  return null;
+}
+
+export function fileRefusal(message: string): Refusal {
+  return fieldRefusal('file', message);
+}
+
+export function tooManyRows(): Refusal {
+  const limit = IMPORT_LIMITS.rows.toLocaleString('en');
+  return fieldRefusal(
+    'file',
+    `This file has more than ${limit} rows. Split it into smaller files.`,
+    'too_large',
+  );
+}
+
+export function workbookTooLarge(): Refusal {
+  const message = `This workbook unpacks to more than ${IMPORT_LIMITS.unpackedMb} MB. Save it as CSV, or split it.`;
+  return fieldRefusal('file', message, 'too_large');
+}
