@@ -49,6 +49,8 @@ export interface LendingTables {
     penaltiesDue: Generated<number>;
     /** The number of its latest journal entry, or 0. The higher it is, the newer the balance. */
     lastEntry: Generated<number>;
+    /** A check on its instalments' due dates: the sum of each `seq` times its date's digits. */
+    dueDateSum: Generated<number>;
     closedAs: ClosedAs | null;
     status: 'active' | 'defaulted' | 'closed';
     /** Kept when a defaulted account is paid off, so that a reversal returns it to default. */
@@ -75,10 +77,10 @@ export interface LendingTables {
     seq: number;
     dueDate: Day;
     amountDue: number;
-    principalDue: Generated<number>;
-    interestDue: Generated<number>;
+    principalDue: number;
+    interestDue: number;
     /** The sum of `amountDue` from the first instalment through this one. */
-    dueThrough: Generated<number>;
+    dueThrough: number;
     amountPaid: number;
   };
   defaultPeriods: { accountNumber: number; fromDay: Day; clearedOn: Day | null };

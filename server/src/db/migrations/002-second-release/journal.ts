@@ -8,12 +8,15 @@ async function addColumns({ run, index, engine }: Ddl): Promise<void> {
   for (const column of ['principalDue', 'interestDue', 'dueThrough']) {
     await add('instalments', column, `${int} not null default 0`);
   }
-  for (const column of ['principalBalance', 'penaltiesDue', 'lastEntry']) {
+  for (const column of ['principalBalance', 'penaltiesDue', 'lastEntry', 'dueDateSum']) {
     await add('accounts', column, `${int} not null default 0`);
   }
   await add('accounts', 'oldestUnpaidSeq', int);
   await add('accounts', 'closedAs', engine === 'sqlite' ? 'text' : 'text collate "C"');
   await add('payments', 'entryNumber', int);
+  await run(`update accounts set "dueDateSum" = (
+    select sum(seq * cast(replace("dueDate", '-', '') as bigint)) from instalments where "accountNumber" = accounts.number
+  ) where "bookedOn" is not null`);
 
   await run('drop index "accounts_orgId_oldestUnpaidDue_number_branchId_balance_status_t"');
   // Wide, so that arrears are added up without reading the accounts themselves.

@@ -1,7 +1,7 @@
 import { type Account, type AccountEvent, type Day, identifyInstalments } from '@lending/core';
 import type { Db } from '../../../db/tables';
 import { unpaidFees } from './check-fees';
-import { readInstalments } from '../loans/balance';
+import { readInstalments } from '../loans/instalments';
 import { presentPayment, selectPayments, type Viewer } from '../payments/queries';
 import { getAccountRow, presentAccount } from './queries';
 

@@ -1,5 +1,6 @@
 import { accountRoutes } from '@lending/core';
 import { todayOf } from '../../../change';
+import { readSnapshot } from '../../../db/snapshot';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import { narrowToBranch } from '../../people/branches/queries';
 import { getAccount } from './detail';
@@ -25,9 +26,9 @@ export const accountEndpoints: Endpoint[] = [
     return { ...page, totals };
   }),
   endpoint(accountRoutes.get, (context, { caller, params }) =>
-    getAccount(context.store.db, caller, params.id, todayOf(context, caller)),
+    readSnapshot(context.store, (db) => getAccount(db, caller, params.id, todayOf(context, caller))),
   ),
   endpoint(accountRoutes.statement, (context, { caller, params }) =>
-    getStatement(context.store.db, caller.scope, params.id, todayOf(context, caller)),
+    readSnapshot(context.store, (db) => getStatement(db, caller.scope, params.id, todayOf(context, caller))),
   ),
 ];

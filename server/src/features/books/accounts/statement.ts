@@ -1,7 +1,7 @@
 import { type Day, receiptNoOf, type Statement } from '@lending/core';
 import type { Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
-import { readInstalments } from '../loans/balance';
+import { readInstalments } from '../loans/instalments';
 import { getAccountRow, presentAccount } from './queries';
 
 /** Lines are in the order recorded, so each balance is the one on that payment's receipt, however it was dated. */

@@ -1,13 +1,22 @@
 import assert from 'node:assert';
-import { allocate, type Day, found, oldestUnpaid, type PaidInstalment } from '@lending/core';
-import type { Insertable, Updateable } from 'kysely';
+import { found, sum } from '@lending/core';
+import { sql, type SqlBool } from 'kysely';
 import type { Change } from '../../../change';
 import { prepared } from '../../../db/prepared';
 import { inScope, type Scope } from '../../../db/scope';
-import type { Db, Row, Tables } from '../../../db/tables';
+import type { Db, Row } from '../../../db/tables';
+import { type Entry, type NewEntry, postEntry } from '../journal/post';
+
+type Account = Row<'accounts'>;
 
 /** An account that nobody else can change until the transaction ends, with its client's name and number for receipts. */
-export type LockedAccount = Row<'accounts'> & { phone: string; clientName: string };
+export type LockedAccount = Account & { phone: string; clientName: string };
+
+/** An account is open until it is closed, whatever it owes and whenever that falls due. */
+export const IS_OPEN = sql<SqlBool>`accounts.status <> 'closed'`;
+
+/** Open and paid out. Only these take payments and are in reports. */
+export const IS_RUNNING = sql<SqlBool>`${IS_OPEN} and accounts."bookedOn" is not null`;
 
 const selectLocked = prepared((tx, { scope, id }: { scope: Scope; id: string }) =>
   tx
@@ -26,78 +35,81 @@ export async function lockAccount(tx: Db, scope: Scope, id: string): Promise<Loc
   return found(account, 'Account');
 }
 
-export const readInstalments = prepared<number, PaidInstalment>((db, accountNumber) =>
-  db
-    .selectFrom('instalments')
-    .select(['seq', 'dueDate', 'amountDue', 'amountPaid'])
-    .where('accountNumber', '=', accountNumber)
-    .orderBy('seq'),
+const updateAccount = prepared((tx, { number, edits }: { number: number; edits: Partial<Account> }) =>
+  tx.updateTable('accounts').set(edits).where('number', '=', number),
 );
 
-const insertEntry = prepared((tx, row: Insertable<Tables['ledger']>) => tx.insertInto('ledger').values(row));
-
-const setAmountPaid = prepared(
-  (
-    tx,
-    { accountNumber, seq, amountPaid }: Pick<Row<'instalments'>, 'accountNumber' | 'seq' | 'amountPaid'>,
-  ) =>
-    tx
-      .updateTable('instalments')
-      .set({ amountPaid })
-      .where('accountNumber', '=', accountNumber)
-      .where('seq', '=', seq),
-);
-
-const editAccount = prepared(
-  (tx, { number, edits }: { number: number; edits: Updateable<Tables['accounts']> }) =>
-    tx.updateTable('accounts').set(edits).where('number', '=', number),
-);
-
-export function statusAt(
-  balance: number,
-  account: Pick<Row<'accounts'>, 'defaultedAt'>,
-): Row<'accounts'>['status'] {
-  if (balance === 0) return 'closed';
-  return account.defaultedAt ? 'defaulted' : 'active';
-}
-
-interface Entry {
-  kind: 'payment' | 'reversal';
-  /** What it takes off the balance: negative for a reversal. */
-  amount: number;
-  day: Day;
-  paymentId: string;
-  branchId: string;
-}
-
-/** Appends to the ledger and brings the instalments and the account into line. Returns the account as it now is. */
-export async function postEntry(
-  change: Change,
-  account: LockedAccount,
-  entry: Entry,
-): Promise<LockedAccount> {
-  const { tx, now } = change;
-  const balance = account.balance - entry.amount;
-  assert(
-    account.bookedOn && balance >= 0 && balance <= account.totalDue,
-    'the entry does not fit the account',
-  );
-  await insertEntry(tx, { ...entry, orgId: account.orgId, accountNumber: account.number, createdAt: now });
-
-  const before = await readInstalments(tx, account.number);
-  const after = allocate(before, account.totalDue - balance);
-  for (const [index, { seq, amountPaid }] of after.entries()) {
-    if (amountPaid === before[index]?.amountPaid) continue;
-    await setAmountPaid(tx, { accountNumber: account.number, seq, amountPaid });
-  }
-
-  const edits = {
-    balance,
-    status: statusAt(balance, account),
-    oldestUnpaidDue: oldestUnpaid(after)?.dueDate ?? null,
-  };
+/** For this folder alone. Returns the account as it now is. */
+export async function editAccount<A extends Account>(
+  tx: Db,
+  account: A,
+  edits: Partial<Account>,
+): Promise<A> {
   // SQLite rewrites every index on a column that is set, changed or not.
-  const status = edits.status === account.status ? undefined : edits.status;
-  await editAccount(tx, { number: account.number, edits: { ...edits, status } });
+  const changed = Object.entries(edits).filter(([name, value]) => account[name as keyof Account] !== value);
+  if (changed.length > 0)
+    await updateAccount(tx, { number: account.number, edits: Object.fromEntries(changed) });
   return { ...account, ...edits };
+}
+
+export function stateAt(
+  balance: number,
+  { defaultedAt }: Pick<Account, 'defaultedAt'>,
+): Pick<Account, 'status' | 'closedAs'> {
+  if (balance === 0) return { status: 'closed', closedAs: 'repaid' };
+  return { status: defaultedAt ? 'defaulted' : 'active', closedAs: null };
+}
+
+/** It is in the account's branch unless it names another. */
+export type AccountEntry = Omit<NewEntry, 'branchId'> & Partial<Pick<NewEntry, 'branchId'>>;
+
+export interface Posted<A> {
+  /** As it now is. */
+  account: A;
+  /** The first that was posted. */
+  entry: Entry;
+}
+
+/** What the journal says an account owes, which is nothing before it is paid out. */
+export function owedOn(account: Account): Pick<Account, 'totalDue' | 'balance' | 'principalBalance'> {
+  return account.bookedOn ? account : { totalDue: 0, balance: 0, principalBalance: 0 };
+}
+
+function figuresAfter(account: Account, entries: readonly Entry[], totalDue?: number): Partial<Account> {
+  const total = (figure: `${'balance' | 'principal' | 'paid'}Change`): number =>
+    sum(entries.map((entry) => entry[figure]));
+  // Money that is wholly held changes nothing, not even the way that a closed account closed.
+  if (!entries.some((entry) => entry.balanceChange || entry.principalChange || entry.paidChange)) return {};
+  const owed = owedOn(account);
+  const totalDueChange = (totalDue ?? owed.totalDue) - owed.totalDue;
+  const balance = owed.balance + total('balanceChange');
+  const principalBalance = owed.principalBalance + total('principalChange');
+  const penaltiesDue = account.penaltiesDue + total('balanceChange') + total('paidChange') - totalDueChange;
+  assert(
+    principalBalance >= 0 && penaltiesDue >= 0 && principalBalance + penaltiesDue <= balance,
+    'the entry fits the account',
+  );
+  return { balance, principalBalance, penaltiesDue, ...stateAt(balance, account) };
+}
+
+/**
+ * The one way that a balance changes: appends the entries, and moves the account's figures by theirs.
+ * Whatever part of `balanceChange` the instalments do not explain is penalties. `edits` have the last word.
+ * An entry that changes instalments comes here through `repayments.ts` or `schedule.ts`.
+ */
+export async function postToAccount<A extends Account>(
+  change: Change,
+  account: A,
+  newEntries: readonly AccountEntry[],
+  edits: Partial<Account> = {},
+): Promise<Posted<A>> {
+  const { branchId, clientId, number: accountNumber } = account;
+  const entries: Entry[] = [];
+  for (const entry of newEntries) {
+    entries.push(await postEntry(change, { branchId, ...entry, clientId, accountNumber }));
+  }
+  const [first, last] = [entries[0], entries.at(-1)];
+  assert(first && last, 'there is an entry to post');
+  const figures = { ...figuresAfter(account, entries, edits.totalDue), lastEntry: last.number };
+  return { account: await editAccount(change.tx, account, { ...figures, ...edits }), entry: first };
 }

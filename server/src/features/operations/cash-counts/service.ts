@@ -14,6 +14,7 @@ import { shiftedBy } from '../../../clock';
 import type { Context } from '../../../context';
 import { recordAudit } from '../../base/audit/record';
 import { idReused } from '../../base/ids/id-use';
+import { stampCounted, stampReversalCounted } from '../../books/payments/edits';
 import {
   CASH_TAKEN,
   findCashCount,
@@ -44,9 +45,7 @@ async function takeIn(
     .where(UNCOUNTED_REFUSAL)
     .returning(CASH_TAKEN.as('amount'))
     .execute();
-  const reversedSinceCount = await tx
-    .updateTable('payments')
-    .set({ reversalCountId: countId })
+  const reversedSinceCount = await stampReversalCounted(tx, countId)
     .where(heldBy(holder))
     .where(NEWLY_REVERSED)
     .where('cashCountId', 'is not', null)
@@ -58,12 +57,7 @@ async function takeIn(
     )
     .returning(['id', CASH_TAKEN.as('amount')])
     .execute();
-  const payments = await tx
-    .updateTable('payments')
-    .set((row) => ({
-      cashCountId: countId,
-      reversalCountId: row.case().when('reversedAt', 'is not', null).then(countId).end(),
-    }))
+  const payments = await stampCounted(tx, countId)
     .where(heldBy(holder))
     .where(UNCOUNTED_PAYMENT)
     .returning(['reversedAt', CASH_TAKEN.as('amount')])

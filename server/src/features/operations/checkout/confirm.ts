@@ -8,7 +8,7 @@ import { inScope } from '../../../db/scope';
 import type { Db, Row } from '../../../db/tables';
 import type { Gateway } from '../../../providers/gateway';
 import { lockAccount, type LockedAccount } from '../../books/loans/balance';
-import { savePendingPayment } from '../../books/loans/payments';
+import { savePendingPayment } from '../../books/payments/receive';
 import { findIdUse, idReused } from '../../base/ids/id-use';
 import { getPayment } from '../../books/payments/queries';
 import { sendTransfer } from '../../base/transfers/follow';

@@ -18,7 +18,8 @@ import type { Row } from '../../../db/tables';
 import { newId } from '../../../ids';
 import type { Gateway } from '../../../providers/gateway';
 import { unpaidFees } from '../../books/accounts/check-fees';
-import { lockAccount, type LockedAccount, readInstalments } from '../../books/loans/balance';
+import { lockAccount, type LockedAccount } from '../../books/loans/balance';
+import { readInstalments } from '../../books/loans/instalments';
 import { quoteCharge, requireGateway } from '../../base/transfers/gateways';
 import { findOpenPrompt } from './prompts';
 

@@ -3,6 +3,7 @@ import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
+import { correctPendingPayment } from '../../books/payments/edits';
 import { getPayment } from '../../books/payments/queries';
 import { editTransfer, lockTransfer, moveTransfer } from '../../base/transfers/record';
 import { auditPayment, lockPayment, paymentHandler } from './reports';
@@ -16,11 +17,7 @@ async function correctAmounts(change: Change, payment: Row<'payments'>, total: n
   const fees = total - charge >= payment.feesIncluded ? payment : { feesIncluded: 0, feeCheckIds: null };
   const { feesIncluded, feeCheckIds } = fees;
   const amount = total - charge - feesIncluded;
-  await change.tx
-    .updateTable('payments')
-    .set({ amount, charge, feesIncluded, feeCheckIds })
-    .where('id', '=', payment.id)
-    .execute();
+  await correctPendingPayment(change.tx, payment, { amount, charge, feesIncluded, feeCheckIds });
   await auditPayment(change, payment, {
     action: 'amount_corrected',
     before: { amount: payment.amount, feesIncluded: payment.feesIncluded, charge: payment.charge },

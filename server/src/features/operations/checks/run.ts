@@ -18,6 +18,7 @@ import { recordAudit } from '../../base/audit/record';
 import { getClient } from '../../people/clients/queries';
 import { findIdUse, idReused } from '../../base/ids/id-use';
 import { checkProviderOf } from '../../people/providers/connections';
+import { dropReservation, editCheck, insertCheck } from '../../books/checks/store';
 import { presentCheck } from './queries';
 import { blockChecksThrough, countChecks, readPlan, readQuota, reservationCutOff } from './quota';
 
@@ -25,10 +26,6 @@ type CheckRow = Row<'checks'>;
 
 function findCheck(tx: Db, id: string): Promise<CheckRow | undefined> {
   return tx.selectFrom('checks').selectAll().where('id', '=', id).executeTakeFirst();
-}
-
-async function dropReservation(tx: Db, id: string): Promise<void> {
-  await tx.deleteFrom('checks').where('id', '=', id).where('result', 'is', null).execute();
 }
 
 const limitRefusal = (quota: Quota): Refusal => new Refusal('check_limit', checkLimitMessage(quota));
@@ -58,11 +55,7 @@ async function reserve(
     );
   }
   const reservation = { id, kind, clientId, fee, feePaid: false, month: monthOf(change.today) };
-  return tx
-    .insertInto('checks')
-    .values({ ...reservation, orgId: organization.id, createdBy: caller.id, createdAt: now })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return insertCheck(tx, { ...reservation, orgId: organization.id, createdBy: caller.id, createdAt: now });
 }
 
 async function saveOutcome(
@@ -81,7 +74,7 @@ async function saveOutcome(
     outcome.result === 'error' || check.createdAt < reservationCutOff(now)
       ? { result: 'error' as const, fee: 0 }
       : { ...outcome, fee: Math.min(check.fee, checkFeeAfter(await countChecks(tx, check, now), plan)) };
-  await tx.updateTable('checks').set(edits).where('id', '=', id).execute();
+  await editCheck(tx, id, edits);
   await recordAudit(change, {
     entity: 'check',
     entityId: id,

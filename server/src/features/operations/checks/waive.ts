@@ -4,6 +4,7 @@ import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import { inScope } from '../../../db/scope';
 import { recordAudit } from '../../base/audit/record';
+import { editCheck } from '../../books/checks/store';
 import { presentCheck } from './queries';
 
 export function waiveFee(context: Context, caller: Caller, id: string, reason: string): Promise<Check> {
@@ -23,7 +24,7 @@ export function waiveFee(context: Context, caller: Caller, id: string, reason: s
     if (check.feePaid) throw new Refusal('conflict', 'This fee has already been paid');
     if (check.fee === 0) throw new Refusal('conflict', 'This check has no fee');
 
-    await tx.updateTable('checks').set({ feeWaivedReason: reason }).where('id', '=', id).execute();
+    await editCheck(tx, id, { feeWaivedReason: reason });
     await recordAudit(change, {
       entity: 'check',
       entityId: id,

@@ -5,42 +5,35 @@ import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
 import { getAccount } from '../../books/accounts/detail';
 import { recordAudit } from '../../base/audit/record';
-import { lockAccount, readInstalments } from '../../books/loans/balance';
+import { lockAccount } from '../../books/loans/balance';
+import { enterDefault, leaveDefault } from '../../books/loans/defaults';
+import { readInstalments } from '../../books/loans/instalments';
 
-type DefaultFields = Pick<Row<'accounts'>, 'status' | 'defaultReason' | 'defaultedAt' | 'defaultedBy'>;
-
-async function moveStatus(
+function auditStatus(
   change: Change,
   account: Row<'accounts'>,
-  edits: DefaultFields,
+  status: Row<'accounts'>['status'],
   event: { action: string; reason: string },
 ): Promise<void> {
-  await change.tx.updateTable('accounts').set(edits).where('number', '=', account.number).execute();
-  await recordAudit(change, {
+  return recordAudit(change, {
     ...event,
     entity: 'account',
     entityId: account.id,
     before: { status: account.status },
-    after: { status: edits.status },
+    after: { status },
   });
 }
 
 export function markDefault(context: Context, caller: Caller, id: string, reason: string): Promise<Account> {
   return makeChange(context, caller, async (change) => {
-    const { tx, now, today } = change;
+    const { tx, today } = change;
     const account = await lockAccount(tx, caller.scope, id);
     if (account.status === 'closed') throw new Refusal('conflict', 'A closed account cannot be defaulted');
     if (account.status === 'defaulted') throw new Refusal('conflict', 'This account is already in default');
     if (!account.bookedOn) throw new Refusal('conflict', 'This account has not been paid out yet');
 
-    const edits = {
-      status: 'defaulted',
-      defaultReason: reason,
-      defaultedAt: now,
-      defaultedBy: caller.id,
-    } as const;
-    await moveStatus(change, account, edits, { action: 'defaulted', reason });
-    await tx.insertInto('defaultPeriods').values({ accountNumber: account.number, fromDay: today }).execute();
+    await enterDefault(change, account, reason);
+    await auditStatus(change, account, 'defaulted', { action: 'defaulted', reason });
     return getAccount(tx, caller, id, today);
   });
 }
@@ -56,14 +49,8 @@ export function clearDefault(context: Context, caller: Caller, id: string, note:
       throw new Refusal('conflict', `${overdue} is still overdue. It must be paid first.`, { overdueAmount });
     }
 
-    const edits = { status: 'active', defaultReason: null, defaultedAt: null, defaultedBy: null } as const;
-    await moveStatus(change, account, edits, { action: 'default_cleared', reason: note });
-    await tx
-      .updateTable('defaultPeriods')
-      .set({ clearedOn: today })
-      .where('accountNumber', '=', account.number)
-      .where('clearedOn', 'is', null)
-      .execute();
+    await leaveDefault(change, account);
+    await auditStatus(change, account, 'active', { action: 'default_cleared', reason: note });
     return getAccount(tx, caller, id, today);
   });
 }

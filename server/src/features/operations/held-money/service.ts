@@ -6,7 +6,12 @@ import type { Row } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
 import { lockClient } from '../../people/clients/queries';
 import { lockAccount } from '../../books/loans/balance';
-import { applyHeldMoney } from '../../books/loans/held-money';
+import {
+  applyHeldMoney,
+  recoverRefundedMoney,
+  refundHeldMoney,
+  wasAppliedTo,
+} from '../../books/payments/held-money';
 import { queueSms } from '../../base/sms/outbox';
 import { getHeldMoney, getHeldRow, type HeldRow } from './queries';
 
@@ -35,14 +40,13 @@ interface Handover {
   text: string;
 }
 
-/** Money that changed hands outside the app: saved, audited and texted to the client. */
+/** Money that changed hands outside the app is audited and texted to the client. */
 async function recordHandover(
   change: Change,
   held: HeldRow,
   { action, edits, reference, text }: Handover,
 ): Promise<void> {
   const { id, paymentId, amount, refunded, owedByClient, phone, clientId } = held;
-  await change.tx.updateTable('heldMoney').set(edits).where('id', '=', id).execute();
   await recordAudit(change, {
     entity: 'held_money',
     entityId: id,
@@ -71,7 +75,7 @@ export function refundHeld(
       throw new Refusal('conflict', `The amount held is now ${money(amount)}`);
     await recordHandover(change, held, {
       action: 'refunded',
-      edits: { amount: 0, refunded: amount, refundReference: reference },
+      edits: await refundHeldMoney(change, held, reference),
       reference,
       text: `We refunded ${money(amount)} that we held for you from payment ${receiptNoOf(held.paymentNumber)}.`,
     });
@@ -96,22 +100,11 @@ export function recoverRefund(
     const owed = formatMoney(held.owedByClient, caller.organization.currency);
     await recordHandover(change, held, {
       action: 'recovered',
-      edits: { owedByClient: 0 },
+      edits: await recoverRefundedMoney(change, held),
       reference,
       text: `Received ${owed} that you owed from reversed payment ${receiptNoOf(held.paymentNumber)}.`,
     });
   });
-}
-
-async function wasAppliedTo({ tx }: Change, held: HeldRow, accountId: string): Promise<boolean> {
-  const entry = await tx
-    .selectFrom('audit')
-    .select('number')
-    .where('entityId', '=', held.id)
-    .where('action', '=', 'applied')
-    .where('parentId', '=', accountId)
-    .executeTakeFirst();
-  return held.applied > 0 && entry !== undefined;
 }
 
 export function applyHeld(
@@ -124,7 +117,7 @@ export function applyHeld(
     const account = await lockAccount(change.tx, { ...caller.scope, clientId: held.clientId }, accountId);
     if (held.amount > 0 && account.balance > 0 && account.bookedOn)
       return applyHeldMoney(change, account, held);
-    if (await wasAppliedTo(change, held, accountId)) return;
+    if (await wasAppliedTo(change.tx, held, account)) return;
     if (held.amount === 0) throw noLongerHeld();
     throw fieldRefusal('accountId', 'This account is not taking payments. Choose an open one.', 'conflict');
   });

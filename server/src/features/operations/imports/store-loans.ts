@@ -1,6 +1,6 @@
 import type { Change } from '../../../change';
 import { newId } from '../../../ids';
-import { openImportedAccounts } from '../../books/loans/opening';
+import { openImportedAccounts } from '../../books/loans/importing';
 import { registerImportedClients } from '../../people/clients/register';
 import { saveImportedApplications } from '../applications/imported';
 import type { MatchedLoan } from './matching';

@@ -17,7 +17,7 @@ import { wholeOrganization } from '../../../db/scope';
 import type { Db, Row } from '../../../db/tables';
 import { unpaidFees } from '../../books/accounts/check-fees';
 import { lockAccount, type LockedAccount } from '../../books/loans/balance';
-import { receivePayment } from '../../books/loans/payments';
+import { receivePayment } from '../../books/payments/receive';
 import { keepRefusedCash, repeatRefusal } from '../refused-cash/keep';
 import { wasOnceInReach } from '../refused-cash/reach';
 import { keepUnmatchedCash } from '../refused-cash/unmatched';
@@ -80,7 +80,7 @@ async function feesOf(
   { feeCheckIds = [], recordedOffline, shown }: RecordPaymentBody,
 ): Promise<Pick<Row<'payments'>, 'feesIncluded' | 'feeCheckIds'>> {
   if (feeCheckIds.length === 0) return { feesIncluded: 0, feeCheckIds: null };
-  // A fee taken offline is already in hand. If it has been settled or lost since, the ledger holds it for the client.
+  // A fee taken offline is already in hand. If it has been settled or lost since, it is held for the client.
   const collectable = recordedOffline
     ? await tx.selectFrom('checks').select(['id', 'fee']).where('clientId', '=', clientId).execute()
     : await unpaidFees(tx, clientId);

@@ -17,7 +17,8 @@ import type { Scope } from '../../../db/scope';
 import type { Db, Row, Tables } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
 import type { LockedAccount } from '../../books/loans/balance';
-import { reversePayment } from '../../books/loans/payments';
+import { acceptRepeat, notePayment } from '../../books/payments/edits';
+import { reversePayment } from '../../books/payments/reverse';
 import {
   getPayment,
   type PaymentRow,
@@ -65,7 +66,7 @@ export async function claimReference(
   const { tx } = change;
   const referenceKey = keyOf(reference);
   if (!referenceKey || referenceKey === payment.referenceKey) return;
-  await tx.updateTable('payments').set({ referenceKey }).where('id', '=', payment.id).execute();
+  await notePayment(tx, payment.id, { referenceKey });
   const copy = await tx
     .selectFrom('payments')
     .selectAll()
@@ -77,7 +78,7 @@ export async function claimReference(
   }
   const [first, ...later] = await selectUses(tx, { referenceKey, orgId: account.orgId });
   for (const { id } of later) {
-    await tx.updateTable('payments').set({ repeatsPaymentId: first?.id }).where('id', '=', id).execute();
+    await notePayment(tx, id, { repeatsPaymentId: first?.id });
   }
 }
 
@@ -136,15 +137,7 @@ export async function listRepeatedReferences(
 export function acceptRepeatedReference(context: Context, caller: Caller, id: string): Promise<void> {
   return makeChange(context, caller, async (change) => {
     const { accountId, reference } = await getPayment(change.tx, caller, id);
-    const accepted = await change.tx
-      .updateTable('payments')
-      .set({ repeatAcceptedAt: change.now })
-      .where('id', '=', id)
-      .where('repeatsPaymentId', 'is not', null)
-      .where('repeatAcceptedAt', 'is', null)
-      .returning('id')
-      .executeTakeFirst();
-    if (!accepted) return;
+    if (!(await acceptRepeat(change, id))) return;
     await recordAudit(change, {
       entity: 'payment',
       entityId: id,

@@ -4,7 +4,7 @@ import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Db, Row } from '../../../db/tables';
 import { lockAccount } from '../../books/loans/balance';
-import { reversePayment } from '../../books/loans/payments';
+import { reversePayment } from '../../books/payments/reverse';
 import { getPayment } from '../../books/payments/queries';
 
 /** A recorder may reverse their own payment only where no other manager could. */

@@ -2,6 +2,7 @@ import type { Change } from '../../../change';
 import { type Scope, wholeOrganization } from '../../../db/scope';
 import type { Row } from '../../../db/tables';
 import { type AuditEvent, differences, recordAudit } from '../../base/audit/record';
+import { postStrayPayout } from '../../books/journal/stray-payouts';
 import { lockAccount, type LockedAccount } from '../../books/loans/balance';
 import { startAccount } from '../../books/loans/opening';
 import { sentText, textClient } from './messages';
@@ -62,6 +63,8 @@ export async function completePayout(
     { ...edits, status: 'sent', failureReason: null, endedAt: change.now },
     { action },
   );
-  await startAccount(change, account);
-  await textClient(change, account, sentText(change, account, payout));
+  // If it arrived on top of another, the books already have it as owed by the client.
+  await postStrayPayout(change, payout, account.branchId, 'back');
+  const started = await startAccount(change, account, payout);
+  await textClient(change, account, sentText(change, started, payout));
 }

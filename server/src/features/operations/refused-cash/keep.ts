@@ -3,8 +3,9 @@ import type { Change } from '../../../change';
 import type { Row } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
 import { idReused } from '../../base/ids/id-use';
+import { receiveUnmatched } from '../../books/journal/unmatched';
 
-type Account = Pick<Row<'accounts'>, 'id'>;
+type Account = Pick<Row<'accounts'>, 'id' | 'branchId'>;
 type Shown = NonNullable<RecordPaymentBody['shown']>;
 type Taken = Pick<
   Row<'refusedCash'>,
@@ -31,13 +32,16 @@ export async function keepRefusedCash(
     .insertInto('refusedCash')
     .values({ ...taken, ...shown, orgId: change.organization.id, accountId, reason, createdAt: change.now })
     .execute();
+  const amount = taken.amount + taken.feesIncluded;
+  const branchId = 'id' in meantFor ? meantFor.branchId : null;
+  await receiveUnmatched(change, { id: taken.id, branchId, channel: 'cash', amount, paidOn: taken.paidOn });
   await recordAudit(change, {
     entity: 'refused_cash',
     entityId: taken.id,
     parentId: accountId,
     action: 'refused',
     reason,
-    after: { amount: taken.amount + taken.feesIncluded, paidOn: taken.paidOn, recordedBy: taken.recordedBy },
+    after: { amount, paidOn: taken.paidOn, recordedBy: taken.recordedBy },
   });
   return refusalOf(reason, false);
 }

@@ -1,6 +1,5 @@
 import {
   accountNoOf,
-  type Day,
   fieldRefusal,
   formatMoney,
   found,
@@ -14,8 +13,9 @@ import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
+import { releaseUnmatched } from '../../books/journal/unmatched';
 import { lockAccount, type LockedAccount } from '../../books/loans/balance';
-import { receivePayment } from '../../books/loans/payments';
+import { allowedDay, receivePayment } from '../../books/payments/receive';
 import { queueSms } from '../../base/sms/outbox';
 import { getRefusedCash } from './queries';
 
@@ -24,14 +24,11 @@ type Cash = Row<'refusedCash'>;
 type Resolution =
   { kind: 'applied' } | { kind: 'moved'; accountId: string } | { kind: 'returned'; note: string };
 
-/** The phone's date may be what was refused, so it is brought within the days that the account allows. */
-function allowedDay(paidOn: Day, { bookedOn }: LockedAccount, today: Day): Day {
-  if (paidOn > today) return today;
-  return bookedOn && paidOn < bookedOn ? bookedOn : paidOn;
-}
-
 async function post(change: Change, account: LockedAccount, cash: Cash): Promise<void> {
   const { id, amount, feesIncluded, feeCheckIds, reference, recordedBy, handedInBy, cashCountId } = cash;
+  // The phone's date may be what was refused.
+  const paidOn = allowedDay(cash.paidOn, account, change.today);
+  await releaseUnmatched(change, id, 'unmatched_assigned', paidOn);
   await receivePayment(change, account, {
     id,
     amount,
@@ -40,7 +37,7 @@ async function post(change: Change, account: LockedAccount, cash: Cash): Promise
     handedInBy,
     // Cash that was counted while refused must not be expected again.
     cashCountId,
-    paidOn: allowedDay(cash.paidOn, account, change.today),
+    paidOn,
     channel: 'cash',
     source: 'staff',
     charge: 0,
@@ -117,6 +114,7 @@ export function resolveRefusedCash(
       return getRefusedCash(tx, caller.scope, id);
     }
     await carryOut(change, caller, cash, resolution);
+    if (resolution.kind === 'returned') await releaseUnmatched(change, id, 'unmatched_returned');
     await tx.updateTable('refusedCash').set({ resolution: resolution.kind }).where('id', '=', id).execute();
     await recordAudit(change, {
       entity: 'refused_cash',

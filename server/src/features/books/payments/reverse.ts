@@ -1,0 +1,84 @@
+import type { Day } from '@lending/core';
+import type { Change } from '../../../change';
+import { wholeOrganization } from '../../../db/scope';
+import type { Row } from '../../../db/tables';
+import { recordAudit } from '../../base/audit/record';
+import { queueSms } from '../../base/sms/outbox';
+import { reopenFees } from '../checks/store';
+import type { Entry } from '../journal/post';
+import { lockAccount, type LockedAccount } from '../loans/balance';
+import { undoRepayment } from '../loans/repayments';
+import { takeBackHeldMoney } from './held-money';
+import { reversalText } from './messages';
+
+type Payment = Row<'payments'>;
+
+/**
+ * Undoes the payment's entries on every account of the client, where its held money may have gone.
+ * Returns those accounts as they now are, the payment's own first.
+ */
+async function undoEntries(
+  change: Change,
+  account: LockedAccount,
+  paymentId: string,
+  dayOf: (undone: Entry) => Day,
+): Promise<[LockedAccount, ...LockedAccount[]]> {
+  const entries = await change.tx
+    .selectFrom('accounts')
+    .innerJoin('journal', 'journal.accountNumber', 'accounts.number')
+    .selectAll('journal')
+    .select('accounts.id as accountId')
+    .where('accounts.clientId', '=', account.clientId)
+    .where('journal.paymentId', '=', paymentId)
+    .orderBy('journal.number')
+    .execute();
+  let own = account;
+  const others = new Map<string, LockedAccount>();
+  for (const { accountId, ...entry } of entries) {
+    const before = await lockAccount(change.tx, wholeOrganization(account.orgId), accountId);
+    const after = await undoRepayment(change, before, entry, dayOf(entry));
+    if (accountId === account.id) own = after;
+    else others.set(accountId, after);
+  }
+  return [own, ...others.values()];
+}
+
+/** Final: reopens the balance and the fees, and takes held money back. `payment` must have been read after locking `account`. */
+export async function reversePayment(
+  change: Change,
+  account: LockedAccount,
+  payment: Payment,
+  reason: string,
+): Promise<Payment> {
+  if (payment.reversedAt) return payment;
+  const { tx } = change;
+  const { id, clientId } = payment;
+  // What staff reverse never happened, so it leaves its own day. A provider takes real money back, today.
+  const dayOf = ({ day }: Entry): Day => (payment.source === 'staff' ? day : change.today);
+  const accounts = await undoEntries(change, account, id, dayOf);
+  const [{ balance }] = accounts;
+  await reopenFees(tx, payment);
+  if (payment.held > 0) await takeBackHeldMoney(change, payment, dayOf);
+
+  const edits = {
+    status: 'failed',
+    failureReason: 'Reversed',
+    reversedAt: change.now,
+    reversalReason: reason,
+  } as const;
+  await tx.updateTable('payments').set(edits).where('id', '=', id).execute();
+  await recordAudit(change, {
+    entity: 'payment',
+    entityId: id,
+    parentId: account.id,
+    action: 'reversed',
+    reason,
+    before: { status: payment.status, balance: account.balance },
+    after: { status: edits.status, balance },
+  });
+  if (payment.countedAt) {
+    const text = reversalText(change, accounts, payment);
+    await queueSms(change, { kind: 'receipt', phone: account.phone, clientId, text });
+  }
+  return { ...payment, ...edits };
+}
