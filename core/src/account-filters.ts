@@ -1,4 +1,4 @@
-import { OVERDUE_BANDS, PAR_DAYS, type Standing } from './arrears';
+import { endOfDueWeek, OVERDUE_BANDS, PAR_DAYS, type Standing } from './arrears';
 import { addDays, type Day } from './calendar';
 
 export const ACCOUNT_FILTERS = [
@@ -54,17 +54,18 @@ export function arrearsRangeOf(filter: AccountFilter | undefined, today: Day): D
   return { from: days.toDays ? addDays(today, -days.toDays) : undefined, to: addDays(today, -days.fromDays) };
 }
 
-/** For a due filter, the days on which an unpaid instalment must fall. A week is today and the next six days. */
+/** For a due filter, the days on which an unpaid instalment must fall. */
 export function dueRangeOf(filter: AccountFilter | undefined, today: Day): Required<DayRange> | null {
   if (filter === 'due_today') return { from: today, to: today };
-  return filter === 'due_week' ? { from: today, to: addDays(today, 6) } : null;
+  return filter === 'due_week' ? { from: today, to: endOfDueWeek(today) } : null;
 }
 
 /** The figure that an account's row shows under a filter, which is also what the list's total adds up. */
 export function listedFigureOf(
   filter: AccountFilter,
-): keyof Pick<Standing, 'nextDueAmount' | 'overdueAmount' | 'toCollect'> | 'balance' {
+): keyof Pick<Standing, 'dueToday' | 'dueThisWeek' | 'overdueAmount' | 'toCollect'> | 'balance' {
   if (filter === 'open') return 'toCollect';
-  if (filter === 'due_today' || filter === 'due_week') return 'nextDueAmount';
+  if (filter === 'due_today') return 'dueToday';
+  if (filter === 'due_week') return 'dueThisWeek';
   return filter.startsWith('overdue') ? 'overdueAmount' : 'balance';
 }

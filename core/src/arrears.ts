@@ -1,5 +1,5 @@
 import { type PaidInstalment, unpaidOf } from './allocation';
-import { type Day, daysBetween } from './calendar';
+import { addDays, type Day, daysBetween } from './calendar';
 import { sum } from './money';
 
 /** An account is at risk from the day after it is this many days overdue. */
@@ -22,10 +22,16 @@ export function daysOverdue(oldestUnpaidDueDate: Day | null | undefined, today: 
   return oldestUnpaidDueDate ? Math.max(0, daysBetween(oldestUnpaidDueDate, today)) : 0;
 }
 
+/** "This week" is today and the next six days. */
+export function endOfDueWeek(today: Day): Day {
+  return addDays(today, 6);
+}
+
 export interface Standing {
   daysOverdue: number;
   overdueAmount: number;
   dueToday: number;
+  dueThisWeek: number;
   /** The first unpaid instalment that is not yet overdue. */
   nextDueDate: Day | null;
   nextDueAmount: number;
@@ -35,13 +41,16 @@ export interface Standing {
 
 export function standingOf(instalments: readonly PaidInstalment[], today: Day): Standing {
   const overdueAmount = sum(instalments.filter(({ dueDate }) => dueDate < today).map(unpaidOf));
-  const next = oldestUnpaid(instalments.filter(({ dueDate }) => dueDate >= today));
+  const coming = instalments.filter(({ dueDate }) => dueDate >= today);
+  const dueThrough = (day: Day): number => sum(coming.filter(({ dueDate }) => dueDate <= day).map(unpaidOf));
+  const next = oldestUnpaid(coming);
   const nextDueAmount = next ? unpaidOf(next) : 0;
-  const dueToday = next?.dueDate === today ? nextDueAmount : 0;
+  const dueToday = dueThrough(today);
   return {
     daysOverdue: daysOverdue(oldestUnpaid(instalments)?.dueDate, today),
     overdueAmount,
     dueToday,
+    dueThisWeek: dueThrough(endOfDueWeek(today)),
     nextDueDate: next?.dueDate ?? null,
     nextDueAmount,
     toCollect: overdueAmount + dueToday || nextDueAmount,

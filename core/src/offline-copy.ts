@@ -14,7 +14,7 @@ import { addDays, type Day } from './calendar';
 import { accountStatusLabel } from './labels';
 import { sum } from './money';
 import { accountNoOf, parseAccountNo } from './numbering';
-import { buildSchedule, type LoanTerms, totalDueOf } from './schedule';
+import { buildSchedule, type LoanTerms, type SplitInstalment, totalDueOf } from './schedule';
 import { readSearch, type SearchWord } from './search';
 import { searchTextOf } from './text';
 
@@ -56,7 +56,7 @@ export function unpackAccount(packed: PackedAccount): CopiedAccount {
 /** The instalments follow from the terms and the balance alone. */
 export function rebuildInstalments(
   account: LoanTerms & Pick<AccountSummary, 'disbursedOn' | 'balance'>,
-): PaidInstalment[] {
+): (SplitInstalment & PaidInstalment)[] {
   if (!account.disbursedOn) return [];
   return allocate(buildSchedule(account, account.disbursedOn), totalDueOf(account) - account.balance);
 }
@@ -72,6 +72,10 @@ export function summarizeCopied(account: CopiedAccount, today: Day): AccountSumm
     accountNo: accountNoOf(number),
     totalDue: totalDueOf(account),
     statusLabel: accountStatusLabel(state),
+    principalBalance: 0,
+    penaltiesDue: 0,
+    lastEntry: 0,
+    closedAs: null,
     applicationId: '',
     clientId: '',
     itemDescription: null,

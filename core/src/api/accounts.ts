@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ACCOUNT_FILTERS } from '../account-filters';
+import { CLOSED_AS } from '../journal';
 import { EVERYONE, STAFF } from '../roles';
 import { idField, idParams, pageOf, pageQuery, noteField, reasonField, searchField } from './fields';
 import { PAYMENT_CHANNELS, paymentSchema } from './payments';
@@ -9,6 +10,8 @@ export const instalmentSchema = z.object({
   seq: z.int(),
   dueDate: z.string(),
   amountDue: z.int(),
+  principalDue: z.int(),
+  interestDue: z.int(),
   amountPaid: z.int(),
 });
 
@@ -29,7 +32,13 @@ export const accountSummarySchema = z.object({
   monthlyRatePct: z.number(),
   totalDue: z.int(),
   balance: z.int(),
+  /** The principal and the unpaid penalties within the balance. */
+  principalBalance: z.int(),
+  penaltiesDue: z.int(),
+  /** The number of its latest journal entry. Of two balances, the one with the higher number is newer. */
+  lastEntry: z.int(),
   status: z.enum(['active', 'defaulted', 'closed']),
+  closedAs: z.enum(CLOSED_AS).nullable(),
   statusLabel: z.string(),
   awaitingPayout: z.boolean(),
   /** Present while it awaits a payout whose last attempt came to nothing. */
@@ -46,6 +55,7 @@ export const accountSummarySchema = z.object({
   daysOverdue: z.int(),
   overdueAmount: z.int(),
   dueToday: z.int(),
+  dueThisWeek: z.int(),
   nextDueDate: z.string().nullable(),
   nextDueAmount: z.int(),
   toCollect: z.int(),
@@ -111,7 +121,9 @@ export type StatementLine = z.output<typeof statementLineSchema>;
 export const statementSchema = z.object({
   account: accountSummarySchema,
   asOf: z.string(),
-  /** In the order recorded, running down from the account's total due. */
+  /** The total due when the account started. */
+  startingBalance: z.int(),
+  /** In the order recorded, running on from the starting balance. */
   lines: z.array(statementLineSchema),
 });
 export type Statement = z.output<typeof statementSchema>;

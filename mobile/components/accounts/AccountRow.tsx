@@ -20,8 +20,8 @@ export const AccountRow = memo(function AccountRow({
   const payable = takesPayments(account);
   const unsynced = queued.length > 0;
   const figure = listedFigureOf(filter);
-  // A due list shows one instalment, which is not the overdue one.
-  const alsoDue = figure === 'nextDueAmount' && daysOverdue > 0 && nextDueDate;
+  // A due list shows what falls due in it, which is not what is overdue.
+  const alsoDue = figure.startsWith('due') && daysOverdue > 0 && nextDueDate;
   const late = daysOverdue > 0;
   return (
     <EntryCard

@@ -22,7 +22,8 @@ import type { ListedAccount } from '@/utils/unsynced';
 const FILTERS = ACCOUNT_FILTERS.map((value) => ({ value, label: ACCOUNT_FILTER_LABELS[value] }));
 const TOTAL_LABELS = {
   toCollect: 'To collect',
-  nextDueAmount: 'To collect',
+  dueToday: 'To collect',
+  dueThisWeek: 'To collect',
   overdueAmount: 'Overdue',
   balance: 'Balance',
 };

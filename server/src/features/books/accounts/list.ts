@@ -14,14 +14,15 @@ import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kys
 import { type PageKey, readPage } from '../../../db/paging';
 import { inScope, type Scope } from '../../../db/scope';
 import type { Db, Tables } from '../../../db/tables';
+import { IS_OPEN } from '../loans/balance';
 import { selectAccounts, summarizeAccounts } from './queries';
-import { overdueAmount } from './schedule-sql';
 
 type Selection = Pick<AccountsQuery, 'filter' | 'clientId'> & { matching?: Expression<SqlBool> };
 type Matches = SelectQueryBuilder<Tables, 'accounts' | 'instalments', object>;
 
+/** One row for each unpaid instalment in the range, so an account may have several. */
 function selectDue(db: Db, { from, to }: { from: Day; to: Day }): Matches {
-  // Instalments are a month apart, so no account appears twice. A cross join makes SQLite start from the dates.
+  // A cross join makes SQLite start from the dates.
   return db
     .selectFrom('instalments')
     .crossJoin('accounts')
@@ -40,7 +41,7 @@ function selectMatches(db: Db, scope: Scope, { filter, matching, clientId }: Sel
   );
   if (arrears) query = query.where('accounts.oldestUnpaidDue', '<=', arrears.to);
   if (arrears?.from) query = query.where('accounts.oldestUnpaidDue', '>=', arrears.from);
-  if (filter === 'open') query = query.where('accounts.status', '!=', 'closed');
+  if (filter === 'open') query = query.where(IS_OPEN);
   if (filter === 'closed') query = query.where('accounts.status', '=', filter);
   // As a literal, so that the partial index on this same condition is used.
   if (filter === 'defaulted') query = query.where('accounts.status', '=', sql.lit(filter));
@@ -48,10 +49,23 @@ function selectMatches(db: Db, scope: Scope, { filter, matching, clientId }: Sel
   return matching ? query.where(matching) : query;
 }
 
+/** Leaves each account in a due list its first row. */
+function firstDueFrom(day: Day): Expression<SqlBool> {
+  return sql`not exists (
+    select 1 from instalments as earlier
+    where earlier."accountNumber" = accounts.number and earlier.seq >= accounts."oldestUnpaidSeq"
+      and earlier.seq < instalments.seq and earlier."dueDate" >= ${day} and earlier."amountPaid" < earlier."amountDue")`;
+}
+
+function overdueAmount(today: Day): Expression<number> {
+  return sql`(
+    select sum("amountDue" - "amountPaid") from instalments
+    where "accountNumber" = accounts.number and seq >= accounts."oldestUnpaidSeq" and "dueDate" < ${today})`;
+}
+
 function listedFigure(filter: AccountFilter, today: Day): Expression<number> {
-  const figure = listedFigureOf(filter);
-  if (figure === 'nextDueAmount') return sql`"amountDue" - "amountPaid"`;
-  return figure === 'overdueAmount' ? overdueAmount(today) : sql`balance`;
+  if (dueRangeOf(filter, today)) return sql`"amountDue" - "amountPaid"`;
+  return listedFigureOf(filter) === 'overdueAmount' ? overdueAmount(today) : sql`balance`;
 }
 
 /** How many accounts a list holds and what its rows add up to. Home's cards are these same figures. */
@@ -63,7 +77,10 @@ export function accountTotals(
 ): Promise<AccountTotals> {
   return selectMatches(db, scope, selection, today)
     .select(({ fn }) => [
-      fn.countAll<number>().as('count'),
+      (dueRangeOf(selection.filter, today)
+        ? fn.count<number>('accounts.number').distinct()
+        : fn.countAll<number>()
+      ).as('count'),
       sql<number>`coalesce(sum(${listedFigure(selection.filter, today)}), 0)`.as('amount'),
     ])
     .executeTakeFirstOrThrow();
@@ -85,7 +102,9 @@ export async function listAccounts(
   today: Day,
 ): Promise<Page<AccountSummary>> {
   const [key, direction] = orderOf(query.filter, today);
-  const keys = selectMatches(db, scope, query, today)
+  const due = dueRangeOf(query.filter, today);
+  const matches = selectMatches(db, scope, query, today);
+  const keys = (due ? matches.where(firstDueFrom(due.from)) : matches)
     .select('accounts.number as found')
     .select(Object.keys(key).map((column) => db.dynamic.ref(column)));
   const page = await readPage(keys, query, key, direction);

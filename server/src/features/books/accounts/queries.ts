@@ -4,6 +4,7 @@ import {
   type AccountSummary,
   type Day,
   DECLINED_BY_CUSTOMER,
+  endOfDueWeek,
   found,
   type PaidInstalment,
   standingOf,
@@ -11,6 +12,7 @@ import {
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { inScope, type Scope } from '../../../db/scope';
 import type { Db, Row, Tables } from '../../../db/tables';
+import { LAST_SEQ } from '../loans/instalments';
 
 type AccountRow = Row<'accounts'> &
   Pick<AccountSummary, 'clientName' | 'clientPhone' | 'itemDescription'> & { payoutFailure?: string | null };
@@ -68,6 +70,10 @@ export function presentAccount(
     monthlyRatePct: row.monthlyRatePct,
     totalDue: row.totalDue,
     balance: row.balance,
+    principalBalance: row.principalBalance,
+    penaltiesDue: row.penaltiesDue,
+    lastEntry: row.lastEntry,
+    closedAs: row.closedAs,
     ...state,
     ...(row.payoutFailure && { unsent: row.payoutFailure === DECLINED_BY_CUSTOMER ? 'declined' : 'failed' }),
     statusLabel: accountStatusLabel(state),
@@ -90,12 +96,21 @@ export async function summarizeAccounts(
 ): Promise<AccountSummary[]> {
   if (rows.length === 0) return [];
   const schedules = new Map(rows.map(({ number }): [number, PaidInstalment[]] => [number, []]));
+  // A standing needs no instalment beyond the first that is unpaid after this week.
+  const firstLater = sql<number>`(
+    select seq from instalments as later
+    where later."accountNumber" = accounts.number and later.seq >= accounts."oldestUnpaidSeq"
+      and later."dueDate" > ${endOfDueWeek(today)} and later."amountPaid" < later."amountDue"
+    order by seq limit 1)`;
   const unpaid = await db
-    .selectFrom('instalments')
-    .selectAll()
-    .where('accountNumber', 'in', [...schedules.keys()])
-    .whereRef('amountPaid', '<', 'amountDue')
-    .orderBy('accountNumber')
+    .selectFrom('accounts')
+    .crossJoin('instalments')
+    .select(['accountNumber', 'seq', 'dueDate', 'amountDue', 'amountPaid'])
+    .where('accounts.number', 'in', [...schedules.keys()])
+    .whereRef('accountNumber', '=', 'accounts.number')
+    .whereRef('seq', '>=', 'oldestUnpaidSeq')
+    .where('seq', '<=', sql<number>`coalesce(${firstLater}, ${LAST_SEQ})`)
+    .orderBy('accounts.number')
     .orderBy('seq')
     .execute();
   for (const instalment of unpaid) schedules.get(instalment.accountNumber)?.push(instalment);

@@ -1,28 +1,70 @@
-import { type Day, receiptNoOf, type Statement } from '@lending/core';
+import { type Day, type EntryKind, receiptNoOf, type Statement, type StatementLine } from '@lending/core';
 import type { Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
 import { readInstalments } from '../loans/instalments';
 import { getAccountRow, presentAccount } from './queries';
 
+/** How each kind of entry reads on its account's statement, if at all. */
+const LINE_KINDS: Record<EntryKind, StatementLine['kind'] | null> = {
+  payout: null,
+  hand_over: null,
+  payout_returned: null,
+  stray_payout: null,
+  stray_payout_returned: null,
+  import: 'opening',
+  payment: 'payment',
+  held_applied: 'payment',
+  reversal: 'reversal',
+  resplit: null,
+  held_refunded: null,
+  refund_owed: null,
+  refund_recovered: null,
+  unmatched_received: null,
+  unmatched_assigned: null,
+  unmatched_returned: null,
+};
+
+const STARTS: readonly EntryKind[] = ['payout', 'hand_over', 'import'];
+
 /** Lines are in the order recorded, so each balance is the one on that payment's receipt, however it was dated. */
 export async function getStatement(db: Db, scope: Scope, id: string, today: Day): Promise<Statement> {
   const row = await getAccountRow(db, scope, id);
   const entries = await db
-    .selectFrom('ledger')
-    .leftJoin('payments', 'payments.id', 'ledger.paymentId')
-    .select(['ledger.kind', 'ledger.day', 'ledger.paymentId', 'ledger.amount'])
+    .selectFrom('journal')
+    .leftJoin('payments', 'payments.id', 'journal.paymentId')
+    .select(['kind', 'happenedOn', 'enteredOn', 'paymentId', 'balanceChange', 'paidChange'])
     .select(['payments.number', 'payments.channel'])
-    .where('ledger.accountNumber', '=', row.number)
-    .orderBy('ledger.number')
+    .where('journal.accountNumber', '=', row.number)
+    .orderBy('journal.number')
     .execute();
-  let balance = row.totalDue;
-  const lines = entries.map(({ number, ...entry }) => {
-    balance -= entry.amount;
-    return { ...entry, receiptNo: number === null ? null : receiptNoOf(number), balance };
-  });
-  return {
-    account: presentAccount(scope, row, await readInstalments(db, row.number), today),
-    asOf: today,
-    lines,
-  };
+  const lines: StatementLine[] = [];
+  let [startingBalance, balance] = [row.totalDue, 0];
+  for (const {
+    happenedOn,
+    enteredOn,
+    balanceChange,
+    paidChange,
+    number,
+    paymentId,
+    channel,
+    ...entry
+  } of entries) {
+    balance += balanceChange;
+    const starts = STARTS.includes(entry.kind);
+    if (starts) startingBalance = balanceChange + paidChange;
+    const kind = LINE_KINDS[entry.kind];
+    if (!kind || (balanceChange === 0 && !starts)) continue;
+    lines.push({
+      kind,
+      // The client is told of a reversal on the day that it is made, whichever day it corrects.
+      day: kind === 'reversal' ? enteredOn : happenedOn,
+      paymentId,
+      receiptNo: number === null ? null : receiptNoOf(number),
+      channel,
+      amount: starts ? paidChange : -balanceChange,
+      balance,
+    });
+  }
+  const account = presentAccount(scope, row, await readInstalments(db, row.number), today);
+  return { account, asOf: today, startingBalance, lines };
 }

@@ -7,6 +7,7 @@ import { newId } from '../../../ids';
 import { recordAudit } from '../../base/audit/record';
 import { mirrorOf } from '../journal/post';
 import { readStandingEntries } from '../journal/queries';
+import { postStrayPayout } from '../journal/stray-payouts';
 import { editAccount, type LockedAccount } from './balance';
 import { replaceSchedule } from './schedule';
 
@@ -66,7 +67,7 @@ export async function createAccount(change: Change, application: Lent, id = newI
 export async function startAccount(
   change: Change,
   account: LockedAccount,
-  payout: Pick<Row<'payouts'>, 'id' | 'channel'> | null = null,
+  payout: Pick<Row<'payouts'>, 'id' | 'channel'> | null,
 ): Promise<StartedAccount> {
   const { now, today } = change;
   const { principal } = account;
@@ -102,6 +103,13 @@ export async function suspendAccount(change: Change, account: Account, reason: s
   assert(payout, 'a payout started the account');
   const mirror = await mirrorOf(change, payout, { kind: 'payout_returned', happenedOn: today });
   const { account: emptied } = await replaceSchedule(change, account, [], mirror);
+  // Where a second arrival had taken that payout's place, its return was posted already.
+  const mirrored = await tx
+    .selectFrom('payouts')
+    .selectAll()
+    .where('id', '=', payout.sourceId)
+    .executeTakeFirstOrThrow();
+  await postStrayPayout(change, mirrored, account.branchId, 'back');
   const { totalDue, principal } = account;
   await editAccount(tx, emptied, {
     totalDue,

@@ -3,7 +3,9 @@ import { wholeOrganization } from '../../../db/scope';
 import type { Row } from '../../../db/tables';
 import { type AuditEvent, recordAudit } from '../../base/audit/record';
 import { lockAccount, type LockedAccount } from '../../books/loans/balance';
-import { countPendingPayment, reversePayment } from '../../books/loans/payments';
+import { notePayment } from '../../books/payments/edits';
+import { countPendingPayment } from '../../books/payments/receive';
+import { reversePayment } from '../../books/payments/reverse';
 import { claimReference } from '../payments/references';
 import type { TransferHandler, TransferNews } from '../../base/transfers/record';
 
@@ -32,7 +34,7 @@ async function restate(
   edits: Pick<Payment, 'status'> & Partial<Payment>,
   event: Pick<AuditEvent, 'action' | 'reason'>,
 ): Promise<void> {
-  await change.tx.updateTable('payments').set(edits).where('id', '=', payment.id).execute();
+  await notePayment(change.tx, payment.id, edits);
   await auditPayment(change, payment, { ...event, before: { status: payment.status }, after: edits });
 }
 

@@ -164,8 +164,7 @@ async function attempt(
 
   const { id, reference } = request;
   if (product === 'credit_sale') {
-    const account = await open(id);
-    await startAccount(change, account);
+    const account = await startAccount(change, await open(id), null);
     await textClient(change, account, handedOverText(change, account));
   } else if (reference) {
     const payout = { ...outsideFigures(gross, request), id, channel: requireChannel(request), reference };

@@ -1,7 +1,8 @@
-import { accountNoOf, addMonths, buildSchedule, formatDay, formatMoney, formatPhone } from '@lending/core';
+import { accountNoOf, formatDay, formatMoney, formatPhone } from '@lending/core';
 import type { Change } from '../../../change';
 import type { Row } from '../../../db/tables';
 import type { LockedAccount } from '../../books/loans/balance';
+import type { StartedAccount } from '../../books/loans/opening';
 import { queueSms } from '../../base/sms/outbox';
 
 type Payout = Row<'payouts'>;
@@ -13,11 +14,11 @@ export function textClient(change: Change, { phone, clientId }: LockedAccount, t
   return queueSms(change, { kind: 'receipt', phone, clientId, text });
 }
 
-function termsText(change: Change, account: LockedAccount): string {
-  const first = buildSchedule(account, change.today)[0]?.amountDue ?? account.totalDue;
+function termsText(change: Change, account: StartedAccount): string {
+  const { amountDue, dueDate } = account.firstInstalment;
   return (
     `Account ${accountNoOf(account.number)}: you repay ${money(change, account.totalDue)}, ` +
-    `starting with ${money(change, first)} on ${formatDay(addMonths(change.today, 1))}.`
+    `starting with ${money(change, amountDue)} on ${formatDay(dueDate)}.`
   );
 }
 
@@ -28,7 +29,7 @@ function placeOf({ channel, walletPhone, bankName, bankAccountNumber }: Payout):
     : 'you by bank transfer';
 }
 
-export function sentText(change: Change, account: LockedAccount, payout: Payout): string {
+export function sentText(change: Change, account: StartedAccount, payout: Payout): string {
   const charge =
     payout.charge > 0
       ? ` (${money(change, payout.gross)} less a charge of ${money(change, payout.charge)})`
@@ -36,7 +37,7 @@ export function sentText(change: Change, account: LockedAccount, payout: Payout)
   return `We sent ${money(change, payout.net)}${charge} to ${placeOf(payout)}. ${termsText(change, account)}`;
 }
 
-export function handedOverText(change: Change, account: LockedAccount): string {
+export function handedOverText(change: Change, account: StartedAccount): string {
   return `Your goods, worth ${money(change, account.principal)}, were handed over. ${termsText(change, account)}`;
 }
 

@@ -1,8 +1,10 @@
 import { awaitsCustomer } from '@lending/core';
 import type { Change } from '../../../change';
 import type { Row } from '../../../db/tables';
+import { postStrayPayout } from '../../books/journal/stray-payouts';
 import type { LockedAccount } from '../../books/loans/balance';
 import { suspendAccount } from '../../books/loans/opening';
+import { wasRepaid } from '../../books/loans/repayments';
 import type { TransferHandler } from '../../base/transfers/record';
 import { arrivedLateText, notSentText, takenBackText, textClient } from './messages';
 import { findLivePayout } from './queries';
@@ -23,6 +25,7 @@ async function takeLateSuccess(
   if (account.cancelledAt || (rival && !awaitsCustomer(rival))) {
     const problem = account.cancelledAt ? 'paid_after_cancel' : 'paid_twice';
     await editPayout(change, payout, { problem, reference }, { action: problem });
+    await postStrayPayout(change, payout, account.branchId, 'with_client');
     return textClient(change, account, arrivedLateText(change, payout));
   }
   if (rival) await failPayout(change, rival, 'An earlier transfer arrived instead', { action: 'withdrawn' });
@@ -53,20 +56,10 @@ export async function takeFailure(
   else if (payout.confirmBy === 'customer') await textClient(change, account, notSentText(change, payout));
 }
 
-async function isUntouched({ tx }: Change, account: LockedAccount): Promise<boolean> {
-  const entry = await tx
-    .selectFrom('ledger')
-    .select('number')
-    .where('accountNumber', '=', account.number)
-    .limit(1)
-    .executeTakeFirst();
-  return !entry && !account.defaultedAt;
-}
-
 /** Nobody owes on money that was taken back. Once repayments have begun, only a manager can put it right. */
 async function takeBack(change: Change, account: LockedAccount, payout: Payout): Promise<void> {
   const spare = await findSecondArrival(change, account);
-  if (spare || (await isUntouched(change, account))) {
+  if (spare || !(account.defaultedAt || (await wasRepaid(change.tx, account)))) {
     const edits = { status: 'failed', failureReason: REVERSED, problem: null, endedAt: change.now } as const;
     await editPayout(change, payout, edits, { action: 'reversed' });
     if (spare) {
@@ -74,6 +67,7 @@ async function takeBack(change: Change, account: LockedAccount, payout: Payout):
       await editPayout(change, spare, sent, { action: 'succeeded_after_failure' });
     } else await suspendAccount(change, account, REVERSED);
   } else await editPayout(change, payout, { problem: 'reversed' }, { action: 'reversed' });
+  await postStrayPayout(change, payout, account.branchId, 'back');
   await textClient(change, account, takenBackText(change, payout));
 }
 
@@ -99,6 +93,7 @@ export const payoutHandler: TransferHandler = {
       case 'reversed':
         if (status === 'pending') return takeFailure(change, account, payout, REVERSED, REVERSED);
         if (status === 'sent') return takeBack(change, account, payout);
+        await postStrayPayout(change, payout, account.branchId, 'back');
         return void (await editPayout(change, payout, { problem: null }, { action: 'reversed' }));
       case 'mismatch':
         return auditPayout(change, payout, { action: 'mismatched', reason: news.detail });

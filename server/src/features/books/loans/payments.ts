@@ -1,2 +1,0 @@
-export { countPendingPayment } from '../payments/receive';
-export { reversePayment } from '../payments/reverse';
