@@ -1,3 +1,4 @@
+import { addMonths, type Day } from './calendar';
 import { hasRole, MANAGERS, type Role } from './roles';
 
 export const PRODUCTS = ['cash_loan', 'credit_sale'] as const;
@@ -20,6 +21,7 @@ export const APPLICATION_STATUS_LABELS: Record<ApplicationStatus, string> = {
 const APPLICATION_STEPS = {
   edit: ['draft', 'submitted', 'approved', 'rejected'],
   decide: ['submitted'],
+  turnDown: ['submitted', 'approved'],
   discard: ['draft'],
 } satisfies Record<string, ApplicationStatus[]>;
 export type ApplicationStep = keyof typeof APPLICATION_STEPS;
@@ -28,8 +30,22 @@ export function allowsStep(status: ApplicationStatus, step: ApplicationStep): bo
   return APPLICATION_STEPS[step].some((from) => from === status);
 }
 
+export interface Makers {
+  createdBy: string | null;
+  /** A manager whose application an officer has since changed, where another manager is there to approve it. */
+  takenOverFrom?: string | null;
+}
+
 /** Why this person may not approve a submitted application, or null where they may. */
-export function approverProblem(createdBy: string | null, person: { id: string; role: Role }): string | null {
+export function approverProblem(makers: Makers, person: { id: string; role: Role }): string | null {
   if (!hasRole(person.role, MANAGERS)) return 'A manager must approve';
-  return createdBy === person.id ? 'Another manager must approve' : null;
+  return [makers.createdBy, makers.takenOverFrom].includes(person.id) ? 'Another manager must approve' : null;
+}
+
+const ADULT_YEARS = 18;
+
+/** Why someone born on this day may not borrow, or null where they may. */
+export function applicantProblem(dob: Day, today: Day): string | null {
+  if (addMonths(dob, ADULT_YEARS * 12) <= today) return null;
+  return `This client is under ${ADULT_YEARS}, so cannot apply. If the date of birth is wrong, edit the client.`;
 }

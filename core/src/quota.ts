@@ -15,7 +15,20 @@ export function quotaResetDay(today: Day): Day {
   return addMonths(startOfMonth(today), 1);
 }
 
-export function checkLimitMessage(quota: { checkLimitPerMonth: number; resetsOn: Day }): string {
+interface Limits {
+  checkLimitPerMonth: number;
+  limitReached: boolean;
+  providerLimitReached: boolean;
+  resetsOn: Day;
+}
+
+/** The limit that stops a check now, or null. */
+export function checkLimitMessage(quota: Limits): string | null {
+  if (!quota.limitReached) {
+    return quota.providerLimitReached
+      ? "The check provider has reached its own limit, which is not your plan's. Try again tomorrow."
+      : null;
+  }
   return `This month's check limit (${quota.checkLimitPerMonth}) is reached; it resets on ${formatDay(quota.resetsOn)}`;
 }
 

@@ -11,6 +11,7 @@ import {
   optionalTextField,
   pageOf,
   pageQuery,
+  searchField,
   textField,
 } from './fields';
 import { route } from './route';
@@ -71,6 +72,8 @@ export const applicationSchema = z.object({
   monthlyRatePct: z.number(),
   status: z.enum(APPLICATION_STATUSES),
   rejectReason: z.string().nullable(),
+  /** It was rejected by its own creator, as when the client walks away. */
+  withdrawn: z.boolean(),
   /** The number that approval froze; null before it. */
   walletPhone: z.string().nullable(),
   bankAccount: z
@@ -88,6 +91,8 @@ export const applicationSchema = z.object({
   canApprove: z.boolean(),
   /** Why the caller cannot approve a submitted application. */
   approvalNote: z.string().nullable(),
+  /** Its creator is the only manager, so an officer must submit it in their own name. */
+  needsResubmitting: z.boolean(),
   accountId: z.string().nullable(),
 });
 export type Application = z.output<typeof applicationSchema>;
@@ -106,6 +111,7 @@ const applicationReviewSchema = applicationSchema.extend({
 export type ApplicationReview = z.output<typeof applicationReviewSchema>;
 
 const applicationsQuery = pageQuery.extend({
+  search: searchField,
   status: z.enum(APPLICATION_STATUSES).optional(),
   clientId: idField.optional(),
   branchId: idField.optional(),
@@ -116,7 +122,7 @@ export const applicationRoutes = {
   list: route({
     method: 'GET',
     path: '/applications',
-    summary: 'Applications, newest first',
+    summary: "Applications, newest first. `search` takes a client's name, phone number or national ID",
     roles: STAFF,
     query: applicationsQuery,
     reply: pageOf(applicationSchema),
@@ -150,7 +156,8 @@ export const applicationRoutes = {
   submit: route({
     method: 'POST',
     path: '/applications/:id/submit',
-    summary: 'Submit a draft, or submit an application again with the caller as its creator',
+    summary:
+      'Submit a draft, or submit an application again with the caller as its creator. An officer does so for a manager only where there is no other',
     roles: STAFF,
     params: idParams,
     reply: applicationSchema,
@@ -176,8 +183,17 @@ export const applicationRoutes = {
   reject: route({
     method: 'POST',
     path: '/applications/:id/reject',
-    summary: 'Reject an application',
+    summary: 'Reject an application that has not been disbursed',
     roles: MANAGERS,
+    params: idParams,
+    body: z.object({ reason: textField('a reason', { max: 300 }) }),
+    reply: applicationSchema,
+  }),
+  withdraw: route({
+    method: 'POST',
+    path: '/applications/:id/withdraw',
+    summary: "Withdraw one's own application before it is disbursed. It becomes rejected",
+    roles: STAFF,
     params: idParams,
     body: z.object({ reason: textField('a reason', { max: 300 }) }),
     reply: applicationSchema,

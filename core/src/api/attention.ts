@@ -10,6 +10,7 @@ const attentionSchema = z.object({
   heldMoney: z.int(),
   stuckPayments: z.int(),
   repeatedReferences: z.int(),
+  repeatedIds: z.int(),
   failedSms: z.int(),
 });
 export type Attention = z.output<typeof attentionSchema>;

@@ -20,6 +20,8 @@ export const checkSchema = z.object({
   fee: z.int(),
   feePaid: z.boolean(),
   feeWaivedReason: z.string().nullable(),
+  /** The client's name, national ID or date of birth has changed since. */
+  onOtherDetails: z.boolean(),
   month: z.string(),
   createdAt: z.string(),
 });
@@ -29,6 +31,8 @@ export const quotaSchema = z.object({
   connected: z.boolean(),
   checkLimitPerMonth: z.int(),
   limitReached: z.boolean(),
+  /** The provider refused a check today for a limit of its own. Checks are tried again from tomorrow. */
+  providerLimitReached: z.boolean(),
   resetsOn: z.string(),
   /** What the client would owe for a check run now. */
   nextCheckFee: z.int(),
@@ -36,8 +40,9 @@ export const quotaSchema = z.object({
 export type Quota = z.output<typeof quotaSchema>;
 
 export const clientChecksSchema = pageOf(checkSchema).extend({
-  /** The latest credit check that gave a result. */
+  /** The latest check of each kind that gave a result. */
   latestCredit: checkSchema.nullable(),
+  latestId: checkSchema.nullable(),
   quota: quotaSchema,
 });
 export type ClientChecks = z.output<typeof clientChecksSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Day } from '../calendar';
-import { STAFF } from '../roles';
+import { MANAGERS, STAFF } from '../roles';
 import { keyOf } from '../text';
 import { accountSummarySchema } from './accounts';
 import { applicationSchema } from './applications';
@@ -9,6 +9,7 @@ import { collateralSchema } from './collateral';
 import {
   dayField,
   emailField,
+  emptyReply,
   idField,
   idParams,
   nameField,
@@ -67,6 +68,8 @@ export type ClientEdits = z.output<typeof clientEditsSchema>;
 
 const clientDetailSchema = clientSchema.extend({
   branchName: z.string(),
+  /** Why no application can be made for them now. */
+  applicationProblem: z.string().nullable(),
   /** Once the client has an application or a login, an officer cannot change their number. */
   phoneProtected: z.boolean(),
   accounts: pageOf(accountSummarySchema),
@@ -83,6 +86,35 @@ export function birthDateProblem(dob: Day, today: Day): string | null {
 
 const clientsQuery = pageQuery.extend({ search: searchField, branchId: idField.optional() });
 export type ClientsQuery = z.output<typeof clientsQuery>;
+
+const sameIdClientSchema = clientSchema.pick({
+  id: true,
+  fullName: true,
+  nationalId: true,
+  phone: true,
+  dob: true,
+});
+const repeatedIdSchema = z.object({ id: z.string(), client: sameIdClientSchema, first: sameIdClientSchema });
+export type RepeatedId = z.output<typeof repeatedIdSchema>;
+
+export const repeatedIdRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/repeated-ids',
+    summary: "Clients stored before 0.2.0 whose national ID differs from another's only in punctuation",
+    roles: MANAGERS,
+    query: pageQuery,
+    reply: pageOf(repeatedIdSchema),
+  }),
+  accept: route({
+    method: 'POST',
+    path: '/repeated-ids/:id/accept',
+    summary: 'Keep both clients as they are, and take the pair off the list',
+    roles: MANAGERS,
+    params: idParams,
+    reply: emptyReply,
+  }),
+};
 
 export const clientRoutes = {
   list: route({

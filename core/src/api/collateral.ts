@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { MANAGERS, STAFF } from '../roles';
-import { amountField, idField, idParams, pageOf, pageQuery, reasonField, textField } from './fields';
+import {
+  amountField,
+  idField,
+  idParams,
+  pageOf,
+  pageQuery,
+  reasonField,
+  searchField,
+  textField,
+} from './fields';
 import { route } from './route';
 
 export const COLLATERAL_TYPES = ['land_title', 'vehicle', 'household', 'other'] as const;
@@ -46,6 +55,17 @@ export const collateralSchema = z.object({
 });
 export type Collateral = z.output<typeof collateralSchema>;
 
+const collateralDetailSchema = collateralSchema.extend({
+  /** The photos that were replaced, newest first. */
+  earlierPhotos: z.array(z.object({ photoId: z.string(), replacedAt: z.string() })),
+});
+export type CollateralDetail = z.output<typeof collateralDetailSchema>;
+
+/** An item that backs a loan or was seized is evidence, and no longer an officer's to change. */
+export function isGuarded({ inUse, custody }: Pick<Collateral, 'inUse' | 'custody'>): boolean {
+  return inUse || custody === 'seized';
+}
+
 const collateralFields = z.object({
   type: z.enum(COLLATERAL_TYPES, { error: 'Choose a type' }),
   description: textField('a description', { max: 300 }),
@@ -70,7 +90,17 @@ const custodyChangeSchema = z.object({
 });
 export type CustodyChange = z.output<typeof custodyChangeSchema>;
 
+const collateralMoveSchema = z.object({
+  /** Null leaves it linked to nothing. */
+  accountId: idField.nullable(),
+  reason: reasonField,
+});
+export type CollateralMove = z.output<typeof collateralMoveSchema>;
+
 const collateralQuery = pageQuery.extend({
+  search: searchField,
+  /** What was pledged for this account, whether or not it still backs it. */
+  accountId: idField.optional(),
   clientId: idField.optional(),
   custody: z.enum(CUSTODIES).optional(),
 });
@@ -80,7 +110,8 @@ export const collateralRoutes = {
   list: route({
     method: 'GET',
     path: '/collateral',
-    summary: 'Collateral, newest first',
+    summary:
+      "Collateral, newest first. `search` takes its description, or its owner's name, phone or national ID",
     roles: STAFF,
     query: collateralQuery,
     reply: pageOf(collateralSchema),
@@ -99,12 +130,12 @@ export const collateralRoutes = {
     summary: 'One item of collateral',
     roles: STAFF,
     params: idParams,
-    reply: collateralSchema,
+    reply: collateralDetailSchema,
   }),
   edit: route({
     method: 'PATCH',
     path: '/collateral/:id',
-    summary: 'Edit an item of collateral',
+    summary: 'Edit an item of collateral. Only a manager edits one that is pledged or seized',
     roles: STAFF,
     params: idParams,
     body: collateralEditsSchema,
@@ -119,6 +150,15 @@ export const collateralRoutes = {
     body: custodyChangeSchema,
     reply: collateralSchema,
   }),
+  move: route({
+    method: 'POST',
+    path: '/collateral/:id/move',
+    summary: "Move an item from the account that it backs to another of the client's, or to none",
+    roles: MANAGERS,
+    params: idParams,
+    body: collateralMoveSchema,
+    reply: collateralSchema,
+  }),
   savePhoto: route({
     method: 'POST',
     path: '/collateral/:id/photo',
@@ -131,9 +171,10 @@ export const collateralRoutes = {
   photo: route({
     method: 'GET',
     path: '/collateral/:id/photo',
-    summary: "An item's photo",
+    summary: "An item's photo, or with `photoId` an earlier one",
     roles: STAFF,
     params: idParams,
+    query: z.object({ photoId: idField.optional() }),
     reply: 'image/*',
   }),
 };

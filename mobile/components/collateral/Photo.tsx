@@ -19,8 +19,15 @@ export function Photo({ uri }: { uri: string }): ReactElement {
   );
 }
 
-export function StoredPhoto({ item: { id, photoId } }: { item: Collateral }): ReactElement {
-  const { uri, failure } = usePhoto(collateralRoutes.photo, { params: { id } }, { version: photoId });
+export function StoredPhoto({
+  item: { id, photoId },
+}: {
+  item: Pick<Collateral, 'id' | 'photoId'>;
+}): ReactElement {
+  const { uri, failure } = usePhoto(collateralRoutes.photo, {
+    params: { id },
+    query: { photoId: photoId ?? undefined },
+  });
   if (uri) return <Photo uri={uri} />;
   if (!failure) return <LoadingState message="Loading the photo…" />;
   return <Notice message={failure.kind === 'refusal' ? failure.message : 'The photo needs a connection.'} />;

@@ -66,3 +66,14 @@ export async function clientMatches(
       : sql`clients.number = any(${numbers})`;
   return { condition, areFew: true };
 }
+
+/** The same for a table of clients' records. */
+export async function belongsToClientMatching(
+  store: Store,
+  table: 'applications' | 'collateral',
+  search: string,
+  country: string,
+): Promise<Condition> {
+  const { condition } = await clientMatches(store, search, country);
+  return sql`${sql.ref(`${table}.clientId`)} in (select id from clients where ${condition})`;
+}

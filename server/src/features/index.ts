@@ -27,7 +27,10 @@ import { checkoutEndpoints } from './operations/checkout/routes';
 import { paymentRequestEndpoints } from './operations/payment-requests/routes';
 import { heldMoneyEndpoints } from './operations/held-money/routes';
 import { attentionEndpoints } from './views/attention/routes';
-import { checkEndpoints } from './operations/checks/routes';
+import { checkEndpoints } from './people/checks/routes';
+import { applicationReviewEndpoints } from './views/application-review/routes';
+import { clientEditEndpoints } from './operations/client-edits/routes';
+import { clientPageEndpoints } from './views/client-page/routes';
 import { planEndpoints } from './people/plan/routes';
 import { collateralEndpoints } from './operations/collateral/routes';
 
@@ -53,7 +56,10 @@ export const endpoints: Endpoint[] = [
   ...cashCountEndpoints,
   ...refusedCashEndpoints,
   ...applicationEndpoints,
+  ...applicationReviewEndpoints,
   ...clientEndpoints,
+  ...clientEditEndpoints,
+  ...clientPageEndpoints,
   ...collectionEndpoints,
   ...importEndpoints,
   ...homeEndpoints,

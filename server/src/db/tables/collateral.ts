@@ -9,6 +9,7 @@ export interface CollateralTables {
     clientId: string;
     type: 'land_title' | 'vehicle' | 'household' | 'other';
     description: string;
+    searchText: string;
     estimatedValue: number;
     custody: 'held' | 'released' | 'seized';
     custodyReason: string | null;
@@ -17,5 +18,13 @@ export interface CollateralTables {
     createdAt: Instant;
   };
   collateralPhotos: { collateralId: string; mediaType: string; bytes: Buffer };
+  earlierPhotos: {
+    number: Generated<number>;
+    photoId: string;
+    collateralId: string;
+    replacedAt: Instant;
+    mediaType: string;
+    bytes: Buffer;
+  };
   pledges: { number: Generated<number>; applicationId: string; collateralId: string };
 }

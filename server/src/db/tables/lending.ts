@@ -24,6 +24,8 @@ export interface LendingTables {
     imported: boolean;
     revision: Generated<number>;
     createdBy: string | null;
+    /** The manager who was its creator until an officer changed it. */
+    takenOverFrom: string | null;
     createdAt: Instant;
     decidedBy: string | null;
     decidedAt: Instant | null;
@@ -95,6 +97,10 @@ export interface LendingTables {
     score: number | null;
     band: string | null;
     providerRef: string | null;
+    /** The id of an unanswered check that this one asks about again, so that the provider bills once. */
+    askedAs: string | null;
+    /** The client's `identityOf` when it was run. */
+    identity: string;
     month: string;
     fee: number;
     feePaid: boolean;

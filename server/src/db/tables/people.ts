@@ -10,8 +10,10 @@ export interface PeopleTables {
     includedChecksPerMonth: number;
     extraCheckFee: number;
     checkLimitPerMonth: number;
-    /** Set when the provider reports a limit of its own. */
+    /** The month's limit counts as reached up to this day, whatever the count. */
     checksBlockedThrough: Day | null;
+    /** The last day on which the provider reported a limit of its own. */
+    providerRefusedOn: Day | null;
   };
   organizations: {
     id: string;

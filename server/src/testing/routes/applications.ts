@@ -8,6 +8,7 @@ export default (r: Json): Expectations => ({
   'GET /applications/:id': ['oma', of(r.submitted)],
   'POST /applications/:id/approve': ['ma', of(r.submitted, {})],
   'POST /applications/:id/reject': ['ma', of(r.submitted, reason)],
+  'POST /applications/:id/withdraw': ['oma', of(r.submitted, reason)],
   'PATCH /applications/:id': ['oma', of(r.submitted, { termMonths: 5 })],
   'POST /applications/:id/submit': ['oma', of(r.submitted)],
   'DELETE /applications/:id': ['oma', { id: async () => (await r.newDraft()).id }],

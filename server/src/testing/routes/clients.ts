@@ -15,6 +15,8 @@ export default (r: Json): Expectations => ({
       },
     },
   ],
+  'GET /repeated-ids': ['ma', {}],
+  'POST /repeated-ids/:id/accept': ['ma', of(r.client)],
   'GET /clients/:id': ['oma', of(r.client)],
   'PATCH /clients/:id': ['oma', of(r.client, { employer: 'Tailor' })],
   'GET /clients/:id/checks': ['oma', of(r.client)],

@@ -12,5 +12,6 @@ export default (r: Json): Expectations => ({
   'PATCH /collateral/:id': ['oma', of(r.collateral, { estimatedValue: 2 })],
   'GET /collateral/:id/photo': ['oma', of(r.collateral)],
   'POST /collateral/:id/photo': ['oma', of(r.collateral, uploadOf())],
+  'POST /collateral/:id/move': ['ma', of(r.collateral, { accountId: null, ...reason })],
   'POST /collateral/:id/custody': ['ma', of(r.collateral, { custody: 'released', ...reason })],
 });

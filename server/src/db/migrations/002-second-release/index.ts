@@ -1,10 +1,16 @@
 import type { Ddl } from '../../ddl';
+import { keepWhatWasApproved } from './approvals';
 import { extendGatewayTables } from './gateways';
 import { createJournalTables } from './journal';
 import { rekeyTypedText } from './typed-keys';
 
 /** In order: a step may rely on the tables of those before it. */
-const STEPS: ((ddl: Ddl) => Promise<void>)[] = [rekeyTypedText, createJournalTables, extendGatewayTables];
+const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
+  rekeyTypedText,
+  keepWhatWasApproved,
+  createJournalTables,
+  extendGatewayTables,
+];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {
   for (const step of STEPS) await step(ddl);

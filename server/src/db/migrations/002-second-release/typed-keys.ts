@@ -107,6 +107,12 @@ async function rekeyReferences(ddl: Ddl): Promise<void> {
   });
 }
 
+async function keyCollateral(ddl: Ddl): Promise<void> {
+  await ddl.run(`alter table collateral add column "searchText" text not null default ''`);
+  await ddl.run('update collateral set "searchText" = description');
+  await rewrite(ddl, { table: 'collateral', from: 'description', to: 'searchText', plain: 'A-Z0-9' }, keyOf);
+}
+
 /** One direction mark in a lender's name sends each of its messages in the costlier alphabet. */
 async function cleanLenderNames({ db }: Ddl): Promise<void> {
   const { rows } = await sql<{ id: string; name: string }>`select id, name from organizations`.execute(db);
@@ -120,5 +126,6 @@ async function cleanLenderNames({ db }: Ddl): Promise<void> {
 export async function rekeyTypedText(ddl: Ddl): Promise<void> {
   await rekeyClients(ddl);
   await rekeyReferences(ddl);
+  await keyCollateral(ddl);
   await cleanLenderNames(ddl);
 }

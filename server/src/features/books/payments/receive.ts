@@ -6,7 +6,7 @@ import { prepared } from '../../../db/prepared';
 import type { Row, Tables } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
 import { queueSms } from '../../base/sms/outbox';
-import { settleFees } from '../checks/store';
+import { settleFees } from '../../people/checks/store';
 import type { LockedAccount } from '../loans/balance';
 import { repay } from '../loans/repayments';
 import { holdMoney } from './held-money';

@@ -4,7 +4,7 @@ import { wholeOrganization } from '../../../db/scope';
 import type { Row } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
 import { queueSms } from '../../base/sms/outbox';
-import { reopenFees } from '../checks/store';
+import { reopenFees } from '../../people/checks/store';
 import type { Entry } from '../journal/post';
 import { lockAccount, type LockedAccount } from '../loans/balance';
 import { undoRepayment } from '../loans/repayments';

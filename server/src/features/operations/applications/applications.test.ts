@@ -55,6 +55,19 @@ describe('applying', () => {
     }
   });
 
+  test('a client applies from their 18th birthday, and is found by a search', async () => {
+    const { lender, officer, terms } = await start();
+    await officer.post('/applications', terms);
+    const { id: clientId } = await lender.addClient({ fullName: "Joy Ng'ang'a", dob: '2009-01-16' });
+    expect((await officer.try.post('/applications', { ...terms, clientId })).body.message).toContain(
+      'under 18',
+    );
+    expect((await officer.get(`/clients/${clientId}`)).applicationProblem).toContain('under 18');
+    await lender.moveTo('2027-01-16');
+    const { id } = await officer.post('/applications', { ...terms, clientId });
+    expect((await officer.get('/applications?search=Nganga')).items).toMatchObject([{ id }]);
+  });
+
   test('retries make one application, and a changed retry is refused', async () => {
     const { officer, terms } = await start();
     const body = { ...terms, id: randomUUID() };
@@ -123,7 +136,7 @@ describe('deciding', () => {
     const { id } = await officer.post('/applications', terms);
     const replies = await Promise.all([
       manager.try.post(`/applications/${id}/approve`),
-      secondManager.try.post(`/applications/${id}/reject`, { reason: 'Too much' }),
+      secondManager.try.post(`/applications/${id}/approve`),
     ]);
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
@@ -166,11 +179,41 @@ describe('deciding', () => {
     });
   });
 
-  test('an officer can resubmit what a manager made, for that manager to approve', async () => {
-    const { officer, manager, terms } = await start();
-    const { id } = await manager.post('/applications', terms);
-    await officer.post(`/applications/${id}/submit`);
-    expect((await manager.post(`/applications/${id}/approve`)).status).toBe('approved');
+  test("an officer's hand lets a manager approve their own application only where there is no other", async () => {
+    const { officer, admin, staffIds, terms } = await start();
+    const { id, needsResubmitting } = await admin.post('/applications', terms);
+    const path = `/applications/${id}`;
+    expect(needsResubmitting).toBe(false);
+    expect((await officer.try.post(`${path}/submit`)).status).toBe(403);
+    await officer.patch(path, { termMonths: 5 });
+    await officer.patch(path, { termMonths: 4 });
+    expect((await admin.try.post(`${path}/approve`)).body.code).toBe('own_application');
+
+    for (const other of [staffIds.manager, staffIds.secondManager])
+      await admin.patch(`/staff/${other}`, { active: false });
+    const sole = await admin.post('/applications', terms);
+    expect(sole.needsResubmitting).toBe(true);
+    await officer.post(`/applications/${sole.id}/submit`);
+    expect((await admin.post(`/applications/${sole.id}/approve`)).status).toBe('approved');
+  });
+
+  test('until it is disbursed, a manager rejects an approved application and its creator withdraws it', async () => {
+    const { lender, officer, manager, terms } = await start();
+    const reason = { reason: 'Walked away' };
+    const { id } = await lender.approve();
+    expect((await officer.try.post(`/applications/${id}/withdraw`, reason)).status).toBe(409);
+    expect(await manager.post(`/applications/${id}/reject`, reason)).toMatchObject({
+      status: 'rejected',
+      withdrawn: false,
+    });
+    const own = await officer.post('/applications', terms);
+    await manager.post(`/applications/${own.id}/approve`);
+    expect(await officer.post(`/applications/${own.id}/withdraw`, reason)).toMatchObject({
+      status: 'rejected',
+      withdrawn: true,
+    });
+    const { applicationId } = await lender.lend();
+    expect((await manager.try.post(`/applications/${applicationId}/reject`, reason)).status).toBe(409);
   });
 
   test('a disbursed application names its account and is final', async () => {

@@ -2,8 +2,9 @@ import { type Application, approverProblem, Refusal } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
-import { requireActiveBranch } from '../../people/clients/guards';
-import { pledgedIds, requirePledgeable } from '../collateral/pledges';
+import { requireMayBorrow } from './guards';
+import { makersOf, readManagers } from './makers';
+import { pledgedIds, requirePledgeable } from './pledges';
 import { bankAccountOf, getApplication, lockApplication } from './queries';
 import { moveApplication, requireStep } from './steps';
 
@@ -17,12 +18,12 @@ export function approveApplication(
     const { tx } = change;
     const application = await lockApplication(tx, caller.scope, id);
     requireStep(application, 'decide');
-    const problem = approverProblem(application.createdBy, caller);
+    const problem = approverProblem(makersOf(application, await readManagers(tx, application.orgId)), caller);
     if (problem) throw new Refusal('own_application', problem);
     if (seenRevision !== undefined && seenRevision !== application.revision) {
       throw new Refusal('conflict', 'This application was changed after you opened it. Read it again.');
     }
-    await requireActiveBranch(tx, caller.scope, application.branchId);
+    await requireMayBorrow(change, caller.scope, application.branchId, application.clientDob);
     await requirePledgeable(tx, application, await pledgedIds(tx, id));
     const walletPhone = application.clientPhone;
     await moveApplication(
@@ -38,21 +39,35 @@ export function approveApplication(
   });
 }
 
-export function rejectApplication(
+/** A manager rejects any application that is not yet disbursed, and its creator may withdraw it. */
+export function turnDownApplication(
   context: Context,
   caller: Caller,
   id: string,
   reason: string,
+  action: 'rejected' | 'withdrawn',
 ): Promise<Application> {
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
     const application = await lockApplication(tx, caller.scope, id);
-    requireStep(application, 'decide');
+    if (action === 'withdrawn' && application.createdBy !== caller.id) {
+      throw new Refusal(
+        'conflict',
+        'Only whoever made this application can withdraw it. A manager can reject it.',
+      );
+    }
+    requireStep(application, 'turnDown');
     await moveApplication(
       change,
       application,
-      { status: 'rejected', rejectReason: reason, decidedBy: caller.id, decidedAt: change.now },
-      { action: 'rejected', reason },
+      {
+        status: 'rejected',
+        rejectReason: reason,
+        walletPhone: null,
+        decidedBy: caller.id,
+        decidedAt: change.now,
+      },
+      { action, reason },
     );
     return getApplication(tx, caller, id);
   });

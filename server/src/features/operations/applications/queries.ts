@@ -4,6 +4,7 @@ import {
   type ApplicationsQuery,
   approverProblem,
   type BankAccount,
+  type Day,
   found,
   type Page,
 } from '@lending/core';
@@ -11,11 +12,18 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Caller } from '../../../caller';
 import { mapPage, readPage } from '../../../db/paging';
 import { inScope, type Scope } from '../../../db/scope';
+import { belongsToClientMatching } from '../../../db/search';
+import type { Store } from '../../../db/store';
 import type { Db, Row, Tables } from '../../../db/tables';
 import { narrowToBranch } from '../../people/branches/queries';
+import { makersOf, readManagers } from './makers';
 
 /** An application that nobody else can change until the transaction ends, with its client's name and present number. */
-export type LockedApplication = Row<'applications'> & { clientName: string; clientPhone: string };
+export type LockedApplication = Row<'applications'> & {
+  clientName: string;
+  clientPhone: string;
+  clientDob: Day;
+};
 
 /** Locks the client first, as the ledger does. */
 export async function lockApplication(tx: Db, scope: Scope, id: string): Promise<LockedApplication> {
@@ -23,7 +31,7 @@ export async function lockApplication(tx: Db, scope: Scope, id: string): Promise
     .selectFrom('clients')
     .innerJoin('applications', 'applications.clientId', 'clients.id')
     .selectAll('applications')
-    .select(['clients.fullName as clientName', 'clients.phone as clientPhone'])
+    .select(['clients.fullName as clientName', 'clients.phone as clientPhone', 'clients.dob as clientDob'])
     .where('applications.id', '=', id)
     .where(inScope(scope, 'applications'))
     .forNoKeyUpdate()
@@ -67,31 +75,40 @@ function selectApplications(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'a
     .where(inScope(scope, 'applications'));
 }
 
-function present(row: NamedRow, caller: Caller): Application {
+function present(row: NamedRow, caller: Caller, managers: string[]): Application {
   const undecided = allowsStep(row.status, 'decide');
-  const approvalNote = undecided ? approverProblem(row.createdBy, caller) : null;
+  const approvalNote = undecided ? approverProblem(makersOf(row, managers), caller) : null;
   return {
     ...row,
     clientName: row.clientName ?? '',
     bankAccount: bankAccountOf(row),
     canApprove: undecided && !approvalNote,
     approvalNote,
+    needsResubmitting: undecided && managers.every((id) => id === row.createdBy),
+    withdrawn: row.status === 'rejected' && row.decidedBy === row.createdBy,
   };
 }
 
 export async function getApplication(db: Db, caller: Caller, id: string): Promise<Application> {
   const row = await selectApplications(db, caller.scope).where('applications.id', '=', id).executeTakeFirst();
-  return present(found(row, 'Application'), caller);
+  return present(found(row, 'Application'), caller, await readManagers(db, caller.scope.orgId));
 }
 
 export async function listApplications(
-  db: Db,
+  store: Store,
   caller: Caller,
   query: ApplicationsQuery,
 ): Promise<Page<Application>> {
+  const { db } = store;
   let matching = selectApplications(db, await narrowToBranch(db, caller.scope, query.branchId));
   if (query.status) matching = matching.where('applications.status', '=', query.status);
   if (query.clientId) matching = matching.where('applications.clientId', '=', query.clientId);
+  if (query.search) {
+    matching = matching.where(
+      await belongsToClientMatching(store, 'applications', query.search, caller.organization.country),
+    );
+  }
+  const managers = await readManagers(db, caller.scope.orgId);
   const page = await readPage(matching, query, { 'applications.number': 'int' }, 'desc');
-  return mapPage(page, (row) => present(row, caller));
+  return mapPage(page, (row) => present(row, caller, managers));
 }

@@ -1,18 +1,12 @@
 import { applicationRoutes } from '@lending/core';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
-import { approveApplication, rejectApplication } from './decide';
+import { approveApplication, turnDownApplication } from './decide';
 import { listApplications } from './queries';
-import { reviewApplication } from './review';
 import { createApplication, discardDraft, editApplication } from './write';
 
 export const applicationEndpoints: Endpoint[] = [
-  endpoint(applicationRoutes.list, ({ store }, { caller, query }) =>
-    listApplications(store.db, caller, query),
-  ),
+  endpoint(applicationRoutes.list, ({ store }, { caller, query }) => listApplications(store, caller, query)),
   endpoint(applicationRoutes.create, (context, { caller, body }) => createApplication(context, caller, body)),
-  endpoint(applicationRoutes.get, (context, { caller, params }) =>
-    reviewApplication(context, caller, params.id),
-  ),
   endpoint(applicationRoutes.edit, (context, { caller, params, body }) =>
     editApplication(context, caller, params.id, body),
   ),
@@ -26,6 +20,9 @@ export const applicationEndpoints: Endpoint[] = [
     approveApplication(context, caller, params.id, body?.revision),
   ),
   endpoint(applicationRoutes.reject, (context, { caller, params, body }) =>
-    rejectApplication(context, caller, params.id, body.reason),
+    turnDownApplication(context, caller, params.id, body.reason, 'rejected'),
+  ),
+  endpoint(applicationRoutes.withdraw, (context, { caller, params, body }) =>
+    turnDownApplication(context, caller, params.id, body.reason, 'withdrawn'),
   ),
 ];

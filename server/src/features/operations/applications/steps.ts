@@ -1,8 +1,9 @@
 import { allowsStep, type ApplicationStatus, type ApplicationStep, Refusal } from '@lending/core';
 import { sql } from 'kysely';
 import type { Change } from '../../../change';
-import type { Row } from '../../../db/tables';
+import type { Db, Row } from '../../../db/tables';
 import { type AuditEvent, recordAudit } from '../../base/audit/record';
+import { makersAfterChange } from './makers';
 
 const WHERE_IT_STANDS: Record<ApplicationStatus, string> = {
   draft: 'is still a draft',
@@ -39,18 +40,18 @@ export async function moveApplication(
   });
 }
 
-/** Drops any decision. A staff member who does this becomes the creator, and so cannot be the one to approve. */
+/** Drops any decision. */
 export async function reopenApplication(
   change: Change,
   application: Row<'applications'>,
   status: 'draft' | 'submitted',
 ): Promise<void> {
-  const { actor, tx } = change;
-  await tx
+  const makers = await makersAfterChange(change, application);
+  await change.tx
     .updateTable('applications')
     .set({
       status,
-      createdBy: actor.kind === 'staff' ? actor.id : application.createdBy,
+      ...makers,
       revision: sql`revision + 1`,
       walletPhone: null,
       rejectReason: null,
@@ -61,16 +62,9 @@ export async function reopenApplication(
     .execute();
 }
 
-/** Call this, with the client locked, when their number changes: no loan goes to a wallet that a second person has not seen. */
-export async function resubmitForNewPhone(change: Change, clientId: string): Promise<void> {
-  const waiting = await change.tx
-    .selectFrom('applications')
-    .selectAll()
-    .where('clientId', '=', clientId)
-    .where('product', '=', 'cash_loan')
-    .where('status', 'in', ['submitted', 'approved'])
-    .execute();
-  for (const application of waiting) await resubmit(change, application, "The client's phone number changed");
+/** An application's branch follows its client, who is locked. */
+export async function moveApplicationsToBranch(tx: Db, clientId: string, branchId: string): Promise<void> {
+  await tx.updateTable('applications').set({ branchId }).where('clientId', '=', clientId).execute();
 }
 
 /** Sends it back to be approved again, because of a change that the actor made. */

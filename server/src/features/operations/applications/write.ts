@@ -1,4 +1,5 @@
 import {
+  allowsStep,
   type Application,
   type ApplicationEdits,
   fieldRefusal,
@@ -12,9 +13,10 @@ import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
 import { newId } from '../../../ids';
 import { differences } from '../../base/audit/record';
-import { requireActiveBranch } from '../../people/clients/guards';
 import { lockClient } from '../../people/clients/queries';
-import { addPledges, pledgedIds, replacePledges, requirePledgeable } from '../collateral/pledges';
+import { requireMayBorrow } from './guards';
+import { requireMayTakeOver } from './makers';
+import { addPledges, pledgedIds, replacePledges, requirePledgeable } from './pledges';
 import { bankAccountOf, getApplication, lockApplication } from './queries';
 import { auditApplication, reopenApplication, requireStep } from './steps';
 
@@ -57,7 +59,7 @@ export function createApplication(
   const terms = termsOf(fields);
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
-    const { orgId, branchId } = await lockClient(tx, caller.scope, clientId);
+    const { orgId, branchId, dob } = await lockClient(tx, caller.scope, clientId);
     const first = await tx.selectFrom('applications').selectAll().where('id', '=', id).executeTakeFirst();
     if (first && differences(first, { ...terms, clientId })) {
       throw new Refusal(
@@ -67,7 +69,7 @@ export function createApplication(
     }
     if (first) return getApplication(tx, caller, id);
 
-    await requireActiveBranch(tx, caller.scope, branchId);
+    await requireMayBorrow(change, caller.scope, branchId, dob);
     await requirePledgeable(tx, { id, clientId }, collateralIds);
     const status = fields.draft ? 'draft' : 'submitted';
     await tx
@@ -113,10 +115,12 @@ export function editApplication(
     const before = { ...application, collateralIds: pledged.join() };
     const after = { ...terms, collateralIds: collateralIds.join() };
     const handover = { status, createdBy: caller.id };
-    const changed = differences(before, after) ?? (edits.draft === false && differences(before, handover));
+    const edited = differences(before, after);
+    const changed = edited ?? (edits.draft === false && differences(before, handover));
     if (!changed) return getApplication(tx, caller, id);
 
-    await requireActiveBranch(tx, caller.scope, application.branchId);
+    if (!edited && allowsStep(application.status, 'turnDown')) await requireMayTakeOver(change, application);
+    await requireMayBorrow(change, caller.scope, application.branchId, application.clientDob);
     await requirePledgeable(tx, application, collateralIds);
     await tx.updateTable('applications').set(terms).where('id', '=', id).execute();
     await replacePledges(tx, id, collateralIds);

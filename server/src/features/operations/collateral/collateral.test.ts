@@ -93,7 +93,7 @@ test("an item can be added to a running account, but never to another client's l
 });
 
 test("custody is a manager's to change, with a reason, and a released item backs nothing new", async () => {
-  const { officer, manager, item, terms } = await start();
+  const { officer, manager, secondManager, item, terms } = await start();
   const waiting = await officer.post('/applications', terms);
   const path = `/collateral/${item.id}/custody`;
   const release = { custody: 'released', reason: 'Client took it home' };
@@ -106,7 +106,7 @@ test("custody is a manager's to change, with a reason, and a released item backs
     after: { custody: 'released' },
   });
   expect((await officer.get('/collateral?custody=held')).items).toEqual([]);
-  expect((await manager.try.post(`/applications/${waiting.id}/approve`)).body.message).toContain(
+  expect((await secondManager.try.post(`/applications/${waiting.id}/approve`)).body.message).toContain(
     'was released',
   );
 });
@@ -139,5 +139,55 @@ test('a file that is too large or not a picture is refused, and the old photo st
     });
   }
   expect((await officer.try.post(`/collateral/${item.id}/photo`, { file: 'x' })).status).toBe(400);
-  expect(await read()).toEqual(before);
+  expect(await read()).toEqual({ ...before, earlierPhotos: [] });
+});
+
+test('only a manager changes a pledged or seized item, and the photo that is replaced is kept', async () => {
+  const { lender, officer, manager, clientId, item, read } = await start();
+  const path = `/collateral/${item.id}`;
+  const account = await lender.lend({ clientId, collateralIds: [item.id] });
+  const { body: first } = await upload(officer, item.id, jpegOf(100));
+  expect((await upload(officer, item.id, jpegOf(100))).body.photoId).toBe(first.photoId);
+  const officersEdits = async () => [
+    (await officer.try.patch(path, { estimatedValue: 1 })).status,
+    (await upload(officer, item.id, jpegOf(200))).status,
+  ];
+  expect(await officersEdits()).toEqual([403, 403]);
+  await manager.post(`${path}/custody`, { custody: 'seized', reason: 'Not paying' });
+  await lender.pay(account.id, account.balance);
+  expect(await officersEdits()).toEqual([403, 403]);
+
+  await upload(manager, item.id, jpegOf(200));
+  expect((await read()).earlierPhotos).toMatchObject([{ photoId: first.photoId }]);
+  expect((await officer.get(`${path}/photo?photoId=${first.photoId}`)).length).toBe(100);
+  expect((await officer.get(`${path}/photo`)).length).toBe(200);
+});
+
+test('a manager moves an item that was linked to the wrong account', async () => {
+  const { lender, officer, manager, clientId, item } = await start();
+  const [wrong, right] = [
+    await lender.lend({ clientId, collateralIds: [item.id] }),
+    await lender.lend({ clientId }),
+  ];
+  const move = (api, accountId) =>
+    api.try.post(`/collateral/${item.id}/move`, { accountId, reason: 'Wrong account' });
+  const backing = async ({ id }) => (await officer.get(`/collateral?accountId=${id}`)).items.length;
+  expect((await move(officer, right.id)).status).toBe(403);
+  expect((await move(manager, (await lender.lend()).id)).status).toBe(404);
+  expect([await backing(wrong), await backing(right)]).toEqual([1, 0]);
+  expect((await move(manager, right.id)).body.accountId).toBe(right.id);
+  expect([await backing(wrong), await backing(right)]).toEqual([0, 1]);
+  expect((await move(manager, null)).body).toMatchObject({ accountId: null, inUse: false });
+});
+
+test('a search finds an item by its description, however punctuated, or by its owner', async () => {
+  const { lender, officer, item } = await start();
+  const { id: clientId } = await lender.addClient({ fullName: 'Mary Okello' });
+  const other = await officer.post('/collateral', { ...BIKE, clientId, description: 'Sofa' });
+  const search = async (text) => (await officer.get(`/collateral?search=${text}`)).items.map(({ id }) => id);
+  expect([await search('uex-123a'), await search('okello'), await search('_')]).toEqual([
+    [item.id],
+    [other.id],
+    [],
+  ]);
 });

@@ -3,11 +3,11 @@ import { fileTypeFromBuffer } from 'file-type';
 import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
-import { inScope, type Scope } from '../../../db/scope';
+import type { Scope } from '../../../db/scope';
 import type { Db, Row } from '../../../db/tables';
 import { newId } from '../../../ids';
 import { getCollateral, lockCollateral } from './queries';
-import { auditCollateral } from './service';
+import { auditCollateral, outdateItsApproval, requireMayEdit } from './service';
 
 /** What phones and browsers can all draw, and none can run. */
 const PICTURE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
@@ -25,6 +25,17 @@ export async function savePhoto(
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
     const item = await lockCollateral(tx, caller.scope, id);
+    if (item.photoId) {
+      const earlier = await getPhoto(tx, caller.scope, id);
+      // The same picture again is a retry.
+      if (bytes.equals(earlier.bytes)) return item;
+      requireMayEdit(caller, item);
+      await tx
+        .insertInto('earlierPhotos')
+        .values({ ...earlier, collateralId: id, photoId: item.photoId, replacedAt: change.now })
+        .execute();
+      await outdateItsApproval(change, item, 'given another photo');
+    }
     await tx.deleteFrom('collateralPhotos').where('collateralId', '=', id).execute();
     await tx.insertInto('collateralPhotos').values({ collateralId: id, mediaType, bytes }).execute();
     await tx.updateTable('collateral').set({ photoId: newId() }).where('id', '=', id).execute();
@@ -33,14 +44,19 @@ export async function savePhoto(
   });
 }
 
-export async function getPhoto(db: Db, scope: Scope, id: string): Promise<Row<'collateralPhotos'>> {
-  const photo = await db
-    .selectFrom('collateralPhotos')
-    .innerJoin('collateral', 'collateral.id', 'collateralPhotos.collateralId')
-    .innerJoin('clients', 'clients.id', 'collateral.clientId')
-    .selectAll('collateralPhotos')
-    .where('collateralId', '=', id)
-    .where(inScope(scope, 'clients'))
-    .executeTakeFirst();
-  return found(photo, 'Photo');
+export async function getPhoto(
+  db: Db,
+  scope: Scope,
+  id: string,
+  photoId?: string,
+): Promise<Pick<Row<'collateralPhotos'>, 'mediaType' | 'bytes'>> {
+  const item = await getCollateral(db, scope, id);
+  const photos =
+    photoId && photoId !== item.photoId
+      ? db
+          .selectFrom('earlierPhotos')
+          .select(['mediaType', 'bytes'])
+          .where((eb) => eb.and({ collateralId: id, photoId }))
+      : db.selectFrom('collateralPhotos').select(['mediaType', 'bytes']).where('collateralId', '=', id);
+  return found(await photos.executeTakeFirst(), 'Photo');
 }

@@ -1,9 +1,15 @@
 import {
+  accountNoOf,
   type Collateral,
   type CollateralEdits,
+  type CollateralMove,
   type CustodyChange,
   fieldRefusal,
   found,
+  hasRole,
+  isGuarded,
+  keyOf,
+  MANAGERS,
   type NewCollateral,
   Refusal,
 } from '@lending/core';
@@ -14,7 +20,8 @@ import type { Row } from '../../../db/tables';
 import { newId } from '../../../ids';
 import { type AuditEvent, differences, recordAudit } from '../../base/audit/record';
 import { lockClient } from '../../people/clients/queries';
-import { addPledges, readLinks, requirePledgeable } from './pledges';
+import { addPledges, readLinks, removePledge, requirePledgeable } from '../applications/pledges';
+import { outdateApprovals } from '../approvals/outdate';
 import { getCollateral, lockCollateral } from './queries';
 
 type Item = Pick<Row<'collateral'>, 'id' | 'clientId'>;
@@ -27,21 +34,38 @@ export function auditCollateral(
   return recordAudit(change, { ...event, entity: 'collateral', entityId: id, parentId: clientId });
 }
 
-async function linkToAccount(change: Change, item: Item, accountId: string): Promise<void> {
+export function requireMayEdit({ role }: Caller, item: Collateral): void {
+  if (!isGuarded(item) || hasRole(role, MANAGERS)) return;
+  const state = item.custody === 'seized' ? 'was seized' : 'backs a loan';
+  throw new Refusal('forbidden', `This item ${state}, so only a manager can change it`);
+}
+
+/** `item` is as it was before the change. */
+export async function outdateItsApproval(change: Change, item: Collateral, what: string): Promise<void> {
+  const { clientId, applicationId, inUse } = item;
+  if (applicationId && inUse)
+    await outdateApprovals(change, { clientId, applicationId }, `Its collateral was ${what}`);
+}
+
+async function linkToAccount(change: Change, item: Item, accountId: string, reason?: string): Promise<void> {
   const { tx } = change;
   const { id, clientId } = item;
   if ((await readLinks(tx, [id])).get(id)?.accountId === accountId) return;
   const account = await tx
     .selectFrom('accounts')
-    .select(['applicationId', 'status'])
+    .select(['applicationId', 'status', 'number'])
     .where('id', '=', accountId)
     .where('clientId', '=', clientId)
     .executeTakeFirst();
-  const { applicationId, status } = found(account, 'Account');
+  const { applicationId, status, number } = found(account, 'Account');
   if (status === 'closed') throw fieldRefusal('accountId', 'This account is closed', 'conflict');
   await requirePledgeable(tx, { id: applicationId, clientId }, [id], 'accountId');
   await addPledges(tx, applicationId, [id]);
-  await auditCollateral(change, item, { action: 'linked', after: { accountId } });
+  await auditCollateral(change, item, {
+    action: 'linked',
+    reason,
+    after: { accountId, account: accountNoOf(number) },
+  });
 }
 
 export function registerCollateral(
@@ -64,7 +88,15 @@ export function registerCollateral(
 
     await tx
       .insertInto('collateral')
-      .values({ ...details, id, orgId, clientId, custody: 'held', createdAt: change.now })
+      .values({
+        ...details,
+        id,
+        orgId,
+        clientId,
+        searchText: keyOf(details.description),
+        custody: 'held',
+        createdAt: change.now,
+      })
       .execute();
     await auditCollateral(change, { id, clientId }, { action: 'registered', after: details });
     if (accountId) await linkToAccount(change, { id, clientId }, accountId);
@@ -83,10 +115,40 @@ export function editCollateral(
     const item = await lockCollateral(tx, caller.scope, id);
     const changed = differences(item, edits);
     if (changed) {
-      await tx.updateTable('collateral').set(edits).where('id', '=', id).execute();
+      requireMayEdit(caller, item);
+      const searchText = keyOf(edits.description ?? item.description);
+      await tx
+        .updateTable('collateral')
+        .set({ ...edits, searchText })
+        .where('id', '=', id)
+        .execute();
       await auditCollateral(change, item, { action: 'edited', ...changed });
+      await outdateItsApproval(change, item, 'changed');
     }
     if (accountId) await linkToAccount(change, item, accountId);
+    return getCollateral(tx, caller.scope, id);
+  });
+}
+
+export function moveCollateral(
+  context: Context,
+  caller: Caller,
+  id: string,
+  { accountId, reason }: CollateralMove,
+): Promise<Collateral> {
+  return makeChange(context, caller, async (change) => {
+    const { tx } = change;
+    const item = await lockCollateral(tx, caller.scope, id);
+    if (item.inUse && !item.accountId) {
+      throw new Refusal('conflict', 'This item is on an application. Edit that application to take it off.');
+    }
+    if (item.inUse && item.applicationId && item.accountId !== accountId) {
+      await removePledge(tx, item.applicationId, id);
+      const before = { accountId: item.accountId, account: item.accountNo };
+      await auditCollateral(change, item, { action: 'unlinked', reason, before });
+      await outdateItsApproval(change, item, 'moved');
+    }
+    if (accountId) await linkToAccount(change, item, accountId, reason);
     return getCollateral(tx, caller.scope, id);
   });
 }
@@ -108,6 +170,7 @@ export function changeCustody(
         .where('id', '=', id)
         .execute();
       await auditCollateral(change, item, { action: custody, reason, ...changed });
+      await outdateItsApproval(change, item, custody === 'held' ? 'held again' : custody);
     }
     return getCollateral(tx, caller.scope, id);
   });

@@ -89,7 +89,7 @@ async function importBook(
 
   async function plan(loans: LoanRow[]): Promise<Matches> {
     const matches = await matchLoans(db, organization, loans, planned);
-    for (const { client, owner } of matches.fresh) planned.set(client.nationalId, owner);
+    for (const { nationalIdKey, owner } of matches.fresh) planned.set(nationalIdKey, owner);
     return matches;
   }
   const store = (loans: LoanRow[]): Promise<Matches> =>

@@ -1,14 +1,16 @@
-import { birthDateProblem, type Day, fieldRefusal, found, keyOf } from '@lending/core';
+import { birthDateProblem, type Branch, type Day, fieldRefusal, found, keyOf } from '@lending/core';
 import type { Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
 import { findBranch } from '../branches/queries';
 
 /** An inactive branch goes on collecting, but takes no new clients and lends nothing more. */
+export function branchProblem({ name, active }: Branch): string | null {
+  return active ? null : `${name} is not active, so it takes no new business`;
+}
+
 export async function requireActiveBranch(db: Db, scope: Scope, branchId: string): Promise<void> {
-  const branch = found(await findBranch(db, scope, branchId), 'Branch');
-  if (!branch.active) {
-    throw fieldRefusal('branchId', `${branch.name} is not active, so it takes no new business`, 'conflict');
-  }
+  const problem = branchProblem(found(await findBranch(db, scope, branchId), 'Branch'));
+  if (problem) throw fieldRefusal('branchId', problem, 'conflict');
 }
 
 export function requireBirthDate(dob: Day, today: Day): void {

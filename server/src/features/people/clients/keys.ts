@@ -8,3 +8,8 @@ export function clientKeys({
 }: Pick<Row<'clients'>, 'fullName' | 'nationalId'>): Pick<Row<'clients'>, 'searchName' | 'nationalIdKey'> {
   return { searchName: searchTextOf(fullName), nationalIdKey: keyOf(nationalId) };
 }
+
+/** Who a client is, however it was typed. Checks and approvals hold only while this stays the same. */
+export function identityOf(client: Pick<Row<'clients'>, 'searchName' | 'nationalIdKey' | 'dob'>): string {
+  return [client.searchName, client.nationalIdKey, client.dob].join('|');
+}

@@ -1,15 +1,16 @@
-import { clientRoutes } from '@lending/core';
+import { clientRoutes, repeatedIdRoutes } from '@lending/core';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
-import { getClientDetail } from './detail';
-import { editClient } from './edit';
 import { listClients } from './queries';
 import { registerClient } from './register';
+import { acceptRepeatedId, listRepeatedIds } from './repeated-ids';
 
 export const clientEndpoints: Endpoint[] = [
   endpoint(clientRoutes.list, ({ store }, { caller, query }) => listClients(store, caller, query)),
   endpoint(clientRoutes.create, (context, { caller, body }) => registerClient(context, caller, body)),
-  endpoint(clientRoutes.get, (context, { caller, params }) => getClientDetail(context, caller, params.id)),
-  endpoint(clientRoutes.edit, (context, { caller, params, body }) =>
-    editClient(context, caller, params.id, body),
+  endpoint(repeatedIdRoutes.list, ({ store }, { caller, query }) =>
+    listRepeatedIds(store.db, caller.scope, query),
+  ),
+  endpoint(repeatedIdRoutes.accept, (context, { caller, params }) =>
+    acceptRepeatedId(context, caller, params.id),
   ),
 ];

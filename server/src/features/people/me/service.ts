@@ -3,8 +3,9 @@ import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Db } from '../../../db/tables';
-import { differences, recordAudit } from '../../base/audit/record';
+import { differences } from '../../base/audit/record';
 import { requireRecentPassword } from '../access/sessions';
+import { editDetails } from '../clients/edit';
 import { getClient, lockClient } from '../clients/queries';
 import { setReminderChoice } from '../clients/reminder-choice';
 
@@ -47,11 +48,8 @@ export async function editProfile(
   await makeChange(context, caller, async (change) => {
     const client = await lockClient(change.tx, caller.scope, caller.id);
     if (reminderSmsOn !== undefined) await setReminderChoice(change, client, reminderSmsOn);
-    const edited = differences(client, details);
-    if (!edited) return;
-    if ('email' in edited.after) requireRecentPassword(context, caller);
-    await change.tx.updateTable('clients').set(edited.after).where('id', '=', client.id).execute();
-    await recordAudit(change, { entity: 'client', entityId: client.id, action: 'edited', ...edited });
+    if (differences(client, { email: details.email })) requireRecentPassword(context, caller);
+    await editDetails(change, caller.scope, client, details);
   });
   return readMe(context, caller);
 }

@@ -1,29 +1,17 @@
 import type { Organization } from '@lending/core';
-import type { Db, Row } from '../../../db/tables';
+import type { Db } from '../../../db/tables';
 import { newId } from '../../../ids';
 import { getOrganization } from '../../base/organizations/queries';
-
-export type PlanTerms = Omit<Row<'plans'>, 'id' | 'checksBlockedThrough'>;
-
-const STARTING_PLAN: PlanTerms = {
-  name: 'Standard',
-  includedChecksPerMonth: 100,
-  extraCheckFee: 0,
-  checkLimitPerMonth: 100,
-};
+import { insertPlan, type PlanTerms } from '../plan/create';
 
 export async function insertOrganization(
   tx: Db,
   details: Pick<Organization, 'name' | 'country' | 'currency' | 'timezone'> &
     Partial<Omit<Organization, 'id'>>,
   now: string,
-  plan: PlanTerms = STARTING_PLAN,
+  plan?: PlanTerms,
 ): Promise<Organization> {
-  const [id, planId] = [newId(), newId()];
-  await tx
-    .insertInto('plans')
-    .values({ ...plan, id: planId })
-    .execute();
+  const [id, planId] = [newId(), await insertPlan(tx, plan)];
   await tx
     .insertInto('organizations')
     .values({ ...details, id, planId, createdAt: now })

@@ -13,8 +13,8 @@ import { makeChange, timeOf, todayOf } from '../../../change';
 import type { Context } from '../../../context';
 import { readPage } from '../../../db/paging';
 import { differences, recordAudit } from '../../base/audit/record';
-import { readPlan, readQuota } from '../../operations/checks/quota';
-import type { PlanTerms } from '../organization/create';
+import type { PlanTerms } from './create';
+import { readPlan, readQuota } from './quota';
 
 export async function getPlan(context: Context, author: Author): Promise<Plan> {
   const time = timeOf(context, author);
@@ -55,7 +55,7 @@ export function setPlan(context: Context, author: Author, edits: Partial<PlanTer
     }
     await tx
       .updateTable('plans')
-      .set({ ...changed.after, checksBlockedThrough: null })
+      .set({ ...changed.after, checksBlockedThrough: null, providerRefusedOn: null })
       .where('id', '=', plan.id)
       .execute();
     await recordAudit(change, {

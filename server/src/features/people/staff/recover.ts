@@ -5,7 +5,7 @@ import type { Context } from '../../../context';
 import { resetCounter } from '../access/lockout';
 import { ensureLogin, type Person } from '../access/logins';
 import { drawSetupCode, issueSetupCode } from '../access/setup-codes';
-import { changePhone } from '../../operations/phone-change/service';
+import { changeStaffPhone } from './phone';
 
 /** The operator's way in for an administrator who has lost their password, or their number with it. */
 export async function recoverAdmin(
@@ -32,7 +32,7 @@ export async function recoverAdmin(
 
     const person: Person = { kind: 'staff', id: admin.id };
     const phone = wanted.newPhone ? requirePhone(wanted.newPhone, organization.country) : admin.phone;
-    await changePhone(change, person, { from: admin.phone, to: phone });
+    await changeStaffPhone(change, admin.id, { from: admin.phone, to: phone });
     await resetCounter(change, await ensureLogin(change, person));
     return { ...(await issueSetupCode(change, person, code)), name: admin.name, phone };
   });

@@ -20,7 +20,7 @@ import { signOutEverywhere } from '../access/devices';
 import { auditPerson, ensureLogin, type Person } from '../access/logins';
 import { endSessions, requireRecentPassword } from '../access/sessions';
 import { drawSetupCode, issueSetupCode } from '../access/setup-codes';
-import { changePhone } from '../../operations/phone-change/service';
+import { changeStaffPhone } from './phone';
 import { getStaff, lockStaff } from './queries';
 
 type NewStaff = RouteRequest<typeof staffRoutes.create>['body'];
@@ -124,11 +124,7 @@ export function editStaff(
     }
 
     await saveEdits(change, member, edits);
-    await changePhone(
-      change,
-      { kind: 'staff', id },
-      { from: member.phone, to: phone, keepSessionId: caller.sessionId },
-    );
+    await changeStaffPhone(change, id, { from: member.phone, to: phone, keepSessionId: caller.sessionId });
     return getStaff(change.tx, caller.scope, id);
   });
 }

@@ -6,6 +6,7 @@ import { countHeldMoney } from '../../operations/held-money/queries';
 import { countRepeatedReferences } from '../../operations/payments/references';
 import { countStuckPayouts } from '../../operations/payouts/stuck';
 import { countRefusedCash } from '../../operations/refused-cash/queries';
+import { countRepeatedIds } from '../../people/clients/repeated-ids';
 import { countFailedSms } from '../../base/sms/log';
 
 /** Each count reads an index of unresolved items alone, so Home can afford it. */
@@ -17,6 +18,7 @@ export async function countAttention({ store: { db }, clock }: Context, caller: 
     heldMoney: await countHeldMoney(db, scope),
     stuckPayments: await countStuckPayments(db, caller, clock.now()),
     repeatedReferences: await countRepeatedReferences(db, scope),
+    repeatedIds: await countRepeatedIds(db, scope),
     failedSms: await countFailedSms(db, scope),
   };
   return { ...counts, total: sum(Object.values(counts)) };

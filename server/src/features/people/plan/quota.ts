@@ -59,9 +59,16 @@ export async function readQuota(
     checksUsed,
     connected: checkSettings !== null,
     limitReached: blocked || checksUsed >= plan.checkLimitPerMonth,
+    providerLimitReached: plan.providerRefusedOn === today,
     resetsOn: quotaResetDay(today),
     nextCheckFee: checkFeeAfter(checksUsed, plan),
   };
+}
+
+/** Stops checks only for today, in case the lender buys more from the provider. */
+export async function noteProviderLimit({ tx, organization, today }: Change): Promise<void> {
+  const { id } = await readPlan(tx, organization.id, 'lock');
+  await tx.updateTable('plans').set({ providerRefusedOn: today }).where('id', '=', id).execute();
 }
 
 /** Treats the limit as reached up to and including a day, whatever the count. Null lifts that. */

@@ -97,3 +97,10 @@ export async function replacePledges(tx: Db, applicationId: string, collateralId
   await tx.deleteFrom('pledges').where('applicationId', '=', applicationId).execute();
   await addPledges(tx, applicationId, collateralIds);
 }
+
+export async function removePledge(tx: Db, applicationId: string, collateralId: string): Promise<void> {
+  await tx
+    .deleteFrom('pledges')
+    .where((eb) => eb.and({ applicationId, collateralId }))
+    .execute();
+}

@@ -4,8 +4,8 @@ import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import { inScope } from '../../../db/scope';
 import { recordAudit } from '../../base/audit/record';
-import { editCheck } from '../../books/checks/store';
-import { presentCheck } from './queries';
+import { editCheck } from './store';
+import { IDENTITY_COLUMNS, presentCheck } from './queries';
 
 export function waiveFee(context: Context, caller: Caller, id: string, reason: string): Promise<Check> {
   return makeChange(context, caller, async (change) => {
@@ -14,6 +14,7 @@ export function waiveFee(context: Context, caller: Caller, id: string, reason: s
       .selectFrom('clients')
       .innerJoin('checks', 'checks.clientId', 'clients.id')
       .selectAll('checks')
+      .select(IDENTITY_COLUMNS)
       .where('checks.id', '=', id)
       .where('result', 'is not', null)
       .where(inScope(caller.scope, 'clients'))

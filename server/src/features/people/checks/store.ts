@@ -2,8 +2,6 @@ import { sum } from '@lending/core';
 import type { Insertable } from 'kysely';
 import type { Db, Row, Tables } from '../../../db/tables';
 
-// A check's row is also its fee, which payments settle, so every write to it is here.
-
 type Check = Row<'checks'>;
 
 export function insertCheck(tx: Db, check: Insertable<Tables['checks']>): Promise<Check> {

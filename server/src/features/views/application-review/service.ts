@@ -2,10 +2,10 @@ import { type ApplicationReview, sum } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { todayOf } from '../../../change';
 import type { Context } from '../../../context';
-import { listClientChecks } from '../checks/queries';
+import { listClientChecks } from '../../people/checks/queries';
 import { getClient } from '../../people/clients/queries';
-import { listPledged } from '../collateral/queries';
-import { getApplication } from './queries';
+import { listPledged } from '../../operations/collateral/queries';
+import { getApplication } from '../../operations/applications/queries';
 
 const LATEST_CHECKS = { limit: 5 };
 

@@ -1,6 +1,6 @@
 import { checkRoutes } from '@lending/core';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
-import { getClient } from '../../people/clients/queries';
+import { getClient } from '../clients/queries';
 import { listClientChecks } from './queries';
 import { runCheck } from './run';
 import { waiveFee } from './waive';

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { automatic } from '../../../caller';
 import { startLender } from '../../../testing/lender';
-import { setPlan } from '../../people/plan/service';
+import { setPlan } from '../plan/service';
+import { checkProviderOf } from '../providers/connections';
 import { findBreaches } from '../../views/verify/service';
 import { unpaidFees } from '../../books/accounts/check-fees';
 
@@ -65,6 +66,36 @@ test('an errored check is neither counted nor charged', async () => {
   expect((await run()).body).toMatchObject({ result: 'error', fee: 0 });
   expect([await used(), await owed()]).toEqual([0, []]);
   expect((await run()).body.result).toBe('pass');
+});
+
+test('after no answer, the provider is asked under the same id until the details change', async () => {
+  const { lender, officer, client, run } = await start();
+  const provider = await checkProviderOf(lender.demo.context, lender.organization);
+  async function unanswered() {
+    await lender.standIn('/script', { nextCheck: 'error' });
+    return (await run()).body.id;
+  }
+  const finishLate = async (id) => (await provider.run({ ...client, id, kind: 'credit' })).providerRef;
+
+  const first = await unanswered();
+  await unanswered();
+  const billed = await finishLate(first);
+  expect((await run()).body).toMatchObject({ result: 'pass', providerRef: billed });
+
+  const billedForOld = await finishLate(await unanswered());
+  await officer.patch(`/clients/${client.id}`, { nationalId: 'OTHER1' });
+  expect([billed, billedForOld]).not.toContain((await run()).body.providerRef);
+});
+
+test('the latest result of each kind is given, however many checks followed it', async () => {
+  const { lender, officer, client, run } = await start();
+  await lender.standIn('/script', { nextCheck: 'fail' });
+  await run({ kind: 'id' });
+  for (let count = 0; count < 5; count++) await run();
+  expect((await officer.get(`/clients/${client.id}`)).checks).toMatchObject({
+    latestId: { result: 'fail' },
+    latestCredit: { result: 'pass' },
+  });
 });
 
 test('of several racing for the last check, one gets it', async () => {
@@ -143,8 +174,15 @@ test('with no provider, checks say that they are not connected', async () => {
 test("the provider's own limit charges nobody and stops checks for the day", async () => {
   const { lender, officer, path, run, owed } = await start();
   await lender.standIn('/script', { nextCheck: 'limit_reached' });
+  expect((await run()).body).toMatchObject({
+    code: 'check_limit',
+    message: expect.stringMatching(/provider has reached its own limit.*tomorrow/),
+  });
+  expect(await officer.get(path)).toMatchObject({
+    items: [],
+    quota: { limitReached: false, providerLimitReached: true },
+  });
   expect((await run()).body.code).toBe('check_limit');
-  expect(await officer.get(path)).toMatchObject({ items: [], quota: { limitReached: true } });
   expect(await owed()).toEqual([]);
   await lender.moveTo('2027-01-16');
   expect((await run()).status).toBe(200);

@@ -10,17 +10,18 @@ import {
   Refusal,
 } from '@lending/core';
 import type { Caller } from '../../../caller';
-import { type Change, makeChange, timeOf } from '../../../change';
+import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Db, Row } from '../../../db/tables';
 import type { CheckOutcome } from '../../../providers/checks';
 import { recordAudit } from '../../base/audit/record';
-import { getClient } from '../../people/clients/queries';
+import { identityOf } from '../clients/keys';
+import { type ClientRow, getClient } from '../clients/queries';
 import { findIdUse, idReused } from '../../base/ids/id-use';
-import { checkProviderOf } from '../../people/providers/connections';
-import { dropReservation, editCheck, insertCheck } from '../../books/checks/store';
+import { checkProviderOf } from '../providers/connections';
+import { dropReservation, editCheck, insertCheck } from './store';
 import { presentCheck } from './queries';
-import { blockChecksThrough, countChecks, readPlan, readQuota, reservationCutOff } from './quota';
+import { countChecks, noteProviderLimit, readPlan, readQuota, reservationCutOff } from '../plan/quota';
 
 type CheckRow = Row<'checks'>;
 
@@ -28,16 +29,36 @@ function findCheck(tx: Db, id: string): Promise<CheckRow | undefined> {
   return tx.selectFrom('checks').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-const limitRefusal = (quota: Quota): Refusal => new Refusal('check_limit', checkLimitMessage(quota));
+function limitRefusal(quota: Quota): Refusal | null {
+  const message = checkLimitMessage(quota);
+  return message ? new Refusal('check_limit', message) : null;
+}
+
+/** The provider may have run and billed a check whose answer never came. Asked by that id, it answers for nothing. */
+async function unansweredId(
+  tx: Db,
+  { clientId, kind, identity, month }: Pick<CheckRow, 'clientId' | 'kind' | 'identity' | 'month'>,
+): Promise<string | null> {
+  const last = await tx
+    .selectFrom('checks')
+    .selectAll()
+    .where((eb) => eb.and({ clientId, kind }))
+    .orderBy('number', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const unanswered = last?.result === 'error' && last.identity === identity && last.month === month;
+  return unanswered ? (last.askedAs ?? last.id) : null;
+}
 
 /** Takes a place in the month's quota before the provider is asked. A repeat gets the check that its id already made. */
 async function reserve(
   change: Change,
   caller: Caller,
-  clientId: string,
+  client: ClientRow,
   { id, kind, fee: shownFee }: NewCheck,
 ): Promise<CheckRow> {
   const { tx, now, organization } = change;
+  const clientId = client.id;
   const quota = await readQuota(tx, organization.id, change, 'lock');
   const first = await findCheck(tx, id);
   if (first ? first.clientId !== clientId || first.kind !== kind : await findIdUse(tx, id)) throw idReused();
@@ -45,7 +66,8 @@ async function reserve(
   if (first) await dropReservation(tx, id);
 
   if (!quota.connected) throw new Refusal('not_connected', CHECKS_NOT_CONNECTED);
-  if (quota.limitReached) throw limitRefusal(quota);
+  const limit = limitRefusal(quota);
+  if (limit) throw limit;
   const fee = quota.nextCheckFee;
   if (shownFee !== undefined && fee > shownFee) {
     throw new Refusal(
@@ -54,7 +76,10 @@ async function reserve(
       { fee },
     );
   }
-  const reservation = { id, kind, clientId, fee, feePaid: false, month: monthOf(change.today) };
+  // A retry gets the provider's first answer, which was about the details as they were then.
+  const identity = first?.identity ?? identityOf(client);
+  const subject = { kind, clientId, identity, month: monthOf(change.today) };
+  const reservation = { ...subject, id, fee, feePaid: false, askedAs: await unansweredId(tx, subject) };
   return insertCheck(tx, { ...reservation, orgId: organization.id, createdBy: caller.id, createdAt: now });
 }
 
@@ -95,22 +120,22 @@ export async function runCheck(
   const { id, kind } = request;
   const { organization } = caller;
   const client = await getClient(store.db, caller.scope, clientId);
-  const reserved = await makeChange(context, caller, (change) => reserve(change, caller, clientId, request));
-  if (reserved.result) return presentCheck(reserved);
+  const reserved = await makeChange(context, caller, (change) => reserve(change, caller, client, request));
+  if (reserved.result) return presentCheck({ ...client, ...reserved });
 
   const provider = await checkProviderOf(context, organization);
-  const outcome = (await provider?.run({ ...client, id, kind })) ?? {
+  const outcome = (await provider?.run({ ...client, id: reserved.askedAs ?? id, kind })) ?? {
     result: 'error',
     reason: 'Not connected',
   };
   if (outcome.result === 'limit_reached') {
-    // Only for today, in case the lender buys more from the provider.
-    await makeChange(context, caller, async ({ tx, today }) => {
-      await blockChecksThrough(tx, organization.id, today);
-      await dropReservation(tx, id);
+    throw await makeChange(context, caller, async (change) => {
+      await noteProviderLimit(change);
+      await dropReservation(change.tx, id);
+      return limitRefusal(await readQuota(change.tx, organization.id, change));
     });
-    throw limitRefusal(await readQuota(store.db, organization.id, timeOf(context, caller)));
   }
   if (outcome.result === 'error') log.warn({ checkId: id, reason: outcome.reason }, 'check failed');
-  return presentCheck(await makeChange(context, caller, (change) => saveOutcome(change, id, outcome)));
+  const saved = await makeChange(context, caller, (change) => saveOutcome(change, id, outcome));
+  return presentCheck({ ...client, ...saved });
 }

@@ -1,14 +1,14 @@
-import { type ClientDetail, found } from '@lending/core';
+import { applicantProblem, type ClientDetail, found } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { todayOf } from '../../../change';
 import type { Context } from '../../../context';
 import { listAccounts } from '../../books/accounts/list';
 import { listApplications } from '../../operations/applications/queries';
-import { findBranch } from '../branches/queries';
-import { listClientChecks } from '../../operations/checks/queries';
+import { findBranch } from '../../people/branches/queries';
+import { listClientChecks } from '../../people/checks/queries';
 import { listCollateral } from '../../operations/collateral/queries';
-import { isPhoneProtected } from './guards';
-import { getClient } from './queries';
+import { branchProblem, isPhoneProtected } from '../../people/clients/guards';
+import { getClient } from '../../people/clients/queries';
 
 /** The client with the first page of each of their lists, so that their screen opens in one round trip. */
 export async function getClientDetail(
@@ -19,15 +19,26 @@ export async function getClientDetail(
   const { db } = context.store;
   const { scope } = caller;
   const client = await getClient(db, scope, clientId);
+  const today = todayOf(context, caller);
   const latest = { clientId, limit: 10 };
   const [branch, phoneProtected, accounts, applications, collateral, checks] = await Promise.all([
     findBranch(db, scope, client.branchId),
     isPhoneProtected(db, clientId),
-    listAccounts(db, scope, latest, todayOf(context, caller)),
-    listApplications(db, caller, latest),
-    listCollateral(db, scope, latest),
+    listAccounts(db, scope, latest, today),
+    listApplications(context.store, caller, latest),
+    listCollateral(context.store, caller, latest),
     listClientChecks(context, caller, clientId, { limit: 5 }),
   ]);
-  const branchName = found(branch, 'Branch').name;
-  return { ...client, branchName, phoneProtected, accounts, applications, collateral, checks };
+  const home = found(branch, 'Branch');
+  const applicationProblem = branchProblem(home) ?? applicantProblem(client.dob, today);
+  return {
+    ...client,
+    branchName: home.name,
+    applicationProblem,
+    phoneProtected,
+    accounts,
+    applications,
+    collateral,
+    checks,
+  };
 }
