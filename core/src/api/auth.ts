@@ -4,6 +4,7 @@ import { EVERYONE } from '../roles';
 import { withoutInvisibles } from '../text';
 import { emptyReply, idField, idParams, pageOf, pageQuery, textField } from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
 export const SESSION_IDLE_MS = 30 * MINUTE_MS;
 /** A kept session has no idle limit. The app locks after this long instead. */
@@ -36,6 +37,9 @@ export const securityCodeField = z
 export const challengeIdField = textField('the challenge', { max: 100 });
 const identifierField = textField('your phone number or e-mail', { max: 254 }).overwrite(withoutInvisibles);
 
+/** Where a person has logins with several lenders, only this one's are tried, and only they can be locked. */
+const lenderField = idField.optional();
+
 export const challengeSchema = z.object({
   challengeId: z.string(),
   /** The last digits of the number that the code went to. */
@@ -57,6 +61,12 @@ export interface LoginChoice {
 
 export const setupCodeSchema = z.object({ setupCode: z.string(), expiresAt: z.string() });
 export type SetupCode = z.output<typeof setupCodeSchema>;
+
+/** A new code stops the last one. With `codeWaiting: false` it is refused while that one still works. */
+export const newSetupCodeSchema = z
+  .object({ seen: seenOf(z.object({ codeWaiting: z.boolean() }), ['codeWaiting']) })
+  .nullish();
+export type NewSetupCode = z.output<typeof newSetupCodeSchema>;
 
 export const endedSessionsSchema = z.object({ ended: z.int() });
 
@@ -82,7 +92,7 @@ export const authRoutes = {
     path: '/auth/sign-in',
     summary: 'Check a password and send a security code by SMS',
     roles: 'public',
-    body: z.object({ identifier: identifierField, password: passwordField }),
+    body: z.object({ identifier: identifierField, password: passwordField, organizationId: lenderField }),
     reply: challengeSchema,
   }),
   verifyCode: route({
@@ -106,6 +116,14 @@ export const authRoutes = {
     body: z.object({ challengeId: challengeIdField }),
     reply: emptyReply,
   }),
+  codeStatus: route({
+    method: 'GET',
+    path: '/auth/code-status',
+    summary: "Whether the SMS sender has taken a challenge's newest security code",
+    roles: 'public',
+    query: z.object({ challengeId: challengeIdField }),
+    reply: z.object({ status: z.enum(['waiting', 'sent', 'failed', 'ended']) }),
+  }),
   activate: route({
     method: 'POST',
     path: '/auth/activate',
@@ -114,6 +132,7 @@ export const authRoutes = {
     body: z.object({
       identifier: identifierField,
       setupCode: textField('your setup code', { max: 40 }).overwrite(withoutSeparators),
+      organizationId: lenderField,
     }),
     reply: challengeSchema,
   }),

@@ -1,5 +1,5 @@
 import { MANAGERS, STAFF } from '../roles';
-import { endedSessionsSchema, setupCodeSchema } from './auth';
+import { endedSessionsSchema, newSetupCodeSchema, setupCodeSchema } from './auth';
 import { idParams } from './fields';
 import { route } from './route';
 
@@ -10,6 +10,7 @@ export const clientAccessRoutes = {
     summary: 'Issue the code with which a client sets their password',
     roles: STAFF,
     params: idParams,
+    body: newSetupCodeSchema,
     reply: setupCodeSchema,
   }),
   endSessions: route({

@@ -18,6 +18,7 @@ export const serverRoutes = {
     reply: z.object({
       smsConnected: z.boolean(),
       needsSetup: z.boolean(),
+      severalLenders: z.boolean(),
       /** Null on a live server. */
       demo: demoSchema.nullable(),
     }),

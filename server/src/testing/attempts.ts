@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { Json } from './api';
+import type { TestLender } from './lender';
 
 export interface Attempt {
   /** Fills `:id` in the path. */
   id?: string | (() => Promise<string>);
   query?: Record<string, string>;
   body?: object;
+  /** Sets the scene in which the call succeeds, and may return what to change in the attempt. */
+  given?: (lender: TestLender) => Promise<Attempt | void>;
+  /** Why this edit or decision needs no `seen`. */
+  unseen?: string;
+  /** Why a repeat of this write may have an effect of its own. */
+  repeats?: string;
 }
 
 /** Who may call a route: customer, officer, manager, administrator, or the public. Written apart from the routes' own roles, on purpose. */
@@ -15,6 +22,14 @@ export type Expectations = Record<string, [Allowed, ...Attempt[]]>;
 
 export const of = ({ id }: Json, body?: object): Attempt => ({ id, body });
 export const fresh = (body = {}): object => ({ id: randomUUID(), ...body });
+/** For a step that is taken once, on a record whose figures cannot change. The repeat test proves the once. */
+export const once = (attempt: Attempt): Attempt => ({ ...attempt, unseen: 'Taken once, on fixed figures' });
+/** For a call that stores nothing that anyone reads as a record, such as a quote. */
+export const asksOnly = (attempt: Attempt): Attempt => ({
+  ...attempt,
+  unseen: 'Only asks',
+  repeats: 'Only asks',
+});
 export const inBranch = ({ branchId }: Json): Attempt => ({ query: { branchId } });
 export const ofClient = ({ client }: Json): Attempt => ({ query: { clientId: client.id } });
 export const searches = ({ client, account }: Json): Attempt[] =>

@@ -24,6 +24,7 @@ export default (r: Json): Expectations => ({
   'POST /auth/sign-in': ['public', { body: { identifier: '0701000111', password: 'wrong' } }],
   'POST /auth/verify-code': ['public', { body: code }],
   'POST /auth/resend-code': ['public', { body: code }],
+  'GET /auth/code-status': ['public', { query: { challengeId: 'none' } }],
   'POST /auth/activate': ['public', { body: { identifier: '0701000222', setupCode: 'AAAA-AAAA' } }],
   'POST /auth/set-password': ['public', { body: { ...code, password: DEMO_PASSWORD } }],
   'POST /auth/confirm-password': ['coma', { body: { password: DEMO_PASSWORD } }],

@@ -23,8 +23,7 @@ import { listPlaces } from './places';
 // Each server on an empty database prints a link of its own, and the first one used ends them all.
 const LINK_KEY = 'setupLink:';
 
-export const hasNoOrganization = async (db: Db): Promise<boolean> =>
-  (await listOrganizations(db)).length === 0;
+const hasNoOrganization = async (db: Db): Promise<boolean> => (await listOrganizations(db)).length === 0;
 
 /** The path of a new one-time link to the set-up form, or null once there is an organization. */
 export async function issueSetupLink({ store, clock }: Context): Promise<string | null> {

@@ -5,7 +5,7 @@ import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
 import { hashSecret, newSecret } from '../../../ids';
 import { type Attempt, incorrectDetails, makeAttempt, retryDetails } from './attempt';
-import { type Counter, countFailure, holdCounters, isOpen, lockRefusal } from './lockout';
+import { type Counter, countFailure, holdCounters, lockRefusal } from './lockout';
 import { findLogins, type Login, textPerson } from './logins';
 
 const CODE_LIFE_MS = 5 * MINUTE_MS;
@@ -119,7 +119,9 @@ async function holdChallenge(attempt: Attempt, challengeId: string): Promise<Ope
   );
   if (!first) throw ended();
   const logins: Logins = [first, ...others];
-  if (!logins.some((login) => isOpen(counters, login))) throw lockRefusal(counters, now);
+  const own = counters.filter(({ subject }) => logins.some(({ id }) => id === subject));
+  const locked = lockRefusal(own, now);
+  if (locked) throw locked;
   return { row, logins, counters, shared: ids.length > 1 };
 }
 

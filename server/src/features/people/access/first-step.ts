@@ -10,6 +10,11 @@ import { hashPassword, matchesHash } from './passwords';
 // Every refusal takes at least this long, which hides how many logins a number has.
 const REFUSAL_MS = 250;
 
+interface Who {
+  identifier: string;
+  organizationId?: string;
+}
+
 type StoredHash = (login: Login) => string | null;
 
 async function loginsThatFit(logins: Login[], secret: string, storedHash: StoredHash): Promise<Login[]> {
@@ -28,11 +33,11 @@ async function loginsThatFit(logins: Login[], secret: string, storedHash: Stored
 async function checkSecret(
   context: Context,
   purpose: 'sign_in' | 'set_password',
-  { identifier, secret, storedHash }: { identifier: string; secret: string; storedHash: StoredHash },
+  { identifier, organizationId, secret, storedHash }: Who & { secret: string; storedHash: StoredHash },
 ): Promise<Challenge> {
   const startedMs = performance.now();
   try {
-    const { logins, subjects } = await identify(context.store.db, identifier);
+    const { logins, subjects } = await identify(context.store.db, identifier, organizationId);
     const fitting = await loginsThatFit(logins, secret, storedHash);
     return await makeAttempt(context, async (attempt) => {
       const counters = await holdCounters(attempt, subjects);
@@ -52,17 +57,23 @@ async function checkSecret(
   }
 }
 
-export function checkPassword(context: Context, identifier: string, password: string): Promise<Challenge> {
+export function checkPassword(
+  context: Context,
+  { password, ...who }: Who & { password: string },
+): Promise<Challenge> {
   return checkSecret(context, 'sign_in', {
-    identifier,
+    ...who,
     secret: password,
     storedHash: (login) => login.passwordHash,
   });
 }
 
-export function checkSetupCode(context: Context, identifier: string, setupCode: string): Promise<Challenge> {
+export function checkSetupCode(
+  context: Context,
+  { setupCode, ...who }: Who & { setupCode: string },
+): Promise<Challenge> {
   const now = context.clock.now().toISOString();
   const storedHash: StoredHash = ({ setupCodeHash, setupCodeExpiresAt }) =>
     setupCodeExpiresAt && setupCodeExpiresAt > now ? setupCodeHash : null;
-  return checkSecret(context, 'set_password', { identifier, secret: setupCode, storedHash });
+  return checkSecret(context, 'set_password', { ...who, secret: setupCode, storedHash });
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS, Refusal, type RefusalDetails } from '@lending/core';
+import { MINUTE_MS, Refusal } from '@lending/core';
 import { shiftedBy } from '../../../clock';
 import type { Row } from '../../../db/tables';
 import { type Attempt, incorrectDetails, retryDetails } from './attempt';
@@ -36,9 +36,9 @@ function lockMessage(until: string, now: string): string {
   return `Too many wrong tries. Try again in ${minutes === 1 ? '1 minute' : `${minutes} minutes`}.`;
 }
 
-/** Null where none of the counters is locked. */
+/** Null while any of the counters is open: on a shared phone, one person's lock is no news to another. */
 export function lockRefusal(counters: Counter[], now: string): Refusal | null {
-  const until = counters.flatMap(({ lockedUntil }) => lockedUntil ?? []).sort()[0];
+  const [until] = counters.map(({ lockedUntil }) => lockedUntil ?? '').sort();
   return until ? new Refusal('locked', lockMessage(until, now), retryDetails(until, now)) : null;
 }
 
@@ -50,8 +50,8 @@ export async function countFailure(
   fields?: Record<string, string>,
 ): Promise<Refusal> {
   const { tx, now } = attempt;
-  let details: RefusalDetails = { fields };
-  for (const counter of counters.filter(({ lockedUntil }) => !lockedUntil)) {
+  const open = counters.filter(({ lockedUntil }) => !lockedUntil);
+  for (const counter of open) {
     const failures = counter.failures + 1;
     const lockedUntil = failures >= MAX_FAILURES ? shiftedBy(now, LOCK_MS) : null;
     await tx
@@ -60,13 +60,15 @@ export async function countFailure(
       .where('subject', '=', counter.subject)
       .execute();
     if (!lockedUntil) continue;
-    const notices = fields && Object.keys(fields).map((name) => [name, lockMessage(lockedUntil, now)]);
-    details = { ...retryDetails(lockedUntil, now), fields: notices && Object.fromEntries(notices) };
     const login = logins.find(({ id }) => id === counter.subject);
     if (login)
       await auditPerson(attempt.changeBy(login, { kind: 'system', id: null }), login.person, 'locked');
   }
-  return lockRefusal(counters, now) ?? incorrectDetails(details);
+  if (open.some(({ failures }) => failures + 1 < MAX_FAILURES)) return incorrectDetails({ fields });
+  const until = shiftedBy(now, LOCK_MS);
+  const notices = fields && Object.keys(fields).map((name) => [name, lockMessage(until, now)]);
+  const lockBegins = { ...retryDetails(until, now), fields: notices && Object.fromEntries(notices) };
+  return lockRefusal(counters, now) ?? incorrectDetails(lockBegins);
 }
 
 export async function resetCounter({ tx }: Pick<Attempt, 'tx'>, loginId: string): Promise<void> {

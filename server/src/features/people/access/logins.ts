@@ -95,8 +95,15 @@ type LoginIds = SelectQueryBuilder<Tables, 'staff' | 'clients' | 'logins', { id:
 
 export const UNKNOWN_SUBJECT = 'unknown:';
 
-/** The logins that a typed phone number or e-mail names, and the subjects that its failures count against. */
-export async function identify(db: Db, identifier: string): Promise<{ logins: Login[]; subjects: string[] }> {
+/**
+ * The logins that a typed phone number or e-mail names, and the subjects that its failures count against.
+ * Where some of them are with the lender that is named, the others are left alone.
+ */
+export async function identify(
+  db: Db,
+  identifier: string,
+  organizationId?: string,
+): Promise<{ logins: Login[]; subjects: string[] }> {
   const column = identifier.includes('@') ? 'email' : 'phone';
   const phones = column === 'phone' ? await readPhones(db, identifier) : [];
   const values = phones.length > 0 ? phones : [identifier.toLowerCase().replaceAll(' ', '')];
@@ -106,9 +113,11 @@ export async function identify(db: Db, identifier: string): Promise<{ logins: Lo
       .innerJoin('logins', `logins.${owner}`, `${table}.id`)
       .select('logins.id')
       .where(column, 'in', values);
-  const logins = await selectLogins(db, (eb) =>
+  const everywhere = await selectLogins(db, (eb) =>
     eb('logins.id', 'in', loginsOf('staff', 'staffId').unionAll(loginsOf('clients', 'clientId'))),
   );
+  const withLender = everywhere.filter(({ organization }) => organization.id === organizationId);
+  const logins = withLender.length > 0 ? withLender : everywhere;
   const unknown = values.map((value) => UNKNOWN_SUBJECT + hashSecret(value));
   return { logins, subjects: logins.length > 0 ? logins.map(({ id }) => id) : unknown };
 }

@@ -7,6 +7,7 @@ import { countFailure, holdCounters, isOpen } from './lockout';
 import { factsOf, findLogins, type Login } from './logins';
 import { hashPassword, matchesHash, requireImpersonal, requireUncommon } from './passwords';
 import { replacePassword } from './second-step';
+import { hasRecentPassword } from './sessions';
 
 async function loginOf(db: Db, caller: Caller): Promise<Login> {
   const [login] = await findLogins(db, [caller.loginId]);
@@ -44,7 +45,18 @@ export async function changePassword(
   { currentPassword, newPassword }: { currentPassword: string; newPassword: string },
 ): Promise<void> {
   await requireUncommon(newPassword, 'newPassword');
-  requireImpersonal(newPassword, factsOf(await loginOf(context.store.db, caller)), 'newPassword');
+  const before = await loginOf(context.store.db, caller);
+  requireImpersonal(newPassword, factsOf(before), 'newPassword');
+  // A retry after a lost reply. Only a session that has just proved the password may learn this from a second guess.
+  const inForce = hasRecentPassword(context, caller) && before.passwordHash;
+  if (inForce && newPassword !== currentPassword && (await matchesHash(inForce, newPassword))) {
+    return withOwnPassword(
+      context,
+      caller,
+      { password: newPassword, field: 'currentPassword' },
+      async () => {},
+    );
+  }
   const passwordHash = await hashPassword(newPassword);
   await withOwnPassword(
     context,

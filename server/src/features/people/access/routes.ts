@@ -2,6 +2,7 @@ import { authRoutes, clientAccessRoutes } from '@lending/core';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import { resendCode } from './challenges';
 import { endClientSessions, giveClientSetupCode } from './client-access';
+import { readCodeStatus } from './code-status';
 import { listDevices, nameDevice, signOut } from './devices';
 import { checkPassword, checkSetupCode } from './first-step';
 import { changePassword, withOwnPassword } from './own-password';
@@ -10,14 +11,13 @@ import { setPassword, verifyCode } from './second-step';
 const nothing = (): Record<string, never> => ({});
 
 export const authEndpoints: Endpoint[] = [
-  endpoint(authRoutes.signIn, (context, { body }) => checkPassword(context, body.identifier, body.password)),
+  endpoint(authRoutes.signIn, (context, { body }) => checkPassword(context, body)),
   endpoint(authRoutes.verifyCode, (context, { body, http }) =>
     verifyCode(context, body, nameDevice(http.request.headers['user-agent'])),
   ),
   endpoint(authRoutes.resendCode, (context, { body }) => resendCode(context, body.challengeId).then(nothing)),
-  endpoint(authRoutes.activate, (context, { body }) =>
-    checkSetupCode(context, body.identifier, body.setupCode),
-  ),
+  endpoint(authRoutes.codeStatus, ({ store }, { query }) => readCodeStatus(store.db, query.challengeId)),
+  endpoint(authRoutes.activate, (context, { body }) => checkSetupCode(context, body)),
   endpoint(authRoutes.setPassword, (context, { body, http }) =>
     setPassword(context, body, nameDevice(http.request.headers['user-agent'])),
   ),
@@ -34,8 +34,8 @@ export const authEndpoints: Endpoint[] = [
   endpoint(authRoutes.signOutDevice, (context, { caller, params }) =>
     signOut(context, caller, params.id).then(nothing),
   ),
-  endpoint(clientAccessRoutes.setupCode, (context, { caller, params }) =>
-    giveClientSetupCode(context, caller, params.id),
+  endpoint(clientAccessRoutes.setupCode, (context, { caller, params, body }) =>
+    giveClientSetupCode(context, caller, params.id, body),
   ),
   endpoint(clientAccessRoutes.endSessions, (context, { caller, params }) =>
     endClientSessions(context, caller, params.id),

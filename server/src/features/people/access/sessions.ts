@@ -97,9 +97,13 @@ export async function authenticate(
   };
 }
 
+export function hasRecentPassword({ clock }: Context, caller: Caller): boolean {
+  return clock.now().getTime() - Date.parse(caller.passwordEnteredAt) <= RECENT_PASSWORD_MS;
+}
+
 /** For a route that is sensitive only for some of its fields. Others set `sensitive`. */
-export function requireRecentPassword({ clock }: Context, caller: Caller): void {
-  if (clock.now().getTime() - Date.parse(caller.passwordEnteredAt) > RECENT_PASSWORD_MS) {
+export function requireRecentPassword(context: Context, caller: Caller): void {
+  if (!hasRecentPassword(context, caller)) {
     throw new Refusal('password_required', 'Enter your password to continue');
   }
 }

@@ -1,9 +1,11 @@
-import { HOUR_MS, SETUP_CODE_HOURS, type SetupCode } from '@lending/core';
+import { HOUR_MS, type NewSetupCode, SETUP_CODE_HOURS, type SetupCode } from '@lending/core';
 import type { Change } from '../../../change';
 import { shiftedBy } from '../../../clock';
+import { requireAsSeen } from '../../../seen';
 import { randomDigits } from './challenges';
-import { auditPerson, ensureLogin, type Person } from './logins';
+import { auditPerson, ensureLogin, findLoginOf, type Person } from './logins';
 import { hashPassword } from './passwords';
+import { endSessions } from './sessions';
 
 interface DrawnCode {
   digits: string;
@@ -21,7 +23,10 @@ export async function issueSetupCode(
   change: Change,
   person: Person,
   { digits, hash }: DrawnCode,
+  asked?: NewSetupCode,
 ): Promise<SetupCode> {
+  const earlierEnds = (await findLoginOf(change.tx, person))?.setupCodeExpiresAt ?? '';
+  requireAsSeen({ codeWaiting: earlierEnds > change.now }, asked?.seen);
   const expiresAt = shiftedBy(change.now, SETUP_CODE_HOURS * HOUR_MS);
   await change.tx
     .updateTable('logins')
@@ -30,4 +35,15 @@ export async function issueSetupCode(
     .execute();
   await auditPerson(change, person, 'setup_code_issued');
   return { setupCode: `${digits.slice(0, 4)}-${digits.slice(4)}`, expiresAt };
+}
+
+/** Nothing from before a deactivation works again after a reactivation, except the password. */
+export async function withdrawAccess(change: Change, person: Person): Promise<void> {
+  const loginId = await ensureLogin(change, person);
+  await endSessions(change.tx, loginId);
+  await change.tx
+    .updateTable('logins')
+    .set({ setupCodeHash: null, setupCodeExpiresAt: null })
+    .where('id', '=', loginId)
+    .execute();
 }
