@@ -13,7 +13,7 @@ import { standingOf } from './arrears';
 import { addDays, type Day } from './calendar';
 import { accountStatusLabel } from './labels';
 import { sum } from './money';
-import { accountNoOf, parseAccountNo } from './numbering';
+import { accountNoOf, parseAccountNo, serialOf } from './numbering';
 import { buildSchedule, type LoanTerms, type SplitInstalment, totalDueOf } from './schedule';
 import { readSearch, type SearchWord } from './search';
 import { searchTextOf } from './text';
@@ -104,7 +104,7 @@ function searchFor(search: string, country: string): (account: CopiedAccount) =>
   const loanNos: (string | null)[] = [search, search.toUpperCase()];
   return (account) =>
     words.every((matches) => matches(account)) ||
-    account.number === number ||
+    serialOf(account.number) === number ||
     loanNos.includes(account.loanNo);
 }
 

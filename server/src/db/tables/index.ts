@@ -6,6 +6,7 @@ import type { CollateralTables } from './collateral';
 import type { JournalTables } from './journal';
 import type { LendingTables } from './lending';
 import type { MoneyTables } from './money';
+import type { NumberTables } from './numbers';
 import type { PayoutTables } from './payouts';
 import type { PeopleTables } from './people';
 import type { RecordTables } from './records';
@@ -20,6 +21,7 @@ export interface Tables
     CollateralTables,
     PayoutTables,
     MoneyTables,
+    NumberTables,
     JournalTables,
     CashTables,
     TransferTables,

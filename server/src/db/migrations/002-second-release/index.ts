@@ -2,6 +2,7 @@ import type { Ddl } from '../../ddl';
 import { keepWhatWasApproved } from './approvals';
 import { extendGatewayTables } from './gateways';
 import { createJournalTables } from './journal';
+import { createNumberRuns } from './number-runs';
 import { rekeyTypedText } from './typed-keys';
 
 /** In order: a step may rely on the tables of those before it. */
@@ -10,6 +11,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   keepWhatWasApproved,
   createJournalTables,
   extendGatewayTables,
+  createNumberRuns,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {

@@ -3,6 +3,7 @@ import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import { clientMatches } from '../../../db/search';
 import type { Store } from '../../../db/store';
 import type { Tables } from '../../../db/tables';
+import { numbersShownAs } from '../../base/numbers/runs';
 import type { Viewer } from '../payments/queries';
 
 /** Up to this many accounts are fetched by number. With more, walking a list in its own order soon fills a page. */
@@ -17,8 +18,10 @@ export async function accountMatches(
   const eb = expressionBuilder<Tables, 'accounts'>();
   const { condition: ofClient } = await clientMatches(store, search, organization.country);
   const accounts = store.db.selectFrom('accounts').select('accounts.number');
+  const serial = parseAccountNo(search) ?? parseAccountNo(`A${search}`);
+  const run = { orgId: organization.id, kind: 'accounts' } as const;
   const named = await accounts
-    .where('number', '=', parseAccountNo(search) ?? parseAccountNo(`A${search}`) ?? 0)
+    .where('number', 'in', serial ? await numbersShownAs(store.db, run, serial) : [0])
     .union(
       accounts.where('orgId', '=', organization.id).where('loanNo', 'in', [search, search.toUpperCase()]),
     )

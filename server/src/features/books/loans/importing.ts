@@ -2,6 +2,7 @@ import { buildSchedule, credit, type Day, debit, unpaidSplitOf } from '@lending/
 import type { Change } from '../../../change';
 import { insertMany } from '../../../db/bulk';
 import { recordAudit } from '../../base/audit/record';
+import { takeNumbers } from '../../base/numbers/runs';
 import { postEntries } from '../journal/post';
 import { stateAt } from './balance';
 import { dueDateSumOf, progressOf, storedSchedule } from './instalments';
@@ -33,15 +34,13 @@ export async function openImportedAccounts(change: Change, loans: readonly Impor
     });
     return { account, instalments, paidToDate };
   });
-  const inserted = await insertMany(
+  const numbers = await takeNumbers(change, 'accounts', opened.length);
+  const numbered = opened.map((loan, place) => ({ accountNumber: numbers[place] as number, ...loan }));
+  await insertMany(
     tx,
     'accounts',
-    opened.map(({ account }) => account),
-  )
-    .returning(['id', 'number'])
-    .execute();
-  const numbers = new Map(inserted.map(({ id, number }) => [id, number]));
-  const numbered = opened.map((loan) => ({ accountNumber: numbers.get(loan.account.id) as number, ...loan }));
+    numbered.map(({ account, accountNumber }) => ({ ...account, number: accountNumber })),
+  ).execute();
 
   await insertMany(
     tx,
@@ -72,7 +71,7 @@ export async function openImportedAccounts(change: Change, loans: readonly Impor
         .select('journal.number')
         .whereRef('accountNumber', '=', 'accounts.number'),
     }))
-    .where('number', 'in', [...numbers.values()])
+    .where('number', 'in', numbers)
     .execute();
   await recordAudit(
     change,

@@ -5,6 +5,7 @@ import type { Change } from '../../../change';
 import type { Row, Tables } from '../../../db/tables';
 import { newId } from '../../../ids';
 import { recordAudit } from '../../base/audit/record';
+import { takeNumbers } from '../../base/numbers/runs';
 import { mirrorOf } from '../journal/post';
 import { readStandingEntries } from '../journal/queries';
 import { postStrayPayout } from '../journal/stray-payouts';
@@ -48,9 +49,10 @@ export function accountOf(
 
 /** The account awaits its payout: it has no due dates, takes no payments and is in no book until `startAccount`. */
 export async function createAccount(change: Change, application: Lent, id = newId()): Promise<Account> {
+  const [number] = await takeNumbers(change, 'accounts', 1);
   const account = await change.tx
     .insertInto('accounts')
-    .values({ ...accountOf(change, application, buildSchedule(application, change.today)), id })
+    .values({ ...accountOf(change, application, buildSchedule(application, change.today)), id, number })
     .returningAll()
     .executeTakeFirstOrThrow();
   const { principal, totalDue } = account;

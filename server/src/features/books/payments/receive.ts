@@ -5,6 +5,7 @@ import type { Change } from '../../../change';
 import { prepared } from '../../../db/prepared';
 import type { Row, Tables } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
+import { takeNumbers } from '../../base/numbers/runs';
 import { queueSms } from '../../base/sms/outbox';
 import { settleFees } from '../../people/checks/store';
 import type { LockedAccount } from '../loans/balance';
@@ -73,7 +74,8 @@ async function insertPayment(
   payment: NewPayment & Pick<Payment, 'status' | 'held'>,
 ): Promise<Payment> {
   const { orgId, branchId, clientId, id: accountId } = account;
-  const row = { ...payment, orgId, branchId, clientId, accountId, createdAt: change.now };
+  const [number] = await takeNumbers(change, 'payments', 1);
+  const row = { ...payment, number, orgId, branchId, clientId, accountId, createdAt: change.now };
   const [saved] = await insertRow(change.tx, row);
   assert(saved, 'an insert returns its row');
   return saved;
