@@ -285,7 +285,7 @@ test('A saved statement names the unsynced cash that it lacks', async ({ page, l
   await takeCash(page, 300_000);
   await button(page, 'Done').click();
   await button(page, 'Statement').click();
-  const lacking = text(page, 'This statement leaves out 1 payment (UGX 300,000) waiting to be sent.');
+  const lacking = text(page, 'This statement and its balance leave out 1 recent payment (UGX 300,000).');
   await expect(lacking).toBeVisible();
   await snap(page, 'offline-statement');
   await page.context().setOffline(false);

@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
+import { type ConfigPlugin, withAndroidManifest, withMainApplication } from 'expo/config-plugins';
 
 const WRITE_STORAGE = 'android.permission.WRITE_EXTERNAL_STORAGE';
 
@@ -14,6 +14,24 @@ const withStorageForOldCameras: ConfigPlugin = (base) =>
       'tools:replace': 'android:maxSdkVersion',
     };
     manifest['uses-permission'] = [...others, { $: limited }];
+    return mod;
+  });
+
+const START_REACT = '    loadReactNative(this)';
+const PROVIDER = 'com.facebook.react.modules.network.OkHttpClientProvider';
+const SET_PING = `    ${PROVIDER}.setOkHttpClientFactory {
+      ${PROVIDER}.createClientBuilder()
+        .pingInterval(15, java.util.concurrent.TimeUnit.SECONDS)
+        .build()
+    }
+`;
+
+/** React Native sets no ping, so after the signal returns it would keep using an HTTP/2 connection that has died. */
+const withConnectionPing: ConfigPlugin = (base) =>
+  withMainApplication(base, (mod) => {
+    const { contents } = mod.modResults;
+    if (!contents.includes(SET_PING))
+      mod.modResults.contents = contents.replace(START_REACT, SET_PING + START_REACT);
     return mod;
   });
 
@@ -41,6 +59,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
+    // Without UIScene, a build from Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: '#0066D6' }],
     // Android's own dialogs follow `userInterfaceStyle` only through this.
     'expo-system-ui',
@@ -58,4 +78,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withStorageForOldCameras(config);
+export default withConnectionPing(withStorageForOldCameras(config));

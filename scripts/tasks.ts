@@ -4,6 +4,7 @@ import manifest from '../package.json';
 import { startPostgres } from '../server/src/testing/postgres';
 import { buildServer } from './build-server';
 import { buildWeb, EXPO_ENV } from './build-web';
+import { checkNativeProjects } from './check-native';
 import { npm, step, StepFailed, tool } from './steps';
 import { tryInstalls } from './try-install';
 
@@ -64,8 +65,10 @@ const TASKS: Record<string, (args: string[]) => Promise<void>> = {
   build: buildAll,
   prepare,
   'build:server': buildServer,
-  'build:native': () =>
-    step('Bundling for Android and iOS', () => npm(['run', 'export:native', '-w', 'mobile'], EXPO_ENV)),
+  'build:native': async () => {
+    await step('Checking the Android and iOS projects', checkNativeProjects);
+    await step('Bundling for Android and iOS', () => npm(['run', 'export:native', '-w', 'mobile'], EXPO_ENV));
+  },
   test: testQuick,
   'test:postgres': testOnPostgres,
   'test:browser': testInBrowser,

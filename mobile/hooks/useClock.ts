@@ -1,7 +1,8 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import moment from 'moment';
 import { type Day, dayAtOffset, MINUTE_MS } from '@lending/core';
-import { useStoreState } from '@/store/store';
+import { serverNow } from '@/store/clock';
+import { store, useStoreState } from '@/store/store';
 
 type Instant = string | number | Date;
 
@@ -25,7 +26,7 @@ export function useClock(): Clock {
     const local = (instant: Instant): moment.Moment =>
       moment.utc(new Date(instant).getTime() + offset * MINUTE_MS);
     return {
-      now: () => new Date(Date.now() + skewMs),
+      now: () => serverNow(store.getState().session),
       dayOf: (instant) => dayAtOffset(new Date(instant), offset),
       formatInstant: (instant) => local(instant).format('D MMM YYYY, HH:mm'),
       formatTime: (instant) => local(instant).format('HH:mm'),

@@ -43,7 +43,10 @@ export function useImport(): Importer {
 
   async function choose(): Promise<void> {
     // Phones label CSV files with many different types, so the server judges the file by its content.
-    const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
+    const answer = await getDocumentAsync({ base64: false }).catch(() => null);
+    if (!answer)
+      return setProblem('This file could not be opened. Save it on the phone, then choose it again.');
+    const [picked] = answer.assets ?? [];
     if (!picked) return;
     setFile(picked);
     setResult(undefined);

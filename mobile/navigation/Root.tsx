@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
 import { toast } from '@/components/base';
 import { AppLock } from '@/components/session/AppLock';
+import { CrashGuard } from '@/components/session/CrashGuard';
+import { KeychainShut } from '@/components/session/KeychainShut';
 import { Opening } from '@/components/session/Opening';
 import { useFreshIdentity } from '@/hooks/useFreshIdentity';
 import { useStartUp } from '@/hooks/useStartUp';
@@ -11,15 +13,19 @@ import type { ScreenTable } from './screen';
 export function Root({ table }: { table: ScreenTable }): ReactElement | null {
   const ready = useStartUp();
   const signedIn = useStoreState((state) => state.session.status === 'signedIn');
+  const keychainShut = useStoreState((state) => state.session.status === 'keychainShut');
   const me = useStoreState((state) => (signedIn ? state.session.me : null));
   const { failure, refresh, refreshIfOld } = useFreshIdentity(signedIn);
   // A toast may name a client, and must not outlast the session.
   useEffect(() => (signedIn ? toast.clear : undefined), [signedIn]);
   if (!ready) return null;
+  if (keychainShut) return <KeychainShut />;
   if (signedIn && !me) return <Opening failure={failure} onRetry={refresh} />;
   // The key drops every open screen and form when the person or their role changes.
   const screens = (
-    <Navigator key={`${me?.id} ${me?.role}`} table={table} role={me?.role} onMove={refreshIfOld} />
+    <CrashGuard key={`${me?.id} ${me?.role}`}>
+      <Navigator table={table} role={me?.role} onMove={refreshIfOld} />
+    </CrashGuard>
   );
   return me ? <AppLock>{screens}</AppLock> : screens;
 }

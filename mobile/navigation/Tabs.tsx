@@ -4,6 +4,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/base';
+import { useReturnToDraft } from '@/hooks/usePhotoDraft';
 import { colors, fontFamily, sizes, space } from '@/theme';
 import type { Layout } from './layout';
 
@@ -14,6 +15,7 @@ export function Tabs({ tabs }: Pick<Layout, 'tabs'>): ReactElement {
   // In a wide window the tabs stay under the page's column.
   const paddingHorizontal = Math.max(0, (useWindowDimensions().width - sizes.column) / 2);
   const { bottom } = useSafeAreaInsets();
+  useReturnToDraft();
   return (
     <Bar.Navigator
       screenListeners={{ tabPress: () => Platform.OS === 'ios' && void selectionAsync() }}

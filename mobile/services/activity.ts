@@ -19,9 +19,11 @@ function save(): Promise<void> {
   return secretStorage.setItem(KEY, JSON.stringify(activity));
 }
 
-export function beginActivity(keptUntil: string | null): Promise<void> {
+export async function beginActivity(keptUntil: string | null): Promise<void> {
   Object.assign(activity, { atMs: Date.now(), keptUntil });
-  return save();
+  // Writing over an iOS keychain item keeps its old rule on when it may be read.
+  await secretStorage.removeItem(KEY);
+  await save();
 }
 
 export async function restoreActivity(): Promise<void> {

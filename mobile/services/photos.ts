@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   type ImagePickerAsset,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -24,6 +25,13 @@ export async function pickPhoto(source: PhotoSource): Promise<ImagePickerAsset |
     if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return 'denied';
     throw error;
   }
+}
+
+/** The photo that Android kept when it killed the app behind the camera. */
+export async function recoverPhoto(): Promise<ImagePickerAsset | 'cancelled'> {
+  const pending = await getPendingResultAsync();
+  if (pending && 'code' in pending) throw new Error(pending.message);
+  return pending?.assets?.[0] ?? 'cancelled';
 }
 
 /** Rejects where the file is not a picture. */

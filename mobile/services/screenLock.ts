@@ -9,5 +9,7 @@ export async function hasScreenLock(): Promise<boolean> {
 
 /** Shows the phone's own prompt, which needs no connection. */
 export async function askToUnlock(): Promise<boolean> {
-  return (await authenticateAsync({ promptMessage: 'Unlock Lending' })).success;
+  // Android rejects while the app has no window.
+  const answer = await authenticateAsync({ promptMessage: 'Unlock Lending' }).catch(() => null);
+  return answer?.success === true;
 }

@@ -4,7 +4,8 @@ import type { WebStorage } from 'redux-persist';
 
 export const cacheStorage: WebStorage = AsyncStorage;
 
-const THIS_DEVICE = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+/** iOS may start the app while the screen is locked. */
+const THIS_DEVICE = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secretStorage: WebStorage = {
   getItem: (key) => SecureStore.getItemAsync(key, THIS_DEVICE),

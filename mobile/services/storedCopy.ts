@@ -2,6 +2,7 @@ import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import type { CopyPart, CopyVersion } from '@lending/core';
 import { startPacing } from '@/utils/pacing';
+import { takingTurns } from '@/utils/turns';
 import { cacheStorage } from './storage';
 
 export interface Copy extends CopyVersion {
@@ -20,14 +21,9 @@ const ENTRY_KEYS = range(ENTRIES).map((entry) => `copy:${entry}`);
 
 /** What each entry is known to hold, so that only those that changed are written. */
 const storedDigests = new Map<string, string>();
-let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** A wipe must come after any write that was already under way. */
-function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  const turn = lastTurn.then(work, work);
-  lastTurn = turn;
-  return turn;
-}
+const inTurn = takingTurns();
 
 const digestsOf = (parts: CopyPart[]): string => parts.map(({ digest }) => digest).join();
 

@@ -1,5 +1,8 @@
+import noop from 'lodash/noop';
 import { z } from 'zod';
-import { queueStorage } from './queueStorage';
+import { takingTurns } from '@/utils/turns';
+import type { LastingStorage } from './lastingStorage';
+import { queueHomes } from './queueStorage';
 
 /** Each payment has a key of its own, so no write can lose another: not from a second tab, nor from a later release. */
 const KEY_PREFIX = 'queue:';
@@ -37,35 +40,60 @@ export interface StoredQueue {
   unreadable: number;
 }
 
-async function readItem(key: string): Promise<QueuedCash | 'gone' | 'unreadable'> {
+type Entry = QueuedCash | 'gone' | 'unreadable';
+
+/** Reading mends a missing copy, which must not bring back a payment that is being removed. */
+const inTurn = takingTurns();
+
+async function readFrom(home: LastingStorage, key: string): Promise<Entry> {
   try {
-    const text = await queueStorage.getItem(key);
+    const text = await home.getItem(key);
     return text === null ? 'gone' : queuedCashSchema.parse(JSON.parse(text));
   } catch {
     return 'unreadable';
   }
 }
 
-export async function readStoredQueue(): Promise<StoredQueue> {
-  const keys = (await queueStorage.keys()).filter((key) => key.startsWith(KEY_PREFIX));
-  const entries = await Promise.all(keys.map(readItem));
-  return {
-    items: entries.filter((entry) => typeof entry === 'object'),
-    unreadable: entries.filter((entry) => entry === 'unreadable').length,
-  };
+/** Takes the payment from any home that has it, and gives it to those that have lost it. */
+async function readItem(key: string): Promise<Entry> {
+  const entries = await Promise.all(queueHomes.map((home) => readFrom(home, key)));
+  const item = entries.find((entry) => typeof entry === 'object');
+  if (!item) return entries.includes('unreadable') ? 'unreadable' : 'gone';
+  const without = queueHomes.filter((_, index) => entries[index] === 'gone');
+  await Promise.all(without.map((home) => home.setItem(key, JSON.stringify(item)).catch(noop)));
+  return item;
 }
 
-/** True only once the payment has been read back. */
-export async function storeQueued(item: QueuedCash): Promise<boolean> {
-  const text = JSON.stringify(item);
+/** Rejects only where no home can be listed. */
+export function readStoredQueue(): Promise<StoredQueue> {
+  return inTurn(async () => {
+    const lists = await Promise.all(queueHomes.map((home) => home.keys().catch(() => null)));
+    if (lists.every((list) => list === null)) throw new Error('The queue cannot be listed');
+    const keys = new Set(lists.flatMap((list) => list ?? []).filter((key) => key.startsWith(KEY_PREFIX)));
+    const entries = await Promise.all([...keys].map(readItem));
+    return {
+      items: entries.filter((entry) => typeof entry === 'object'),
+      unreadable: entries.filter((entry) => entry === 'unreadable').length,
+    };
+  });
+}
+
+async function writeTo(home: LastingStorage, key: string, text: string): Promise<boolean> {
   try {
-    await queueStorage.setItem(KEY_PREFIX + item.id, text);
-    return (await queueStorage.getItem(KEY_PREFIX + item.id)) === text;
+    await home.setItem(key, text);
+    return (await home.getItem(key)) === text;
   } catch {
     return false;
   }
 }
 
-export function removeQueued(id: string): Promise<void> {
-  return queueStorage.removeItem(KEY_PREFIX + id);
+/** True only once the payment has been read back from a home. */
+export function storeQueued(item: QueuedCash): Promise<boolean> {
+  const write = (home: LastingStorage): Promise<boolean> =>
+    writeTo(home, KEY_PREFIX + item.id, JSON.stringify(item));
+  return inTurn(async () => (await Promise.all(queueHomes.map(write))).includes(true));
+}
+
+export async function removeQueued(id: string): Promise<void> {
+  await inTurn(() => Promise.all(queueHomes.map((home) => home.removeItem(KEY_PREFIX + id))));
 }

@@ -47,7 +47,8 @@ export async function identify(store: StoreAccess): Promise<Outcome<unknown>> {
   // What is kept here is saved on the device, where no national ID may be.
   const { serverTime, nationalId: _nationalId, ...me } = outcome.reply as Me;
   const before = (store.getState() as { session: SessionState }).session.me;
-  store.dispatch(session.identified({ me, clockSkewMs: Date.parse(serverTime) - Date.now() }));
+  const serverMs = Date.parse(serverTime);
+  store.dispatch(session.identified({ me, serverMs, clockSkewMs: serverMs - Date.now() }));
   if (
     before &&
     (before.id !== me.id || before.role !== me.role || !isEqual(before.branchIds, me.branchIds))

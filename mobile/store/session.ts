@@ -13,6 +13,8 @@ import { restored, store } from './store';
 
 const session = sessionSlice.actions;
 
+const KEYCHAIN_RETRY_MS = 300;
+
 const builtWith = readServerAddress(process.env.EXPO_PUBLIC_SERVER_URL ?? '', { allowHttp: __DEV__ });
 
 /** A browser talks to the server that it came from. Without one, a phone has to be told. */
@@ -29,16 +31,26 @@ async function describeServer(): Promise<void> {
   if (outcome.ok) store.dispatch(session.serverDescribed({ demo: Boolean(outcome.reply.demo) }));
 }
 
+async function readToken(): Promise<string | null> {
+  await restoreActivity();
+  return secretStorage.getItem(TOKEN_KEY);
+}
+
+/** Undefined where the keychain fails again, which says nothing of whether it holds a token. */
+async function readTokenAgain(): Promise<string | null | undefined> {
+  await new Promise((resolve) => setTimeout(resolve, KEYCHAIN_RETRY_MS));
+  return readToken().catch(() => undefined);
+}
+
 export async function resumeSession(): Promise<void> {
   await restored;
   const { serverAddress } = store.getState().session;
   // The iOS keychain outlives an uninstall, but the saved address does not.
   const newInstall = Platform.OS !== 'web' && serverAddress === null;
   setServerAddress(BUILT_IN_ADDRESS ?? serverAddress);
-  const token = await restoreActivity()
-    .then(() => secretStorage.getItem(TOKEN_KEY))
-    .catch(() => null);
-  if (!token || newInstall) return forgetSession(store, { expired: false });
+  const token = newInstall ? null : await readToken().catch(readTokenAgain);
+  if (token === undefined) return void store.dispatch(session.keychainFailed());
+  if (!token) return forgetSession(store, { expired: false });
   connection.token = token;
   store.dispatch(session.signedIn());
 }

@@ -1,18 +1,20 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
-import type { Me } from '@lending/core';
+import { type Me, MINUTE_MS } from '@lending/core';
 
 /** The time stamp is left out so that a refresh with no news redraws nothing. */
 export type Identity = Omit<Me, 'serverTime' | 'nationalId'>;
 
 export interface SessionState {
-  status: 'starting' | 'signedOut' | 'signedIn';
+  status: 'starting' | 'keychainShut' | 'signedOut' | 'signedIn';
   /** Null on a phone that has not been told its server yet. */
   serverAddress: string | null;
   demo: boolean;
   me: Identity | null;
   /** The server's clock minus this device's. */
   clockSkewMs: number;
+  /** The last time that the server gave, to within a minute. */
+  serverSeenMs: number;
   passwordAsked: boolean;
   /** The server ended the last session; the person did not sign out. */
   expired: boolean;
@@ -29,6 +31,7 @@ const initialState: SessionState = {
   demo: false,
   me: null,
   clockSkewMs: 0,
+  serverSeenMs: 0,
   passwordAsked: false,
   expired: false,
 };
@@ -43,6 +46,9 @@ export const sessionSlice = createSlice({
     serverDescribed(state, { payload }: PayloadAction<{ demo: boolean }>) {
       state.demo = payload.demo;
     },
+    keychainFailed(state) {
+      state.status = 'keychainShut';
+    },
     signedIn(state) {
       state.status = 'signedIn';
       state.expired = false;
@@ -54,10 +60,12 @@ export const sessionSlice = createSlice({
       demo,
       expired: payload.expired,
     }),
-    identified(state, { payload }: PayloadAction<{ me: Identity; clockSkewMs: number }>) {
+    identified(state, { payload }: PayloadAction<{ me: Identity; clockSkewMs: number; serverMs: number }>) {
       if (!isEqual(state.me, payload.me)) state.me = payload.me;
       if (Math.abs(payload.clockSkewMs - state.clockSkewMs) > SKEW_NOISE_MS)
         state.clockSkewMs = payload.clockSkewMs;
+      if (payload.serverMs < state.serverSeenMs || payload.serverMs > state.serverSeenMs + MINUTE_MS)
+        state.serverSeenMs = payload.serverMs;
     },
     passwordAsked(state, { payload }: PayloadAction<boolean>) {
       state.passwordAsked = payload;

@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/tool
 import noop from 'lodash/noop';
 import { useSelector } from 'react-redux';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
+import { removePhotoDraft } from '@/services/photoDraft';
 import { cacheStorage } from '@/services/storage';
 import { removeStoredCopy } from '@/services/storedCopy';
 import { networkSlice } from './networkSlice';
@@ -19,7 +20,7 @@ const reducer = {
   queue: queueSlice.reducer,
   sent: persistReducer({ ...saved, key: 'sent' }, sentSlice.reducer),
   session: persistReducer(
-    { ...saved, key: 'session', whitelist: ['serverAddress', 'demo', 'me', 'clockSkewMs'] },
+    { ...saved, key: 'session', whitelist: ['serverAddress', 'demo', 'me', 'clockSkewMs', 'serverSeenMs'] },
     sessionSlice.reducer,
   ),
   reads: persistReducer<ReturnType<typeof reads.reducer>>(
@@ -55,7 +56,7 @@ listeners.startListening({
   actionCreator: cacheWiped,
   effect: async (_, { dispatch }) => {
     dispatch(reads.util.resetApiState());
-    await Promise.all([persistor.flush(), removeStoredCopy()]);
+    await Promise.all([persistor.flush(), removeStoredCopy(), removePhotoDraft()]);
   },
 });
 

@@ -14,11 +14,18 @@ jest.mock(
 );
 
 // These ship no mock that can stand in for the phone.
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { sharedPropsValidation } = require('@react-native-community/datetimepicker/src/utils');
+  function DateTimePicker(props) {
+    sharedPropsValidation(props);
+    return require('react').createElement('DateTimePicker', props);
+  }
+  return {
+    __esModule: true,
+    default: DateTimePicker,
+    DateTimePickerAndroid: { open: jest.fn(sharedPropsValidation) },
+  };
+});
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
@@ -27,14 +34,10 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(async () => 1),
   authenticateAsync: jest.fn(async () => ({ success: true })),
 }));
-jest.mock('expo-secure-store', () => {
-  const secrets = new Map();
-  return {
-    getItemAsync: async (key) => secrets.get(key) ?? null,
-    setItemAsync: async (key, value) => void secrets.set(key, value),
-    deleteItemAsync: async (key) => void secrets.delete(key),
-  };
-});
+jest.mock('expo-secure-store', () => require('./keychain').makeKeychain());
+
+// A screen that crashes must fail its test.
+jest.mock('react-error-boundary', () => ({ ErrorBoundary: ({ children }) => children }));
 
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -78,13 +78,14 @@ function cellsOf(line: StatementLine, currency: string): string[] {
   ];
 }
 
-export function statementAsText({ name, currency }: Lender, statement: Statement): string {
+/** `gap` says what the statement lacks. */
+export function statementAsText({ name, currency }: Lender, statement: Statement, gap?: string): string {
   const lines = statement.lines.map((line) => {
     const [day, what, amount, balance] = cellsOf(line, currency);
     return `${day}, ${what}: ${amount} (balance ${balance})`;
   });
   const opening = [name, 'Statement', ...asLines(statementFacts(statement, currency))];
-  return [opening, lines, asLines(closingFacts(statement, currency))]
+  return [opening, lines, asLines(closingFacts(statement, currency)), gap ? [gap] : []]
     .filter((block) => block.length > 0)
     .map((block) => block.join('\n'))
     .join('\n\n');
@@ -101,13 +102,14 @@ function htmlRows(rows: string[][], cell: 'td' | 'th' = 'td'): string {
     .join('');
 }
 
-export function statementAsHtml({ name, currency }: Lender, statement: Statement): string {
+export function statementAsHtml({ name, currency }: Lender, statement: Statement, gap?: string): string {
   const headings = htmlRows([['Date', 'Details', `Paid (${currency})`, `Balance (${currency})`]], 'th');
   return (
     `<!doctype html><meta charset="utf-8"><title>Statement ${escape(statement.account.accountNo)}</title>` +
     `<style>${PRINT_STYLE}</style><h1>${escape(name)}</h1><h2>Statement</h2>` +
     `<table>${htmlRows(statementFacts(statement, currency))}</table>` +
     `<table><thead>${headings}</thead>${htmlRows(statement.lines.map((line) => cellsOf(line, currency)))}</table>` +
-    `<table>${htmlRows(closingFacts(statement, currency))}</table>`
+    `<table>${htmlRows(closingFacts(statement, currency))}</table>` +
+    (gap ? `<p><strong>${escape(gap)}</strong></p>` : '')
   );
 }

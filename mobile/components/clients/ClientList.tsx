@@ -19,13 +19,13 @@ export function ClientList({ title, startBranchId, onChoose }: Props): ReactElem
   const [branchId, setBranchId] = useState(startBranchId);
   const clients = useList(clientRoutes.list, { query: { search: search || undefined, branchId } });
   const onPress = (): void => go.open('NewClient');
-  const searchingOffline = search !== '' && !clients.data && clients.failure?.kind === 'network';
+  const unreachable = !clients.data && clients.failure !== undefined && clients.failure.kind !== 'refusal';
 
   function empty(): EmptyProps {
-    if (searchingOffline) {
+    if (unreachable) {
       return {
         icon: 'cloud-offline',
-        title: 'Searching clients needs a connection',
+        title: `${search ? 'Searching' : 'Listing'} clients needs a connection`,
         message: 'Open accounts are saved on this phone, so you can still find theirs and take cash.',
         action: { label: 'Find their account', onPress: () => go.open('Accounts') },
       };
@@ -46,7 +46,7 @@ export function ClientList({ title, startBranchId, onChoose }: Props): ReactElem
   return (
     <Page title={title} add={{ label: 'New client', onPress }} reads={[clients]} scroll={false}>
       <PagedList
-        list={searchingOffline ? { ...clients, data: [] } : clients}
+        list={unreachable ? { ...clients, data: [] } : clients}
         header={
           <>
             <SearchBox label="Name, phone or ID" onSearch={setSearch} />

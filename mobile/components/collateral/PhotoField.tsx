@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { Linking } from 'react-native';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { Collateral } from '@lending/core';
 import { Button, LoadingState, Notice, Row } from '@/components/base';
 import { FieldCard } from '@/components/form';
-import { type PhotoSource, pickPhoto, shrinkPhoto } from '@/services/photos';
+import { usePhotoDraft } from '@/hooks/usePhotoDraft';
+import { type PhotoSource, pickPhoto, recoverPhoto, shrinkPhoto } from '@/services/photos';
 import type { Upload } from '@/services/upload';
 import { Photo, StoredPhoto } from './Photo';
 
@@ -12,7 +14,8 @@ const UNREADABLE: Record<PhotoSource, string> = {
   library: 'This file is not a picture that we can open. Choose a JPEG or PNG photo.',
 };
 
-interface Props {
+interface Props<V extends FieldValues> {
+  form: UseFormReturn<V>;
   item?: Collateral;
   photo: Upload | undefined;
   onChange: (photo: Upload | undefined) => void;
@@ -21,14 +24,28 @@ interface Props {
   onPreparing: (preparing: boolean) => void;
 }
 
-export function PhotoField({ item, photo, onChange, preparing, onPreparing }: Props): ReactElement {
+export function PhotoField<V extends FieldValues>({
+  form,
+  item,
+  photo,
+  onChange,
+  preparing,
+  onPreparing,
+}: Props<V>): ReactElement {
   const [denied, setDenied] = useState(false);
   const [error, setError] = useState<string>();
 
-  async function pick(source: PhotoSource): Promise<void> {
+  const keepingDraft = usePhotoDraft(form, () => take('camera', recoverPhoto()));
+  const pick = (source: PhotoSource): Promise<void> =>
+    take(
+      source,
+      keepingDraft(() => pickPhoto(source)),
+    );
+
+  async function take(source: PhotoSource, picking: ReturnType<typeof pickPhoto>): Promise<void> {
     setError(undefined);
     try {
-      const picked = await pickPhoto(source);
+      const picked = await picking;
       setDenied(picked === 'denied');
       if (typeof picked === 'string') return;
       onPreparing(true);

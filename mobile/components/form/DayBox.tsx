@@ -15,10 +15,12 @@ function noonOf(day: Day | null | undefined): Date | undefined {
 export function DayBox({ label, value, onChange, min, max, invalid, disabled }: DayBoxProps): ReactElement {
   const [open, setOpen] = useState(false);
   const pick = (date: Date): void => onChange(moment(date).format('YYYY-MM-DD'));
+  const earliest = min ?? '1900-01-01';
   const picker = {
     mode: 'date' as const,
     value: noonOf(value || max) ?? new Date(),
-    minimumDate: noonOf(min ?? '1900-01-01'),
+    // The picker throws if its minimum is after its maximum.
+    minimumDate: noonOf(max && max < earliest ? max : earliest),
     maximumDate: noonOf(max),
     onValueChange: (_: unknown, date: Date): void => pick(date),
   };

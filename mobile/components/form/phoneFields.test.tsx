@@ -24,6 +24,11 @@ test("the date picker replaces the keyboard, opens on an allowed day and answers
   expect(onChange).toHaveBeenLastCalledWith('1990-05-17');
 });
 
+test('the date picker opens although its earliest day is after its latest', () => {
+  render(<DayBox label="Paid" value="2027-02-27" min="2027-03-01" max="2027-02-27" onChange={jest.fn()} />);
+  expect(() => fireEvent.press(screen.getByRole('button'))).not.toThrow();
+});
+
 function Amount() {
   return <AmountField control={useForm().control} name="amount" label="Amount" />;
 }

@@ -21,8 +21,20 @@ export function LeftOutNotice(): ReactElement | null {
 }
 
 export function CopyCard(): ReactElement {
-  const { copy, saved } = useStoreState((state) => state.offlineCopy);
+  const { copy, saved, unreadable } = useStoreState((state) => state.offlineCopy);
   const { formatInstant, fromDevice } = useClock();
+  if (unreadable) {
+    const held = copy
+      ? `The accounts here are from ${formatInstant(fromDevice(copy.fetchedAt))}.`
+      : 'No accounts are saved on this phone.';
+    return (
+      <Notice
+        tone="bad"
+        title="Not ready for offline"
+        message={`This app cannot read the accounts that the server sends. ${held} Update the app, and tell a manager if this stays.`}
+      />
+    );
+  }
   if (!copy) {
     return (
       <Card title="Not ready for offline yet">

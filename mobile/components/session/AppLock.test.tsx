@@ -88,6 +88,10 @@ test('a kept session locks after 5 idle minutes, offline too, and unlocks to the
   await press('Unlock');
   expect([locked(), screen.queryByLabelText('Amount')]).toEqual([true, null]);
 
+  jest.mocked(authenticateAsync).mockRejectedValue({ code: 'ERR_MISSING_ACTIVITY' });
+  await press('Unlock');
+  expect(locked()).toBe(true);
+
   phoneAnswers(true);
   await press('Unlock');
   expect(locked()).toBe(false);

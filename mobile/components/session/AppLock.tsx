@@ -1,12 +1,11 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { AppState, BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Card, EmptyState, Notice, Stack } from '@/components/base';
+import { AppState, StyleSheet, View } from 'react-native';
+import { Button, Card, EmptyState, Notice } from '@/components/base';
 import { type AppLockControls, useAppLock } from '@/hooks/useAppLock';
 import { useClock } from '@/hooks/useClock';
 import { activity } from '@/services/activity';
 import { endSession } from '@/store/session';
-import { colors, space } from '@/theme';
+import { Cover } from './Cover';
 
 function Locked({ state, unlock }: AppLockControls): ReactElement {
   const prompt = useEffectEvent(unlock);
@@ -44,21 +43,6 @@ function LastDay({ carryOn }: AppLockControls): ReactElement {
   );
 }
 
-function Cover({ children }: { children: ReactNode }): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
-  useEffect(() => {
-    Keyboard.dismiss();
-    // Back must not move the screens underneath.
-    const back = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => back.remove();
-  }, []);
-  return (
-    <ScrollView style={styles.cover} contentContainerStyle={styles.centre}>
-      <Stack style={{ paddingTop: top, paddingBottom: bottom }}>{children}</Stack>
-    </ScrollView>
-  );
-}
-
 /** Covers the signed-in screens without closing them, so that a half-typed form is still there afterwards. */
 export function AppLock({ children }: { children: ReactNode }): ReactElement {
   const lock = useAppLock();
@@ -75,6 +59,4 @@ export function AppLock({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  cover: { position: 'absolute', inset: 0, backgroundColor: colors.page },
-  centre: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
 });

@@ -3,35 +3,30 @@ import { accountRoutes, formatDay } from '@lending/core';
 import { Button, Card, Loaded, MoneyRow, Notice, Page, Row, StatementRow, toast } from '@/components/base';
 import { CHANNEL_ICONS } from '@/components/payments/paymentLook';
 import { ShareButton } from '@/components/payments/ShareButton';
-import { useOwnCash } from '@/hooks/useOffline';
+import { usePhonePayments } from '@/hooks/useOffline';
 import { useRead } from '@/hooks/useRead';
 import { useMe, useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
 import { printHtml } from '@/services/sharing';
-import { isWaiting } from '@/store/offline/selectors';
 import { describeLine, statementAsHtml, statementAsText, statementFacts } from '@/utils/paymentPapers';
-import { describeCash } from '@/utils/queuedCash';
+import { describeStatementGap } from '@/utils/statementGap';
 
 export function StatementScreen({ route: { params } }: ScreenProps<'Statement'>): ReactElement {
   const { organization } = useMe();
   const { currency, money, amount } = useMoney();
   const read = useRead(accountRoutes.statement, { params: { id: params.accountId } });
   const { data } = read;
-  const lacking = useOwnCash().filter(
-    (item) =>
-      item.accountId === params.accountId &&
-      isWaiting(item) &&
-      !data?.lines.some(({ paymentId }) => paymentId === item.id),
-  );
+  const phone = usePhonePayments();
+  const gap = data && describeStatementGap(data, phone, { fetchedAt: read.fetchedAt, currency });
   const footer = data && (
     <Row>
-      <ShareButton label="Share" text={statementAsText(organization, data)} />
+      <ShareButton label="Share" text={statementAsText(organization, data, gap)} />
       <Button
         grow
         icon="print-outline"
         label="Print"
         onPress={() =>
-          printHtml(statementAsHtml(organization, data)).catch(() =>
+          printHtml(statementAsHtml(organization, data, gap)).catch(() =>
             toast.error('Printing did not start. Use Share instead.'),
           )
         }
@@ -43,12 +38,7 @@ export function StatementScreen({ route: { params } }: ScreenProps<'Statement'>)
       <Loaded read={read}>
         {(statement) => (
           <>
-            {lacking.length > 0 && (
-              <Notice
-                title="Not synced"
-                message={`This statement leaves out ${describeCash(lacking, currency)} waiting to be sent.`}
-              />
-            )}
+            <Notice title="Not up to date" message={gap} />
             <Card rows>
               {statementFacts(statement, currency).map(([label, value]) => (
                 <StatementRow key={label} dense label={label} value={value} />

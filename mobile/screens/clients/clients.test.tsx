@@ -27,3 +27,9 @@ test('searching for a client offline leads to the accounts saved on the phone', 
   await press('Find their account');
   expect(await screen.findByLabelText('Name, phone, ID or account number')).toBeVisible();
 });
+
+test('so does a Clients tab that is first opened offline', async () => {
+  await openApp({ link: 'clients' });
+  await press('Find their account');
+  expect(await screen.findByLabelText('Name, phone, ID or account number')).toBeVisible();
+});

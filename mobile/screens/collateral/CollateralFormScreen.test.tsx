@@ -1,12 +1,14 @@
-import { Linking } from 'react-native';
-import { act, screen } from '@testing-library/react-native';
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { openApp, press, type } from '@/testing/app';
+import { Linking, Platform } from 'react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { App } from '@/App';
+import { openApp, press, settle, type } from '@/testing/app';
 import { refusal } from '@/testing/server';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
 }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -87,4 +89,24 @@ test('refusing the storage that an old Android camera needs also points to setti
   jest.mocked(launchCameraAsync).mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
   await press('Take photo');
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeTruthy();
+});
+
+test('on Android, which may kill the app behind the camera, the form and its photo come back', async () => {
+  await fillForm(true);
+  jest.mocked(launchCameraAsync).mockReturnValue(new Promise(() => {}));
+  await press('Take photo');
+  screen.unmount();
+
+  const photo = { uri: 'file:///kept.jpg', width: 4000, height: 3000 };
+  jest.mocked(getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets: [photo] });
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  render(<App />);
+  await settle();
+  const cameBack = [
+    screen.queryByDisplayValue('Motorcycle'),
+    screen.queryByDisplayValue('3,000,000'),
+    screen.queryByRole('radio', { name: 'Vehicle', checked: true }),
+    screen.queryByRole('button', { name: 'Remove this photo' }),
+  ];
+  expect(cameBack.map(Boolean)).toEqual(cameBack.map(() => Platform.OS === 'android'));
 });

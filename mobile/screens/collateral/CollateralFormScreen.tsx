@@ -36,6 +36,7 @@ function CollateralForm(subject: CollateralSubject): ReactElement {
       />
       <AmountField control={control} name="estimatedValue" label="Estimated value" />
       <PhotoField
+        form={form}
         item={item}
         photo={photo}
         onChange={setPhoto}

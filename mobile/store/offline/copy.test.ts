@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 import { COPY_PARTS, packAccount } from '@lending/core';
 import { readStoredCopy } from '@/services/storedCopy';
@@ -14,7 +14,7 @@ const parts = range(COPY_PARTS).map((index) => ({
 }));
 
 async function refreshWith(sent) {
-  const server = await openApp();
+  const server = await openApp({ link: 'queue' });
   server.replies['POST /offline-copy/changes'] = {
     version: 'v1',
     leftOut: 0,
@@ -22,6 +22,7 @@ async function refreshWith(sent) {
     parts: sent,
   };
   await act(async () => void (await refreshCopy('officer-1')));
+  return server;
 }
 
 test('saves every part of a copy that takes several slices', async () => {
@@ -30,8 +31,18 @@ test('saves every part of a copy that takes several slices', async () => {
   expect(stored.parts.sort((a, b) => a.index - b.index)).toEqual(parts);
 });
 
-test('takes nothing from a copy whose last part is malformed', async () => {
+test('takes nothing from a copy whose last part is malformed, and says so', async () => {
   await refreshWith([...parts.slice(0, -1), { ...parts.at(-1), accounts: [['short']] }]);
   expect(store.getState().offlineCopy.copy).toBeNull();
   expect(await readStoredCopy()).toBeNull();
+  expect(screen.getByText(/cannot read the accounts.*No accounts are saved/)).toBeTruthy();
+});
+
+test('is no longer "Ready for offline" once the server sends what it cannot read', async () => {
+  const server = await refreshWith(parts);
+  expect(screen.getByText('Ready for offline')).toBeTruthy();
+  server.replies['GET /offline-copy/version'] = { inAnotherForm: true };
+  await act(async () => void (await refreshCopy('officer-1')));
+  expect(screen.queryByText('Ready for offline')).toBeNull();
+  expect(screen.getByText(/The accounts here are from 1 Mar 2027/)).toBeTruthy();
 });

@@ -21,7 +21,7 @@ import { accountsIn } from './selectors';
 import { copySlice, sentSlice } from './slices';
 import { hasUnconfirmedCash } from './takePayment';
 
-const { received, written } = copySlice.actions;
+const { notUnderstood, received, written } = copySlice.actions;
 type Changes = RouteReply<typeof offlineCopyRoutes.changes>;
 
 /** Returns a test of whether the person, their role and their branches are still the same. */
@@ -55,20 +55,23 @@ async function checkChanges(reply: unknown): Promise<Changes | undefined> {
   return { ...changes, parts };
 }
 
-async function fetchChanges(held: Copy | null): Promise<Changes | undefined> {
+/** Undefined where the server gave no answer. */
+async function fetchChanges(held: Copy | null): Promise<Changes | 'unreadable' | undefined> {
   const routes = offlineCopyRoutes;
   if (held) {
     const outcome = await perform(store, callOf(routes.version));
-    const current = outcome.ok ? routes.version.reply.safeParse(outcome.reply).data : undefined;
-    if (!current || current.version === held.version)
-      return current && { ...current, parts: [], movedClientIds: held.movedClientIds };
+    if (!outcome.ok) return undefined;
+    const current = routes.version.reply.safeParse(outcome.reply).data;
+    if (!current) return 'unreadable';
+    if (current.version === held.version)
+      return { ...current, parts: [], movedClientIds: held.movedClientIds };
   }
   const digestAt = new Map(held?.parts.map(({ index, digest }) => [index, digest]));
   const body = held ? { digests: range(COPY_PARTS).map((index) => digestAt.get(index) ?? '') } : {};
   const outcome = await perform(store, callOf(routes.changes, { body }));
   if (!outcome.ok) return undefined;
   await letScreenDraw();
-  return checkChanges(outcome.reply);
+  return (await checkChanges(outcome.reply)) ?? 'unreadable';
 }
 
 function accountsThatLeft(held: CopyPart[], changed: CopyPart[]): CopiedAccount[] {
@@ -111,6 +114,10 @@ export async function refreshCopy(ownerId: string): Promise<boolean> {
   const fetchedAt = Date.now();
   const changes = await fetchChanges(held);
   if (!changes || wiped()) return false;
+  if (changes === 'unreadable') {
+    store.dispatch(notUnderstood());
+    return false;
+  }
   const left = accountsThatLeft(held?.parts ?? [], changes.parts);
   const renewed = await renewReadsOf(left, difference(changes.movedClientIds, held?.movedClientIds ?? []));
   // The copy does not list payments, so it is taken only when it cannot hold one that is also in the queue.

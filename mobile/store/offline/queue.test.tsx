@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { packAccount } from '@lending/core';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { DAY_MS, packAccount } from '@lending/core';
+import { App } from '@/App';
+import { beginActivity } from '@/services/activity';
 import { openApp, press, type } from '@/testing/app';
 import { COPIED_ACCOUNT } from '@/testing/copy';
 import sample from '@/testing/samples/queue-v1.json';
@@ -36,8 +39,13 @@ const storeItems = (...changes) =>
   );
 const send = () => act(async () => void (await sendQueue()));
 
+const onTestEnd = [];
+afterEach(() => Promise.all(onTestEnd.splice(0).map((undo) => undo())));
+
 const writeItem = AsyncStorage.setItem.getMockImplementation();
+const queueFolder = new Directory(Paths.document, 'queue');
 beforeEach(async () => {
+  if (queueFolder.exists) queueFolder.delete();
   AsyncStorage.setItem.mockImplementation(writeItem);
   await AsyncStorage.clear();
   store.dispatch(queueSlice.actions.loaded({ items: [], unreadable: 0, ownerId: undefined }));
@@ -128,16 +136,23 @@ test("neither sends nor changes another person's, another server's, damaged or n
   expect(await others()).toEqual(before);
 });
 
-test('a failed write is shown, and a full cache gives way to cash', async () => {
+test('a failed write is shown and leaves nothing to send, and a full cache gives way to cash', async () => {
   await openPaymentForm();
+  const writeFile = jest.spyOn(File.prototype, 'write').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+  onTestEnd.push(() => writeFile.mockRestore());
   let hasRoom = async () => false;
   AsyncStorage.setItem.mockImplementation(async (key, value) => {
-    if (!(await hasRoom())) throw new Error('database or disk is full');
+    // iOS puts a value in its manifest before it finds that the manifest cannot be saved.
+    if (key.startsWith('queue:')) await writeItem(key, value);
+    if (!(await hasRoom())) throw new Error('Failed to write manifest file.');
     return writeItem(key, value);
   });
   await press(/^Save payment/);
   expect(await screen.findByText(/This payment is NOT saved/)).toBeTruthy();
   expect(screen.queryByText('Not synced')).toBeNull();
+  expect(await storedKeys()).toEqual([]);
 
   await writeItem('persist:reads', 'the saved lists');
   hasRoom = async () => (await AsyncStorage.getItem('persist:reads')) === null;
@@ -149,6 +164,34 @@ test('a failed write is shown, and a full cache gives way to cash', async () => 
     paidOn: '2027-03-01',
     balanceAfter: 950_000,
   });
+});
+
+test('cash stored by version 1 gets a file, which outlives damage to its entry', async () => {
+  await storeItems({ id: 'a' });
+  await loadQueue({ starting: true });
+  await AsyncStorage.setItem('queue:a', '{"version":1,"id');
+  store.dispatch(queueSlice.actions.resolved('a'));
+  await loadQueue({ starting: true });
+  expect(store.getState().queue).toMatchObject({ items: [{ id: 'a', amount: 300_000 }], unreadable: 0 });
+});
+
+test.each([2, 365])("with the phone's clock %i days back, cash takes the server's last day", async (days) => {
+  await openPaymentForm();
+  const realNow = Date.now;
+  const now = jest.spyOn(Date, 'now').mockImplementation(() => realNow() - days * DAY_MS);
+  onTestEnd.push(
+    () => now.mockRestore(),
+    () => beginActivity(null),
+  );
+  screen.unmount();
+  await beginActivity(null);
+  render(<App />);
+  await type('Amount', '250000');
+  expect(screen.getByText("Offline, and this phone's clock is behind")).toBeTruthy();
+  await press(/^Save payment/);
+  expect(store.getState().queue.items).toMatchObject([
+    { paidOn: '2027-03-01', takenAt: expect.stringMatching(/^2027-03-01/) },
+  ]);
 });
 
 test('a payment stays on its account, counted once, although the account cannot be read again', async () => {

@@ -13,6 +13,7 @@ import { callOf, UNREACHABLE } from '@/services/http';
 import { cacheStorage } from '@/services/storage';
 import { removeStoredCopy } from '@/services/storedCopy';
 import { type QueuedCash, readStoredQueue, removeQueued, storeQueued } from '@/services/storedQueue';
+import { takingTurns } from '@/utils/turns';
 import { perform } from '../calls';
 import { networkSlice } from '../networkSlice';
 import { store } from '../store';
@@ -148,14 +149,12 @@ async function sendInOrder(handInIds: readonly string[]): Promise<Failure | null
   return pause;
 }
 
-let lastRun: Promise<unknown> = Promise.resolve();
+const inTurn = takingTurns();
 
 /**
  * Sends the signed-in person's cash, and for a manager also the payments named in `handInIds`.
  * Runs never overlap. Returns the failure that paused the queue, if any.
  */
 export function sendQueue(handInIds: readonly string[] = []): Promise<Failure | null> {
-  const run = lastRun.then(() => sendInOrder(handInIds));
-  lastRun = run.catch(noop);
-  return run;
+  return inTurn(() => sendInOrder(handInIds));
 }

@@ -77,22 +77,33 @@ interface CopyState {
   copy: Copy | null;
   /** False where the device had no room, so the copy lasts only until the app closes. */
   saved: boolean;
+  /** The server's last answer was in a form that this release does not know. */
+  unreadable: boolean;
   /** Goes up at each wipe, so that a download that began before it is dropped. */
   wipes: number;
 }
 
 export const copySlice = createSlice({
   name: 'offlineCopy',
-  initialState: { copy: null, saved: true, wipes: 0 } as CopyState,
+  initialState: { copy: null, saved: true, unreadable: false, wipes: 0 } as CopyState,
   reducers: {
     received(state, { payload }: PayloadAction<Copy>) {
       // Frozen at the top, it is not walked account by account.
       state.copy = freeze(payload);
+      state.unreadable = false;
+    },
+    notUnderstood(state) {
+      state.unreadable = true;
     },
     written(state, { payload: saved }: PayloadAction<boolean>) {
       state.saved = saved;
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(cacheWiped, ({ wipes }) => ({ copy: null, saved: true, wipes: wipes + 1 })),
+    builder.addCase(cacheWiped, ({ wipes }) => ({
+      copy: null,
+      saved: true,
+      unreadable: false,
+      wipes: wipes + 1,
+    })),
 });

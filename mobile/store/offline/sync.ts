@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import { shallowEqual } from 'react-redux';
 import { hasRole, MINUTE_MS, STAFF } from '@lending/core';
-import { queueStorage } from '@/services/queueStorage';
+import { watchQueue } from '@/services/queueStorage';
 import { store } from '../store';
 import { refreshCopy, restoreCopy } from './copy';
 import { loadQueue, sendQueue } from './queue';
@@ -50,7 +50,8 @@ function syncFor(ownerId: string): () => void {
     if (pause)
       return Math.max(RETRY_MS, pause.kind === 'refusal' ? (pause.retryAfterSeconds ?? 0) * 1000 : 0);
     if (performance.now() < restUntil) return restUntil - performance.now();
-    if (stopped || !(await refreshCopy(ownerId))) return RETRY_MS;
+    if (stopped || !(await refreshCopy(ownerId)))
+      return store.getState().offlineCopy.unreadable ? IDLE_REFRESH_MS : RETRY_MS;
     restUntil = performance.now() + restAfterRefreshMs();
     return IDLE_REFRESH_MS;
   }
@@ -94,7 +95,7 @@ export function watchOfflineWork(): () => void {
   }
 
   const unsubscribe = store.subscribe(follow);
-  const unwatch = queueStorage.watch(() => loadQueue({ starting: false }));
+  const unwatch = watchQueue(() => loadQueue({ starting: false }));
   follow();
   return () => {
     unsubscribe();

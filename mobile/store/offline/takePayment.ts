@@ -2,6 +2,7 @@ import noop from 'lodash/noop';
 import type { Account, RecordPaymentBody } from '@lending/core';
 import type { Failure, Outcome } from '@/services/failure';
 import { type QueuedCash, removeQueued } from '@/services/storedQueue';
+import { serverNow } from '../clock';
 import { networkSlice } from '../networkSlice';
 import { store } from '../store';
 import { beingSaved, isWorthRetrying, keepCash, postPayment } from './queue';
@@ -32,7 +33,7 @@ export function hasUnconfirmedCash(): boolean {
 /** Null where nobody is signed in. */
 function asQueued(account: Account, { id, amount, paidOn, reference, feeCheckIds }: Body): QueuedCash | null {
   const { session, queue } = store.getState();
-  const { me, serverAddress, clockSkewMs } = session;
+  const { me, serverAddress } = session;
   if (!me || serverAddress === null) return null;
   return {
     version: 1,
@@ -42,7 +43,7 @@ function asQueued(account: Account, { id, amount, paidOn, reference, feeCheckIds
     orgId: me.organization.id,
     takenBy: me.id,
     takenByName: me.name,
-    takenAt: new Date(Date.now() + clockSkewMs).toISOString(),
+    takenAt: serverNow(session).toISOString(),
     accountId: account.id,
     accountNo: account.accountNo,
     clientName: account.clientName,
@@ -79,7 +80,7 @@ async function sendOrQueue(
     const outcome = await postPayment(account.id, body);
     // Refused cash is dropped only where the officer is there to be told.
     if (outcome.ok || (!isWorthRetrying(outcome.failure) && (isFormOpen() || !canQueue))) {
-      if (keptAhead && !outcome.ok) await removeQueued(id).catch(noop);
+      if (canQueue && !outcome.ok) await removeQueued(id).catch(noop);
       inDoubt.delete(id);
       store.dispatch(networkSlice.actions.readsOutdated());
       return outcome.ok ? { ok: true, reply: 'stored' } : outcome;
@@ -88,7 +89,11 @@ async function sendOrQueue(
     if (!cash) return outcome;
   }
   if (!canQueue) return failed(cash ? CHANGED_IN_DOUBT : CASH_ONLY);
-  if (!(await keepCash(item)) && !keptAhead) return failed(NOT_STORED);
+  if (!(await keepCash(item)) && !keptAhead) {
+    // iOS holds a failed write in memory, and would store it with the next.
+    await removeQueued(id).catch(noop);
+    return failed(NOT_STORED);
+  }
   store.dispatch(queueSlice.actions.stored(item));
   inDoubt.delete(id);
   return { ok: true, reply: 'queued' };
