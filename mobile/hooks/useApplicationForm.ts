@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import type { DefaultValues } from 'react-hook-form';
 import { type ApplicationReview, applicationRoutes, itemProblem } from '@lending/core';
 import { toast } from '@/components/base';
+import { isRefusal } from '@/services/failure';
 import { send } from '@/store/send';
 import { useGo } from './useGo';
 import { type BodyOf, type RouteForm, useRouteForm } from './useRouteForm';
@@ -48,11 +49,17 @@ export function useApplicationForm(clientId: string, application?: ApplicationRe
       bankAccount: toBank && product === 'cash_loan' ? bankAccount : null,
     }),
     check: (values) => ({ itemDescription: itemProblem(values) ?? undefined }),
-    deliver: (values) => {
+    editing: application && {
+      route: applicationRoutes.edit,
+      params: { id: application.id },
+      record: application,
+    },
+    async deliver(values, plain) {
       const body = { ...values, draft: asDraft.current };
-      return application
-        ? send(applicationRoutes.edit, { params: { id: application.id }, body })
-        : send(applicationRoutes.create, { body });
+      const outcome = await plain(body);
+      // An earlier try, whose reply was lost, saved it as the form stood then.
+      const savedBefore = !outcome.ok && isRefusal(outcome.failure, 'id_reused');
+      return savedBefore ? send(applicationRoutes.edit, { params: { id }, body }) : outcome;
     },
     onSaved: (saved) => {
       toast.success(saved.status === 'draft' ? 'Draft saved' : 'Application submitted');

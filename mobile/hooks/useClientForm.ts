@@ -1,7 +1,5 @@
-import pickBy from 'lodash/pickBy';
 import { birthDateProblem, type Client, clientRoutes, formatPhone, phoneProblem } from '@lending/core';
 import { toast } from '@/components/base';
-import { send } from '@/store/send';
 import { useToday } from './useClock';
 import { useGo } from './useGo';
 import { type BodyOf, type RouteForm, useRouteForm } from './useRouteForm';
@@ -38,19 +36,14 @@ export function useClientForm(client?: Client): RouteForm<ClientValues> {
   const today = useToday();
   const { country } = useMe().organization;
   const [id] = useAttemptId();
-  const stored = client && valuesOf(client);
-  // Only what was changed is sent, so that an edit never undoes someone else's.
-  const edited = (value: unknown, name: string): boolean => value !== stored?.[name as keyof ClientValues];
   return useRouteForm(clientRoutes.create, {
-    defaults: stored,
+    defaults: client && valuesOf(client),
     extra: client ? {} : { id },
     check: ({ dob, phone }) => ({
       dob: birthDateProblem(dob, today) ?? undefined,
       phone: (phone && phoneProblem(phone, country)) || undefined,
     }),
-    deliver:
-      client &&
-      ((body) => send(clientRoutes.edit, { params: { id: client.id }, body: pickBy(body, edited) })),
+    editing: client && { route: clientRoutes.edit, params: { id: client.id }, record: client },
     onSaved: (saved) => {
       toast.success('Client saved');
       if (client) go.back();

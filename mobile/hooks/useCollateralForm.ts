@@ -1,7 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { type Collateral, collateralRoutes } from '@lending/core';
 import { toast } from '@/components/base';
-import type { Outcome } from '@/services/failure';
+import { isRefusal, type Outcome } from '@/services/failure';
 import type { Upload } from '@/services/upload';
 import { send } from '@/store/send';
 import { useGo } from './useGo';
@@ -29,15 +29,17 @@ export function useCollateralForm({ clientId, item, itemId }: CollateralSubject)
   const go = useGo();
   const [attemptId] = useAttemptId();
   const id = item?.id ?? itemId ?? attemptId;
-  const stored = useRef(item !== undefined);
   const [photo, setPhoto] = useState<Upload>();
 
-  async function deliver(body: CollateralValues): Promise<Outcome<Collateral>> {
-    const saved = await (stored.current
-      ? send(collateralRoutes.edit, { params: { id }, body })
-      : send(collateralRoutes.create, { body }));
+  async function deliver(
+    body: CollateralValues,
+    plain: (body: CollateralValues) => Promise<Outcome<Collateral>>,
+  ): Promise<Outcome<Collateral>> {
+    const outcome = await plain(body);
+    // An earlier try saved it as the form stood then, and lost its reply or its photo.
+    const savedBefore = !outcome.ok && isRefusal(outcome.failure, 'id_reused');
+    const saved = savedBefore ? await send(collateralRoutes.edit, { params: { id }, body }) : outcome;
     if (!saved.ok) return saved;
-    stored.current = true;
     const sent = photo ? await send(collateralRoutes.savePhoto, { params: { id }, file: photo }) : saved;
     if (sent.ok) return sent;
     return {
@@ -57,6 +59,7 @@ export function useCollateralForm({ clientId, item, itemId }: CollateralSubject)
       accountId: null,
     },
     extra: { id, clientId },
+    editing: item && { route: collateralRoutes.edit, params: { id }, record: item },
     deliver,
     onSaved: () => {
       toast.success('Collateral saved');

@@ -5,6 +5,7 @@ import { EVERYONE, STAFF } from '../roles';
 import { idField, idParams, pageOf, pageQuery, noteField, reasonField, searchField } from './fields';
 import { PAYMENT_CHANNELS, paymentSchema } from './payments';
 import { route } from './route';
+import { seenOf } from './seen';
 
 export const instalmentSchema = z.object({
   seq: z.int(),
@@ -128,7 +129,7 @@ export const statementSchema = z.object({
 });
 export type Statement = z.output<typeof statementSchema>;
 
-const markDefaultBody = z.object({ reason: reasonField });
+const markDefaultBody = z.object({ reason: reasonField, seen: seenOf(accountSchema, ['balance']) });
 const clearDefaultBody = z.object({ note: noteField });
 
 export const accountRoutes = {

@@ -15,6 +15,7 @@ import {
   textField,
 } from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
 const TERM_RANGE = 'Enter a term of 1 to 60 months';
 const RATE_RANGE = 'Enter a rate of 0 to 30%';
@@ -56,9 +57,6 @@ const newApplicationSchema = applicationFields.extend({
   clientId: idField,
 });
 export type NewApplication = z.output<typeof newApplicationSchema>;
-
-const applicationEditsSchema = applicationFields.partial();
-export type ApplicationEdits = z.output<typeof applicationEditsSchema>;
 
 export const applicationSchema = z.object({
   id: z.string(),
@@ -110,6 +108,24 @@ const applicationReviewSchema = applicationSchema.extend({
 });
 export type ApplicationReview = z.output<typeof applicationReviewSchema>;
 
+const applicationEditsSchema = applicationFields.partial().extend({
+  seen: seenOf(applicationReviewSchema, [
+    'revision',
+    'status',
+    'product',
+    'itemDescription',
+    'principal',
+    'termMonths',
+    'monthlyRatePct',
+    'collateralIds',
+    'bankAccount',
+  ]),
+});
+export type ApplicationEdits = z.output<typeof applicationEditsSchema>;
+
+const decisionSchema = z.object({ seen: seenOf(applicationSchema, ['revision', 'status']) });
+export type ApplicationSeen = z.output<typeof decisionSchema>['seen'];
+
 const applicationsQuery = pageQuery.extend({
   search: searchField,
   status: z.enum(APPLICATION_STATUSES).optional(),
@@ -160,6 +176,7 @@ export const applicationRoutes = {
       'Submit a draft, or submit an application again with the caller as its creator. An officer does so for a manager only where there is no other',
     roles: STAFF,
     params: idParams,
+    body: decisionSchema.nullish(),
     reply: applicationSchema,
   }),
   discard: route({
@@ -174,10 +191,10 @@ export const applicationRoutes = {
     method: 'POST',
     path: '/applications/:id/approve',
     summary:
-      "Approve someone else's application and freeze its destination. With `revision`, only as last seen",
+      "Approve someone else's application and freeze its destination. `revision` is short for `seen.revision`",
     roles: MANAGERS,
     params: idParams,
-    body: z.object({ revision: z.int().optional() }).nullish(),
+    body: decisionSchema.extend({ revision: z.int().optional() }).nullish(),
     reply: applicationSchema,
   }),
   reject: route({
@@ -186,7 +203,7 @@ export const applicationRoutes = {
     summary: 'Reject an application that has not been disbursed',
     roles: MANAGERS,
     params: idParams,
-    body: z.object({ reason: textField('a reason', { max: 300 }) }),
+    body: decisionSchema.extend({ reason: textField('a reason', { max: 300 }) }),
     reply: applicationSchema,
   }),
   withdraw: route({
@@ -195,7 +212,7 @@ export const applicationRoutes = {
     summary: "Withdraw one's own application before it is disbursed. It becomes rejected",
     roles: STAFF,
     params: idParams,
-    body: z.object({ reason: textField('a reason', { max: 300 }) }),
+    body: decisionSchema.extend({ reason: textField('a reason', { max: 300 }) }),
     reply: applicationSchema,
   }),
 };

@@ -20,6 +20,7 @@ import {
   textField,
 } from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
 export const clientSchema = z.object({
   id: z.string(),
@@ -63,7 +64,10 @@ export const newClientSchema = clientFields.extend({
 });
 export type NewClient = z.output<typeof newClientSchema>;
 
-const clientEditsSchema = clientFields.partial().extend({ reminderSmsOn: z.boolean().optional() });
+const clientEditsSchema = clientFields.partial().extend({
+  reminderSmsOn: z.boolean().optional(),
+  seen: seenOf(clientSchema, clientFields.keyof().options),
+});
 export type ClientEdits = z.output<typeof clientEditsSchema>;
 
 const clientDetailSchema = clientSchema.extend({

@@ -11,6 +11,7 @@ import {
   textField,
 } from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
 export const COLLATERAL_TYPES = ['land_title', 'vehicle', 'household', 'other'] as const;
 export type CollateralType = (typeof COLLATERAL_TYPES)[number];
@@ -81,12 +82,15 @@ const newCollateralSchema = collateralFields.extend({
 });
 export type NewCollateral = z.output<typeof newCollateralSchema>;
 
-const collateralEditsSchema = collateralFields.partial();
+const collateralEditsSchema = collateralFields
+  .partial()
+  .extend({ seen: seenOf(collateralSchema, ['type', 'description', 'estimatedValue']) });
 export type CollateralEdits = z.output<typeof collateralEditsSchema>;
 
 const custodyChangeSchema = z.object({
   custody: z.enum(CUSTODIES, { error: 'Choose held, released or seized' }),
   reason: reasonField,
+  seen: seenOf(collateralSchema, ['custody', 'description', 'estimatedValue', 'inUse']),
 });
 export type CustodyChange = z.output<typeof custodyChangeSchema>;
 
@@ -94,6 +98,7 @@ const collateralMoveSchema = z.object({
   /** Null leaves it linked to nothing. */
   accountId: idField.nullable(),
   reason: reasonField,
+  seen: seenOf(collateralSchema, ['accountId']),
 });
 export type CollateralMove = z.output<typeof collateralMoveSchema>;
 

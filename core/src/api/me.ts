@@ -3,6 +3,7 @@ import { CUSTOMERS, EVERYONE } from '../roles';
 import { clientFields, clientSchema } from './clients';
 import { organizationSchema } from './organization';
 import { route } from './route';
+import { seenOf } from './seen';
 
 /** A customer also gets the fields of their client record. */
 export const meSchema = z.object({
@@ -28,6 +29,7 @@ const profileEditsSchema = z
     {
       ...clientFields.pick({ email: true, address: true, employer: true }).shape,
       reminderSmsOn: z.boolean(),
+      seen: seenOf(clientSchema, ['email', 'address', 'employer']),
     },
     {
       error: ({ code }) =>

@@ -20,7 +20,7 @@ export function MarkDefault({ account }: { account: AccountSummary }): ReactElem
         <ReasonSheet
           danger
           route={accountRoutes.markDefault}
-          options={{ params: { id: account.id } }}
+          options={{ params: { id: account.id }, seen: { balance: account.balance } }}
           title="Mark default"
           message="The account still takes payments. The customer sees that it is defaulted, but not your reason."
           action="Mark as defaulted"

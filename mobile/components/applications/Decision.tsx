@@ -13,12 +13,12 @@ export function Decision({ application }: { application: Application }): ReactEl
   const confirm = useConfirm();
   const approval = useSend(applicationRoutes.approve);
   const [rejecting, setRejecting] = useState(false);
-  const { id, revision, clientName, principal, termMonths, monthlyRatePct } = application;
+  const { id, revision, status, clientName, principal, termMonths, monthlyRatePct } = application;
 
   async function approve(): Promise<void> {
     const message = `${money(principal)} for ${clientName}, over ${termWords(termMonths)} at ${monthlyRatePct}% a month. Nothing is paid out yet.`;
     if (!(await confirm({ title: 'Approve this application?', message, action: 'Yes, approve' }))) return;
-    const outcome = await approval.send({ params: { id }, body: { revision } });
+    const outcome = await approval.send({ params: { id }, body: { seen: { revision, status } } });
     if (outcome.ok) toast.success('Application approved');
   }
 
@@ -48,7 +48,7 @@ export function Decision({ application }: { application: Application }): ReactEl
         <ReasonSheet
           danger
           route={applicationRoutes.reject}
-          options={{ params: { id } }}
+          options={{ params: { id }, seen: { revision, status } }}
           title="Reject application"
           message="Staff see the reason. The client does not."
           action="Reject application"

@@ -8,7 +8,11 @@ import { useHasRole, useMe } from '@/hooks/useSession';
 import { Decision } from './Decision';
 
 /** For a draft, a rejection, or an application that its creator cannot approve. */
-function Submission({ application: { id, status, createdBy } }: { application: Application }): ReactElement {
+function Submission({
+  application: { id, status, createdBy, revision },
+}: {
+  application: Application;
+}): ReactElement {
   const go = useGo();
   const me = useMe();
   const confirm = useConfirm();
@@ -22,7 +26,8 @@ function Submission({ application: { id, status, createdBy } }: { application: A
       action: 'Yes, submit',
     };
     if (status !== 'draft' && !(await confirm(question))) return;
-    if ((await submission.send({ params: { id } })).ok) toast.success('Application submitted');
+    if ((await submission.send({ params: { id }, body: { seen: { revision, status } } })).ok)
+      toast.success('Application submitted');
   }
   async function discard(): Promise<void> {
     if (!(await confirm({ title: 'Discard this draft?', action: 'Yes, discard', danger: true }))) return;

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import pick from 'lodash/pick';
 import { type Collateral, collateralRoutes, CUSTODIES, type Custody } from '@lending/core';
 import { Button, Row } from '@/components/base';
 import { ReasonSheet } from '@/components/form';
@@ -19,6 +20,7 @@ const WORDS: Record<Custody, { button: string; title: string; message: string }>
 
 export function CustodyActions({ item }: { item: Collateral }): ReactElement {
   const [next, setNext] = useState<Custody>();
+  const seen = pick(item, ['custody', 'description', 'estimatedValue', 'inUse']);
   const warning =
     next === 'released' && item.inUse ? ' It is still linked to a loan that is not paid off.' : '';
   return (
@@ -37,7 +39,7 @@ export function CustodyActions({ item }: { item: Collateral }): ReactElement {
       {next && (
         <ReasonSheet
           route={collateralRoutes.changeCustody}
-          options={{ params: { id: item.id }, extra: { custody: next } }}
+          options={{ params: { id: item.id }, extra: { custody: next }, seen }}
           title={WORDS[next].title}
           message={WORDS[next].message + warning}
           action={`Mark as ${next}`}

@@ -8,9 +8,11 @@ import { useMe } from '@/hooks/useSession';
 
 export function EditProfileScreen(): ReactElement {
   const go = useGo();
-  const { email, address = '', employer = '', organization } = useMe();
+  const me = useMe();
+  const { email, address = '', employer = '', organization } = me;
   const form = useRouteForm(meRoutes.edit, {
     defaults: { email: email ?? '', address, employer },
+    editing: { route: meRoutes.edit, record: me },
     onSaved: () => {
       toast.success('Details saved');
       go.backTo('Profile');

@@ -1,7 +1,8 @@
-import { type Application, approverProblem, Refusal } from '@lending/core';
+import { type Application, type ApplicationSeen, approverProblem, Refusal } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
+import { requireAsSeen } from '../../../seen';
 import { requireMayBorrow } from './guards';
 import { makersOf, readManagers } from './makers';
 import { pledgedIds, requirePledgeable } from './pledges';
@@ -12,7 +13,7 @@ export function approveApplication(
   context: Context,
   caller: Caller,
   id: string,
-  seenRevision: number | undefined,
+  seen: ApplicationSeen,
 ): Promise<Application> {
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
@@ -20,9 +21,7 @@ export function approveApplication(
     requireStep(application, 'decide');
     const problem = approverProblem(makersOf(application, await readManagers(tx, application.orgId)), caller);
     if (problem) throw new Refusal('own_application', problem);
-    if (seenRevision !== undefined && seenRevision !== application.revision) {
-      throw new Refusal('conflict', 'This application was changed after you opened it. Read it again.');
-    }
+    requireAsSeen(application, seen);
     await requireMayBorrow(change, caller.scope, application.branchId, application.clientDob);
     await requirePledgeable(tx, application, await pledgedIds(tx, id));
     const walletPhone = application.clientPhone;
@@ -44,7 +43,7 @@ export function turnDownApplication(
   context: Context,
   caller: Caller,
   id: string,
-  reason: string,
+  { reason, seen }: { reason: string; seen?: ApplicationSeen },
   action: 'rejected' | 'withdrawn',
 ): Promise<Application> {
   return makeChange(context, caller, async (change) => {
@@ -57,6 +56,7 @@ export function turnDownApplication(
       );
     }
     requireStep(application, 'turnDown');
+    requireAsSeen(application, seen);
     await moveApplication(
       change,
       application,

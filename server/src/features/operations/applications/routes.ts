@@ -10,19 +10,19 @@ export const applicationEndpoints: Endpoint[] = [
   endpoint(applicationRoutes.edit, (context, { caller, params, body }) =>
     editApplication(context, caller, params.id, body),
   ),
-  endpoint(applicationRoutes.submit, (context, { caller, params }) =>
-    editApplication(context, caller, params.id, { draft: false }),
+  endpoint(applicationRoutes.submit, (context, { caller, params, body }) =>
+    editApplication(context, caller, params.id, { ...body, draft: false }),
   ),
   endpoint(applicationRoutes.discard, (context, { caller, params }) =>
     discardDraft(context, caller, params.id),
   ),
   endpoint(applicationRoutes.approve, (context, { caller, params, body }) =>
-    approveApplication(context, caller, params.id, body?.revision),
+    approveApplication(context, caller, params.id, body?.seen ?? { revision: body?.revision }),
   ),
   endpoint(applicationRoutes.reject, (context, { caller, params, body }) =>
-    turnDownApplication(context, caller, params.id, body.reason, 'rejected'),
+    turnDownApplication(context, caller, params.id, body, 'rejected'),
   ),
   endpoint(applicationRoutes.withdraw, (context, { caller, params, body }) =>
-    turnDownApplication(context, caller, params.id, body.reason, 'withdrawn'),
+    turnDownApplication(context, caller, params.id, body, 'withdrawn'),
   ),
 ];

@@ -5,14 +5,15 @@ import {
   fieldRefusal,
   itemProblem,
   type NewApplication,
-  Refusal,
 } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
 import { newId } from '../../../ids';
+import { requireAsSeen } from '../../../seen';
 import { differences } from '../../base/audit/record';
+import { idReused } from '../../base/ids/id-use';
 import { lockClient } from '../../people/clients/queries';
 import { requireMayBorrow } from './guards';
 import { requireMayTakeOver } from './makers';
@@ -61,13 +62,12 @@ export function createApplication(
     const { tx } = change;
     const { orgId, branchId, dob } = await lockClient(tx, caller.scope, clientId);
     const first = await tx.selectFrom('applications').selectAll().where('id', '=', id).executeTakeFirst();
-    if (first && differences(first, { ...terms, clientId })) {
-      throw new Refusal(
-        'id_reused',
-        'This was already saved with other details. Look in the list of applications.',
-      );
+    if (first) {
+      const saved = { ...first, draft: first.status === 'draft', pledged: (await pledgedIds(tx, id)).join() };
+      const pledged = [...new Set(collateralIds)].sort().join();
+      if (differences(saved, { ...terms, clientId, draft: fields.draft ?? false, pledged })) throw idReused();
+      return getApplication(tx, caller, id);
     }
-    if (first) return getApplication(tx, caller, id);
 
     await requireMayBorrow(change, caller.scope, branchId, dob);
     await requirePledgeable(tx, { id, clientId }, collateralIds);
@@ -102,14 +102,16 @@ export function editApplication(
   context: Context,
   caller: Caller,
   id: string,
-  edits: ApplicationEdits,
+  { seen, ...edits }: ApplicationEdits,
 ): Promise<Application> {
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
     const application = await lockApplication(tx, caller.scope, id);
     requireStep(application, 'edit');
-    const terms = termsOf({ ...application, bankAccount: bankAccountOf(application), ...edits });
     const pledged = await pledgedIds(tx, id);
+    const stored = { ...application, bankAccount: bankAccountOf(application), collateralIds: pledged };
+    requireAsSeen(stored, seen, edits);
+    const terms = termsOf({ ...stored, ...edits });
     const collateralIds = [...new Set(edits.collateralIds ?? pledged)].sort();
     const status = statusAfterEdit(application, edits.draft);
     const before = { ...application, collateralIds: pledged.join() };

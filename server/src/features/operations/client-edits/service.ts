@@ -9,6 +9,7 @@ import {
 import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
+import { requireAsSeen } from '../../../seen';
 import { differences } from '../../base/audit/record';
 import { moveAccounts } from '../../books/loans/moves';
 import { findLoginOf } from '../../people/access/logins';
@@ -45,12 +46,13 @@ export function editClient(
   id: string,
   edits: ClientEdits,
 ): Promise<ClientRow> {
-  const { branchId, reminderSmsOn, phone: typedPhone, nationalId: typedId, ...details } = edits;
+  const { branchId, reminderSmsOn, seen, phone: typedPhone, nationalId: typedId, ...details } = edits;
   const phone = typedPhone && requirePhone(typedPhone, caller.organization.country);
   const nationalId = typedId && normalizeNationalId(typedId);
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
     const client = await lockClient(tx, caller.scope, id);
+    requireAsSeen(client, seen, { ...details, branchId, phone, nationalId });
     const newPhone = phone === client.phone ? undefined : phone;
     const isProtected = newPhone && (await isPhoneProtected(tx, id));
     if (isProtected) requireManager(caller, 'phone', "Only a manager can change this client's phone number");

@@ -18,7 +18,9 @@ import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
 import { newId } from '../../../ids';
+import { requireAsSeen } from '../../../seen';
 import { type AuditEvent, differences, recordAudit } from '../../base/audit/record';
+import { idReused } from '../../base/ids/id-use';
 import { lockClient } from '../../people/clients/queries';
 import { addPledges, readLinks, removePledge, requirePledgeable } from '../applications/pledges';
 import { outdateApprovals } from '../approvals/outdate';
@@ -78,13 +80,12 @@ export function registerCollateral(
     const { tx } = change;
     const { orgId } = await lockClient(tx, caller.scope, clientId);
     const first = await tx.selectFrom('collateral').selectAll().where('id', '=', id).executeTakeFirst();
-    if (first && differences(first, { ...details, clientId })) {
-      throw new Refusal(
-        'id_reused',
-        "This was already saved with other details. Look in the client's collateral.",
-      );
+    if (first) {
+      if (differences(first, { ...details, clientId })) throw idReused();
+      const saved = await getCollateral(tx, caller.scope, id);
+      if (accountId && accountId !== saved.accountId) throw idReused();
+      return saved;
     }
-    if (first) return getCollateral(tx, caller.scope, id);
 
     await tx
       .insertInto('collateral')
@@ -108,11 +109,12 @@ export function editCollateral(
   context: Context,
   caller: Caller,
   id: string,
-  { accountId, ...edits }: CollateralEdits,
+  { accountId, seen, ...edits }: CollateralEdits,
 ): Promise<Collateral> {
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
     const item = await lockCollateral(tx, caller.scope, id);
+    requireAsSeen(item, seen, edits);
     const changed = differences(item, edits);
     if (changed) {
       requireMayEdit(caller, item);
@@ -134,11 +136,12 @@ export function moveCollateral(
   context: Context,
   caller: Caller,
   id: string,
-  { accountId, reason }: CollateralMove,
+  { accountId, reason, seen }: CollateralMove,
 ): Promise<Collateral> {
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
     const item = await lockCollateral(tx, caller.scope, id);
+    requireAsSeen(item, seen, { accountId });
     if (item.inUse && !item.accountId) {
       throw new Refusal('conflict', 'This item is on an application. Edit that application to take it off.');
     }
@@ -157,11 +160,12 @@ export function changeCustody(
   context: Context,
   caller: Caller,
   id: string,
-  { custody, reason }: CustodyChange,
+  { custody, reason, seen }: CustodyChange,
 ): Promise<Collateral> {
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
     const item = await lockCollateral(tx, caller.scope, id);
+    requireAsSeen(item, seen);
     const changed = differences(item, { custody });
     if (changed) {
       await tx

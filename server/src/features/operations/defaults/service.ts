@@ -1,8 +1,16 @@
-import { type Account, formatMoney, Refusal, standingOf } from '@lending/core';
+import {
+  type Account,
+  type accountRoutes,
+  formatMoney,
+  Refusal,
+  type RouteRequest,
+  standingOf,
+} from '@lending/core';
 import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
+import { requireAsSeen } from '../../../seen';
 import { getAccount } from '../../books/accounts/detail';
 import { recordAudit } from '../../base/audit/record';
 import { lockAccount } from '../../books/loans/balance';
@@ -24,13 +32,19 @@ function auditStatus(
   });
 }
 
-export function markDefault(context: Context, caller: Caller, id: string, reason: string): Promise<Account> {
+export function markDefault(
+  context: Context,
+  caller: Caller,
+  id: string,
+  { reason, seen }: RouteRequest<typeof accountRoutes.markDefault>['body'],
+): Promise<Account> {
   return makeChange(context, caller, async (change) => {
     const { tx, today } = change;
     const account = await lockAccount(tx, caller.scope, id);
     if (account.status === 'closed') throw new Refusal('conflict', 'A closed account cannot be defaulted');
     if (account.status === 'defaulted') throw new Refusal('conflict', 'This account is already in default');
     if (!account.bookedOn) throw new Refusal('conflict', 'This account has not been paid out yet');
+    requireAsSeen(account, seen);
 
     await enterDefault(change, account, reason);
     await auditStatus(change, account, 'defaulted', { action: 'defaulted', reason });

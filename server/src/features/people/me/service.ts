@@ -3,6 +3,7 @@ import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Db } from '../../../db/tables';
+import { requireAsSeen } from '../../../seen';
 import { differences } from '../../base/audit/record';
 import { requireRecentPassword } from '../access/sessions';
 import { editDetails } from '../clients/edit';
@@ -43,10 +44,11 @@ export async function readMe({ store, clock }: Context, caller: Caller): Promise
 export async function editProfile(
   context: Context,
   caller: Caller,
-  { reminderSmsOn, ...details }: ProfileEdits,
+  { reminderSmsOn, seen, ...details }: ProfileEdits,
 ): Promise<Me> {
   await makeChange(context, caller, async (change) => {
     const client = await lockClient(change.tx, caller.scope, caller.id);
+    requireAsSeen(client, seen, details);
     if (reminderSmsOn !== undefined) await setReminderChoice(change, client, reminderSmsOn);
     if (differences(client, { email: details.email })) requireRecentPassword(context, caller);
     await editDetails(change, caller.scope, client, details);
