@@ -5,7 +5,7 @@ import { paymentSchema } from './payments';
 import { route } from './route';
 
 export const stuckPaymentSchema = paymentSchema.extend({
-  trouble: z.enum(['unanswered', 'unverified', 'mismatched', 'partly_reversed']),
+  trouble: z.enum(['unanswered', 'unverified', 'mismatched', 'partly_reversed', 'other_fee']),
   /** What the provider last said. */
   detail: z.string().nullable(),
   providerReference: z.string().nullable(),

@@ -51,6 +51,12 @@ const WORDING: Record<StuckPayment['trouble'], Wording> = {
     received: 'Let it stand',
     notReceived: 'Reverse all of it',
   },
+  other_fee: {
+    title: 'The provider took another fee',
+    advice:
+      'The payment counts in full. Make up any difference to the customer, and have the charges in the gateway settings corrected.',
+    received: 'I have dealt with it',
+  },
 };
 
 export function StuckPaymentCard({ payment }: { payment: StuckPayment }): ReactElement {

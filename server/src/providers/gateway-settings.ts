@@ -63,8 +63,11 @@ const connectionSchema = z.strictObject({
   phoneFormat: z.enum(['e164', 'digits']).default('e164'),
   /** The key under which the provider wants the bank that an application names. */
   bankKey: z.enum(['bankname', 'sortcode', 'swiftbic']).default('bankname'),
-  addsFeeToPrompt: z.boolean().default(false),
-  deductsFeeFromPayout: z.boolean().default(false),
+  // Neither has a default, because the wrong one charges the customer twice.
+  addsFeeToPrompt: z.boolean('Give true or false: does the provider add its fee to what the payer approves?'),
+  deductsFeeFromPayout: z.boolean(
+    'Give true or false: does the provider take its fee out of what the customer receives?',
+  ),
   statusWords: statusWordsSchema.prefault({}),
   timeoutMs: timeoutMsSchema,
 });

@@ -53,13 +53,26 @@ export interface Tracking {
   pollLimit?: number;
 }
 
-export type FailureReason = 'declined' | 'insufficient_funds' | 'over_limit' | 'unknown_account' | 'other';
+export type FailureReason =
+  'declined' | 'insufficient_funds' | 'over_limit' | 'unknown_account' | 'not_authorised' | 'other';
 
-/** `reference` is the provider's own, which its reversals name. `receipt` is the number that the customer sees. */
+/** The provider denies knowing a transfer that it never acknowledged; or it says that it did not act on this sending. */
+export type Evidence = 'never_heard' | 'turned_away';
+
+/** What a provider may add once money has moved. */
+interface Particulars {
+  /** The number that the customer sees. */
+  receipt?: string;
+  fee?: number;
+  /** ISO 8601. With no zone, it is the provider's local time. */
+  movedAt?: string;
+}
+
+/** `reference` is the provider's own, which its reversals name. */
 export type TransferStatus =
   /** Includes every time-out, 5xx and unknown word. `detail` is for staff and the log. */
-  | { state: 'pending'; detail: string }
-  | { state: 'verifying' | 'completed'; reference: string; receipt?: string }
+  | { state: 'pending'; detail: string; evidence?: Evidence }
+  | ({ state: 'verifying' | 'completed'; reference: string } & Particulars)
   /** `message` is neutral and fit for the customer; `code` is the provider's own. */
   | { state: 'failed'; reason: FailureReason; message: string; code: string }
   | { state: 'reversed'; reference: string }
@@ -67,6 +80,10 @@ export type TransferStatus =
   | { state: 'mismatch'; reference: string; detail: string; amount: number | null };
 
 export type TransferReport = TransferStatus & { tracking: Tracking };
+
+export function neverHeardOf(report: TransferReport): boolean {
+  return report.state === 'pending' && report.evidence === 'never_heard';
+}
 
 export interface Reversal {
   reference: string;
@@ -81,24 +98,23 @@ export type ReversalSweep =
 
 /** No method rejects. Call them outside database transactions. */
 export interface Gateway {
+  baseUrl: string;
   /** The provider moves only multiples of this. */
   amountStep: number;
   quote(request: ChargeRequest): Promise<ChargeQuote>;
-  /**
-   * Reports where a pending transfer stands, sending it first if the provider has never heard of it.
-   * Safe to repeat: after a crash, after a lost reply, or with a stale `tracking`.
-   */
-  advance(transfer: Transfer, tracking: Tracking | null): Promise<TransferReport>;
-  /**
-   * The same report, but never sends. For a transfer that is no longer pending: it finds a settlement, a reversal
-   * or a late success. `pending` then means only that there is no news.
-   */
+  /** Reports where a transfer stands, and never sends. Once it has ended, `pending` means only that there is no news. */
   recheck(transfer: Transfer, tracking: Tracking | null): Promise<TransferReport>;
+  /** Only for a transfer that `recheck` has just reported as never heard of. `repeat`: an earlier sending may have got through. */
+  send(transfer: Transfer, options: { repeat: boolean }): Promise<TransferReport>;
   /**
-   * Every completed reversal made in the period, oldest first, from all of the provider's pages. It also looks a few
+   * Every completed reversal or refund made in the period, from all of the provider's pages. It also looks a few
    * days before `since`, for reversals that completed late, so the same one comes back from several sweeps.
    */
   sweepReversals(since: Date, until: Date): Promise<ReversalSweep>;
   /** Tries the address, credentials and account without moving money. Resolves to what is wrong, or null. */
   diagnose(): Promise<string | null>;
+  /** For trials: sends a completed payout again under its id. A provider that does not refuse it pays twice. */
+  refusesRepeat(transfer: Transfer, tracking: Tracking): Promise<boolean>;
+  /** For trials: asks for a payment to be given back. Resolves to what is wrong, or null. */
+  reverse(reference: string): Promise<string | null>;
 }

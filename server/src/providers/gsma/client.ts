@@ -116,9 +116,9 @@ export function pathUnderBase(link: string, baseUrl: string): string | null {
   return href.startsWith(base.href) ? href.slice(base.href.length - 1) : null;
 }
 
-/** The provider has no such record, or does not offer that route. Any other trouble proves nothing. */
+/** The provider has no such record, or does not offer us that route. Any other trouble proves nothing. */
 export function saysAbsent({ status }: Reply): boolean {
-  return [403, 404, 405, 501].includes(status);
+  return [401, 403, 404, 405, 501].includes(status);
 }
 
 export function describeTrouble(reply: Reply): string {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@lending/core';
 import { z } from 'zod';
 import { shiftedBy } from '../../clock';
-import type { Tracking, Transfer, TransferStatus } from '../gateway';
+import type { Evidence, Tracking, Transfer, TransferStatus } from '../gateway';
 import { bodyOf, type Reply } from '../http';
 import { describeTrouble, pathUnderBase, saysAbsent, type Connection } from './client';
 import {
@@ -28,8 +28,8 @@ type Finding = TransferStatus | null;
 const CLOCK_SKEW_MS = 15 * MINUTE_MS;
 const linkSchema = z.object({ link: z.string().min(1) });
 
-export function inconclusive(reply: Reply): TransferStatus {
-  return pending(`The provider gave no usable answer: ${describeTrouble(reply)}`);
+export function inconclusive(reply: Reply, evidence?: Evidence): TransferStatus {
+  return pending(`The provider gave no usable answer: ${describeTrouble(reply)}`, evidence);
 }
 
 export function takeTransaction(

@@ -1,4 +1,4 @@
-import { currencyDigits, MAX_AMOUNT } from '@lending/core';
+import { currencyDigits, MAX_AMOUNT, sum } from '@lending/core';
 import { z } from 'zod';
 
 // What we read from a provider. Looser than GSMA's schemas, because its own documents disagree on spelling.
@@ -18,6 +18,9 @@ export type GsmaError = z.output<typeof errorSchema>;
 const partySchema = z.array(z.object({ key: word, value: z.string() }));
 export type Party = z.output<typeof partySchema>;
 
+const feesSchema = z.array(z.object({ feeAmount: z.string(), feeCurrency: z.string() })).nullish();
+const timeSchema = z.iso.datetime({ offset: true, local: true }).optional().catch(undefined);
+
 export const transactionSchema = z.object({
   transactionReference: z.string().min(1),
   transactionStatus: word,
@@ -26,6 +29,9 @@ export const transactionSchema = z.object({
   currency: z.string(),
   debitParty: partySchema.nullish(),
   creditParty: partySchema.nullish(),
+  fees: feesSchema.catch(null),
+  creationDate: timeSchema,
+  modificationDate: timeSchema,
   transactionReceipt: z.string().nullish(),
   originalTransactionReference: z.string().nullish(),
   requestingOrganisationTransactionReference: z.string().nullish(),
@@ -44,12 +50,10 @@ export const requestStateSchema = z
   .transform(({ error, errorReference, ...state }) => ({ ...state, error: error ?? errorReference }));
 export type RequestState = z.output<typeof requestStateSchema>;
 
-const feeSchema = z.object({ feeAmount: z.string(), feeCurrency: z.string() });
-
 export const quotationSchema = z.object({
   quotationReference: z.string(),
   quotationStatus: word.nullish(),
-  quotes: z.array(z.object({ fees: z.array(feeSchema).nullish() })).nullish(),
+  quotes: z.array(z.object({ fees: feesSchema })).nullish(),
 });
 export type Quotation = z.output<typeof quotationSchema>;
 
@@ -60,4 +64,12 @@ export function minorUnits(amount: string, currency: string): number | null {
   if (whole === undefined || /[1-9]/.test(decimals.slice(digits))) return null;
   const minor = Number(whole + decimals.slice(0, digits).padEnd(digits, '0'));
   return minor <= MAX_AMOUNT ? minor : null;
+}
+
+/** Undefined where the provider has not said, which is not the same as no fee. */
+export function totalFee(fees: z.output<typeof feesSchema>, currency: string): number | undefined {
+  const amounts = (fees ?? []).flatMap(({ feeAmount, feeCurrency }) =>
+    feeCurrency === currency ? (minorUnits(feeAmount, currency) ?? []) : [],
+  );
+  return amounts.length > 0 && amounts.length === fees?.length ? sum(amounts) : undefined;
 }

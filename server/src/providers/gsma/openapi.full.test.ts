@@ -90,6 +90,9 @@ async function useEverything({ standIn, gateway, collection, payout, answer }) {
       await payout({ party: BANK }).advance();
     }
   }
+  await standIn.script({ reportedFee: 1_500 });
+  await payout().advance();
+  await gateway.reverse(standIn.payouts().at(-1).id);
   await gateway.sweepReversals(new Date(), new Date());
   await standIn.script({ loseNextReply: true, hidePending: true, expireTokens: true });
   const payment = collection();
@@ -112,6 +115,7 @@ it.each(['UGX', 'KES'])("requests, replies and callbacks in %s fit GSMA's OpenAP
     expect.arrayContaining([
       ...[201, 202, 400, 404, 500].map((status) => `POST /transactions/type/{transactionType} ${status}`),
       ...[200, 401, 404].map((status) => `GET /responses/{clientCorrelationId} ${status}`),
+      'POST /transactions/{transactionReference}/reversals 201',
       'POST /quotations 201',
       'POST /quotations 202',
       'GET /quotations/{quotationReference} 200',

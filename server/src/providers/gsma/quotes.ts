@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { bandCharge, formatMoney, sum, toMajor, type ChargeBand } from '@lending/core';
+import { bandCharge, formatMoney, toMajor, type ChargeBand } from '@lending/core';
 import type { ChargeQuote, ChargeRefusal, ChargeRequest } from '../gateway';
 import type { Tariff } from '../gateway-settings';
 import { bodyOf, type Reply } from '../http';
 import { describeTrouble, type Connection } from './client';
-import { errorSchema, minorUnits, quotationSchema, requestStateSchema, type Quotation } from './messages';
+import { errorSchema, quotationSchema, requestStateSchema, totalFee, type Quotation } from './messages';
 import { amountToRequest, partiesOf, transactionTypeOf } from './requests';
 
 /** Someone is looking at a spinner meanwhile, so a slow quotation is given up within seconds. */
@@ -55,30 +55,30 @@ function chargeIn(quotation: Quotation, request: ChargeRequest, currency: string
   if (quotation.quotationStatus === 'rejected') {
     return refused('not_offered', `${serviceName(request)} is not offered for this account or amount`);
   }
-  // No fees means that the provider has not said, not that there are none.
-  const fees = quotation.quotes?.[0]?.fees ?? [];
-  const amounts = fees.flatMap(({ feeAmount, feeCurrency }) =>
-    feeCurrency === currency ? (minorUnits(feeAmount, currency) ?? []) : [],
-  );
-  if (fees.length === 0 || amounts.length < fees.length)
-    return unavailable(`no fee in ${currency} was quoted`);
-  return { outcome: 'quoted', charge: sum(amounts) };
+  const charge = totalFee(quotation.quotes?.[0]?.fees, currency);
+  return charge === undefined
+    ? unavailable(`no fee in ${currency} was quoted`)
+    : { outcome: 'quoted', charge };
 }
 
-/** Follows a 202 to the reply that holds the quotation, or to the last thing that the provider said. */
-async function awaitQuotation(connection: Connection, first: Reply): Promise<Reply> {
+/** Follows a 202 for a few seconds, and gives the last thing that the provider said. */
+export async function awaitRequest(connection: Connection, first: Reply): Promise<Reply> {
   let reply = first;
-  for (let polls = 0; ; polls += 1) {
+  for (const [polls, delayMs] of POLL_DELAYS_MS.entries()) {
     const state = bodyOf(reply, requestStateSchema);
-    if (state?.status === 'completed' && state.objectReference) {
-      return connection.get(`/quotations/${encodeURIComponent(state.objectReference)}`);
-    }
-    const delayMs = POLL_DELAYS_MS[polls];
-    if (state?.status !== 'pending' || delayMs === undefined || polls >= (state.pollLimit ?? Infinity))
-      return reply;
+    if (state?.status !== 'pending' || polls >= (state.pollLimit ?? Infinity)) break;
     await sleep(delayMs);
     reply = await connection.get(`/requeststates/${encodeURIComponent(state.serverCorrelationId)}`);
   }
+  return reply;
+}
+
+async function awaitQuotation(connection: Connection, first: Reply): Promise<Reply> {
+  const reply = await awaitRequest(connection, first);
+  const state = bodyOf(reply, requestStateSchema);
+  return state?.status === 'completed' && state.objectReference
+    ? connection.get(`/quotations/${encodeURIComponent(state.objectReference)}`)
+    : reply;
 }
 
 async function fromProvider(connection: Connection, request: ChargeRequest): Promise<ChargeQuote> {

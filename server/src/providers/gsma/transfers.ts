@@ -1,7 +1,7 @@
 import { toMajor } from '@lending/core';
 import type { Tracking, Transfer, TransferReport, TransferStatus } from '../gateway';
 import { bodyOf, type Reply } from '../http';
-import type { Connection } from './client';
+import { type Connection, describeTrouble } from './client';
 import {
   inconclusive,
   lookUp,
@@ -14,9 +14,7 @@ import { errorSchema, requestStateSchema, transactionSchema } from './messages';
 import { amountToRequest, partiesOf, transactionTypeOf } from './requests';
 import { failure, isDefinite, pending } from './verdict';
 
-const NO_RECORD = pending('The provider has no record of it yet');
-
-function post({ connection, transfer }: Enquiry): Promise<Reply> {
+export function post(connection: Connection, transfer: Transfer): Promise<Reply> {
   const { settings, currency } = connection;
   const body = {
     amount: toMajor(amountToRequest(transfer, settings), currency),
@@ -30,8 +28,16 @@ function post({ connection, transfer }: Enquiry): Promise<Reply> {
   });
 }
 
+export function saysDuplicate(reply: Reply): boolean {
+  return reply.status === 409 || bodyOf(reply, errorSchema)?.code === 'duplicaterequest';
+}
+
 /** Null where the reply leaves the outcome open. */
-async function readFirstReply(enquiry: Enquiry, reply: Reply): Promise<TransferStatus | null> {
+async function readFirstReply(
+  enquiry: Enquiry,
+  reply: Reply,
+  repeat: boolean,
+): Promise<TransferStatus | null> {
   if (reply.status >= 200 && reply.status < 300) {
     enquiry.tracking.accepted = true;
     const transaction = bodyOf(reply, transactionSchema);
@@ -42,32 +48,33 @@ async function readFirstReply(enquiry: Enquiry, reply: Reply): Promise<TransferS
     const state = bodyOf(reply, requestStateSchema);
     return state ? takeRequestState(enquiry, state) : null;
   }
-  const error = reply.status >= 400 && reply.status < 500 ? bodyOf(reply, errorSchema) : undefined;
-  if (reply.status === 409 || error?.code === 'duplicaterequest') enquiry.tracking.accepted = true;
+  if (reply.status < 400 || reply.status >= 500) return null;
+  const error = bodyOf(reply, errorSchema);
+  if (saysDuplicate(reply)) enquiry.tracking.accepted = true;
   else if (error && isDefinite(error)) return unlessMoneyMoved(enquiry, failure(enquiry.transfer, error));
+  // These are answered at the door, so they say nothing of an earlier sending.
+  else if (repeat) return null;
+  else if (reply.status === 429 || error?.code === 'ratelimiterror')
+    return inconclusive(reply, 'turned_away');
+  else if (reply.status === 401 || reply.status === 403) {
+    return failure(enquiry.transfer, { code: 'authorisationerror', raw: describeTrouble(reply) });
+  }
   return null;
-}
-
-async function send(enquiry: Enquiry): Promise<TransferStatus> {
-  const reply = await post(enquiry);
-  return (await readFirstReply(enquiry, reply)) ?? (await lookUp(enquiry)) ?? inconclusive(reply);
 }
 
 function begin(connection: Connection, transfer: Transfer, tracking: Tracking | null): Enquiry {
   return { connection, transfer, tracking: { accepted: false, pollsUsed: 0, ...tracking } };
 }
 
-/**
- * Looks before every sending, the first included: with no tracking we may still have sent it just before a crash,
- * and a provider remembers correlation ids only for so long.
- */
-export async function advance(
+export async function send(
   connection: Connection,
   transfer: Transfer,
-  tracking: Tracking | null,
+  { repeat }: { repeat: boolean },
 ): Promise<TransferReport> {
-  const enquiry = begin(connection, transfer, tracking);
-  const status = (await lookUp(enquiry)) ?? (enquiry.tracking.accepted ? NO_RECORD : await send(enquiry));
+  const enquiry = begin(connection, transfer, null);
+  const reply = await post(connection, transfer);
+  const status =
+    (await readFirstReply(enquiry, reply, repeat)) ?? (await lookUp(enquiry)) ?? inconclusive(reply);
   return { ...status, tracking: enquiry.tracking };
 }
 
@@ -77,6 +84,8 @@ export async function recheck(
   tracking: Tracking | null,
 ): Promise<TransferReport> {
   const enquiry = begin(connection, transfer, tracking);
-  const status = (await lookUp(enquiry)) ?? NO_RECORD;
+  const status =
+    (await lookUp(enquiry)) ??
+    pending('The provider has no record of it yet', enquiry.tracking.accepted ? undefined : 'never_heard');
   return { ...status, tracking: enquiry.tracking };
 }

@@ -1,7 +1,8 @@
 import { formatMoney } from '@lending/core';
-import type { FailureReason, Transfer, TransferStatus } from '../gateway';
+import type { Evidence, FailureReason, Transfer, TransferStatus } from '../gateway';
 import type { Connection } from './client';
-import { minorUnits, type GsmaError, type GsmaTransaction, type Party } from './messages';
+import { minorUnits, totalFee, type GsmaError, type GsmaTransaction } from './messages';
+import { contradicts } from './parties';
 import { amountToRequest, partiesOf } from './requests';
 
 // Providers' reasons are often misleading, so these say no more than is likely to be true.
@@ -11,6 +12,7 @@ const MESSAGES: Record<Transfer['direction'], Record<FailureReason, string>> = {
     insufficient_funds: 'The wallet may not have enough money',
     over_limit: 'The amount is outside the limits of this wallet',
     unknown_account: 'No wallet was found for this number',
+    not_authorised: 'The provider does not allow the lender to take this payment',
     other: 'The payment did not go through',
   },
   payout: {
@@ -18,6 +20,7 @@ const MESSAGES: Record<Transfer['direction'], Record<FailureReason, string>> = {
     insufficient_funds: 'The provider could not send the money',
     over_limit: 'The amount is outside the limits of this wallet or account',
     unknown_account: 'The wallet or bank account was not found',
+    not_authorised: 'The provider does not allow the lender to send this money',
     other: 'The provider could not send the money',
   },
 };
@@ -26,6 +29,7 @@ function reasonFor(code: string): FailureReason {
   if (code === 'requestdeclined' || code === 'declined') return 'declined';
   if (code === 'insufficientfunds') return 'insufficient_funds';
   if (code === 'identifiererror') return 'unknown_account';
+  if (code.endsWith('authorisationerror')) return 'not_authorised';
   return /exceeded$|transaction(min|max)value$/.test(code) ? 'over_limit' : 'other';
 }
 
@@ -37,22 +41,14 @@ export function failure(
   return { state: 'failed', reason, message: MESSAGES[direction][reason], code: raw };
 }
 
-export function pending(detail: string): TransferStatus {
-  return { state: 'pending', detail };
+export function pending(detail: string, evidence?: Evidence): TransferStatus {
+  return { state: 'pending', detail, evidence };
 }
 
 /** Whether the error says that this request was refused for good, not just that this attempt got nowhere. */
 export function isDefinite({ category, code }: GsmaError): boolean {
   if (code === 'duplicaterequest' || code === 'ratelimiterror') return false;
   return code === 'requestdeclined' || ['businessrule', 'validation', 'identification'].includes(category);
-}
-
-/** A provider may describe an account by other identifiers than ours, which is no contradiction. */
-function contradicts(reported: Party | null | undefined, [asked]: Party): boolean {
-  if (!asked) return false;
-  const bare = (value: string): string => value.replace(/[\s+-]/g, '').toLowerCase();
-  const sameKind = (reported ?? []).filter(({ key }) => key === asked.key.toLowerCase());
-  return sameKind.length > 0 && !sameKind.some(({ value }) => bare(value) === bare(asked.value));
 }
 
 function mismatchIn(
@@ -94,6 +90,11 @@ export function judge(
   }
   const mismatch = mismatchIn(connection, transfer, transaction);
   if (mismatch) return { state: 'mismatch', reference, ...mismatch };
-  const receipt = transaction.transactionReceipt || undefined;
-  return { state: completed.includes(word) ? 'completed' : 'verifying', reference, receipt };
+  return {
+    state: completed.includes(word) ? 'completed' : 'verifying',
+    reference,
+    receipt: transaction.transactionReceipt || undefined,
+    fee: totalFee(transaction.fees, connection.currency),
+    movedAt: transaction.modificationDate ?? transaction.creationDate,
+  };
 }

@@ -6,7 +6,7 @@ import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import { startStandIn } from '../../standin';
 import type { StandInHooks } from '../../standin/controls';
-import { gatewaySettingsSchema, type Tracking, type Transfer } from '../gateway';
+import { gatewaySettingsSchema, neverHeardOf, type Tracking, type Transfer } from '../gateway';
 import { createGsmaGateway } from '../gsma/gateway';
 
 export const WALLET = { channel: 'mobile_money', phone: '+256772123456' } as const;
@@ -75,12 +75,15 @@ export async function openRig({ settings = {}, currency = 'UGX', tapped = true, 
   function track(details: object) {
     const transfer = { id: randomUUID(), createdAt: new Date(), callbackUrl, ...details } as Transfer;
     let stored = 'null';
-    const ask = (method: 'advance' | 'recheck') => async () => {
-      const report = await gateway[method](transfer, JSON.parse(stored) as Tracking | null);
+    const ask = (maySend: boolean) => async () => {
+      const tracking = JSON.parse(stored) as Tracking | null;
+      let report = await gateway.recheck(transfer, tracking);
+      if (maySend && neverHeardOf(report))
+        report = await gateway.send(transfer, { repeat: tracking !== null });
       stored = JSON.stringify(report.tracking);
       return report;
     };
-    return { transfer, advance: ask('advance'), recheck: ask('recheck'), crash: () => (stored = 'null') };
+    return { transfer, advance: ask(true), recheck: ask(false), crash: () => (stored = 'null') };
   }
 
   return {

@@ -7,11 +7,15 @@ export async function extendGatewayTables({ run, table, index }: Ddl): Promise<v
   await run(
     `update transfers set "sentAt" = "createdAt", "raisedAt" = "sendBy" where direction = 'payout' and state in ('pending', 'verifying')`,
   );
-  await table('provedGateways', {
-    orgId: 'text primary key references organizations (id)',
-    baseUrl: 'text',
-    provedAt: 'text',
-  });
+  await table(
+    'provedGateways',
+    {
+      orgId: 'text references organizations (id)',
+      baseUrl: 'text',
+      provedAt: 'text',
+    },
+    { key: ['orgId', 'baseUrl'] },
+  );
 
   await run('alter table payouts add column "outdatedReason" text');
   await run('alter table payouts add column "outdatedBy" text');

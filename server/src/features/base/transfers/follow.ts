@@ -5,10 +5,18 @@ import { makeChange } from '../../../change';
 import { shiftedBy } from '../../../clock';
 import type { Context } from '../../../context';
 import type { Db, Row } from '../../../db/tables';
-import type { Transfer, TransferReport } from '../../../providers/gateway';
+import { neverHeardOf, type Transfer, type TransferReport } from '../../../providers/gateway';
 import { getOrganization } from '../organizations/queries';
 import { findGateway } from './gateways';
-import { applyReport, editTransfer, trackingOf, type TransferHandler } from './record';
+import {
+  applyReport,
+  editTransfer,
+  lockTransfer,
+  raisePayout,
+  trackingOf,
+  type TransferHandler,
+} from './record';
+import { clearToSend, isInTime } from './sending';
 
 const LEASE_MS = 2 * MINUTE_MS;
 /** How long a person or a provider is kept waiting for a gateway's answer. */
@@ -51,9 +59,23 @@ async function ask(context: Context, transfer: Row<'transfers'>, leased: boolean
     const detail = 'No gateway is connected';
     return { state: 'pending', detail, tracking: tracking ?? { accepted: false, pollsUsed: 0 } };
   }
-  const inTime = !transfer.sendBy || context.clock.now().toISOString() < transfer.sendBy;
-  const maySend = leased && inTime && transfer.state === 'pending';
-  return gateway[maySend ? 'advance' : 'recheck'](requestOf(context, transfer), tracking);
+  const request = requestOf(context, transfer);
+  // Looks before the first sending too: a restored database has forgotten what was sent after its backup.
+  const report = await gateway.recheck(request, tracking);
+  if (!leased || !neverHeardOf(report)) return report;
+  if (transfer.direction === 'collection') {
+    // A second prompt moves nothing without the customer's PIN.
+    return isInTime(transfer, context.clock.now())
+      ? gateway.send(request, { repeat: tracking !== null })
+      : report;
+  }
+  const cleared = await context.store.transact(async (tx) => {
+    const [payout, now] = [await lockTransfer(tx, transfer.id), context.clock.now()];
+    if (await clearToSend(tx, payout, gateway.baseUrl, now)) return true;
+    await raisePayout(tx, payout, 'stranded', now.toISOString());
+    return false;
+  });
+  return cleared ? gateway.send(request, { repeat: transfer.sentAt !== null }) : report;
 }
 
 /** Asks the gateway and applies its answer. Never rejects: after a fault the transfer is simply still due. */

@@ -1,4 +1,4 @@
-import { HOUR_MS, Refusal } from '@lending/core';
+import { type Day, dayIn, formatMoney, HOUR_MS, Refusal } from '@lending/core';
 import type { Change } from '../../../change';
 import { shiftedBy } from '../../../clock';
 import type { Db, Row } from '../../../db/tables';
@@ -22,7 +22,7 @@ type NewTransfer = Movement & {
   /** What leaves or reaches the customer: the total of a collection, the net of a payout. */
   amount: number;
   charge: number;
-  /** After this it is only asked about, never sent. Without it, it is sent however late. */
+  /** After this it is only asked about, never sent. A payout has limits of its own in `clearToSend`. */
   sendBy?: string;
 };
 
@@ -82,6 +82,30 @@ function mergeTracking(stored: Tracking | null, learned: Tracking): Tracking {
   };
 }
 
+/** The provider's day for money that moved, kept between the day we asked for it and today. */
+export function dayMoved({ organization, today }: Change, transfer: Row<'transfers'>, movedAt?: string): Day {
+  if (!movedAt) return today;
+  const dayOf = (instant: string): Day => dayIn(new Date(instant), organization.timezone);
+  const stated = /(Z|[+-]\d\d:\d\d)$/.test(movedAt) ? dayOf(movedAt) : movedAt.slice(0, 10);
+  const asked = dayOf(transfer.createdAt);
+  const day = stated < asked ? asked : stated;
+  return day < today ? day : today;
+}
+
+function problemAfter(
+  { organization }: Change,
+  transfer: Row<'transfers'>,
+  news: TransferNews,
+): string | null {
+  if (news.state === 'mismatch') return news.detail;
+  if (news.state !== 'completed') return null;
+  // Settling does not undo a partial reversal that a manager has yet to see.
+  if (transfer.state === 'verifying' && transfer.reversals !== null) return transfer.problem;
+  if (news.fee === undefined || news.fee === transfer.charge) return null;
+  const [theirs, ours] = [news.fee, transfer.charge].map((fee) => formatMoney(fee, organization.currency));
+  return `The provider reports a fee of ${theirs}, but the customer was shown a charge of ${ours}.`;
+}
+
 /** Makes the move and tells the record's handler, if the move is allowed. `transfer` must be locked. */
 export async function moveTransfer(
   change: Change,
@@ -90,16 +114,13 @@ export async function moveTransfer(
   news: TransferNews,
 ): Promise<boolean> {
   if (!mayMove(transfer, news.state)) return false;
-  // Settling does not undo a partial reversal that a manager has yet to see.
-  const partlyReversed = transfer.state === 'verifying' && transfer.reversals !== null;
-  const standingProblem = partlyReversed && news.state === 'completed' ? transfer.problem : null;
   await editTransfer(change.tx, transfer.id, {
     state: news.state,
     stateSince: change.now,
     nextCheckAt: nextCheckOf(news.state, change.now, change.now),
     reference: transfer.reference ?? ('reference' in news ? news.reference : null),
     detail: news.state === 'failed' ? news.code : null,
-    problem: news.state === 'mismatch' ? news.detail : standingProblem,
+    problem: problemAfter(change, transfer, news),
     movedAmount: news.state === 'mismatch' ? news.amount : null,
   });
   await handler.apply(change, transfer, news);
@@ -107,20 +128,25 @@ export async function moveTransfer(
 }
 
 const SILENT_AFTER_MS = 48 * HOUR_MS;
-const SILENCE =
-  'The provider has given no final answer for over 48 hours. Ask them whether the money arrived, and record their answer.';
+const DOUBTS = {
+  silent: 'The provider has given no final answer for over 48 hours.',
+  stranded: 'The provider shows no record of this payout, and sending it now would not be safe.',
+};
 
 /**
  * Without a manager's word its loan could be neither started, paid again nor cancelled. It is put to them once, and
- * from then on only asked about, so that it cannot go out behind their back.
+ * from then on only asked about, so that it cannot go out behind their back. `transfer` must be locked.
  */
-function isSilentPayout(
-  { direction, state, stateSince, sendBy, problem }: Row<'transfers'>,
+export async function raisePayout(
+  tx: Db,
+  { id, direction, state, stateSince, raisedAt, problem }: Row<'transfers'>,
+  doubt: keyof typeof DOUBTS,
   now: string,
-): boolean {
+): Promise<void> {
   const open = direction === 'payout' && (state === 'pending' || state === 'verifying');
-  const raised = problem !== null || (sendBy !== null && sendBy > stateSince);
-  return open && !raised && Date.parse(now) - Date.parse(stateSince) > SILENT_AFTER_MS;
+  if (!open || problem !== null || (raisedAt !== null && raisedAt >= stateSince)) return;
+  const question = `${DOUBTS[doubt]} Ask them whether the money arrived, and record their answer.`;
+  await editTransfer(tx, id, { problem: question, raisedAt: now, sendBy: now });
 }
 
 export async function applyReport(
@@ -135,6 +161,8 @@ export async function applyReport(
     tracking: JSON.stringify(mergeTracking(trackingOf(transfer), report.tracking)),
     ...(!moved && { nextCheckAt: nextCheckOf(transfer.state, transfer.stateSince, change.now) }),
     ...(report.state === 'pending' && transfer.state === 'pending' && { detail: report.detail }),
-    ...(!moved && isSilentPayout(transfer, change.now) && { problem: SILENCE, sendBy: change.now }),
+    ...(report.state === 'pending' && report.evidence === 'turned_away' && { sentAt: null }),
   });
+  const silent = !moved && Date.parse(change.now) - Date.parse(transfer.stateSince) > SILENT_AFTER_MS;
+  if (silent) await raisePayout(change.tx, transfer, 'silent', change.now);
 }

@@ -1,3 +1,4 @@
+import type { Day } from '@lending/core';
 import type { Change } from '../../../change';
 import { wholeOrganization } from '../../../db/scope';
 import type { Row } from '../../../db/tables';
@@ -7,7 +8,7 @@ import { notePayment } from '../../books/payments/edits';
 import { countPendingPayment } from '../../books/payments/receive';
 import { reversePayment } from '../../books/payments/reverse';
 import { claimReference } from '../payments/references';
-import type { TransferHandler, TransferNews } from '../../base/transfers/record';
+import { dayMoved, type TransferHandler, type TransferNews } from '../../base/transfers/record';
 
 type Payment = Row<'payments'>;
 
@@ -43,6 +44,7 @@ async function takeMoney(
   account: LockedAccount,
   payment: Payment,
   news: Extract<TransferNews, { state: 'verifying' | 'completed' }>,
+  paidOn: Day,
 ): Promise<void> {
   const status = news.state === 'completed' ? 'received' : 'received_verifying';
   const edits = { status, gatewayRef: news.reference, reference: news.receipt ?? news.reference } as const;
@@ -59,17 +61,17 @@ async function takeMoney(
   }
   // Reversing a typed copy changes the balance.
   const current = await lockAccount(change.tx, wholeOrganization(account.orgId), account.id);
-  await countPendingPayment(change, current, payment, edits);
+  await countPendingPayment(change, current, payment, { ...edits, paidOn });
 }
 
 export const paymentHandler: TransferHandler = {
-  async apply(change, { id }, news) {
-    const [account, payment] = await lockPayment(change, id);
+  async apply(change, transfer, news) {
+    const [account, payment] = await lockPayment(change, transfer.id);
     if (payment.reversedAt) return;
     switch (news.state) {
       case 'verifying':
       case 'completed':
-        return takeMoney(change, account, payment, news);
+        return takeMoney(change, account, payment, news, dayMoved(change, transfer, news.movedAt));
       case 'failed': {
         const edits = { status: 'failed', failureReason: news.message } as const;
         return restate(change, payment, edits, { action: 'failed', reason: news.code });

@@ -32,7 +32,7 @@ async function markReceived(
   { total, reference: typed }: ResolveStuckBody,
 ): Promise<void> {
   const trouble = troubleOf(transfer);
-  if (trouble === 'partly_reversed') return;
+  if (trouble === 'partly_reversed' || trouble === 'other_fee') return;
   const reference = transfer.reference ?? typed;
   if (!reference) throw fieldRefusal('reference', "Enter the provider's reference");
   if (trouble === 'mismatched') {
@@ -56,6 +56,12 @@ async function markNotReceived(change: Change, transfer: Transfer): Promise<void
       throw fieldRefusal(
         'outcome',
         'Only the provider can reverse a payment that is being verified',
+        'conflict',
+      );
+    case 'other_fee':
+      throw fieldRefusal(
+        'outcome',
+        'The provider confirmed this payment, so only it can reverse it',
         'conflict',
       );
     case 'unanswered':

@@ -30,9 +30,10 @@ export function selectStuckIds(
 export function troubleOf({
   state,
   problem,
-}: Pick<Row<'transfers'>, 'state' | 'problem'>): StuckPayment['trouble'] {
+  reversals,
+}: Pick<Row<'transfers'>, 'state' | 'problem' | 'reversals'>): StuckPayment['trouble'] {
   if (state === 'mismatch') return 'mismatched';
-  if (problem) return 'partly_reversed';
+  if (problem) return reversals ? 'partly_reversed' : 'other_fee';
   return state === 'verifying' ? 'unverified' : 'unanswered';
 }
 
@@ -53,7 +54,7 @@ export async function listStuckPayments(
   const query = selectPayments(db, viewer.scope)
     .innerJoin('transfers', 'transfers.id', 'payments.id')
     .select(['transfers.state', 'transfers.stateSince', 'transfers.problem', 'transfers.detail'])
-    .select(['transfers.movedAmount', 'transfers.reference as providerReference'])
+    .select(['transfers.movedAmount', 'transfers.reversals', 'transfers.reference as providerReference'])
     .where('payments.id', 'in', selectStuckIds(db, viewer.scope.orgId, now));
   return mapPage(await readPage(query, page, { 'payments.number': 'int' }, 'asc'), (row) => ({
     ...presentPayment(viewer, row),

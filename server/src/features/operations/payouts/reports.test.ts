@@ -20,6 +20,9 @@ test.each([
   { nextRequest: 'dropped' },
   { nextRequest: 'rate_limited' },
   { expireTokens: true },
+  { listing: 'unauthorised' },
+  { listing: 'malformed_row' },
+  { reportedFee: 1500 },
   { flow: 'callback', callbacks: 'none' },
   { flow: 'callback', callbacks: 'twice' },
   { flow: 'callback', nextCallbackEarly: true },
@@ -93,6 +96,50 @@ test("a silent payout recorded as arrived gives way to the provider's later fail
   expect((await disbursement()).stage).toBe('done');
   await endAttempt(0, 'fail');
   expect((await disbursement()).stage).toBe('failed');
+});
+
+test('a payout that got an error is not sent by a server that comes back a week later', async () => {
+  const { lender, disburse, arrived, stuck } = await startPayoutScene();
+  await lender.standIn('/script', { nextRequest: 'rate_limited' });
+  await disburse();
+  await lender.restart();
+  await lender.moveTo('2027-01-22');
+  expect(await arrived()).toEqual([]);
+  expect(await stuck()).toMatchObject([{ status: 'pending', needsOutcome: true }]);
+});
+
+test('at a provider that keeps no record, a payout of unknown outcome goes once and a manager decides', async () => {
+  const { lender, application, disburse, arrived, stuck, waitMinutes, disbursement } =
+    await startPayoutScene();
+  await lender.demo.context.store.transact((tx) => tx.deleteFrom('provedGateways').execute());
+  await lender.standIn('/script', { links: 'none', dropOurReference: true, forgetIds: true });
+  // A throttled request was not acted on, so it does go again.
+  await lender.standIn('/script', { nextRequest: 'rate_limited' });
+  const { id } = (await disburse()).body;
+  await lender.standIn('/script', { nextRequest: 'error_after' });
+  for (const minutes of [1, 1, 5, 120]) await waitMinutes(minutes);
+  await lender.manager.post(`/payouts/${id}/ask-again`);
+  expect(await arrived()).toEqual([98_500]);
+  expect(await stuck()).toMatchObject([{ applicationId: application.id, needsOutcome: true }]);
+  await lender.manager.post(`/payouts/${id}/settle`, { note, outcome: 'sent' });
+  await waitMinutes(3 * 24 * 60);
+  expect([(await disbursement()).stage, await stuck(), await arrived()]).toEqual(['done', [], [98_500]]);
+});
+
+test('a payout that the provider does not authorise fails at once', async () => {
+  const { lender, disburse } = await startPayoutScene();
+  await lender.standIn('/script', { payoutsUnauthorised: true });
+  expect((await disburse()).body).toMatchObject({
+    status: 'failed',
+    failureReason: expect.stringContaining('does not allow'),
+  });
+});
+
+test('a payout whose reported fee is not the charge shown starts the loan and reaches a manager', async () => {
+  const { lender, disburse, stuck } = await startPayoutScene();
+  await lender.standIn('/script', { reportedFee: 2000 });
+  await disburse();
+  expect(await stuck()).toMatchObject([{ status: 'sent', problem: expect.stringMatching(/2,000.*1,500/) }]);
 });
 
 test('a partly reversed payout leaves the loan running and reaches a manager once', async () => {

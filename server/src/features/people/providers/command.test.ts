@@ -2,11 +2,13 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { claimDatabase } from '../../../db/purpose';
+import { approvingPrompts } from '../../../providers/testing/customer';
+import { openStandIn } from '../../../providers/testing/rig';
 import { runLending } from '../../../testing/command';
-import { startLender } from '../../../testing/lender';
+import { inRealTime, startLender } from '../../../testing/lender';
 
-async function operate() {
-  const lender = await startLender();
+async function operate(options = {}) {
+  const lender = await startLender(options);
   const { dataDir, databaseUrl } = lender.location;
   const { sms, gateway, checks } = lender.demo.standIn.settings;
   const env = {
@@ -45,6 +47,7 @@ it('sets, shows and tests one organization, and lets no secret out', async () =>
     'Gateway: works',
     'Charge on a collection of UGX 10,000: UGX 700',
     'Charge on a payout of UGX 10,000: UGX 500',
+    'Repeated payout: refused when last tried',
     'Checks: works',
     'SMS: accepted for +256772123456; see that it arrives',
   ]);
@@ -64,6 +67,59 @@ it('sets, shows and tests one organization, and lets no secret out', async () =>
   }
 });
 
+it("runs the whole trial at a file's provider, and records whether it refuses repeats", async () => {
+  const { lender, gateway, checks, run, set } = await operate(inRealTime());
+  const sandbox = await openStandIn();
+  const file = join(lender.location.dataDir, 'sandbox.json');
+  writeFileSync(file, JSON.stringify({ gateway: sandbox.settings.gateway, checks }));
+  const proof = async () => /Repeated payout: (.*)/.exec((await run('test', '--file', file)).output)[1];
+  const rehearse = () =>
+    approvingPrompts(sandbox, run('test', '--file', file, '--phone', '0772123456', '--move-money', '2,000'));
+  expect(await proof()).toContain('not tried');
+  expect((await run('test', '--move-money', '2000')).output).toContain('needs --phone');
+
+  const { status, output } = await rehearse();
+  expect(
+    output
+      .trim()
+      .replaceAll(/[A-Z]{2}[0-9A-F]{14}/g, 'REF')
+      .split('\n'),
+  ).toEqual([
+    'Gateway: works',
+    'Prompt: sent; approve it on +256772123456',
+    'Prompt: approved',
+    'Settlement: completed as REF; see that exactly UGX 2,100 left the wallet',
+    "Reversal: found in the account's transactions",
+    'Payout: completed as REF; see that exactly UGX 1,500 reached the wallet',
+    'Repeated payout: refused, so one whose answer is lost will be sent again',
+    'Checks: works',
+    'ID check: answered "pass", and the same when repeated',
+    'SMS: accepted for +256772123456; see that it arrives',
+  ]);
+  expect([status, sandbox.prompts(), sandbox.payouts()]).toMatchObject([
+    0,
+    [{ amount: 2_100, state: 'reversed' }],
+    [{ amount: 1_500 }],
+  ]);
+  expect(await lender.standIn('/prompts')).toEqual([]);
+  expect(await proof()).toBe('refused when last tried');
+
+  await sandbox.script({ forgetIds: true, reportedFee: 100 });
+  expect(await rehearse()).toMatchObject({
+    status: 1,
+    output: expect.stringMatching(/Payout: FAILED.*fee was UGX 100, not UGX 500\nRepeated payout: FAILED/),
+  });
+  expect(await proof()).toContain('not tried');
+
+  const { addsFeeToPrompt: _adds, deductsFeeFromPayout: _deducts, ...unsaid } = gateway;
+  expect(await set({ gateway: unsaid })).toMatchObject({
+    status: 1,
+    output: expect.stringMatching(
+      /addsFeeToPrompt: Give true or false.*\n.*deductsFeeFromPayout: Give true or false/,
+    ),
+  });
+});
+
 it('fails the test on wrong settings, but not on absent ones', async () => {
   const { gateway, checks, run, set } = await operate();
   await set({
@@ -73,7 +129,7 @@ it('fails the test on wrong settings, but not on absent ones', async () => {
   expect(await run('test')).toMatchObject({
     status: 1,
     output: expect.stringMatching(
-      /Gateway: FAILED.*account's transactions.*\nChecks: FAILED.*refused our key/,
+      /Gateway: FAILED.*account's transactions.*\n.*\nChecks: FAILED.*refused our key/,
     ),
   });
   await set({ gateway: null, checks: null });

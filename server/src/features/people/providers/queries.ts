@@ -22,6 +22,8 @@ export async function countOpenTransfers(db: Db, orgId: string): Promise<number>
     .select((row) => row.fn.countAll<number>().as('count'))
     .where('orgId', '=', orgId)
     .where('state', 'in', ['pending', 'verifying'])
+    // A manager has ended those that were put to them and no longer have a problem.
+    .where((row) => row('raisedAt', 'is', null).or('problem', 'is not', null))
     .executeTakeFirstOrThrow();
   return count;
 }

@@ -19,6 +19,22 @@ export async function showProviders({ store }: Context, { id, currency }: Organi
   return writeSettingsFile(await loadSettings(store.db, id), currency);
 }
 
+async function refuseDemoData(db: Db): Promise<void> {
+  if ((await readSetting(db, 'purpose')) !== 'demo') return;
+  throw new Error('This is demo data, which uses only the stand-in, so that no real money can move.');
+}
+
+/** Those stored, or else only what the file holds, so that a sandbox's trial never reaches a live provider. */
+export async function settingsToTry(
+  { store }: Context,
+  { id, currency }: Organization,
+  fileText?: string,
+): Promise<ProviderSettings> {
+  if (fileText === undefined) return loadSettings(store.db, id);
+  await refuseDemoData(store.db);
+  return readSettingsFile(fileText, currency, { gateway: null, checks: null });
+}
+
 /** What an open transfer relies on. Another provider would never have heard of it, and would send it again. */
 function termsOf(gateway: GatewaySettings | null): unknown[] {
   return [gateway?.baseUrl, gateway?.lenderAccount, gateway?.addsFeeToPrompt, gateway?.deductsFeeFromPayout];
@@ -42,9 +58,7 @@ export function setProviders(
 ): Promise<void> {
   const { id, currency } = organization;
   return makeChange(context, automatic(organization), async (change) => {
-    if ((await readSetting(change.tx, 'purpose')) === 'demo') {
-      throw new Error('This is demo data, which uses only the stand-in, so that no real money can move.');
-    }
+    await refuseDemoData(change.tx);
     const before = await loadSettings(change.tx, id);
     const after = readSettingsFile(fileText, currency, before);
     const movesGateway =

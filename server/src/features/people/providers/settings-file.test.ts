@@ -94,3 +94,9 @@ it.each([
     ),
   );
 });
+
+it('opens the settings that the first release stored', () => {
+  const sample = readFileSync(new URL('../../../db/samples/version-1.sql', import.meta.url), 'utf8');
+  const stored = JSON.parse(/'(\{"baseUrl".*?"lenderAccount".*?\})'/.exec(sample)[1]);
+  expect(gatewaySettingsSchema.parse(stored)).toEqual(stored);
+});
