@@ -1,35 +1,33 @@
-import { allocate, buildSchedule, oldestUnpaid, sum, totalDueOf } from '@lending/core';
+import { allocate, unpaidSplitOf } from '@lending/core';
 import type { Row } from '../../../db/tables';
+import { dueDateSumOf, progressOf } from '../../books/loans/instalments';
+import { type BookTotal, totalOf } from './groups';
 import type { Entry } from './queries';
 
 type Account = Row<'accounts'>;
 type Instalment = Row<'instalments'>;
 
-function* scheduleFaults(
-  account: Account,
-  disbursedOn: string,
-  instalments: Instalment[],
-): Generator<string> {
-  const scheduled = sum(instalments.map(({ amountDue }) => amountDue));
+function* scheduleFaults(account: Account, instalments: Instalment[]): Generator<string> {
+  const scheduled = totalOf(instalments, 'amountDue');
   if (scheduled !== account.totalDue) {
     yield `its instalments sum to ${scheduled}, but its total due is ${account.totalDue}`;
   }
-  for (const [index, { seq, dueDate, amountDue }] of buildSchedule(account, disbursedOn).entries()) {
-    if (instalments[index]?.amountDue !== amountDue || instalments[index].dueDate !== dueDate) {
-      yield `instalment ${seq} should be ${amountDue}, due on ${dueDate}`;
+  let dueBefore = 0;
+  for (const { seq, amountDue, principalDue, interestDue, dueThrough } of instalments) {
+    if (amountDue !== principalDue + interestDue || principalDue < 0 || interestDue < 0) {
+      yield `instalment ${seq} is ${amountDue}, which is not its principal ${principalDue} + interest ${interestDue}`;
     }
+    if (amountDue !== dueThrough - dueBefore) {
+      yield `instalment ${seq} is ${amountDue}, but was recorded as ${dueThrough - dueBefore}`;
+    }
+    dueBefore = dueThrough;
+  }
+  if (dueDateSumOf(instalments) !== account.dueDateSum) {
+    yield 'the due dates of its instalments are not the ones that were recorded';
   }
 }
 
-function* repaymentFaults(account: Account, instalments: Instalment[], entries: Entry[]): Generator<string> {
-  const { balance, totalDue, status } = account;
-  const paid = sum(entries.map(({ amount }) => amount));
-  if (balance !== totalDue - paid) {
-    yield `its balance is ${balance}, but the total due less the ledger is ${totalDue - paid}`;
-  }
-  if (balance < 0) yield 'its balance is negative';
-  if ((status === 'closed') !== (balance === 0)) yield `it is ${status} with a balance of ${balance}`;
-
+function* allocationFaults(account: Account, instalments: Instalment[], paid: number): Generator<string> {
   const filled = allocate(instalments, paid);
   for (const [index, { seq, amountPaid }] of filled.entries()) {
     const stored = instalments[index]?.amountPaid;
@@ -37,9 +35,39 @@ function* repaymentFaults(account: Account, instalments: Instalment[], entries: 
       yield `instalment ${seq} shows ${stored} paid, but filling the oldest first gives ${amountPaid}`;
     }
   }
-  const oldestDue = oldestUnpaid(filled)?.dueDate ?? null;
-  if (account.oldestUnpaidDue !== oldestDue) {
-    yield `its oldest unpaid day is ${account.oldestUnpaidDue}, but its instalments say ${oldestDue}`;
+  const { oldestUnpaidDue, oldestUnpaidSeq } = progressOf(filled);
+  if (account.oldestUnpaidDue !== oldestUnpaidDue) {
+    yield `its oldest unpaid day is ${account.oldestUnpaidDue}, but its instalments say ${oldestUnpaidDue}`;
+  }
+  if (account.oldestUnpaidSeq !== oldestUnpaidSeq) {
+    yield `its oldest unpaid instalment is ${account.oldestUnpaidSeq}, but its instalments say ${oldestUnpaidSeq}`;
+  }
+  const { principal } = unpaidSplitOf(filled);
+  if (account.principalBalance !== principal) {
+    yield `its principal balance is ${account.principalBalance}, but its instalments owe ${principal}`;
+  }
+}
+
+function* balanceFaults(account: Account, entries: Entry[], inBook: BookTotal): Generator<string> {
+  const { balance, totalDue, penaltiesDue, principalBalance } = account;
+  const [recorded, paid] = [totalOf(entries, 'balanceChange'), totalOf(entries, 'paidChange')];
+  if (balance !== recorded) yield `its balance is ${balance}, but the journal gives ${recorded}`;
+  if (balance !== totalDue + penaltiesDue - paid) {
+    yield `its balance is ${balance}, which is not its total due ${totalDue} + penalties ${penaltiesDue} - paid ${paid}`;
+  }
+  const loans = inBook(entries, 'loans');
+  if (principalBalance !== loans) {
+    yield `its principal balance is ${principalBalance}, but the loans book has ${loans}`;
+  }
+}
+
+function* unstartedFaults(account: Account, instalments: Instalment[], entries: Entry[]): Generator<string> {
+  if (instalments.length > 0 || totalOf(entries, 'balanceChange') || totalOf(entries, 'principalChange')) {
+    yield 'it has instalments or a balance in the journal, but is not paid out';
+  }
+  const [balance, principal] = account.cancelledAt ? [0, 0] : [account.totalDue, account.principal];
+  if (account.balance !== balance || account.principalBalance !== principal) {
+    yield `it is not paid out, so its balance should be ${balance}, of which ${principal} is principal`;
   }
 }
 
@@ -47,19 +75,15 @@ export function* accountFaults(
   account: Account,
   instalments: Instalment[],
   entries: Entry[],
+  inBook: BookTotal,
 ): Generator<string> {
-  const { balance, totalDue, status, disbursedOn } = account;
-  if (totalDue !== totalDueOf(account)) {
-    yield `its total due is ${totalDue}, but its terms give ${totalDueOf(account)}`;
-  }
-  if (disbursedOn) {
-    yield* scheduleFaults(account, disbursedOn, instalments);
-    yield* repaymentFaults(account, instalments, entries);
-    return;
-  }
-  if (instalments.length + entries.length > 0) yield 'it has instalments or payments, but was never paid out';
-  const [rightStatus, rightBalance] = account.cancelledAt ? ['closed', 0] : ['active', totalDue];
-  if (status !== rightStatus || balance !== rightBalance) {
-    yield `it was never paid out, so it should be ${rightStatus} with a balance of ${rightBalance}`;
-  }
+  const { balance, status, closedAs, lastEntry } = account;
+  if ((status === 'closed') !== (balance === 0)) yield `it is ${status} with a balance of ${balance}`;
+  if ((status === 'closed') !== (closedAs !== null)) yield `it is ${status}, but closed as ${closedAs}`;
+  const latest = entries.reduce((highest, { number }) => Math.max(highest, number), 0);
+  if (lastEntry !== latest) yield `its latest entry is ${latest}, not ${lastEntry}`;
+  if (!account.bookedOn) return yield* unstartedFaults(account, instalments, entries);
+  yield* balanceFaults(account, entries, inBook);
+  yield* scheduleFaults(account, instalments);
+  yield* allocationFaults(account, instalments, totalOf(entries, 'paidChange'));
 }

@@ -1,7 +1,13 @@
 import type { Row } from '../../../db/tables';
-import type { Payout } from './queries';
+import type { BookTotal } from './groups';
+import type { Entry, Payout } from './queries';
 
-export function* payoutFaults(account: Row<'accounts'>, payouts: Payout[]): Generator<string> {
+export function* payoutFaults(
+  account: Row<'accounts'>,
+  payouts: Payout[],
+  entries: Entry[],
+  inBook: BookTotal,
+): Generator<string> {
   const live = payouts.filter(({ status }) => status !== 'failed');
   if (live.length > 1) yield `it has ${live.length} live payouts`;
 
@@ -13,6 +19,12 @@ export function* payoutFaults(account: Row<'accounts'>, payouts: Payout[]): Gene
     yield sent ? 'a payout was sent that did not start it' : 'it started with no payout sent';
   if (account.cancelledAt && live.length > 0) yield 'it is cancelled, but has a live payout';
 
+  for (const entry of entries.filter(({ kind }) => kind === 'payout')) {
+    const payout = payouts.find(({ id }) => id === entry.sourceId);
+    if (!payout || inBook([entry], payout.channel) !== -payout.gross) {
+      yield `entry ${entry.number} does not match its payout`;
+    }
+  }
   for (const { gross, charge, net } of live) {
     if (gross !== account.principal)
       yield `its payout is of ${gross}, but its principal is ${account.principal}`;

@@ -2,31 +2,74 @@ import type { Db, Row } from '../../../db/tables';
 
 const CLIENTS_PER_BATCH = 250;
 
-export type Entry = Pick<Row<'ledger'>, 'accountNumber' | 'paymentId' | 'amount'>;
-export type Payout = Pick<Row<'payouts'>, 'accountId' | 'status' | 'gross' | 'charge' | 'net'>;
+const ENTRY = [
+  'number',
+  'kind',
+  'accountNumber',
+  'paymentId',
+  'sourceId',
+  'happenedOn',
+  'amount',
+  'balanceChange',
+  'principalChange',
+  'paidChange',
+] as const;
+
+export type Entry = Pick<Row<'journal'>, (typeof ENTRY)[number]>;
+export type Posting = Pick<Row<'postings'>, 'entryNumber' | 'book' | 'amount'>;
+export type Payout = Pick<
+  Row<'payouts'>,
+  'id' | 'accountId' | 'channel' | 'status' | 'gross' | 'charge' | 'net'
+>;
 export type Payment = Pick<
   Row<'payments'>,
-  'id' | 'number' | 'status' | 'amount' | 'feesIncluded' | 'charge' | 'held' | 'countedAt' | 'reversedAt'
->;
+  | 'id'
+  | 'number'
+  | 'channel'
+  | 'status'
+  | 'amount'
+  | 'feesIncluded'
+  | 'charge'
+  | 'held'
+  | 'paidOn'
+  | 'countedAt'
+  | 'reversedAt'
+> & {
+  /** What the gateway was asked for, or said had moved. Null for a payment that staff recorded. */
+  transferred: number | null;
+};
 
 /** All the money records of some clients. Money never moves between clients, so they can be checked alone. */
 export interface Batch {
   accounts: Row<'accounts'>[];
   instalments: Row<'instalments'>[];
   entries: Entry[];
+  postings: Posting[];
   payouts: Payout[];
   payments: Payment[];
-  /** What the audit trail, which cannot be altered, says each payment brought. */
-  receipts: Pick<Row<'audit'>, 'entityId' | 'after'>[];
   heldMoney: Row<'heldMoney'>[];
   checks: Row<'checks'>[];
-  /** And what it says each check cost. */
-  checkRuns: Pick<Row<'audit'>, 'entityId' | 'after'>[];
+}
+
+async function readJournal(db: Db, clientIds: string[]): Promise<Pick<Batch, 'entries' | 'postings'>> {
+  const accounts = db.selectFrom('accounts').select('number').where('clientId', 'in', clientIds);
+  const journal = db.selectFrom('journal');
+  const found: Pick<Batch, 'entries' | 'postings'> = { entries: [], postings: [] };
+  for (const entries of [
+    journal.where('accountNumber', 'in', accounts),
+    journal.where('accountNumber', 'is', null).where('journal.clientId', 'in', clientIds),
+  ]) {
+    const postings = entries
+      .innerJoin('postings', 'entryNumber', 'number')
+      .select(['entryNumber', 'book', 'postings.amount']);
+    found.entries = found.entries.concat(await entries.select(ENTRY).execute());
+    found.postings = found.postings.concat(await postings.execute());
+  }
+  return found;
 }
 
 async function readBatch(db: Db, clientIds: string[]): Promise<Batch> {
   const accounts = db.selectFrom('accounts').where('accounts.clientId', 'in', clientIds);
-  const payments = accounts.innerJoin('payments', 'payments.accountId', 'accounts.id');
   return {
     accounts: await accounts.selectAll().execute(),
     instalments: await accounts
@@ -34,38 +77,26 @@ async function readBatch(db: Db, clientIds: string[]): Promise<Batch> {
       .selectAll('instalments')
       .orderBy('seq')
       .execute(),
-    entries: await accounts
-      .innerJoin('ledger', 'ledger.accountNumber', 'accounts.number')
-      .select(['ledger.accountNumber', 'ledger.paymentId', 'ledger.amount'])
-      .execute(),
+    ...(await readJournal(db, clientIds)),
     payouts: await accounts
       .innerJoin('payouts', 'payouts.accountId', 'accounts.id')
-      .select(['payouts.accountId', 'payouts.status', 'payouts.gross', 'payouts.charge', 'payouts.net'])
+      .select(['payouts.id', 'payouts.accountId', 'payouts.channel', 'payouts.status'])
+      .select(['payouts.gross', 'payouts.charge', 'payouts.net'])
       .execute(),
-    payments: await payments
-      .select(['payments.id', 'payments.number', 'payments.status', 'payments.amount', 'payments.charge'])
-      .select(['payments.feesIncluded', 'payments.held', 'payments.countedAt', 'payments.reversedAt'])
-      .execute(),
-    receipts: await payments
-      .innerJoin('audit', 'audit.entityId', 'payments.id')
-      .select(['audit.entityId', 'audit.after'])
-      .where('audit.entity', '=', 'payment')
-      .where('audit.action', '=', 'received')
+    payments: await accounts
+      .innerJoin('payments', 'payments.accountId', 'accounts.id')
+      .leftJoin('transfers', 'transfers.id', 'payments.id')
+      .select(['payments.id', 'payments.number', 'payments.channel', 'payments.status', 'payments.amount'])
+      .select(['payments.charge', 'payments.feesIncluded', 'payments.held', 'payments.paidOn'])
+      .select(['payments.countedAt', 'payments.reversedAt'])
+      .select(({ fn }) => fn.coalesce('transfers.movedAmount', 'transfers.amount').as('transferred'))
       .execute(),
     heldMoney: await db.selectFrom('heldMoney').selectAll().where('clientId', 'in', clientIds).execute(),
     checks: await db.selectFrom('checks').selectAll().where('clientId', 'in', clientIds).execute(),
-    checkRuns: await db
-      .selectFrom('checks')
-      .innerJoin('audit', 'audit.entityId', 'checks.id')
-      .select(['audit.entityId', 'audit.after'])
-      .where('checks.clientId', 'in', clientIds)
-      .where('audit.entity', '=', 'check')
-      .where('audit.action', '=', 'run')
-      .execute(),
   };
 }
 
-/** Every organization's book, a few clients at a time. */
+/** Every organization's records, a few clients at a time. */
 export async function* readBook(db: Db): AsyncGenerator<Batch> {
   for (let after = 0; ;) {
     const clients = await db

@@ -1,7 +1,8 @@
 import { accountNoOf, receiptNoOf } from '@lending/core';
 import type { Context } from '../../../context';
 import { accountFaults } from './account-rules';
-import { groupedBy } from './groups';
+import { bookTotals, groupedBy } from './groups';
+import { journalBreaches } from './journal-rules';
 import { feeFaults, paymentFaults } from './payment-rules';
 import { payoutFaults } from './payout-rules';
 import { type Batch, readBook } from './queries';
@@ -11,9 +12,8 @@ function* breachesIn(batch: Batch): Generator<string> {
   const entriesOn = groupedBy(batch.entries, 'accountNumber');
   const entriesOf = groupedBy(batch.entries, 'paymentId');
   const payoutsOf = groupedBy(batch.payouts, 'accountId');
-  const receiptsOf = groupedBy(batch.receipts, 'entityId');
   const checksOf = groupedBy(batch.checks, 'feePaymentId');
-  const runsOf = groupedBy(batch.checkRuns, 'entityId');
+  const inBook = bookTotals(batch.postings);
   const heldOf = groupedBy(batch.heldMoney, 'paymentId');
   const payments = new Map<string | null, Batch['payments'][number]>(
     batch.payments.map((row) => [row.id, row]),
@@ -22,11 +22,11 @@ function* breachesIn(batch: Batch): Generator<string> {
   for (const account of batch.accounts) {
     const entries = entriesOn(account.number);
     const faults = [
-      ...accountFaults(account, instalmentsOf(account.number), entries),
-      ...payoutFaults(account, payoutsOf(account.id)),
+      ...accountFaults(account, instalmentsOf(account.number), entries, inBook),
+      ...payoutFaults(account, payoutsOf(account.id), entries, inBook),
       ...entries
         .filter(({ paymentId }) => paymentId !== null && !payments.has(paymentId))
-        .map(({ paymentId }) => `its ledger names payment ${paymentId}, which this client does not have`),
+        .map(({ paymentId }) => `its journal names payment ${paymentId}, which this client does not have`),
     ];
     for (const fault of faults) yield `Account ${accountNoOf(account.number)} (${account.id}): ${fault}`;
   }
@@ -34,15 +34,14 @@ function* breachesIn(batch: Batch): Generator<string> {
     const { id, number } = payment;
     const effects = {
       entries: entriesOf(id),
-      receipts: receiptsOf(id),
       settledChecks: checksOf(id),
       held: heldOf(id)[0],
     };
-    for (const fault of paymentFaults(payment, effects))
+    for (const fault of paymentFaults(payment, effects, inBook))
       yield `Payment ${receiptNoOf(number)} (${id}): ${fault}`;
   }
   for (const check of batch.checks) {
-    for (const fault of feeFaults(check, payments.get(check.feePaymentId), runsOf(check.id)))
+    for (const fault of feeFaults(check, payments.get(check.feePaymentId)))
       yield `Check ${check.id}: ${fault}`;
   }
 }
@@ -53,7 +52,7 @@ export function findBreaches({ store }: Pick<Context, 'store'>): Promise<string[
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (snapshot) => {
-      const breaches: string[] = [];
+      const breaches = await journalBreaches(snapshot);
       for await (const batch of readBook(snapshot)) breaches.push(...breachesIn(batch));
       return breaches;
     });
