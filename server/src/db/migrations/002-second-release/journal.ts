@@ -14,6 +14,9 @@ async function addColumns({ run, index, engine }: Ddl): Promise<void> {
   await add('accounts', 'oldestUnpaidSeq', int);
   await add('accounts', 'closedAs', engine === 'sqlite' ? 'text' : 'text collate "C"');
   await add('payments', 'entryNumber', int);
+  // Not all money that a client pays is for an account.
+  await run('alter table payments alter column "accountId" drop not null');
+  await index('payments', ['clientId'], { where: '"accountId" is null' });
   await run(`update accounts set "dueDateSum" = (
     select sum(seq * cast(replace("dueDate", '-', '') as bigint)) from instalments where "accountNumber" = accounts.number
   ) where "bookedOn" is not null`);

@@ -1,20 +1,10 @@
-import { type Account, type AccountEvent, type Day, identifyInstalments } from '@lending/core';
+import { type Account, type Day, identifyInstalments } from '@lending/core';
 import type { Db } from '../../../db/tables';
+import { readHistory } from '../../base/audit/history';
 import { unpaidFees } from './check-fees';
 import { readInstalments } from '../loans/instalments';
 import { presentPayment, selectPayments, type Viewer } from '../payments/queries';
 import { getAccountRow, presentAccount } from './queries';
-
-function readHistory(db: Db, accountId: string): Promise<AccountEvent[]> {
-  return db
-    .selectFrom('audit')
-    .leftJoin('staff', 'staff.id', 'audit.actorId')
-    .select(['audit.action', 'audit.reason', 'audit.at', 'staff.name as actorName'])
-    .where('audit.entityId', '=', accountId)
-    .where('audit.entity', '=', 'account')
-    .orderBy('audit.number', 'desc')
-    .execute();
-}
 
 export async function getAccount(db: Db, viewer: Viewer, id: string, today: Day): Promise<Account> {
   const { scope } = viewer;
@@ -29,6 +19,6 @@ export async function getAccount(db: Db, viewer: Viewer, id: string, today: Day)
     instalments: identifyInstalments(row.id, instalments),
     payments: payments.map((payment) => presentPayment(viewer, payment)),
     unpaidFees: await unpaidFees(db, row.clientId),
-    history: scope.clientId ? [] : await readHistory(db, id),
+    history: scope.clientId ? [] : await readHistory(db, 'account', id),
   };
 }

@@ -21,7 +21,11 @@ async function firstOpenDay(change: Change, entries: readonly NewEntry[]): Promi
   return closedThrough && addDays(closedThrough, 1);
 }
 
-function rowOf({ organization, today, now }: Change, entry: NewEntry, firstOpen: Day | null): EntryRow {
+export function entryRowOf(
+  { organization, today, now }: Pick<Change, 'today' | 'now'> & { organization: { id: string } },
+  entry: NewEntry,
+  firstOpen: Day | null,
+): EntryRow {
   const { postings, happenedOn = today, accountNumber = null } = entry;
   const amounts = postings.map(({ amount }) => amount);
   assert(
@@ -51,7 +55,7 @@ function rowOf({ organization, today, now }: Change, entry: NewEntry, firstOpen:
   };
 }
 
-function postingRowsOf(entry: Entry, postings: readonly Posting[]): Row<'postings'>[] {
+export function postingRowsOf(entry: Entry, postings: readonly Posting[]): Row<'postings'>[] {
   const { number: entryNumber, orgId, branchId, day } = entry;
   return postings
     .filter(({ amount }) => amount !== 0)
@@ -68,7 +72,7 @@ const insertPostings = prepared((tx, rows: Row<'postings'>[]) => tx.insertInto('
 
 /** Appends one entry. One that changes an account goes through `books/loans`, which keeps the account in step. */
 export async function postEntry(change: Change, entry: NewEntry): Promise<Entry> {
-  const row = rowOf(change, entry, await firstOpenDay(change, [entry]));
+  const row = entryRowOf(change, entry, await firstOpenDay(change, [entry]));
   const [saved] = await insertEntry(change.tx, row);
   assert(saved, 'an insert returns its row');
   const posted = { ...row, number: saved.number };
@@ -81,7 +85,7 @@ export async function postEntry(change: Change, entry: NewEntry): Promise<Entry>
 export async function postEntries(change: Change, entries: readonly NewEntry[]): Promise<Entry[]> {
   if (entries.length === 0) return [];
   const firstOpen = await firstOpenDay(change, entries);
-  const rows = entries.map((entry) => rowOf(change, entry, firstOpen));
+  const rows = entries.map((entry) => entryRowOf(change, entry, firstOpen));
   const saved = await insertMany(change.tx, 'journal', rows).returning('number').execute();
   // Numbers rise in the order of the rows, whatever order they are returned in.
   const numbers = saved.map(({ number }) => number).sort((a, b) => a - b);
