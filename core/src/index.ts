@@ -56,3 +56,4 @@ export * from './api/imports';
 export * from './api/offline-copy';
 export * from './offline-copy';
 export * from './journal';
+export * from './api/server-status';
