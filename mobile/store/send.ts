@@ -21,6 +21,8 @@ export function ask<R extends Route>(route: R, input: SendInput<R>): Promise<Out
 
 const MAY_BE_SAVED = 'It may already be saved, and trying again will not save it twice.';
 const SAVED_BEFORE = 'Your earlier try may have gone through.';
+/** What a retry hears once its first try has used the code, removed the record or taken the step. */
+const OVERTAKEN_STATUSES = [401, 404, 409];
 
 /** The writes whose last try got no answer. */
 const unanswered = new Set<string>();
@@ -35,7 +37,7 @@ function withDoubt<T>(write: string, outcome: Outcome<T>): Outcome<T> {
     return { ok: false, failure: { ...failure, message: `${failure.message} ${MAY_BE_SAVED}` } };
   }
   if (!isRetry) return outcome;
-  if (failure.status !== 409 && failure.status !== 404) {
+  if (!OVERTAKEN_STATUSES.includes(failure.status)) {
     unanswered.add(write);
     return outcome;
   }

@@ -72,6 +72,10 @@ export async function endSession(how = { expired: false }): Promise<void> {
   await forgetSession(store, how);
 }
 
+export function forgetLender(): void {
+  store.dispatch(session.lenderForgotten());
+}
+
 export function refreshMe(): Promise<Outcome<unknown>> {
   return identify(store);
 }

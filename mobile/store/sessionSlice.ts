@@ -11,6 +11,8 @@ export interface SessionState {
   serverAddress: string | null;
   demo: boolean;
   me: Identity | null;
+  /** It outlasts the session, so that a typo at the next sign-in counts against no other lender's login. */
+  lastLender: { id: string; name: string } | null;
   /** The server's clock minus this device's. */
   clockSkewMs: number;
   /** The last time that the server gave, to within a minute. */
@@ -30,6 +32,7 @@ const initialState: SessionState = {
   serverAddress: null,
   demo: false,
   me: null,
+  lastLender: null,
   clockSkewMs: 0,
   serverSeenMs: 0,
   passwordAsked: false,
@@ -53,19 +56,30 @@ export const sessionSlice = createSlice({
       state.status = 'signedIn';
       state.expired = false;
     },
-    signedOut: ({ serverAddress, demo }, { payload }: PayloadAction<{ expired: boolean }>): SessionState => ({
+    signedOut: (
+      { serverAddress, demo, lastLender },
+      { payload }: PayloadAction<{ expired: boolean }>,
+    ): SessionState => ({
       ...initialState,
       status: 'signedOut',
       serverAddress,
       demo,
+      lastLender,
       expired: payload.expired,
     }),
     identified(state, { payload }: PayloadAction<{ me: Identity; clockSkewMs: number; serverMs: number }>) {
-      if (!isEqual(state.me, payload.me)) state.me = payload.me;
+      if (!isEqual(state.me, payload.me)) {
+        const { id, name } = payload.me.organization;
+        state.me = payload.me;
+        state.lastLender = { id, name };
+      }
       if (Math.abs(payload.clockSkewMs - state.clockSkewMs) > SKEW_NOISE_MS)
         state.clockSkewMs = payload.clockSkewMs;
       if (payload.serverMs < state.serverSeenMs || payload.serverMs > state.serverSeenMs + MINUTE_MS)
         state.serverSeenMs = payload.serverMs;
+    },
+    lenderForgotten(state) {
+      state.lastLender = null;
     },
     passwordAsked(state, { payload }: PayloadAction<boolean>) {
       state.passwordAsked = payload;

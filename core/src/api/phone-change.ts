@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CUSTOMERS } from '../roles';
+import { EVERYONE } from '../roles';
 import { challengeIdField, challengeSchema, passwordField, securityCodeField } from './auth';
 import { phoneField } from './fields';
 import { route } from './route';
@@ -9,7 +9,7 @@ export const phoneChangeRoutes = {
     method: 'POST',
     path: '/auth/change-phone',
     summary: 'Check the password and send a security code to the new number',
-    roles: CUSTOMERS,
+    roles: EVERYONE,
     body: z.object({ phone: phoneField, password: passwordField }),
     reply: challengeSchema,
   }),
@@ -17,7 +17,7 @@ export const phoneChangeRoutes = {
     method: 'POST',
     path: '/auth/confirm-phone',
     summary: 'Change to the new number with the code that it received',
-    roles: CUSTOMERS,
+    roles: EVERYONE,
     body: z.object({ challengeId: challengeIdField, code: securityCodeField }),
     reply: z.object({ phone: z.string() }),
   }),

@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { MANAGERS, type Role, STAFF, type StaffRole } from '../roles';
-import { endedSessionsSchema, setupCodeSchema } from './auth';
+import { endedSessionsSchema, newSetupCodeSchema, setupCodeSchema } from './auth';
 import { emailField, idField, idParams, pageOf, pageQuery, phoneField, nameField } from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
 /** Managers look after officers. Only an administrator looks after managers and other administrators. */
 export function mayManage(callerRole: Role, staffRole: StaffRole): boolean {
   return callerRole === 'admin' || (callerRole === 'manager' && staffRole === 'officer');
 }
+
+export const NO_BRANCH = 'Choose at least one branch';
 
 const staffSchema = z.object({
   id: z.string(),
@@ -38,9 +41,9 @@ export const staffRoutes = {
   list: route({
     method: 'GET',
     path: '/staff',
-    summary: "The organization's staff, by name",
+    summary: "The organization's staff, by name. With `phone` or `email`, those who have either",
     roles: MANAGERS,
-    query: pageQuery,
+    query: pageQuery.extend({ phone: phoneField.optional(), email: emailField }),
     reply: pageOf(staffSchema),
   }),
   get: route({
@@ -59,7 +62,7 @@ export const staffRoutes = {
     sensitive: true,
     body: staffFields.refine(({ role, branchIds }) => role !== 'officer' || branchIds?.length, {
       path: ['branchIds'],
-      error: 'Choose at least one branch',
+      error: NO_BRANCH,
     }),
     reply: staffSchema,
   }),
@@ -70,7 +73,7 @@ export const staffRoutes = {
       'Change or deactivate a staff member. A new role, phone number or e-mail needs a recent password',
     roles: MANAGERS,
     params: idParams,
-    body: staffFields.partial(),
+    body: staffFields.partial().extend({ seen: seenOf(staffSchema, staffFields.keyof().options) }),
     reply: staffSchema,
   }),
   setupCode: route({
@@ -79,6 +82,7 @@ export const staffRoutes = {
     summary: 'Issue the code with which a staff member sets their password',
     roles: MANAGERS,
     params: idParams,
+    body: newSetupCodeSchema,
     reply: setupCodeSchema,
   }),
   endSessions: route({

@@ -5,6 +5,7 @@ import { useClock } from '@/hooks/useClock';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSend } from '@/hooks/useSend';
 import { useHasRole } from '@/hooks/useSession';
+import { isRefusal } from '@/services/failure';
 
 function SetupCodeSheet({
   name,
@@ -48,9 +49,16 @@ export function AccessCard({ kind, id, name, hasPassword }: Props): ReactElement
   const mayEnd = useHasRole(MANAGERS) && hasPassword !== false;
   const confirm = useConfirm();
   const [code, setCode] = useState<SetupCode>();
+  const failure = ending.failure ?? issuing.failure;
 
   async function issue(): Promise<void> {
-    const outcome = await issuing.send({ params: { id } });
+    let outcome = await issuing.send({ params: { id }, body: { seen: { codeWaiting: false } } });
+    if (!outcome.ok && isRefusal(outcome.failure, 'changed')) {
+      const message = `${name} already has a setup code that still works. A new one stops it.`;
+      if (!(await confirm({ title: 'Replace their setup code?', message, action: 'Yes, replace it' })))
+        return;
+      outcome = await issuing.send({ params: { id }, body: {} });
+    }
     if (outcome.ok) setCode(outcome.reply);
   }
 
@@ -68,7 +76,7 @@ export function AccessCard({ kind, id, name, hasPassword }: Props): ReactElement
           ? `${name} cannot sign in yet. Give them a setup code, and they choose their own password.`
           : 'A setup code lets them choose a password, the first time or when they forget it.'}
       </Text>
-      <Notice tone="bad" message={(issuing.failure ?? ending.failure)?.message} />
+      <Notice tone="bad" message={isRefusal(failure, 'changed') ? undefined : failure?.message} />
       <Row>
         <Button
           grow

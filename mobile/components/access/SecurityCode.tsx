@@ -1,26 +1,33 @@
 import { type ReactElement, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { FieldValues } from 'react-hook-form';
-import { authRoutes, RESEND_AFTER_SECONDS, serverRoutes } from '@lending/core';
+import { authRoutes, type Challenge, RESEND_AFTER_SECONDS, serverRoutes } from '@lending/core';
 import { Button, Notice, toast } from '@/components/base';
 import { type FieldProps, TextField } from '@/components/form';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useRead } from '@/hooks/useRead';
+import { useReadWhilePending } from '@/hooks/useReadWhilePending';
 import { useSend } from '@/hooks/useSend';
 import { typography } from '@/theme';
 import { DemoPhoneButton } from './DemoPeople';
 
 type Props<V extends FieldValues> = Pick<FieldProps<V>, 'control' | 'name'> & {
-  phoneEnd: string;
+  challenge: Pick<Challenge, 'challengeId' | 'phoneEnd'>;
   onSubmit?: () => void;
 };
 
 export function SecurityCodeField<V extends FieldValues>({
-  phoneEnd,
+  challenge: { challengeId, phoneEnd },
   onSubmit,
   ...field
 }: Props<V>): ReactElement {
   const unsent = useRead(serverRoutes.about, {}).data?.smsConnected === false;
+  const delivery = useReadWhilePending(
+    authRoutes.codeStatus,
+    { query: { challengeId } },
+    ({ status }) => !unsent && (status === 'waiting' || status === 'failed'),
+  ).data?.status;
+  const refused = delivery === 'failed' && !unsent;
   return (
     <>
       {unsent && (
@@ -29,13 +36,20 @@ export function SecurityCodeField<V extends FieldValues>({
           message="This server has no SMS sender yet. The person who runs it can read your code with the command: lending messages"
         />
       )}
+      {refused && (
+        <Notice
+          tone="bad"
+          title="The code was not sent"
+          message={`The SMS to the number ending ${phoneEnd} did not go. Ask for a new code in a minute. If that fails too, tell your lender.`}
+        />
+      )}
       <TextField
         {...field}
         label="Security code"
         hint={
-          unsent
+          unsent || refused
             ? 'It has 6 digits and lasts 5 minutes.'
-            : `We sent 6 digits by SMS to the number ending ${phoneEnd}.`
+            : `${delivery === 'sent' ? 'We sent' : 'We are sending'} 6 digits by SMS to the number ending ${phoneEnd}.`
         }
         autoFocus
         inputMode="numeric"

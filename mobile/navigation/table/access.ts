@@ -1,4 +1,4 @@
-import { CUSTOMERS, EVERYONE, MANAGERS, STAFF } from '@lending/core';
+import { EVERYONE, MANAGERS, STAFF } from '@lending/core';
 import { AuditScreen } from '@/screens/audit/AuditScreen';
 import { HistoryScreen } from '@/screens/audit/HistoryScreen';
 import { ActivateScreen } from '@/screens/auth/ActivateScreen';
@@ -53,5 +53,5 @@ export const accessScreens: ScreenTable = {
   History: { component: HistoryScreen, path: 'history/:entityId', roles: STAFF },
   Devices: { component: DevicesScreen, path: 'devices', roles: EVERYONE },
   ChangePassword: { component: ChangePasswordScreen, path: 'change-password', roles: EVERYONE },
-  ChangePhone: { component: ChangePhoneScreen, path: 'change-phone', roles: CUSTOMERS },
+  ChangePhone: { component: ChangePhoneScreen, path: 'change-phone', roles: EVERYONE },
 };

@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/navigation/screen';
 import { ROLE_LABELS } from '@/utils/roles';
 
 export function CodeScreen({ route: { params } }: ScreenProps<'Code'>): ReactElement {
-  const { challengeId, phoneEnd, who } = params;
+  const { challengeId, who } = params;
   const go = useGo();
   const keep = useKeepSignedIn(who === 'staff');
   const lockout = useLockout();
@@ -42,7 +42,7 @@ export function CodeScreen({ route: { params } }: ScreenProps<'Code'>): ReactEle
   }
   return (
     <Page title="Enter the code">
-      <SecurityCodeField control={form.control} name="code" phoneEnd={phoneEnd} onSubmit={form.submit} />
+      <SecurityCodeField control={form.control} name="code" challenge={params} onSubmit={form.submit} />
       {logins.length > 0 && (
         <ChoiceField
           control={form.control}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { authRoutes } from '@lending/core';
 import { KeepSignedInRow } from '@/components/access/KeepSignedInRow';
 import { LockedOut } from '@/components/access/LockedOut';
+import { MaybeSaved } from '@/components/access/MaybeSaved';
 import { NewPasswordField } from '@/components/access/NewPasswordField';
 import { ResendCode, SecurityCodeField } from '@/components/access/SecurityCode';
 import { Page } from '@/components/base';
@@ -13,7 +14,7 @@ import { useRouteForm } from '@/hooks/useRouteForm';
 import type { ScreenProps } from '@/navigation/screen';
 
 export function SetPasswordScreen({ route: { params } }: ScreenProps<'SetPassword'>): ReactElement {
-  const { challengeId, phoneEnd, who } = params;
+  const { challengeId, who } = params;
   const go = useGo();
   const keep = useKeepSignedIn(who === 'staff');
   const lockout = useLockout();
@@ -33,11 +34,12 @@ export function SetPasswordScreen({ route: { params } }: ScreenProps<'SetPasswor
           <SecurityCodeField
             control={form.control}
             name="code"
-            phoneEnd={phoneEnd}
+            challenge={params}
             onSubmit={() => form.setFocus('password')}
           />
           <NewPasswordField control={form.control} name="password" onSubmit={form.submit} />
           <KeepSignedInRow keep={keep} />
+          <MaybeSaved failure={form.failure} onSignIn={() => go.backTo('SignIn')} />
           <SaveButton form={form} label="Save and sign in" />
           <ResendCode challengeId={challengeId} />
         </>

@@ -9,7 +9,7 @@ import { useGo } from '@/hooks/useGo';
 import { useLockout } from '@/hooks/useLockout';
 import { useRead } from '@/hooks/useRead';
 import { useRouteForm } from '@/hooks/useRouteForm';
-import { BUILT_IN_ADDRESS, setServerAddress } from '@/store/session';
+import { BUILT_IN_ADDRESS, forgetLender, setServerAddress } from '@/store/session';
 import { useStoreState } from '@/store/store';
 import { challengeParams, IdentifierField } from './firstStep';
 import { ServerAddressPage } from './ServerAddressPage';
@@ -18,11 +18,17 @@ function SignInPage({ address }: { address: string }): ReactElement {
   const go = useGo();
   const expired = useStoreState((state) => state.session.expired);
   const about = useRead(serverRoutes.about, {}).data;
+  const lender = useStoreState((state) => state.session.lastLender);
   const lockout = useLockout();
   const form = useRouteForm(authRoutes.signIn, {
     defaults: { identifier: '', password: '' },
     askBeforeLeaving: false,
-    onFailure: lockout.catchLock,
+    extra: { organizationId: lender?.id },
+    onFailure(failure): boolean {
+      const locked = lockout.catchLock(failure);
+      if (locked) form.setValue('password', '');
+      return locked;
+    },
     onSaved(challenge) {
       // This screen stays under the next, where anyone who picks up the phone could go back and show it.
       form.setValue('password', '');
@@ -64,6 +70,14 @@ function SignInPage({ address }: { address: string }): ReactElement {
       />
       <SaveButton form={form} label="Sign in" />
       <Button kind="text" label="First time or forgot password" onPress={() => go.open('Activate')} />
+      {about?.severalLenders && lender && (
+        <>
+          <Text variant="meta" center>
+            Signing in to {lender.name}
+          </Text>
+          <Button small kind="text" label="Use another lender" onPress={forgetLender} />
+        </>
+      )}
       {about?.demo && <DemoPeople demo={about.demo} onPick={signInAs} />}
       {BUILT_IN_ADDRESS === null && (
         <>

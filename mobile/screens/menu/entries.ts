@@ -60,5 +60,6 @@ export const MORE_ENTRIES: MenuEntry[] = [
   { title: 'Organization', description: 'Name and bank details', icon: 'briefcase', to: ['Organization'] },
   { title: 'Audit trail', description: 'Who did what, and when', icon: 'time', to: ['Audit'] },
   { title: 'My devices', description: 'Where you are signed in', icon: 'phone-portrait', to: ['Devices'] },
+  { title: 'Change phone number', description: 'Where your codes go', icon: 'call', to: ['ChangePhone'] },
   { title: 'Change password', description: 'Choose a new one', icon: 'key', to: ['ChangePassword'] },
 ];

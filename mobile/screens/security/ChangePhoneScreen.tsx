@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type Challenge, formatPhone, phoneChangeRoutes } from '@lending/core';
+import { type Challenge, CUSTOMERS, formatPhone, phoneChangeRoutes } from '@lending/core';
 import { ResendCode, SecurityCodeField } from '@/components/access/SecurityCode';
 import { Button, Notice, Page, toast } from '@/components/base';
 import { PasswordField, PhoneField, SaveButton } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
 import { useRouteForm } from '@/hooks/useRouteForm';
-import { useMe } from '@/hooks/useSession';
+import { useHasRole, useMe } from '@/hooks/useSession';
 
 function StepPage(props: { footer: ReactNode; children: ReactNode }): ReactElement {
   const { phone } = useMe();
@@ -13,6 +13,7 @@ function StepPage(props: { footer: ReactNode; children: ReactNode }): ReactEleme
 }
 
 function NumberStep({ onSent }: { onSent: (challenge: Challenge) => void }): ReactElement {
+  const isCustomer = useHasRole(CUSTOMERS);
   const form = useRouteForm(phoneChangeRoutes.start, {
     defaults: { phone: '', password: '' },
     askBeforeLeaving: false,
@@ -22,7 +23,11 @@ function NumberStep({ onSent }: { onSent: (challenge: Challenge) => void }): Rea
     <StepPage footer={<SaveButton form={form} label="Send code" needsConnection />}>
       <Notice
         tone="accent"
-        message="Your codes, receipts and loans will go to the new number. A loan that is approved but not yet paid out must be approved again."
+        message={
+          isCustomer
+            ? 'Your codes, receipts and loans will go to the new number. A loan that is approved but not yet paid out must be approved again.'
+            : 'You will sign in with the new number, and your codes will go to it.'
+        }
       />
       <PhoneField
         control={form.control}
@@ -37,7 +42,7 @@ function NumberStep({ onSent }: { onSent: (challenge: Challenge) => void }): Rea
 
 function CodeStep({ challenge, onRestart }: { challenge: Challenge; onRestart: () => void }): ReactElement {
   const go = useGo();
-  const { challengeId, phoneEnd } = challenge;
+  const { challengeId } = challenge;
   const form = useRouteForm(phoneChangeRoutes.confirm, {
     defaults: { code: '' },
     extra: { challengeId },
@@ -49,7 +54,7 @@ function CodeStep({ challenge, onRestart }: { challenge: Challenge; onRestart: (
   });
   return (
     <StepPage footer={<SaveButton form={form} label="Change my number" needsConnection />}>
-      <SecurityCodeField control={form.control} name="code" phoneEnd={phoneEnd} onSubmit={form.submit} />
+      <SecurityCodeField control={form.control} name="code" challenge={challenge} onSubmit={form.submit} />
       <ResendCode challengeId={challengeId} />
       <Button kind="text" label="Use another number" onPress={onRestart} />
     </StepPage>

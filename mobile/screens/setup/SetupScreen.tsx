@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import mapValues from 'lodash/mapValues';
 import { type SetupChoices, setupRoutes } from '@lending/core';
+import { MaybeSaved } from '@/components/access/MaybeSaved';
 import { NewPasswordField } from '@/components/access/NewPasswordField';
 import { EmptyState, Loaded, Notice, Page, Text } from '@/components/base';
 import { optionNamed, PhoneField, SaveButton, SuggestField, TextField } from '@/components/form';
@@ -8,6 +9,7 @@ import { useGo } from '@/hooks/useGo';
 import { useRead } from '@/hooks/useRead';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import type { ScreenProps } from '@/navigation/screen';
+import { ask } from '@/store/send';
 import { startSession } from '@/store/session';
 
 const BLANK = {
@@ -26,6 +28,7 @@ const BLANK = {
 type Place = 'country' | 'currency' | 'timezone';
 
 function SetupForm({ token, choices }: { token: string; choices: SetupChoices }): ReactElement {
+  const go = useGo();
   const options = {
     country: choices.countries.map((country) => ({ ...country, value: country.code, label: country.name })),
     currency: choices.currencies.map(({ code, name }) => ({ value: code, label: `${name} (${code})` })),
@@ -37,6 +40,8 @@ function SetupForm({ token, choices }: { token: string; choices: SetupChoices })
       token,
       ...mapValues(options, (list, place: Place) => optionNamed(list, typed[place])?.value ?? ''),
     }),
+    // Nothing is read again, because the link is spent before the session has opened.
+    deliver: (body) => ask(setupRoutes.complete, { body }),
     onSaved: (reply) => startSession(reply.token),
   });
   const { control } = form;
@@ -109,6 +114,7 @@ function SetupForm({ token, choices }: { token: string; choices: SetupChoices })
         title="Lending takes two people"
         message="Nobody approves their own application. After this, add a loan officer or a manager under More, then Staff."
       />
+      <MaybeSaved failure={form.failure} onSignIn={go.back} />
       <SaveButton form={form} label="Create and sign in" />
     </>
   );
@@ -117,7 +123,7 @@ function SetupForm({ token, choices }: { token: string; choices: SetupChoices })
 export function SetupScreen({ route }: ScreenProps<'Setup'>): ReactElement {
   const go = useGo();
   const token = route.params?.token ?? 'missing';
-  const choices = useRead(setupRoutes.choices, { query: { token } });
+  const choices = useRead(setupRoutes.choices, { query: { token } }, { pollMs: 0 });
   return (
     <Page title="Set up Lending">
       {choices.failure?.kind === 'refusal' && choices.failure.code === 'forbidden' ? (

@@ -1,20 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import isEqual from 'lodash/isEqual';
-import pick from 'lodash/pick';
 import { type Control, type FieldValues, type Path, type UseFormReturn, useWatch } from 'react-hook-form';
 import { ADMINS, formatPhone, mayManage, STAFF, type StaffMember, staffRoutes } from '@lending/core';
 import { AccessCard } from '@/components/access/AccessCard';
 import { HistoryCard } from '@/components/audit/HistoryCard';
-import { Card, Loaded, Notice, Page, StatementRow, toast } from '@/components/base';
+import { Button, Card, Loaded, Notice, Page, StatementRow, toast } from '@/components/base';
 import { BranchField, ChoiceField, PhoneField, SaveButton, SwitchField, TextField } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
 import { useHistory } from '@/hooks/useHistory';
 import { type Reading, useRead } from '@/hooks/useRead';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import { useHasRole, useMe } from '@/hooks/useSession';
+import { useSharedContactCheck } from '@/hooks/useSharedContactCheck';
 import type { ScreenProps } from '@/navigation/screen';
-import type { Outcome } from '@/services/failure';
-import { send } from '@/store/send';
 import { ROLE_LABELS } from '@/utils/roles';
 
 const ROLE_OPTIONS = STAFF.map((value) => ({ value, label: ROLE_LABELS[value] }));
@@ -27,7 +24,8 @@ const ROLE_HINTS: Record<string, string> = {
 function StaffFields<V extends FieldValues>({
   control,
   setValue,
-}: Pick<UseFormReturn<V>, 'control' | 'setValue'>): ReactElement {
+  own,
+}: Pick<UseFormReturn<V>, 'control' | 'setValue'> & { own?: boolean }): ReactElement {
   const isAdmin = useHasRole(ADMINS);
   const field = (name: keyof StaffMember): { control: Control<V>; name: Path<V> } => ({
     control,
@@ -37,7 +35,7 @@ function StaffFields<V extends FieldValues>({
   return (
     <>
       <TextField {...field('name')} label="Full name" autoCapitalize="words" />
-      <PhoneField {...field('phone')} label="Phone number" hint="Their sign-in codes go here." />
+      {!own && <PhoneField {...field('phone')} label="Phone number" hint="Their sign-in codes go here." />}
       <TextField {...field('email')} label="E-mail (optional)" inputMode="email" autoCapitalize="none" />
       <ChoiceField
         {...field('role')}
@@ -54,8 +52,10 @@ function StaffFields<V extends FieldValues>({
 
 export function NewStaffScreen(): ReactElement {
   const go = useGo();
+  const mayShare = useSharedContactCheck();
   const form = useRouteForm(staffRoutes.create, {
     defaults: { name: '', phone: '', email: '', role: 'officer', branchIds: [], active: true },
+    deliver: async (body, plain) => ((await mayShare(body)) ? plain(body) : null),
     onSaved({ id, name }) {
       toast.success(`${name} added`);
       go.replace('StaffMember', { id });
@@ -84,16 +84,12 @@ function EditStaff({ member, reads, children }: EditProps): ReactElement {
   const go = useGo();
   const me = useMe();
   const { id, name, phone, email, role, branchIds, active, hasPassword } = member;
+  const mayShare = useSharedContactCheck();
   const form = useRouteForm(staffRoutes.edit, {
     params: { id },
     defaults: { name, phone: formatPhone(phone), email: email ?? '', role, branchIds, active },
-    // Only what was touched is sent, so that a colleague's change to the rest, such as a deactivation, stands.
-    deliver(body): Promise<Outcome<StaffMember>> {
-      const touched = Object.keys(form.formState.dirtyFields);
-      // An only branch ticks itself, which the form does not count as a touch.
-      if (!isEqual(body.branchIds, branchIds)) touched.push('branchIds');
-      return send(staffRoutes.edit, { params: { id }, body: pick(body, touched) });
-    },
+    editing: { route: staffRoutes.edit, params: { id }, record: member },
+    deliver: async (body, plain) => ((await mayShare(body, member)) ? plain(body) : null),
     onSaved() {
       toast.success('Saved');
       go.back();
@@ -102,7 +98,13 @@ function EditStaff({ member, reads, children }: EditProps): ReactElement {
   return (
     <Page title={name} reads={reads} footer={<SaveButton form={form} label="Save" needsConnection />}>
       {active && id !== me.id && <AccessCard kind="staff" id={id} name={name} hasPassword={hasPassword} />}
-      <StaffFields control={form.control} setValue={form.setValue} />
+      {id === me.id && (
+        <Card rows>
+          <StatementRow label="Phone number" value={formatPhone(phone)} />
+          <Button small kind="text" label="Change phone number" onPress={() => go.open('ChangePhone')} />
+        </Card>
+      )}
+      <StaffFields control={form.control} setValue={form.setValue} own={id === me.id} />
       <SwitchField
         control={form.control}
         name="active"

@@ -16,6 +16,8 @@ export interface Write {
   fields: Record<string, Json>;
   /** Sends the route's first attempt, with these fields changed. */
   send(changes?: object): Promise<Reply>;
+  /** Puts the database back to before the first `send`. */
+  undo(): Promise<unknown>;
   /** Every row of every table. */
   stored(): Record<string, string>;
 }
@@ -61,9 +63,16 @@ export async function examineEveryWrite(
 
   const file = databaseFile(lender.location.dataDir);
   const live = new Database(file);
-  await live.backup(join(lender.location.dataDir, 'start'));
-  const start = new Database(join(lender.location.dataDir, 'start'));
-  onTestFinished(() => void [live.close(), start.close()]);
+  const copyOf = async (name: string): Promise<() => Promise<unknown>> => {
+    const copy = join(lender.location.dataDir, name);
+    await live.backup(copy);
+    return async () => {
+      const saved = new Database(copy);
+      await saved.backup(file).finally(() => saved.close());
+    };
+  };
+  const restart = await copyOf('start');
+  onTestFinished(() => void live.close());
 
   const faults: string[] = [];
   for (const { route } of endpoints) {
@@ -75,13 +84,14 @@ export async function examineEveryWrite(
     const fields = propertiesOf(operation.requestBody?.content['application/json']?.schema);
     if (!applies(name, listed, fields)) continue;
 
-    await start.backup(file);
+    await restart();
     const attempt = { ...listed, ...(await listed.given?.(lender)) };
     const url = await urlOf(path, attempt);
+    const undo = await copyOf('scene');
     const api = roles.includes('customer') ? customer : admin;
     const send: Write['send'] = (changes) =>
       api.request({ method, url, payload: changes ? { ...attempt.body, ...changes } : attempt.body });
-    const found = await examine({ attempt, fields, send, stored: () => readTables(live) });
+    const found = await examine({ attempt, fields, send, undo, stored: () => readTables(live) });
     faults.push(...found.map((fault) => `${name} ${fault}`));
   }
   return faults;

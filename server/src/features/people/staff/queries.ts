@@ -1,5 +1,13 @@
-import { found, type Page, type PageQuery, type StaffMember } from '@lending/core';
+import {
+  found,
+  normalizePhone,
+  type Page,
+  type RouteRequest,
+  type StaffMember,
+  type staffRoutes,
+} from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
+import type { Caller } from '../../../caller';
 import { mapPage, readPage } from '../../../db/paging';
 import type { Scope } from '../../../db/scope';
 import type { Db, Row, Tables } from '../../../db/tables';
@@ -37,11 +45,16 @@ function presentStaff(row: StaffRow): StaffMember {
   };
 }
 
-export async function listStaff(db: Db, scope: Scope, page: PageQuery): Promise<Page<StaffMember>> {
-  return mapPage(
-    await readPage(selectStaff(db, scope), page, { name: 'text', id: 'text' }, 'asc'),
-    presentStaff,
+export async function listStaff(
+  db: Db,
+  { scope, organization }: Caller,
+  { phone, email, ...page }: RouteRequest<typeof staffRoutes.list>['query'],
+): Promise<Page<StaffMember>> {
+  const number = (phone && normalizePhone(phone, organization.country)) ?? '';
+  const staff = selectStaff(db, scope).$if(Boolean(phone ?? email), (query) =>
+    query.where((eb) => eb('phone', '=', number).or('email', '=', email ?? '')),
   );
+  return mapPage(await readPage(staff, page, { name: 'text', id: 'text' }, 'asc'), presentStaff);
 }
 
 export async function getStaff(db: Db, scope: Scope, id: string): Promise<StaffMember> {
@@ -55,7 +68,7 @@ export async function lockStaff(
   tx: Db,
   scope: Scope,
   id: string,
-): Promise<{ member: StaffMember; otherAdmins: number }> {
+): Promise<{ member: StaffMember; otherAdmins: StaffMember[] }> {
   const rows = await selectStaff(tx, scope)
     .where((eb) => eb('id', '=', id).or('role', '=', 'admin'))
     .orderBy('id')
@@ -67,5 +80,5 @@ export async function lockStaff(
       'Staff member',
     ),
   );
-  return { member, otherAdmins: rows.filter((row) => row.id !== id && row.active).length };
+  return { member, otherAdmins: rows.filter((row) => row.id !== id && row.active).map(presentStaff) };
 }

@@ -4,14 +4,14 @@ import { getStaff, listStaff } from './queries';
 import { addStaff, editStaff, endStaffSessions, giveStaffSetupCode } from './service';
 
 export const staffEndpoints: Endpoint[] = [
-  endpoint(staffRoutes.list, ({ store }, { caller, query }) => listStaff(store.db, caller.scope, query)),
+  endpoint(staffRoutes.list, ({ store }, { caller, query }) => listStaff(store.db, caller, query)),
   endpoint(staffRoutes.get, ({ store }, { caller, params }) => getStaff(store.db, caller.scope, params.id)),
   endpoint(staffRoutes.create, (context, { caller, body }) => addStaff(context, caller, body)),
   endpoint(staffRoutes.edit, (context, { caller, params, body }) =>
     editStaff(context, caller, params.id, body),
   ),
-  endpoint(staffRoutes.setupCode, (context, { caller, params }) =>
-    giveStaffSetupCode(context, caller, params.id),
+  endpoint(staffRoutes.setupCode, (context, { caller, params, body }) =>
+    giveStaffSetupCode(context, caller, params.id, body),
   ),
   endpoint(staffRoutes.endSessions, (context, { caller, params }) =>
     endStaffSessions(context, caller, params.id),

@@ -2,6 +2,8 @@ import {
   fieldRefusal,
   foldText,
   mayManage,
+  type NewSetupCode,
+  NO_BRANCH,
   Refusal,
   requirePhone,
   type RouteRequest,
@@ -15,11 +17,12 @@ import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import { wholeOrganization } from '../../../db/scope';
 import { newId } from '../../../ids';
+import { requireAsSeen } from '../../../seen';
 import { differences, editAction } from '../../base/audit/record';
 import { signOutEverywhere } from '../access/devices';
 import { auditPerson, ensureLogin, type Person } from '../access/logins';
-import { endSessions, requireRecentPassword } from '../access/sessions';
-import { drawSetupCode, issueSetupCode } from '../access/setup-codes';
+import { requireRecentPassword } from '../access/sessions';
+import { drawSetupCode, issueSetupCode, withdrawAccess } from '../access/setup-codes';
 import { changeStaffPhone } from './phone';
 import { getStaff, lockStaff } from './queries';
 
@@ -75,20 +78,11 @@ export function addStaff(context: Context, caller: Caller, typed: NewStaff): Pro
   return makeChange(context, caller, (change) => hireStaff(change, typed));
 }
 
-/** Nothing from before a deactivation works again after a reactivation, except the password. */
-async function withdrawAccess(change: Change, person: Person): Promise<void> {
-  const loginId = await ensureLogin(change, person);
-  await endSessions(change.tx, loginId);
-  await change.tx
-    .updateTable('logins')
-    .set({ setupCodeHash: null, setupCodeExpiresAt: null })
-    .where('id', '=', loginId)
-    .execute();
-}
-
 async function saveEdits(change: Change, member: StaffMember, edits: Partial<NewStaff>): Promise<void> {
   const { name, email, role = member.role, active } = edits;
   const branchIds = await storedBranches(change, role, edits.branchIds ?? member.branchIds);
+  const placed = edits.role !== undefined || edits.branchIds !== undefined;
+  if (placed && role === 'officer' && branchIds === '[]') throw fieldRefusal('branchIds', NO_BRANCH);
   const stored = { ...member, branchIds: JSON.stringify(member.branchIds) };
   const edited = differences(stored, { name, email, role, active, branchIds });
   if (!edited) return;
@@ -104,11 +98,20 @@ async function saveEdits(change: Change, member: StaffMember, edits: Partial<New
   if (edited.after.active === false) await withdrawAccess(change, person);
 }
 
+/** A lender is never left without an administrator who can sign in. */
+function requireSuccessor(otherAdmins: StaffMember[], field: 'role' | 'active'): void {
+  if (otherAdmins.some(({ hasPassword }) => hasPassword)) return;
+  const message = otherAdmins[0]
+    ? `${otherAdmins[0].name} has no password yet. Give them a setup code, and wait until they have signed in.`
+    : 'This is the only administrator. Make someone else an administrator first.';
+  throw fieldRefusal(field, message, 'conflict');
+}
+
 export function editStaff(
   context: Context,
   caller: Caller,
   id: string,
-  edits: Partial<NewStaff>,
+  { seen, ...edits }: RouteRequest<typeof staffRoutes.edit>['body'],
 ): Promise<StaffMember> {
   return makeChange(context, caller, async (change) => {
     const { member, otherAdmins } = await lockStaff(change.tx, caller.scope, id);
@@ -117,11 +120,14 @@ export function editStaff(
     if (!mayManage(caller.role, role))
       throw fieldRefusal('role', 'Only an administrator can change a role', 'forbidden');
     const phone = edits.phone ? requirePhone(edits.phone, caller.organization.country) : member.phone;
-    if (differences(member, { role, phone, email: edits.email })) requireRecentPassword(context, caller);
-    if (otherAdmins === 0 && (role !== 'admin' || !active)) {
-      const message = 'This is the only administrator. Make someone else an administrator first.';
-      throw fieldRefusal(active ? 'role' : 'active', message, 'conflict');
+    requireAsSeen(member, seen, { ...edits, phone: edits.phone && phone });
+    if (id === caller.id && phone !== member.phone) {
+      const message = 'Change your own number under More, where a code to the new number proves it';
+      throw fieldRefusal('phone', message, 'conflict');
     }
+    if (differences(member, { role, phone, email: edits.email })) requireRecentPassword(context, caller);
+    if (member.role === 'admin' && (role !== 'admin' || !active))
+      requireSuccessor(otherAdmins, active ? 'role' : 'active');
 
     await saveEdits(change, member, edits);
     await changeStaffPhone(change, id, { from: member.phone, to: phone, keepSessionId: caller.sessionId });
@@ -129,7 +135,12 @@ export function editStaff(
   });
 }
 
-export async function giveStaffSetupCode(context: Context, caller: Caller, id: string): Promise<SetupCode> {
+export async function giveStaffSetupCode(
+  context: Context,
+  caller: Caller,
+  id: string,
+  asked: NewSetupCode,
+): Promise<SetupCode> {
   const code = await drawSetupCode();
   return makeChange(context, caller, async (change) => {
     const { member } = await lockStaff(change.tx, caller.scope, id);
@@ -138,7 +149,7 @@ export async function giveStaffSetupCode(context: Context, caller: Caller, id: s
     if (id === caller.id) throw new Refusal('forbidden', 'Use Change password for your own password');
     if (!member.active)
       throw new Refusal('conflict', `${member.name} is not active. Make them active first.`);
-    return issueSetupCode(change, { kind: 'staff', id }, code);
+    return issueSetupCode(change, { kind: 'staff', id }, code, asked);
   });
 }
 

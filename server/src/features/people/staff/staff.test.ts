@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { DEMO_PASSWORD } from '../../../demo/people';
 import { startLender } from '../../../testing/lender';
-import { activate, textsTo } from '../../../testing/sign-in';
+import { activate, newestCode, textsTo } from '../../../testing/sign-in';
 
 const peter = ({ branches }, fields = {}) => ({
   name: 'Peter Odongo',
@@ -99,4 +100,37 @@ test("another organization's staff and branches are out of reach", async () => {
   ]);
   expect(replies.map(({ status }) => status)).toEqual(Array(6).fill(404));
   expect((await admin.get('/staff')).items).toHaveLength(5);
+});
+
+test('an administrator cannot lock the lender out with a typo, or by stepping down too early', async () => {
+  const lender = await startLender();
+  const { admin, staffIds } = lender;
+  const self = `/staff/${staffIds.admin}`;
+  const phone = '+256772555011';
+  expect((await admin.try.patch(self, { phone })).body.fields.phone).toContain('a code to the new number');
+  const { challengeId } = await admin.post('/auth/change-phone', { phone, password: DEMO_PASSWORD });
+  expect((await admin.get('/me')).phone).not.toBe(phone);
+  await admin.post('/auth/confirm-phone', { challengeId, code: await newestCode(lender, phone) });
+  expect((await admin.get('/me')).phone).toBe(phone);
+
+  const heir = await admin.post('/staff', peter(lender, { role: 'admin' }));
+  for (const edits of [{ role: 'manager' }, { active: false }]) {
+    expect((await admin.try.patch(self, edits)).body.message).toContain('Peter Odongo has no password yet');
+  }
+  await activate(lender, heir.phone, await admin.post(`/staff/${heir.id}/setup-code`), 'mango boda sunrise');
+  expect(await admin.patch(self, { role: 'manager' })).toMatchObject({ role: 'manager' });
+});
+
+test('an officer keeps a branch, and a colleague is found by a number or e-mail as typed', async () => {
+  const { admin, staffIds } = await startLender();
+  for (const [id, edits] of [
+    [staffIds.officer, { branchIds: [] }],
+    [staffIds.manager, { role: 'officer' }],
+  ]) {
+    const { body } = await admin.try.patch(`/staff/${id}`, edits);
+    expect(body.fields).toEqual({ branchIds: 'Choose at least one branch' });
+  }
+  await admin.patch(`/staff/${staffIds.manager}`, { email: 'mary@example.com' });
+  const { items } = await admin.get('/staff?phone=0700 000004&email=Mary@Example.com');
+  expect(items.map(({ id }) => id).sort()).toEqual([staffIds.officer, staffIds.manager].sort());
 });

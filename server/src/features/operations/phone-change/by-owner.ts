@@ -5,6 +5,7 @@ import { incorrectDetails, makeAttempt } from '../../people/access/attempt';
 import { answerChallenge, closeChallenge, startChallenge } from '../../people/access/challenges';
 import { withOwnPassword } from '../../people/access/own-password';
 import { lockClient } from '../../people/clients/queries';
+import { changeStaffPhone } from '../../people/staff/phone';
 import { changeClientPhone } from './service';
 
 export function startPhoneChange(
@@ -25,14 +26,16 @@ export function confirmPhoneChange(
   answer: { challengeId: string; code: string },
 ): Promise<{ phone: string }> {
   return makeAttempt(context, async (attempt) => {
-    const client = await lockClient(attempt.tx, caller.scope, caller.id);
+    const client = caller.role === 'customer' && (await lockClient(attempt.tx, caller.scope, caller.id));
     const challenge = await answerChallenge(attempt, 'change_phone', answer);
     if (challenge instanceof Refusal) return challenge;
     const [login] = challenge.logins;
     if (login.id !== caller.loginId) return incorrectDetails();
     const { phone } = challenge.row;
     await closeChallenge(attempt, challenge);
-    await changeClientPhone(attempt.changeBy(login), client, phone, caller.sessionId);
+    const [change, keepSessionId] = [attempt.changeBy(login), caller.sessionId];
+    if (client) await changeClientPhone(change, client, phone, keepSessionId);
+    else await changeStaffPhone(change, caller.id, { from: login.phone, to: phone, keepSessionId });
     return { phone };
   });
 }
