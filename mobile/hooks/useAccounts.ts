@@ -19,7 +19,11 @@ interface AccountListing extends Listing<ListedAccount, { totals: AccountTotals 
 
 /** The server's list, or without the server the same list made from the copy, which has no closed accounts. */
 export function useAccounts({ filter, search, branchId }: Omit<CopySelection, 'limit'>): AccountListing {
-  const list = useList(accountRoutes.list, { query: { filter, branchId, search: search || undefined } });
+  // A search of the default list finds closed accounts too.
+  const asked = search && filter === 'open' ? undefined : filter;
+  const list = useList(accountRoutes.list, {
+    query: { filter: asked, branchId, search: search || undefined },
+  });
   const phone = usePhonePayments();
   const { country } = useMe().organization;
   const needsCopy = useNeedsCopy(list) && filter !== 'closed';

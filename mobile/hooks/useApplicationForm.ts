@@ -43,9 +43,10 @@ export function useApplicationForm(clientId: string, application?: ApplicationRe
   const asDraft = useRef(false);
   const form = useRouteForm(applicationRoutes.create, {
     defaults: valuesOf(application),
-    extra: ({ product, bankAccount }) => ({
+    extra: ({ product, bankAccount, itemDescription }) => ({
       id,
       clientId,
+      itemDescription: product === 'credit_sale' ? itemDescription : null,
       bankAccount: toBank && product === 'cash_loan' ? bankAccount : null,
     }),
     check: (values) => ({ itemDescription: itemProblem(values) ?? undefined }),

@@ -31,7 +31,7 @@ function valuesOf({
 }
 
 /** Registers a client, or edits the one given. */
-export function useClientForm(client?: Client): RouteForm<ClientValues> {
+export function useClientForm(client?: Client, onAdded?: (id: string) => void): RouteForm<ClientValues> {
   const go = useGo();
   const today = useToday();
   const { country } = useMe().organization;
@@ -47,7 +47,7 @@ export function useClientForm(client?: Client): RouteForm<ClientValues> {
     onSaved: (saved) => {
       toast.success('Client saved');
       if (client) go.back();
-      else go.replace('Client', { id: saved.id });
+      else onAdded?.(saved.id);
     },
   });
 }

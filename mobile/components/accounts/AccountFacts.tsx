@@ -19,6 +19,14 @@ export function TermsCard({ account }: { account: Account }): ReactElement {
           onPress={() => go.open('Client', { id: account.clientId })}
         />
       )}
+      {go.canOpen('Application') && account.applicationId && !account.loanNo && (
+        <StatementRow
+          label="Application"
+          value="Open"
+          tone="accent"
+          onPress={() => go.open('Application', { id: account.applicationId })}
+        />
+      )}
       <StatementRow dense copyable label="Account number" value={account.accountNo} />
       {account.loanNo && <StatementRow label="Earlier loan number" value={account.loanNo} />}
       {account.itemDescription && <StatementRow label="Item" value={account.itemDescription} />}

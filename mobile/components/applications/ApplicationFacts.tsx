@@ -24,10 +24,11 @@ export function ApplicationFacts({ application }: { application: ApplicationRevi
     otherBalance,
     otherAccountsOverdue: late,
   } = application;
-  const decision = APPLICATION_STATUS_LABELS[status === 'rejected' ? 'rejected' : 'approved'];
+  const badge = applicationBadge(application);
+  const decision = status === 'rejected' ? badge.label : APPLICATION_STATUS_LABELS.approved;
   return (
     <>
-      <Card rows title={PRODUCT_LABELS[product]} right={<Badge {...applicationBadge(status)} />}>
+      <Card rows title={PRODUCT_LABELS[product]} right={<Badge {...badge} />}>
         <StatementRow total label="Principal" value={money(application.principal)} />
         <StatementRow
           dense

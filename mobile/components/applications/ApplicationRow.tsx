@@ -26,7 +26,8 @@ const STATUS_TONES: Record<ApplicationStatus, Tone> = {
   disbursed: 'good',
 };
 
-export function applicationBadge(status: ApplicationStatus): BadgeProps {
+export function applicationBadge({ status, withdrawn }: Application): BadgeProps {
+  if (withdrawn) return { label: 'Withdrawn', tone: 'neutral' };
   return { label: APPLICATION_STATUS_LABELS[status], tone: STATUS_TONES[status] };
 }
 
@@ -51,7 +52,7 @@ export function ApplicationRow({
   const row = {
     amount: amount(application.principal),
     meta: `${termWords(termMonths)} at ${monthlyRatePct}% • ${application.imported ? `Imported ${day}` : day}`,
-    badge: applicationBadge(application.status),
+    badge: applicationBadge(application),
     onPress: () => go.open('Application', { id }),
   };
   return inCard ? (

@@ -1,18 +1,17 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { type Application, applicationRoutes } from '@lending/core';
-import { Button, Notice, Row, Stack, toast } from '@/components/base';
-import { ReasonSheet } from '@/components/form';
+import { Button, Notice, Row, Stack, Text, toast } from '@/components/base';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSend } from '@/hooks/useSend';
 import { useMoney } from '@/hooks/useSession';
 import { termWords } from './ApplicationRow';
+import { TurnDownButton } from './TurnDownButton';
 
 /** A manager's Approve and Reject. */
 export function Decision({ application }: { application: Application }): ReactElement {
   const { money } = useMoney();
   const confirm = useConfirm();
   const approval = useSend(applicationRoutes.approve);
-  const [rejecting, setRejecting] = useState(false);
   const { id, revision, status, clientName, principal, termMonths, monthlyRatePct } = application;
 
   async function approve(): Promise<void> {
@@ -26,15 +25,11 @@ export function Decision({ application }: { application: Application }): ReactEl
     <Stack gap="sm">
       <Notice tone="bad" message={approval.failure?.message} />
       <Notice tone="accent" message={application.approvalNote} />
+      {application.needsResubmitting && (
+        <Text variant="caption">You are the only manager. Ask an officer to resubmit it in their name.</Text>
+      )}
       <Row>
-        <Button
-          grow
-          kind="outlined"
-          tone="bad"
-          label="Reject"
-          needsConnection
-          onPress={() => setRejecting(true)}
-        />
+        <TurnDownButton application={application} step="reject" />
         <Button
           grow
           label="Approve"
@@ -44,18 +39,6 @@ export function Decision({ application }: { application: Application }): ReactEl
           onPress={approve}
         />
       </Row>
-      {rejecting && (
-        <ReasonSheet
-          danger
-          route={applicationRoutes.reject}
-          options={{ params: { id }, seen: { revision, status } }}
-          title="Reject application"
-          message="Staff see the reason. The client does not."
-          action="Reject application"
-          done="Application rejected"
-          onClose={() => setRejecting(false)}
-        />
-      )}
     </Stack>
   );
 }

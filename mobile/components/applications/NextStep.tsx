@@ -1,18 +1,22 @@
 import type { ReactElement } from 'react';
-import { type Application, type ApplicationReview, applicationRoutes, MANAGERS } from '@lending/core';
+import {
+  allowsStep,
+  type Application,
+  type ApplicationReview,
+  applicationRoutes,
+  MANAGERS,
+} from '@lending/core';
 import { Button, Notice, Row, Stack, toast } from '@/components/base';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useGo } from '@/hooks/useGo';
 import { useSend } from '@/hooks/useSend';
 import { useHasRole, useMe } from '@/hooks/useSession';
 import { Decision } from './Decision';
+import { TurnDownButton } from './TurnDownButton';
 
-/** For a draft, a rejection, or an application that its creator cannot approve. */
-function Submission({
-  application: { id, status, createdBy, revision },
-}: {
-  application: Application;
-}): ReactElement {
+/** For a draft, a rejection, or an application that waits for a manager. */
+function Submission({ application }: { application: Application }): ReactElement {
+  const { id, status, createdBy, revision, needsResubmitting } = application;
   const go = useGo();
   const me = useMe();
   const confirm = useConfirm();
@@ -39,8 +43,12 @@ function Submission({
     <Stack gap="sm">
       <Notice tone="bad" message={(submission.failure ?? removal.failure)?.message} />
       {status === 'submitted' && <Notice tone="accent" message="Waiting for a manager to approve" />}
-      {status === 'submitted' && createdBy !== me.id && (
-        <Button small kind="text" label="Resubmit in my name" {...submitProps} />
+      {status === 'approved' && <Notice tone="accent" message="Waiting for a manager to disburse" />}
+      {needsResubmitting && <Button small kind="text" label="Resubmit in my name" {...submitProps} />}
+      {createdBy === me.id && allowsStep(status, 'turnDown') && (
+        <Row>
+          <TurnDownButton application={application} step="withdraw" />
+        </Row>
       )}
       {status === 'rejected' && <Button kind="outlined" label="Submit again" {...submitProps} />}
       {status === 'draft' && (
@@ -75,11 +83,12 @@ export function NextStep({ application }: { application: ApplicationReview }): R
       </Row>
     );
   }
-  if (status === 'approved') {
-    return manager ? (
-      <Button label="Disburse" needsConnection onPress={disburse} />
-    ) : (
-      <Notice tone="accent" message="Waiting for a manager to disburse" />
+  if (manager && status === 'approved') {
+    return (
+      <Row>
+        <TurnDownButton application={application} step="reject" />
+        <Button grow label="Disburse" needsConnection onPress={disburse} />
+      </Row>
     );
   }
   return manager && status === 'submitted' ? (

@@ -6,11 +6,18 @@ import { useClock } from '@/hooks/useClock';
 import { useHasRole, useMoney } from '@/hooks/useSession';
 import { feeWords, isFeeOwed } from './feeStanding';
 
-export const RESULT_BADGES: Record<Check['result'], BadgeProps> = {
+const RESULT_BADGES: Record<Check['result'], BadgeProps> = {
   pass: { label: 'Passed', tone: 'good', icon: 'checkmark' },
   fail: { label: 'Did not pass', tone: 'bad', icon: 'close' },
   error: { label: 'No answer, not counted', tone: 'warning' },
 };
+
+export function badgeOf({ result, onOtherDetails }: Check): BadgeProps {
+  const badge = RESULT_BADGES[result];
+  return onOtherDetails && result !== 'error'
+    ? { label: `${badge.label}, on other details`, tone: 'warning' }
+    : badge;
+}
 
 export function CheckRow({ check }: { check: Check }): ReactElement {
   const { amount, money } = useMoney();
@@ -28,7 +35,7 @@ export function CheckRow({ check }: { check: Check }): ReactElement {
         amount={fee > 0 ? amount(fee) : undefined}
         amountTone={isFeeOwed(check) ? 'warning' : 'neutral'}
         amountNote={feeWords(check)}
-        badge={RESULT_BADGES[check.result]}
+        badge={badgeOf(check)}
       />
       {manager && isFeeOwed(check) && (
         <Button small kind="text" label="Waive fee" needsConnection onPress={() => setWaiving(true)} />

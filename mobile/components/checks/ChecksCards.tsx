@@ -1,4 +1,6 @@
 import { type ReactElement, useState } from 'react';
+import compact from 'lodash/compact';
+import unionBy from 'lodash/unionBy';
 import {
   type Check,
   checkLimitMessage,
@@ -19,12 +21,12 @@ import {
 } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
-import { CheckRow, RESULT_BADGES } from './CheckRow';
+import { badgeOf, CheckRow } from './CheckRow';
 import { RunCheckSheet } from './RunCheckSheet';
 
 function Score({ check }: { check: Check }): ReactElement {
   const { dayOf } = useClock();
-  const { tone } = RESULT_BADGES[check.result];
+  const { tone } = badgeOf(check);
   return (
     <>
       <SummaryStrip
@@ -41,21 +43,35 @@ function Score({ check }: { check: Check }): ReactElement {
   );
 }
 
-/** The credit score card, and under it the latest checks. */
-export function ChecksCards({ clientId, checks }: { clientId: string; checks: ClientChecks }): ReactElement {
+/** The credit score card, and under it the latest checks. Nothing, for a lender who runs none. */
+export function ChecksCards({
+  clientId,
+  checks,
+}: {
+  clientId: string;
+  checks: ClientChecks;
+}): ReactElement | null {
   const go = useGo();
   const [running, setRunning] = useState(false);
-  const { latestCredit, quota, items, nextCursor } = checks;
-  const limitNotice = quota.limitReached ? checkLimitMessage(quota) : null;
-  const obstacle = quota.connected ? limitNotice : CHECKS_NOT_CONNECTED;
+  const { latestCredit, latestId, quota, items, nextCursor } = checks;
+  if (!quota.connected && items.length === 0) return null;
+  const listed = unionBy(items, compact([latestId, latestCredit]), 'id');
+  const obstacle = quota.connected ? checkLimitMessage(quota) : CHECKS_NOT_CONNECTED;
   return (
     <>
-      <Card title="Credit score" right={latestCredit && <Badge {...RESULT_BADGES[latestCredit.result]} />}>
+      <Card title="Credit score" right={latestCredit && <Badge {...badgeOf(latestCredit)} />}>
         <Stack>
           {latestCredit ? (
             <Score check={latestCredit} />
           ) : (
             <Text variant="caption">No credit check yet.</Text>
+          )}
+          <Notice
+            tone="bad"
+            message={latestId?.result === 'fail' ? 'The latest ID check did not pass.' : null}
+          />
+          {(latestId?.onOtherDetails || latestCredit?.onOtherDetails) && (
+            <Notice message="The client's name, national ID or date of birth changed after a check. Run it again." />
           )}
           <Notice message={obstacle} />
           <Button
@@ -74,7 +90,7 @@ export function ChecksCards({ clientId, checks }: { clientId: string; checks: Cl
           title="Check history"
           onViewAll={nextCursor ? () => go.open('Checks', { clientId }) : undefined}
         >
-          {items.map((check) => (
+          {listed.map((check) => (
             <CheckRow key={check.id} check={check} />
           ))}
         </Card>

@@ -1,5 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { CHECK_KINDS, CHECK_LABELS, type CheckKind, checkRoutes, type Quota } from '@lending/core';
+import {
+  CHECK_KINDS,
+  CHECK_LABELS,
+  type CheckKind,
+  checkLimitMessage,
+  checkRoutes,
+  type Quota,
+} from '@lending/core';
 import { Button, DividedRows, Notice, Sheet, StatementRow, toast } from '@/components/base';
 import { Choices } from '@/components/form';
 import { useAttemptId, useSend } from '@/hooks/useSend';
@@ -32,7 +39,8 @@ export function RunCheckSheet({ clientId, quota, onClose }: Props): ReactElement
       renewId();
       return setUnanswered(true);
     }
-    toast.success(`${CHECK_LABELS[kind]} done`);
+    if (outcome.reply.result === 'pass') toast.success(`${CHECK_LABELS[kind]} passed`);
+    else toast.error(`${CHECK_LABELS[kind]} did not pass`);
     onClose();
   }
 
@@ -57,7 +65,7 @@ export function RunCheckSheet({ clientId, quota, onClose }: Props): ReactElement
       <Button
         label={kind === 'credit' ? 'Run credit check' : 'Run ID check'}
         busy={run.busy}
-        disabled={quota.limitReached && !inDoubt}
+        disabled={checkLimitMessage(quota) !== null && !inDoubt}
         needsConnection
         onPress={start}
       />

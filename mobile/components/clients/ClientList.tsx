@@ -9,16 +9,18 @@ import { useList } from '@/hooks/useRead';
 interface Props {
   title: string;
   startBranchId?: string;
+  /** The form to which a client who is added from here returns. */
+  choosingFor?: 'NewApplication' | 'NewCollateral';
   onChoose: (client: Client) => void;
 }
 
 /** A whole page on which to find a client. */
-export function ClientList({ title, startBranchId, onChoose }: Props): ReactElement {
+export function ClientList({ title, startBranchId, choosingFor, onChoose }: Props): ReactElement {
   const go = useGo();
   const [search, setSearch] = useState('');
   const [branchId, setBranchId] = useState(startBranchId);
   const clients = useList(clientRoutes.list, { query: { search: search || undefined, branchId } });
-  const onPress = (): void => go.open('NewClient');
+  const onPress = (): void => go.open('NewClient', choosingFor && { then: choosingFor });
   const unreachable = !clients.data && clients.failure !== undefined && clients.failure.kind !== 'refusal';
 
   function empty(): EmptyProps {

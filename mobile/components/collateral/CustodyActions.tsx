@@ -18,11 +18,18 @@ const WORDS: Record<Custody, { button: string; title: string; message: string }>
   },
 };
 
+function warningOf({ inUse, accountId, accountNo }: Collateral, next: Custody): string | null {
+  if (inUse && !accountId) return 'Its application will have to be approved again.';
+  if (inUse) return next === 'released' ? 'It is still linked to a loan that is not paid off.' : null;
+  if (next !== 'seized') return null;
+  return accountNo
+    ? `Account ${accountNo} is closed, so nothing is owed on it.`
+    : 'It backs no loan, so nothing is owed on it.';
+}
+
 export function CustodyActions({ item }: { item: Collateral }): ReactElement {
   const [next, setNext] = useState<Custody>();
   const seen = pick(item, ['custody', 'description', 'estimatedValue', 'inUse']);
-  const warning =
-    next === 'released' && item.inUse ? ' It is still linked to a loan that is not paid off.' : '';
   return (
     <Row>
       {CUSTODIES.filter((custody) => custody !== item.custody).map((custody) => (
@@ -41,7 +48,7 @@ export function CustodyActions({ item }: { item: Collateral }): ReactElement {
           route={collateralRoutes.changeCustody}
           options={{ params: { id: item.id }, extra: { custody: next }, seen }}
           title={WORDS[next].title}
-          message={WORDS[next].message + warning}
+          message={[WORDS[next].message, warningOf(item, next)].filter(Boolean).join(' ')}
           action={`Mark as ${next}`}
           danger={next === 'seized'}
           done={`Marked as ${next}`}

@@ -10,11 +10,11 @@ import { FieldCard, type FieldProps } from './FieldCard';
 const NONE_ACTIVE = 'No branch is active. A manager can switch one on under More, then Branches.';
 const NONE_GIVEN = 'You have no branch yet. Ask a manager to give you one.';
 
-/** Offers the active branches. Where there is only one, it chooses itself. */
+/** Offers the active branches. Where there is only one, it chooses itself, and is shown only to someone who has others. */
 export function BranchField<V extends FieldValues>({
   setValue,
   ...props
-}: FieldProps<V> & { multiple?: boolean; setValue: UseFormSetValue<V> }): ReactElement {
+}: FieldProps<V> & { multiple?: boolean; setValue: UseFormSetValue<V> }): ReactElement | null {
   const branches = useBranches();
   const {
     field: { value },
@@ -35,6 +35,7 @@ export function BranchField<V extends FieldValues>({
       </FieldCard>
     );
   }
+  if (branches.data.length === 1 && offered.length === 1) return null;
   const whyNone = branches.data.length === 0 ? NONE_GIVEN : NONE_ACTIVE;
   return (
     <ChoiceField

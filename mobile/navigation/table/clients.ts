@@ -7,6 +7,7 @@ import { ClientAccountsScreen } from '@/screens/clients/ClientAccountsScreen';
 import { EditClientScreen, NewClientScreen } from '@/screens/clients/ClientFormScreen';
 import { ClientScreen } from '@/screens/clients/ClientScreen';
 import { ClientsScreen } from '@/screens/clients/ClientsScreen';
+import { RepeatedIdsScreen } from '@/screens/clients/RepeatedIdsScreen';
 import { EditCollateralScreen, NewCollateralScreen } from '@/screens/collateral/CollateralFormScreen';
 import { CollateralListScreen } from '@/screens/collateral/CollateralListScreen';
 import { CollateralScreen } from '@/screens/collateral/CollateralScreen';
@@ -17,12 +18,13 @@ import type { ScreenTable } from '../screen';
 declare module '../screen' {
   interface ScreenParams {
     Clients: { branchId?: string } | undefined;
-    NewClient: undefined;
+    NewClient: { then?: 'NewApplication' | 'NewCollateral' } | undefined;
+    RepeatedIds: undefined;
     Client: { id: string };
     EditClient: { id: string };
     ClientAccounts: { clientId: string };
     Checks: { clientId: string };
-    Applications: { status?: string; clientId?: string } | undefined;
+    Applications: { status?: string; clientId?: string; branchId?: string } | undefined;
     NewApplication: { clientId?: string } | undefined;
     Application: { id: string };
     EditApplication: { id: string };
@@ -38,6 +40,7 @@ declare module '../screen' {
 export const clientsScreens: ScreenTable = {
   Clients: { component: ClientsScreen, path: 'clients', roles: STAFF },
   NewClient: { component: NewClientScreen, path: 'new-client', roles: STAFF },
+  RepeatedIds: { component: RepeatedIdsScreen, path: 'repeated-ids', roles: MANAGERS },
   Client: { component: ClientScreen, path: 'clients/:id', roles: STAFF },
   EditClient: { component: EditClientScreen, path: 'clients/:id/edit', roles: STAFF },
   ClientAccounts: { component: ClientAccountsScreen, path: 'clients/:clientId/accounts', roles: STAFF },

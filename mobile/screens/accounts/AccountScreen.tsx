@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { PRODUCT_LABELS, STAFF } from '@lending/core';
+import { type Collateral, collateralRoutes, PRODUCT_LABELS, STAFF } from '@lending/core';
 import { BankDetailsCard, MilestonesCard, TermsCard } from '@/components/accounts/AccountFacts';
 import { AccountPayments } from '@/components/accounts/AccountPayments';
 import { BalanceCard } from '@/components/accounts/BalanceCard';
@@ -7,9 +7,11 @@ import { ClearDefault, MarkDefault } from '@/components/accounts/DefaultActions'
 import { ScheduleCard } from '@/components/accounts/ScheduleCard';
 import { takesPayments, unpaidOutWords } from '@/components/accounts/standing';
 import { Button, Loaded, Notice, Page } from '@/components/base';
+import { AccountCollateral, ReleasePrompts } from '@/components/collateral/AccountCollateral';
 import { AccountQueueCard } from '@/components/offline/AccountQueueCard';
 import { useAccount } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
+import { useList } from '@/hooks/useRead';
 import { useHasRole } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
 import type { ShownAccount } from '@/utils/unsynced';
@@ -20,6 +22,7 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>): Re
   const read = useAccount(params.id);
   const account = read.data;
   const target = { accountId: params.id };
+  const collateral = useList(collateralRoutes.list, { query: target }, { skip: !staff });
   const product = account && PRODUCT_LABELS[account.product];
   const mainAction = staff ? (
     <Button icon="cash-outline" label="Record payment" onPress={() => go.open('RecordPayment', target)} />
@@ -33,12 +36,20 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>): Re
       reads={[read]}
       footer={account && takesPayments(account) && mainAction}
     >
-      <Loaded read={read}>{(loaded) => <AccountBody account={loaded} staff={staff} />}</Loaded>
+      <Loaded read={read}>
+        {(loaded) => <AccountBody account={loaded} staff={staff} collateral={collateral.data} />}
+      </Loaded>
     </Page>
   );
 }
 
-function AccountBody({ account, staff }: { account: ShownAccount; staff: boolean }): ReactElement {
+interface BodyProps {
+  account: ShownAccount;
+  staff: boolean;
+  collateral: Collateral[] | undefined;
+}
+
+function AccountBody({ account, staff, collateral }: BodyProps): ReactElement {
   const go = useGo();
   const { id: accountId, applicationId, status } = account;
   const payable = takesPayments(account);
@@ -46,6 +57,7 @@ function AccountBody({ account, staff }: { account: ShownAccount; staff: boolean
   return (
     <>
       <BalanceCard account={account} />
+      <ReleasePrompts items={collateral} />
       <AccountQueueCard account={account} />
       {account.awaitingPayout && (
         <Notice
@@ -76,6 +88,7 @@ function AccountBody({ account, staff }: { account: ShownAccount; staff: boolean
         </>
       )}
       {!staff && payable && <BankDetailsCard accountNo={account.accountNo} />}
+      <AccountCollateral items={collateral} />
       <TermsCard account={account} />
       {account.history.length > 0 && <MilestonesCard account={account} />}
       {staff && payable && status === 'active' && <MarkDefault account={account} />}

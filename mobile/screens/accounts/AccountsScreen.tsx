@@ -20,6 +20,9 @@ import type { ScreenParams, ScreenProps } from '@/navigation/screen';
 import type { ListedAccount } from '@/utils/unsynced';
 
 const FILTERS = ACCOUNT_FILTERS.map((value) => ({ value, label: ACCOUNT_FILTER_LABELS[value] }));
+const SEARCH_FILTERS = FILTERS.map((pill) =>
+  pill.value === 'open' ? { ...pill, label: 'Open and closed' } : pill,
+);
 const TOTAL_LABELS = {
   toCollect: 'To collect',
   dueToday: 'To collect',
@@ -37,16 +40,18 @@ interface Choosing {
 const Filters = memo(function Filters({
   filter,
   branchId,
+  withClosed,
 }: {
   filter: AccountFilter;
   branchId?: string;
+  withClosed: boolean;
 }): ReactElement {
   const { setParams } = useNavigation<Choosing>();
   return (
     <>
       <FilterPills
         label="Show"
-        options={FILTERS}
+        options={withClosed ? SEARCH_FILTERS : FILTERS}
         value={filter}
         onChange={(next) => setParams({ filter: next })}
       />
@@ -108,7 +113,7 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
               label="Name, phone, ID or account number"
               onSearch={setSearch}
             />
-            <Filters filter={filter} branchId={branchId} />
+            <Filters filter={filter} branchId={branchId} withClosed={search !== '' && !accounts.fromCopy} />
             {accounts.fromCopy && <LeftOutNotice />}
             {totals && totals.count > 0 && (
               <Card compact>

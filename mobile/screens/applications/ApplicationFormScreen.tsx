@@ -127,10 +127,20 @@ export function NewApplicationScreen({ route }: ScreenProps<'NewApplication'>): 
   const go = useGo();
   const clientId = route.params?.clientId;
   const client = useRead(clientRoutes.get, { params: { id: clientId ?? '' } }, { skip: !clientId });
+  const problem = client.data?.applicationProblem;
+  if (clientId && problem) {
+    const action = { label: 'Open client', onPress: () => go.replace('Client', { id: clientId }) };
+    return (
+      <Page title="New application" subtitle={client.data?.fullName}>
+        <Notice message={problem} action={action} />
+      </Page>
+    );
+  }
   if (clientId) return <ApplicationForm clientId={clientId} clientName={client.data?.fullName} />;
   return (
     <ClientList
       title="Who is applying?"
+      choosingFor="NewApplication"
       onChoose={({ id }) => go.replace('NewApplication', { clientId: id })}
     />
   );

@@ -16,7 +16,11 @@ function Review({ application }: { application: ApplicationReview }): ReactEleme
   const { collateral } = application;
   return (
     <>
-      <Notice tone="bad" title="Why it was rejected" message={application.rejectReason} />
+      <Notice
+        tone="bad"
+        title={`Why it was ${application.withdrawn ? 'withdrawn' : 'rejected'}`}
+        message={application.rejectReason}
+      />
       <ApplicationFacts application={application} />
       <ChecksCards clientId={application.clientId} checks={application.checks} />
       <Card rows={collateral.length > 0} title="Collateral">

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { APPLICATION_STATUS_LABELS, APPLICATION_STATUSES, applicationRoutes } from '@lending/core';
 import { ApplicationRow } from '@/components/applications/ApplicationRow';
-import { FilterPills, Page, PagedList } from '@/components/base';
+import { FilterPills, Page, PagedList, SearchBox } from '@/components/base';
+import type { EmptyProps } from '@/components/base/States';
 import { BranchFilter } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
 import { useList } from '@/hooks/useRead';
@@ -16,35 +17,41 @@ export function ApplicationsScreen({ route: { params } }: ScreenProps<'Applicati
   const go = useGo();
   const clientId = params?.clientId;
   const [status, setStatus] = useState(APPLICATION_STATUSES.find((known) => known === params?.status));
-  const [branchId, setBranchId] = useState<string>();
-  const applications = useList(applicationRoutes.list, { query: { status, branchId, clientId } });
+  const [branchId, setBranchId] = useState(params?.branchId);
+  const [search, setSearch] = useState('');
+  const applications = useList(applicationRoutes.list, {
+    query: { status, branchId, clientId, search: search || undefined },
+  });
   const add = {
     label: 'New application',
     onPress: () => go.open('NewApplication', clientId ? { clientId } : undefined),
   };
+
+  function empty(): EmptyProps {
+    if (search)
+      return {
+        icon: 'search',
+        title: 'No application matches',
+        message: 'Check the spelling, or try another filter.',
+      };
+    const icon = 'document-text';
+    return status
+      ? { icon, title: `No ${status} applications`, message: 'Choose All to see the others.' }
+      : { icon, title: 'No applications yet', action: { ...add, label: 'Take an application' } };
+  }
+
   return (
     <Page title="Applications" add={add} reads={[applications]} scroll={false}>
       <PagedList
         list={applications}
         header={
           <>
+            {!clientId && <SearchBox label="Name, phone or ID" onSearch={setSearch} />}
             <FilterPills label="Status" options={FILTERS} value={status} onChange={setStatus} />
             {!clientId && <BranchFilter value={branchId} onChange={setBranchId} />}
           </>
         }
-        empty={
-          status
-            ? {
-                icon: 'document-text',
-                title: `No ${status} applications`,
-                message: 'Choose All to see the others.',
-              }
-            : {
-                icon: 'document-text',
-                title: 'No applications yet',
-                action: { ...add, label: 'Take an application' },
-              }
-        }
+        empty={empty()}
         renderItem={(application) => <ApplicationRow application={application} />}
       />
     </Page>

@@ -50,6 +50,13 @@ const KINDS: Kind[] = [
     to: ['RepeatedReferences'],
   },
   {
+    count: 'repeatedIds',
+    title: 'Repeated IDs',
+    note: 'One person may be two clients',
+    icon: 'id-card',
+    to: ['RepeatedIds'],
+  },
+  {
     count: 'failedSms',
     title: 'Failed SMS',
     note: 'Messages that did not go',

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { type ClientDetail, clientRoutes, MANAGERS } from '@lending/core';
-import { Loaded, Page } from '@/components/base';
+import { Loaded, Notice, Page } from '@/components/base';
 import { BranchField, DateField, PhoneField, SaveButton, TextField } from '@/components/form';
 import { useClientForm } from '@/hooks/useClientForm';
 import { useToday } from '@/hooks/useClock';
+import { useGo } from '@/hooks/useGo';
 import { useRead } from '@/hooks/useRead';
 import { useHasRole } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
@@ -15,8 +16,13 @@ function phoneHint(client: ClientDetail | undefined, manager: boolean): string {
     : 'Only a manager can change this number.';
 }
 
-function ClientForm({ client }: { client?: ClientDetail }): ReactElement {
-  const form = useClientForm(client);
+interface Props {
+  client?: ClientDetail;
+  onAdded?: (id: string) => void;
+}
+
+function ClientForm({ client, onAdded }: Props): ReactElement {
+  const form = useClientForm(client, onAdded);
   const { control } = form;
   const today = useToday();
   const manager = useHasRole(MANAGERS);
@@ -26,6 +32,12 @@ function ClientForm({ client }: { client?: ClientDetail }): ReactElement {
       title={client ? 'Edit client' : 'New client'}
       footer={<SaveButton form={form} label="Save client" needsConnection />}
     >
+      {client?.applications.items.some(({ status }) => status === 'approved') && (
+        <Notice
+          tone="accent"
+          message="Another name, national ID or date of birth sends their approved application back for approval."
+        />
+      )}
       <TextField
         control={control}
         name="fullName"
@@ -77,8 +89,14 @@ function ClientForm({ client }: { client?: ClientDetail }): ReactElement {
   );
 }
 
-export function NewClientScreen(): ReactElement {
-  return <ClientForm />;
+export function NewClientScreen({ route: { params } }: ScreenProps<'NewClient'>): ReactElement {
+  const go = useGo();
+  function onAdded(clientId: string): void {
+    const then = params?.then;
+    if (then === 'NewApplication' || then === 'NewCollateral') go.backTo(then, { clientId });
+    else go.replace('Client', { id: clientId });
+  }
+  return <ClientForm onAdded={onAdded} />;
 }
 
 export function EditClientScreen({ route: { params } }: ScreenProps<'EditClient'>): ReactElement {

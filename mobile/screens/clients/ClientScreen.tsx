@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type ClientDetail, clientRoutes } from '@lending/core';
 import { AccessCard } from '@/components/access/AccessCard';
 import { HistoryCard } from '@/components/audit/HistoryCard';
-import { Button, IconButton, Loaded, Menu, Page, Row } from '@/components/base';
+import { Button, IconButton, Loaded, Menu, Notice, Page, Row } from '@/components/base';
 import { ChecksCards } from '@/components/checks/ChecksCards';
 import { ClientProfile } from '@/components/clients/ClientProfile';
 import { ClientRecords } from '@/components/clients/ClientRecords';
@@ -19,8 +19,16 @@ function ClientBody({ client }: { client: ClientDetail }): ReactElement {
   const { id: clientId } = client;
   return (
     <>
+      <Notice tone="neutral" message={client.applicationProblem} />
       <Row>
-        <Button grow small label="New application" onPress={() => go.open('NewApplication', { clientId })} />
+        {!client.applicationProblem && (
+          <Button
+            grow
+            small
+            label="New application"
+            onPress={() => go.open('NewApplication', { clientId })}
+          />
+        )}
         <Button
           grow
           small

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { accountRoutes, COLLATERAL_TYPE_LABELS, COLLATERAL_TYPES, collateralRoutes } from '@lending/core';
-import { Loaded, Page } from '@/components/base';
+import { Loaded, Notice, Page } from '@/components/base';
 import { ClientList } from '@/components/clients/ClientList';
+import { AccountChoice } from '@/components/collateral/AccountChoice';
 import { PhotoField } from '@/components/collateral/PhotoField';
 import { AmountField, ChoiceField, SaveButton, TextField } from '@/components/form';
 import { type CollateralSubject, useCollateralForm } from '@/hooks/useCollateralForm';
@@ -27,6 +28,9 @@ function CollateralForm(subject: CollateralSubject): ReactElement {
       title={item ? 'Edit collateral' : 'New collateral'}
       footer={<SaveButton form={form} label="Save collateral" disabled={preparing} needsConnection />}
     >
+      {item?.inUse && !item.accountId && (
+        <Notice tone="accent" message="A change sends its application for approval again, in your name." />
+      )}
       <ChoiceField control={control} name="type" label="Type" options={TYPES} />
       <TextField
         control={control}
@@ -44,15 +48,12 @@ function CollateralForm(subject: CollateralSubject): ReactElement {
         onPreparing={setPreparing}
       />
       {free && accounts.length > 0 && (
-        <ChoiceField
+        <AccountChoice
           control={control}
           name="accountId"
           label="Linked account"
           hint="For a new loan, link it on the application instead."
-          options={[
-            { value: null, label: 'None' },
-            ...accounts.map(({ id, accountNo }) => ({ value: id, label: accountNo })),
-          ]}
+          accounts={accounts}
         />
       )}
     </Page>
@@ -63,7 +64,11 @@ export function NewCollateralScreen({ route: { params } }: ScreenProps<'NewColla
   const go = useGo();
   if (params?.clientId) return <CollateralForm clientId={params.clientId} itemId={params.itemId} />;
   return (
-    <ClientList title="Whose is it?" onChoose={({ id }) => go.replace('NewCollateral', { clientId: id })} />
+    <ClientList
+      title="Whose is it?"
+      choosingFor="NewCollateral"
+      onChoose={({ id }) => go.replace('NewCollateral', { clientId: id })}
+    />
   );
 }
 

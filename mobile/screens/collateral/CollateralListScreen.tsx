@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { collateralRoutes, CUSTODIES, type Custody, CUSTODY_LABELS } from '@lending/core';
-import { FilterPills, Page, PagedList } from '@/components/base';
+import { FilterPills, Page, PagedList, SearchBox } from '@/components/base';
+import type { EmptyProps } from '@/components/base/States';
 import { CollateralRow } from '@/components/collateral/CollateralRow';
 import { useGo } from '@/hooks/useGo';
 import { useList } from '@/hooks/useRead';
@@ -14,26 +15,36 @@ const FILTERS = [
 export function CollateralListScreen({ route: { params } }: ScreenProps<'CollateralList'>): ReactElement {
   const go = useGo();
   const [custody, setCustody] = useState<Custody>();
-  const collateral = useList(collateralRoutes.list, { query: { custody, clientId: params?.clientId } });
+  const [search, setSearch] = useState('');
+  const collateral = useList(collateralRoutes.list, {
+    query: { custody, clientId: params?.clientId, search: search || undefined },
+  });
   const onPress = (): void => go.open('NewCollateral', params);
+
+  function empty(): EmptyProps {
+    if (search)
+      return {
+        icon: 'search',
+        title: 'No item matches',
+        message: 'Check the spelling, or try another filter.',
+      };
+    const icon = 'shield-checkmark';
+    return custody
+      ? { icon, title: `Nothing is ${custody}`, message: 'Choose All to see the rest.' }
+      : { icon, title: 'No collateral yet', action: { label: 'Add collateral', onPress } };
+  }
+
   return (
     <Page title="Collateral" add={{ label: 'New collateral', onPress }} reads={[collateral]} scroll={false}>
       <PagedList
         list={collateral}
-        header={<FilterPills label="Custody" options={FILTERS} value={custody} onChange={setCustody} />}
-        empty={
-          custody
-            ? {
-                icon: 'shield-checkmark',
-                title: `Nothing is ${custody}`,
-                message: 'Choose All to see the rest.',
-              }
-            : {
-                icon: 'shield-checkmark',
-                title: 'No collateral yet',
-                action: { label: 'Add collateral', onPress },
-              }
+        header={
+          <>
+            <SearchBox label="Description or owner" onSearch={setSearch} />
+            <FilterPills label="Custody" options={FILTERS} value={custody} onChange={setCustody} />
+          </>
         }
+        empty={empty()}
         renderItem={(item) => <CollateralRow item={item} />}
       />
     </Page>

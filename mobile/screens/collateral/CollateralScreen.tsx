@@ -1,10 +1,19 @@
-import type { ReactElement } from 'react';
-import { type Collateral, COLLATERAL_TYPE_LABELS, collateralRoutes, MANAGERS } from '@lending/core';
+import { type ReactElement, useState } from 'react';
+import {
+  type Collateral,
+  type CollateralDetail,
+  COLLATERAL_TYPE_LABELS,
+  collateralRoutes,
+  isGuarded,
+  MANAGERS,
+} from '@lending/core';
 import { HistoryCard } from '@/components/audit/HistoryCard';
-import { Badge, Card, IconButton, Loaded, Page, StatementRow } from '@/components/base';
+import { Badge, Button, Card, IconButton, Loaded, Page, Sheet, StatementRow } from '@/components/base';
 import { custodyBadge } from '@/components/collateral/CollateralRow';
 import { CustodyActions } from '@/components/collateral/CustodyActions';
+import { MoveSheet } from '@/components/collateral/MoveSheet';
 import { StoredPhoto } from '@/components/collateral/Photo';
+import { useClock } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
 import { useHistory } from '@/hooks/useHistory';
 import { useRead } from '@/hooks/useRead';
@@ -37,7 +46,35 @@ function LinkRow({
   );
 }
 
-function Details({ item }: { item: Collateral }): ReactElement {
+function EarlierPhoto({
+  id,
+  photo,
+}: {
+  id: string;
+  photo: CollateralDetail['earlierPhotos'][number];
+}): ReactElement {
+  const { formatInstant } = useClock();
+  const [open, setOpen] = useState(false);
+  const note = `Replaced ${formatInstant(photo.replacedAt)}`;
+  return (
+    <>
+      <StatementRow
+        label="Earlier photo"
+        note={note}
+        value="View"
+        tone="accent"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title="Earlier photo" onClose={() => setOpen(false)}>
+          <StoredPhoto item={{ id, photoId: photo.photoId }} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function Details({ item }: { item: CollateralDetail }): ReactElement {
   const go = useGo();
   const { money } = useMoney();
   return (
@@ -67,6 +104,9 @@ function Details({ item }: { item: Collateral }): ReactElement {
             onPress={() => go.open('EditCollateral', { id: item.id })}
           />
         )}
+        {item.earlierPhotos.map((photo) => (
+          <EarlierPhoto key={photo.photoId} id={item.id} photo={photo} />
+        ))}
       </Card>
     </>
   );
@@ -77,11 +117,13 @@ export function CollateralScreen({ route: { params } }: ScreenProps<'Collateral'
   const manager = useHasRole(MANAGERS);
   const item = useRead(collateralRoutes.get, { params });
   const history = useHistory(params.id);
+  const [moving, setMoving] = useState(false);
   return (
     <Page
       title="Collateral"
       right={
-        item.data && (
+        item.data &&
+        (manager || !isGuarded(item.data)) && (
           <IconButton
             icon="create-outline"
             label="Edit collateral"
@@ -96,6 +138,15 @@ export function CollateralScreen({ route: { params } }: ScreenProps<'Collateral'
         {(loaded) => (
           <>
             <Details item={loaded} />
+            {manager && loaded.inUse && loaded.accountId !== null && (
+              <Button
+                kind="outlined"
+                label="Move to another account"
+                needsConnection
+                onPress={() => setMoving(true)}
+              />
+            )}
+            {moving && <MoveSheet item={loaded} onClose={() => setMoving(false)} />}
             <HistoryCard history={history} />
           </>
         )}

@@ -30,7 +30,7 @@ export function StaffHomeScreen(): ReactElement {
             'dueToday' in data && (
               <>
                 <HomeFigures home={data} standing={standing ?? data} branchId={branchId} />
-                <WaitingCard waiting={data.waiting} />
+                <WaitingCard waiting={data.waiting} branchId={branchId} />
                 <RecentCollections home={data} branchId={branchId} />
               </>
             )

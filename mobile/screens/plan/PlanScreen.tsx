@@ -11,7 +11,7 @@ function PlanCards({ plan }: { plan: Plan }): ReactElement {
   return (
     <>
       <Notice message={plan.connected ? null : CHECKS_NOT_CONNECTED} />
-      <Notice message={limitReached ? checkLimitMessage(plan) : null} />
+      <Notice message={checkLimitMessage(plan)} />
       <Card title="Checks this month">
         <ProgressBar
           label="Share of the check limit used"

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { makeEveryRecord } from '../../../testing/every-record';
 import { startLender } from '../../../testing/lender';
 
 const actions = ({ items }) => items.map(({ entity, action }) => `${entity} ${action}`);
@@ -51,4 +52,14 @@ test("a manager filters the trail by kind, person and the organization's days, a
   const { nextCursor } = await manager.get('/audit?limit=1');
   expect(await filtered(`cursor=${nextCursor}`)).toEqual(['branch added']);
   expect((await manager.try.get('/audit?from=2027-01-16&to=2027-01-15')).status).toBe(400);
+});
+
+test('a refund of held money names its client and account', async () => {
+  const lender = await startLender();
+  const { held } = await makeEveryRecord(lender);
+  await lender.manager.post(`/held-money/${held.id}/refund`, { reference: 'REFUND-1', channel: 'bank' });
+  const { items } = await lender.manager.get('/audit?entity=held_money&action=refunded');
+  expect(items).toMatchObject([
+    { subject: { kind: 'account', name: expect.stringContaining('Private Person') } },
+  ]);
 });

@@ -24,7 +24,8 @@ function present(row: Logged, now: string): SmsLog {
     status,
     createdAt,
     text: kind === 'security_code' || isSecret(row) ? null : row.text,
-    reason: row.failureReason,
+    // What follows a colon is for the operator, such as "HTTP 503".
+    reason: row.failureReason?.replace(/: .*/s, '') ?? null,
     retrying: row.nextAttemptAt !== null && row.attempts > 0,
     canResend: status === 'failed' && row.text !== null && (!row.expiresAt || row.expiresAt > now),
   };

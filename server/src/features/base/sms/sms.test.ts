@@ -106,6 +106,7 @@ test('an outage undoes nothing: receipts show as failed, are retried, and arrive
   for (const seconds of [0, 10, 20]) await waitSeconds(lender, seconds);
   const [failed] = (await lender.officer.get(`/clients/${client.id}/sms`)).items;
   expect(failed).toMatchObject({ kind: 'receipt', status: 'failed', retrying: true, canResend: true });
+  expect(failed.reason).toBe('The SMS sender did not take the message');
   expect((await lender.manager.get('/failed-sms')).items).toMatchObject([
     { id: failed.id, recipientName: client.fullName },
   ]);
