@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Json } from './api';
+import type { Api, Json } from './api';
 import type { TestLender } from './lender';
 
 export interface Attempt {
@@ -7,8 +7,8 @@ export interface Attempt {
   id?: string | (() => Promise<string>);
   query?: Record<string, string>;
   body?: object;
-  /** Sets the scene in which the call succeeds, and may return what to change in the attempt. */
-  given?: (lender: TestLender) => Promise<Attempt | void>;
+  /** Sets the scene in which the call succeeds. It may return what to change in the attempt, and who calls. */
+  given?: (lender: TestLender) => Promise<(Attempt & { by?: Api }) | void>;
   /** Why this edit or decision needs no `seen`. */
   unseen?: string;
   /** Why a repeat of this write may have an effect of its own. */

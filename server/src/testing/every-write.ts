@@ -3,8 +3,8 @@ import Database from 'better-sqlite3';
 import { onTestFinished, vi } from 'vitest';
 import { databaseFile } from '../db/folder';
 import { endpoints } from '../features';
-import type { Json, Reply } from './api';
-import type { Attempt } from './attempts';
+import type { Api, Json, Reply } from './api';
+import { type Attempt, fresh } from './attempts';
 import { makeEveryRecord } from './every-record';
 import { expectationsFor, urlOf } from './every-route';
 import { startLender } from './lender';
@@ -14,7 +14,7 @@ export interface Write {
   attempt: Attempt;
   /** The OpenAPI schema of each field of its body. */
   fields: Record<string, Json>;
-  /** Sends the route's first attempt, with these fields changed. */
+  /** Sends the route's first attempt as the customer or the administrator, with these fields changed. */
   send(changes?: object): Promise<Reply>;
   /** Puts the database back to before the first `send`. */
   undo(): Promise<unknown>;
@@ -85,12 +85,13 @@ export async function examineEveryWrite(
     if (!applies(name, listed, fields)) continue;
 
     await restart();
-    const attempt = { ...listed, ...(await listed.given?.(lender)) };
+    const attempt: Attempt & { by?: Api } = { ...listed, ...(await listed.given?.(lender)) };
     const url = await urlOf(path, attempt);
     const undo = await copyOf('scene');
-    const api = roles.includes('customer') ? customer : admin;
+    const api = attempt.by ?? (roles.includes('customer') ? customer : admin);
+    const body = fields.id ? fresh(attempt.body) : attempt.body;
     const send: Write['send'] = (changes) =>
-      api.request({ method, url, payload: changes ? { ...attempt.body, ...changes } : attempt.body });
+      api.request({ method, url, payload: changes ? { ...body, ...changes } : body });
     const found = await examine({ attempt, fields, send, undo, stored: () => readTables(live) });
     faults.push(...found.map((fault) => `${name} ${fault}`));
   }

@@ -8,5 +8,5 @@ export default (r: Json): Expectations => ({
   'GET /branches': ['oma', {}],
   'POST /branches': ['ma', { body: { name: 'Gulu', code: 'GUL' } }],
   'GET /branches/:id': ['oma', { id: r.branchId }],
-  'PATCH /branches/:id': ['ma', { id: r.branchId, body: { name: 'Kampala' } }],
+  'PATCH /branches/:id': ['ma', { id: r.branchId, body: { name: 'Kampala East' } }],
 });

@@ -37,7 +37,7 @@ type Outcome = { done: 'sale' | 'payout' } | { toPrice: Party; gross: number };
 
 /** Whether this id has already done exactly this. */
 async function isRepeat(db: Db, application: LockedApplication, request: DisburseRequest): Promise<boolean> {
-  const { id, channel, net, reference, charge } = request;
+  const { id, channel, net, reference, charge, confirmBy } = request;
   const payout = await db.selectFrom('payouts').selectAll().where('id', '=', id).executeTakeFirst();
   const earlier =
     payout ??
@@ -48,6 +48,7 @@ async function isRepeat(db: Db, application: LockedApplication, request: Disburs
   }
   const same = payout
     ? payout.channel === channel &&
+      payout.confirmBy === confirmBy &&
       (payout.offeredNet ?? payout.net) === (net ?? payout.gross - (charge ?? NaN)) &&
       (payout.source === 'outside' ? payout.reference === reference : !reference)
     : application.product === 'credit_sale';
