@@ -55,6 +55,8 @@ export const ENTRY_KINDS = {
   /** Takes the money out of `unmatched`, beside the payment that it becomes. */
   unmatched_assigned: 'neither',
   unmatched_returned: 'neither',
+  /** A shortfall that a manager gave up. Negative for an excess that the lender kept. */
+  cash_written_off: 'neither',
 } as const satisfies Record<string, CountsAs>;
 export type EntryKind = keyof typeof ENTRY_KINDS;
 

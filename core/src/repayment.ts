@@ -56,15 +56,3 @@ export function instalmentStateOf(instalment: PaidInstalment, today: Day): Insta
   if (instalment.dueDate === today) return 'due_today';
   return instalment.amountPaid > 0 ? 'part_paid' : 'upcoming';
 }
-
-/** What a count should find: the cash recorded, less entries that only repeat cash already handed over. */
-export function expectedCash(
-  {
-    recorded,
-    reversedSinceCount,
-  }: { recorded: number; reversedSinceCount: readonly { id: string; amount: number }[] },
-  enteredAgainIds: readonly string[] = [],
-): number {
-  const enteredAgain = reversedSinceCount.filter(({ id }) => enteredAgainIds.includes(id));
-  return recorded - sum(enteredAgain.map(({ amount }) => amount));
-}

@@ -27,6 +27,7 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
   const home = await customer.get('/home');
   const account = home.accounts.find(({ awaitingPayout }) => !awaitingPayout);
   const payment = home.recentPayments[0].id;
+  const officer = await lender.as('officer');
   const unsent = '00000000-0000-4000-8000-000000000000?phoneEnd=006&who=customer';
   return {
     accounts: account.id,
@@ -39,6 +40,8 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
     collateral: await first(manager, '/collateral'),
     branches: account.branchId,
     staff: await first(manager, '/staff'),
+    counts: await first(officer, '/cash-counts'),
+    holders: (await officer.get('/me')).id,
     code: unsent,
     password: unsent,
   };

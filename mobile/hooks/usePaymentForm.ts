@@ -37,7 +37,12 @@ export function usePaymentForm(account: Account, id: string): PaymentForm {
   const form = useRouteForm(paymentRoutes.record, {
     params: { id: account.id },
     defaults: { channel: 'cash', amount: suggested, reference: '', paidOn: today, feeCheckIds: [] },
-    extra: ({ feeCheckIds }) => ({ id, feeCheckIds: feeCheckIds?.filter(isOwed) }),
+    // An empty amount is none, for someone who pays only a fee.
+    extra: ({ amount, feeCheckIds }) => ({
+      id,
+      amount: amount ?? 0,
+      feeCheckIds: feeCheckIds?.filter(isOwed),
+    }),
     check: ({ amount, paidOn }) =>
       paidOn
         ? repaymentRefusal(account, { amount, paidOn }, { today, currency })?.details.fields

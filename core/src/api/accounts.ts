@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ACCOUNT_FILTERS } from '../account-filters';
 import { CLOSED_AS } from '../journal';
+import { MAX_AMOUNT } from '../money';
 import { EVERYONE, STAFF } from '../roles';
 import { idField, idParams, pageOf, pageQuery, noteField, reasonField, searchField } from './fields';
 import { PAYMENT_CHANNELS, paymentSchema } from './payments';
@@ -45,6 +46,10 @@ export const accountSummarySchema = z.object({
   /** Present while it awaits a payout whose last attempt came to nothing. */
   unsent: z.enum(['declined', 'failed']).optional(),
   cancelled: z.boolean(),
+  /** Present while cash that was taken for it offline waits for a manager. */
+  refusedCash: z.int().optional(),
+  /** Present while the lender holds money for its client. */
+  heldForClient: z.int().optional(),
   /** Null for customers, like `defaultedBy`. */
   defaultReason: z.string().nullable(),
   defaultedAt: z.string().nullable(),
@@ -104,6 +109,8 @@ export const accountsQuery = pageQuery.extend({
   search: searchField,
   branchId: idField.optional(),
   clientId: idField.optional(),
+  /** Only those that could take a payment of this much. */
+  owingAtLeast: z.coerce.number<number>().int().min(1).max(MAX_AMOUNT).optional(),
 });
 export type AccountsQuery = z.output<typeof accountsQuery>;
 

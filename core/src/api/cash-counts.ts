@@ -1,20 +1,45 @@
 import { z } from 'zod';
 import { MANAGERS, STAFF } from '../roles';
-import { amountOrZeroField, idField, optionalTextField, pageOf, pageQuery } from './fields';
+import {
+  amountField,
+  amountOrZeroField,
+  idField,
+  idParams,
+  optionalTextField,
+  pageOf,
+  pageQuery,
+  reasonField,
+} from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
-const cashInHandSchema = z.object({
-  staffId: z.string(),
-  staffName: z.string(),
-  /** Cash recorded and not yet counted, with check fees and refused cash, and without reversed payments. */
-  recorded: z.int(),
-  paymentCount: z.int(),
-  /** The part of `recorded` that is refused cash. */
-  refused: z.int(),
-  /** Handed over in an earlier count and reversed since. If one was entered again, its cash is not in hand. */
-  reversedSinceCount: z.array(z.object({ id: z.string(), receiptNo: z.string(), amount: z.int() })),
+/** Each way that the cash a staff member should hold can change. */
+export const CASH_MOVEMENT_LABELS = {
+  payment: 'Payment',
+  reversal: 'Payment reversed',
+  returned: 'Refused cash given back',
+  difference: 'Left from a count',
+  recount: 'Count corrected',
+  write_off: 'Written off',
+} as const;
+export type CashMovementKind = keyof typeof CASH_MOVEMENT_LABELS;
+
+const cashMovementSchema = z.object({
+  number: z.int(),
+  kind: z.enum(Object.keys(CASH_MOVEMENT_LABELS) as [CashMovementKind, ...CashMovementKind[]]),
+  /** Below zero where cash left the person's hands. */
+  amount: z.int(),
+  /** A receipt number, or the provisional code of refused cash. */
+  receiptNo: z.string().nullable(),
+  /** These two are null once the client has moved out of the caller's branches. */
+  paymentId: z.string().nullable(),
+  clientName: z.string().nullable(),
+  /** Null where the holder entered it. */
+  enteredByName: z.string().nullable(),
+  note: z.string().nullable(),
+  createdAt: z.string(),
 });
-export type CashInHand = z.output<typeof cashInHandSchema>;
+export type CashMovement = z.output<typeof cashMovementSchema>;
 
 const cashCountSchema = z.object({
   id: z.string(),
@@ -23,27 +48,72 @@ const cashCountSchema = z.object({
   countedBy: z.string(),
   countedByName: z.string(),
   ownCash: z.boolean(),
-  /** Below zero where it corrects an earlier count that expected too much. */
   expected: z.int(),
+  /** As last recounted. */
   counted: z.int(),
+  firstCounted: z.int(),
   /** Below zero when cash is short. */
   difference: z.int(),
   note: z.string().nullable(),
+  /** Oldest first. */
+  recounts: z.array(
+    z.object({
+      id: z.string(),
+      counted: z.int(),
+      countedByName: z.string(),
+      reason: z.string(),
+      createdAt: z.string(),
+    }),
+  ),
   createdAt: z.string(),
 });
 export type CashCount = z.output<typeof cashCountSchema>;
 
+const cashInHandSchema = z.object({
+  staffId: z.string(),
+  staffName: z.string(),
+  /** What they should hold: `recorded` + `carried`. It can be below zero. */
+  expected: z.int(),
+  /** Cash that has moved since their last count, with check fees and refused cash. */
+  recorded: z.int(),
+  /** What earlier counts left owing. Below zero where more was handed in than is recorded. */
+  carried: z.int(),
+  paymentCount: z.int(),
+  /** The part of `recorded` that is refused cash. */
+  refused: z.int(),
+});
+export type CashInHand = z.output<typeof cashInHandSchema>;
+
+const cashHolderSchema = cashInHandSchema.extend({ lastCount: cashCountSchema.nullable() });
+export type CashHolder = z.output<typeof cashHolderSchema>;
+
 const countCashBody = z.object({
   id: idField,
   staffId: idField,
-  /** As it was shown. If it has changed since, the count is refused. */
-  recorded: z.int().min(0),
-  /** Those of `reversedSinceCount` that were entered again. */
-  enteredAgainIds: z.array(idField).max(200).optional(),
+  /** Short for `seen: { recorded }`. */
+  recorded: z.int().optional(),
   counted: amountOrZeroField,
   note: optionalTextField(300),
+  seen: seenOf(cashInHandSchema.extend({ lastCountId: z.string().nullable() }), ['expected', 'lastCountId']),
 });
 export type CountCashBody = z.output<typeof countCashBody>;
+
+const recountBody = z.object({
+  id: idField,
+  counted: amountOrZeroField,
+  reason: reasonField,
+  seen: seenOf(cashCountSchema, ['counted']),
+});
+export type RecountBody = z.output<typeof recountBody>;
+
+const writeOffCashBody = z.object({
+  id: idField,
+  /** Of the shortfall or the excess, whichever `carried` is. */
+  amount: amountField,
+  reason: reasonField,
+  seen: seenOf(cashInHandSchema, ['carried']),
+});
+export type WriteOffCashBody = z.output<typeof writeOffCashBody>;
 
 export const cashCountRoutes = {
   list: route({
@@ -58,9 +128,62 @@ export const cashCountRoutes = {
   count: route({
     method: 'POST',
     path: '/cash-counts',
-    summary: 'Record the cash that a staff member handed over',
+    summary: 'Record the cash that a staff member handed over. Any difference stays on their record',
     roles: MANAGERS,
     body: countCashBody,
     reply: cashCountSchema,
+  }),
+  get: route({
+    method: 'GET',
+    path: '/cash-counts/:id',
+    summary: 'One count',
+    roles: STAFF,
+    params: idParams,
+    reply: cashCountSchema,
+  }),
+  movements: route({
+    method: 'GET',
+    path: '/cash-counts/:id/movements',
+    summary: 'The payments and other movements that a count expected, newest first',
+    roles: STAFF,
+    params: idParams,
+    query: pageQuery,
+    reply: pageOf(cashMovementSchema),
+  }),
+  recount: route({
+    method: 'POST',
+    path: '/cash-counts/:id/recounts',
+    summary: 'Correct the figure of a count. The earlier figure is kept',
+    roles: MANAGERS,
+    params: idParams,
+    body: recountBody,
+    reply: cashCountSchema,
+  }),
+  holder: route({
+    method: 'GET',
+    path: '/staff/:id/cash',
+    summary: 'The cash that a staff member should hold. Officers see their own',
+    roles: STAFF,
+    params: idParams,
+    reply: cashHolderSchema,
+  }),
+  uncounted: route({
+    method: 'GET',
+    path: '/staff/:id/cash/movements',
+    summary: 'The movements that add up to it, newest first',
+    roles: STAFF,
+    params: idParams,
+    query: pageQuery,
+    reply: pageOf(cashMovementSchema),
+  }),
+  writeOff: route({
+    method: 'POST',
+    path: '/staff/:id/cash/write-offs',
+    summary: 'Give up a shortfall, or keep an excess, that earlier counts left',
+    roles: MANAGERS,
+    sensitive: true,
+    params: idParams,
+    body: writeOffCashBody,
+    reply: cashHolderSchema,
   }),
 };

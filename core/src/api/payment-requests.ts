@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CUSTOMERS, STAFF } from '../roles';
 import { amountField, idField, idParams } from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
 export const paymentRequestSchema = z.object({
   id: z.string(),
@@ -17,7 +18,11 @@ export const paymentRequestSchema = z.object({
 });
 export type PaymentRequest = z.output<typeof paymentRequestSchema>;
 
-const askBody = z.object({ id: idField, amount: amountField.optional() });
+const askBody = z.object({
+  id: idField,
+  amount: amountField.optional(),
+  seen: seenOf(z.object({ balance: z.int() }), ['balance']),
+});
 export type AskBody = z.output<typeof askBody>;
 
 export const paymentRequestRoutes = {

@@ -3,7 +3,7 @@ import { MAX_AMOUNT } from '../money';
 import { keyOf } from '../text';
 import { EVERYONE, MANAGERS, STAFF } from '../roles';
 import {
-  amountField,
+  amountOrZeroField,
   dayField,
   emptyReply,
   idField,
@@ -37,6 +37,12 @@ export const paymentSchema = z.object({
   total: z.int(),
   /** The part that did not fit and became held money. */
   held: z.int(),
+  /** What has become of that part. The rest of it is still held. */
+  heldApplied: z.int(),
+  heldRefunded: z.int(),
+  refundReference: z.string().nullable(),
+  /** The payment that was entered in its place. Null for customers. */
+  correctionId: z.string().nullable(),
   reference: z.string(),
   status: z.enum(['pending', 'received_verifying', 'received', 'failed']),
   statusLabel: z.string(),
@@ -59,11 +65,14 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.output<typeof paymentSchema>;
 
+const channelField = z.enum(PAYMENT_CHANNELS, { error: 'Choose cash, bank transfer or mobile money' });
+
 export const recordPaymentBody = z
   .object({
     id: idField,
-    channel: z.enum(PAYMENT_CHANNELS, { error: 'Choose cash, bank transfer or mobile money' }),
-    amount: amountField,
+    channel: channelField,
+    /** 0 where only check fees are collected. */
+    amount: amountOrZeroField,
     reference: optionalTextField(100),
     /** Today, where left out. */
     paidOn: dayField.optional(),
@@ -84,6 +93,10 @@ export const recordPaymentBody = z
       })
       .optional(),
   })
+  .refine(({ amount, feeCheckIds = [] }) => amount > 0 || feeCheckIds.length > 0, {
+    path: ['amount'],
+    error: 'Enter an amount above 0',
+  })
   .refine(({ channel, reference }) => channel === 'cash' || keyOf(reference ?? '') !== '', {
     path: ['reference'],
     error: 'Enter the reference from the slip or message',
@@ -97,6 +110,19 @@ export const recordPaymentBody = z
     error: 'Only cash taken offline can be handed in for someone else',
   });
 export type RecordPaymentBody = z.output<typeof recordPaymentBody>;
+
+/** What is left out stays as it was. */
+const correctPaymentBody = z.object({
+  /** Of the payment that takes its place. */
+  id: idField,
+  reason: reasonField,
+  accountId: idField.optional(),
+  amount: amountOrZeroField.optional(),
+  channel: channelField.optional(),
+  reference: optionalTextField(100).optional(),
+  paidOn: dayField.optional(),
+});
+export type CorrectPaymentBody = z.output<typeof correctPaymentBody>;
 
 const reversePaymentBody = z.object({ reason: reasonField });
 
@@ -130,10 +156,10 @@ export const paymentRoutes = {
   get: route({
     method: 'GET',
     path: '/payments/:id',
-    summary: 'One payment',
+    summary: 'One payment. A customer is also told the other `wallet` that its prompt went to, if any',
     roles: EVERYONE,
     params: idParams,
-    reply: paymentSchema,
+    reply: paymentSchema.extend({ wallet: z.string().optional() }),
   }),
   reverse: route({
     method: 'POST',
@@ -143,6 +169,16 @@ export const paymentRoutes = {
     sensitive: true,
     params: idParams,
     body: reversePaymentBody,
+    reply: paymentSchema,
+  }),
+  correct: route({
+    method: 'POST',
+    path: '/payments/:id/correct',
+    summary: 'Reverse a typed payment and enter the right one, in the name of whoever took the money',
+    roles: MANAGERS,
+    sensitive: true,
+    params: idParams,
+    body: correctPaymentBody,
     reply: paymentSchema,
   }),
   repeatedReferences: route({

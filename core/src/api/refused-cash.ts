@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { MANAGERS } from '../roles';
+import { MANAGERS, STAFF } from '../roles';
 import { idField, idParams, noteField, pageOf, pageQuery } from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
 export const refusedCashSchema = z.object({
   /** The id that the phone gave the payment. It becomes the payment's id once applied or moved. */
@@ -23,6 +24,10 @@ export const refusedCashSchema = z.object({
   recordedBy: z.string(),
   recordedByName: z.string(),
   resolution: z.enum(['applied', 'moved', 'returned']).nullable(),
+  /** What a manager did with it, as a sentence. */
+  outcome: z.string().nullable(),
+  /** Whether a cash count has already expected it from its taker. */
+  counted: z.boolean(),
   createdAt: z.string(),
 });
 export type RefusedCash = z.output<typeof refusedCashSchema>;
@@ -36,12 +41,21 @@ export const refusedCashRoutes = {
     query: pageQuery,
     reply: pageOf(refusedCashSchema),
   }),
+  get: route({
+    method: 'GET',
+    path: '/refused-cash/:id',
+    summary: 'One piece of refused cash and what became of it. Officers see what they took',
+    roles: STAFF,
+    params: idParams,
+    reply: refusedCashSchema,
+  }),
   apply: route({
     method: 'POST',
     path: '/refused-cash/:id/apply',
     summary: 'Apply what fits to its account and hold the rest for the client',
     roles: MANAGERS,
     params: idParams,
+    body: z.object({ seen: seenOf(refusedCashSchema, ['balance']) }).nullish(),
     reply: refusedCashSchema,
   }),
   move: route({
@@ -60,7 +74,11 @@ export const refusedCashRoutes = {
     roles: MANAGERS,
     sensitive: true,
     params: idParams,
-    body: z.object({ note: noteField }),
+    body: z.object({
+      note: noteField,
+      /** Whose cash it came out of. Left out, it is the taker's unless a count has taken it in. */
+      paidFrom: z.enum(['taker', 'office']).optional(),
+    }),
     reply: refusedCashSchema,
   }),
 };

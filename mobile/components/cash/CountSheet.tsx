@@ -1,60 +1,76 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { cashCountRoutes, type CashInHand, expectedCash } from '@lending/core';
+import { cashCountRoutes, type CashHolder } from '@lending/core';
 import { DividedRows, Notice, Sheet, StatementRow, toast } from '@/components/base';
-import { AmountField, ChoiceField, SaveButton, TextField } from '@/components/form';
+import { AmountField, SaveButton, TextField } from '@/components/form';
+import { useClock } from '@/hooks/useClock';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import { useAttemptId } from '@/hooks/useSend';
 import { useMe, useMoney } from '@/hooks/useSession';
 import { differenceBadge } from './difference';
 
 interface Props {
-  cash: CashInHand;
-  /** Reads the recorded cash again, after a payment has come in during the count. */
-  onOutdated: () => unknown;
+  cash: CashHolder;
+  /** Carries the typed figure over to a count that someone else saved first. */
+  onRecount: (counted: number) => void;
   onClose: () => void;
 }
 
-export function CountSheet({ cash, onOutdated, onClose }: Props): ReactElement {
+export function CountSheet({ cash, onRecount, onClose }: Props): ReactElement {
   const me = useMe();
-  const { money, amount } = useMoney();
+  const confirm = useConfirm();
+  const { money } = useMoney();
+  const { formatInstant } = useClock();
   const [id] = useAttemptId();
+  const { staffId, staffName, expected, lastCount } = cash;
+  const lastCountId = lastCount?.id ?? null;
+  const [lastCountIdAtOpening] = useState(lastCountId);
+  const rival = lastCountId !== lastCountIdAtOpening && lastCountId !== id && lastCount;
+
+  function agreesToDifference(counted: number): Promise<boolean> {
+    const stays = counted < expected ? 'The rest stays owed' : 'The excess stays on their record';
+    return confirm({
+      title: `${differenceBadge(counted - expected, money).label}. Save this count?`,
+      message: `You counted ${money(counted)}, and ${staffName} should hold ${money(expected)}. ${stays} until it is put right or written off.`,
+      action: 'Yes, save it',
+      cancel: 'Count again',
+    });
+  }
+
   const form = useRouteForm(cashCountRoutes.count, {
-    defaults: { note: '', enteredAgainIds: [] },
-    extra: { id, staffId: cash.staffId, recorded: cash.recorded },
-    onFailure: ({ kind }) => void (kind === 'refusal' && onOutdated()),
+    defaults: { note: '' },
+    extra: { id, staffId },
+    seen: { expected, lastCountId },
+    deliver: async (body, plain) =>
+      body.counted === expected || lastCountId === id || (await agreesToDifference(body.counted))
+        ? plain(body)
+        : null,
     onSaved: () => {
       toast.success('Count saved');
       onClose();
     },
   });
   const { control } = form;
-  const [counted, enteredAgainIds] = useWatch({ control, name: ['counted', 'enteredAgainIds'] });
-  const expected = expectedCash(cash, enteredAgainIds);
-  const difference = Number.isFinite(counted) ? differenceBadge(counted - expected, money) : null;
+  const counted = useWatch({ control, name: 'counted' });
+  const typed = Number.isFinite(counted);
+  const difference = typed && lastCountId !== id ? differenceBadge(counted - expected, money) : null;
   return (
-    <Sheet title={`Count for ${cash.staffName}`} unsaved={form.unsaved} busy={form.busy} onClose={onClose}>
-      {cash.staffId === me.id && <Notice message="This is your own cash, and the count will say so." />}
-      {cash.reversedSinceCount.length > 0 && (
-        <ChoiceField
-          multiple
-          control={control}
-          name="enteredAgainIds"
-          label="Reversed after being counted"
-          hint="Tap any that were entered again. That cash has already been handed over."
-          options={cash.reversedSinceCount.map((payment) => ({
-            value: payment.id,
-            label: `${payment.receiptNo}: ${amount(payment.amount)}`,
-          }))}
+    <Sheet title={`Count for ${staffName}`} unsaved={form.unsaved} busy={form.busy} onClose={onClose}>
+      {staffId === me.id && <Notice message="This is your own cash, and the count will say so." />}
+      {rival && (
+        <Notice
+          title={`${rival.countedByName} has just counted ${money(rival.counted)}`}
+          message={`Saved ${formatInstant(rival.createdAt)}. Save yours only if it is more cash, handed over since.`}
+          action={
+            typed && counted !== rival.counted
+              ? { label: 'Use my figure instead', onPress: () => onRecount(counted) }
+              : undefined
+          }
         />
       )}
       <DividedRows>
-        <StatementRow
-          total
-          label="Expected"
-          note={expected < 0 ? 'An earlier count expected too much' : undefined}
-          value={money(expected)}
-        />
+        <StatementRow total label="Expected" value={money(expected)} />
       </DividedRows>
       <AmountField control={control} name="counted" label="Cash counted" />
       {difference && <Notice tone={difference.tone} message={difference.label} />}

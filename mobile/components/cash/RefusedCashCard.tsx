@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { formatDay, type RefusedCash, refusedCashRoutes } from '@lending/core';
 import { Button, Card, DividedRows, MoneyRow, Notice, Row, toast } from '@/components/base';
-import { ReasonSheet } from '@/components/form';
 import { type Question, useConfirm } from '@/hooks/useConfirm';
 import { useGo } from '@/hooks/useGo';
 import { useSend } from '@/hooks/useSend';
 import { useMoney } from '@/hooks/useSession';
 import { MoveCashSheet } from './MoveCashSheet';
+import { ReturnCashSheet } from './ReturnCashSheet';
 
 /** The account takes what it still owes and the rest is held, so the words follow how much that is. */
 function applyWords(cash: RefusedCash, money: (amount: number) => string): Question & { label: string } {
@@ -36,7 +36,7 @@ export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
 
   async function apply(): Promise<void> {
     if (!(await confirm(question))) return;
-    if ((await applying.send({ params })).ok) toast.success('Payment recorded');
+    if ((await applying.send({ params, body: { seen: { balance } } })).ok) toast.success('Payment recorded');
   }
 
   return (
@@ -66,23 +66,7 @@ export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
         />
       </Row>
       {sheet === 'move' && <MoveCashSheet cash={cash} onClose={close} />}
-      {sheet === 'return' && (
-        <ReasonSheet
-          route={refusedCashRoutes.return}
-          options={{ params }}
-          name="note"
-          label="Who gave it back, and when"
-          title="Cash returned"
-          message={
-            accountId
-              ? `${cash.clientName} will get an SMS saying that ${money(cash.amount)} was given back.`
-              : `Record that ${money(cash.amount)} was given back to ${cash.clientName}.`
-          }
-          action="Record the return"
-          done="Return recorded"
-          onClose={close}
-        />
-      )}
+      {sheet === 'return' && <ReturnCashSheet cash={cash} onClose={close} />}
     </Card>
   );
 }

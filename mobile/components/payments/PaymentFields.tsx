@@ -1,22 +1,15 @@
 import type { ReactElement } from 'react';
 import uniqBy from 'lodash/uniqBy';
 import { useWatch } from 'react-hook-form';
-import {
-  type Account,
-  CHANNEL_LABELS,
-  CHECK_LABELS,
-  formatDay,
-  isBackDated,
-  PAYMENT_CHANNELS,
-} from '@lending/core';
+import { type Account, CHECK_LABELS, formatDay, isBackDated } from '@lending/core';
 import { FilterPills } from '@/components/base';
 import { AmountField, ChoiceField, DateField, TextField } from '@/components/form';
 import { useToday } from '@/hooks/useClock';
 import type { PaymentForm } from '@/hooks/usePaymentForm';
 import { useMoney, useOnline } from '@/hooks/useSession';
+import { CHANNEL_OPTIONS } from './paymentLook';
 import { SettlementCard } from './SettlementCard';
 
-const CHANNELS = PAYMENT_CHANNELS.map((value) => ({ value, label: CHANNEL_LABELS[value] }));
 const REFERENCE_HINTS = {
   cash: 'Optional. The number in your receipt book',
   bank: 'From the bank slip',
@@ -59,7 +52,13 @@ export function PaymentFields({ account, form }: { account: Account; form: Payme
           />
         }
       />
-      <ChoiceField control={control} name="channel" label="Paid by" look="segments" options={CHANNELS} />
+      <ChoiceField
+        control={control}
+        name="channel"
+        label="Paid by"
+        look="segments"
+        options={CHANNEL_OPTIONS}
+      />
       <TextField
         control={control}
         name="reference"
@@ -82,7 +81,7 @@ export function PaymentFields({ account, form }: { account: Account; form: Payme
           control={control}
           name="feeCheckIds"
           label="Also collect check fees"
-          hint="Tap each fee that is being paid on top of the amount"
+          hint="Tap each fee that is being paid. For fees alone, empty the amount"
           options={fees}
         />
       )}

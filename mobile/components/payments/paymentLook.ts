@@ -1,5 +1,7 @@
-import type { Payment, PaymentChannel } from '@lending/core';
+import { CHANNEL_LABELS, type Payment, PAYMENT_CHANNELS, type PaymentChannel } from '@lending/core';
 import type { BadgeProps, IconName } from '@/components/base';
+
+export const CHANNEL_OPTIONS = PAYMENT_CHANNELS.map((value) => ({ value, label: CHANNEL_LABELS[value] }));
 
 export const CHANNEL_ICONS: Record<PaymentChannel, IconName> = {
   cash: 'cash-outline',

@@ -2,8 +2,11 @@ import { EVERYONE, MANAGERS, STAFF } from '@lending/core';
 import { AccountScreen } from '@/screens/accounts/AccountScreen';
 import { AccountsScreen } from '@/screens/accounts/AccountsScreen';
 import { StatementScreen } from '@/screens/accounts/StatementScreen';
+import { CashCountScreen } from '@/screens/cash/CashCountScreen';
+import { CashHolderScreen } from '@/screens/cash/CashHolderScreen';
 import { CashCountsScreen } from '@/screens/cash/CashCountsScreen';
 import { RefusedCashScreen } from '@/screens/cash/RefusedCashScreen';
+import { CorrectPaymentScreen } from '@/screens/payments/CorrectPaymentScreen';
 import { ReceiptScreen } from '@/screens/payments/ReceiptScreen';
 import { RecordPaymentScreen } from '@/screens/payments/RecordPaymentScreen';
 import { RepeatedReferencesScreen } from '@/screens/payments/RepeatedReferencesScreen';
@@ -17,7 +20,11 @@ declare module '../screen' {
     RecordPayment: { accountId: string };
     Receipt: { id: string };
     Collections: { branchId?: string; day?: string } | undefined;
+    CorrectPayment: { id: string };
     CashCounts: undefined;
+    CashCount: { id: string };
+    /** A staff member's id. */
+    CashHolder: { id: string };
     RefusedCash: undefined;
     RepeatedReferences: undefined;
   }
@@ -30,6 +37,9 @@ export const accountsScreens: ScreenTable = {
   RecordPayment: { component: RecordPaymentScreen, path: 'accounts/:accountId/record-payment', roles: STAFF },
   Receipt: { component: ReceiptScreen, path: 'receipts/:id', roles: EVERYONE },
   CashCounts: { component: CashCountsScreen, path: 'cash-counts', roles: STAFF },
+  CashCount: { component: CashCountScreen, path: 'cash-counts/:id', roles: STAFF },
+  CashHolder: { component: CashHolderScreen, path: 'cash-holders/:id', roles: STAFF },
+  CorrectPayment: { component: CorrectPaymentScreen, path: 'receipts/:id/correct', roles: MANAGERS },
   RefusedCash: { component: RefusedCashScreen, path: 'refused-cash', roles: MANAGERS },
   RepeatedReferences: { component: RepeatedReferencesScreen, path: 'repeated-references', roles: MANAGERS },
 };

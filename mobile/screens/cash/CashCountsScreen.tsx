@@ -1,22 +1,21 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { cashCountRoutes, type CashInHand, MANAGERS } from '@lending/core';
 import { Card, EntryCard, MoneyRow, Page, PagedList, Text } from '@/components/base';
-import { CountSheet } from '@/components/cash/CountSheet';
 import { differenceBadge } from '@/components/cash/difference';
 import { QueueNotice } from '@/components/offline/QueueNotice';
 import { useClock } from '@/hooks/useClock';
+import { useGo } from '@/hooks/useGo';
 import { useList } from '@/hooks/useRead';
 import { useHasRole, useMoney } from '@/hooks/useSession';
 import { countOf } from '@/utils/plural';
 
 export function CashCountsScreen(): ReactElement {
+  const go = useGo();
   const manager = useHasRole(MANAGERS);
   const { money, amount } = useMoney();
   const { formatInstant } = useClock();
   const counts = useList(cashCountRoutes.list, { query: {} });
-  const [countingId, setCountingId] = useState<string>();
   const inHand = counts.firstPage?.inHand;
-  const counting = inHand?.find(({ staffId }) => staffId === countingId);
   return (
     <Page title="Cash count" reads={[counts]} scroll={false}>
       <PagedList
@@ -26,7 +25,7 @@ export function CashCountsScreen(): ReactElement {
             <QueueNotice />
             {inHand && (
               <>
-                <InHandCard inHand={inHand} onCount={manager ? setCountingId : undefined} />
+                <InHandCard inHand={inHand} />
                 <Text role="heading" aria-level={2} variant="strong">
                   Earlier counts
                 </Text>
@@ -50,37 +49,30 @@ export function CashCountsScreen(): ReactElement {
               .join(': ')}
             meta={formatInstant(count.createdAt)}
             badge={differenceBadge(count.difference, money)}
+            onPress={() => go.open('CashCount', { id: count.id })}
           />
         )}
       />
-      {counting && (
-        <CountSheet cash={counting} onOutdated={counts.refresh} onClose={() => setCountingId(undefined)} />
-      )}
     </Page>
   );
 }
 
-function InHandCard({
-  inHand,
-  onCount,
-}: {
-  inHand: CashInHand[];
-  onCount?: (staffId: string) => void;
-}): ReactElement {
-  const { amount } = useMoney();
+function InHandCard({ inHand }: { inHand: CashInHand[] }): ReactElement {
+  const go = useGo();
+  const { amount, money } = useMoney();
   return (
     <Card rows={inHand.length > 0} title="To hand over">
       {inHand.length === 0 && <Text variant="caption">All recorded cash has been handed over.</Text>}
-      {inHand.map(({ staffId, staffName, recorded, paymentCount, refused }) => (
+      {inHand.map(({ staffId, staffName, expected, carried, paymentCount, refused }) => (
         <MoneyRow
           key={staffId}
           title={staffName}
-          note={countOf(paymentCount, 'payment')}
+          note={paymentCount > 0 ? countOf(paymentCount, 'payment') : null}
           meta={refused > 0 ? `Includes ${amount(refused)} of refused cash` : null}
-          amount={amount(recorded)}
+          amount={amount(expected)}
           amountTone="accent"
-          amountNote={onCount && 'Tap to count'}
-          onPress={onCount && (() => onCount(staffId))}
+          badge={carried !== 0 && differenceBadge(-carried, money)}
+          onPress={() => go.open('CashHolder', { id: staffId })}
         />
       ))}
     </Card>

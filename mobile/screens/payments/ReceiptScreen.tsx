@@ -1,6 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CHANNEL_LABELS, formatDay, MANAGERS, type Payment, paymentRoutes } from '@lending/core';
+import {
+  CHANNEL_LABELS,
+  formatDay,
+  MANAGERS,
+  type Payment,
+  paymentRoutes,
+  refusedCashRoutes,
+  STAFF,
+} from '@lending/core';
 import {
   Badge,
   Button,
@@ -14,14 +22,17 @@ import {
   StatementRow,
   Text,
 } from '@/components/base';
+import { RefusedCashReceipt } from '@/components/cash/RefusedCashReceipt';
 import { ReasonSheet } from '@/components/form';
 import { ProvisionalReceipt } from '@/components/offline/ProvisionalReceipt';
 import { paymentBadge } from '@/components/payments/paymentLook';
 import { ShareButton } from '@/components/payments/ShareButton';
 import { useGo } from '@/hooks/useGo';
 import { useQueuedCash, useStoredPayment } from '@/hooks/useOffline';
+import { useRead } from '@/hooks/useRead';
 import { useHasRole, useMe, useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
+import { isRefusal } from '@/services/failure';
 import { receiptAsText, receiptFigures } from '@/utils/paymentPapers';
 
 export function ReceiptScreen({ route: { params } }: ScreenProps<'Receipt'>): ReactElement {
@@ -34,6 +45,8 @@ function StoredReceipt({ id }: { id: string }): ReactElement {
   const { organization } = useMe();
   const read = useStoredPayment(id);
   const payment = read.data;
+  const mayBeRefused = useHasRole(STAFF) && isRefusal(read.failure, 'not_found');
+  const refused = useRead(refusedCashRoutes.get, { params: { id } }, { skip: !mayBeRefused });
   // A prompt that was never paid has no receipt to hand out.
   const counted = payment && payment.balanceAfter !== null;
   const footer = (
@@ -44,17 +57,21 @@ function StoredReceipt({ id }: { id: string }): ReactElement {
   );
   return (
     <Page title={payment && !counted ? 'Payment' : 'Receipt'} reads={[read]} footer={footer}>
-      <Loaded read={read}>{(loaded) => <ReceiptBody payment={loaded} />}</Loaded>
+      {mayBeRefused && !refused.failure ? (
+        <Loaded read={refused}>{(cash) => <RefusedCashReceipt cash={cash} />}</Loaded>
+      ) : (
+        <Loaded read={read}>{(loaded) => <ReceiptBody payment={loaded} />}</Loaded>
+      )}
     </Page>
   );
 }
 
 function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
   const go = useGo();
-  const manager = useHasRole(MANAGERS);
+  const mayAmend = useHasRole(MANAGERS) && payment.source === 'staff';
   const { currency, money } = useMoney();
   const badge = paymentBadge(payment);
-  const { reversedAt, recordedByName, handedInByName } = payment;
+  const { reversedAt, correctionId, recordedByName, handedInByName } = payment;
   return (
     <>
       <Card style={styles.headline}>
@@ -68,6 +85,11 @@ function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
             reversedAt
               ? `This payment no longer counts. ${payment.reversalReason ?? ''}`.trim()
               : payment.failureReason
+          }
+          action={
+            correctionId
+              ? { label: 'See the correction', onPress: () => go.replace('Receipt', { id: correctionId }) }
+              : undefined
           }
         />
       )}
@@ -96,7 +118,16 @@ function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
           <StatementRow key={label} label={label} value={value} />
         ))}
       </Card>
-      {manager && payment.source === 'staff' && !reversedAt && <Reverse payment={payment} />}
+      {mayAmend && !correctionId && (
+        <Button
+          kind="outlined"
+          icon="create-outline"
+          label="Correct this payment"
+          needsConnection
+          onPress={() => go.replace('CorrectPayment', { id: payment.id })}
+        />
+      )}
+      {mayAmend && !reversedAt && <Reverse payment={payment} />}
     </>
   );
 }
@@ -117,7 +148,7 @@ function Reverse({ payment }: { payment: Payment }): ReactElement {
       />
       {isOwn && (
         <Text variant="caption" center>
-          You recorded it, so you can reverse it only if there is no other manager.
+          You recorded it, so you can correct or reverse it only if there is no other manager.
         </Text>
       )}
       {asking && (
@@ -126,7 +157,7 @@ function Reverse({ payment }: { payment: Payment }): ReactElement {
           route={paymentRoutes.reverse}
           options={{ params: { id: payment.id } }}
           title="Reverse payment"
-          message={`The ${money(payment.total)} will no longer count, and ${payment.clientName} will get an SMS. This cannot be undone.`}
+          message={`The ${money(payment.total)} will no longer count, and ${payment.clientName} will get an SMS. This cannot be undone. If money was paid, use Correct this payment instead.`}
           action="Reverse it"
           done="Payment reversed"
           onClose={() => setAsking(false)}

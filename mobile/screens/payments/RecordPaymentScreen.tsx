@@ -62,14 +62,14 @@ function PaymentPage({
   const form = usePaymentForm(account, id);
   const [paying, feeCheckIds] = useWatch({ control: form.control, name: ['amount', 'feeCheckIds'] });
   const fees = account.unpaidFees.filter((fee) => feeCheckIds?.includes(fee.id));
-  const total = paying + sum(fees.map(({ fee }) => fee));
+  const total = (paying ?? 0) + sum(fees.map(({ fee }) => fee));
   return (
     <Page
       title={TITLE}
       subtitle={`${account.accountNo} • ${account.clientName}`}
       reads={[read]}
       footer={
-        <SaveButton form={form} label={paying > 0 ? `Save payment of ${money(total)}` : 'Save payment'} />
+        <SaveButton form={form} label={total > 0 ? `Save payment of ${money(total)}` : 'Save payment'} />
       }
     >
       <UnfinishedPayment payments={account.payments} />

@@ -42,6 +42,13 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
   const stuck = await prompt(account.id);
   await answer();
 
+  const cashPayment = await lender.pay(otherAccount.id, 900);
+  const count = await manager.post('/cash-counts', {
+    id: randomUUID(),
+    staffId: lender.staffIds.officer,
+    counted: 5,
+  });
+
   const approved = await lender.approve({ clientId });
   const channel = 'mobile_money';
   const { net } = await manager.post(`/applications/${approved.id}/payout-quote`, { channel });
@@ -59,6 +66,8 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
     account,
     payment,
     repeated,
+    cashPayment,
+    count,
     stuck,
     refused,
     approved,

@@ -1,4 +1,4 @@
-import type { Day } from '@lending/core';
+import type { CashMovementKind, Day } from '@lending/core';
 import type { Generated } from 'kysely';
 import type { Instant, Json } from './columns';
 
@@ -19,7 +19,6 @@ export interface CashTables {
     reason: string;
     recordedBy: string;
     handedInBy: string | null;
-    cashCountId: string | null;
     resolution: 'applied' | 'moved' | 'returned' | null;
     createdAt: Instant;
   };
@@ -31,8 +30,37 @@ export interface CashTables {
     staffId: string;
     countedBy: string;
     expected: number;
+    /** As first entered. */
     counted: number;
     note: string | null;
     createdAt: Instant;
   };
+  cashRecounts: {
+    number: Generated<number>;
+    id: string;
+    countId: string;
+    counted: number;
+    countedBy: string;
+    reason: string;
+    createdAt: Instant;
+  };
+  cashMovements: {
+    number: Generated<number>;
+    orgId: string;
+    staffId: string;
+    kind: CashMovementKind;
+    /** Below zero where cash left the person's hands. */
+    amount: number;
+    /** The payment, count or other record behind it. */
+    sourceId: string;
+    /** It concerns cash that was already counted, so it is part of a shortfall or an excess. */
+    carried: boolean;
+    /** The count that took it in. Nothing else in a row ever changes. */
+    countId: string | null;
+    enteredBy: string | null;
+    note: string | null;
+    createdAt: Instant;
+  };
+  /** Cash for an account of such a branch may still be on the person's phone. */
+  formerBranches: { staffId: string; branchId: string };
 }

@@ -40,10 +40,8 @@ export interface MoneyTables {
     /** The payment that used its reference first. */
     repeatsPaymentId: string | null;
     repeatAcceptedAt: Instant | null;
-    /** The count that took in its cash. */
-    cashCountId: string | null;
-    /** The count that dealt with its reversal. */
-    reversalCountId: string | null;
+    /** The reversed payment that this one puts right. */
+    correctsId: string | null;
     createdAt: Instant;
   };
   ledger: {

@@ -1,5 +1,5 @@
 import type { Json } from '../api';
-import { type Expectations, cash, fresh, of, ofClient, reason, reference } from '../attempts';
+import { type Expectations, cash, fresh, of, ofClient, once, reason, reference } from '../attempts';
 
 export default (r: Json): Expectations => ({
   'POST /accounts/:id/payments': [
@@ -11,10 +11,11 @@ export default (r: Json): Expectations => ({
   'GET /payments': ['coma', ofClient(r), { query: { accountId: r.account.id } }],
   'GET /payments/:id': ['coma', of(r.payment)],
   'GET /repeated-references': ['ma', {}],
-  'POST /repeated-references/:id/accept': ['ma', of(r.repeated)],
-  'POST /payments/:id/reverse': ['ma', of(r.payment, reason)],
+  'POST /repeated-references/:id/accept': ['ma', once(of(r.repeated))],
+  'POST /payments/:id/reverse': ['ma', once(of(r.payment, reason))],
+  'POST /payments/:id/correct': ['ma', once(of(r.cashPayment, fresh({ amount: 90, ...reason })))],
   'GET /held-money': ['ma', {}, ofClient(r)],
   'POST /held-money/:id/apply': ['ma', of(r.held, { accountId: r.account.id })],
   'POST /held-money/:id/refund': ['ma', of(r.held, reference)],
-  'POST /held-money/:id/recover': ['ma', of(r.held, reference)],
+  'POST /held-money/:id/recover': ['ma', once(of(r.held, reference))],
 });

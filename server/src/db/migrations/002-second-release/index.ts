@@ -1,4 +1,5 @@
 import type { Ddl } from '../../ddl';
+import { recordCashMovements } from './cash';
 import { keepWhatWasApproved } from './approvals';
 import { extendGatewayTables } from './gateways';
 import { createJournalTables } from './journal';
@@ -10,6 +11,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   rekeyTypedText,
   keepWhatWasApproved,
   createJournalTables,
+  recordCashMovements,
   extendGatewayTables,
   createNumberRuns,
 ];

@@ -17,7 +17,9 @@ import type { Db, Tables } from '../../../db/tables';
 import { IS_OPEN } from '../loans/balance';
 import { selectAccounts, summarizeAccounts } from './queries';
 
-type Selection = Pick<AccountsQuery, 'filter' | 'clientId'> & { matching?: Expression<SqlBool> };
+type Selection = Pick<AccountsQuery, 'filter' | 'clientId' | 'owingAtLeast'> & {
+  matching?: Expression<SqlBool>;
+};
 type Matches = SelectQueryBuilder<Tables, 'accounts' | 'instalments', object>;
 
 /** One row for each unpaid instalment in the range, so an account may have several. */
@@ -33,7 +35,12 @@ function selectDue(db: Db, { from, to }: { from: Day; to: Day }): Matches {
 }
 
 /** The one definition of each list, from which both its pages and its totals are read. */
-function selectMatches(db: Db, scope: Scope, { filter, matching, clientId }: Selection, today: Day): Matches {
+function selectMatches(
+  db: Db,
+  scope: Scope,
+  { filter, matching, clientId, owingAtLeast }: Selection,
+  today: Day,
+): Matches {
   const due = dueRangeOf(filter, today);
   const arrears = arrearsRangeOf(filter, today);
   let query = (due ? selectDue(db, due) : (db.selectFrom('accounts') as Matches)).where(
@@ -46,6 +53,9 @@ function selectMatches(db: Db, scope: Scope, { filter, matching, clientId }: Sel
   // As a literal, so that the partial index on this same condition is used.
   if (filter === 'defaulted') query = query.where('accounts.status', '=', sql.lit(filter));
   if (clientId) query = query.where('accounts.clientId', '=', clientId);
+  if (owingAtLeast) {
+    query = query.where('accounts.balance', '>=', owingAtLeast).where('accounts.bookedOn', 'is not', null);
+  }
   return matching ? query.where(matching) : query;
 }
 

@@ -15,13 +15,23 @@ import type { Db, Row, Tables } from '../../../db/tables';
 import { LAST_SEQ } from '../loans/instalments';
 
 type AccountRow = Row<'accounts'> &
-  Pick<AccountSummary, 'clientName' | 'clientPhone' | 'itemDescription'> & { payoutFailure?: string | null };
+  Pick<AccountSummary, 'clientName' | 'clientPhone' | 'itemDescription'> & {
+    payoutFailure?: string | null;
+    refusedCash?: number | null;
+    heldForClient?: number | null;
+  };
 
 /** Why the last payout came to nothing, for an account that still awaits one. */
 const PAYOUT_FAILURE = sql<
   string | null
 >`case when accounts."bookedOn" is null and accounts."cancelledAt" is null then (
   select "failureReason" from payouts where "applicationId" = accounts."applicationId" order by number desc limit 1) end`;
+
+const REFUSED_CASH = sql<number | null>`(
+  select sum(amount + "feesIncluded") from "refusedCash" where "accountId" = accounts.id and resolution is null)`;
+const HELD_FOR_CLIENT = sql<
+  number | null
+>`(select sum(amount) from "heldMoney" where "clientId" = accounts."clientId")`;
 
 export function selectAccounts(
   db: Db,
@@ -37,6 +47,8 @@ export function selectAccounts(
       'clients.phone as clientPhone',
       'applications.itemDescription',
       PAYOUT_FAILURE.as('payoutFailure'),
+      REFUSED_CASH.as('refusedCash'),
+      HELD_FOR_CLIENT.as('heldForClient'),
     ])
     .where(inScope(scope, 'accounts'));
 }
@@ -76,6 +88,8 @@ export function presentAccount(
     closedAs: row.closedAs,
     ...state,
     ...(row.payoutFailure && { unsent: row.payoutFailure === DECLINED_BY_CUSTOMER ? 'declined' : 'failed' }),
+    refusedCash: row.refusedCash || undefined,
+    heldForClient: row.heldForClient || undefined,
     statusLabel: accountStatusLabel(state),
     defaultReason: forStaff ? row.defaultReason : null,
     defaultedAt: row.defaultedAt,

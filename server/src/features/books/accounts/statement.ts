@@ -22,6 +22,7 @@ const LINE_KINDS: Record<EntryKind, StatementLine['kind'] | null> = {
   unmatched_received: null,
   unmatched_assigned: null,
   unmatched_returned: null,
+  cash_written_off: null,
 };
 
 const STARTS: readonly EntryKind[] = ['payout', 'hand_over', 'import'];

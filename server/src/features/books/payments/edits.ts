@@ -1,7 +1,6 @@
 import assert from 'node:assert';
-import type { UpdateQueryBuilder, UpdateResult } from 'kysely';
 import type { Change } from '../../../change';
-import type { Db, Row, Tables } from '../../../db/tables';
+import type { Db, Row } from '../../../db/tables';
 
 // What may change on a payment with no entry in the journal.
 
@@ -35,19 +34,4 @@ export async function correctPendingPayment(
 ): Promise<void> {
   assert(!payment.countedAt, 'a payment that counts keeps its amounts');
   await tx.updateTable('payments').set(amounts).where('id', '=', payment.id).execute();
-}
-
-type Update = UpdateQueryBuilder<Tables, 'payments', 'payments', UpdateResult>;
-
-/** A cash count takes in the payments that the caller goes on to pick, and with them any that are already reversed. */
-export function stampCounted(tx: Db, countId: string): Update {
-  return tx.updateTable('payments').set((row) => ({
-    cashCountId: countId,
-    reversalCountId: row.case().when('reversedAt', 'is not', null).then(countId).end(),
-  }));
-}
-
-/** The same for the reversals of payments that an earlier count took in. */
-export function stampReversalCounted(tx: Db, countId: string): Update {
-  return tx.updateTable('payments').set({ reversalCountId: countId });
 }

@@ -98,12 +98,12 @@ export async function recoverRefundedMoney(change: Change, held: Held): Promise<
   return edits;
 }
 
-/** Once the payment's entries are mirrored, nothing of it is held, and the client owes what was refunded. */
+/** Once the payment's entries are mirrored, nothing of it is held, and the client owes what was refunded, which is returned. */
 export async function takeBackHeldMoney(
   change: Change,
   payment: Payment,
   dayOf: (undone: Entry) => Day,
-): Promise<void> {
+): Promise<number> {
   const held = await change.tx
     .updateTable('heldMoney')
     .set((row) => ({ amount: 0, applied: 0, owedByClient: row.ref('refunded') }))
@@ -121,4 +121,5 @@ export async function takeBackHeldMoney(
       postings: [debit('owed_by_clients', amount), credit('held', amount)],
     });
   }
+  return held.owedByClient;
 }

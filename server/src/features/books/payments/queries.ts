@@ -27,6 +27,11 @@ export type PaymentRow = Row<'payments'> & {
   clientName: string;
   recordedByName: string | null;
   handedInByName: string | null;
+  correctionId: string | null;
+  /** These three are null where none of it was held. */
+  heldApplied: number | null;
+  heldRefunded: number | null;
+  refundReference: string | null;
 };
 
 /** A payment is seen by whoever sees its account now, whichever branch took it. */
@@ -49,7 +54,19 @@ export function selectPayments(
         .select('name')
         .whereRef('staff.id', '=', 'payments.handedInBy')
         .as('handedInByName'),
+      selectFrom('payments as correction')
+        .select('correction.id')
+        .whereRef('correction.correctsId', '=', 'payments.id')
+        .as('correctionId'),
     ])
+    .select(({ selectFrom }) => {
+      const held = selectFrom('heldMoney').whereRef('heldMoney.paymentId', '=', 'payments.id');
+      return [
+        held.select('applied').as('heldApplied'),
+        held.select('refunded').as('heldRefunded'),
+        held.select('refundReference').as('refundReference'),
+      ];
+    })
     .where(inScope(scope, 'accounts'));
 }
 
@@ -68,6 +85,10 @@ export function presentPayment({ organization, scope }: Viewer, row: PaymentRow)
     charge: row.charge,
     total: row.amount + row.feesIncluded + row.charge,
     held: row.held,
+    heldApplied: row.heldApplied ?? 0,
+    heldRefunded: row.heldRefunded ?? 0,
+    refundReference: row.refundReference,
+    correctionId: scope.clientId ? null : row.correctionId,
     reference: row.reference,
     status: row.status,
     statusLabel: paymentStatusLabel(row),

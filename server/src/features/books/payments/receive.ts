@@ -7,6 +7,7 @@ import type { Row, Tables } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
 import { takeNumbers } from '../../base/numbers/runs';
 import { queueSms } from '../../base/sms/outbox';
+import { moveCash, wasCounted } from '../cash/movements';
 import { settleFees } from '../../people/checks/store';
 import type { LockedAccount } from '../loans/balance';
 import { repay } from '../loans/repayments';
@@ -82,11 +83,17 @@ async function insertPayment(
 }
 
 /** Money that staff have in hand. Callers refuse an overpayment first, unless they mean the rest to be held. */
-export function receivePayment(
+export async function receivePayment(
   change: Change,
   account: LockedAccount,
   payment: NewPayment,
 ): Promise<Payment> {
+  const { id: sourceId, channel, amount, feesIncluded, recordedBy: staffId, correctsId } = payment;
+  if (channel === 'cash') {
+    assert(staffId, 'someone took the cash');
+    const carried = correctsId ? await wasCounted(change.tx, correctsId) : false;
+    await moveCash(change, { staffId, kind: 'payment', amount: amount + feesIncluded, sourceId, carried });
+  }
   return count(change, account, payment, (counted) =>
     insertPayment(change, account, { ...payment, ...counted, status: 'received' }),
   );

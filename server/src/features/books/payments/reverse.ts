@@ -1,9 +1,10 @@
-import type { Day } from '@lending/core';
+import { type Day, sum } from '@lending/core';
 import type { Change } from '../../../change';
 import { wholeOrganization } from '../../../db/scope';
-import type { Row } from '../../../db/tables';
+import type { Db, Row } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
 import { queueSms } from '../../base/sms/outbox';
+import { moveCash, wasCounted } from '../cash/movements';
 import { reopenFees } from '../../people/checks/store';
 import type { Entry } from '../journal/post';
 import { lockAccount, type LockedAccount } from '../loans/balance';
@@ -43,6 +44,16 @@ async function undoEntries(
   return [own, ...others.values()];
 }
 
+async function feesSettledBy(tx: Db, { id, clientId }: Payment): Promise<number> {
+  const checks = await tx
+    .selectFrom('checks')
+    .select('fee')
+    .where('clientId', '=', clientId)
+    .where('feePaymentId', '=', id)
+    .execute();
+  return sum(checks.map(({ fee }) => fee));
+}
+
 /** Final: reopens the balance and the fees, and takes held money back. `payment` must have been read after locking `account`. */
 export async function reversePayment(
   change: Change,
@@ -57,8 +68,19 @@ export async function reversePayment(
   const dayOf = ({ day }: Entry): Day => (payment.source === 'staff' ? day : change.today);
   const accounts = await undoEntries(change, account, id, dayOf);
   const [{ balance }] = accounts;
+  const fees = payment.feesIncluded > 0 ? await feesSettledBy(tx, payment) : 0;
   await reopenFees(tx, payment);
-  if (payment.held > 0) await takeBackHeldMoney(change, payment, dayOf);
+  const refunded = payment.held > 0 ? await takeBackHeldMoney(change, payment, dayOf) : 0;
+  if (payment.channel === 'cash' && payment.recordedBy) {
+    await moveCash(change, {
+      staffId: payment.recordedBy,
+      kind: 'reversal',
+      amount: -(payment.amount + payment.feesIncluded),
+      sourceId: id,
+      carried: await wasCounted(tx, id),
+      note: reason,
+    });
+  }
 
   const edits = {
     status: 'failed',
@@ -77,7 +99,7 @@ export async function reversePayment(
     after: { status: edits.status, balance },
   });
   if (payment.countedAt) {
-    const text = reversalText(change, accounts, payment);
+    const text = reversalText(change, accounts, payment, { fees, refunded });
     await queueSms(change, { kind: 'receipt', phone: account.phone, clientId, text });
   }
   return { ...payment, ...edits };

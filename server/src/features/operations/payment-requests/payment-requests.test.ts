@@ -71,3 +71,16 @@ test('it is refused above the balance, outside the branch, without a login, and 
   for (let count = 0; count < 4; count += 1) statuses.push((await ask()).status);
   expect(statuses).toEqual([200, 200, 200, 429]);
 });
+
+test('a request shows on Home past an unanswered prompt, and is not sent on a balance that has moved', async () => {
+  const { lender, account, ask, waiting, checkOut, wait } = await startScene();
+  await checkOut({}, lender.officer);
+  await wait(11);
+  await ask();
+  expect(await waiting()).toHaveLength(1);
+  await checkOut();
+  expect(await waiting()).toEqual([]);
+
+  await lender.pay(account.id, 300_000);
+  expect((await ask({ seen: { balance: 1_200_000 } })).body.code).toBe('changed');
+});

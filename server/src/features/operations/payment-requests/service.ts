@@ -3,6 +3,7 @@ import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import { shiftedBy } from '../../../clock';
 import type { Context } from '../../../context';
+import { requireAsSeen } from '../../../seen';
 import { getAccountRow } from '../../books/accounts/queries';
 import { recordAudit } from '../../base/audit/record';
 import { requireUnderDailyLimit } from '../checkout/prompts';
@@ -69,7 +70,7 @@ export async function askForPayment(
   context: Context,
   caller: Caller,
   accountId: string,
-  { id, amount }: AskBody,
+  { id, amount, seen }: AskBody,
 ): Promise<PaymentRequest> {
   await requireGateway(context, caller.scope.orgId);
   return makeChange(context, caller, async (change) => {
@@ -77,6 +78,7 @@ export async function askForPayment(
     const account = await lockAccount(tx, caller.scope, accountId);
     const first = await tx.selectFrom('paymentRequests').selectAll().where('id', '=', id).executeTakeFirst();
     if (!first) {
+      requireAsSeen(account, seen);
       const asked = await amountToRepay(change, account, amount ?? null);
       await requireMayAsk(change, caller, account.clientId);
       await saveRequest(change, caller, account, id, asked);

@@ -119,6 +119,7 @@ async function record(
   const { taker, handedInBy } = await recordersOf(tx, caller, body.takenBy);
   const recorders = { recordedBy: taker.id, handedInBy: handedInBy?.id ?? null };
   const taken = { id, amount, paidOn, reference, ...recorders, ...(await feesOf(tx, account, body)) };
+  if (amount + taken.feesIncluded === 0) throw fieldRefusal('amount', 'Enter an amount above 0');
   if (!worksAt(caller, account)) return keepRefusedCash(change, account, taken, OUT_OF_BRANCH);
   const refusal = repaymentRefusal(account, taken, { today, currency: organization.currency });
   if (refusal && recordedOffline) return keepRefusedCash(change, account, taken, refusal.message);
@@ -138,6 +139,10 @@ async function record(
     clientName: account.clientName,
     recordedByName: taker.name,
     handedInByName: handedInBy?.name ?? null,
+    correctionId: null,
+    heldApplied: null,
+    heldRefunded: null,
+    refundReference: null,
   });
 }
 

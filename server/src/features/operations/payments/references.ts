@@ -44,6 +44,7 @@ export async function checkReference(
   reference: string,
 ): Promise<Pick<Row<'payments'>, 'referenceKey' | 'repeatsPaymentId'>> {
   const referenceKey = keyOf(reference);
+  if (!referenceKey) throw fieldRefusal('reference', 'Enter the reference from the slip or message');
   const uses = await selectUses(tx, { referenceKey, orgId: account.orgId });
   const here = uses.find(({ accountId }) => accountId === account.id);
   if (here) {

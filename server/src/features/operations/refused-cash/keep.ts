@@ -1,9 +1,12 @@
 import { type RecordPaymentBody, Refusal } from '@lending/core';
 import type { Change } from '../../../change';
+import { wholeOrganization } from '../../../db/scope';
 import type { Row } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
 import { idReused } from '../../base/ids/id-use';
+import { moveCash } from '../../books/cash/movements';
 import { receiveUnmatched } from '../../books/journal/unmatched';
+import { getRefusedCash, OUT_OF_SIGHT } from './queries';
 
 type Account = Pick<Row<'accounts'>, 'id' | 'branchId'>;
 type Shown = NonNullable<RecordPaymentBody['shown']>;
@@ -12,10 +15,10 @@ type Taken = Pick<
   'id' | 'amount' | 'feesIncluded' | 'feeCheckIds' | 'reference' | 'paidOn' | 'recordedBy' | 'handedInBy'
 >;
 
-/** `resolved` tells the phone that it can stop showing the payment as needing attention. */
-function refusalOf(reason: string, resolved: boolean): Refusal {
-  const next = resolved ? 'A manager has dealt with it.' : 'It is saved for a manager to deal with.';
-  return new Refusal('refused_cash', `${reason}. ${next}`, { resolved });
+/** `resolved` tells the phone that it can stop showing the payment as needing attention, and `outcome` why. */
+function refusalOf(reason: string, outcome: string | null): Refusal {
+  const next = outcome ?? 'It is saved for a manager to deal with.';
+  return new Refusal('refused_cash', `${reason}. ${next}`, { resolved: outcome !== null, outcome });
 }
 
 /** Saves cash that was taken offline and cannot be posted. Returns the refusal to send after the commit. */
@@ -35,6 +38,7 @@ export async function keepRefusedCash(
   const amount = taken.amount + taken.feesIncluded;
   const branchId = 'id' in meantFor ? meantFor.branchId : null;
   await receiveUnmatched(change, { id: taken.id, branchId, channel: 'cash', amount, paidOn: taken.paidOn });
+  await moveCash(change, { staffId: taken.recordedBy, kind: 'payment', amount, sourceId: taken.id });
   await recordAudit(change, {
     entity: 'refused_cash',
     entityId: taken.id,
@@ -43,7 +47,7 @@ export async function keepRefusedCash(
     reason,
     after: { amount, paidOn: taken.paidOn, recordedBy: taken.recordedBy },
   });
-  return refusalOf(reason, false);
+  return refusalOf(reason, null);
 }
 
 /** The reason can name the balance, so it goes only to someone who sees the account. */
@@ -55,14 +59,12 @@ export async function repeatRefusal(
 ): Promise<Refusal> {
   const kept = await tx
     .selectFrom('refusedCash')
-    .select(['amount', 'reason', 'resolution', 'accountId'])
+    .select(['amount', 'reason', 'accountId'])
     .where('id', '=', id)
     .where('orgId', '=', organization.id)
     .where((row) => row('accountId', '=', accountId).or('accountId', 'is', null))
     .executeTakeFirst();
   if (!kept || kept.amount !== amount || channel !== 'cash') return idReused();
-  return refusalOf(
-    seesAccount || !kept.accountId ? kept.reason : 'The account is not in your branches',
-    kept.resolution !== null,
-  );
+  const { outcome } = await getRefusedCash(tx, wholeOrganization(organization.id), id);
+  return refusalOf(seesAccount || !kept.accountId ? kept.reason : OUT_OF_SIGHT, outcome);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { startLender } from '../../../testing/lender';
+import { textsTo } from '../../../testing/sign-in';
 import { findBreaches } from '../../views/verify/service';
 
 const offline = (amount: number, fields = {}) => ({
@@ -182,5 +183,42 @@ test('cash for an account or a check that the server has lost still reaches a ma
     { clientId: null, balance: null },
   ]);
   expect(await waiting()).toEqual([]);
+  expect(await findBreaches(lender.demo.context)).toEqual([]);
+});
+
+test('the account shows refused cash, and its taker and payer learn what became of it', async () => {
+  const lender = await startLender();
+  const { manager, officer } = lender;
+  const client = await lender.addClient();
+  const account = await lender.lend({ clientId: client.id });
+  const check = await officer.post(`/clients/${client.id}/checks`, { id: randomUUID(), kind: 'credit' });
+  const refuse = async (amount, fields = {}) => {
+    const body = offline(amount, { paidOn: '2020-01-01', ...fields });
+    const resend = async () => (await officer.try.post(`/accounts/${account.id}/payments`, body)).body;
+    await resend();
+    return { path: `/refused-cash/${body.id}`, resend };
+  };
+  const [applied, moved] = [await refuse(400_000), await refuse(70_000)];
+  const returned = await refuse(0, { feeCheckIds: [check.id] });
+  for (const reader of [officer, lender.customer(client.id)]) {
+    expect((await reader.get(`/accounts/${account.id}`)).refusedCash).toBe(475_000);
+    expect((await reader.get('/accounts')).items).toMatchObject([{ refusedCash: 475_000 }]);
+  }
+
+  await lender.pay(account.id, 1_150_000);
+  const stale = await manager.try.post(`${applied.path}/apply`, { seen: { balance: 1_200_000 } });
+  expect(stale.body).toMatchObject({ code: 'changed', current: { balance: 50_000 } });
+  const other = await lender.lend();
+  expect((await manager.get('/accounts?owingAtLeast=70000&limit=1')).items).toMatchObject([{ id: other.id }]);
+  expect((await manager.get(`/accounts?owingAtLeast=70000&clientId=${client.id}`)).items).toEqual([]);
+
+  await manager.post(`${applied.path}/apply`, { seen: { balance: 50_000 } });
+  await manager.post(`${moved.path}/move`, { accountId: other.id });
+  expect((await textsTo(lender, client.phone)).at(-1)).toContain("was moved to another customer's account");
+  await manager.post(`${returned.path}/return`, { note: 'At the stall' });
+  expect((await moved.resend()).outcome).toBe(`A manager moved it to account ${other.accountNo}.`);
+  expect((await officer.get(returned.path)).outcome).toBe('It was given back to the payer.');
+  const after = await officer.get(`/accounts/${account.id}`);
+  expect([after.refusedCash, after.heldForClient]).toEqual([undefined, 350_000]);
   expect(await findBreaches(lender.demo.context)).toEqual([]);
 });

@@ -12,7 +12,9 @@ import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
+import { requireAsSeen } from '../../../seen';
 import { recordAudit } from '../../base/audit/record';
+import { moveCash, wasCounted } from '../../books/cash/movements';
 import { releaseUnmatched } from '../../books/journal/unmatched';
 import { lockAccount, type LockedAccount } from '../../books/loans/balance';
 import { allowedDay, receivePayment } from '../../books/payments/receive';
@@ -22,10 +24,14 @@ import { getRefusedCash } from './queries';
 type Cash = Row<'refusedCash'>;
 
 type Resolution =
-  { kind: 'applied' } | { kind: 'moved'; accountId: string } | { kind: 'returned'; note: string };
+  | { kind: 'applied'; seen?: Partial<Pick<RefusedCash, 'balance'>> }
+  | { kind: 'moved'; accountId: string }
+  | { kind: 'returned'; note: string; paidFrom?: 'taker' | 'office' };
+
+const wholeOf = ({ amount, feesIncluded }: Cash): number => amount + feesIncluded;
 
 async function post(change: Change, account: LockedAccount, cash: Cash): Promise<void> {
-  const { id, amount, feesIncluded, feeCheckIds, reference, recordedBy, handedInBy, cashCountId } = cash;
+  const { id, amount, feesIncluded, feeCheckIds, reference, recordedBy, handedInBy } = cash;
   // The phone's date may be what was refused.
   const paidOn = allowedDay(cash.paidOn, account, change.today);
   await releaseUnmatched(change, id, 'unmatched_assigned', paidOn);
@@ -35,8 +41,6 @@ async function post(change: Change, account: LockedAccount, cash: Cash): Promise
     reference,
     recordedBy,
     handedInBy,
-    // Cash that was counted while refused must not be expected again.
-    cashCountId,
     paidOn,
     channel: 'cash',
     source: 'staff',
@@ -47,37 +51,64 @@ async function post(change: Change, account: LockedAccount, cash: Cash): Promise
   });
 }
 
-async function carryOut(change: Change, caller: Caller, cash: Cash, resolution: Resolution): Promise<void> {
-  const { tx, today, organization } = change;
-  const accountId = resolution.kind === 'moved' ? resolution.accountId : cash.accountId;
-  if (!accountId) {
-    // With no account there is no number to text about a return.
-    if (resolution.kind === 'returned') return;
-    throw new Refusal(
-      'conflict',
-      'This cash has no account. Move it to one, or record that it was returned.',
-    );
+/** Tells the client whose account it was taken for that it went elsewhere. */
+async function tellPayer(change: Change, account: LockedAccount, cash: Cash, what: string): Promise<void> {
+  const text =
+    `Your cash payment ${provisionalCodeOf(cash.id)} of ${formatMoney(wholeOf(cash), change.organization.currency)} ` +
+    `was ${what}. It was not paid into account ${accountNoOf(account.number)}.`;
+  await queueSms(change, { kind: 'receipt', phone: account.phone, clientId: account.clientId, text });
+}
+
+function refusalToTake(
+  { today, organization }: Change,
+  account: LockedAccount,
+  amount: number,
+): Refusal | null {
+  return repaymentRefusal(account, { amount, paidOn: today }, { today, currency: organization.currency });
+}
+
+async function carryOut(
+  change: Change,
+  { scope }: Caller,
+  cash: Cash,
+  resolution: Resolution,
+): Promise<void> {
+  const { tx } = change;
+  const meant = cash.accountId ? await lockAccount(tx, scope, cash.accountId) : null;
+  if (resolution.kind === 'applied') {
+    if (!meant) {
+      throw new Refusal(
+        'conflict',
+        'This cash has no account. Move it to one, or record that it was returned.',
+      );
+    }
+    requireAsSeen(meant, resolution.seen);
+    // Whatever does not fit is held.
+    const refusal = refusalToTake(change, meant, 0);
+    if (refusal) throw refusal;
+    return post(change, meant, cash);
   }
-  const account = await lockAccount(tx, caller.scope, accountId);
-  const whole = cash.amount + cash.feesIncluded;
-  if (resolution.kind === 'returned') {
-    const text =
-      `Your cash payment ${provisionalCodeOf(cash.id)} of ${formatMoney(whole, organization.currency)} ` +
-      `was given back to you. It was not paid into account ${accountNoOf(account.number)}.`;
-    return queueSms(change, { kind: 'receipt', phone: account.phone, clientId: account.clientId, text });
+  if (resolution.kind === 'moved') {
+    const account = await lockAccount(tx, scope, resolution.accountId);
+    const refusal = refusalToTake(change, account, wholeOf(cash));
+    if (refusal) throw fieldRefusal('accountId', refusal.message, refusal.code);
+    // The fees were those of the account that it was not meant for.
+    await post(change, account, { ...cash, amount: wholeOf(cash), feesIncluded: 0, feeCheckIds: null });
+    if (!meant || meant.id === account.id) return;
+    const where =
+      meant.clientId === account.clientId
+        ? `account ${accountNoOf(account.number)}`
+        : "another customer's account";
+    return tellPayer(change, meant, cash, `moved to ${where}`);
   }
-  // Applying holds whatever does not fit, whereas a move must fit whole.
-  const amount = resolution.kind === 'moved' ? whole : 0;
-  const refusal = repaymentRefusal(
-    account,
-    { amount, paidOn: today },
-    { today, currency: organization.currency },
-  );
-  if (refusal)
-    throw resolution.kind === 'moved' ? fieldRefusal('accountId', refusal.message, refusal.code) : refusal;
-  // The fees were those of the account that it was not meant for.
-  const moved = { ...cash, amount: whole, feesIncluded: 0, feeCheckIds: null };
-  return post(change, account, resolution.kind === 'moved' ? moved : cash);
+  await releaseUnmatched(change, cash.id, 'unmatched_returned');
+  const carried = await wasCounted(tx, cash.id);
+  const { note, paidFrom = carried ? 'office' : 'taker' } = resolution;
+  if (paidFrom === 'taker') {
+    const movement = { staffId: cash.recordedBy, amount: -wholeOf(cash), sourceId: cash.id, carried, note };
+    await moveCash(change, { ...movement, kind: 'returned' });
+  }
+  if (meant) await tellPayer(change, meant, cash, 'given back to you');
 }
 
 async function requireSameResolution({ tx }: Change, cash: Cash, resolution: Resolution): Promise<void> {
@@ -114,7 +145,6 @@ export function resolveRefusedCash(
       return getRefusedCash(tx, caller.scope, id);
     }
     await carryOut(change, caller, cash, resolution);
-    if (resolution.kind === 'returned') await releaseUnmatched(change, id, 'unmatched_returned');
     await tx.updateTable('refusedCash').set({ resolution: resolution.kind }).where('id', '=', id).execute();
     await recordAudit(change, {
       entity: 'refused_cash',
@@ -123,7 +153,7 @@ export function resolveRefusedCash(
       action: resolution.kind,
       reason: resolution.kind === 'returned' ? resolution.note : null,
       after: {
-        amount: cash.amount + cash.feesIncluded,
+        amount: wholeOf(cash),
         ...(resolution.kind === 'moved' && { accountId: resolution.accountId }),
       },
     });

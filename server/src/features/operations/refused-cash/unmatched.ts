@@ -1,4 +1,4 @@
-import { hasRole, MANAGERS, type RecordPaymentBody, type Refusal } from '@lending/core';
+import { fieldRefusal, hasRole, MANAGERS, type RecordPaymentBody, type Refusal } from '@lending/core';
 import type { Caller } from '../../../caller';
 import type { Change } from '../../../change';
 import { findIdUse, idReused } from '../../base/ids/id-use';
@@ -20,6 +20,7 @@ export async function keepUnmatchedCash(
   const use = await findIdUse(change.tx, id);
   if (use) return use === 'refusedCash' ? repeatRefusal(change, accountId, body, false) : idReused();
 
+  if (amount + shown.fees === 0) throw fieldRefusal('amount', 'Enter an amount above 0');
   const taker = await change.tx
     .selectFrom('staff')
     .select('id')

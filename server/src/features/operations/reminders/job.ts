@@ -10,9 +10,11 @@ import {
   MINUTE_MS,
   type Organization,
   type PaidInstalment,
+  sum,
   unpaidOf,
   utcOffsetMinutes,
 } from '@lending/core';
+import { sql } from 'kysely';
 import { automatic } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import { shiftedBy } from '../../../clock';
@@ -21,8 +23,10 @@ import { readSetting, writeSetting } from '../../../db/settings';
 import type { Db } from '../../../db/tables';
 import type { Job } from '../../../worker/job';
 import { listOrganizations } from '../../base/organizations/queries';
-import { outboxRowOf, SMS_JOB } from '../../base/sms/outbox';
+import { outboxRowOf } from '../../base/sms/outbox';
+import { queueRemindersOnce } from '../../base/sms/reminders';
 import { SKIP_REASONS, skipped } from '../../base/sms/skipping';
+import { unpaidFees } from '../../books/accounts/check-fees';
 
 const SENDING_STARTS_MS = 9 * HOUR_MS;
 const DAYS_BEFORE = [0, 3];
@@ -41,6 +45,9 @@ type Unpaid = PaidInstalment & {
   clientId: string;
   phone: string;
   reminderSmsOn: boolean;
+  /** What is unpaid of the instalments before it. */
+  earlier: number | null;
+  penaltiesDue: number;
 };
 
 function findUnpaid(db: Db, orgId: string, dueDate: Day, afterAccount: number): Promise<Unpaid[]> {
@@ -49,7 +56,14 @@ function findUnpaid(db: Db, orgId: string, dueDate: Day, afterAccount: number): 
     .innerJoin('accounts', 'accounts.number', 'instalments.accountNumber')
     .innerJoin('clients', 'clients.id', 'accounts.clientId')
     .selectAll('instalments')
-    .select(['accounts.clientId', 'clients.phone', 'clients.reminderSmsOn'])
+    .select(['accounts.clientId', 'clients.phone', 'clients.reminderSmsOn', 'accounts.penaltiesDue'])
+    .select(({ selectFrom }) =>
+      selectFrom('instalments as prior')
+        .select(sql<number>`sum(prior."amountDue" - prior."amountPaid")`.as('unpaid'))
+        .whereRef('prior.accountNumber', '=', 'instalments.accountNumber')
+        .whereRef('prior.seq', '<', 'instalments.seq')
+        .as('earlier'),
+    )
     .where('instalments.dueDate', '=', dueDate)
     .where('instalments.accountNumber', '>', afterAccount)
     .whereRef('instalments.amountPaid', '<', 'instalments.amountDue')
@@ -60,34 +74,38 @@ function findUnpaid(db: Db, orgId: string, dueDate: Day, afterAccount: number): 
     .execute();
 }
 
-function reminderText({ organization }: Change, instalment: Unpaid, { dueDate, daysBefore }: Round): string {
-  const amount = formatMoney(unpaidOf(instalment), organization.currency);
+async function reminderText(
+  { tx, organization }: Change,
+  instalment: Unpaid,
+  { dueDate, daysBefore }: Round,
+): Promise<string> {
+  const money = (amount: number): string => formatMoney(amount, organization.currency);
   const when = `${daysBefore === 0 ? 'today,' : 'on'} ${formatDay(dueDate)}`;
-  return `Reminder: ${amount} is due ${when} for account ${accountNoOf(instalment.accountNumber)}. Thank you.`;
+  const due = `${money(unpaidOf(instalment))} is due ${when} for account ${accountNoOf(instalment.accountNumber)}.`;
+  const others = [
+    { amount: instalment.earlier ?? 0, what: 'from before' },
+    { amount: instalment.penaltiesDue, what: 'in penalties' },
+    { amount: sum((await unpaidFees(tx, instalment.clientId)).map(({ fee }) => fee)), what: 'in check fees' },
+  ].filter(({ amount }) => amount > 0);
+  if (others.length === 0) return `Reminder: ${due} Thank you.`;
+  const listed = others.map(({ amount, what }) => `${money(amount)} ${what}`).join(' and ');
+  const total = unpaidOf(instalment) + sum(others.map(({ amount }) => amount));
+  return `Reminder: ${due} With ${listed}, the total is ${money(total)}.`;
 }
 
-/** A unique index makes each reminder once, whichever server or restart reaches it. */
 async function queueReminders(change: Change, round: Round, instalments: Unpaid[]): Promise<void> {
-  const rows = instalments.map((instalment) => {
+  const rows = [];
+  for (const instalment of instalments) {
     const { accountNumber, clientId, phone, reminderSmsOn } = instalment;
-    return {
-      ...outboxRowOf(change, {
-        kind: 'reminder',
-        clientId,
-        phone,
-        text: reminderText(change, instalment, round),
-      }),
+    const text = await reminderText(change, instalment, round);
+    rows.push({
+      ...outboxRowOf(change, { kind: 'reminder', clientId, phone, text }),
       ...round,
       ...(!reminderSmsOn && skipped(SKIP_REASONS.switchedOff)),
       accountNumber,
-    };
-  });
-  await change.tx
-    .insertInto('sms')
-    .values(rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  change.wake(SMS_JOB);
+    });
+  }
+  await queueRemindersOnce(change, rows);
 }
 
 /** Queues the round's next batch. A bookmark keeps the place, so a finished round costs two reads. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { startLender } from '../../../testing/lender';
 import { textsTo } from '../../../testing/sign-in';
@@ -31,6 +32,23 @@ test('they go at 09:00 three days before and on the day, once each, for what is 
     expect.stringContaining('UGX 300,000 is due on 15 Feb 2027'),
     expect.stringContaining('UGX 200,000 is due today'),
   ]);
+});
+
+test('a reminder and a reversal name all that is owed', async () => {
+  const { lender, client, account, reminders } = await startLoan();
+  const check = await lender.officer.post(`/clients/${client.id}/checks`, {
+    id: randomUUID(),
+    kind: 'credit',
+  });
+  const feeAlone = await lender.pay(account.id, 0, { feeCheckIds: [check.id] });
+  expect((await textsTo(lender, client.phone)).at(-1)).toContain('Received UGX 5,000 in check fees for');
+  await lender.manager.post(`/payments/${feeAlone.id}/reverse`, { reason: 'Never paid' });
+  expect((await textsTo(lender, client.phone)).at(-1)).toContain('UGX 5,000 in check fees is owed again');
+
+  await lender.moveTo('2027-03-12T06:00:00Z');
+  expect((await reminders()).at(-1)).toContain(
+    'With UGX 300,000 from before and UGX 5,000 in check fees, the total is UGX 605,000.',
+  );
 });
 
 test('one missed at 09:00 goes later that day, and once across servers and restarts', async () => {

@@ -24,6 +24,7 @@ import { auditPerson, ensureLogin, type Person } from '../access/logins';
 import { requireRecentPassword } from '../access/sessions';
 import { drawSetupCode, issueSetupCode, withdrawAccess } from '../access/setup-codes';
 import { changeStaffPhone } from './phone';
+import { rememberBranches } from './former-branches';
 import { getStaff, lockStaff } from './queries';
 
 type NewStaff = RouteRequest<typeof staffRoutes.create>['body'];
@@ -90,6 +91,7 @@ async function saveEdits(change: Change, member: StaffMember, edits: Partial<New
   const person: Person = { kind: 'staff', id: member.id };
   const readable = (values: Partial<typeof stored>): object =>
     values.branchIds ? { ...values, branchIds: JSON.parse(values.branchIds) as string[] } : values;
+  if (edited.after.role || edited.after.branchIds) await rememberBranches(change, member);
   await change.tx.updateTable('staff').set(edited.after).where('id', '=', member.id).execute();
   await auditPerson(change, person, edited.after.role ? 'role_changed' : editAction(edited.after), {
     before: readable(edited.before),

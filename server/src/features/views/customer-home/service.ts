@@ -1,4 +1,10 @@
-import { type AccountSummary, type CustomerHome, DAY_MS } from '@lending/core';
+import {
+  type AccountSummary,
+  type CustomerHome,
+  DAY_MS,
+  type PaymentRequest,
+  PROMPT_OPEN_MS,
+} from '@lending/core';
 import type { Caller } from '../../../caller';
 import { todayOf } from '../../../change';
 import { shiftedBy } from '../../../clock';
@@ -6,7 +12,7 @@ import type { Context } from '../../../context';
 import { selectAccounts, summarizeAccounts } from '../../books/accounts/queries';
 import { totalHeldMoney } from '../../operations/held-money/queries';
 import { listWaitingRequests } from '../../operations/payment-requests/queries';
-import { presentPayment, selectPayments } from '../../books/payments/queries';
+import { type PaymentRow, presentPayment, selectPayments } from '../../books/payments/queries';
 import { listWaitingWithdrawals } from '../../operations/payouts/queries';
 
 const RECENT_PAYMENTS = 3;
@@ -14,6 +20,13 @@ const NEVER = '9999';
 
 function byUrgency(a: AccountSummary, b: AccountSummary): number {
   return b.daysOverdue - a.daysOverdue || (a.nextDueDate ?? NEVER).localeCompare(b.nextDueDate ?? NEVER);
+}
+
+/** A request that is being paid must not ask for a second approval. A prompt that nobody answered is not paying it. */
+function isAnswering(pending: PaymentRow, request: PaymentRequest, now: Date): boolean {
+  if (pending.accountId !== request.accountId) return false;
+  const moneyMoved = pending.gatewayRef !== null && pending.createdAt >= request.createdAt;
+  return moneyMoved || pending.createdAt > shiftedBy(now, -PROMPT_OPEN_MS);
 }
 
 export async function readCustomerHome(context: Context, caller: Caller): Promise<CustomerHome> {
@@ -40,8 +53,7 @@ export async function readCustomerHome(context: Context, caller: Caller): Promis
   const accounts = await summarizeAccounts(db, scope, rows, todayOf(context, caller));
   return {
     accounts: accounts.filter(({ status }) => status !== 'closed').sort(byUrgency),
-    // A request that is being paid must not ask for a second approval.
-    requests: requests.filter(({ accountId }) => !pending.some((payment) => payment.accountId === accountId)),
+    requests: requests.filter((request) => !pending.some((payment) => isAnswering(payment, request, now))),
     withdrawals,
     paymentsInProgress: pending.map((row) => presentPayment(caller, row)),
     recentPayments: recent.map((row) => presentPayment(caller, row)),

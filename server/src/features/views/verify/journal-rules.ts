@@ -23,6 +23,7 @@ const BOOKS_OF: Record<EntryKind, Book[]> = {
   unmatched_received: ['unmatched', ...MONEY],
   unmatched_assigned: ['unmatched', ...MONEY],
   unmatched_returned: ['unmatched', ...MONEY],
+  cash_written_off: ['cash', 'cash_differences'],
 };
 
 interface Checked extends Pick<
