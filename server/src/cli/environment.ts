@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { systemClock } from '../clock';
 import type { Context } from '../context';
@@ -7,6 +8,9 @@ import { openStore } from '../db/open';
 import type { HttpSettings } from '../http/app';
 import { DEFAULT_RATE_LIMITS, LOWEST_RATE_LIMITS, type RateLimits } from '../http/rate-limits';
 import { createKannelSender } from '../providers/kannel';
+import type { SmsSender } from '../providers/sms';
+import { readSmsDescription } from '../providers/sms-description';
+import { createSmsSender } from '../providers/sms-sender';
 import { openLog } from './log';
 
 const webAddress = z.url({
@@ -44,6 +48,7 @@ const environmentSchema = z.object({
   TRUST_PROXY: addressList.optional(),
   RATE_LIMIT: rateLimit('other'),
   SIGN_IN_RATE_LIMIT: rateLimit('signIn'),
+  SMS_SENDER_FILE: z.string().optional(),
   SMS_URL: webAddress.optional(),
   SMS_USERNAME: z.string().default(''),
   SMS_PASSWORD: z.string().default(''),
@@ -67,14 +72,22 @@ export function backupFolderOf(dataDir: string): string {
   return readEnvironment().BACKUP_DIR ?? backupFolder(dataDir);
 }
 
+async function openSmsSender(): Promise<SmsSender | null> {
+  const { SMS_SENDER_FILE: file, SMS_URL: url, SMS_USERNAME, SMS_PASSWORD, SMS_FROM } = readEnvironment();
+  const account = { username: SMS_USERNAME, password: SMS_PASSWORD, from: SMS_FROM };
+  if (file && url) throw new Error('Set SMS_SENDER_FILE or SMS_URL, not both');
+  if (!file) return url ? createKannelSender({ url, ...account }) : null;
+  return createSmsSender(readSmsDescription(new TextDecoder().decode(await readFile(file))), account);
+}
+
 export async function openContext(dataDir: string): Promise<Context> {
   const settings = readEnvironment();
-  const { SMS_URL: url, SMS_USERNAME: username, SMS_PASSWORD: password, SMS_FROM: from } = settings;
+  const sms = await openSmsSender();
   return {
     store: await openStore({ dataDir, databaseUrl: settings.DATABASE_URL }),
     clock: systemClock,
     log: openLog(settings.LOG_LEVEL),
-    sms: url ? createKannelSender({ url, username, password, from }) : null,
+    sms,
     publicUrl: settings.PUBLIC_URL?.replace(/\/$/, '') ?? null,
     wake: new EventEmitter(),
   };

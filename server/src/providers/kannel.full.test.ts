@@ -22,7 +22,7 @@ function inPrivateNetwork(...command) {
   });
 }
 
-it('signs in with a security code that went through the outbox and a real Kannel', async () => {
+it("signs in and passes the providers' trial through a real Kannel", async () => {
   const { dataDir, remove } = await scratchDatabase('');
   onTestFinished(remove);
   const store = await openStore({ dataDir });
@@ -30,19 +30,26 @@ it('signs in with a security code that went through the outbox and a real Kannel
   await store.close();
 
   const { stdout } = await inPrivateNetwork(process.execPath, '--import', 'tsx', JOURNEY, dataDir);
-  const { received, code, role, wrongPassword, serverLog } = JSON.parse(stdout);
+  const { received, code, role, refusals, trial, serverLog } = JSON.parse(stdout);
 
   const envelope = `Lender ${DEMO_PEOPLE.officer.phone}`;
-  expect(received[0]).toContain(`${envelope} text `);
-  expect(received[0]).toContain('code');
+  expect(received[0]).toBe(`${envelope} text Outlasts a crash`);
+  expect(received[1]).toContain(`${envelope} text `);
+  expect(received[1]).toContain('code');
   expect(role).toBe('officer');
   expect(serverLog).not.toMatch(new RegExp(`\\b${code}\\b`));
-  expect(received.slice(1).sort()).toEqual([
+  expect(received.slice(2, 4).sort()).toEqual([
     `${envelope} text Received - being verified`,
     `${envelope} ucs-2 %01J%01K%00a%00n%00d%00a`,
   ]);
-  expect(wrongPassword).toEqual({
-    outcome: 'retry',
-    reason: 'The SMS sender refused our username or password',
+  expect(refusals).toEqual({
+    wrongPassword: { outcome: 'retry', reason: 'The SMS sender refused our username or password' },
+    noSender: { outcome: 'retry', reason: expect.stringContaining('SMS_FROM') },
+    noRoute: { outcome: 'failed', reason: expect.stringContaining('no route') },
   });
+  expect(trial).toMatchObject({
+    status: 0,
+    output: expect.stringMatching(/Prompt.*Settlement.*Reversal.*Payout.*ID check.*SMS: accepted/s),
+  });
+  expect(received[4]).toContain('this is a test message');
 });

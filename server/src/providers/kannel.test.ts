@@ -49,7 +49,7 @@ it.each([message('Hello', '+256 772 123456'), message('  '), message('ŋ'.repeat
   },
 );
 
-it('asks for a retry while the sender is down, gone or refuses our password', async () => {
+it('asks for a retry while the sender is down, gone or wrongly set up, but not where it has no route', async () => {
   const standIn = await openStandIn();
   const send = (changes = {}) =>
     createKannelSender({ ...standIn.settings.sms, ...changes }).send(message('Hello'));
@@ -57,6 +57,9 @@ it('asks for a retry while the sender is down, gone or refuses our password', as
     outcome: 'retry',
     reason: 'The SMS sender refused our username or password',
   });
+  expect(await send({ from: '' })).toEqual({ outcome: 'retry', reason: expect.stringContaining('SMS_FROM') });
+  await standIn.script({ smsUnroutable: true });
+  expect(await send()).toEqual({ outcome: 'failed', reason: expect.stringContaining('no route') });
   await standIn.script({ smsDown: true });
   expect((await send()).outcome).toBe('retry');
   await standIn.close();

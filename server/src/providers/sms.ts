@@ -1,9 +1,13 @@
-export interface SmsSettings {
-  /** The whole address of Kannel's sendsms interface, ending in `/cgi-bin/sendsms`. */
-  url: string;
+/** Each is empty where the operator has not set it. */
+export interface SmsAccount {
   username: string;
   password: string;
   from: string;
+}
+
+export interface KannelSettings extends SmsAccount {
+  /** The whole address of Kannel's sendsms interface, ending in `/cgi-bin/sendsms`. */
+  url: string;
 }
 
 export interface OutgoingSms {

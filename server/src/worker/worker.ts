@@ -19,30 +19,39 @@ export function createWorker(context: Context, jobs: readonly Job[]): Worker {
   let stopped = false;
   const timers: NodeJS.Timeout[] = [];
 
-  // Each job has one pass running and at most one waiting, so a slow gateway never holds up an SMS.
+  // Each job has its own passes, so a slow gateway never holds up an SMS.
   const lanes = jobs.map((job) => {
-    let last = Promise.resolve();
-    let waiting = false;
+    const running = new Set<Promise<void>>();
+    let wanted = false;
     let workedAtMs = performance.now();
 
-    async function drain(): Promise<void> {
-      waiting = false;
+    async function runOnce(): Promise<boolean> {
       try {
-        while (!stopped) {
-          const more = await job.run(context);
-          workedAtMs = performance.now();
-          if (!more) return;
-          await nextTurn();
-        }
+        const more = await job.run(context);
+        workedAtMs = performance.now();
+        return more;
       } catch (error) {
         context.log.error({ err: error, job: job.name }, 'background job failed');
+        return false;
       }
     }
 
-    function pass(): Promise<void> {
-      if (!waiting) last = last.then(drain);
-      waiting = true;
-      return last;
+    function startPass(): void {
+      const drained: Promise<void> = Promise.resolve().then(async () => {
+        while (wanted && !stopped) {
+          wanted = false;
+          while (!stopped && (await runOnce())) await nextTurn();
+        }
+        running.delete(drained);
+      });
+      running.add(drained);
+    }
+
+    /** Where no more passes may start, the first to end goes round again. */
+    async function pass(): Promise<void> {
+      wanted = true;
+      if (running.size < (job.atOnce ?? 1)) startPass();
+      await Promise.all(running);
     }
     const isStalled = (): boolean =>
       performance.now() - workedAtMs > Math.max(STALLED_AFTER_MS, 3 * job.everyMs);

@@ -6,13 +6,16 @@ import type { Row } from '../../../db/tables';
 import type { SmsResult, SmsSender } from '../../../providers/sms';
 import type { Job } from '../../../worker/job';
 import { skipUnwanted } from './skipping';
-import { claimDue, claimMsOf, putOff, selectDue } from './claim';
+import { claimDue, claimMsOf, findDueQueues, putOff, type Queue } from './claim';
 import { dropStaleReceipts, expireMessages } from './expiry';
 import { isSecret, SECURITY_SMS_JOB, SMS_JOB, SMS_PRIORITY } from './outbox';
 
 type Message = Row<'sms'>;
 
+/** These two are shared equally among the lenders that have messages waiting. */
+const BATCH = 50;
 const PHONES_AT_ONCE = 10;
+const CODE_BATCHES_AT_ONCE = 20;
 /** Longer than the sender's time-out, so no message is still on its way when its claim lapses. */
 const CLAIM_MARGIN_MS = 20_000;
 const FIRST_RETRY_MS = 5000;
@@ -80,10 +83,16 @@ async function sendInOrder(
 }
 
 /** Says whether to go straight on to the next batch: not while the sender is down. */
-async function sendBatch(context: Context, sender: SmsSender, priority: number): Promise<boolean> {
+async function sendBatch(
+  context: Context,
+  sender: SmsSender,
+  queue: Queue,
+  lenders: number,
+): Promise<boolean> {
+  const { priority } = queue;
   const now = context.clock.now();
   const { claimed, wanted } = await context.store.transact(async (tx) => {
-    const due = await claimDue(tx, priority, now);
+    const due = await claimDue(tx, queue, Math.ceil(BATCH / lenders), now);
     return { claimed: due, wanted: priority === SMS_PRIORITY.reminder ? await skipUnwanted(tx, due) : due };
   });
   const phones = [...new Set(wanted.map(({ phone }) => phone))];
@@ -96,7 +105,10 @@ async function sendBatch(context: Context, sender: SmsSender, priority: number):
       if (await sendInOrder(context, sender, messages, stopAt)) answered = true;
     }
   }
-  await Promise.all(Array.from({ length: PHONES_AT_ONCE }, takeTurns));
+  // Someone is waiting for each code, so none waits for another.
+  const length =
+    priority === SMS_PRIORITY.security_code ? phones.length : Math.ceil(PHONES_AT_ONCE / lenders);
+  await Promise.all(Array.from({ length }, takeTurns));
   return answered;
 }
 
@@ -104,16 +116,18 @@ async function sendBatch(context: Context, sender: SmsSender, priority: number):
 async function sendMostUrgent(context: Context, priorities: readonly number[]): Promise<boolean> {
   const { sms: sender, store, clock } = context;
   if (!sender) return false;
-  for (const priority of priorities) {
-    const due = await selectDue(store.db, priority, clock.now()).limit(1).executeTakeFirst();
-    if (due && (await sendBatch(context, sender, priority))) return true;
-  }
-  return false;
+  const lenders = await findDueQueues(store.db, priorities, clock.now());
+  const sent = lenders.map(async (queues) => {
+    for (const queue of queues) if (await sendBatch(context, sender, queue, lenders.length)) return true;
+    return false;
+  });
+  return (await Promise.all(sent)).includes(true);
 }
 
 export const securitySmsJob: Job = {
   name: SECURITY_SMS_JOB,
   everyMs: 1000,
+  atOnce: CODE_BATCHES_AT_ONCE,
   async run(context) {
     const moreExpired = await expireMessages(context);
     return (await sendMostUrgent(context, [SMS_PRIORITY.security_code])) || moreExpired;

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@lending/core';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { selectDue } from './claim';
+import { findDueQueues, selectDue } from './claim';
 import { SMS_PRIORITY } from './outbox';
 
 const BATCH = 200;
@@ -45,8 +45,10 @@ export async function expireMessages({ store, clock }: Context): Promise<boolean
 export async function dropStaleReceipts({ store, clock }: Context): Promise<boolean> {
   const now = clock.now();
   const longAgo = new Date(now.getTime() - RECEIPT_WAIT_MS);
-  const stale = await selectDue(store.db, SMS_PRIORITY.receipt, longAgo).limit(BATCH).execute();
-  if (stale.length === 0) return false;
+  const [queue] = (await findDueQueues(store.db, [SMS_PRIORITY.receipt], longAgo)).flat();
+  if (!queue) return false;
+  const stale = await selectDue(store.db, queue, longAgo).limit(BATCH).execute();
+  if (stale.length === 0) return true;
   await store.transact((tx) =>
     tx
       .updateTable('sms')
@@ -64,5 +66,5 @@ export async function dropStaleReceipts({ store, clock }: Context): Promise<bool
       .where('nextAttemptAt', '<=', longAgo.toISOString())
       .execute(),
   );
-  return stale.length === BATCH;
+  return true;
 }

@@ -2,11 +2,12 @@ import { expect, test } from 'vitest';
 import { automatic } from '../../../caller';
 import { makeChange } from '../../../change';
 import { DEMO_PASSWORD, DEMO_PEOPLE } from '../../../demo/people';
+import { createKannelSender } from '../../../providers/kannel';
+import { listen } from '../../../providers/testing/rig';
 import { startLender, type TestLender } from '../../../testing/lender';
 import { textsTo } from '../../../testing/sign-in';
 import { createWorker } from '../../../worker/worker';
-import { listOrganizations } from '../organizations/queries';
-import { smsJob } from './delivery';
+import { securitySmsJob, smsJob } from './delivery';
 import { type OutgoingSms, queueSms } from './outbox';
 
 const waitSeconds = (lender: TestLender, seconds: number) =>
@@ -20,9 +21,8 @@ const storedCodes = ({ demo }: TestLender) =>
     .where('kind', '=', 'security_code')
     .execute();
 
-async function queue({ demo: { context } }: TestLender, messages: OutgoingSms[]) {
-  const [organization] = await listOrganizations(context.store.db);
-  await makeChange(context, automatic(organization!), (change) => queueSms(change, ...messages));
+async function queue(lender: TestLender, messages: OutgoingSms[], organization = lender.organization) {
+  await makeChange(lender.demo.context, automatic(organization), (change) => queueSms(change, ...messages));
 }
 
 const backlog = (count: number, phones: number): OutgoingSms[] =>
@@ -41,6 +41,41 @@ test('a code goes ahead of a backlog, and is then erased', async () => {
   expect(messages).toHaveLength(121);
   expect(messages[0]).toMatchObject({ urgent: true, text: expect.stringContaining('code') });
   expect(await storedCodes(lender)).toEqual([{ status: 'sent', text: null }]);
+});
+
+test('a code that hangs at the sender holds up no other', async () => {
+  const lender = await startLender();
+  const { context, standIn } = lender.demo;
+  const taken: string[] = [];
+  let letGo = () => {};
+  const url = await listen(({ headers }, _, response) => {
+    const accept = () => void response.writeHead(202).end();
+    if (taken.push(String(headers['x-kannel-to'])) === 1) letGo = accept;
+    else accept();
+  });
+  context.sms = createKannelSender({ ...standIn.settings.sms, url });
+  const worker = createWorker(context, [securitySmsJob]);
+  worker.start();
+  await signIn(lender);
+  await expect.poll(() => taken).toHaveLength(1);
+  await signIn(lender, DEMO_PEOPLE.officer.phone);
+  await expect.poll(() => taken).toHaveLength(2);
+
+  // Had the second waited for the first to time out, the first would not count as sent.
+  letGo();
+  await worker.stop();
+  expect(await storedCodes(lender)).toMatchObject([{ status: 'sent' }, { status: 'sent' }]);
+});
+
+test("one lender's backlog does not keep another's receipt waiting, even to the same phone", async () => {
+  const lender = await startLender();
+  const other = await lender.addOrganization();
+  await queue(lender, backlog(200, 20));
+  await queue(lender, backlog(1, 1), other.organization);
+  await smsJob.run(lender.demo.context);
+  const texts = lender.demo.standIn.messages().map(({ text }) => text);
+  expect(texts).toContain('Other Lender: 0');
+  expect(texts.length).toBeLessThan(50);
 });
 
 test.each(['down', 'not connected'])(

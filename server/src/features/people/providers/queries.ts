@@ -11,10 +11,6 @@ export function getStoredSettings(db: Db, orgId: string): Promise<StoredSettings
     .executeTakeFirstOrThrow();
 }
 
-export async function storeSettings(tx: Db, orgId: string, settings: Partial<StoredSettings>): Promise<void> {
-  await tx.updateTable('organizations').set(settings).where('id', '=', orgId).execute();
-}
-
 /** Prompts and payouts that only the present gateway can bring to an end. */
 export async function countOpenTransfers(db: Db, orgId: string): Promise<number> {
   const { count } = await db

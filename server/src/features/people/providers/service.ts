@@ -7,7 +7,8 @@ import { readSetting } from '../../../db/settings';
 import type { Db } from '../../../db/tables';
 import type { GatewaySettings } from '../../../providers/gateway';
 import { recordAudit } from '../../base/audit/record';
-import { countOpenTransfers, getStoredSettings, storeSettings } from './queries';
+import { storeProviderSettings } from '../organization/provider-settings';
+import { countOpenTransfers, getStoredSettings } from './queries';
 import { type ProviderSettings, readSettingsFile, writeSettingsFile } from './settings-file';
 
 async function loadSettings(db: Db, orgId: string): Promise<ProviderSettings> {
@@ -64,7 +65,7 @@ export function setProviders(
     const movesGateway =
       before.gateway && !isDeepStrictEqual(termsOf(before.gateway), termsOf(after.gateway));
     if (movesGateway && !despiteOpenTransfers) await refuseWhileOpen(change.tx, id);
-    await storeSettings(change.tx, id, {
+    await storeProviderSettings(change.tx, id, {
       gatewaySettings: after.gateway && JSON.stringify(after.gateway),
       checkSettings: after.checks && JSON.stringify(after.checks),
     });

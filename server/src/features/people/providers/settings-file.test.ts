@@ -5,7 +5,7 @@ import { readSettingsFile, writeSettingsFile } from './settings-file';
 
 const NONE = { gateway: null, checks: null };
 const manual = readFileSync(new URL('../../../../../docs/providers.md', import.meta.url), 'utf8');
-const example = JSON.parse(/```json\n(.*?)```/s.exec(manual)[1]);
+const example = JSON.parse(/```json\n(\{\n {2}"gateway".*?)```/s.exec(manual)[1]);
 
 const read = (changes = {}, currency = 'KES') =>
   readSettingsFile(

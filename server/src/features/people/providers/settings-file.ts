@@ -2,6 +2,7 @@ import { closeBandGaps, currencyDigits, parseAmount, toMajor } from '@lending/co
 import { z } from 'zod';
 import { type CheckSettings, checkSettingsSchema } from '../../../providers/checks';
 import { type GatewaySettings, gatewaySettingsWith } from '../../../providers/gateway-settings';
+import { isExposed, parseSettings, USE_HTTPS } from '../../../providers/settings-text';
 
 export interface ProviderSettings {
   gateway: GatewaySettings | null;
@@ -13,11 +14,6 @@ const HIDDEN = '(hidden)';
 const SECRET_KEYS = ['clientId', 'clientSecret', 'apiKey'];
 const AMOUNT_KEYS = ['from', 'to', 'flat', 'minimum', 'maximum', 'amountStep'];
 const ADDRESS_KEYS = ['baseUrl', 'tokenUrl'];
-const PRIVATE_HOST = /^([^.:]+|\[::1\]|(127|10)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;
-
-function isExposed({ protocol, hostname }: URL): boolean {
-  return protocol === 'http:' && !PRIVATE_HOST.test(hostname);
-}
 
 function majorAmountSchema(currency: string): z.ZodType<number> {
   return z.union([z.string(), z.number()], 'Give an amount').transform((amount, context) => {
@@ -42,26 +38,13 @@ function withSecrets<T extends object>(schema: z.ZodType<T>, stored: T | null): 
   return schema.transform((section, context) => {
     const entries = Object.entries(section).map(([key, value]) => {
       const complain = (message: string): void => context.addIssue({ code: 'custom', message, path: [key] });
-      if (ADDRESS_KEYS.includes(key) && isExposed(new URL(value))) {
-        complain('Use https. Plain http is for this machine or a private network only');
-      }
+      if (ADDRESS_KEYS.includes(key) && isExposed(value)) complain(USE_HTTPS);
       if (value !== HIDDEN) return [key, value];
       if (!kept.has(key)) complain('None is stored yet, so write the secret itself');
       return [key, kept.get(key)];
     });
     return Object.fromEntries(entries) as T;
   });
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    // The parser's own message quotes the text around the fault, which may be a secret.
-    const [, position] = /at position (\d+)/.exec(String(error)) ?? [];
-    const where = position ? ` near line ${text.slice(0, Number(position)).split('\n').length}` : '';
-    throw new Error(`The file is not valid JSON${where}. Check its quotes, commas and brackets.`);
-  }
 }
 
 /** Reads an operator's file, whose amounts are in major units. A section left out stays as stored; null removes it. */
@@ -73,14 +56,7 @@ export function readSettingsFile(text: string, currency: string, stored: Provide
     gateway: withSecrets(gateway, stored.gateway).nullable().optional(),
     checks: withSecrets(checkSettingsSchema, stored.checks).nullable().optional(),
   });
-  const { data, error } = schema.safeParse(parseJson(text), {
-    error: ({ input }) => (input === undefined ? 'This is required' : undefined),
-  });
-  if (data) return { ...stored, ...data };
-  const faults = error.issues.map(
-    ({ path, message }) => `  ${z.core.toDotPath(path) || 'the file'}: ${message}`,
-  );
-  throw new Error(['Nothing was saved. Mend these and try again:', ...faults].join('\n'));
+  return { ...stored, ...parseSettings(text, schema, 'Nothing was saved. Mend these and try again:') };
 }
 
 /** The settings as a file that `readSettingsFile` takes back, with no secret in it. */
