@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ToastHost } from '@/components/base';
+import { LockAtStart } from '@/components/session/AppLock';
 import { Root } from '@/navigation/Root';
 import type { ScreenTable } from '@/navigation/screen';
 import { screenTable } from '@/navigation/table';
@@ -20,7 +21,9 @@ export function App({ table = screenTable }: { table?: ScreenTable }): ReactElem
           <Provider store={store}>
             <PaperProvider theme={paperTheme}>
               <StatusBar style="dark" />
-              <Root table={table} />
+              <LockAtStart>
+                <Root table={table} />
+              </LockAtStart>
             </PaperProvider>
             <ToastHost />
           </Provider>

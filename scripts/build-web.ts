@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { trimIconFont } from './icon-font';
+import { addServiceWorker } from './service-worker';
 import { makeIfStale, npm, SHARED_INPUTS } from './steps';
 
 const WEB_FOLDER = 'dist/web';
@@ -18,12 +19,19 @@ async function precompress(file: string): Promise<void> {
 }
 
 export function buildWeb(): Promise<void> {
-  const inputs = ['mobile', 'scripts/build-web.ts', 'scripts/icon-font.ts', ...SHARED_INPUTS];
+  const inputs = [
+    'mobile',
+    'scripts/build-web.ts',
+    'scripts/icon-font.ts',
+    'scripts/service-worker.ts',
+    ...SHARED_INPUTS,
+  ];
   return makeIfStale({ title: 'Building the web app', inputs, stamp: `${WEB_FOLDER}/.stamp` }, async () => {
     await npm(['run', 'export:web', '--workspace', 'mobile'], EXPO_ENV);
     await rm(WEB_FOLDER, { recursive: true, force: true });
     await cp('mobile/dist', WEB_FOLDER, { recursive: true });
     await trimIconFont(WEB_FOLDER);
+    await addServiceWorker(WEB_FOLDER);
     const files = (await readdir(WEB_FOLDER, { recursive: true })).filter((name) => COMPRESSIBLE.test(name));
     await Promise.all(files.map((name) => precompress(join(WEB_FOLDER, name))));
   });

@@ -14,6 +14,8 @@ export interface LenderOptions {
   /** The default is 08:00 on 15 January 2027 in Kampala. A live server has the system's clock. */
   now?: string;
   currency?: string;
+  /** For `restart`: another build's `lending.js`. */
+  program?: string;
 }
 
 function commandLine(data: string, { kind = 'empty', now = START, currency }: LenderOptions) {
@@ -66,7 +68,8 @@ export async function startLender(options: LenderOptions) {
     stop: () => server.stop(),
     async restart(changes: LenderOptions = {}) {
       await server.stop();
-      server = await startLending(commandLine(data, { ...options, ...changes }), { port });
+      const wrap = ([node, built, ...args]: string[]) => [node!, changes.program ?? built!, ...args];
+      server = await startLending(commandLine(data, { ...options, ...changes }), { port, wrap });
     },
     async remove() {
       await server.stop('SIGKILL');

@@ -13,7 +13,10 @@ export type LockState = 'open' | 'locked' | 'noScreenLock' | 'lastDay';
 export interface AppLockControls {
   state: LockState;
   touched: () => void;
+  /** Asks for the phone's own lock. */
   unlock: () => Promise<void>;
+  /** The person has proved who they are. */
+  unlocked: () => void;
   carryOn: () => void;
 }
 
@@ -21,10 +24,20 @@ const awayTooLong = (): boolean =>
   activity.keptUntil ? CAN_LOCK && idleMs() >= LOCK_AFTER_MS : idleMs() >= SESSION_IDLE_MS;
 
 /** A kept session locks when idle. Any other ends, as it does on the server, even with no connection. */
-export function useAppLock(): AppLockControls {
+export function useAppLock({ justUnlocked = false } = {}): AppLockControls {
   const { now } = useClock();
-  const [state, setState] = useState<LockState>(() => (awayTooLong() ? 'locked' : 'open'));
   const [warned, setWarned] = useState(false);
+
+  function comeIn(): LockState {
+    noteActivity();
+    const { keptUntil } = activity;
+    return keptUntil && !warned && Date.parse(keptUntil) - now().getTime() < DAY_MS ? 'lastDay' : 'open';
+  }
+
+  const [state, setState] = useState<LockState>(() => {
+    if (justUnlocked) return comeIn();
+    return awayTooLong() ? 'locked' : 'open';
+  });
 
   const check = useCallback((): boolean => {
     if (!awayTooLong()) return true;
@@ -45,12 +58,9 @@ export function useAppLock(): AppLockControls {
   }, [check]);
 
   async function unlock(): Promise<void> {
-    const { keptUntil } = activity;
-    if (!keptUntil) return;
+    if (!activity.keptUntil) return;
     if (!(await hasScreenLock())) return setState('noScreenLock');
-    if (!(await askToUnlock())) return;
-    noteActivity();
-    setState(!warned && Date.parse(keptUntil) - now().getTime() < DAY_MS ? 'lastDay' : 'open');
+    if (await askToUnlock()) setState(comeIn());
   }
 
   return {
@@ -58,6 +68,7 @@ export function useAppLock(): AppLockControls {
     // A touch that comes after the time is up must not count as still being here.
     touched: () => void (state === 'open' && check() && noteActivity()),
     unlock,
+    unlocked: () => setState(comeIn()),
     carryOn() {
       setWarned(true);
       setState('open');

@@ -13,3 +13,6 @@ export async function askToUnlock(): Promise<boolean> {
   const answer = await authenticateAsync({ promptMessage: 'Unlock Lending' }).catch(() => null);
   return answer?.success === true;
 }
+
+/** The lock is the phone's own, so a session leaves nothing of it behind. */
+export const forgetLock = (): Promise<void> => Promise.resolve();

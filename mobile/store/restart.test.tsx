@@ -47,7 +47,12 @@ async function restart({ link = null, replies = {} } = {}) {
 }
 
 async function signIn(replies) {
-  Object.assign(app.server.replies, { 'GET /me': app.meAs('officer'), 'GET /health': {}, ...replies });
+  const everyRead = require('@/testing/sampleReplies').sampleReplies('officer');
+  Object.assign(app.server.replies, everyRead, {
+    'GET /me': app.meAs('officer'),
+    'GET /health': {},
+    ...replies,
+  });
   await app.act(() => app.startSession('token-1', '2099-01-01T00:00:00.000Z'));
 }
 

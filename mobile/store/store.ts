@@ -3,6 +3,7 @@ import noop from 'lodash/noop';
 import { useSelector } from 'react-redux';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
 import { removePhotoDraft } from '@/services/photoDraft';
+import { forgetLock } from '@/services/screenLock';
 import { cacheStorage } from '@/services/storage';
 import { removeStoredCopy } from '@/services/storedCopy';
 import { networkSlice } from './networkSlice';
@@ -59,6 +60,8 @@ listeners.startListening({
     await Promise.all([persistor.flush(), removeStoredCopy(), removePhotoDraft()]);
   },
 });
+
+listeners.startListening({ actionCreator: sessionSlice.actions.signedOut, effect: forgetLock });
 
 listeners.startListening({
   matcher: isAnyOf(reads.endpoints.one.matchFulfilled, reads.endpoints.pages.matchFulfilled),

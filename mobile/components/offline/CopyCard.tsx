@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import sumBy from 'lodash/sumBy';
 import { groupThousands } from '@lending/core';
 import { Card, Notice, StatementRow, Text } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
+import { activity } from '@/services/activity';
+import { CAN_LOCK } from '@/services/screenLock';
 import type { Copy } from '@/services/storedCopy';
 import { useStoreState } from '@/store/store';
 
@@ -51,6 +54,13 @@ export function CopyCard(): ReactElement {
         <StatementRow label="Last updated" value={formatInstant(fromDevice(copy.fetchedAt))} />
       </Card>
       <LeftOutNotice />
+      {Platform.OS === 'web' && !(CAN_LOCK && activity.keptUntil) && (
+        <Notice
+          tone="accent"
+          title="Only while this page stays open"
+          message={`To open it with no signal, add it to your home screen from the browser's menu, and sign in there with "Keep me signed in".`}
+        />
+      )}
       {!saved && (
         <Notice
           title="This phone is full"

@@ -2,10 +2,9 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 're
 import { AppState, StyleSheet, View } from 'react-native';
 import { Button, Card, EmptyState, Notice } from '@/components/base';
 import { type AppLockControls, useAppLock } from '@/hooks/useAppLock';
-import { useClock } from '@/hooks/useClock';
-import { activity } from '@/services/activity';
 import { endSession } from '@/store/session';
 import { Cover } from './Cover';
+import { LastDay } from './LastDay';
 
 function Locked({ state, unlock }: AppLockControls): ReactElement {
   const prompt = useEffectEvent(unlock);
@@ -28,21 +27,6 @@ function Locked({ state, unlock }: AppLockControls): ReactElement {
   );
 }
 
-function LastDay({ carryOn }: AppLockControls): ReactElement {
-  const { formatInstant } = useClock();
-  return (
-    <Card>
-      <EmptyState
-        icon="time"
-        title={`You will be signed out on ${formatInstant(activity.keptUntil ?? 0)}`}
-        message="Sign in again while you have signal, so that it does not happen while you are with a client."
-      />
-      <Button label="Sign in again now" needsConnection onPress={() => endSession()} />
-      <Button kind="text" label="Later" onPress={carryOn} />
-    </Card>
-  );
-}
-
 /** Covers the signed-in screens without closing them, so that a half-typed form is still there afterwards. */
 export function AppLock({ children }: { children: ReactNode }): ReactElement {
   const lock = useAppLock();
@@ -55,6 +39,11 @@ export function AppLock({ children }: { children: ReactNode }): ReactElement {
       {covered && <Cover>{lock.state === 'lastDay' ? <LastDay {...lock} /> : <Locked {...lock} />}</Cover>}
     </View>
   );
+}
+
+/** A phone's saved records are behind its own lock, so they can be read at once. */
+export function LockAtStart({ children }: { children: ReactNode }): ReactNode {
+  return children;
 }
 
 const styles = StyleSheet.create({

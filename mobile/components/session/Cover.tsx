@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from '@/components/base';
-import { colors, space } from '@/theme';
+import { colors, sizes, space } from '@/theme';
 
 /** Fills the window, in front of the screens or in place of them. */
 export function Cover({ children }: { children: ReactNode }): ReactElement {
@@ -20,12 +20,13 @@ export function Cover({ children }: { children: ReactNode }): ReactElement {
       contentContainerStyle={styles.centre}
       keyboardShouldPersistTaps="handled"
     >
-      <Stack style={{ paddingTop: top, paddingBottom: bottom }}>{children}</Stack>
+      <Stack style={[styles.column, { paddingTop: top, paddingBottom: bottom }]}>{children}</Stack>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.page },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   centre: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
 });

@@ -176,7 +176,8 @@ test('cash stored by version 1 gets a file, which outlives damage to its entry',
 });
 
 test.each([2, 365])("with the phone's clock %i days back, cash takes the server's last day", async (days) => {
-  await openPaymentForm();
+  const server = await openPaymentForm();
+  server.replies['GET /me'] = unreachable;
   const realNow = Date.now;
   const now = jest.spyOn(Date, 'now').mockImplementation(() => realNow() - days * DAY_MS);
   onTestEnd.push(

@@ -14,6 +14,7 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
         // React Native for Web writes its styles into the page.
         styleSrc: [SELF, "'unsafe-inline'"],
         fontSrc: [SELF],
+        manifestSrc: [SELF],
         // A picked photo or file is read back from a blob or data address before it is uploaded.
         imgSrc: [SELF, 'blob:', 'data:'],
         connectSrc: [SELF, 'blob:', 'data:'],
