@@ -164,6 +164,7 @@ test('five wrong passwords lock sign-in, and a setup code recovers the password 
   await expect(page.getByText(/Try again in 15 minutes, at \d\d:\d\d/)).toBeVisible();
   await snap(page, 'sign-in-locked');
   await button(page, 'Go back').click();
+  await expect(field(page, 'Password')).toHaveValue('');
 
   const manager = await lender.as('manager');
   const officer = (await manager.get('/staff')).items.find(
@@ -332,9 +333,14 @@ test.describe('a live server with an empty database', () => {
     await field(page, 'Your phone number').fill('0712 345678');
     await field(page, 'New password').fill('chai na mandazi');
     await expect(page.getByText('Lending takes two people')).toBeVisible();
+    // On a slow line the spent link would be read again before the session opens.
+    await page.route('**/me', (route) => setTimeout(() => route.continue(), 500), { times: 1 });
+    const linkReads: string[] = [];
+    page.on('request', (request) => request.url().includes('/setup?') && linkReads.push(request.url()));
     await button(page, 'Create and sign in').click();
     await tab(page, 'More').click();
     await expect(page.getByText('Administrator • Tumaini Sacco')).toBeVisible();
+    expect(linkReads).toEqual([]);
     await signOut(page);
 
     await page.goto(link);
