@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import type { Organization } from '@lending/core';
 import { type Command, InvalidArgumentError, Option } from 'commander';
@@ -54,10 +55,15 @@ export function findWebDir(): string | undefined {
   return existsSync(dir) ? dir : undefined;
 }
 
+/** Under systemd's 90 seconds. Whatever is cut off is rolled back, or taken over when its claim lapses. */
+const LONGEST_CLOSE_MS = 45_000;
+
 export function closeOnSignal(close: () => Promise<void>): void {
+  const closeInTime = (): Promise<never> =>
+    Promise.race([close().then(() => 0), sleep(LONGEST_CLOSE_MS, 1)]).then((status) => process.exit(status));
   // Under npm, Ctrl-C arrives twice: from the terminal and from npm.
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void (closing ??= close().then(() => process.exit(0))));
+    process.on(signal, () => void (closing ??= closeInTime()));
   }
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { HOUR_MS } from '@lending/core';
 import { expect, onTestFinished, test } from 'vitest';
+import { shiftedBy } from '../clock';
 import { findBreaches } from '../features/views/verify/service';
 import { runLending } from '../testing/command';
 import { startPostgres } from '../testing/postgres';
@@ -18,6 +20,10 @@ test('a full disk gives clear errors and no false success, and service resumes w
   const lender = await startLenderOn('sqlite');
   const account = await lender.lend();
   const token = await tokenOf(lender, 'officer');
+  // A read with this one tries to note that it was seen.
+  const idleToken = await tokenOf(lender, 'manager');
+  const anHourAgo = shiftedBy(lender.demo.clock.now(), -HOUR_MS);
+  await lender.demo.context.store.db.updateTable('sessions').set({ lastSeenAt: anHourAgo }).execute();
   const [{ dataDir: disk }, seed] = [
     await scratchLocation('sqlite'),
     join(lender.location.dataDir, 'seed.db'),
@@ -31,8 +37,9 @@ test('a full disk gives clear errors and no false success, and service resumes w
   });
   const filler = `/proc/${server.child.pid}/root${disk}/filler`;
   const pay = (id) => payOverHttp(server.url, token, account.id, id);
+  const health = async () => (await fetch(`${server.url}/health`)).status;
   async function balance() {
-    const headers = { authorization: `Bearer ${token}` };
+    const headers = { authorization: `Bearer ${idleToken}` };
     return (await (await fetch(`${server.url}/accounts/${account.id}`, { headers })).json()).balance;
   }
 
@@ -43,8 +50,10 @@ test('a full disk gives clear errors and no false success, and service resumes w
     expect([status, body.message]).toEqual([503, expect.stringContaining('disk is full')]);
   }
   expect(await balance()).toBe(account.balance - 100);
+  expect(await health()).toBe(503);
 
   rmSync(filler);
+  expect(await health()).toBe(200);
   for (const { status } of await Promise.all(ids.map(pay))) expect(status).toBe(200);
   expect(await balance()).toBe(account.balance - 2100);
   expect((await server.stop()).status).toBe(0);

@@ -1,3 +1,4 @@
+import { statfs } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { Kysely, type Logger, type QueryResult } from 'kysely';
@@ -16,6 +17,7 @@ interface Waiting {
 
 const BEGIN = 'begin immediate';
 const LONGEST_WAIT_MS = 10_000;
+const LEAST_ROOM_BYTES = 2 ** 20;
 
 export const SQLITE_SETTINGS = [
   'journal_mode = WAL',
@@ -104,6 +106,10 @@ export function openSqlite(file: string, log?: Logger): Store {
     }),
     transact,
     transactOne: transact,
+    async hasRoom() {
+      const { bavail, bsize } = await statfs(file);
+      return bavail * bsize >= LEAST_ROOM_BYTES;
+    },
     async close() {
       await Promise.all(readerThreads.map((thread) => thread.close()));
       database.close();

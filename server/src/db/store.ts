@@ -15,5 +15,7 @@ export interface Store {
   transact<T>(work: (tx: Db) => Promise<T>): Promise<T>;
   /** The same for work that is one statement, which spares PostgreSQL a begin and a commit. */
   transactOne<T>(statement: (tx: Db) => Promise<T>): Promise<T>;
+  /** False while the disk is known to be too full for a write. */
+  hasRoom(): Promise<boolean>;
   close(): Promise<void>;
 }

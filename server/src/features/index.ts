@@ -14,6 +14,7 @@ import { branchEndpoints } from './people/branches/routes';
 import { collectionEndpoints } from './views/collections/routes';
 import { importEndpoints } from './operations/imports/routes';
 import { homeEndpoints } from './views/home/routes';
+import { serverStatusEndpoints } from './views/health/routes';
 import { organizationEndpoints } from './people/organization/routes';
 import { reportEndpoints } from './views/reports/routes';
 import { applicationEndpoints } from './operations/applications/routes';
@@ -63,6 +64,7 @@ export const endpoints: Endpoint[] = [
   ...collectionEndpoints,
   ...importEndpoints,
   ...homeEndpoints,
+  ...serverStatusEndpoints,
   ...organizationEndpoints,
   ...reportEndpoints,
   ...meEndpoints,

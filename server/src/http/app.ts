@@ -17,6 +17,10 @@ import { sendRefusal } from './refusals';
 import { serveWebApp } from './web-app';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
+/** Longer than a proxy keeps an idle connection (Caddy: 2 minutes), or it may send a request down one as we close it. */
+const KEEP_ALIVE_MS = 150_000;
+/** For a request to arrive whole: the largest file on a slow line. */
+const LONGEST_REQUEST_MS = 20 * 60_000;
 
 export interface HttpSettings {
   /** The browser build's folder. */
@@ -74,6 +78,8 @@ export async function buildApp(
     logController: new RequestLog(),
     genReqId: () => randomUUID(),
     bodyLimit: BODY_LIMIT_BYTES,
+    keepAliveTimeout: KEEP_ALIVE_MS,
+    requestTimeout: LONGEST_REQUEST_MS,
     trustProxy: settings.trustProxy,
     frameworkErrors: sendRefusal,
   });

@@ -11,6 +11,7 @@ const DEBIAN_HOME = '/usr/lib/postgresql';
 /** A throw-away PostgreSQL cluster on loopback. */
 interface TestPostgres {
   url: string;
+  folder: string;
   start(): Promise<void>;
   /** "immediate" is a crash: nothing is flushed, and the next start recovers from the log. */
   stop(mode?: 'fast' | 'immediate'): Promise<void>;
@@ -29,7 +30,7 @@ function programFolder(): string {
 }
 
 /** PostgreSQL refuses to run as root. */
-function otherUser(): { uid: number; gid: number } | undefined {
+export function otherUser(): { uid: number; gid: number } | undefined {
   if (process.getuid?.() !== 0) return undefined;
   const id = (flag: string): number => Number(execFileSync('id', [flag, 'postgres'], { encoding: 'utf8' }));
   return { uid: id('-u'), gid: id('-g') };
@@ -53,6 +54,7 @@ export async function startPostgres({ fsync = false } = {}): Promise<TestPostgre
   );
   const postgres: TestPostgres = {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    folder,
     start: () => run('pg_ctl', '--wait', '--log', join(folder, 'server.log'), 'start'),
     stop: (mode = 'fast') => run('pg_ctl', '--wait', '--mode', mode, 'stop'),
     async remove() {

@@ -1,4 +1,5 @@
 import { pruneAccessJob } from '../features/people/access/prune';
+import { clockJob } from '../features/operations/recovery/clock-job';
 import { reminderJob } from '../features/operations/reminders/job';
 import { securitySmsJob, smsJob } from '../features/base/sms/delivery';
 import { transferJob } from '../features/base/transfers/job';
@@ -8,6 +9,7 @@ import type { Job } from './job';
 
 /** In the order in which one feeds the next: everything may queue an SMS, so those jobs are last. */
 export const jobs: Job[] = [
+  clockJob,
   pruneAccessJob,
   transferJob(transferHandlers),
   reversalSweepJob(transferHandlers),

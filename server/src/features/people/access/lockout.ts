@@ -5,7 +5,7 @@ import { type Attempt, incorrectDetails, retryDetails } from './attempt';
 import { auditPerson, type Login } from './logins';
 
 const MAX_FAILURES = 5;
-const LOCK_MS = 15 * MINUTE_MS;
+export const LOCK_MS = 15 * MINUTE_MS;
 
 export type Counter = Pick<Row<'lockouts'>, 'subject' | 'failures' | 'lockedUntil'>;
 

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, Refusal, SESSION_IDLE_MS } from '@lending/core';
 import type { Caller } from '../../../caller';
 import type { Context } from '../../../context';
+import { storageFaultOf } from '../../../db/faults';
 import { prepared } from '../../../db/prepared';
 import type { Db } from '../../../db/tables';
 import { hashSecret, newId, newSecret } from '../../../ids';
@@ -77,9 +78,18 @@ export async function authenticate(
   const idleMs = now.getTime() - Date.parse(lastSeenAt);
   if (!id || active === false || (!keepSignedIn && idleMs > SESSION_IDLE_MS)) return null;
   if (idleMs > SEEN_STEP_MS) {
-    await store.transact((tx) =>
-      tx.updateTable('sessions').set({ lastSeenAt: now.toISOString() }).where('id', '=', sessionId).execute(),
-    );
+    await store
+      .transact((tx) =>
+        tx
+          .updateTable('sessions')
+          .set({ lastSeenAt: now.toISOString() })
+          .where('id', '=', sessionId)
+          .execute(),
+      )
+      .catch((error: unknown) => {
+        // Reads go on while the disk is full.
+        if (storageFaultOf(error) !== 'full') throw error;
+      });
   }
   return {
     id,

@@ -4,6 +4,11 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { startServer } from '../../../server';
 import { startLender } from '../../../testing/lender';
 
+test('an idle connection is kept open for longer than Caddy keeps it', async () => {
+  const reply = await fetch(`${(await startLender()).demo.url}/health`);
+  expect(reply.headers.get('keep-alive')).toBe('timeout=150');
+});
+
 test('health fails while a background job keeps failing, and recovers with it', async () => {
   const context = { ...(await startLender()).demo.context, log: pino({ level: 'silent' }) };
   vi.useFakeTimers({ toFake: ['performance'] });

@@ -1,19 +1,27 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Refusal, route } from '@lending/core';
+import { Refusal, route, serverStatusRoutes } from '@lending/core';
 import { z } from 'zod';
 import { readSetting } from '../../../db/settings';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import type { Worker } from '../../../worker/worker';
+import { readServerStatus } from './status';
 
 const DATABASE_WAIT_MS = 5_000;
 
 const health = route({
   method: 'GET',
   path: '/health',
-  summary: 'Answers 200 when the database and the background work are both alive, and 503 otherwise',
+  summary:
+    'Answers 200 when the database can be read and written and the background work is alive, and 503 otherwise',
   roles: 'public',
   reply: z.object({ status: z.literal('ok') }),
 });
+
+export const serverStatusEndpoints: Endpoint[] = [
+  endpoint(serverStatusRoutes.get, (context, { caller }) =>
+    readServerStatus(context, caller.organization.id),
+  ),
+];
 
 export function healthEndpoint(worker: Worker): Endpoint {
   return endpoint(health, async ({ store }) => {
@@ -21,6 +29,7 @@ export function healthEndpoint(worker: Worker): Endpoint {
     if (!(await Promise.race([read, sleep(DATABASE_WAIT_MS, false, { ref: false })]))) {
       throw new Refusal('unavailable', 'The database is not answering');
     }
+    if (!(await store.hasRoom())) throw new Refusal('unavailable', "The database's disk is full");
     const stalled = worker.stalledJobs();
     if (stalled.length > 0)
       throw new Refusal('unavailable', `Background work has stalled: ${stalled.join(', ')}`);

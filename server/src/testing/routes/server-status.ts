@@ -1,0 +1,3 @@
+import { type Expectations } from '../attempts';
+
+export default (): Expectations => ({ 'GET /server-status': ['a', {}] });
