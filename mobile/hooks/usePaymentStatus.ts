@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
-import { isBeingChecked, MINUTE_MS, type Payment, paymentRoutes } from '@lending/core';
+import { isBeingChecked, MINUTE_MS, type Payment, paymentRoutes, type RouteReply } from '@lending/core';
 import { useClock } from './useClock';
 import { useGo } from './useGo';
 import { type Reading, useRead } from './useRead';
+
+export type FollowedPayment = RouteReply<typeof paymentRoutes.get>;
 
 export const PAYMENT_POLL_MS = 3000;
 const SLOW_AFTER_MS = 2 * MINUTE_MS;
@@ -24,7 +26,7 @@ export function useResumedPayment(inProgress: Payment[] = [], fetchedAtMs = 0): 
 }
 
 /** Follows a payment until nothing more can happen to it. Even a failed one may yet succeed. */
-export function usePaymentStatus(id: string): { read: Reading<Payment>; slow: boolean } {
+export function usePaymentStatus(id: string): { read: Reading<FollowedPayment>; slow: boolean } {
   const { now } = useClock();
   useEffect(() => void shownIds.add(id), [id]);
   const [ended, setEnded] = useState(false);

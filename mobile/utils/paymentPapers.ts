@@ -16,18 +16,40 @@ type Fact = [label: string, value: string];
 
 const asLines = (facts: Fact[]): string[] => facts.map(([label, value]) => `${label}: ${value}`);
 
-/** The money on a receipt, leaving out the parts that are zero. */
-export function receiptFigures(payment: Payment, currency: string): Fact[] {
+const inWords = (parts: [string, number][], currency: string): Fact[] =>
+  parts.filter(([, amount]) => amount > 0).map(([label, amount]) => [label, formatMoney(amount, currency)]);
+
+/** Where the part that did not fit is now. */
+export function heldFigures({ hold }: Payment, currency: string): Fact[] {
+  if (!hold) return [];
   const parts: [string, number][] = [
-    ['Repayment', payment.total > payment.amount ? payment.amount : 0],
-    ['Check fees', payment.feesIncluded],
-    ['Mobile money charge', payment.charge],
-    ['Held for the customer', payment.held],
+    ['Held for the customer', hold.stillHeld],
+    ['Held, then paid to an account', hold.applied],
+    ['Refunded', hold.refunded],
   ];
-  const shown = parts.filter(([, amount]) => amount > 0);
-  if (payment.balanceAfter !== null && !payment.reversedAt)
-    shown.push(['Balance after', payment.balanceAfter]);
-  return shown.map(([label, amount]) => [label, formatMoney(amount, currency)]);
+  const reference: Fact[] = hold.refundReference ? [['Refund reference', hold.refundReference]] : [];
+  return [...inWords(parts, currency), ...reference];
+}
+
+/** The parts that add up to what was paid, leaving out those that are zero. */
+export function paymentParts(payment: Payment, currency: string): Fact[] {
+  const { amount, feesIncluded, held, hold, charge } = payment;
+  const repaid = hold?.repaid ?? amount;
+  const parts: [string, number][] = [
+    ['Repayment', repaid],
+    ['Check fees', amount + feesIncluded - held - repaid],
+    ['Mobile money charge', charge],
+  ];
+  return [...inWords(parts, currency), ...heldFigures(payment, currency)];
+}
+
+export function receiptFigures(payment: Payment, currency: string): Fact[] {
+  const { total, amount, held, balanceAfter, reversedAt } = payment;
+  const isPlainRepayment = total === amount && held === 0;
+  const figures = isPlainRepayment ? [] : paymentParts(payment, currency);
+  if (balanceAfter !== null && !reversedAt)
+    figures.push(['Balance after', formatMoney(balanceAfter, currency)]);
+  return figures;
 }
 
 export function receiptAsText({ name, currency }: Lender, payment: Payment): string {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MANAGERS } from '../roles';
 import { amountField, idField, idParams, pageOf, pageQuery, textField } from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
 export const heldMoneySchema = z.object({
   id: z.string(),
@@ -22,6 +23,7 @@ export const heldMoneySchema = z.object({
 });
 export type HeldMoney = z.output<typeof heldMoneySchema>;
 
+const seen = seenOf(heldMoneySchema, ['amount']);
 const reference = textField('a reference', { max: 100 });
 
 export const heldMoneyRoutes = {
@@ -41,7 +43,7 @@ export const heldMoneyRoutes = {
     roles: MANAGERS,
     sensitive: true,
     params: idParams,
-    body: z.object({ reference, amount: amountField.optional() }),
+    body: z.object({ reference, amount: amountField.optional(), seen }),
     reply: heldMoneySchema,
   }),
   apply: route({
@@ -50,7 +52,7 @@ export const heldMoneyRoutes = {
     summary: "Repay one of the client's open accounts with as much of it as fits",
     roles: MANAGERS,
     params: idParams,
-    body: z.object({ accountId: idField }),
+    body: z.object({ accountId: idField, seen }),
     reply: heldMoneySchema,
   }),
   recover: route({

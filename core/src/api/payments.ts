@@ -37,10 +37,16 @@ export const paymentSchema = z.object({
   total: z.int(),
   /** The part that did not fit and became held money. */
   held: z.int(),
-  /** What has become of that part. The rest of it is still held. */
-  heldApplied: z.int(),
-  heldRefunded: z.int(),
-  refundReference: z.string().nullable(),
+  /** Present where some was held: what the payment repaid at the time, and what has become of `held` since. */
+  hold: z
+    .object({
+      repaid: z.int(),
+      stillHeld: z.int(),
+      applied: z.int(),
+      refunded: z.int(),
+      refundReference: z.string().nullable(),
+    })
+    .optional(),
   /** The payment that was entered in its place. Null for customers. */
   correctionId: z.string().nullable(),
   reference: z.string(),

@@ -3,6 +3,7 @@ import { MANAGERS } from '../roles';
 import { amountField, idParams, optionalTextField, pageOf, pageQuery, reasonField } from './fields';
 import { paymentSchema } from './payments';
 import { route } from './route';
+import { seenOf } from './seen';
 
 export const stuckPaymentSchema = paymentSchema.extend({
   trouble: z.enum(['unanswered', 'unverified', 'mismatched', 'partly_reversed', 'other_fee']),
@@ -22,6 +23,7 @@ const resolveBody = z.object({
   total: amountField.optional(),
   /** The provider's own. Needed where the gateway has given none. */
   reference: optionalTextField(100).optional(),
+  seen: seenOf(stuckPaymentSchema, ['trouble']),
 });
 export type ResolveStuckBody = z.output<typeof resolveBody>;
 

@@ -5,7 +5,7 @@ import { queuedBadge } from '@/components/offline/queuedLook';
 import { useGo } from '@/hooks/useGo';
 import { useMoney } from '@/hooks/useSession';
 import type { ListedAccount } from '@/utils/unsynced';
-import { accountBadge, dueWords, takesPayments } from './standing';
+import { dueWords, rowBadge, takesPayments } from './standing';
 
 export const AccountRow = memo(function AccountRow({
   account,
@@ -41,11 +41,7 @@ export const AccountRow = memo(function AccountRow({
           ? `${accountNo} • Balance ${amount(account.balance)}`
           : accountNo
       }
-      badge={
-        unsynced
-          ? queuedBadge(...queued)
-          : (!payable || account.status === 'defaulted') && accountBadge(account)
-      }
+      badge={unsynced ? queuedBadge(...queued) : rowBadge(account)}
       onPress={() => go.open('Account', { id })}
       actions={
         payable && (

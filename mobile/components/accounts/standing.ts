@@ -17,6 +17,13 @@ export function accountBadge(account: AccountSummary): BadgeProps {
   return { label, tone: account.status === 'active' ? 'good' : 'neutral', icon: 'checkmark-circle' };
 }
 
+/** In a list, where an account that is simply running needs none. */
+export function rowBadge(account: AccountSummary): BadgeProps | null {
+  if (account.refusedCash)
+    return { label: 'Cash waiting for a manager', tone: 'warning', icon: 'cash-outline' };
+  return !takesPayments(account) || account.status === 'defaulted' ? accountBadge(account) : null;
+}
+
 /** For an account that awaits its payout. */
 export function unpaidOutWords({ unsent }: AccountSummary): string {
   return unsent

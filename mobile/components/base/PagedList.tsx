@@ -1,4 +1,12 @@
-import { createContext, memo, type ReactElement, type ReactNode, useContext, useDeferredValue } from 'react';
+import {
+  createContext,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useDeferredValue,
+  useState,
+} from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { usePull } from '@/hooks/usePull';
 import type { Listing, Reading } from '@/hooks/useRead';
@@ -9,6 +17,7 @@ import { NotRenewed, Waiting } from './Loaded';
 import { Stack } from './Stack';
 import { EmptyState } from './States';
 import type { EmptyProps } from './States';
+import { TapShield } from './TapShield';
 
 interface Props<T> {
   list: Reading<T[]> & Partial<Pick<Listing<T>, 'hasMore' | 'loadMore'>> & { fromCopy?: boolean };
@@ -22,10 +31,21 @@ interface Props<T> {
   joined?: boolean;
 }
 
-type CellProps<T> = Pick<Props<T>, 'renderItem' | 'joined'> & { item: T; first: boolean; last: boolean };
+type CellProps<T> = Pick<Props<T>, 'renderItem' | 'joined'> & { item: T; index: number; last: boolean };
 
-function PlainCell<T>({ item, renderItem, joined, first, last }: CellProps<T>): ReactElement {
-  if (!joined) return <View style={styles.apart}>{renderItem(item)}</View>;
+function PlainCell<T>({ item, renderItem, joined, index, last }: CellProps<T>): ReactElement {
+  const [place, setPlace] = useState({ index, moves: 0 });
+  if (place.index !== index) setPlace({ index, moves: place.moves + 1 });
+  if (!joined) {
+    // A card that slides under a finger must not take the second tap on the one that left.
+    return (
+      <View style={styles.apart}>
+        {renderItem(item)}
+        {place.moves > 0 && <TapShield key={place.moves} />}
+      </View>
+    );
+  }
+  const first = index === 0;
   return (
     <View style={[styles.joined, first && styles.first, last && styles.last]}>
       {first ? <DividedRows>{renderItem(item)}</DividedRows> : renderItem(item)}
@@ -57,7 +77,7 @@ function PlainList<T>({ list, renderItem, keyOf, empty, joined }: Props<T>): Rea
     <FlatList
       data={list.data}
       renderItem={({ item, index }) => (
-        <Cell item={item} renderItem={renderItem} joined={joined} first={index === 0} last={index === last} />
+        <Cell item={item} renderItem={renderItem} joined={joined} index={index} last={index === last} />
       )}
       keyExtractor={keyOf}
       ListHeaderComponent={<Header>{list.data && <NotRenewed read={list} />}</Header>}

@@ -5,7 +5,7 @@ import { useIsFocused } from '@react-navigation/native';
 const PAUSE_MS = 500;
 
 /**
- * Covers its parent from when the screen comes to the front until tapping pauses. Every screen has its main
+ * Covers its parent from when it appears, or the screen comes to the front, until tapping pauses. Every screen has its main
  * button in the same place, so a double tap on "Record payment" would otherwise also press "Save payment".
  */
 export function TapShield(): ReactElement | null {

@@ -9,10 +9,12 @@ interface Props {
   checkout: Checkout;
   quote: CheckoutQuote;
   staff: boolean;
+  /** Present where the client has the app, and so can be asked from afar. */
+  request?: { busy: boolean; send: () => unknown };
   onOpenPrompt: (paymentId: string) => void;
 }
 
-export function ConfirmFooter({ checkout, quote, staff, onOpenPrompt }: Props): ReactElement {
+export function ConfirmFooter({ checkout, quote, staff, request, onOpenPrompt }: Props): ReactElement {
   const { money } = useMoney();
   const { confirmFailure, inDoubt, confirming, confirm } = checkout;
   const { openPaymentId, total } = quote;
@@ -41,10 +43,21 @@ export function ConfirmFooter({ checkout, quote, staff, onOpenPrompt }: Props): 
         tone={isRefusal(confirmFailure, 'quote_changed') ? 'warning' : 'bad'}
         message={confirmFailure?.message}
       />
+      {request && (
+        <Button
+          kind="outlined"
+          icon="paper-plane-outline"
+          label="Send request to their app"
+          busy={request.busy}
+          disabled={confirming}
+          needsConnection
+          onPress={request.send}
+        />
+      )}
       {!confirmFailure && (
         <Text variant="caption" center maxFontSizeMultiplier={1.3}>
           {staff
-            ? 'Show this to the customer. They get it by SMS, then a prompt for their PIN.'
+            ? `${request ? 'Or show' : 'Show'} this to the customer. They get it by SMS, then a prompt for their PIN.`
             : 'The phone will ask for its mobile money PIN.'}
         </Text>
       )}

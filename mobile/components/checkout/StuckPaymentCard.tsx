@@ -90,6 +90,7 @@ function ResolveSheet({ payment, onClose }: { payment: StuckPayment; onClose: ()
   const form = useRouteForm(stuckPaymentRoutes.resolve, {
     params: { id },
     defaults: { total: movedAmount ?? undefined, reason: '' },
+    seen: { trouble },
     onSaved: () => {
       toast.success('Recorded');
       onClose();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type AccountSummary, type ClientDetail, PRODUCT_LABELS } from '@lending/core';
-import { accountBadge, dueWords, takesPayments } from '@/components/accounts/standing';
+import { HeldMoneyNotice } from '@/components/accounts/MoneyAside';
+import { dueWords, rowBadge, takesPayments } from '@/components/accounts/standing';
 import { ApplicationRow, PRODUCT_ICONS } from '@/components/applications/ApplicationRow';
 import { Card, MoneyRow, Text } from '@/components/base';
 import { CollateralRow } from '@/components/collateral/CollateralRow';
@@ -20,7 +21,7 @@ function OwnAccountRow({ account }: { account: AccountSummary }): ReactElement {
       amount={owing ? amount(account.balance) : undefined}
       amountNote={owing ? 'left' : undefined}
       amountTone={account.daysOverdue > 0 ? 'bad' : 'accent'}
-      badge={(!owing || account.status === 'defaulted') && accountBadge(account)}
+      badge={rowBadge(account)}
       onPress={() => go.open('Account', { id: account.id })}
     />
   );
@@ -33,6 +34,7 @@ export function ClientRecords({ client }: { client: ClientDetail }): ReactElemen
   const undisbursed = applications.items.filter(({ status }) => status !== 'disbursed');
   return (
     <>
+      <HeldMoneyNotice account={accounts.items[0]} />
       {accounts.items.length === 0 ? (
         <Card title="Accounts">
           <Text variant="caption">No loans or credit sales yet. Start with New application.</Text>

@@ -15,7 +15,7 @@ export function RefundSheet({ held: { id, amount, clientName }, onClose }: Props
   return (
     <ReasonSheet
       route={heldMoneyRoutes.refund}
-      options={{ params: { id }, extra: { amount } }}
+      options={{ params: { id }, seen: { amount } }}
       name="reference"
       label="Reference of the transfer or voucher"
       title={`Refund ${money(amount)}`}
@@ -49,6 +49,7 @@ export function ApplySheet({ held: { id, amount, openAccounts }, onClose }: Prop
   const form = useRouteForm(heldMoneyRoutes.apply, {
     params: { id },
     defaults: { accountId: openAccounts.length === 1 ? openAccounts[0]?.id : undefined },
+    seen: { amount },
     askBeforeLeaving: false,
     onSaved: () => {
       toast.success('Applied to the account');

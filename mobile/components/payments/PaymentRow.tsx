@@ -3,13 +3,16 @@ import { CHANNEL_LABELS, formatDay, type Payment } from '@lending/core';
 import { MoneyRow } from '@/components/base';
 import { useGo } from '@/hooks/useGo';
 import { useMoney } from '@/hooks/useSession';
+import { heldFigures } from '@/utils/paymentPapers';
 import { CHANNEL_ICONS, paymentBadge } from './paymentLook';
 
 /** Opens its receipt, or while the customer has yet to approve it, its status. */
 export function PaymentRow({ payment }: { payment: Payment }): ReactElement {
   const go = useGo();
-  const { amount } = useMoney();
-  const { id, channel, status } = payment;
+  const { amount, currency } = useMoney();
+  const { id, channel, status, hold } = payment;
+  const feesAlone = payment.amount === 0 && !hold;
+  const held = heldFigures(payment, currency).map(([label, value]) => `${label}: ${value}`);
   const counts = status === 'received' || status === 'received_verifying';
   const meta = [
     formatDay(payment.paidOn),
@@ -20,8 +23,9 @@ export function PaymentRow({ payment }: { payment: Payment }): ReactElement {
     <MoneyRow
       icon={CHANNEL_ICONS[channel]}
       title={CHANNEL_LABELS[channel]}
+      note={feesAlone ? 'Check fees' : held.join('\n')}
       meta={meta.filter(Boolean).join(' • ')}
-      amount={`${counts ? '+' : ''}${amount(payment.amount)}`}
+      amount={`${counts ? '+' : ''}${amount(feesAlone ? payment.feesIncluded : payment.amount)}`}
       amountTone={counts ? 'good' : 'neutral'}
       badge={paymentBadge(payment)}
       onPress={() => go.open(status === 'pending' ? 'PaymentStatus' : 'Receipt', { id })}

@@ -16,9 +16,11 @@ const STATUS_LOOKS: Record<Payment['status'], Required<Omit<BadgeProps, 'label'>
   failed: { tone: 'bad', icon: 'close-circle' },
 };
 
-export function paymentBadge({
-  status,
-  statusLabel,
-}: Pick<Payment, 'status' | 'statusLabel'>): Required<BadgeProps> {
+export function paymentBadge({ status, statusLabel, hold }: Payment): Required<BadgeProps> {
+  const whollyHeld = status === 'received' && hold?.repaid === 0;
+  if (whollyHeld && hold.stillHeld > 0)
+    return { label: 'Received and held', tone: 'warning', icon: 'wallet' };
+  if (whollyHeld && hold.applied === 0)
+    return { label: 'Refunded', tone: 'neutral', icon: 'arrow-undo-outline' };
   return { label: statusLabel, ...STATUS_LOOKS[status] };
 }

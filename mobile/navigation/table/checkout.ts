@@ -11,8 +11,8 @@ declare module '../screen' {
   interface ScreenParams {
     CustomerHome: undefined;
     Payments: undefined;
-    /** `amount` is in minor units. Without it, checkout offers what is due. */
-    Checkout: { accountId: string; amount?: string };
+    /** `amount` is in minor units. Without it, checkout offers what is due. `wallet` is a number other than the client's. */
+    Checkout: { accountId: string; amount?: string; wallet?: string };
     PaymentStatus: { id: string };
     HeldMoney: undefined;
     StuckPayments: undefined;

@@ -4,6 +4,7 @@ import { BankDetailsCard, MilestonesCard, TermsCard } from '@/components/account
 import { AccountPayments } from '@/components/accounts/AccountPayments';
 import { BalanceCard } from '@/components/accounts/BalanceCard';
 import { ClearDefault, MarkDefault } from '@/components/accounts/DefaultActions';
+import { HeldMoneyNotice, RefusedCashNotice } from '@/components/accounts/MoneyAside';
 import { ScheduleCard } from '@/components/accounts/ScheduleCard';
 import { takesPayments, unpaidOutWords } from '@/components/accounts/standing';
 import { Button, Loaded, Notice, Page } from '@/components/base';
@@ -58,6 +59,8 @@ function AccountBody({ account, staff, collateral }: BodyProps): ReactElement {
     <>
       <BalanceCard account={account} />
       <ReleasePrompts items={collateral} />
+      <RefusedCashNotice account={account} />
+      <HeldMoneyNotice account={account} />
       <AccountQueueCard account={account} />
       {account.awaitingPayout && (
         <Notice

@@ -1,18 +1,19 @@
 import { type ReactElement, useState } from 'react';
-import { type Account, formatPhone, paymentRequestRoutes, PRODUCT_LABELS, STAFF } from '@lending/core';
+import { type Account, formatPhone, PRODUCT_LABELS, STAFF } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
+import { RefusedCashNotice } from '@/components/accounts/MoneyAside';
 import { takesPayments } from '@/components/accounts/standing';
-import { Card, EmptyState, ErrorState, Loaded, Notice, Page, StatementRow } from '@/components/base';
+import { Button, Card, EmptyState, ErrorState, Loaded, Notice, Page, StatementRow } from '@/components/base';
 import { AwaitedBreakdownCard, BreakdownCard } from '@/components/checkout/BreakdownCard';
 import { AmountSheet, WalletSheet } from '@/components/checkout/ChoiceSheets';
 import { ConfirmFooter } from '@/components/checkout/ConfirmFooter';
-import { type LatestRequest, RequestCard } from '@/components/checkout/RequestCard';
+import { RequestNotice } from '@/components/checkout/RequestNotice';
 import { Choices, FieldCard } from '@/components/form';
 import { UnfinishedPayment } from '@/components/payments/UnfinishedPayment';
 import { useAccount } from '@/hooks/useAccount';
 import { type Checkout, useCheckout } from '@/hooks/useCheckout';
 import { useGo } from '@/hooks/useGo';
-import { useRead } from '@/hooks/useRead';
+import { type Requesting, usePaymentRequest } from '@/hooks/usePaymentRequest';
 import { useHasRole } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
 
@@ -20,11 +21,26 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
   const go = useGo();
   const staff = useHasRole(STAFF);
   const read = useAccount(params.accountId);
-  const latest = useRead(paymentRequestRoutes.latest, { params: { id: params.accountId } }, { skip: !staff });
+  const requesting = usePaymentRequest(params.accountId, staff);
   const showStatus = (id: string): void => go.replace('PaymentStatus', { id });
-  const checkout = useCheckout(params.accountId, { amount: Number(params.amount) || undefined }, showStatus);
+  const checkout = useCheckout(
+    params.accountId,
+    { amount: Number(params.amount) || undefined, phone: params.wallet },
+    showStatus,
+  );
   const { quote } = checkout;
   const account = read.data;
+  if (requesting.justPaid) {
+    return (
+      <Page title="Checkout" footer={<Button label="Done" onPress={go.back} />}>
+        <EmptyState
+          icon="checkmark-circle"
+          title="The request was paid"
+          message="It already counts toward the balance."
+        />
+      </Page>
+    );
+  }
   return (
     <Page
       title="Checkout"
@@ -33,11 +49,25 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
       }
       footer={
         account &&
-        quote && <ConfirmFooter checkout={checkout} quote={quote} staff={staff} onOpenPrompt={showStatus} />
+        quote && (
+          <ConfirmFooter
+            checkout={checkout}
+            quote={quote}
+            staff={staff}
+            request={
+              requesting.usesApp
+                ? { busy: requesting.busy, send: () => requesting.ask(account, quote.amount) }
+                : undefined
+            }
+            onOpenPrompt={showStatus}
+          />
+        )
       }
     >
       <Loaded read={read}>
-        {(loaded) => <CheckoutBody account={loaded} checkout={checkout} staff={staff} latest={latest.data} />}
+        {(loaded) => (
+          <CheckoutBody account={loaded} checkout={checkout} staff={staff} requesting={requesting} />
+        )}
       </Loaded>
     </Page>
   );
@@ -60,8 +90,8 @@ function CheckoutBody({
   account,
   checkout,
   staff,
-  latest,
-}: Props & { latest?: LatestRequest }): ReactElement {
+  requesting,
+}: Props & { requesting: Requesting }): ReactElement {
   const [sheet, setSheet] = useState<'amount' | 'wallet'>();
   const { choice, quote, changed, choose } = checkout;
   if (!takesPayments(account) && !quote) {
@@ -87,6 +117,9 @@ function CheckoutBody({
 
   return (
     <>
+      <Notice tone="bad" message={requesting.failure?.message} />
+      {requesting.request && <RequestNotice request={requesting.request} />}
+      <RefusedCashNotice account={account} />
       <FieldCard label="How much to pay">
         <Choices
           look="segments"
@@ -110,7 +143,12 @@ function CheckoutBody({
               onPress={staff || locked ? undefined : () => setSheet('wallet')}
             />
           </Card>
-          {latest && !locked && <RequestCard account={account} amount={quote.amount} latest={latest} />}
+          {requesting.usesApp === false && (
+            <Notice
+              tone="neutral"
+              message="This customer does not use the app yet, so they must agree on your screen."
+            />
+          )}
         </>
       ) : (
         <NoQuote account={account} checkout={checkout} staff={staff} label={label} />

@@ -19,10 +19,11 @@ import { StandInLink } from '@/components/checkout/StandInLink';
 import { paymentBadge } from '@/components/payments/paymentLook';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGo } from '@/hooks/useGo';
-import { usePaymentStatus } from '@/hooks/usePaymentStatus';
+import { type FollowedPayment, usePaymentStatus } from '@/hooks/usePaymentStatus';
 import { useHasRole, useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
 import { isOutOfReach } from '@/services/failure';
+import { paymentParts } from '@/utils/paymentPapers';
 
 export function PaymentStatusScreen({ route: { params } }: ScreenProps<'PaymentStatus'>): ReactElement {
   const { read, slow } = usePaymentStatus(params.id);
@@ -65,8 +66,8 @@ function adviceOn(payment: Payment, staff: boolean): string {
 
 function StatusBody({ payment, slow }: { payment: Payment; slow: boolean }): ReactElement {
   const staff = useHasRole(STAFF);
-  const { money } = useMoney();
-  const { status, balanceAfter, feesIncluded, held } = payment;
+  const { money, currency } = useMoney();
+  const { status, balanceAfter } = payment;
   const { label, icon, tone } = paymentBadge(payment);
   const waiting = status === 'pending' && !isBeingChecked(payment);
   const counts = balanceAfter !== null && status !== 'failed';
@@ -95,12 +96,9 @@ function StatusBody({ payment, slow }: { payment: Payment; slow: boolean }): Rea
       {waiting && <StandInLink />}
       <Card rows>
         {staff && <StatementRow label="From" value={payment.clientName} />}
-        <StatementRow label="Repayment" value={money(payment.amount)} />
-        {feesIncluded > 0 && <StatementRow label="Check fees" value={money(feesIncluded)} />}
-        <StatementRow label="Mobile money charge" value={money(payment.charge)} />
-        {counts && held > 0 && (
-          <StatementRow label="Held, to be given back" tone="good" value={money(held)} />
-        )}
+        {paymentParts(payment, currency).map(([part, value]) => (
+          <StatementRow key={part} label={part} value={value} />
+        ))}
         {counts && <StatementRow label="New balance" value={money(balanceAfter)} />}
       </Card>
       {status === 'failed' && !staff && <BankDetailsCard accountNo={payment.accountNo} />}
@@ -108,7 +106,11 @@ function StatusBody({ payment, slow }: { payment: Payment; slow: boolean }): Rea
   );
 }
 
-function NextSteps({ payment: { id, status, accountId, amount } }: { payment: Payment }): ReactElement {
+function NextSteps({
+  payment: { id, status, accountId, amount, wallet },
+}: {
+  payment: FollowedPayment;
+}): ReactElement {
   const go = useGo();
   if (status === 'pending') return <Button kind="outlined" label="Check later" onPress={go.back} />;
   if (status === 'failed') {
@@ -118,7 +120,7 @@ function NextSteps({ payment: { id, status, accountId, amount } }: { payment: Pa
         <Button
           grow
           label="Try again"
-          onPress={() => go.replace('Checkout', { accountId, amount: String(amount) })}
+          onPress={() => go.replace('Checkout', { accountId, amount: String(amount), wallet })}
         />
       </Row>
     );

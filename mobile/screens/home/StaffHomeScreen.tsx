@@ -5,6 +5,7 @@ import { Card, Chart, EmptyState, Loaded, Page } from '@/components/base';
 import { CollectionRow } from '@/components/collections/CollectionRow';
 import { BranchFilter } from '@/components/form';
 import { QueueNotice } from '@/components/offline/QueueNotice';
+import { ResolvedCashNotices } from '@/components/offline/ResolvedCashNotices';
 import { useGo } from '@/hooks/useGo';
 import { useHomeStanding } from '@/hooks/useHomeStanding';
 import { useRead } from '@/hooks/useRead';
@@ -21,6 +22,7 @@ export function StaffHomeScreen(): ReactElement {
   return (
     <Page title="Home" subtitle={organization.name} reads={[home]}>
       <QueueNotice />
+      <ResolvedCashNotices />
       {manager && <BranchFilter value={branchId} onChange={setBranchId} />}
       {standing && !home.data ? (
         <HomeFigures standing={standing} branchId={branchId} />

@@ -4,6 +4,7 @@ import { Button, Card, EmptyState, Notice, Page, SummaryStrip, Text } from '@/co
 import { CopyCard } from '@/components/offline/CopyCard';
 import { OthersCash } from '@/components/offline/OthersCash';
 import { QueuedRow } from '@/components/offline/QueuedRow';
+import { ResolvedCashNotices } from '@/components/offline/ResolvedCashNotices';
 import { useOwnCash } from '@/hooks/useOffline';
 import { useMoney, useOnline } from '@/hooks/useSession';
 import { sendQueue } from '@/store/offline/queue';
@@ -31,6 +32,7 @@ export function QueueScreen(): ReactElement {
   );
   return (
     <Page title="Offline payments" footer={footer}>
+      <ResolvedCashNotices />
       {unreadable > 0 && (
         <Notice
           tone="bad"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { type Account, sum } from '@lending/core';
+import { RefusedCashNotice } from '@/components/accounts/MoneyAside';
 import { takesPayments } from '@/components/accounts/standing';
 import { EmptyState, Loaded, Page } from '@/components/base';
 import { SaveButton } from '@/components/form';
@@ -72,6 +73,7 @@ function PaymentPage({
         <SaveButton form={form} label={total > 0 ? `Save payment of ${money(total)}` : 'Save payment'} />
       }
     >
+      <RefusedCashNotice account={account} />
       <UnfinishedPayment payments={account.payments} />
       <PaymentFields account={account} form={form} />
     </Page>

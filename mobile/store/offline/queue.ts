@@ -104,6 +104,9 @@ async function sendItem(item: QueuedCash): Promise<Failure | null> {
   if (kept && failure.resolved === true) {
     await removeQueued(id).catch(noop);
     store.dispatch(queue.resolved(id));
+    if (typeof failure.outcome === 'string' && isOwnCash(item, store.getState().session)) {
+      store.dispatch(sentSlice.actions.resolved({ item, outcome: failure.outcome }));
+    }
   } else if (item.refusal?.message !== failure.message) {
     const refused = { ...item, refusal: { message: failure.message, kept } };
     await storeQueued(refused);

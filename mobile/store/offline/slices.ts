@@ -11,22 +11,34 @@ export interface SentPayment {
   sentAt: number;
 }
 
+/** What a manager did with refused cash from this phone. It is shown until the person has read it. */
+export interface ResolvedCash {
+  item: QueuedCash;
+  outcome: string;
+}
+
 const SENT_PAYMENTS_KEPT = 400;
 
 /** Payments from this phone that the server has confirmed. They bring older saved figures up to date. */
 export const sentSlice = createSlice({
   name: 'sent',
-  initialState: { payments: [] as SentPayment[] },
+  initialState: { payments: [] as SentPayment[], resolved: [] as ResolvedCash[] },
   reducers: {
     confirmed(state, { payload }: PayloadAction<SentPayment>) {
       const others = state.payments.filter(({ payment }) => payment.id !== payload.payment.id);
       state.payments = [payload, ...others].slice(0, SENT_PAYMENTS_KEPT);
     },
+    resolved(state, { payload }: PayloadAction<ResolvedCash>) {
+      state.resolved.push(payload);
+    },
+    resolutionRead(state, { payload: id }: PayloadAction<string>) {
+      state.resolved = state.resolved.filter(({ item }) => item.id !== id);
+    },
     accountsLeft(state, { payload: ids }: PayloadAction<string[]>) {
       state.payments = state.payments.filter(({ payment }) => !ids.includes(payment.accountId));
     },
   },
-  extraReducers: (builder) => builder.addCase(cacheWiped, (state) => void (state.payments = [])),
+  extraReducers: (builder) => builder.addCase(cacheWiped, () => ({ payments: [], resolved: [] })),
 });
 
 interface QueueState extends StoredQueue {

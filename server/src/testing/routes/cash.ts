@@ -3,7 +3,7 @@ import { type Expectations, fresh, note, of, once, reason } from '../attempts';
 
 export default (r: Json): Expectations => ({
   'GET /cash-counts': ['oma', {}],
-  'POST /cash-counts': ['ma', { body: fresh({ staffId: r.colleague.id, recorded: 0, counted: 0 }) }],
+  'POST /cash-counts': ['ma', { body: fresh({ staffId: r.colleague.id, counted: 0 }) }],
   'GET /cash-counts/:id': ['oma', of(r.count)],
   'GET /cash-counts/:id/movements': ['oma', of(r.count)],
   'POST /cash-counts/:id/recounts': ['ma', of(r.count, fresh({ counted: 6, ...reason }))],

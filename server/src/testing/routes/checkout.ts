@@ -16,5 +16,5 @@ export default (r: Json): Expectations => ({
   'GET /accounts/:id/payment-requests/latest': ['oma', of(r.account)],
   'POST /payment-requests/:id/decline': ['c', once(of(r.request))],
   'GET /stuck-payments': ['ma', {}],
-  'POST /stuck-payments/:id/resolve': ['ma', once(of(r.stuck, { outcome: 'not_received', ...reason }))],
+  'POST /stuck-payments/:id/resolve': ['ma', of(r.stuck, { outcome: 'not_received', ...reason })],
 });

@@ -1,5 +1,26 @@
 import type { Json } from '../api';
-import { type Expectations, cash, fresh, of, ofClient, once, reason, reference } from '../attempts';
+import {
+  type Attempt,
+  type Expectations,
+  cash,
+  fresh,
+  of,
+  ofClient,
+  once,
+  reason,
+  reference,
+} from '../attempts';
+
+const refundedThenReversed =
+  ({ held, refused }: Json): Attempt['given'] =>
+  async ({ manager }) => {
+    await manager.post(`/refused-cash/${refused.id}/apply`);
+    const { items } = await manager.get('/held-money');
+    const { id } = items.find((item: Json) => item.id !== held.id);
+    await manager.post(`/held-money/${id}/refund`, reference);
+    await manager.post(`/payments/${refused.id}/reverse`, reason);
+    return { id };
+  };
 
 export default (r: Json): Expectations => ({
   'POST /accounts/:id/payments': [
@@ -17,5 +38,5 @@ export default (r: Json): Expectations => ({
   'GET /held-money': ['ma', {}, ofClient(r)],
   'POST /held-money/:id/apply': ['ma', of(r.held, { accountId: r.account.id })],
   'POST /held-money/:id/refund': ['ma', of(r.held, reference)],
-  'POST /held-money/:id/recover': ['ma', once(of(r.held, reference))],
+  'POST /held-money/:id/recover': ['ma', once({ ...of(r.held, reference), given: refundedThenReversed(r) })],
 });

@@ -28,10 +28,11 @@ export type PaymentRow = Row<'payments'> & {
   recordedByName: string | null;
   handedInByName: string | null;
   correctionId: string | null;
-  /** These three are null where none of it was held. */
-  heldApplied: number | null;
-  heldRefunded: number | null;
-  refundReference: string | null;
+  /** These four are read only where some of it was held. */
+  repaid?: number | null;
+  heldApplied?: number | null;
+  heldRefunded?: number | null;
+  refundReference?: string | null;
 };
 
 /** A payment is seen by whoever sees its account now, whichever branch took it. */
@@ -62,12 +63,29 @@ export function selectPayments(
     .select(({ selectFrom }) => {
       const held = selectFrom('heldMoney').whereRef('heldMoney.paymentId', '=', 'payments.id');
       return [
+        selectFrom('journal')
+          .select('journal.amount')
+          .where('payments.held', '>', 0)
+          .whereRef('journal.number', '=', 'payments.entryNumber')
+          .as('repaid'),
         held.select('applied').as('heldApplied'),
         held.select('refunded').as('heldRefunded'),
         held.select('refundReference').as('refundReference'),
       ];
     })
     .where(inScope(scope, 'accounts'));
+}
+
+function holdOf(row: PaymentRow): Payment['hold'] {
+  const [applied, refunded] = [row.heldApplied ?? 0, row.heldRefunded ?? 0];
+  const stillHeld = row.reversedAt ? 0 : row.held - applied - refunded;
+  return {
+    repaid: row.repaid ?? 0,
+    stillHeld,
+    applied,
+    refunded,
+    refundReference: row.refundReference ?? null,
+  };
 }
 
 export function presentPayment({ organization, scope }: Viewer, row: PaymentRow): Payment {
@@ -85,9 +103,7 @@ export function presentPayment({ organization, scope }: Viewer, row: PaymentRow)
     charge: row.charge,
     total: row.amount + row.feesIncluded + row.charge,
     held: row.held,
-    heldApplied: row.heldApplied ?? 0,
-    heldRefunded: row.heldRefunded ?? 0,
-    refundReference: row.refundReference,
+    hold: row.held > 0 ? holdOf(row) : undefined,
     correctionId: scope.clientId ? null : row.correctionId,
     reference: row.reference,
     status: row.status,

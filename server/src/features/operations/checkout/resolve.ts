@@ -3,6 +3,7 @@ import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
+import { requireAsSeen } from '../../../seen';
 import { correctPendingPayment } from '../../books/payments/edits';
 import { getPayment } from '../../books/payments/queries';
 import { editTransfer, lockTransfer, moveTransfer } from '../../base/transfers/record';
@@ -95,6 +96,8 @@ export function resolveStuckPayment(
       .select('id');
 
     if (await stuck.where('id', '=', id).executeTakeFirst()) {
+      // The same answer means something else once the gateway has reported more.
+      requireAsSeen({ trouble: troubleOf(transfer) }, body.seen);
       const event = {
         action: 'checked_with_provider',
         reason: body.reason,

@@ -11,7 +11,7 @@ export const heldMoneyEndpoints: Endpoint[] = [
     refundHeld(context, caller, params.id, body),
   ),
   endpoint(heldMoneyRoutes.apply, (context, { caller, params, body }) =>
-    applyHeld(context, caller, params.id, body.accountId),
+    applyHeld(context, caller, params.id, body),
   ),
   endpoint(heldMoneyRoutes.recover, (context, { caller, params, body }) =>
     recoverRefund(context, caller, params.id, body.reference),

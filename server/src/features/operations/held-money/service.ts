@@ -1,8 +1,9 @@
-import { fieldRefusal, formatMoney, type HeldMoney, receiptNoOf, Refusal } from '@lending/core';
+import { fieldRefusal, formatMoney, type HeldMoney, keyOf, receiptNoOf, Refusal } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
+import { requireAsSeen } from '../../../seen';
 import { recordAudit } from '../../base/audit/record';
 import { lockClient } from '../../people/clients/queries';
 import { lockAccount } from '../../books/loans/balance';
@@ -14,6 +15,8 @@ import {
 } from '../../books/payments/held-money';
 import { queueSms } from '../../base/sms/outbox';
 import { getHeldMoney, getHeldRow, type HeldRow } from './queries';
+
+type Seen = Partial<Pick<HeldMoney, 'amount'>>;
 
 const noLongerHeld = (): Refusal => new Refusal('conflict', 'This money is no longer held');
 
@@ -62,17 +65,16 @@ export function refundHeld(
   context: Context,
   caller: Caller,
   id: string,
-  { reference, amount: expected }: { reference: string; amount?: number },
+  { reference, amount: amountSeen, seen }: { reference: string; amount?: number; seen?: Seen },
 ): Promise<HeldMoney> {
   const money = (minor: number): string => formatMoney(minor, caller.organization.currency);
   return changeHeld(context, caller, id, async (change, held) => {
     const { amount, refundReference } = held;
-    if (refundReference === reference) return;
+    if (refundReference && keyOf(refundReference) === keyOf(reference)) return;
     if (refundReference)
       throw new Refusal('conflict', `This was already refunded, with reference ${refundReference}`);
     if (amount === 0) throw noLongerHeld();
-    if (amount !== (expected ?? amount))
-      throw new Refusal('conflict', `The amount held is now ${money(amount)}`);
+    requireAsSeen(held, { amount: amountSeen, ...seen });
     await recordHandover(change, held, {
       action: 'refunded',
       edits: await refundHeldMoney(change, held, reference),
@@ -111,12 +113,14 @@ export function applyHeld(
   context: Context,
   caller: Caller,
   id: string,
-  accountId: string,
+  { accountId, seen }: { accountId: string; seen?: Seen },
 ): Promise<HeldMoney> {
   return changeHeld(context, caller, id, async (change, held) => {
     const account = await lockAccount(change.tx, { ...caller.scope, clientId: held.clientId }, accountId);
-    if (held.amount > 0 && account.balance > 0 && account.bookedOn)
+    if (held.amount > 0 && account.balance > 0 && account.bookedOn) {
+      requireAsSeen(held, seen);
       return applyHeldMoney(change, account, held);
+    }
     if (await wasAppliedTo(change.tx, held, account)) return;
     if (held.amount === 0) throw noLongerHeld();
     throw fieldRefusal('accountId', 'This account is not taking payments. Choose an open one.', 'conflict');

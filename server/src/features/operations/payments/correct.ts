@@ -48,6 +48,7 @@ export async function correctPayment(
     const asked = { ...right, accountId };
     if (Object.entries(asked).some(([name, value]) => first[name as keyof typeof asked] !== value))
       throw idReused();
+    if (wrong.reversedAt === first.createdAt && wrong.reversalReason !== reason) throw idReused();
     return getPayment(tx, caller, id);
   }
   if (first)

@@ -140,9 +140,7 @@ async function record(
     recordedByName: taker.name,
     handedInByName: handedInBy?.name ?? null,
     correctionId: null,
-    heldApplied: null,
-    heldRefunded: null,
-    refundReference: null,
+    repaid: amount,
   });
 }
 

@@ -1,6 +1,7 @@
 import { accountNoOf, receiptNoOf } from '@lending/core';
 import type { Context } from '../../../context';
 import { accountFaults } from './account-rules';
+import { cashBreaches } from './cash-rules';
 import { bookTotals, groupedBy } from './groups';
 import { journalBreaches } from './journal-rules';
 import { feeFaults, paymentFaults } from './payment-rules';
@@ -52,7 +53,7 @@ export function findBreaches({ store }: Pick<Context, 'store'>): Promise<string[
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (snapshot) => {
-      const breaches = await journalBreaches(snapshot);
+      const breaches = [...(await journalBreaches(snapshot)), ...(await cashBreaches(snapshot))];
       for await (const batch of readBook(snapshot)) breaches.push(...breachesIn(batch));
       return breaches;
     });
