@@ -23,6 +23,7 @@ import {
   Text,
 } from '@/components/base';
 import { RefusedCashReceipt } from '@/components/cash/RefusedCashReceipt';
+import { PayoffPrompts } from '@/components/collateral/AccountCollateral';
 import { ReasonSheet } from '@/components/form';
 import { ProvisionalReceipt } from '@/components/offline/ProvisionalReceipt';
 import { paymentBadge } from '@/components/payments/paymentLook';
@@ -93,6 +94,7 @@ function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
           }
         />
       )}
+      {payment.balanceAfter === 0 && <PayoffPrompts accountId={payment.accountId} />}
       <Card rows>
         {payment.balanceAfter !== null && (
           <StatementRow dense copyable label="Receipt number" value={payment.receiptNo} />

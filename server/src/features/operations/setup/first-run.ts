@@ -68,7 +68,7 @@ export async function completeSetup(
       .returning('key')
       .execute();
     if (links.length === 0) throw spentLink();
-    const { admin } = await foundOrganization(tx, now, typed);
+    const { admin } = await foundOrganization(tx, now, typed, 'administrator');
     const login = found(await findLoginOf(tx, admin), 'Administrator');
     requireImpersonal(password, factsOf(login));
     await replacePassword(attempt, login, passwordHash);

@@ -3,6 +3,7 @@ import { automatic } from '../../../caller';
 import type { Change } from '../../../change';
 import type { Context } from '../../../context';
 import type { Db } from '../../../db/tables';
+import { newId } from '../../../ids';
 import { recordAudit } from '../../base/audit/record';
 import type { Person } from '../../people/access/logins';
 import { drawSetupCode, issueSetupCode } from '../../people/access/setup-codes';
@@ -17,12 +18,16 @@ export async function foundOrganization(
   tx: Db,
   now: string,
   typed: NewOrganization,
+  by: 'administrator' | 'operator',
 ): Promise<{ change: Change; admin: Person }> {
   const details = { name: typed.organizationName, ...requirePlace(typed) };
   const organization = await insertOrganization(tx, details, now);
   const today = dayIn(new Date(now), organization.timezone);
+  const id = newId();
+  const author =
+    by === 'operator' ? automatic(organization) : { organization, actor: { kind: 'staff' as const, id } };
   // Nothing here queues background work, so there is no job to wake.
-  const change: Change = { ...automatic(organization), tx, now, today, wake: () => {} };
+  const change: Change = { ...author, tx, now, today, wake: () => {} };
   await recordAudit(change, {
     entity: 'organization',
     entityId: organization.id,
@@ -30,12 +35,16 @@ export async function foundOrganization(
     after: details,
   });
   await addBranch(change, { name: typed.branchName, code: typed.branchCode });
-  const { id } = await hireStaff(change, {
-    name: typed.name,
-    phone: typed.phone,
-    email: typed.email,
-    role: 'admin',
-  });
+  await hireStaff(
+    change,
+    {
+      name: typed.name,
+      phone: typed.phone,
+      email: typed.email,
+      role: 'admin',
+    },
+    id,
+  );
   return { change, admin: { kind: 'staff', id } };
 }
 
@@ -47,7 +56,7 @@ export async function addOrganization({ store, clock }: Context, typed: NewOrgan
     if ((await listOrganizations(tx)).some((other) => other.name.toLowerCase() === name.toLowerCase())) {
       throw new Error(`There is already an organization called ${name}.`);
     }
-    const { change, admin } = await foundOrganization(tx, clock.now().toISOString(), typed);
+    const { change, admin } = await foundOrganization(tx, clock.now().toISOString(), typed, 'operator');
     return issueSetupCode(change, admin, code);
   });
 }

@@ -72,6 +72,8 @@ test('the printed link sets up one organization, and a refused form does not use
     organization: { currency: 'KES', timezone: 'Africa/Nairobi' },
   });
   expect((await call('/branches', undefined, won?.body.token)).body.items).toMatchObject([{ code: 'NKR' }]);
+  const { items: trail } = (await call('/audit', undefined, won?.body.token)).body;
+  expect([...new Set(trail.map(({ actorName }) => actorName))]).toEqual([FORM.name]);
 });
 
 test('the operator recovers a locked-out administrator and adds a lender in another country', async () => {

@@ -48,7 +48,7 @@ async function storedBranches({ tx, organization }: Change, role: StaffRole, ids
 }
 
 /** They can sign in once they have been given a setup code. */
-export async function hireStaff(change: Change, typed: NewStaff): Promise<StaffMember> {
+export async function hireStaff(change: Change, typed: NewStaff, id = newId()): Promise<StaffMember> {
   const { tx, organization, now } = change;
   const { name, role, email = null, active = true } = typed;
   const phone = requirePhone(typed.phone, organization.country);
@@ -62,7 +62,6 @@ export async function hireStaff(change: Change, typed: NewStaff): Promise<StaffM
     throw fieldRefusal('phone', `${name} is already on the staff list with this number`, 'duplicate');
   }
 
-  const id = newId();
   const branchIds = await storedBranches(change, role, typed.branchIds ?? []);
   await tx
     .insertInto('staff')
