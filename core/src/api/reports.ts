@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PAR_DAYS } from '../arrears';
+import { BOOKS } from '../journal';
 import { MANAGERS } from '../roles';
 import { dayField, idField } from './fields';
 import { route } from './route';
@@ -12,7 +13,7 @@ export const REPORT_FIGURES = {
   },
   collected: {
     label: 'Collected',
-    definition: 'Repayments in the period less reversals in it, without fees or charges.',
+    definition: 'Repayments in the period, without fees or charges. Those that staff reversed are left out.',
   },
   outstanding: { label: 'Outstanding', definition: 'Principal and interest still owed on the last day.' },
   par30Pct: {
@@ -58,6 +59,28 @@ export const reportRangeSchema = z
   });
 export type ReportRange = z.output<typeof reportRangeSchema>;
 
+export const trialBalanceSchema = z.object({
+  /** Never after today. */
+  to: z.string(),
+  /** Every book, with its net on one side. */
+  items: z.array(z.object({ book: z.enum(BOOKS), debit: z.number(), credit: z.number() })),
+});
+export type TrialBalance = z.output<typeof trialBalanceSchema>;
+
+export const earningsSchema = z.object({
+  from: z.string().nullable(),
+  to: z.string(),
+  /** These four are income when they are paid. */
+  interest: z.number(),
+  fees: z.number(),
+  penalties: z.number(),
+  recoveries: z.number(),
+  /** Principal only. */
+  writtenOff: z.number(),
+  earned: z.number(),
+});
+export type Earnings = z.output<typeof earningsSchema>;
+
 export const reportRoutes = {
   portfolio: route({
     method: 'GET',
@@ -74,5 +97,21 @@ export const reportRoutes = {
     roles: MANAGERS,
     query: reportRangeSchema,
     reply: 'text/csv; charset=utf-8',
+  }),
+  trialBalance: route({
+    method: 'GET',
+    path: '/reports/trial-balance',
+    summary: 'What each book holds at the end of a day',
+    roles: MANAGERS,
+    query: z.object({ to: dayField.optional() }),
+    reply: trialBalanceSchema,
+  }),
+  earnings: route({
+    method: 'GET',
+    path: '/reports/earnings',
+    summary: 'Interest, fees, penalties and recoveries paid in a period, less principal written off',
+    roles: MANAGERS,
+    query: reportRangeSchema,
+    reply: earningsSchema,
   }),
 };

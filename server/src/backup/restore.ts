@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { codeOf } from '../db/faults';
 import { databaseFile, prepareDataFolder } from '../db/folder';
-import { migrated } from '../db/open';
+import { migrate } from '../db/migrate';
+import { refuseMoved } from '../db/purpose';
 import { openSqlite } from '../db/sqlite';
 import { checkDatabaseFile, copyDatabase, openAlone } from '../db/sqlite-file';
 import { findBreaches } from '../features/views/verify/service';
@@ -43,8 +44,15 @@ async function copyAndVerify(backup: string, copy: string): Promise<string[]> {
     throw new Error(`${backup} is not a whole backup (${error.message}). Nothing was changed.`);
   });
   await copyDatabase(backup, copy);
-  const store = await migrated(openSqlite(copy));
-  return findBreaches({ store }).finally(store.close);
+  const store = openSqlite(copy);
+  try {
+    await refuseMoved(store.db);
+    // Only this release's tables can be verified. The backup itself stays as it is.
+    await migrate(store);
+    return await findBreaches({ store });
+  } finally {
+    await store.close();
+  }
 }
 
 /** Checks a copy of the backup first, and deletes nothing: a database that it replaces is set aside. */

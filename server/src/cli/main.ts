@@ -5,6 +5,7 @@ import { messagesCommand } from './commands/messages';
 import { backupCommand, restoreCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
 import { importCommand, importTemplateCommand } from './commands/import';
+import { migrateCommand } from './commands/migrate';
 import { moveToPostgresCommand } from './commands/move-to-postgres';
 import { providersCommand } from './commands/providers';
 import { serveCommand } from './commands/serve';
@@ -27,6 +28,7 @@ program.addCommand(verifyCommand);
 program.addCommand(setPlanCommand);
 program.addCommand(backupCommand);
 program.addCommand(restoreCommand);
+program.addCommand(migrateCommand);
 program.addCommand(moveToPostgresCommand);
 program.addCommand(providersCommand);
 

@@ -44,6 +44,7 @@ test('a database stored by the first release opens, adds up, and has the shape o
   new Database(databaseFile(location.dataDir))
     .exec(readFileSync(new URL('samples/version-1.sql', import.meta.url), 'utf8'))
     .close();
+  await runLending(['migrate', '--data', location.dataDir]);
   const store = await open(location);
 
   const schema = 'select name, sql from sqlite_schema order by name';

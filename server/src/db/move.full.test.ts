@@ -72,7 +72,7 @@ test('a copy that differs is rolled back', async () => {
   const { location, target } = await prepare();
   await sql`
     create function skim() returns trigger language plpgsql as $$ begin new.amount = new.amount - 1; return new; end $$;
-    create trigger skim before insert on ledger for each row execute function skim()`.execute(target.db);
-  expect(await move(location)).toEqual(refused('Nothing was moved: in ledger, sum("amount")'));
+    create trigger skim before insert on journal for each row execute function skim()`.execute(target.db);
+  expect(await move(location)).toEqual(refused('Nothing was moved: in journal, sum("amount")'));
   expect(await target.db.selectFrom('clients').selectAll().execute()).toEqual([]);
 });

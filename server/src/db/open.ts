@@ -11,20 +11,27 @@ export interface StoreLocation {
   databaseUrl?: string;
 }
 
-/** Brings a newly opened store to this release's version, or closes it and says why it cannot be used. */
-export async function migrated(store: Store): Promise<Store> {
+/** Whatever version its tables have. */
+export function connect({ dataDir, databaseUrl }: StoreLocation): Store {
+  if (databaseUrl) return openPostgres(databaseUrl);
+  prepareDataFolder(dataDir);
+  return openSqlite(databaseFile(dataDir));
+}
+
+/** Makes the tables of an empty database. One from another release is refused untouched. */
+export async function openStore(location: StoreLocation): Promise<Store> {
+  const store = connect(location);
   try {
-    await migrate(store);
+    await migrate(store, async (tx) => {
+      await refuseMoved(tx);
+      throw new Error(
+        'The database is from an earlier release. Stop its servers, and run `lending migrate` with the same --data or DATABASE_URL.',
+      );
+    });
     await refuseMoved(store.db);
   } catch (error) {
     await store.close();
     throw error;
   }
   return store;
-}
-
-export async function openStore({ dataDir, databaseUrl }: StoreLocation): Promise<Store> {
-  if (databaseUrl) return migrated(openPostgres(databaseUrl));
-  prepareDataFolder(dataDir);
-  return migrated(openSqlite(databaseFile(dataDir)));
 }

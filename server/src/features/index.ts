@@ -16,6 +16,7 @@ import { importEndpoints } from './operations/imports/routes';
 import { homeEndpoints } from './views/home/routes';
 import { serverStatusEndpoints } from './views/health/routes';
 import { organizationEndpoints } from './people/organization/routes';
+import { closingEndpoints } from './operations/closing/routes';
 import { reportEndpoints } from './views/reports/routes';
 import { applicationEndpoints } from './operations/applications/routes';
 import { clientEndpoints } from './people/clients/routes';
@@ -67,6 +68,7 @@ export const endpoints: Endpoint[] = [
   ...serverStatusEndpoints,
   ...organizationEndpoints,
   ...reportEndpoints,
+  ...closingEndpoints,
   ...meEndpoints,
   ...attentionEndpoints,
   ...smsEndpoints,

@@ -13,7 +13,7 @@ async function move({ data: dataDir }: { data: string }): Promise<void> {
   const { DATABASE_URL: databaseUrl } = readEnvironment();
   if (!databaseUrl) throw new Error('Set DATABASE_URL to the empty PostgreSQL database to move to.');
   const file = existingDatabaseFile(dataDir);
-  // Opening it brings it to this release's version, which the new database will have.
+  // Opening it refuses any version but this release's, which the new database will have.
   await (await openStore({ dataDir })).close();
 
   const store = await openStore({ dataDir, databaseUrl });

@@ -7,6 +7,7 @@ import { startServer } from '../../server';
 import type { Job } from '../../worker/job';
 import { backupFolderOf, openContext, readEnvironment, readHttpLimits } from '../environment';
 import { closeOnSignal, findWebDir, type ListenOptions, withListenOptions } from '../options';
+import { upgradeDatabase } from '../upgrade';
 import { showMessagesAsTheyWait } from './messages';
 
 function backupJobs(dataDir: string): Job[] {
@@ -16,6 +17,7 @@ function backupJobs(dataDir: string): Job[] {
 }
 
 async function serve({ data, host, port }: ListenOptions): Promise<void> {
+  await upgradeDatabase({ dataDir: data, databaseUrl: readEnvironment().DATABASE_URL });
   const context = await openContext(data);
   await claimDatabase(context.store, 'live');
   const setupPath = await issueSetupLink(context);

@@ -44,18 +44,6 @@ export interface MoneyTables {
     correctsId: string | null;
     createdAt: Instant;
   };
-  ledger: {
-    number: Generated<number>;
-    orgId: string;
-    branchId: string;
-    accountNumber: number;
-    paymentId: string | null;
-    kind: 'opening' | 'payment' | 'reversal';
-    /** What it takes off the balance: negative for a reversal. */
-    amount: number;
-    day: Day;
-    createdAt: Instant;
-  };
   heldMoney: {
     number: Generated<number>;
     id: string;

@@ -6,5 +6,9 @@ export default (r: Json): Expectations => ({
   'GET /collections': ['oma', {}, inBranch(r)],
   'GET /attention': ['ma', {}],
   'GET /reports/portfolio': ['ma', {}, inBranch(r)],
+  'GET /reports/trial-balance': ['ma', {}],
+  'GET /reports/earnings': ['ma', {}, inBranch(r)],
+  'GET /books/closing': ['ma', {}],
+  'POST /books/close': ['a', { body: { through: '2027-01-10' } }],
   'GET /reports/portfolio.csv': ['ma', {}, inBranch(r)],
 });

@@ -4,6 +4,7 @@ import { keepWhatWasApproved } from './approvals';
 import { extendGatewayTables } from './gateways';
 import { createJournalTables } from './journal';
 import { createNumberRuns } from './number-runs';
+import { replayIntoJournal } from './replay';
 import { rekeyTypedText } from './typed-keys';
 
 /** In order: a step may rely on the tables of those before it. */
@@ -11,6 +12,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   rekeyTypedText,
   keepWhatWasApproved,
   createJournalTables,
+  replayIntoJournal,
   recordCashMovements,
   extendGatewayTables,
   createNumberRuns,

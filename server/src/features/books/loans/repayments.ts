@@ -14,14 +14,12 @@ export async function repay(
   const { amount } = entry;
   const { split, progress } = await shiftPaid(change.tx, account, amount);
   const postings = [...entry.postings, credit('loans', split.principal), credit('interest', split.interest)];
-  const posted = await postToAccount(
+  return postToAccount(
     change,
     account,
     [{ ...entry, postings, balanceChange: -amount, paidChange: amount }],
     progress,
   );
-  await LEDGER(change, posted.entry);
-  return posted;
 }
 
 /**
@@ -50,7 +48,6 @@ export async function undoRepayment(
     principal === 0 ? [mirror] : [mirror, resplit],
     progress,
   );
-  await LEDGER(change, posted.entry);
   return posted.account;
 }
 
@@ -64,15 +61,4 @@ export async function wasRepaid(db: Db, { number }: Pick<LockedAccount, 'number'
     .limit(1)
     .executeTakeFirst();
   return entry !== undefined;
-}
-
-async function LEDGER({ tx }: Change, entry: Entry): Promise<void> {
-  const { orgId, branchId, accountNumber, paymentId, paidChange: amount, createdAt } = entry;
-  if (amount === 0 || !branchId || !accountNumber) return;
-  const day = entry.kind === 'reversal' ? entry.enteredOn : entry.happenedOn;
-  const kind = entry.kind === 'reversal' ? 'reversal' : 'payment';
-  await tx
-    .insertInto('ledger')
-    .values({ orgId, branchId, accountNumber, paymentId, kind, amount, day, createdAt })
-    .execute();
 }

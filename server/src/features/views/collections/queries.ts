@@ -1,4 +1,12 @@
-import { type Collection, type Day, type Page, type PageQuery, receiptNoOf } from '@lending/core';
+import {
+  type Collection,
+  type CountsAs,
+  type Day,
+  kindsCountedAs,
+  type Page,
+  type PageQuery,
+  receiptNoOf,
+} from '@lending/core';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { mapPage, readPage } from '../../../db/paging';
 import { inBranches, type Scope } from '../../../db/scope';
@@ -11,30 +19,40 @@ export interface DayRange {
 
 export interface DailyTotal {
   day: Day;
-  branchId: string;
+  branchId: string | null;
   amount: number;
 }
 
-/** What counts as collected: repayments and reversals, on their own days, in the branch that took the money. */
-function selectCollected(
+/** The entries that add to one total, on their own days, in the branch where they happened. */
+function selectCounted(
   db: Db,
   scope: Scope,
   { from, to }: DayRange,
-): SelectQueryBuilder<Tables, 'ledger', object> {
+  total: CountsAs,
+): SelectQueryBuilder<Tables, 'journal', object> {
   return db
-    .selectFrom('ledger')
-    .where('ledger.orgId', '=', scope.orgId)
-    .where('ledger.day', '>=', from)
-    .where('ledger.day', '<=', to)
-    .where(inBranches(scope, 'ledger.branchId'))
-    .where('ledger.kind', '!=', 'opening');
+    .selectFrom('journal')
+    .where('journal.orgId', '=', scope.orgId)
+    .where('journal.day', '>=', from)
+    .where('journal.day', '<=', to)
+    .where(inBranches(scope, 'journal.branchId'))
+    .where('journal.kind', 'in', kindsCountedAs(total))
+    .where('journal.amount', '!=', 0);
 }
 
-export function collectedByDay(db: Db, scope: Scope, range: DayRange): Promise<DailyTotal[]> {
-  return selectCollected(db, scope, range)
+function totalByDay(counted: SelectQueryBuilder<Tables, 'journal', object>): Promise<DailyTotal[]> {
+  return counted
     .select(['day', 'branchId', sql<number>`sum(amount)`.as('amount')])
     .groupBy(['day', 'branchId'])
     .execute();
+}
+
+export function collectedByDay(db: Db, scope: Scope, range: DayRange): Promise<DailyTotal[]> {
+  return totalByDay(selectCounted(db, scope, range, 'collected'));
+}
+
+export function disbursedByDay(db: Db, scope: Scope, range: DayRange): Promise<DailyTotal[]> {
+  return totalByDay(selectCounted(db, scope, range, 'disbursed'));
 }
 
 /** Newest first. */
@@ -44,36 +62,28 @@ export async function listCollections(
   range: DayRange,
   page: PageQuery,
 ): Promise<Page<Collection>> {
-  // The page is cut from the ledger's index before anything is joined to it.
-  const numbers = selectCollected(db, scope, range).select(['ledger.day', 'ledger.number']);
+  // The page is cut from the journal's index before anything is joined to it.
+  const numbers = selectCounted(db, scope, range, 'collected').select(['journal.day', 'journal.number']);
   const { items, nextCursor } = await readPage(
     numbers,
     page,
-    { 'ledger.day': 'text', 'ledger.number': 'int' },
+    { 'journal.day': 'text', 'journal.number': 'int' },
     'desc',
   );
   if (items.length === 0) return { items: [], nextCursor };
   const rows = await db
-    .selectFrom('ledger')
-    .innerJoin('payments', 'payments.id', 'ledger.paymentId')
+    .selectFrom('journal')
+    .innerJoin('payments', 'payments.id', 'journal.paymentId')
     .innerJoin('clients', 'clients.id', 'payments.clientId')
-    .select([
-      'ledger.number',
-      'ledger.kind',
-      'ledger.amount',
-      'ledger.day',
-      'ledger.paymentId',
-      'payments.channel',
-    ])
+    .select(['journal.number', 'journal.amount', 'journal.day', 'journal.paymentId', 'payments.channel'])
     .select(['payments.number as paymentNumber', 'clients.fullName', 'clients.branchId'])
     .where(
-      'ledger.number',
+      'journal.number',
       'in',
       items.map(({ number }) => number),
     )
-    .orderBy('ledger.day', 'desc')
-    .orderBy('ledger.number', 'desc')
-    .$narrowType<{ kind: Collection['kind'] }>()
+    .orderBy('journal.day', 'desc')
+    .orderBy('journal.number', 'desc')
     .execute();
   return mapPage(
     { items: rows, nextCursor },
@@ -81,6 +91,7 @@ export async function listCollections(
       const visible = scope.branchIds?.includes(branchId) ?? true;
       return {
         ...entry,
+        kind: entry.amount < 0 ? 'reversal' : 'payment',
         receiptNo: receiptNoOf(paymentNumber),
         paymentId: visible ? paymentId : null,
         clientName: visible ? fullName : null,

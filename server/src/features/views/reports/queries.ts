@@ -2,22 +2,7 @@ import { addDays, type Day, OVERDUE_BANDS } from '@lending/core';
 import { type RawBuilder, sql } from 'kysely';
 import { inBranches, inScope, type Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
-import { dayKey, oldestUnpaidKey } from '../../books/accounts/schedule-sql';
-import type { DailyTotal, DayRange } from '../collections/queries';
-
-export function disbursedByDay(db: Db, scope: Scope, { from, to }: DayRange): Promise<DailyTotal[]> {
-  return db
-    .selectFrom('accounts')
-    .select(['disbursedOn as day', 'disbursedBranchId as branchId', sql<number>`sum(principal)`.as('amount')])
-    .where('orgId', '=', scope.orgId)
-    .where('loanNo', 'is', null)
-    .where('disbursedOn', '>=', from)
-    .where('disbursedOn', '<=', to)
-    .where(inBranches(scope, 'disbursedBranchId'))
-    .groupBy(['disbursedOn', 'disbursedBranchId'])
-    .$narrowType<{ day: Day }>()
-    .execute();
-}
+import { IS_RUNNING } from '../../books/loans/balance';
 
 /** Stops either engine from merging a query into the one around it, which would repeat its look-ups at each mention. */
 const KEEP_APART = sql`limit ${sql.lit(Number.MAX_SAFE_INTEGER)} offset 0`;
@@ -27,49 +12,42 @@ function openNow(scope: Scope): RawBuilder<unknown> {
   return sql`
     select "branchId", balance, "oldestUnpaidDue" as due, status = 'defaulted' as defaulted
     from accounts
-    where ${inScope(scope, 'accounts')} and "oldestUnpaidDue" is not null`;
+    where ${inScope(scope, 'accounts')} and ${IS_RUNNING}`;
 }
 
-/**
- * A payment that is reversed after `day` still counts on it. Money then entered again with a date up to `day`
- * is the same money, so this gives each such account's amount that the ledger holds twice on that day.
- */
-function enteredTwice({ orgId }: Scope, day: Day): RawBuilder<unknown> {
-  return sql`
-    select undone."accountNumber",
-      cast(case when sum(again.amount) < undone.amount then sum(again.amount) else undone.amount end as bigint) as amount
-    from (
-      select "accountNumber", min(number) as first, -sum(amount) as amount
-      from ledger as reversal
-      where kind = 'reversal' and "orgId" = ${orgId} and day > ${day} and exists (
-        select 1 from ledger
-        where "accountNumber" = reversal."accountNumber" and day <= ${day} and "paymentId" = reversal."paymentId"
-      )
-      group by "accountNumber"
-    ) as undone cross join ledger as again
-    where again."accountNumber" = undone."accountNumber" and again.day <= ${day} and again.number > undone.first
-    group by undone."accountNumber", undone.amount`;
+/** The oldest instalment that `past.paid` left unpaid, in the schedule that held on `day`. */
+function dueOn(day: Day): RawBuilder<Day | null> {
+  const oldestIn = (table: string): RawBuilder<unknown> =>
+    sql`select "dueDate" from ${sql.id(table)} where "accountNumber" = past.number and "dueThrough" > past.paid`;
+  const replacedBy = sql`
+    select min("entryNumber") from "pastInstalments" where "accountNumber" = past.number and "replacedOn" > ${day}`;
+  return sql`case when (${replacedBy}) is null then (${oldestIn('instalments')} order by seq limit 1)
+    else (${oldestIn('pastInstalments')} and "entryNumber" = (${replacedBy}) order by seq limit 1) end`;
 }
 
-/** The same at the end of an earlier day, found by undoing the ledger entries dated after it. Its `due` is a `dayKey`. */
+/** The same at the end of an earlier day, from the entries through that day and in the branch that it then had. */
 function openOn(scope: Scope, day: Day, half: 0 | 1): RawBuilder<unknown> {
   return sql`
-    with twice as materialized (${enteredTwice(scope, day)}), past as materialized (
-      select number, "branchId", "totalDue", "termMonths", "disbursedOn",
-        "totalDue" - balance - coalesce((
-          select cast(sum(amount) as bigint) from ledger where "accountNumber" = accounts.number and day > ${day}
-        ), 0) - case when number in (select "accountNumber" from twice)
-          then (select amount from twice where "accountNumber" = accounts.number) else 0
-        end as paid
+    with placed as (
+      select number, coalesce((
+        select "fromBranchId" from "accountMoves" where "accountNumber" = accounts.number and day > ${day}
+        order by day, number limit 1
+      ), "branchId") as "branchId"
       from accounts
-      where ${inScope(scope, 'accounts')} and "bookedOn" <= ${day} and number % 2 = ${sql.lit(half)}
+      where "orgId" = ${scope.orgId} and number % 2 = ${sql.lit(half)}
+      ${KEEP_APART}
+    ), past as (
+      select "accountNumber" as number, cast(sum("balanceChange") as bigint) as balance, cast(sum("paidChange") as bigint) as paid
+      from journal
+      where "accountNumber" in (select number from placed where ${inBranches(scope, 'branchId')}) and day <= ${day}
+      group by "accountNumber"
+      having sum("balanceChange") > 0
     )
-    select "branchId", "totalDue" - paid as balance, ${oldestUnpaidKey(sql`paid`)} as due,
+    select "branchId", balance, ${dueOn(day)} as due,
       number in (
         select "accountNumber" from "defaultPeriods" where "fromDay" <= ${day} and ("clearedOn" is null or "clearedOn" > ${day})
       ) as defaulted
-    from past
-    where paid < "totalDue"
+    from past join placed using (number)
     ${KEEP_APART}`;
 }
 
@@ -83,12 +61,12 @@ export interface Position {
 
 export type BranchPosition = Position & { branchId: string };
 
-/** The place in `OVERDUE_BANDS` of a `due` date, as it was on `day`. */
-function bandOn(day: Day, asDue: (day: Day) => Day | number = String): RawBuilder<number> {
+/** The place in `OVERDUE_BANDS` of a `due` date, as it was on `day`. Penalties alone have no due date. */
+function bandOn(day: Day): RawBuilder<number> {
   const bands = OVERDUE_BANDS.map(
-    ({ fromDays }, index) => sql`when due > ${asDue(addDays(day, -fromDays))} then ${sql.lit(index)}`,
+    ({ fromDays }, index) => sql`when due > ${addDays(day, -fromDays)} then ${sql.lit(index)}`,
   );
-  return sql`case ${sql.join(bands, sql` `)} else ${sql.lit(bands.length)} end`;
+  return sql`case when due is null then 0 ${sql.join(bands, sql` `)} else ${sql.lit(bands.length)} end`;
 }
 
 const TOTALS = sql`count(*) as count, sum(balance) as balance, count(*) filter (where defaulted) as "defaultedCount"`;
@@ -101,8 +79,8 @@ export async function positionsOn(db: Db, scope: Scope, day: Day, today: Day): P
     return rows;
   }
   if (day >= today) return addUp(openNow(scope), bandOn(day));
-  // Looking back reads every account's ledger, so two connections share the work.
-  const halves = ([0, 1] as const).map((half) => addUp(openOn(scope, day, half), bandOn(day, dayKey)));
+  // Looking back reads every account's entries, so two connections share the work.
+  const halves = ([0, 1] as const).map((half) => addUp(openOn(scope, day, half), bandOn(day)));
   return (await Promise.all(halves)).flat();
 }
 

@@ -1,5 +1,6 @@
 import { reportRoutes } from '@lending/core';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
+import { readEarnings, readTrialBalance } from './books';
 import { portfolioCsv } from './csv';
 import { readPortfolio } from './service';
 
@@ -10,4 +11,8 @@ export const reportEndpoints: Endpoint[] = [
     http.reply.header('content-disposition', `attachment; filename="portfolio-${portfolio.to}.csv"`);
     return portfolioCsv(portfolio, caller.organization.currency);
   }),
+  endpoint(reportRoutes.trialBalance, (context, { caller, query }) =>
+    readTrialBalance(context, caller, query),
+  ),
+  endpoint(reportRoutes.earnings, (context, { caller, query }) => readEarnings(context, caller, query)),
 ];

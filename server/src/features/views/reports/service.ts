@@ -1,10 +1,11 @@
-import { fieldRefusal, type Portfolio, type ReportFigures, type ReportRange } from '@lending/core';
+import { type Portfolio, type ReportFigures, type ReportRange } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { todayOf } from '../../../change';
 import type { Context } from '../../../context';
 import { listBranches, narrowToBranch } from '../../people/branches/queries';
-import { collectedByDay, type DailyTotal } from '../collections/queries';
-import { type BranchPosition, disbursedByDay, positionsOn } from './queries';
+import { collectedByDay, type DailyTotal, disbursedByDay } from '../collections/queries';
+import { type BranchPosition, positionsOn } from './queries';
+import { daysAskedFor } from './range';
 import { arrearsByAge, standingFigures, total } from './standing';
 
 interface Totals {
@@ -22,7 +23,7 @@ function figuresOf({ disbursed, collected, positions }: Totals): ReportFigures {
 }
 
 function ofBranch({ disbursed, collected, positions }: Totals, id: string): Totals {
-  const here = ({ branchId }: { branchId: string }): boolean => branchId === id;
+  const here = ({ branchId }: { branchId: string | null }): boolean => branchId === id;
   return {
     disbursed: disbursed.filter(here),
     collected: collected.filter(here),
@@ -50,8 +51,7 @@ export async function readPortfolio(
   const { db, reader } = context.store;
   const scope = await narrowToBranch(db, caller.scope, query.branchId);
   const today = todayOf(context, caller);
-  const range = { from: query.from ?? '', to: query.to && query.to < today ? query.to : today };
-  if (range.from > today) throw fieldRefusal('from', 'The first day cannot be after today');
+  const range = daysAskedFor(query, today);
 
   // The longest first, so that the others run beside it.
   const [positions, collected, disbursed, branches] = await Promise.all([
