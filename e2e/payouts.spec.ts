@@ -54,8 +54,13 @@ test('A declined payout is retried, fails, is cancelled, and is then recorded by
   await signInAs(page, customer, `withdrawals/${offer.id}`);
   await button(page, 'Decline').click();
   await button(page, 'Yes, decline').click();
-  await expect(text(page, 'Not sent')).toBeVisible();
+  await expect(text(page, 'Declined')).toBeVisible();
   await snap(page, 'withdrawal-declined');
+  await page.goto('');
+  await button(page, /^Details of/).click();
+  await expect(text(page, 'UGX 0')).toBeVisible();
+  await expect(text(page, 'Declined')).toBeVisible();
+  await snap(page, 'account-declined');
 
   await signInAs(page, 'manager', 'attention');
   await text(page, 'Payouts to check').click();
@@ -91,6 +96,47 @@ test('A declined payout is retried, fails, is cancelled, and is then recorded by
   await snap(page, 'disburse-done');
   expect(await lender.standIn.payouts(customer.phone)).toEqual([]);
   expect((await lender.run('verify')).status).toBe(0);
+});
+
+test('A customer sees a payout that arrives late, and a manager hears of a changed number', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  await lender.standIn.script({ payoutCharge: 1500, nextPayout: 'failed' });
+  const manager = await lender.as('manager');
+  const disburse = ({ id }: { id: string }, confirmBy: string) =>
+    manager.post(`/applications/${id}/disburse`, {
+      id: crypto.randomUUID(),
+      channel: 'mobile_money',
+      net: 98_500,
+      confirmBy,
+    });
+  const loan = await approveFor(lender, 'Agnes Auma', { principal: 100_000 });
+  const customer = await loginFor(lender, loan);
+  await disburse(loan, 'staff');
+  await disburse(loan, 'staff');
+  await lender.standIn.endPayout(customer.phone, 0, 'settle');
+  await lender.standIn.setClock('2027-01-15T06:00:00Z');
+  await signInAs(page, customer, 'withdrawals');
+  await expect(text(page, 'Sent')).toBeVisible();
+  await snap(page, 'withdrawals-late');
+  await text(page, 'Arrived late').click();
+  await expect(text(page, 'You received')).toBeVisible();
+  await snap(page, 'withdrawal-late');
+
+  const offered = await approveFor(lender, 'Moses Okello', { principal: 100_000 });
+  await disburse(offered, 'customer');
+  await manager.patch(`/clients/${offered.clientId}`, { phone: '0772 999888' });
+  await signInAs(page, 'manager', 'attention');
+  await text(page, 'Payouts to check').click();
+  await text(page, "The client's phone number changed").click();
+  await expect(text(page, 'Needs approving again')).toBeVisible();
+  await snap(page, 'disburse-outdated');
+  await button(page, 'Cancel this payout').click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('New number');
+  await button(page, 'Cancel payout').click();
+  await expect(button(page, 'Open application')).toBeVisible();
 });
 
 test('A manager hands over goods, and settles a payout that the provider got wrong', async ({

@@ -21,6 +21,11 @@ export function standInAt(url: string) {
     messages,
     prompts,
     payouts: (to: string): Promise<Transfer[]> => listTo('/payouts', to),
+    /** Changes the provider's word on its nth payout to that phone, counted from 0. */
+    async endPayout(to: string, index: number, outcome: 'settle' | 'fail' | 'reverse') {
+      const attempts = await api.get(`/payouts?${new URLSearchParams({ to, all: 'true' })}`);
+      await api.post(`/payouts/${attempts[index].id}`, { outcome });
+    },
     script: (script: Record<string, unknown>) => api.post('/script', script),
     setClock: (now: string) => api.post('/clock', { now }),
     answer: (promptId: string, outcome: Outcome) => api.post(`/prompts/${promptId}`, { outcome }),

@@ -44,6 +44,7 @@ export function usePayoutForm(loan: Disbursement): PayoutForm {
   const way = loan.gatewayConnected ? chosenWay : 'outside';
   const outside = way === 'outside';
   const params = { id: loan.applicationId };
+  const seen = { revision: loan.revision, attempts: loan.attempts };
 
   async function agreed({ channel = 'mobile_money', net = 0 }: Body): Promise<boolean> {
     if (way === 'customer') return true;
@@ -63,8 +64,8 @@ export function usePayoutForm(loan: Disbursement): PayoutForm {
     askBeforeLeaving: outside,
     extra: (): Partial<Body> =>
       outside
-        ? { id }
-        : { id, confirmBy: way, net: quote.data?.net, reference: undefined, charge: undefined },
+        ? { id, seen }
+        : { id, seen, confirmBy: way, net: quote.data?.net, reference: undefined, charge: undefined },
     check: ({ charge }) =>
       outside && Number(charge) >= loan.principal
         ? { charge: 'The charge leaves nothing to receive' }

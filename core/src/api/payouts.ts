@@ -3,6 +3,7 @@ import { PRODUCTS } from '../applications';
 import { CUSTOMERS, MANAGERS } from '../roles';
 import { amountOrZeroField, idField, idParams, pageOf, pageQuery, reasonField, textField } from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
 const payoutChannel = z.enum(['mobile_money', 'bank'], { error: 'Choose mobile money or bank' });
 export type PayoutChannel = z.output<typeof payoutChannel>;
@@ -68,6 +69,8 @@ const disbursementSchema = z.object({
   clientId: z.string(),
   clientName: z.string(),
   clientHasLogin: z.boolean(),
+  /** The application's. */
+  revision: z.int(),
   product: z.enum(PRODUCTS),
   itemDescription: z.string().nullable(),
   principal: z.int(),
@@ -80,6 +83,7 @@ const disbursementSchema = z.object({
   accountId: z.string().nullable(),
   /** What changed after approval. Nothing more is sent: cancelling sends the application to be approved again. */
   outdatedReason: z.string().nullable(),
+  attempts: z.int(),
   /** Every attempt, newest first. */
   payouts: z.array(payoutSchema),
 });
@@ -96,10 +100,18 @@ const disburseSchema = z.object({
   reference: textField('the reference of the transfer', { max: 100 }).nullish(),
   /** Left out, it is the gross less the net. */
   charge: amountOrZeroField.optional(),
+  seen: seenOf(disbursementSchema, ['revision', 'attempts']),
 });
 export type DisburseRequest = z.output<typeof disburseSchema>;
 
-const settlementSchema = z.object({ note: reasonField, outcome: z.enum(['sent', 'failed']).optional() });
+const cancellationSchema = z.object({ reason: reasonField, seen: seenOf(disbursementSchema, ['attempts']) });
+export type PayoutCancellation = z.output<typeof cancellationSchema>;
+
+const settlementSchema = z.object({
+  note: reasonField,
+  outcome: z.enum(['sent', 'failed']).optional(),
+  seen: seenOf(payoutSchema, ['problem']),
+});
 export type PayoutSettlement = z.output<typeof settlementSchema>;
 
 export const payoutRoutes = {
@@ -136,7 +148,7 @@ export const payoutRoutes = {
     summary: 'Close an account that was never paid out, and return its application to Approved',
     roles: MANAGERS,
     params: idParams,
-    body: z.object({ reason: reasonField }),
+    body: cancellationSchema,
     reply: disbursementSchema,
   }),
   stuck: route({

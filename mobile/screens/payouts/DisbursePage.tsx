@@ -11,7 +11,7 @@ export interface DisburseProps {
   read: Reading<Disbursement>;
 }
 
-function CancelButton({ accountId, outdated }: { accountId: string; outdated: boolean }): ReactElement {
+function CancelButton({ accountId, loan }: { accountId: string; loan: Disbursement }): ReactElement {
   const [cancelling, setCancelling] = useState(false);
   return (
     <>
@@ -26,9 +26,9 @@ function CancelButton({ accountId, outdated }: { accountId: string; outdated: bo
         <ReasonSheet
           danger
           route={payoutRoutes.cancel}
-          options={{ params: { id: accountId } }}
+          options={{ params: { id: accountId }, seen: { attempts: loan.attempts } }}
           title="Cancel this payout"
-          message={`The account closes with nothing owed, and the application ${outdated ? 'goes back for review' : 'can be disbursed again'}.`}
+          message={`The account closes with nothing owed, and the application ${loan.outdatedReason ? 'goes back for review' : 'can be disbursed again'}.`}
           action="Cancel payout"
           done="Payout cancelled"
           onClose={() => setCancelling(false)}
@@ -59,7 +59,7 @@ export function DisbursePage({
         </Card>
       )}
       {accountId && (stage === 'failed' || stage === 'waiting_for_customer') && (
-        <CancelButton accountId={accountId} outdated={Boolean(loan.outdatedReason)} />
+        <CancelButton accountId={accountId} loan={loan} />
       )}
     </Page>
   );

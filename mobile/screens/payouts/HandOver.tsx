@@ -18,7 +18,8 @@ export function HandOver({ loan, read }: DisburseProps): ReactElement {
       message: 'Repayments run from today. This cannot be undone.',
       action: 'Yes, start the account',
     };
-    if (await confirm(question)) await send({ params: { id: loan.applicationId }, body: { id } });
+    if (await confirm(question))
+      await send({ params: { id: loan.applicationId }, body: { id, seen: { revision: loan.revision } } });
   }
   const footer = (
     <Stack gap="sm">

@@ -13,6 +13,7 @@ function SettleSheet({ payout, onClose }: { payout: Payout; onClose: () => void 
   const form = useRouteForm(payoutRoutes.settle, {
     params: { id: payout.id },
     defaults: { note: '' },
+    seen: { problem: payout.problem },
     onSaved: () => {
       toast.success('Settled');
       onClose();

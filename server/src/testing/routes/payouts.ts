@@ -1,5 +1,8 @@
 import type { Json } from '../api';
-import { type Expectations, asksOnly, note, of, once, reason } from '../attempts';
+import { type Expectations, asksOnly, fresh, note, of, once, reason } from '../attempts';
+
+const sendNow = (r: Json): object =>
+  fresh({ channel: 'mobile_money', net: r.payout.net, confirmBy: 'staff' });
 
 export default (r: Json): Expectations => ({
   'PUT /gateway/callback/:id/:secret': ['public', of(r.stuck, {})],
@@ -8,7 +11,15 @@ export default (r: Json): Expectations => ({
   'POST /applications/:id/payout-quote': ['ma', asksOnly(of(r.approved, { channel: 'mobile_money' }))],
   'POST /applications/:id/disburse': [
     'ma',
-    of(r.approved, { id: r.payout.id, channel: 'mobile_money', net: r.payout.net, confirmBy: 'customer' }),
+    {
+      ...of(r.approved, {
+        id: r.payout.id,
+        channel: 'mobile_money',
+        net: r.payout.net,
+        confirmBy: 'customer',
+      }),
+      given: async (lender) => ({ id: (await lender.approve()).id, body: sendNow(r) }),
+    },
   ],
   'GET /withdrawals': ['c', {}],
   'GET /withdrawals/:id': ['c', of(r.payout)],
@@ -23,6 +34,17 @@ export default (r: Json): Expectations => ({
   'POST /withdrawals/:id/decline': ['c', once(of(r.payout))],
   'GET /stuck-payouts': ['ma', {}],
   'POST /payouts/:id/ask-again': ['ma', asksOnly(of(r.payout))],
-  'POST /payouts/:id/settle': ['ma', once(of(r.payout, note))],
-  'POST /accounts/:id/cancel': ['ma', once({ id: r.payout.accountId, body: reason })],
+  'POST /payouts/:id/settle': [
+    'ma',
+    {
+      ...of(r.payout, note),
+      async given(lender) {
+        const { id } = await lender.approve();
+        await lender.demo.standIn.script({ nextWrongAmount: 5000 });
+        const payout = await lender.manager.post(`/applications/${id}/disburse`, sendNow(r));
+        return of(payout, { ...note, outcome: 'sent' });
+      },
+    },
+  ],
+  'POST /accounts/:id/cancel': ['ma', { id: r.payout.accountId, body: reason }],
 });

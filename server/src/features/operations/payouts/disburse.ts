@@ -12,6 +12,7 @@ import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Db, Row, Tables } from '../../../db/tables';
+import { requireAsSeen } from '../../../seen';
 import { lockApplication, type LockedApplication } from '../applications/queries';
 import { moveApplication } from '../applications/steps';
 import { requireActiveBranch } from '../../people/clients/guards';
@@ -23,7 +24,7 @@ import { saveTransfer } from '../../base/transfers/record';
 import { requireNoDoubt, requireNoLivePayout } from './guards';
 import { handedOverText, offerText, textClient } from './messages';
 import { requireApprovalStands } from './outdated';
-import { findAccountOf, getPayout } from './queries';
+import { countAttempts, findAccountOf, getPayout } from './queries';
 import { chargeChanged, type Party, partyOf, quoteTo, requireApproved } from './quote';
 import { payoutHandler } from './reports';
 import { auditPayout, completePayout } from './steps';
@@ -157,6 +158,7 @@ async function attempt(
     await requireNoLivePayout(tx, existing);
     await requireApprovalStands(tx, existing);
   } else await requireActiveBranch(tx, caller.scope, application.branchId);
+  requireAsSeen({ ...application, attempts: await countAttempts(tx, applicationId) }, request.seen);
   const open = async (id?: string): Promise<LockedAccount> => ({
     ...(existing ?? (await openAccount(change, application, id))),
     phone,

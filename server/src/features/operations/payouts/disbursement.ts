@@ -1,8 +1,15 @@
-import { awaitsCustomer, type Disbursement, type Payout, Refusal } from '@lending/core';
+import {
+  awaitsCustomer,
+  type Disbursement,
+  type Payout,
+  type PayoutCancellation,
+  Refusal,
+} from '@lending/core';
 import type { Actor, Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
+import { requireAsSeen } from '../../../seen';
 import { bankAccountOf, lockApplication, type LockedApplication } from '../applications/queries';
 import { moveApplication, resubmit } from '../applications/steps';
 import { lockAccount } from '../../books/loans/balance';
@@ -11,7 +18,7 @@ import { findGateway } from '../../base/transfers/gateways';
 import { requireNoDoubt, requireNoLivePayout } from './guards';
 import { cancelledText, textClient } from './messages';
 import { findOutdated } from './outdated';
-import { findAccountOf, findLivePayout, listAttempts } from './queries';
+import { countAttempts, findAccountOf, findLivePayout, listAttempts } from './queries';
 import { failPayout } from './steps';
 
 function stageOf(
@@ -53,6 +60,7 @@ export async function readDisbursement(
       stage: stageOf(application, account, payouts),
       accountId: account?.id ?? null,
       outdatedReason: outdated?.outdatedReason ?? null,
+      attempts: payouts.length,
       payouts,
     };
   });
@@ -82,7 +90,7 @@ export async function cancelDisbursement(
   context: Context,
   caller: Caller,
   accountId: string,
-  reason: string,
+  { reason, seen }: PayoutCancellation,
 ): Promise<Disbursement> {
   const applicationId = await makeChange(context, caller, async (change) => {
     const { tx } = change;
@@ -90,6 +98,7 @@ export async function cancelDisbursement(
     if (account.cancelledAt) return account.applicationId;
     if (account.disbursedAt)
       throw new Refusal('conflict', 'This account has been paid out, so it cannot be cancelled');
+    requireAsSeen({ attempts: await countAttempts(tx, account.applicationId) }, seen);
     const live = await findLivePayout(tx, accountId);
     if (live && awaitsCustomer(live))
       await failPayout(change, live, 'Cancelled by the lender', { action: 'cancelled', reason });

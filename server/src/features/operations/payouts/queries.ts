@@ -91,6 +91,11 @@ export async function listAttempts(db: Db, applicationId: string): Promise<Payou
   return rows.map(presentPayout);
 }
 
+export async function countAttempts(db: Db, applicationId: string): Promise<number> {
+  return (await db.selectFrom('payouts').select('id').where('applicationId', '=', applicationId).execute())
+    .length;
+}
+
 export async function listWithdrawals(db: Db, clientId: string, page: PageQuery): Promise<Page<Withdrawal>> {
   const query = selectPayouts(db).where('payouts.clientId', '=', clientId);
   return mapPage(await readPage(query, page, { 'payouts.number': 'int' }, 'desc'), presentPayout);

@@ -18,7 +18,7 @@ export const payoutEndpoints: Endpoint[] = [
     disburse(context, caller, params.id, body),
   ),
   endpoint(payoutRoutes.cancel, (context, { caller, params, body }) =>
-    cancelDisbursement(context, caller, params.id, body.reason),
+    cancelDisbursement(context, caller, params.id, body),
   ),
   endpoint(payoutRoutes.stuck, (context, { caller, query }) =>
     listStuckPayouts(context, caller.scope, query),

@@ -15,6 +15,7 @@ import type { Context } from '../../../context';
 import { mapPage, readPage } from '../../../db/paging';
 import type { Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
+import { requireAsSeen } from '../../../seen';
 import { sendTransfer } from '../../base/transfers/follow';
 import { editTransfer, lockTransfer } from '../../base/transfers/record';
 import { getPayout, presentPayout, selectPayouts } from './queries';
@@ -68,13 +69,15 @@ export function settlePayout(
   context: Context,
   caller: Caller,
   id: string,
-  { note, outcome }: PayoutSettlement,
+  { note, outcome, seen }: PayoutSettlement,
 ): Promise<Payout> {
   return makeChange(context, caller, async (change) => {
     const read = (): Promise<Payout> => getPayout(change.tx, caller.scope, id);
     if ((await read()).problem) await lockTransfer(change.tx, id);
     const [account, payout] = await lockPayout(change, id);
     const current = await read();
+    // One that has ended the way this manager says needs nothing more, whoever ended it.
+    if (current.problem || (outcome && outcome !== current.status)) requireAsSeen(current, seen);
     if (!current.problem) return current;
     if (current.needsOutcome && !outcome)
       throw fieldRefusal('outcome', 'Say whether the money reached the customer');

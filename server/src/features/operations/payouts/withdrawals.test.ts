@@ -66,6 +66,8 @@ test('a declined withdrawal fails with that reason, reaches a manager and can be
   expect((await confirm()).status).toBe(409);
   expect(await stuck()).toMatchObject([declined]);
   expect(await unsent()).toBe('declined');
+  // A manager whose screen dates from before the offer does not send a loan that has since been declined.
+  expect((await disburse({ seen: { attempts: 0 } })).body.code).toBe('changed');
   expect((await disburse({ confirmBy: 'customer' })).body.status).toBe('pending');
   expect(await unsent()).toBeUndefined();
   expect(await stuck()).toEqual([]);
