@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { changedParts, type CheckoutQuote, checkoutRoutes, type QuotePart } from '@lending/core';
-import { type Failure, isRefusal } from '@/services/failure';
+import { type Failure, isInDoubt, isRefusal } from '@/services/failure';
 import { newId } from '@/services/ids';
 import { ask } from '@/store/send';
 import { useSend } from './useSend';
@@ -84,9 +84,7 @@ export function useCheckout(
     changed: offer?.changed ?? [],
     quoteFailure,
     confirmFailure,
-    inDoubt:
-      confirmFailure !== undefined &&
-      (confirmFailure.kind !== 'refusal' || confirmFailure.code === 'internal'),
+    inDoubt: isInDoubt(confirmFailure),
     confirming: confirming.busy,
     choose: (next, quote) => setState({ choice: { ...next }, offer: quote && offerOf(quote) }),
     confirm,

@@ -26,7 +26,7 @@ export interface Listing<T, P = unknown> extends Reading<T[]> {
 
 interface ReadOptions {
   skip?: boolean;
-  /** How often to read again while the screen is in front. 0 is never, for what is costly or cannot change. */
+  /** How often to read again while the screen is in front. 0 is never, as for a quote, which must hold still. */
   pollMs?: number;
 }
 
@@ -69,7 +69,7 @@ function awaitsRetry(query: { currentData?: unknown; error?: Failure | Serialize
 export function useRead<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  { skip = false, pollMs = KEEP_FRESH_MS }: ReadOptions = {},
+  { skip = false, pollMs = route.method === 'GET' ? KEEP_FRESH_MS : 0 }: ReadOptions = {},
 ): Reading<RouteReply<R>> {
   const pollingInterval = usePolling(pollMs);
   const query = reads.useOneQuery(callOf(route, input), { skip, pollingInterval });

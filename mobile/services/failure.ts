@@ -15,7 +15,7 @@ export function isOutOfReach(failure: Failure): boolean {
   return failure.kind === 'refusal' && (failure.code === 'forbidden' || failure.code === 'not_found');
 }
 
-/** No answer came, so a write may or may not have been stored. Its retry must be the same request, with the same id. */
+/** No answer came, or the server broke down, so a write may or may not have been stored. Its retry must be the same request, with the same id. */
 export function isInDoubt(failure: Failure | undefined): boolean {
-  return failure !== undefined && failure.kind !== 'refusal';
+  return failure !== undefined && (failure.kind !== 'refusal' || failure.code === 'internal');
 }

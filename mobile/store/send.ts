@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import type { Route, RouteInput, RouteReply } from '@lending/core';
-import type { Outcome } from '@/services/failure';
+import { isInDoubt, type Outcome } from '@/services/failure';
 import { type CallInput, callOf } from '@/services/http';
 import type { Upload } from '@/services/upload';
 import { perform } from './calls';
@@ -32,11 +32,11 @@ function withDoubt<T>(write: string, outcome: Outcome<T>): Outcome<T> {
   const isRetry = unanswered.delete(write);
   if (outcome.ok) return outcome;
   const { failure } = outcome;
-  if (failure.kind !== 'refusal') {
+  if (isInDoubt(failure)) {
     unanswered.add(write);
     return { ok: false, failure: { ...failure, message: `${failure.message} ${MAY_BE_SAVED}` } };
   }
-  if (!isRetry) return outcome;
+  if (!isRetry || failure.kind !== 'refusal') return outcome;
   if (!OVERTAKEN_STATUSES.includes(failure.status)) {
     unanswered.add(write);
     return outcome;

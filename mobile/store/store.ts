@@ -21,7 +21,11 @@ const reducer = {
   queue: queueSlice.reducer,
   sent: persistReducer({ ...saved, key: 'sent' }, sentSlice.reducer),
   session: persistReducer(
-    { ...saved, key: 'session', whitelist: ['serverAddress', 'demo', 'me', 'clockSkewMs', 'serverSeenMs'] },
+    {
+      ...saved,
+      key: 'session',
+      whitelist: ['serverAddress', 'demo', 'me', 'lastLender', 'clockSkewMs', 'serverSeenMs'],
+    },
     sessionSlice.reducer,
   ),
   reads: persistReducer<ReturnType<typeof reads.reducer>>(

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MANAGERS, STAFF } from '../roles';
 import { idParams, pageOf, pageQuery } from './fields';
 import { route } from './route';
+import { seenOf } from './seen';
 
 export const smsLogSchema = z.object({
   id: z.string(),
@@ -61,6 +62,7 @@ export const smsRoutes = {
     path: '/failed-sms/dismiss',
     summary: "Empty the list. The messages stay in each client's log",
     roles: MANAGERS,
+    body: z.object({ seen: seenOf(z.object({ newestId: z.string().nullable() }), ['newestId']) }).nullish(),
     reply: countReply,
   }),
 };

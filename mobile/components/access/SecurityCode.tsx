@@ -47,7 +47,7 @@ export function SecurityCodeField<V extends FieldValues>({
         {...field}
         label="Security code"
         hint={
-          unsent || refused
+          unsent || refused || delivery === 'ended'
             ? 'It has 6 digits and lasts 5 minutes.'
             : `${delivery === 'sent' ? 'We sent' : 'We are sending'} 6 digits by SMS to the number ending ${phoneEnd}.`
         }

@@ -5,6 +5,7 @@ import { AmountField, PhoneField, SaveButton } from '@/components/form';
 import type { Checkout } from '@/hooks/useCheckout';
 import { type BodyOf, type RouteForm, useRouteForm } from '@/hooks/useRouteForm';
 import { useMoney } from '@/hooks/useSession';
+import { ask } from '@/store/send';
 
 interface Props {
   account: AccountSummary;
@@ -28,6 +29,7 @@ function useChoiceForm(
     extra: (values) => ({ ...checkout.choice, accountId: account.id, [field]: values[field] }),
     check: (values) => (values[field] ? undefined : { [field]: MISSING[field] }),
     askBeforeLeaving: false,
+    deliver: (body) => ask(checkoutRoutes.quote, { body }),
     onSaved: (quote, { amount, phone }) => {
       // Closing the sheet gave this choice up, and the customer may be confirming the earlier total.
       if (!open.current) return;

@@ -11,6 +11,7 @@ import { Button, DividedRows, Notice, Sheet, StatementRow, toast } from '@/compo
 import { Choices } from '@/components/form';
 import { useAttemptId, useSend } from '@/hooks/useSend';
 import { useMoney } from '@/hooks/useSession';
+import { isInDoubt } from '@/services/failure';
 
 const KINDS = CHECK_KINDS.map((value) => ({ value, label: CHECK_LABELS[value] }));
 const NO_ANSWER = 'The check provider did not answer. Nothing was counted or charged. Try again.';
@@ -29,7 +30,7 @@ export function RunCheckSheet({ clientId, quota, onClose }: Props): ReactElement
   const [unanswered, setUnanswered] = useState(false);
   const fee = quota.nextCheckFee;
   // After a lost reply the check may have run, so the retry must be the same request.
-  const inDoubt = run.failure !== undefined && run.failure.kind !== 'refusal';
+  const inDoubt = isInDoubt(run.failure);
 
   async function start(): Promise<void> {
     setUnanswered(false);

@@ -13,13 +13,12 @@ import { useRead } from '@/hooks/useRead';
 import { useMe, useMoney } from '@/hooks/useSession';
 
 /** Slow enough to spare a data bundle, yet an officer's request shows up while they are still talking. */
-const IDLE_POLL_MS = 30_000;
 
 export function CustomerHomeScreen(): ReactElement {
   const go = useGo();
   const { organization } = useMe();
   const [paying, setPaying] = useState(false);
-  const read = useRead(homeRoutes.get, { query: {} }, { pollMs: paying ? PAYMENT_POLL_MS : IDLE_POLL_MS });
+  const read = useRead(homeRoutes.get, { query: {} }, { pollMs: paying ? PAYMENT_POLL_MS : undefined });
   const home = read.data && 'paymentsInProgress' in read.data ? read.data : undefined;
   useResumedPayment(home?.paymentsInProgress, read.fetchedAt);
   const isPaying = Boolean(home?.paymentsInProgress.some((payment) => !isBeingChecked(payment)));

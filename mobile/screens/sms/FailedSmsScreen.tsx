@@ -6,7 +6,7 @@ import { useList } from '@/hooks/useRead';
 import { useSend } from '@/hooks/useSend';
 import { SmsEntry } from './SmsEntry';
 
-function ListActions(): ReactElement {
+function ListActions({ newestId }: { newestId: string }): ReactElement {
   const confirm = useConfirm();
   const resend = useSend(smsRoutes.resendFailed);
   const dismiss = useSend(smsRoutes.dismissFailed);
@@ -19,7 +19,7 @@ function ListActions(): ReactElement {
   async function dismissAll(): Promise<void> {
     const message = "The messages stay in each client's SMS log.";
     if (await confirm({ title: 'Clear this list?', message, action: 'Yes, clear it' }))
-      await dismiss.send({});
+      await dismiss.send({ body: { seen: { newestId } } });
   }
   return (
     <Stack gap="sm">
@@ -46,7 +46,7 @@ export function FailedSmsScreen(): ReactElement {
       title="Failed SMS"
       reads={[failed]}
       scroll={false}
-      footer={Boolean(failed.data?.length) && <ListActions />}
+      footer={failed.data?.[0] && <ListActions newestId={failed.data[0].id} />}
     >
       <PagedList
         list={failed}

@@ -6,6 +6,7 @@ import type { Context } from '../../../context';
 import { mapPage, readPage } from '../../../db/paging';
 import { inBranches, inScope, type Scope } from '../../../db/scope';
 import type { Db, Row, Tables } from '../../../db/tables';
+import { requireAsSeen } from '../../../seen';
 import { isSecret, SECURITY_SMS_JOB, SMS_JOB } from './outbox';
 
 type Logged = Row<'sms'> & { recipientName: string };
@@ -131,8 +132,14 @@ export function resendFailedSms(context: Context, caller: Caller): Promise<{ cou
   });
 }
 
-export function dismissFailedSms(context: Context, caller: Caller): Promise<{ count: number }> {
+export function dismissFailedSms(
+  context: Context,
+  caller: Caller,
+  seen?: { newestId?: string | null },
+): Promise<{ count: number }> {
   return makeChange(context, caller, async ({ tx, now }) => {
+    const [newest] = (await readLog(tx, caller.scope, FAILED_SMS, { limit: 1 }, now)).items;
+    requireAsSeen({ newestId: newest?.id ?? null }, seen);
     const { numUpdatedRows } = await tx
       .updateTable('sms')
       .set({ dismissedAt: now })

@@ -9,5 +9,7 @@ export const smsEndpoints: Endpoint[] = [
   endpoint(smsRoutes.resend, (context, { caller, params }) => resendSms(context, caller, Number(params.id))),
   endpoint(smsRoutes.failed, (context, { caller, query }) => listFailedSms(context, caller.scope, query)),
   endpoint(smsRoutes.resendFailed, (context, { caller }) => resendFailedSms(context, caller)),
-  endpoint(smsRoutes.dismissFailed, (context, { caller }) => dismissFailedSms(context, caller)),
+  endpoint(smsRoutes.dismissFailed, (context, { caller, body }) =>
+    dismissFailedSms(context, caller, body?.seen),
+  ),
 ];
