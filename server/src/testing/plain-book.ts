@@ -1,16 +1,16 @@
 /**
  * A loan book worked out the slow, plain way, to check the product against. It shares no code with it:
- * days are whole numbers since 1970, and every figure is recomputed from the list of payments.
+ * days are whole numbers since 1970, and every figure is recomputed from the list of what happened.
  */
 
 const DAY_MS = 86_400_000;
 
-export interface PlainPayment {
-  id: string;
-  amount: number;
-  /** The part that fitted when it counted. The rest is held. */
-  applied: number;
-  reversed: boolean;
+/** Something that changed a loan or the books on one day. In `books`, a debit is positive. */
+export interface PlainMove {
+  day: number;
+  branchId: string;
+  paid: number;
+  books: Record<string, number>;
 }
 
 export interface PlainLoan {
@@ -22,8 +22,10 @@ export interface PlainLoan {
   rate: number;
   months: number;
   startDay: number;
-  inDefault: boolean;
-  payments: PlainPayment[];
+  /** Each holds from its day on. The first branch is the one that lent. */
+  branches: { day: number; branchId: string }[];
+  defaults: { day: number; inDefault: boolean }[];
+  moves: PlainMove[];
 }
 
 export const dateOf = (day: number): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
@@ -33,12 +35,34 @@ function totalOf({ principal, rate, months }: PlainLoan): number {
   return principal + Math.floor((principal * rate * months + 5_000) / 10_000);
 }
 
-function paidOf({ payments }: PlainLoan): number {
-  return payments.reduce((paid, { applied, reversed }) => paid + (reversed ? 0 : applied), 0);
+const sumOf = <T>(items: T[], figure: (item: T) => number): number =>
+  items.reduce((sum, item) => sum + figure(item), 0);
+
+function through<T extends { day: number }>(items: T[], last: number): T[] {
+  return items.filter(({ day }) => day <= last);
 }
 
-export function balanceOf(loan: PlainLoan): number {
-  return totalOf(loan) - paidOf(loan);
+export const paidOf = (loan: PlainLoan, day = Infinity): number =>
+  sumOf(through(loan.moves, day), ({ paid }) => paid);
+export const balanceOf = (loan: PlainLoan, day = Infinity): number => totalOf(loan) - paidOf(loan, day);
+export const branchOf = (loan: PlainLoan, day = Infinity): string =>
+  through(loan.branches, day).at(-1)!.branchId;
+export const inDefault = (loan: PlainLoan, day = Infinity): boolean =>
+  through(loan.defaults, day).at(-1)?.inDefault ?? false;
+
+function owedAfter(loan: PlainLoan, months: number): number {
+  return months === loan.months ? totalOf(loan) : months * Math.floor(totalOf(loan) / loan.months);
+}
+
+/** How much of `paid` is interest, when each month's interest is paid before its principal. */
+export function interestIn(loan: PlainLoan, paid: number): number {
+  const total = totalOf(loan);
+  const interestAfter = (months: number): number =>
+    Math.floor((2 * (total - loan.principal) * owedAfter(loan, months) + total) / (2 * total));
+  let whole = 0;
+  while (whole < loan.months && owedAfter(loan, whole + 1) <= paid) whole++;
+  if (whole === loan.months) return interestAfter(whole);
+  return Math.min(interestAfter(whole) + paid - owedAfter(loan, whole), interestAfter(whole + 1));
 }
 
 function dueDayOf({ startDay }: PlainLoan, month: number): number {
@@ -51,10 +75,9 @@ function dueDayOf({ startDay }: PlainLoan, month: number): number {
 export function arrearsOf(loan: PlainLoan, today: number): { daysOverdue: number; overdueAmount: number } {
   const arrears = { daysOverdue: 0, overdueAmount: 0 };
   for (let month = 1; month <= loan.months && dueDayOf(loan, month) < today; month++) {
-    const owedByThen =
-      month === loan.months ? totalOf(loan) : month * Math.floor(totalOf(loan) / loan.months);
-    if (owedByThen <= paidOf(loan)) continue;
-    arrears.overdueAmount = owedByThen - paidOf(loan);
+    const unpaid = owedAfter(loan, month) - paidOf(loan, today);
+    if (unpaid <= 0) continue;
+    arrears.overdueAmount = unpaid;
     arrears.daysOverdue ||= today - dueDayOf(loan, month);
   }
   return arrears;
@@ -62,30 +85,51 @@ export function arrearsOf(loan: PlainLoan, today: number): { daysOverdue: number
 
 export function statusOf(loan: PlainLoan): string {
   if (balanceOf(loan) === 0) return 'closed';
-  return loan.inDefault ? 'defaulted' : 'active';
-}
-
-export function addPayment(loan: PlainLoan, id: string, amount: number): PlainPayment {
-  const payment = { id, amount, applied: Math.min(amount, balanceOf(loan)), reversed: false };
-  loan.payments.push(payment);
-  return payment;
+  return inDefault(loan) ? 'defaulted' : 'active';
 }
 
 type Portfolio = Record<'disbursed' | 'collected' | 'outstanding', number> &
   Record<'par30Pct' | 'defaultRatePct', number | null>;
 
-export function portfolioOf(loans: PlainLoan[], today: number): Portfolio {
-  const total = (some: PlainLoan[], figure: (loan: PlainLoan) => number): number =>
-    some.reduce((sum, loan) => sum + figure(loan), 0);
-  const open = loans.filter((loan) => balanceOf(loan) > 0);
-  const outstanding = total(open, balanceOf);
-  const atRisk = open.filter((loan) => arrearsOf(loan, today).daysOverdue > 30);
+/** The days `from` through `to`, in one branch or all. */
+export interface PlainRange {
+  from: number;
+  to: number;
+  branchId?: string;
+}
+
+function movesIn(loans: PlainLoan[], { from, to, branchId }: PlainRange): PlainMove[] {
+  return loans
+    .flatMap(({ moves }) => moves)
+    .filter((move) => move.day >= from && move.day <= to && move.branchId === (branchId ?? move.branchId));
+}
+
+export function portfolioOf(loans: PlainLoan[], range: PlainRange): Portfolio {
+  const { from, to, branchId } = range;
+  const started = loans.filter(({ startDay }) => startDay <= to);
+  const lent = started.filter(
+    ({ startDay, branches }) => startDay >= from && (!branchId || branches[0]?.branchId === branchId),
+  );
+  const open = started.filter(
+    (loan) => balanceOf(loan, to) > 0 && (!branchId || branchOf(loan, to) === branchId),
+  );
+  const owing = (some: PlainLoan[]): number => sumOf(some, (loan) => balanceOf(loan, to));
+  const atRisk = open.filter((loan) => arrearsOf(loan, to).daysOverdue > 30);
+  const defaulted = open.filter((loan) => inDefault(loan, to));
   return {
-    disbursed: total(loans, ({ principal }) => principal),
-    collected: total(loans, paidOf),
-    outstanding,
-    par30Pct: open.length > 0 ? (100 * total(atRisk, balanceOf)) / outstanding : null,
-    defaultRatePct:
-      open.length > 0 ? (100 * open.filter(({ inDefault }) => inDefault).length) / open.length : null,
+    disbursed: sumOf(lent, ({ principal }) => principal),
+    collected: sumOf(movesIn(loans, range), ({ paid }) => paid),
+    outstanding: owing(open),
+    par30Pct: open.length > 0 ? (100 * owing(atRisk)) / owing(open) : null,
+    defaultRatePct: open.length > 0 ? (100 * defaulted.length) / open.length : null,
   };
+}
+
+/** Each book's debits less credits. A book with nothing in it is left out. */
+export function booksOf(loans: PlainLoan[], range: PlainRange): Record<string, number> {
+  const totals: Record<string, number> = {};
+  for (const [book, amount] of movesIn(loans, range).flatMap(({ books }) => Object.entries(books))) {
+    totals[book] = (totals[book] ?? 0) + amount;
+  }
+  return Object.fromEntries(Object.entries(totals).filter(([, amount]) => amount !== 0));
 }

@@ -1,29 +1,41 @@
 import { randomUUID } from 'node:crypto';
+import { dayIn } from '@lending/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { startLender, type TestLender } from '../../../testing/lender';
 import {
-  addPayment,
   arrearsOf,
   balanceOf,
+  booksOf,
+  branchOf,
   dateOf,
   dayNumberOf,
+  inDefault,
   type PlainLoan,
-  type PlainPayment,
+  type PlainRange,
   portfolioOf,
   statusOf,
 } from '../../../testing/plain-book';
+import {
+  addMove,
+  addPayment,
+  applyHeld,
+  type PlainDays,
+  type PlainPayment,
+  refundHeld,
+  reversePayment,
+} from '../../../testing/plain-payments';
 import { findBreaches } from '../../views/verify/service';
 
 const SEED = Number(process.env.SIMULATION_SEED ?? 20_270_115);
 const STEPS = Number(process.env.SIMULATION_STEPS ?? 400);
 const FIRST_DAY = '2027-01-15';
-const DRAWS_PER_STEP = 12;
+const DRAWS_PER_STEP = 16;
 
-interface World {
+interface World extends PlainDays {
   lender: TestLender;
-  today: number;
   loans: PlainLoan[];
+  payments: PlainPayment[];
   /** Every request that made a payment, to send again. */
   sent: { loan: PlainLoan; body: { id: string; amount: number } }[];
   verifying: { promptId: string; payment: PlainPayment }[];
@@ -32,6 +44,8 @@ interface World {
 }
 
 const pathOf = (loan: PlainLoan, action = '') => `/accounts/${loan.id}${action}`;
+const officerOf = ({ lender }: World, loan: PlainLoan) =>
+  branchOf(loan) === lender.branches[0].id ? lender.officer : lender.secondOfficer;
 const openLoans = ({ loans }: World) => loans.filter((loan) => balanceOf(loan) > 0);
 
 async function passDays(world: World, days = world.between(1, 25)) {
@@ -42,21 +56,17 @@ async function passDays(world: World, days = world.between(1, 25)) {
 async function lend(world: World) {
   const { lender, between, today } = world;
   const terms = { principal: between(50_000, 900_000), rate: between(0, 1_000), months: between(1, 14) };
-  const { id, clientId, clientPhone } = await lender.lend({
+  const { id, clientId, clientPhone, product, branchId } = await lender.lend({
     principal: terms.principal,
     monthlyRatePct: terms.rate / 100,
     termMonths: terms.months,
     ...(between(0, 3) === 0 && { product: 'credit_sale', itemDescription: 'Solar lamp' }),
   });
-  world.loans.push({
-    ...terms,
-    id,
-    clientId,
-    phone: clientPhone,
-    startDay: today,
-    inDefault: false,
-    payments: [],
-  });
+  const records = { branches: [{ day: today, branchId }], defaults: [], moves: [] };
+  const loan = { ...terms, ...records, id, clientId, phone: clientPhone, startDay: today };
+  const books = { loans: terms.principal, [product === 'cash_loan' ? 'bank' : 'sales']: -terms.principal };
+  addMove(loan, world, { day: today, books });
+  world.loans.push(loan);
 }
 
 async function pay(world: World, loan = world.pick(openLoans(world))) {
@@ -64,55 +74,95 @@ async function pay(world: World, loan = world.pick(openLoans(world))) {
   const { lender, between, pick, today } = world;
   const balance = balanceOf(loan);
   const amount =
-    pick([balance, balance + 1, arrearsOf(loan, today).overdueAmount, 0, 0]) || between(1, balance);
+    pick([balance, balance + between(1, 9_000), arrearsOf(loan, today).overdueAmount, 0, 0]) ||
+    between(1, balance);
   const recordedOffline = between(0, 2) === 0;
-  const paidOn = dateOf(Math.max(loan.startDay, today - between(0, 1) * between(0, 40)));
-  const body = { id: randomUUID(), channel: 'cash', amount, paidOn, recordedOffline };
-  const reply = await lender.officer.try.post(pathOf(loan, '/payments'), body);
+  const day = Math.max(loan.startDay, today - between(0, 1) * between(0, 40));
+  const body = { id: randomUUID(), channel: 'cash', amount, paidOn: dateOf(day), recordedOffline };
+  const reply = await officerOf(world, loan).try.post(pathOf(loan, '/payments'), body);
   if (amount <= balance) {
     expect(reply.status).toBe(200);
     world.sent.push({ loan, body });
   } else {
     expect(reply.body.code).toBe(recordedOffline ? 'refused_cash' : 'overpayment');
     if (!recordedOffline) return;
-    await lender.manager.post(`/refused-cash/${body.id}/apply`);
+    const outcome = pick(['apply', 'apply', 'apply', 'return', 'leave']);
+    if (outcome !== 'apply') addMove(loan, world, { day, books: { cash: amount, unmatched: -amount } });
+    if (outcome === 'leave') return;
+    await lender.manager.post(`/refused-cash/${body.id}/${outcome}`, { note: 'Given back at the stall' });
+    if (outcome === 'return')
+      return void addMove(loan, world, { day: today, books: { cash: -amount, unmatched: amount } });
   }
-  addPayment(loan, body.id, amount);
+  world.payments.push(addPayment(loan, world, { ...body, day }));
 }
 
-async function repeat({ lender, sent, pick }: World) {
-  const earlier = pick(sent);
+async function repeat(world: World) {
+  const earlier = world.pick(world.sent);
   if (!earlier) return;
   const send = (amount: number) =>
-    lender.officer.try.post(pathOf(earlier.loan, '/payments'), { ...earlier.body, amount });
+    officerOf(world, earlier.loan).try.post(pathOf(earlier.loan, '/payments'), { ...earlier.body, amount });
   const { amount } = earlier.body;
   const replies = await Promise.all([send(amount), send(amount), send(amount + 1)]);
   expect(replies.map(({ status }) => status)).toEqual([200, 200, 409]);
 }
 
-async function reverse({ lender, sent, pick }: World) {
-  const earlier = pick(sent);
-  if (!earlier) return;
-  await lender.manager.post(`/payments/${earlier.body.id}/reverse`, { reason: 'Entered by mistake' });
-  earlier.loan.payments.find(({ id }) => id === earlier.body.id)!.reversed = true;
+async function reverse(world: World) {
+  const typed = world.payments.filter(({ channel }) => channel === 'cash');
+  const withHeldMoney = typed.filter(({ repayments }) => repayments[0]!.books.held);
+  const payment = world.pick(world.between(0, 3) === 0 ? withHeldMoney : typed);
+  if (!payment) return;
+  await world.lender.manager.post(`/payments/${payment.id}/reverse`, { reason: 'Entered by mistake' });
+  reversePayment(payment, world, 'staff');
 }
 
-async function markDefault({ lender, loans, pick }: World) {
+async function resolveHeld(world: World) {
+  const { manager } = world.lender;
+  const payment = world.pick(world.payments.filter(({ held }) => held > 0));
+  if (!payment) return;
+  const { loan } = payment;
+  const { items } = await manager.get(`/held-money?clientId=${loan.clientId}`);
+  const { id, amount } = items.find(({ paymentId }) => paymentId === payment.id);
+  expect(amount).toBe(payment.held);
+  if (balanceOf(loan) > 0) {
+    await manager.post(`/held-money/${id}/apply`, { accountId: loan.id });
+    applyHeld(payment, world);
+  } else {
+    await manager.post(`/held-money/${id}/refund`, { reference: `REF-${id}` });
+    refundHeld(payment, world);
+  }
+}
+
+async function moveClient({ lender, loans, pick, today }: World) {
+  const loan = pick(loans);
+  if (!loan) return;
+  const { id: branchId } = lender.branches.find(({ id }) => id !== branchOf(loan))!;
+  await lender.manager.patch(`/clients/${loan.clientId}`, { branchId });
+  loan.branches.push({ day: today, branchId });
+}
+
+async function closeBooks(world: World) {
+  const through = world.today - world.between(1, 60);
+  if (through < world.firstOpen) return;
+  await world.lender.admin.post('/books/close', { through: dateOf(through) });
+  world.firstOpen = through + 1;
+}
+
+async function markDefault({ lender, loans, pick, today }: World) {
   const loan = pick(loans);
   if (!loan) return;
   const allowed = statusOf(loan) === 'active';
-  const { status } = await lender.officer.try.post(pathOf(loan, '/default'), { reason: 'Not answering' });
+  const { status } = await lender.manager.try.post(pathOf(loan, '/default'), { reason: 'Not answering' });
   expect(status).toBe(allowed ? 200 : 409);
-  loan.inDefault ||= allowed;
+  if (allowed) loan.defaults.push({ day: today, inDefault: true });
 }
 
 async function clearDefault({ lender, loans, pick, today }: World) {
-  const loan = pick(loans.filter(({ inDefault }) => inDefault));
+  const loan = pick(loans.filter((one) => inDefault(one)));
   if (!loan) return;
   const allowed = statusOf(loan) === 'defaulted' && arrearsOf(loan, today).overdueAmount === 0;
-  const { status } = await lender.officer.try.post(pathOf(loan, '/clear-default'), { note: 'Caught up' });
+  const { status } = await lender.manager.try.post(pathOf(loan, '/clear-default'), { note: 'Caught up' });
   expect(status).toBe(allowed ? 200 : 409);
-  loan.inDefault = !allowed;
+  if (allowed) loan.defaults.push({ day: today, inDefault: false });
 }
 
 /** Cash may arrive while the prompt is open, and the callback may be lost or doubled. */
@@ -132,22 +182,52 @@ async function payByPrompt(world: World) {
   const outcome = pick(['approve', 'accept_unsettled', 'accept_unsettled', 'decline', 'expire']);
   await lender.standIn(`/prompts/${prompt.id}`, { outcome });
   await passDays(world, 1);
-  if (outcome === 'approve') addPayment(loan, id, amount);
-  if (outcome === 'accept_unsettled')
-    world.verifying.push({ promptId: prompt.id, payment: addPayment(loan, id, amount) });
+  if (outcome === 'decline' || outcome === 'expire') return;
+  // The provider names the day only of money that it has settled.
+  const day = dayNumberOf((await lender.manager.get(`/payments/${id}`)).paidOn);
+  expect([world.today - 1, world.today]).toContain(day);
+  const payment = addPayment(loan, world, { id, channel: 'mobile_money', amount, day });
+  world.payments.push(payment);
+  if (outcome === 'accept_unsettled') world.verifying.push({ promptId: prompt.id, payment });
 }
 
 async function endVerifying(world: World) {
+  const { lender } = world;
   const unsettled = world.verifying.shift();
   if (!unsettled) return;
-  unsettled.payment.reversed = world.between(0, 1) === 0;
-  await world.lender.standIn(`/prompts/${unsettled.promptId}`, {
-    outcome: unsettled.payment.reversed ? 'reverse' : 'settle',
-  });
+  const outcome = world.pick(['reverse', 'settle']);
+  await lender.standIn(`/prompts/${unsettled.promptId}`, { outcome });
   await passDays(world, 1);
+  if (outcome === 'settle') return;
+  const { reversedAt } = await lender.manager.get(`/payments/${unsettled.payment.id}`);
+  const today = dayNumberOf(dayIn(new Date(reversedAt), lender.organization.timezone));
+  reversePayment(unsettled.payment, { ...world, today }, 'provider');
 }
 
-async function compare({ lender, loans, today }: World) {
+async function compareReports({ lender: { manager }, loans }: World, range: PlainRange) {
+  const { from, to, branchId } = range;
+  const query = `from=${dateOf(from)}&to=${dateOf(to)}${branchId ? `&branchId=${branchId}` : ''}`;
+  const { par30Pct, defaultRatePct, ...amounts } = portfolioOf(loans, range);
+  const rounded = (pct: number | null) => pct && expect.closeTo(pct, 1.99);
+  expect(await manager.get(`/reports/portfolio?${query}`), query).toMatchObject({
+    ...amounts,
+    par30Pct: rounded(par30Pct),
+    defaultRatePct: rounded(defaultRatePct),
+  });
+  const interest = 0 - (booksOf(loans, range).interest ?? 0);
+  expect(await manager.get(`/reports/earnings?${query}`), query).toMatchObject({
+    interest,
+    earned: interest,
+  });
+
+  const { items } = await manager.get(`/reports/trial-balance?to=${dateOf(to)}`);
+  const books = items.map(({ book, debit, credit }) => [book, debit - credit]).filter(([, net]) => net !== 0);
+  expect(Object.fromEntries(books), query).toEqual(booksOf(loans, { from: 0, to }));
+}
+
+async function compare(world: World) {
+  const { lender, loans, today, between, pick } = world;
+  const everything = { from: dayNumberOf(FIRST_DAY), to: today };
   const accounts = new Map<string, object>();
   for (let cursor = ''; cursor !== null;) {
     const page = await lender.manager.get(`/accounts?limit=200${cursor && `&cursor=${cursor}`}`);
@@ -155,25 +235,28 @@ async function compare({ lender, loans, today }: World) {
     cursor = page.nextCursor;
   }
   expect(loans.map(({ id }) => accounts.get(id))).toMatchObject(
-    loans.map((loan) => ({ balance: balanceOf(loan), status: statusOf(loan), ...arrearsOf(loan, today) })),
+    loans.map((loan) => ({
+      balance: balanceOf(loan),
+      principalBalance: booksOf([loan], everything).loans ?? 0,
+      status: statusOf(loan),
+      ...arrearsOf(loan, today),
+    })),
   );
   const overdue = loans.map((loan) => arrearsOf(loan, today).overdueAmount).filter((amount) => amount > 0);
   expect((await lender.manager.get('/accounts?filter=overdue&limit=1')).totals).toEqual({
     count: overdue.length,
     amount: overdue.reduce((total, amount) => total + amount, 0),
   });
-  const { par30Pct, defaultRatePct, ...amounts } = portfolioOf(loans, today);
-  const rounded = (pct: number | null) => pct && expect.closeTo(pct, 1.99);
-  expect(await lender.manager.get(`/reports/portfolio?from=${FIRST_DAY}`)).toMatchObject({
-    ...amounts,
-    par30Pct: rounded(par30Pct),
-    defaultRatePct: rounded(defaultRatePct),
-  });
+  await compareReports(world, everything);
+  const to = between(everything.from, today);
+  const branchId = pick([undefined, ...lender.branches.map(({ id }) => id)]);
+  await compareReports(world, { from: between(everything.from, to), to, branchId });
 }
 
 const ACTIONS: ((world: World) => Promise<void>)[] = [
   ...[passDays, passDays, passDays, lend, lend, pay, pay, pay, pay],
   ...[repeat, reverse, markDefault, clearDefault, payByPrompt, payByPrompt, endVerifying],
+  ...[reverse, resolveHeld, moveClient, closeBooks],
 ];
 
 test(
@@ -186,7 +269,9 @@ test(
     const world: World = {
       lender: await startLender({ now: `${FIRST_DAY}T05:00:00Z` }),
       today: dayNumberOf(FIRST_DAY),
+      firstOpen: dayNumberOf(FIRST_DAY),
       loans: [],
+      payments: [],
       sent: [],
       verifying: [],
       between,
