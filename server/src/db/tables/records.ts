@@ -6,7 +6,7 @@ export interface RecordTables {
   audit: {
     number: Generated<number>;
     orgId: string;
-    actorKind: 'staff' | 'customer' | 'gateway' | 'system';
+    actorType: 'staff' | 'customer' | 'gateway' | 'system';
     actorId: string | null;
     entity: string;
     entityId: string;

@@ -2,6 +2,7 @@ import type { Ddl } from '../../ddl';
 import { recordCashMovements } from './cash';
 import { keepWhatWasApproved } from './approvals';
 import { extendGatewayTables } from './gateways';
+import { holdEarlierServers, shutOutEarlierServers } from './earlier-servers';
 import { createJournalTables } from './journal';
 import { createNumberRuns } from './number-runs';
 import { replayIntoJournal } from './replay';
@@ -19,5 +20,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {
+  await holdEarlierServers(ddl);
   for (const step of STEPS) await step(ddl);
+  await shutOutEarlierServers(ddl);
 }

@@ -93,6 +93,7 @@ export async function listAudit(store: Store, caller: Caller, query: AuditQuery)
   return mapPage(page, (row) => ({
     ...row,
     id: String(row.number),
+    actorKind: row.actorType,
     actorName: subjects.get(row.actorId ?? '')?.name ?? null,
     subject: subjects.get(row.entityId) ?? subjects.get(row.parentId ?? '') ?? null,
     before: parsed(row.before),

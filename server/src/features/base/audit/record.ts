@@ -25,7 +25,7 @@ export async function recordAudit(change: Change, ...events: AuditEvent[]): Prom
     action,
     reason,
     orgId: change.organization.id,
-    actorKind: change.actor.kind,
+    actorType: change.actor.kind,
     actorId: change.actor.id,
     before: before ? JSON.stringify(before) : null,
     after: after ? JSON.stringify(after) : null,
