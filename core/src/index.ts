@@ -25,6 +25,7 @@ export * from './api/server';
 export * from './api/collections';
 export * from './api/closing';
 export * from './api/reports';
+export * from './dues';
 export * from './earnings';
 export * from './api/applications';
 export * from './api/clients';

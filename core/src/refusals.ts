@@ -25,6 +25,8 @@ export const REFUSAL_STATUS = {
 
   too_large: 413,
 
+  update_required: 426,
+
   locked: 429,
   too_fast: 429,
 

@@ -5,6 +5,21 @@ import { route } from './route';
 /** An account belongs to the part numbered by its serial number's remainder. A refresh sends only parts that differ. */
 export const COPY_PARTS = 256;
 
+/** It changes when a value changes its meaning or its place. Adding values at the end does not change it. */
+export const COPY_FORMAT = 2;
+
+/** The unpaid instalments. `unpackDues` spells them out. */
+const duesSchema = z.tuple([
+  z.int().describe("The first one's seq. Its date is oldestUnpaidDue"),
+  z.union([z.int(), z.array(z.int())]).describe('A day of each month, or the gaps in days, which repeat'),
+  z
+    .array(z.union([z.int(), z.tuple([z.int(), z.int()])]))
+    .describe(
+      'For each run of equal amounts, its difference from the run before, with its length if over one',
+    ),
+]);
+export type Dues = z.output<typeof duesSchema>;
+
 /** A bare list of values, because field names would double what the phone stores. `unpackAccount` names them. */
 const packedAccountSchema = z.tuple([
   z.int().describe('number'),
@@ -23,6 +38,11 @@ const packedAccountSchema = z.tuple([
   z.string().nullable().describe('bookedOn'),
   z.string().nullable().describe('oldestUnpaidDue'),
   z.string().nullable().describe('loanNo'),
+  z.int().describe('totalDue'),
+  z.int().describe('principalBalance'),
+  z.int().describe('penaltiesDue'),
+  z.int().describe('lastEntry'),
+  duesSchema.nullable(),
 ]);
 export type PackedAccount = z.output<typeof packedAccountSchema>;
 
@@ -30,11 +50,13 @@ const copyPartSchema = z.object({
   index: z.int(),
   /** Of the part's contents. Blank for an empty part. */
   digest: z.string(),
-  accounts: z.array(packedAccountSchema),
+  /** A later release may add values, which this one ignores. */
+  accounts: z.array(packedAccountSchema.rest(z.unknown())),
 });
 export type CopyPart = z.output<typeof copyPartSchema>;
 
 const copyVersionSchema = z.object({
+  format: z.literal(COPY_FORMAT),
   /** A digest of the whole copy. */
   version: z.string(),
   /** Open accounts beyond the copy's limit. The oldest are left out. */
