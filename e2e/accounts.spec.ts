@@ -202,6 +202,7 @@ test('A manager resolves refused cash and a repeated reference, and counts the c
 
   await signInAs(page, 'manager', 'cash-counts');
   await button(page, /Oliver Ssemwanga/).click();
+  await button(page, 'Count cash').click();
   await page.getByRole('textbox', { name: 'Cash counted' }).fill('350000');
   await expect(text(page, 'Matches')).toBeVisible();
   await pay(officer, large.id, 5_000);
@@ -209,6 +210,7 @@ test('A manager resolves refused cash and a repeated reference, and counts the c
   await expect(text(page, 'UGX 5,000 short')).toBeVisible();
   await snap(page, 'cash-count-changed');
   await button(page, 'Save count').click();
-  await expect(text(page, 'All recorded cash has been handed over.')).toBeVisible();
-  await snap(page, 'cash-counts');
+  await button(page, 'Yes, save it').click();
+  await expect(text(page, 'Still short')).toBeVisible();
+  await snap(page, 'cash-short');
 });

@@ -46,6 +46,11 @@ test('money paid twice is held, applied and refunded, and is returned after a re
 
   const theirs = await context.newPage();
   await signInAs(theirs, 'otherManager', 'held-money');
+  await button(theirs, /Grace Nakato/).click();
+  await expect(shown(theirs, 'Received and held')).toBeVisible();
+  await expect(shown(theirs, 'Repayment')).toBeHidden();
+  const receipt = theirs.url();
+  await theirs.goBack();
   await button(theirs, 'Apply to account').click();
   await expect(shown(theirs, /balance UGX 42,000/)).toBeVisible();
   await snap(theirs, 'held-money-apply');
@@ -57,6 +62,12 @@ test('money paid twice is held, applied and refunded, and is returned after a re
   await theirs.getByRole('textbox', { name: /^Reference/ }).fill('VOUCHER 17');
   await button(theirs, 'Record the refund').click();
   await expect(shown(theirs, 'No held money')).toBeVisible();
+
+  await page.goto(receipt);
+  await expect(shown(page, 'Refunded')).toBeVisible();
+  await expect(shown(page, 'VOUCHER 17')).toBeVisible();
+  await expect(shown(page, 'Held for the customer')).toBeHidden();
+  await snap(page, 'receipt-refunded');
 
   await lender.standIn.answer(prompt.id, 'reverse');
   await page.goto('./');

@@ -53,7 +53,7 @@ async function cashWays(lender: Lender): Promise<Way[]> {
     ['hold-cash', 'refused-cash', 'Hold for the client'],
     ['move-cash', 'refused-cash', 'Move'],
     ['return-cash', 'refused-cash', 'Cash returned'],
-    ['count-cash', 'cash-counts', /Oliver Ssemwanga/],
+    ['count-cash', `cash-holders/${payment.recordedBy}`, 'Count cash'],
     ['end-sessions', `clients/${clientId}`, 'End sessions'],
     ['audit-filter', 'audit', 'Filter by day or person'],
     ['sign-out', 'more', 'Sign out'],

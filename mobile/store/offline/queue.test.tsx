@@ -108,7 +108,10 @@ test('goes on past refused cash, which stays until a manager has resolved it', a
   let resolved = false;
   const reply = (request) =>
     request.body.id === 'a'
-      ? refusal('refused_cash', 'This account is fully paid.', { resolved })
+      ? refusal('refused_cash', 'This account is fully paid.', {
+          resolved,
+          outcome: 'It was given back to the payer.',
+        })
       : receiptFor(request);
   await openApp({ link: 'queue', replies: { [PAY]: reply } });
   await send();
@@ -116,6 +119,7 @@ test('goes on past refused cash, which stays until a manager has resolved it', a
   expect(await storedKeys()).toEqual(['queue:a']);
   resolved = true;
   await send();
+  expect(await screen.findByText('It was given back to the payer.')).toBeTruthy();
   expect(await storedKeys()).toEqual([]);
 });
 
