@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { type ConfigPlugin, withAndroidManifest, withMainApplication } from 'expo/config-plugins';
+import manifest from './package.json';
 
 const WRITE_STORAGE = 'android.permission.WRITE_EXTERNAL_STORAGE';
 
@@ -39,7 +40,7 @@ const config: ExpoConfig = {
   name: 'Lending',
   slug: 'lending',
   scheme: 'lending',
-  version: '0.1.0',
+  version: manifest.version,
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',

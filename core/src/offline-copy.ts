@@ -5,16 +5,16 @@ import {
   dueRangeOf,
   listedFigureOf,
 } from './account-filters';
-import { allocate, type PaidInstalment } from './allocation';
+import type { PaidInstalment } from './allocation';
 import type { AccountSummary, AccountTotals } from './api/accounts';
 import { NATIONAL_ID_END_LENGTH } from './api/auth';
 import type { PackedAccount } from './api/offline-copy';
 import { standingOf } from './arrears';
 import { addDays, type Day } from './calendar';
+import { unpackDues } from './dues';
 import { accountStatusLabel } from './labels';
 import { sum } from './money';
 import { accountNoOf, parseAccountNo, serialOf } from './numbering';
-import { buildSchedule, type LoanTerms, type SplitInstalment, totalDueOf } from './schedule';
 import { readSearch, type SearchWord } from './search';
 import { searchTextOf } from './text';
 
@@ -36,6 +36,11 @@ const FIELDS = [
   'bookedOn',
   'oldestUnpaidDue',
   'loanNo',
+  'totalDue',
+  'principalBalance',
+  'penaltiesDue',
+  'lastEntry',
+  'dues',
 ] as const;
 
 type Position = Exclude<keyof typeof FIELDS, keyof (readonly unknown[])>;
@@ -48,33 +53,31 @@ export function packAccount(account: CopiedFields): PackedAccount {
   return FIELDS.map((field) => account[field]) as PackedAccount;
 }
 
-export function unpackAccount(packed: PackedAccount): CopiedAccount {
+export function unpackAccount(packed: readonly [...PackedAccount, ...unknown[]]): CopiedAccount {
   const fields = Object.fromEntries(FIELDS.map((field, index) => [field, packed[index]])) as CopiedFields;
   return { ...fields, searchName: searchTextOf(fields.clientName) };
 }
 
-/** The instalments follow from the terms and the balance alone. */
-export function rebuildInstalments(
-  account: LoanTerms & Pick<AccountSummary, 'disbursedOn' | 'balance'>,
-): (SplitInstalment & PaidInstalment)[] {
-  if (!account.disbursedOn) return [];
-  return allocate(buildSchedule(account, account.disbursedOn), totalDueOf(account) - account.balance);
+/** Those that are not yet paid in full. */
+export function instalmentsOwed({
+  dues,
+  oldestUnpaidDue,
+  balance,
+  penaltiesDue,
+}: CopiedAccount): PaidInstalment[] {
+  return dues && oldestUnpaidDue ? unpackDues(dues, oldestUnpaidDue, balance - penaltiesDue) : [];
 }
 
 /** What the copy does not hold is blank. */
 export function summarizeCopied(account: CopiedAccount, today: Day): AccountSummary {
-  const { number, nationalIdEnd, searchName, oldestUnpaidDue, ...held } = account;
+  const { number, nationalIdEnd, searchName, oldestUnpaidDue, dues, ...held } = account;
   const state = { status: account.status, cancelled: false, awaitingPayout: !account.bookedOn };
   return {
     ...held,
     ...state,
-    ...standingOf(rebuildInstalments(account), today),
+    ...standingOf(instalmentsOwed(account), today),
     accountNo: accountNoOf(number),
-    totalDue: totalDueOf(account),
     statusLabel: accountStatusLabel(state),
-    principalBalance: 0,
-    penaltiesDue: 0,
-    lastEntry: 0,
     closedAs: null,
     applicationId: '',
     clientId: '',

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { accountRoutes, summarizeCopied } from '@lending/core';
+import { accountRoutes } from '@lending/core';
 import { selectCopiedAccounts } from '@/store/offline/selectors';
 import { useStoreState } from '@/store/store';
 import { type ShownAccount, shownFromCopy, shownFromServer } from '@/utils/unsynced';
@@ -18,7 +18,7 @@ export function useAccount(id: string): Reading<ShownAccount> {
   const { data: full, fetchedAt } = read;
   const data = useMemo(() => {
     if (!copied) return full && shownFromServer(full, phone, fetchedAt);
-    return shownFromCopy(summarizeCopied(copied, phone.today), { fetchedAt: copiedAt, older: full }, phone);
+    return shownFromCopy(copied, { fetchedAt: copiedAt, older: full }, phone);
   }, [copied, copiedAt, full, fetchedAt, phone]);
   return { ...read, data, fetchedAt: copied ? copiedAt : fetchedAt };
 }

@@ -8,7 +8,7 @@ import {
 } from '@lending/core';
 import { selectCopiedAccounts } from '@/store/offline/selectors';
 import { useStoreState } from '@/store/store';
-import { type ListedAccount, listedAccount, listedFromCopy } from '@/utils/unsynced';
+import { type ListedAccount, listedFromCopy, listedFromServer } from '@/utils/unsynced';
 import { useNeedsCopy, usePhonePayments } from './useOffline';
 import { type Listing, useList } from './useRead';
 import { useMe } from './useSession';
@@ -41,7 +41,7 @@ export function useAccounts({ filter, search, branchId }: Omit<CopySelection, 'l
 
   const { data, fetchedAt = 0 } = list;
   const rows = useMemo(
-    () => data?.map((account) => listedAccount(account, { from: 'server', fetchedAt }, phone)),
+    () => data?.map((account) => listedFromServer(account, fetchedAt, phone)),
     [data, fetchedAt, phone],
   );
   if (!page) return { ...list, data: rows, fromCopy: false };

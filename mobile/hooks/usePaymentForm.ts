@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { type Account, paymentRoutes, repaymentRefusal } from '@lending/core';
+import { paymentRoutes, repaymentRefusal } from '@lending/core';
 import { toast } from '@/components/base/toast';
 import { takePayment } from '@/store/offline/takePayment';
 import { store, useStoreState } from '@/store/store';
+import type { ShownAccount } from '@/utils/unsynced';
 import { useToday } from './useClock';
 import { useGo } from './useGo';
 import { type BodyOf, type RouteForm, useRouteForm } from './useRouteForm';
@@ -14,7 +15,7 @@ export type PaymentForm = RouteForm<BodyOf<typeof paymentRoutes.record>>;
  * Follows the account until it is kept or the screen reads a second time. By then it may be cash
  * that the officer has counted, which a newer balance must not change.
  */
-function useSuggestedAmount({ toCollect }: Account): [amount: number, keep: (amount: number) => void] {
+function useSuggestedAmount({ toCollect }: ShownAccount): [amount: number, keep: (amount: number) => void] {
   const revision = useStoreState((state) => state.network.revision);
   const [firstRevision] = useState(revision);
   const [kept, keep] = useState<number>();
@@ -23,7 +24,7 @@ function useSuggestedAmount({ toCollect }: Account): [amount: number, keep: (amo
 }
 
 /** `id` must stay the same across retries, so that a payment whose reply was lost is stored once. */
-export function usePaymentForm(account: Account, id: string): PaymentForm {
+export function usePaymentForm(account: ShownAccount, id: string): PaymentForm {
   const go = useGo();
   const today = useToday();
   const { currency } = useMoney();

@@ -1,5 +1,6 @@
 import { type AxiosRequestConfig, create, isAxiosError } from 'axios';
-import type { RefusalBody, Route } from '@lending/core';
+import { APP_VERSION_HEADER, type RefusalBody, type Route } from '@lending/core';
+import manifest from '../package.json';
 import type { Failure, Outcome } from './failure';
 import { formOf } from './multipart';
 import type { Upload } from './upload';
@@ -24,7 +25,7 @@ export interface Call extends CallInput {
 
 export const connection: { address: string; token: string | null } = { address: '', token: null };
 
-export const http = create({ timeout: TIMEOUT_MS });
+export const http = create({ timeout: TIMEOUT_MS, headers: { [APP_VERSION_HEADER]: manifest.version } });
 
 http.interceptors.request.use(
   (config) => {

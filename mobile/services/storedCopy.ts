@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
-import type { CopyPart, CopyVersion } from '@lending/core';
+import { COPY_FORMAT, type CopyPart, type CopyVersion } from '@lending/core';
 import { startPacing } from '@/utils/pacing';
 import { takingTurns } from '@/utils/turns';
 import { cacheStorage } from './storage';
@@ -33,9 +33,11 @@ export function readStoredCopy(): Promise<Copy | null> {
       [HEADER_KEY, ...ENTRY_KEYS].map((key) => cacheStorage.getItem(key)),
     );
     if (!header || entries.includes(null)) return null;
+    const stored = JSON.parse(header) as Copy;
+    if (stored.format !== COPY_FORMAT) return null;
     const parts = entries.flatMap((text) => JSON.parse(text ?? '') as CopyPart[]);
     // After a write that was cut short, some parts are newer than the header. The next refresh compares each one.
-    return { ...(JSON.parse(header) as Copy), parts };
+    return { ...stored, parts };
   });
 }
 

@@ -1,4 +1,4 @@
-import { packAccount } from '@lending/core';
+import { COPY_FORMAT, packAccount } from '@lending/core';
 import { COPIED_ACCOUNT } from '@/testing/copy';
 
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://lender.test';
@@ -16,6 +16,7 @@ const asyncStorage = disk['@react-native-async-storage/async-storage'];
 
 const PAY = 'POST /accounts/account-1/payments';
 const COPY = {
+  format: COPY_FORMAT,
   version: 'v1',
   leftOut: 0,
   movedClientIds: [],

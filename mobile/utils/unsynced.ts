@@ -1,10 +1,13 @@
+import maxBy from 'lodash/maxBy';
 import {
   type Account,
   type AccountSummary,
   type CopiedAccount,
   type Day,
-  identifyInstalments,
-  rebuildInstalments,
+  afterPaying,
+  instalmentsOwed,
+  type PaidInstalment,
+  standingAfterPaying,
   standingOf,
   sum,
   summarizeCopied,
@@ -24,21 +27,21 @@ export interface PhonePayments {
 /** The balance and standing are those that the waiting cash will leave. Refused cash is listed but not counted. */
 export type ListedAccount = AccountSummary & { queued?: QueuedCash[] };
 
-export interface ShownAccount extends Account {
+export interface ShownAccount extends Omit<Account, 'instalments'> {
+  instalments: PaidInstalment[];
   queued: QueuedCash[];
   /** The balance before the waiting cash. */
   storedBalance: number;
-  /** Built from the compact copy, which lacks payments and history. */
+  /** Built from the compact copy, which lacks payments, history and the instalments that are paid. */
   partial: boolean;
 }
 
-function atBalance<T extends AccountSummary>(
-  account: T,
-  balance: number,
-  today: Day,
-): T & Pick<Account, 'instalments'> {
-  const instalments = identifyInstalments(account.id, rebuildInstalments({ ...account, balance }));
-  return { ...account, balance, instalments, ...standingOf(instalments, today) };
+type Scheduled = AccountSummary & { instalments: PaidInstalment[] };
+
+/** Takes the fall in its balance as paid today. */
+function atBalance<T extends Scheduled>(account: T, balance: number, today: Day): T {
+  const owed = afterPaying(account, Math.max(0, account.balance - balance), today);
+  return { ...account, balance, ...owed, ...standingOf(owed.instalments, today) };
 }
 
 const sentTo = ({ id }: AccountSummary, { sent }: PhonePayments): SentPayment[] =>
@@ -47,38 +50,43 @@ const sentTo = ({ id }: AccountSummary, { sent }: PhonePayments): SentPayment[] 
 const queuedFor = ({ id }: AccountSummary, { queued, sent }: PhonePayments): QueuedCash[] =>
   queued.filter((item) => item.accountId === id && !sent.some(({ payment }) => payment.id === item.id));
 
-/** Taking the lowest balance, and not subtracting, gives the same figure whether or not a payment is already in it. */
-function afterSent(balance: number, sent: SentPayment[]): number {
-  return Math.min(
-    balance,
-    ...sent.map(({ payment }) => (payment.reversedAt ? balance : (payment.balanceAfter ?? balance))),
-  );
+/** The balance after the latest entry that the phone knows of. A balance can rise, so the lowest need not be the newest. */
+function afterSent({ balance, lastEntry }: AccountSummary, sent: SentPayment[]): number {
+  const newer = sent
+    .map(({ payment }) => payment)
+    .filter(({ entryNumber, reversedAt }) => !reversedAt && (entryNumber ?? 0) > lastEntry);
+  return maxBy(newer, 'entryNumber')?.balanceAfter ?? balance;
 }
 
 function afterWaiting(balance: number, queued: QueuedCash[]): number {
   return Math.max(0, balance - sum(queued.filter(isWaiting).map(({ amount }) => amount)));
 }
 
+const storedBalanceOf = (account: AccountSummary, phone: PhonePayments, fetchedAt: number): number =>
+  afterSent(
+    account,
+    sentTo(account, phone).filter(({ sentAt }) => sentAt >= fetchedAt),
+  );
+
 /**
- * A row of a list. The copy never holds a payment that is still waiting. A row from the server may,
- * where a reply was lost, so there the balance worked out when the cash was taken is used.
+ * A row of the server's list. Where a reply was lost it may hold a payment that is still waiting,
+ * so the balance worked out when the cash was taken is used.
  */
-export function listedAccount(
+export function listedFromServer(
   account: AccountSummary,
-  { from, fetchedAt }: { from: 'copy' | 'server'; fetchedAt: number },
+  fetchedAt: number,
   phone: PhonePayments,
 ): ListedAccount {
   const queued = queuedFor(account, phone);
-  const stored = afterSent(
-    account.balance,
-    sentTo(account, phone).filter(({ sentAt }) => sentAt >= fetchedAt),
-  );
-  const balance =
-    from === 'copy'
-      ? afterWaiting(stored, queued)
-      : Math.min(stored, ...queued.filter(isWaiting).map(({ balanceAfter }) => balanceAfter));
+  const expected = queued.filter(isWaiting).map(({ balanceAfter }) => balanceAfter);
+  const balance = Math.min(storedBalanceOf(account, phone, fetchedAt), ...expected);
   if (balance === account.balance && queued.length === 0) return account;
-  return { ...atBalance(account, balance, phone.today), queued };
+  return {
+    ...account,
+    ...standingAfterPaying(account, Math.max(0, account.balance - balance)),
+    balance,
+    queued,
+  };
 }
 
 const summaries = new WeakMap<CopiedAccount, { today: Day; summary: AccountSummary }>();
@@ -91,12 +99,23 @@ function summaryOf(account: CopiedAccount, today: Day): AccountSummary {
   return summary;
 }
 
-/** Makes the rows of a list from a copy fetched at `fetchedAt`. */
+const scheduledOf = (account: CopiedAccount, today: Day): Scheduled => ({
+  ...summaryOf(account, today),
+  instalments: instalmentsOwed(account),
+});
+
+/** Makes the rows of a list from a copy fetched at `fetchedAt`. The copy never holds a payment that is still waiting. */
 export function listedFromCopy(
   fetchedAt: number,
   phone: PhonePayments,
 ): (account: CopiedAccount) => ListedAccount {
-  return (account) => listedAccount(summaryOf(account, phone.today), { from: 'copy', fetchedAt }, phone);
+  return (account) => {
+    const summary = summaryOf(account, phone.today);
+    const queued = queuedFor(summary, phone);
+    const balance = afterWaiting(storedBalanceOf(summary, phone, fetchedAt), queued);
+    if (balance === summary.balance && queued.length === 0) return summary;
+    return { ...atBalance(scheduledOf(account, phone.today), balance, phone.today), queued };
+  };
 }
 
 /**
@@ -109,7 +128,7 @@ export function shownFromServer(account: Account, phone: PhonePayments, fetchedA
     ({ payment, sentAt }) => isNew(payment.id) && sentAt >= fetchedAt - TIMEOUT_MS,
   );
   const queued = queuedFor(account, phone).filter(({ id }) => isNew(id));
-  const storedBalance = afterSent(account.balance, sent);
+  const storedBalance = afterSent(account, sent);
   return {
     // Worked out afresh, because a saved record may be from an earlier day.
     ...atBalance(account, afterWaiting(storedBalance, queued), phone.today),
@@ -122,16 +141,14 @@ export function shownFromServer(account: Account, phone: PhonePayments, fetchedA
 
 /** The copy's figures, with what an older full record adds to them. */
 export function shownFromCopy(
-  copied: AccountSummary,
+  account: CopiedAccount,
   { fetchedAt, older }: { fetchedAt: number; older: Account | undefined },
   phone: PhonePayments,
 ): ShownAccount {
+  const copied = scheduledOf(account, phone.today);
   const sent = sentTo(copied, phone);
   const queued = queuedFor(copied, phone);
-  const storedBalance = afterSent(
-    copied.balance,
-    sent.filter(({ sentAt }) => sentAt >= fetchedAt),
-  );
+  const storedBalance = storedBalanceOf(copied, phone, fetchedAt);
   return {
     ...atBalance(copied, afterWaiting(storedBalance, queued), phone.today),
     clientId: older?.clientId ?? '',

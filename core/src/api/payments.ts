@@ -58,6 +58,8 @@ export const paymentSchema = z.object({
   backDated: z.boolean(),
   /** Null until the payment counts. */
   balanceAfter: z.int().nullable(),
+  /** Its journal entry. `balanceAfter` is newer than the balance of an account whose `lastEntry` is lower. */
+  entryNumber: z.int().nullable(),
   reversedAt: z.string().nullable(),
   /** Null for customers. */
   reversalReason: z.string().nullable(),

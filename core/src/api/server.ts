@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { EVERYONE } from '../roles';
 import { route } from './route';
 
+/** In it the app names its own version, such as 0.2.0. */
+export const APP_VERSION_HEADER = 'lending-app-version';
+
 const demoSchema = z.object({
   standInUrl: z.string(),
   password: z.string(),

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { type Account, formatDay, PRODUCT_LABELS } from '@lending/core';
+import { formatDay, PRODUCT_LABELS } from '@lending/core';
 import { Card, StatementRow } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
 import { useMe, useMoney } from '@/hooks/useSession';
 import { titleOf } from '@/utils/auditWords';
 import { countOf } from '@/utils/plural';
+import type { ShownAccount } from '@/utils/unsynced';
 
-export function TermsCard({ account }: { account: Account }): ReactElement {
+export function TermsCard({ account }: { account: ShownAccount }): ReactElement {
   const go = useGo();
   const { money } = useMoney();
   return (
@@ -56,7 +57,7 @@ export function BankDetailsCard({ accountNo }: { accountNo: string }): ReactElem
 }
 
 /** The account's own milestones. "View all" adds its payments and the values before and after. */
-export function MilestonesCard({ account: { id, history } }: { account: Account }): ReactElement {
+export function MilestonesCard({ account: { id, history } }: { account: ShownAccount }): ReactElement {
   const go = useGo();
   const { dayOf } = useClock();
   return (

@@ -31,7 +31,12 @@ export function ScheduleCard({ instalments }: { instalments: PaidInstalment[] })
   // Under large text the amount drops below its date, and lines up with it.
   const beside = useWindowDimensions().fontScale < 1.5;
   const { length } = instalments;
-  const start = clamp((oldestUnpaid(instalments)?.seq ?? length) - 2, 0, Math.max(0, length - ROWS_AT_FIRST));
+  const oldest = oldestUnpaid(instalments);
+  const start = clamp(
+    (oldest ? instalments.indexOf(oldest) : length) - 1,
+    0,
+    Math.max(0, length - ROWS_AT_FIRST),
+  );
   const shown = whole ? instalments : instalments.slice(start, start + ROWS_AT_FIRST);
   return (
     <Card rows title="Schedule">

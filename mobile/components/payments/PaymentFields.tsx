@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import uniqBy from 'lodash/uniqBy';
 import { useWatch } from 'react-hook-form';
-import { type Account, CHECK_LABELS, formatDay, isBackDated } from '@lending/core';
+import { CHECK_LABELS, formatDay, isBackDated } from '@lending/core';
 import { FilterPills } from '@/components/base';
 import { AmountField, ChoiceField, DateField, TextField } from '@/components/form';
 import { useToday } from '@/hooks/useClock';
 import type { PaymentForm } from '@/hooks/usePaymentForm';
 import { useMoney, useOnline } from '@/hooks/useSession';
+import type { ShownAccount } from '@/utils/unsynced';
 import { CHANNEL_OPTIONS } from './paymentLook';
 import { SettlementCard } from './SettlementCard';
 
@@ -16,7 +17,7 @@ const REFERENCE_HINTS = {
   mobile_money: 'The transaction ID in the message',
 };
 
-export function PaymentFields({ account, form }: { account: Account; form: PaymentForm }): ReactElement {
+export function PaymentFields({ account, form }: { account: ShownAccount; form: PaymentForm }): ReactElement {
   const { control } = form;
   const today = useToday();
   const online = useOnline();

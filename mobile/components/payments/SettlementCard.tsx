@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { type Account, formatDay, settlementsOf, unpaidOf } from '@lending/core';
+import { formatDay, settlementsOf, unpaidOf } from '@lending/core';
 import { Card, StatementRow } from '@/components/base';
 import { useMoney } from '@/hooks/useSession';
+import type { ShownAccount } from '@/utils/unsynced';
 
 /** What an amount would do. Draws nothing for one that the account cannot take. */
 export function SettlementCard({
   account,
   paying,
 }: {
-  account: Account;
+  account: ShownAccount;
   paying: number;
 }): ReactElement | null {
   const { money, amount } = useMoney();

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { type Account, formatPhone, PRODUCT_LABELS, STAFF } from '@lending/core';
+import { formatPhone, PRODUCT_LABELS, STAFF } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
 import { RefusedCashNotice } from '@/components/accounts/MoneyAside';
 import { takesPayments } from '@/components/accounts/standing';
@@ -16,6 +16,7 @@ import { useGo } from '@/hooks/useGo';
 import { type Requesting, usePaymentRequest } from '@/hooks/usePaymentRequest';
 import { useHasRole } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
+import type { ShownAccount } from '@/utils/unsynced';
 
 export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): ReactElement {
   const go = useGo();
@@ -75,13 +76,13 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
 
 type Portion = 'due' | 'balance' | 'other';
 
-function portionOf({ toCollect, balance }: Account, amount = toCollect): Portion {
+function portionOf({ toCollect, balance }: ShownAccount, amount = toCollect): Portion {
   if (amount === toCollect) return 'due';
   return amount === balance ? 'balance' : 'other';
 }
 
 interface Props {
-  account: Account;
+  account: ShownAccount;
   checkout: Checkout;
   staff: boolean;
 }

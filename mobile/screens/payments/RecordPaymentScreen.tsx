@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { type Account, sum } from '@lending/core';
+import { sum } from '@lending/core';
 import { RefusedCashNotice } from '@/components/accounts/MoneyAside';
 import { takesPayments } from '@/components/accounts/standing';
 import { EmptyState, Loaded, Page } from '@/components/base';
@@ -14,6 +14,7 @@ import type { Reading } from '@/hooks/useRead';
 import { useAttemptId } from '@/hooks/useSend';
 import { useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
+import type { ShownAccount } from '@/utils/unsynced';
 
 const TITLE = 'Record payment';
 
@@ -56,8 +57,8 @@ function PaymentPage({
   read,
 }: {
   id: string;
-  account: Account;
-  read: Reading<Account>;
+  account: ShownAccount;
+  read: Reading<ShownAccount>;
 }): ReactElement {
   const { money } = useMoney();
   const form = usePaymentForm(account, id);

@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
-import { COPY_PARTS, packAccount } from '@lending/core';
-import { readStoredCopy } from '@/services/storedCopy';
+import { COPY_FORMAT, COPY_PARTS, packAccount } from '@lending/core';
+import { readStoredCopy, storeCopy } from '@/services/storedCopy';
 import { openApp } from '@/testing/app';
 import { COPIED_ACCOUNT } from '@/testing/copy';
 import { store } from '../store';
 import { refreshCopy } from './copy';
+import { selectCopiedAccounts } from './selectors';
 
 const parts = range(COPY_PARTS).map((index) => ({
   index,
@@ -16,6 +17,7 @@ const parts = range(COPY_PARTS).map((index) => ({
 async function refreshWith(sent) {
   const server = await openApp({ link: 'queue' });
   server.replies['POST /offline-copy/changes'] = {
+    format: COPY_FORMAT,
     version: 'v1',
     leftOut: 0,
     movedClientIds: [],
@@ -29,6 +31,13 @@ test('saves every part of a copy that takes several slices', async () => {
   await refreshWith(parts);
   const stored = await readStoredCopy();
   expect(stored.parts.sort((a, b) => a.index - b.index)).toEqual(parts);
+});
+
+test('ignores values that it does not know, and drops a stored copy of another format', async () => {
+  await refreshWith([{ ...parts[0], later: true, accounts: [[...parts[0].accounts[0], 'later']] }]);
+  expect(selectCopiedAccounts(store.getState())).toMatchObject([{ ...COPIED_ACCOUNT, number: 0 }]);
+  await storeCopy({ ...(await readStoredCopy()), format: undefined });
+  expect(await readStoredCopy()).toBeNull();
 });
 
 test('takes nothing from a copy whose last part is malformed, and says so', async () => {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { DAY_MS, packAccount } from '@lending/core';
+import { COPY_FORMAT, DAY_MS, packAccount } from '@lending/core';
 import { App } from '@/App';
 import { beginActivity } from '@/services/activity';
 import { openApp, press, type } from '@/testing/app';
@@ -19,6 +19,7 @@ const [SAMPLE] = Object.values(sample);
 const account = packAccount(COPIED_ACCOUNT);
 const COPY = {
   'POST /offline-copy/changes': {
+    format: COPY_FORMAT,
     version: 'v1',
     leftOut: 0,
     movedClientIds: [],
@@ -31,6 +32,7 @@ const receiptFor = ({ body }) => ({
   accountId: 'account-1',
   receiptNo: 'R1000001',
   balanceAfter: 1_200_000 - body.amount,
+  entryNumber: 2,
 });
 const storedKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('queue:'));
 const storeItems = (...changes) =>

@@ -1,7 +1,8 @@
 import noop from 'lodash/noop';
-import type { Account, RecordPaymentBody } from '@lending/core';
+import type { RecordPaymentBody } from '@lending/core';
 import type { Failure, Outcome } from '@/services/failure';
 import { type QueuedCash, removeQueued } from '@/services/storedQueue';
+import type { ShownAccount } from '@/utils/unsynced';
 import { serverNow } from '../clock';
 import { networkSlice } from '../networkSlice';
 import { store } from '../store';
@@ -31,7 +32,10 @@ export function hasUnconfirmedCash(): boolean {
 }
 
 /** Null where nobody is signed in. */
-function asQueued(account: Account, { id, amount, paidOn, reference, feeCheckIds }: Body): QueuedCash | null {
+function asQueued(
+  account: ShownAccount,
+  { id, amount, paidOn, reference, feeCheckIds }: Body,
+): QueuedCash | null {
   const { session, queue } = store.getState();
   const { me, serverAddress } = session;
   if (!me || serverAddress === null) return null;
@@ -59,7 +63,7 @@ function asQueued(account: Account, { id, amount, paidOn, reference, feeCheckIds
 }
 
 async function sendOrQueue(
-  account: Account,
+  account: ShownAccount,
   body: Body,
   isFormOpen: () => boolean,
 ): Promise<Outcome<'stored' | 'queued'>> {
@@ -104,7 +108,7 @@ async function sendOrQueue(
  * under the same id if it gets no definite answer.
  */
 export async function takePayment(
-  account: Account,
+  account: ShownAccount,
   body: Body,
   isFormOpen: () => boolean,
 ): ReturnType<typeof sendOrQueue> {

@@ -8,6 +8,7 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import manifest from '../../../package.json';
 import type { Context } from '../context';
 import { enforceAccess, PUBLIC } from './access';
+import { requireCurrentApp } from './app-version';
 import { drainOnClose } from './drain';
 import type { Endpoint } from './endpoint';
 import { addSecurityHeaders } from './headers';
@@ -46,6 +47,7 @@ function addEndpoint(app: FastifyInstance, context: Context, { route, handle }: 
       ...(route.upload && { consumes: ['multipart/form-data'] }),
       ...(typeof reply === 'string' ? { produces: [reply] } : { response: { 200: reply } }),
     },
+    onRequest: async (request) => requireCurrentApp(route, request),
     handler(request, response) {
       response.header('cache-control', 'no-store');
       if (typeof reply === 'string') response.type(reply);

@@ -113,6 +113,7 @@ export function presentPayment({ organization, scope }: Viewer, row: PaymentRow)
     paidOn: row.paidOn,
     backDated: isBackDated(row.paidOn, dayIn(new Date(row.createdAt), organization.timezone)),
     balanceAfter: row.balanceAfter,
+    entryNumber: row.entryNumber,
     reversedAt: row.reversedAt,
     reversalReason: scope.clientId ? null : row.reversalReason,
     recordedBy: row.recordedBy,

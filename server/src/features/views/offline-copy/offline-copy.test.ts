@@ -1,10 +1,4 @@
-import {
-  ACCOUNT_FILTERS,
-  listCopied,
-  summarizeCopied,
-  rebuildInstalments,
-  unpackAccount,
-} from '@lending/core';
+import { ACCOUNT_FILTERS, listCopied, summarizeCopied, instalmentsOwed, unpackAccount } from '@lending/core';
 import { expect, test } from 'vitest';
 import { wholeOrganization } from '../../../db/scope';
 import type { Api } from '../../../testing/api';
@@ -117,7 +111,8 @@ test('every list and search made from the copy equals the server’s', async () 
 
   for (const account of phone.accounts()) {
     const { instalments } = await lender.officer.get(`/accounts/${account.id}`);
-    expect(instalments).toMatchObject(rebuildInstalments(account));
+    const unpaid = instalments.filter(({ amountDue, amountPaid }) => amountPaid < amountDue);
+    expect(unpaid).toMatchObject(instalmentsOwed(account));
   }
   const figures = ({
     id,

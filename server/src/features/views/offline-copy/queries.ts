@@ -1,7 +1,22 @@
-import { NATIONAL_ID_END_LENGTH, packAccount, type PackedAccount } from '@lending/core';
+import { type Dues, NATIONAL_ID_END_LENGTH, packAccount, packDues, type PackedAccount } from '@lending/core';
 import { sql } from 'kysely';
 import { inBranches, inScope, type Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
+import { IS_OPEN } from '../../books/loans/balance';
+
+/** Each unpaid instalment's day and amount, in one text. */
+const OWED = sql<string | null>`(
+  select string_agg("dueDate" || "amountDue", ' ' order by seq) from instalments
+  where "accountNumber" = accounts.number and seq >= accounts."oldestUnpaidSeq")`;
+const DAY_LENGTH = 'YYYY-MM-DD'.length;
+
+function duesOf(firstSeq: number | null, owed: string | null): Dues | null {
+  if (firstSeq === null || owed === null) return null;
+  const instalments = owed
+    .split(' ')
+    .map((text) => ({ dueDate: text.slice(0, DAY_LENGTH), amountDue: Number(text.slice(DAY_LENGTH)) }));
+  return packDues(firstSeq, instalments);
+}
 
 /** Newest first. One statement, so that every account is read as of the same moment. */
 export async function readOpenAccounts(db: Db, scope: Scope, limit: number): Promise<PackedAccount[]> {
@@ -22,17 +37,27 @@ export async function readOpenAccounts(db: Db, scope: Scope, limit: number): Pro
       'bookedOn',
       'oldestUnpaidDue',
       'loanNo',
+      'totalDue',
+      'principalBalance',
+      'penaltiesDue',
+      'lastEntry',
+      'oldestUnpaidSeq',
+      OWED.as('owed'),
       'clients.fullName as clientName',
       'clients.phone as clientPhone',
       'clients.nationalIdKey',
     ])
     .where(inScope(scope, 'accounts'))
-    .where('accounts.status', '!=', 'closed')
+    .where(IS_OPEN)
     .orderBy('accounts.number', 'desc')
     .limit(limit)
     .execute();
   return rows.map((row) =>
-    packAccount({ ...row, nationalIdEnd: row.nationalIdKey.slice(-NATIONAL_ID_END_LENGTH) }),
+    packAccount({
+      ...row,
+      dues: duesOf(row.oldestUnpaidSeq, row.owed),
+      nationalIdEnd: row.nationalIdKey.slice(-NATIONAL_ID_END_LENGTH),
+    }),
   );
 }
 
@@ -41,7 +66,7 @@ export async function countOpenAccounts(db: Db, scope: Scope): Promise<number> {
     .selectFrom('accounts')
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .where(inScope(scope, 'accounts'))
-    .where('accounts.status', '!=', 'closed')
+    .where(IS_OPEN)
     .executeTakeFirstOrThrow();
   return count;
 }

@@ -4,8 +4,8 @@ import { readCopy } from './service';
 
 export const offlineCopyEndpoints: Endpoint[] = [
   endpoint(offlineCopyRoutes.version, async ({ store }, { caller }) => {
-    const { version, leftOut } = await readCopy(store.reader, caller.scope);
-    return { version, leftOut };
+    const { format, version, leftOut } = await readCopy(store.reader, caller.scope);
+    return { format, version, leftOut };
   }),
   endpoint(offlineCopyRoutes.changes, async ({ store }, { caller, body: { digests = [] } }) => {
     const copy = await readCopy(store.reader, caller.scope);

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { COPY_PARTS, type CopyPart, type CopyVersion, type PackedAccount } from '@lending/core';
+import { COPY_FORMAT, COPY_PARTS, type CopyPart, type CopyVersion, type PackedAccount } from '@lending/core';
 import type { Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
 import { countOpenAccounts, readMovedClientIds, readOpenAccounts } from './queries';
@@ -12,7 +12,7 @@ function digestOf(value: unknown): string {
   return createHash('sha256').update(JSON.stringify(value)).digest('base64url').slice(0, 8);
 }
 
-function thoseThatFit(accounts: PackedAccount[], limits: typeof PHONE_LIMITS): PackedAccount[] {
+function withinLimits(accounts: PackedAccount[], limits: typeof PHONE_LIMITS): PackedAccount[] {
   let room = limits.bytes;
   return accounts
     .slice(0, limits.accounts)
@@ -29,7 +29,7 @@ export async function readCopy(
   limits = PHONE_LIMITS,
 ): Promise<CopyVersion & { parts: CopyPart[]; movedClientIds: string[] }> {
   const open = await readOpenAccounts(db, scope, limits.accounts + 1);
-  const copied = thoseThatFit(open, limits);
+  const copied = withinLimits(open, limits);
   const openCount = open.length > limits.accounts ? await countOpenAccounts(db, scope) : open.length;
 
   const groups = Array.from({ length: COPY_PARTS }, (): PackedAccount[] => []);
@@ -41,6 +41,7 @@ export async function readCopy(
   }));
   const movedClientIds = await readMovedClientIds(db, scope, MOVES_LISTED);
   return {
+    format: COPY_FORMAT,
     version: digestOf([parts.map(({ digest }) => digest), movedClientIds]),
     movedClientIds,
     leftOut: Math.max(0, openCount - copied.length),
