@@ -36,12 +36,14 @@ export function useClientForm(client?: Client, onAdded?: (id: string) => void): 
   const today = useToday();
   const { country } = useMe().organization;
   const [id] = useAttemptId();
+  const defaults = client && valuesOf(client);
   return useRouteForm(clientRoutes.create, {
-    defaults: client && valuesOf(client),
+    defaults,
     extra: client ? {} : { id },
     check: ({ dob, phone }) => ({
       dob: birthDateProblem(dob, today) ?? undefined,
-      phone: (phone && phoneProblem(phone, country)) || undefined,
+      // A stored landline must not block other edits, least of all for someone who may not change it.
+      phone: (phone && phone !== defaults?.phone && phoneProblem(phone, country)) || undefined,
     }),
     editing: client && { route: clientRoutes.edit, params: { id: client.id }, record: client },
     onSaved: (saved) => {

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import merge from 'lodash/merge';
 import { openApp, press, type } from '@/testing/app';
+import { SAMPLE_ID, sampleReplies } from '@/testing/sampleReplies';
 import { refusal, unreachable } from '@/testing/server';
 
 const NOBODY = { items: [], nextCursor: null };
@@ -32,4 +34,26 @@ test('so does a Clients tab that is first opened offline', async () => {
   await openApp({ link: 'clients' });
   await press('Find their account');
   expect(await screen.findByLabelText('Name, phone, ID or account number')).toBeVisible();
+});
+
+function repliesWith(edits) {
+  const replies = sampleReplies('admin');
+  const line = `GET /clients/${SAMPLE_ID}`;
+  return { ...replies, [line]: merge(replies[line], { id: SAMPLE_ID }, edits) };
+}
+
+test('a lender with no check provider sees nothing of checks on a client', async () => {
+  const replies = repliesWith({ checks: { quota: { connected: false } } });
+  replies[`GET /clients/${SAMPLE_ID}`].checks.items = [];
+  await openApp({ role: 'admin', link: `clients/${SAMPLE_ID}`, replies });
+  expect(await screen.findByText('Profile')).toBeVisible();
+  expect(screen.queryByText('Credit score')).toBeNull();
+});
+
+test('a landline that the first release stored does not block another edit', async () => {
+  const replies = repliesWith({ phone: '+256414123456', email: null, dob: '1990-01-01' });
+  const server = await openApp({ role: 'admin', link: `clients/${SAMPLE_ID}/edit`, replies });
+  await type('Address (optional)', 'Plot 9');
+  await press('Save client');
+  expect(server.sent(`PATCH /clients/${SAMPLE_ID}`)).toMatchObject([{ body: { address: 'Plot 9' } }]);
 });

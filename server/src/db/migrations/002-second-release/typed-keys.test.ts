@@ -1,28 +1,23 @@
-import { readFileSync } from 'node:fs';
-import Database from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { countRepeatedReferences } from '../../../features/operations/payments/references';
 import { identityOf } from '../../../features/people/clients/keys';
 import { listRepeatedIds } from '../../../features/people/clients/repeated-ids';
-import { scratchLocation } from '../../../testing/served';
-import { databaseFile } from '../../folder';
-import { openStore } from '../../open';
+import { firstReleaseDatabase } from '../../../testing/first-release';
+import { migrate } from '../../migrate';
+import { connect } from '../../open';
 import { wholeOrganization } from '../../scope';
 import { clientMatches } from '../../search';
 
 test("the first release's IDs and references that now collide are all kept, and listed", async () => {
-  const location = await scratchLocation('sqlite');
-  new Database(databaseFile(location.dataDir))
-    .exec(readFileSync(new URL('../../samples/version-1.sql', import.meta.url), 'utf8'))
-    .exec(
-      `update clients set "nationalId" = 'CM9-0000/002.AB' where number = 3;
-      update payments set "referenceKey" = 'MP2703.1' where number = 2;
-      update payments set "referenceKey" = 'MP27031' where number = 4;
-      update organizations set name = char(8206) || 'Hill Top'`,
-    )
-    .close();
-  const store = await openStore(location);
+  const store = connect(await firstReleaseDatabase('version-1.sql'));
   onTestFinished(store.close);
+  await store.transact(async (tx) => {
+    await tx.updateTable('clients').set({ nationalId: 'CM9-0000/002.AB' }).where('number', '=', 3).execute();
+    await tx.updateTable('payments').set({ referenceKey: 'MP2703.1' }).where('number', '=', 2).execute();
+    await tx.updateTable('payments').set({ referenceKey: 'MP27031' }).where('number', '=', 4).execute();
+    await tx.updateTable('organizations').set({ name: '\u200eHill Top' }).execute();
+  });
+  await migrate(store);
   const { db } = store;
   const { id, name } = await db.selectFrom('organizations').selectAll().executeTakeFirstOrThrow();
   const scope = wholeOrganization(id);

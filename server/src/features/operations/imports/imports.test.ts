@@ -185,6 +185,24 @@ test.each(Object.entries(FORMS))('%s gives the same book', async (_form, make) =
   });
 });
 
+test('one national ID written two ways is one client, and a landline or a nameless row is rejected', async () => {
+  const { admin } = await startLender();
+  const rows = [
+    ZOE,
+    edited(ZOE, { 'Loan no': 'L-3', 'National ID': 'cf-9000/01' }),
+    edited(OKOT, { Phone: '0414 123456' }),
+    edited(OKOT, { 'Loan no': 'L-4', 'Full name': '.' }),
+  ];
+  expect((await upload(admin, csv([HEADER, ...rows]))).body).toMatchObject({
+    accepted: 2,
+    rejected: [
+      { message: expect.stringContaining('landline') },
+      { message: expect.stringContaining('letter') },
+    ],
+  });
+  expect((await admin.get('/clients')).items).toHaveLength(1);
+});
+
 test('a dry run stores nothing; the import shows arrears at once, moves no money, and is safe to repeat', async () => {
   const { admin, manager, officer, addClient, pay, work, standIn, demo } = await startLender();
   const known = await addClient({ fullName: 'Akelo Zoe', nationalId: 'cf 900001', phone: '0701555444' });

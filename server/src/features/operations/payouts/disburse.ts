@@ -15,7 +15,7 @@ import type { Db, Row, Tables } from '../../../db/tables';
 import { requireAsSeen } from '../../../seen';
 import { lockApplication, type LockedApplication } from '../applications/queries';
 import { moveApplication } from '../applications/steps';
-import { requireActiveBranch } from '../../people/clients/guards';
+import { requireMayBorrow } from '../applications/guards';
 import type { LockedAccount } from '../../books/loans/balance';
 import { createAccount, startAccount } from '../../books/loans/opening';
 import { findIdUse, idReused } from '../../base/ids/id-use';
@@ -157,7 +157,7 @@ async function attempt(
   if (existing) {
     await requireNoLivePayout(tx, existing);
     await requireApprovalStands(tx, existing);
-  } else await requireActiveBranch(tx, caller.scope, application.branchId);
+  } else await requireMayBorrow(change, caller.scope, application.branchId, application.clientDob);
   requireAsSeen({ ...application, attempts: await countAttempts(tx, applicationId) }, request.seen);
   const open = async (id?: string): Promise<LockedAccount> => ({
     ...(existing ?? (await openAccount(change, application, id))),
