@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { STAFF } from '../roles';
 import { dayField, idField, pageOf, pageQuery } from './fields';
+import { PAYMENT_CHANNELS } from './payments';
 import { route } from './route';
 
 /** A repayment, or the reversal of one, as the ledger has it. */
@@ -18,13 +19,34 @@ export const collectionSchema = z.object({
 });
 export type Collection = z.output<typeof collectionSchema>;
 
+/** Stands in for a staff member's id where customers paid by themselves. */
+export const NO_RECORDER = 'none';
+
+const collectedShareSchema = z.object({
+  recordedBy: z.string(),
+  recordedByName: z.string().nullable(),
+  channel: z.enum(PAYMENT_CHANNELS),
+  amount: z.int(),
+});
+export type CollectedShare = z.output<typeof collectedShareSchema>;
+
 export const collectionRoutes = {
   list: route({
     method: 'GET',
     path: '/collections',
-    summary: "One day's repayments and reversals, with their total",
+    summary:
+      "One day's repayments and reversals, with their total and, on the first page, the day's `shares` by person and channel",
     roles: STAFF,
-    query: pageQuery.extend({ day: dayField.optional(), branchId: idField.optional() }),
-    reply: pageOf(collectionSchema).extend({ day: z.string(), total: z.number() }),
+    query: pageQuery.extend({
+      day: dayField.optional(),
+      branchId: idField.optional(),
+      recordedBy: idField.or(z.literal(NO_RECORDER)).optional(),
+      channel: z.enum(PAYMENT_CHANNELS).optional(),
+    }),
+    reply: pageOf(collectionSchema).extend({
+      day: z.string(),
+      total: z.number(),
+      shares: z.array(collectedShareSchema),
+    }),
   }),
 };

@@ -3,6 +3,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AmountField } from '@/components/form';
+import { AccountField } from '@/components/accounts/AccountField';
 import { openApp, tableOf } from '@/testing/app';
 import { DayBox } from './DayBox';
 
@@ -41,4 +42,16 @@ test.each([
   await openApp({ table: tableOf(Amount) });
   const { inputMode, keyboardType } = (await screen.findByLabelText('Amount')).props;
   expect(inputMode ?? keyboardType).toBe(keypads[Platform.OS]);
+});
+
+function AccountSearch() {
+  const found = { accounts: { data: [] }, search: '', setSearch: () => undefined };
+  return <AccountField control={useForm().control} name="accountId" label="Move to" found={found} />;
+}
+
+test("an account search keeps what is typed without waiting for its sheet's owner", async () => {
+  await openApp({ table: tableOf(AccountSearch) });
+  const box = await screen.findByLabelText('Name, phone or account number');
+  fireEvent.changeText(box, 'auma');
+  expect(box.props.value).toBe('auma');
 });

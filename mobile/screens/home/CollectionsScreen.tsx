@@ -1,21 +1,30 @@
 import { type ReactElement, useState } from 'react';
-import { collectionRoutes } from '@lending/core';
-import { Card, Page, PagedList, StatementRow } from '@/components/base';
+import { collectionRoutes, type PaymentChannel } from '@lending/core';
+import { Card, FilterPills, Notice, Page, PagedList, StatementRow } from '@/components/base';
 import { CollectionRow } from '@/components/collections/CollectionRow';
+import { type Recorder, SharesCard } from '@/components/collections/SharesCard';
 import { BranchFilter, DayBox } from '@/components/form';
+import { CHANNEL_OPTIONS } from '@/components/payments/paymentLook';
 import { useToday } from '@/hooks/useClock';
 import { useUnsyncedAmount } from '@/hooks/useOffline';
 import { useList } from '@/hooks/useRead';
 import { useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
 
+const CHANNELS = [{ value: undefined, label: 'All' }, ...CHANNEL_OPTIONS];
+
 export function CollectionsScreen({ route: { params } }: ScreenProps<'Collections'>): ReactElement {
   const today = useToday();
   const { money } = useMoney();
   const [day, setDay] = useState<string | null>(params?.day ?? today);
   const [branchId, setBranchId] = useState(params?.branchId);
-  const collections = useList(collectionRoutes.list, { query: { day: day ?? today, branchId } });
+  const [recorder, setRecorder] = useState<Recorder>();
+  const [channel, setChannel] = useState<PaymentChannel>();
+  const collections = useList(collectionRoutes.list, {
+    query: { day: day ?? today, branchId, recordedBy: recorder?.id, channel },
+  });
   const unsynced = useUnsyncedAmount(day ?? today);
+  const shares = collections.firstPage?.shares?.filter((share) => !channel || share.channel === channel);
   const total = collections.firstPage?.total;
   return (
     <Page
@@ -31,7 +40,10 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
         empty={{
           icon: 'cash-outline',
           title: 'No payments on this day',
-          message: 'Choose another day above.',
+          message:
+            recorder || channel
+              ? 'Choose another day, person or channel above.'
+              : 'Choose another day above.',
         }}
         header={
           <>
@@ -43,6 +55,17 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
                 <StatementRow label="Not synced" note="On this phone" value={money(unsynced)} />
               )}
             </Card>
+            <FilterPills label="Paid by" options={CHANNELS} value={channel} onChange={setChannel} />
+            {recorder ? (
+              <Notice
+                tone="accent"
+                icon="person"
+                message={`Only ${recorder.name}`}
+                action={{ label: 'Show everyone', onPress: () => setRecorder(undefined) }}
+              />
+            ) : (
+              <SharesCard shares={shares ?? []} onChoose={setRecorder} />
+            )}
           </>
         }
       />

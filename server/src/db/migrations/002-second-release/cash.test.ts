@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
-import Database from 'better-sqlite3';
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { listCashInHand } from '../../../features/operations/cash-counts/in-hand';
 import { cashBreaches } from '../../../features/views/verify/cash-rules';
-import { scratchLocation } from '../../../testing/served';
-import { databaseFile } from '../../folder';
-import { openStore } from '../../open';
+import { firstReleaseDatabase } from '../../../testing/first-release';
+import { migrate } from '../../migrate';
+import { connect } from '../../open';
 
 /** The sample's officer took 150,000, 20,000 (reversed) and 1,085,000 in cash, as payments 2, 3 and 4. */
 const countOf = (expected, counted) => `
@@ -22,11 +21,11 @@ test.each([
   ],
   ['a count that a later reversal explains', countOf(170_000, 150_000), { recorded: 1_085_000, carried: 0 }],
 ])("the first release's cash is still expected: %s", async (_name, edits, expected) => {
-  const location = await scratchLocation('sqlite');
-  const sample = readFileSync(new URL('../../samples/version-1.sql', import.meta.url), 'utf8');
-  new Database(databaseFile(location.dataDir)).exec(sample).exec(edits).close();
-  const { db, close } = await openStore(location);
-  onTestFinished(close);
+  const store = connect(await firstReleaseDatabase('version-1.sql'));
+  onTestFinished(store.close);
+  const { db } = store;
+  for (const edit of edits.split(';').filter((text) => text.trim())) await sql.raw(edit).execute(db);
+  await migrate(store);
 
   const { id: orgId } = await db.selectFrom('organizations').select('id').executeTakeFirstOrThrow();
   expect(await listCashInHand(db, { orgId, staffId: null })).toMatchObject([expected]);

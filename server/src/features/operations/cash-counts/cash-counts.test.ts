@@ -207,3 +207,21 @@ test('only a manager of the organization counts, and their own cash is marked', 
     403,
   );
 });
+
+test('Collections adds up, and narrows, by person and channel', async () => {
+  const { lender, id } = await setUp();
+  await lender.pay(id, 100);
+  await lender.pay(id, 20, { channel: 'bank', reference: 'FT1' });
+  await lender.manager.post(`/accounts/${id}/payments`, { id: randomUUID(), channel: 'cash', amount: 3 });
+  const recordedBy = lender.staffIds.officer;
+  const day = await lender.manager.get(`/collections?recordedBy=${recordedBy}&channel=cash`);
+  expect(day).toMatchObject({ total: 100, items: [{ amount: 100 }] });
+  expect(day.shares).toHaveLength(3);
+  expect(day.shares).toContainEqual({
+    recordedBy,
+    recordedByName: expect.any(String),
+    channel: 'bank',
+    amount: 20,
+  });
+  expect((await lender.manager.get('/collections?recordedBy=none')).items).toEqual([]);
+});

@@ -1,5 +1,7 @@
 import {
+  type CollectedShare,
   type Collection,
+  NO_RECORDER,
   type CountsAs,
   type Day,
   kindsCountedAs,
@@ -55,15 +57,38 @@ export function disbursedByDay(db: Db, scope: Scope, range: DayRange): Promise<D
   return totalByDay(selectCounted(db, scope, range, 'disbursed'));
 }
 
+export type ShareFilter = Partial<Pick<CollectedShare, 'recordedBy' | 'channel'>>;
+
+const RECORDER = sql<string>`coalesce(payments."recordedBy", ${sql.lit(NO_RECORDER)})`;
+
+export function collectedShares(db: Db, scope: Scope, range: DayRange): Promise<CollectedShare[]> {
+  return selectCounted(db, scope, range, 'collected')
+    .innerJoin('payments', 'payments.id', 'journal.paymentId')
+    .leftJoin('staff', 'staff.id', 'payments.recordedBy')
+    .select([RECORDER.as('recordedBy'), 'staff.name as recordedByName', 'payments.channel'])
+    .select(sql<number>`sum(journal.amount)`.as('amount'))
+    .groupBy(['payments.recordedBy', 'staff.name', 'payments.channel'])
+    .execute();
+}
+
 /** Newest first. */
 export async function listCollections(
   db: Db,
   scope: Scope,
   range: DayRange,
-  page: PageQuery,
+  { recordedBy, channel, ...page }: PageQuery & ShareFilter,
 ): Promise<Page<Collection>> {
   // The page is cut from the journal's index before anything is joined to it.
-  const numbers = selectCounted(db, scope, range, 'collected').select(['journal.day', 'journal.number']);
+  let numbers = selectCounted(db, scope, range, 'collected').select(['journal.day', 'journal.number']);
+  if (recordedBy || channel) {
+    numbers = numbers.where(({ exists, selectFrom }) => {
+      let payment = selectFrom('payments')
+        .select('payments.id')
+        .whereRef('payments.id', '=', 'journal.paymentId');
+      if (recordedBy) payment = payment.where(RECORDER, '=', recordedBy);
+      return exists(channel ? payment.where('payments.channel', '=', channel) : payment);
+    });
+  }
   const { items, nextCursor } = await readPage(
     numbers,
     page,

@@ -2,7 +2,7 @@ import { collectionRoutes, sum } from '@lending/core';
 import { todayOf } from '../../../change';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import { narrowToBranch } from '../../people/branches/queries';
-import { collectedByDay, listCollections } from './queries';
+import { collectedShares, listCollections } from './queries';
 
 export const collectionEndpoints: Endpoint[] = [
   endpoint(collectionRoutes.list, async (context, { caller, query }) => {
@@ -10,10 +10,19 @@ export const collectionEndpoints: Endpoint[] = [
     const scope = await narrowToBranch(db, caller.scope, query.branchId);
     const day = query.day ?? todayOf(context, caller);
     const range = { from: day, to: day };
-    const [page, totals] = await Promise.all([
+    const [page, shares] = await Promise.all([
       listCollections(db, scope, range, query),
-      collectedByDay(db, scope, range),
+      collectedShares(context.store.reader, scope, range),
     ]);
-    return { ...page, day, total: sum(totals.map(({ amount }) => amount)) };
+    const listed = shares.filter(
+      ({ recordedBy, channel }) =>
+        (query.recordedBy ?? recordedBy) === recordedBy && (query.channel ?? channel) === channel,
+    );
+    return {
+      ...page,
+      day,
+      shares: query.cursor ? [] : shares,
+      total: sum(listed.map(({ amount }) => amount)),
+    };
   }),
 ];
