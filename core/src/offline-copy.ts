@@ -41,6 +41,7 @@ const FIELDS = [
   'penaltiesDue',
   'lastEntry',
   'dues',
+  'refusedCash',
 ] as const;
 
 type Position = Exclude<keyof typeof FIELDS, keyof (readonly unknown[])>;
@@ -78,6 +79,7 @@ export function summarizeCopied(account: CopiedAccount, today: Day): AccountSumm
     ...standingOf(instalmentsOwed(account), today),
     accountNo: accountNoOf(number),
     statusLabel: accountStatusLabel(state),
+    refusedCash: account.refusedCash || undefined,
     closedAs: null,
     applicationId: '',
     clientId: '',

@@ -27,6 +27,8 @@ const WHOLE_TITLES: Record<string, string> = {
   repeated_id_accepted: 'Repeated national ID accepted',
   requested: 'Payment requested',
   unlinked: 'Collateral taken off its account',
+  books_closed: 'Books closed',
+  books_reopened: 'Books reopened',
   providers_set: 'Provider settings changed',
   counted: 'Cash counted',
   refused: 'Offline cash refused',

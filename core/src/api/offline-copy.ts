@@ -43,6 +43,7 @@ const packedAccountSchema = z.tuple([
   z.int().describe('penaltiesDue'),
   z.int().describe('lastEntry'),
   duesSchema.nullable(),
+  z.int().describe('refusedCash'),
 ]);
 export type PackedAccount = z.output<typeof packedAccountSchema>;
 

@@ -49,6 +49,12 @@ export const MORE_ENTRIES: MenuEntry[] = [
   { title: 'Offline payments', description: 'Cash waiting to be sent', icon: 'cloud-offline', to: ['Queue'] },
   { title: 'Reports', description: 'How the loans are doing', icon: 'stats-chart', to: ['Reports'] },
   {
+    title: 'Close the books',
+    description: 'Keep past reports as they are',
+    icon: 'lock-closed',
+    to: ['CloseBooks'],
+  },
+  {
     title: 'Collateral',
     description: 'Held, released and seized',
     icon: 'shield-checkmark',

@@ -27,7 +27,7 @@ const PAYOUT_FAILURE = sql<
 >`case when accounts."bookedOn" is null and accounts."cancelledAt" is null then (
   select "failureReason" from payouts where "applicationId" = accounts."applicationId" order by number desc limit 1) end`;
 
-const REFUSED_CASH = sql<number | null>`(
+export const REFUSED_CASH = sql<number | null>`(
   select sum(amount + "feesIncluded") from "refusedCash" where "accountId" = accounts.id and resolution is null)`;
 const HELD_FOR_CLIENT = sql<
   number | null

@@ -2,6 +2,7 @@ import { type Dues, NATIONAL_ID_END_LENGTH, packAccount, packDues, type PackedAc
 import { sql } from 'kysely';
 import { inBranches, inScope, type Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
+import { REFUSED_CASH } from '../../books/accounts/queries';
 import { IS_OPEN } from '../../books/loans/balance';
 
 /** Each unpaid instalment's day and amount, in one text. */
@@ -43,6 +44,7 @@ export async function readOpenAccounts(db: Db, scope: Scope, limit: number): Pro
       'lastEntry',
       'oldestUnpaidSeq',
       OWED.as('owed'),
+      REFUSED_CASH.as('refusedCash'),
       'clients.fullName as clientName',
       'clients.phone as clientPhone',
       'clients.nationalIdKey',
@@ -55,6 +57,7 @@ export async function readOpenAccounts(db: Db, scope: Scope, limit: number): Pro
   return rows.map((row) =>
     packAccount({
       ...row,
+      refusedCash: row.refusedCash ?? 0,
       dues: duesOf(row.oldestUnpaidSeq, row.owed),
       nationalIdEnd: row.nationalIdKey.slice(-NATIONAL_ID_END_LENGTH),
     }),
