@@ -1,11 +1,13 @@
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statfsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { expect, test } from 'vitest';
 import { databaseFile } from '../db/folder';
 import { runLending } from '../testing/command';
+import { expectSafeRestore } from '../testing/restore';
 import { scratchLocation, serveForTest, startLenderOn } from '../testing/served';
 import { dailyBackupJob } from './job';
+import { sqliteSource } from './sources';
 
 const scratchFolder = async () => (await scratchLocation('sqlite')).dataDir;
 const refused = (message) => ({ status: 1, output: expect.stringContaining(message) });
@@ -48,6 +50,16 @@ test('a backup taken under load restores, verifies, and holds every payment ackn
   );
 });
 
+test('a restore repeats nothing that was done after the backup', () => expectSafeRestore('sqlite'));
+
+test('after-restore does the same for a backup that was copied into place', async () => {
+  const { backup } = await lenderWithBackup();
+  const data = await scratchFolder();
+  writeFileSync(databaseFile(data), readFileSync(backup));
+  expect((await runLending(['after-restore', '--data', data])).output).toContain('Numbers go on from');
+  expect(column(databaseFile(data), 'select id from sessions')).toEqual([]);
+});
+
 test('nothing is overwritten unasked, or under a running server', async () => {
   const { lender, account, backup } = await lenderWithBackup();
   const { dataDir } = lender.location;
@@ -70,6 +82,19 @@ test('--replace sets the old database aside, even a damaged one', async () => {
   expect(column(databaseFile(data), 'select id from accounts')).toEqual([account.id]);
 });
 
+test('--replace lists what the old database held that the backup does not', async () => {
+  const { lender, account, backup } = await lenderWithBackup();
+  const { receiptNo } = await lender.pay(account.id, 700);
+  await lender.admin.patch(`/staff/${lender.staffIds.secondManager}`, { active: false });
+  const data = await scratchFolder();
+  await runLending(['backup', databaseFile(data), '--data', lender.location.dataDir]);
+  expect((await restore(backup, data, '--replace')).output).toMatch(
+    new RegExp(
+      `also held:\n.*manager, deactivated\n.*${receiptNo}.*${account.accountNo}, UGX 700, cash, received\nEveryone`,
+    ),
+  );
+});
+
 test('a cut, empty or altered backup is refused', async () => {
   const { backup } = await lenderWithBackup();
   const data = await scratchFolder();
@@ -87,13 +112,39 @@ test('a cut, empty or altered backup is refused', async () => {
 test('one backup is taken each day, and only the oldest daily ones are removed', async () => {
   const lender = await startLenderOn('sqlite');
   const folder = await scratchFolder();
-  writeFileSync(join(folder, 'by-hand.db'), '');
-  const job = dailyBackupJob({ file: databaseFile(lender.location.dataDir), folder, keep: 2 });
+  for (const name of ['by-hand.db', 'daily-2028-01-01.db']) writeFileSync(join(folder, name), '');
+  const job = dailyBackupJob({
+    source: sqliteSource(databaseFile(lender.location.dataDir)),
+    folder,
+    keep: 2,
+  });
   for (const day of ['2027-01-16', '2027-01-17', '2027-01-17', '2027-01-20']) {
     await lender.moveTo(day);
     await job.run(lender.demo.context);
   }
-  expect(readdirSync(folder)).toEqual(['by-hand.db', 'daily-2027-01-17.db', 'daily-2027-01-20.db']);
+  expect(readdirSync(folder)).toEqual([
+    'by-hand.db',
+    'daily-2027-01-17.db',
+    'daily-2027-01-20.db',
+    'daily-2028-01-01.db',
+  ]);
+  const taken = { takenAt: expect.stringContaining('2027-01-20'), overdue: false, failure: null };
+  expect((await lender.admin.get('/server-status')).backup).toEqual(taken);
+
+  await lender.moveTo('2027-01-22');
+  const { bavail, bsize } = statfsSync(folder);
+  const tooLarge = {
+    ...sqliteSource(databaseFile(lender.location.dataDir)),
+    bytes: async () => bavail * bsize,
+  };
+  await expect(
+    dailyBackupJob({ source: tooLarge, folder, keep: 2 }).run(lender.demo.context),
+  ).rejects.toThrow('200 MB to spare');
+  expect((await lender.admin.get('/server-status')).backup).toMatchObject({
+    ...taken,
+    overdue: true,
+    failure: { message: expect.stringContaining('not enough room') },
+  });
 });
 
 test('a live server takes the daily backup by default', async () => {

@@ -2,34 +2,46 @@ import { existsSync } from 'node:fs';
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { dayIn, MINUTE_MS } from '@lending/core';
+import type { Context } from '../context';
 import type { Job } from '../worker/job';
-import { removeUnfinished, takeBackup } from './service';
+import { removeUnfinished, takeAndRecordBackup } from './service';
+import type { BackupSource } from './sources';
 
-const DAILY_NAME = /^daily-\d{4}-\d\d-\d\d\.db$/;
+const DAILY_NAME = /^daily-\d{4}-\d\d-\d\d\.(db|dump)$/;
 
 interface DailyBackups {
-  file: string;
+  source: BackupSource;
   folder: string;
   /** How many of the newest to keep. Backups made by hand are never removed. */
   keep: number;
 }
 
+async function backUpToday(context: Context, { source, folder, keep }: DailyBackups): Promise<void> {
+  const name = `daily-${dayIn(context.clock.now(), 'UTC')}.${source.extension}`;
+  const target = join(folder, name);
+  if (existsSync(target)) return;
+  // An empty database, such as one started after a loss, must never push good backups out.
+  if (!(await context.store.db.selectFrom('organizations').select('id').executeTakeFirst())) return;
+  await takeAndRecordBackup(context, source, target);
+  context.log.info({ file: target }, 'backup taken');
+
+  // One named by a clock that ran ahead must not push them out either.
+  const dailies = (await readdir(folder)).filter((other) => DAILY_NAME.test(other) && other <= name).sort();
+  for (const old of dailies.slice(0, -keep)) await rm(join(folder, old));
+  await removeUnfinished(folder);
+}
+
 /** One backup for each day in UTC, taken as soon as the server is running on that day and has a lender. */
-export function dailyBackupJob({ file, folder, keep }: DailyBackups): Job {
+export function dailyBackupJob(backups: DailyBackups): Job {
   return {
     name: 'backup',
     everyMs: 10 * MINUTE_MS,
-    async run({ clock, log, store }) {
-      const target = join(folder, `daily-${dayIn(clock.now(), 'UTC')}.db`);
-      if (existsSync(target)) return false;
-      // An empty database, such as one started after a loss, must never push good backups out.
-      if (!(await store.db.selectFrom('organizations').select('id').executeTakeFirst())) return false;
-      await takeBackup(file, target);
-      log.info({ file: target }, 'backup taken');
-
-      const dailies = (await readdir(folder)).filter((name) => DAILY_NAME.test(name)).sort();
-      for (const name of dailies.slice(0, -keep)) await rm(join(folder, name));
-      await removeUnfinished(folder);
+    async run(context) {
+      await backUpToday(context, backups).catch((error: unknown) => {
+        // Servers on one PostgreSQL would all fail their health checks together, and a balancer would drop them all.
+        if (context.store.engine === 'sqlite') throw error;
+        context.log.error({ err: error }, 'the daily backup failed');
+      });
       return false;
     },
   };

@@ -6,7 +6,9 @@ import { migrate } from '../db/migrate';
 import { refuseMoved } from '../db/purpose';
 import { openSqlite } from '../db/sqlite';
 import { checkDatabaseFile, copyDatabase, openAlone } from '../db/sqlite-file';
+import { prepareRestored, type RestoredLender } from '../features/operations/recovery/restored';
 import { findBreaches } from '../features/views/verify/service';
+import { listLost } from './lost';
 import { putInPlace, stampOf } from './service';
 
 /** SQLite keeps recent commits beside the database, and would apply them to whatever file has its name. */
@@ -20,8 +22,11 @@ interface Restore {
   now: Date;
 }
 
-interface Restored {
+export interface Restored {
+  lenders: RestoredLender[];
   breaches: string[];
+  /** What the replaced database held that the backup does not, where it can still be read. */
+  lost: string[];
   /** Where the database that was there has gone. */
   setAside: string | null;
 }
@@ -39,30 +44,37 @@ async function removeParts(file: string): Promise<void> {
   for (const part of PARTS) await rm(file + part, { force: true });
 }
 
-async function copyAndVerify(backup: string, copy: string): Promise<string[]> {
-  await checkDatabaseFile(backup).catch((error: Error) => {
+export const notWhole =
+  (backup: string) =>
+  (error: Error): never => {
     throw new Error(`${backup} is not a whole backup (${error.message}). Nothing was changed.`);
-  });
+  };
+
+async function prepareCopy(
+  { backup, despiteBreaches, now }: Restore,
+  copy: string,
+): Promise<Pick<Restored, 'breaches' | 'lenders'>> {
+  await checkDatabaseFile(backup).catch(notWhole(backup));
   await copyDatabase(backup, copy);
   const store = openSqlite(copy);
   try {
     await refuseMoved(store.db);
     // Only this release's tables can be verified. The backup itself stays as it is.
     await migrate(store);
-    return await findBreaches({ store });
+    const breaches = await findBreaches({ store });
+    if (breaches.length > 0 && !despiteBreaches) {
+      const advice = 'Nothing was changed. Try an earlier backup, or add --despite-breaches.';
+      throw new Error([...breaches, `The books in this backup do not add up. ${advice}`].join('\n'));
+    }
+    return { breaches, lenders: await prepareRestored(store, now) };
   } finally {
     await store.close();
   }
 }
 
 /** Checks a copy of the backup first, and deletes nothing: a database that it replaces is set aside. */
-export async function restoreBackup({
-  backup,
-  dataDir,
-  replace,
-  despiteBreaches,
-  now,
-}: Restore): Promise<Restored> {
+export async function restoreBackup(restore: Restore): Promise<Restored> {
+  const { backup, dataDir, replace, now } = restore;
   if (!existsSync(backup)) throw new Error(`There is no file at ${backup}.`);
   prepareDataFolder(dataDir);
   const file = databaseFile(dataDir);
@@ -76,16 +88,13 @@ export async function restoreBackup({
   const copy = `${file}.restoring`;
   await removeParts(copy);
   try {
-    const breaches = await copyAndVerify(backup, copy);
-    if (breaches.length > 0 && !despiteBreaches) {
-      const advice = 'Nothing was changed. Try an earlier backup, or add --despite-breaches.';
-      throw new Error([...breaches, `The books in this backup do not add up. ${advice}`].join('\n'));
-    }
+    const prepared = await prepareCopy(restore, copy);
     if (occupied) requireUnused(file);
+    const lost = occupied ? listLost(copy, file) : [];
     const aside = `${file}.replaced-${stampOf(now)}`;
     for (const part of PARTS) if (existsSync(file + part)) await rename(file + part, aside + part);
     await putInPlace(copy, file);
-    return { breaches, setAside: occupied ? aside : null };
+    return { ...prepared, lost, setAside: occupied ? aside : null };
   } finally {
     await removeParts(copy);
   }

@@ -1,10 +1,13 @@
 import { EventEmitter } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
+import { type BackupSource, postgresSource, sqliteSource } from '../backup/sources';
 import { systemClock } from '../clock';
 import type { Context } from '../context';
-import { backupFolder } from '../db/folder';
+import { backupFolder, databaseFile } from '../db/folder';
 import { openStore } from '../db/open';
+import type { PostgresAccess } from '../db/postgres-tools';
+import type { Store } from '../db/store';
 import type { HttpSettings } from '../http/app';
 import { DEFAULT_RATE_LIMITS, LOWEST_RATE_LIMITS, type RateLimits } from '../http/rate-limits';
 import { createKannelSender } from '../providers/kannel';
@@ -78,6 +81,17 @@ async function openSmsSender(): Promise<SmsSender | null> {
   if (file && url) throw new Error('Set SMS_SENDER_FILE or SMS_URL, not both');
   if (!file) return url ? createKannelSender({ url, ...account }) : null;
   return createSmsSender(readSmsDescription(new TextDecoder().decode(await readFile(file))), account);
+}
+
+/** Null on SQLite. */
+export function readPostgresAccess(): PostgresAccess | null {
+  const databaseUrl = readEnvironment().DATABASE_URL;
+  return databaseUrl ? { databaseUrl, env: process.env } : null;
+}
+
+export function backupSourceOf(store: Store, dataDir: string): BackupSource {
+  const postgres = readPostgresAccess();
+  return postgres ? postgresSource(store.db, postgres) : sqliteSource(databaseFile(dataDir));
 }
 
 export async function openContext(dataDir: string): Promise<Context> {

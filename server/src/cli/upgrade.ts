@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { stampOf, takeBackup } from '../backup/service';
+import { sqliteSource } from '../backup/sources';
 import { databaseFile } from '../db/folder';
 import { migrate } from '../db/migrate';
 import { connect, type StoreLocation } from '../db/open';
@@ -20,7 +21,7 @@ export async function upgradeDatabase(location: StoreLocation): Promise<boolean>
       if (store.engine === 'sqlite') {
         console.log(`Backing up to ${backup}`);
         // Inside the transaction, so that the backup holds every write that the upgrade will see.
-        await takeBackup(databaseFile(dataDir), backup);
+        await takeBackup(sqliteSource(databaseFile(dataDir)), backup);
       }
       begun = true;
       console.log('Upgrading the database. A large one takes a few minutes.');

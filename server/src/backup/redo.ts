@@ -1,0 +1,40 @@
+import { formatMoney } from '@lending/core';
+import type { RestoredLender } from '../features/operations/recovery/restored';
+
+const STEPS = [
+  'Everyone has been signed out, and setup codes no longer work. Redo what happened after the backup:',
+  '  1. Before anyone else signs in, deactivate staff who have left, and redo changes of role, phone and password.',
+  '  2. Add the clients, loans and imports that are missing.',
+  "  3. Enter the later payments from their SMS receipts, the officers' counts and the providers' statements.",
+  "  4. Look for each loan listed above in the provider's statement and the cash book. It needs approving again.",
+  '     Record one that was paid out as a transfer made outside the app, so that it is not sent twice.',
+];
+
+function describeLender({
+  organization,
+  lastReceipt,
+  nextReceiptNo,
+  nextAccountNo,
+  loansInDoubt,
+}: RestoredLender): string[] {
+  const last = lastReceipt
+    ? `its last receipt is ${lastReceipt.receiptNo}, of ${lastReceipt.at}`
+    : 'it has no receipts';
+  return [
+    `${organization.name}: ${last}. Numbers go on from ${nextReceiptNo} and ${nextAccountNo}.`,
+    ...loansInDoubt.map(
+      ({ fullName, principal, status }) =>
+        `  May have been paid out: ${fullName}, ${formatMoney(principal, organization.currency)} (was ${status === 'disbursed' ? 'awaiting its payout' : status})`,
+    ),
+  ];
+}
+
+/** What the operator and the managers must do after a restore. */
+export function describeRedo(lenders: RestoredLender[], lost: string[] = []): string {
+  const missing =
+    lost.length > 0 ? ['The replaced database also held:', ...lost.map((line) => `  ${line}`)] : [];
+  // A name must not be able to steer the terminal.
+  return [...lenders.flatMap(describeLender), ...missing, ...STEPS]
+    .map((line) => line.replace(/\p{Cc}/gu, ' '))
+    .join('\n');
+}
