@@ -221,6 +221,15 @@ describe('what the provider reports is compared with what we asked for', () => {
     expect(standIn.payouts()).toMatchObject([{ amount: 98_500 }]);
   });
 
+  it('names a bank by the key that the provider wants', async () => {
+    const { payout, exchanges } = await openRig({ settings: { bankKey: 'sortcode' } });
+    await payout({ party: BANK }).advance();
+    expect(JSON.parse(exchanges.at(-1)?.body ?? '').creditParty).toContainEqual({
+      key: 'sortcode',
+      value: BANK.bankName,
+    });
+  });
+
   it('writes cents as decimals, and numbers without the plus where asked', async () => {
     const { payout, exchanges } = await openRig({ currency: 'KES', settings: { phoneFormat: 'digits' } });
     expect((await payout({ amount: 98_505 }).advance()).state).toBe('completed');

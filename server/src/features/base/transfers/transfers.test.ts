@@ -7,6 +7,7 @@ import { startDemo } from '../../../demo/demo';
 import { connectStandIn } from '../../../demo/lender';
 import type { Script } from '../../../standin/script';
 import { PAID_ONCE, startCheckout, UNPAID } from '../../../testing/checkout';
+import { dayMoved } from './record';
 
 const REVERSED = { balance: 1_200_000, receipts: 1 };
 
@@ -21,6 +22,7 @@ test.each<[string, Script]>([
   ['the gateway is throttling', { nextRequest: 'rate_limited' }],
   ['a pending prompt cannot be found', { hidePending: true, forgetIds: true, callbacks: 'none' }],
   ['the provider allows one poll', { flow: 'polling', pollLimit: 1 }],
+  ['the list of transactions is refused', { listing: 'unauthorised' }],
   ['the provider answers at once', { flow: 'synchronous' }],
 ])('when %s, there is one prompt and one receipt', async (_, fault) => {
   const { script, checkOut, wait, answer, prompts, statusOf, expectBooks } = await startCheckout();
@@ -211,6 +213,17 @@ test("a payment approved while the server is down over midnight takes the provid
   await lender.moveTo('2027-01-22');
   expect(await read(payment)).toMatchObject({ status: 'received', paidOn: '2027-01-20' });
   await expectBooks(PAID_ONCE);
+});
+
+test.each([
+  ['2027-01-20T21:30:00Z', '2027-01-21'],
+  ['2027-01-20T23:30:00', '2027-01-20'],
+  ['1970-01-01T00:00:00Z', '2027-01-20'],
+  ['2030-01-01T00:00:00Z', '2027-01-22'],
+  [undefined, '2027-01-22'],
+])("a provider's time of %s is taken as %s in Kampala", (movedAt, day) => {
+  const change = { organization: { timezone: 'Africa/Kampala' }, today: '2027-01-22' };
+  expect(dayMoved(change, { createdAt: '2027-01-20T20:00:00Z' }, movedAt)).toBe(day);
 });
 
 test('a payment whose reported fee is not the charge shown counts, and reaches a manager once', async () => {

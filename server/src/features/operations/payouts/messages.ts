@@ -46,7 +46,7 @@ export function offerText(change: Change, { gross }: Payout): string {
 }
 
 export function offerWithdrawnText(change: Change, { gross }: Payout): string {
-  return `Your details changed, so your loan of ${money(change, gross)} must be approved again. Nothing was sent, and you owe nothing on it.`;
+  return `Your loan of ${money(change, gross)} must be approved again, so you cannot confirm it for now. We will contact you.`;
 }
 
 export function arrivedLateText(change: Change, { net }: Payout): string {

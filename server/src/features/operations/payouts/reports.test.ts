@@ -126,6 +126,14 @@ test('at a provider that keeps no record, a payout of unknown outcome goes once 
   expect([(await disbursement()).stage, await stuck(), await arrived()]).toEqual(['done', [], [98_500]]);
 });
 
+test('even where repeats are refused, a payout whose answer was lost is not repeated after an hour', async () => {
+  const { lender, disburse, arrived, stuck, waitMinutes } = await startPayoutScene();
+  await lender.standIn('/script', { nextRequest: 'dropped' });
+  await disburse();
+  await waitMinutes(61);
+  expect([await arrived(), await stuck()]).toMatchObject([[], [{ needsOutcome: true }]]);
+});
+
 test('a payout that the provider does not authorise fails at once', async () => {
   const { lender, disburse } = await startPayoutScene();
   await lender.standIn('/script', { payoutsUnauthorised: true });

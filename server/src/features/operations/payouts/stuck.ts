@@ -33,7 +33,8 @@ function stuckPayoutIds({ orgId }: Scope, now: Date): RawBuilder<string> {
     where p."orgId" = ${orgId} and (p.status <> 'sent' or p.problem is not null) and (
       p.problem is not null
       or p.status = 'pending' and (
-        p."confirmedAt" <= ${ago(SLOW_PROVIDER_MS)} or p."confirmedAt" is null and p."createdAt" <= ${ago(SLOW_CUSTOMER_MS)})
+        p."confirmedAt" <= ${ago(SLOW_PROVIDER_MS)} or p."confirmedAt" is null and (
+          p."createdAt" <= ${ago(SLOW_CUSTOMER_MS)} or p."outdatedReason" is not null))
       or p.status = 'failed'
         and exists (select 1 from accounts a where a.id = p."accountId" and a."disbursedAt" is null and a."cancelledAt" is null)
         and not exists (select 1 from payouts n where n."applicationId" = p."applicationId" and n.number > p.number))
