@@ -106,3 +106,17 @@ test('one number in two organizations chooses between them after the code', asyn
   const { token } = await lender.nobody.post('/auth/verify-code', { ...answer, loginId });
   expect((await lender.withToken(token).get('/me')).id).toBe(other.staffIds.officer);
 });
+
+test("the code's screen can learn that the SMS sender refused it", async () => {
+  const lender = await startLender();
+  const challenge = await lender.nobody.post('/auth/sign-in', { identifier: phone, password: DEMO_PASSWORD });
+  const status = async () =>
+    (await lender.nobody.get(`/auth/code-status?challengeId=${challenge.challengeId}`)).status;
+  expect(await status()).toBe('waiting');
+  await lender.standIn('/script', { smsDown: true });
+  await lender.work();
+  expect(await status()).toBe('failed');
+  await lender.standIn('/script', { smsDown: false });
+  await lender.moveTo('2027-01-15T05:02:00Z');
+  expect(await status()).toBe('sent');
+});
