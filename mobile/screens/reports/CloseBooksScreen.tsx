@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { addDays, type Closing, closingRoutes, formatDay } from '@lending/core';
 import { Card, Loaded, Notice, Page, StatementRow, Text, toast } from '@/components/base';
 import { DateField, SaveButton, TextField } from '@/components/form';
-import { useClock } from '@/hooks/useClock';
+import { useToday } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
 import { type Reading, useRead } from '@/hooks/useRead';
 import { useRouteForm } from '@/hooks/useRouteForm';
@@ -22,7 +22,7 @@ export function CloseBooksScreen(): ReactElement {
 
 function ClosingForm({ closing, read }: { closing: Closing; read: Reading<Closing> }): ReactElement {
   const go = useGo();
-  const { today } = useClock();
+  const today = useToday();
   const closedThrough = closing.through ?? '';
   const endOfLastMonth = addDays(`${today.slice(0, 7)}-01`, -1);
   const form = useRouteForm(closingRoutes.close, {
