@@ -70,7 +70,7 @@ export const applicationSchema = z.object({
   monthlyRatePct: z.number(),
   status: z.enum(APPLICATION_STATUSES),
   rejectReason: z.string().nullable(),
-  /** It was rejected by its own creator, as when the client walks away. */
+  /** Its creator took it back, as when the client walks away. Its status is `rejected`. */
   withdrawn: z.boolean(),
   /** The number that approval froze; null before it. */
   walletPhone: z.string().nullable(),

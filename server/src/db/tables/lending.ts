@@ -16,6 +16,8 @@ export interface LendingTables {
     monthlyRatePct: number;
     status: 'draft' | 'submitted' | 'approved' | 'rejected' | 'disbursed';
     rejectReason: string | null;
+    /** Its creator took it back. It then counts as rejected. */
+    withdrawn: Generated<boolean>;
     /** The destination, frozen at approval. */
     walletPhone: string | null;
     bankName: string | null;

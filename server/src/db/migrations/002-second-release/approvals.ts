@@ -4,6 +4,7 @@ import type { Ddl } from '../../ddl';
 export async function keepWhatWasApproved({ engine, run, table, index }: Ddl): Promise<void> {
   const text = engine === 'postgres' ? 'text collate "C"' : 'text';
   await run(`alter table applications add column "takenOverFrom" ${text}`);
+  await run('alter table applications add column withdrawn boolean not null default false');
   await run(`alter table plans add column "providerRefusedOn" ${text}`);
   await run(`alter table checks add column "askedAs" ${text}`);
   await run(`alter table checks add column identity ${text} not null default ''`);

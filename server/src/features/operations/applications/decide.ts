@@ -63,6 +63,7 @@ export function turnDownApplication(
       {
         status: 'rejected',
         rejectReason: reason,
+        withdrawn: action === 'withdrawn',
         walletPhone: null,
         decidedBy: caller.id,
         decidedAt: change.now,

@@ -85,7 +85,6 @@ function present(row: NamedRow, caller: Caller, managers: string[]): Application
     canApprove: undecided && !approvalNote,
     approvalNote,
     needsResubmitting: undecided && managers.every((id) => id === row.createdBy),
-    withdrawn: row.status === 'rejected' && row.decidedBy === row.createdBy,
   };
 }
 

@@ -55,6 +55,7 @@ export async function reopenApplication(
       revision: sql`revision + 1`,
       walletPhone: null,
       rejectReason: null,
+      withdrawn: false,
       decidedBy: null,
       decidedAt: null,
     })
