@@ -21,7 +21,7 @@ export const serverRoutes = {
     reply: z.object({
       smsConnected: z.boolean(),
       needsSetup: z.boolean(),
-      severalLenders: z.boolean(),
+      severalLenders: z.boolean().optional(),
       /** Null on a live server. */
       demo: demoSchema.nullable(),
     }),
