@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { getDocumentAsync } from 'expo-document-picker';
 import { groupThousands, IMPORT_LIMITS, type ImportResult, importRoutes } from '@lending/core';
+import { isInDoubt } from '@/services/failure';
 import type { Upload } from '@/services/upload';
 import { useRead } from './useRead';
 import { useAttemptId, useSend } from './useSend';
@@ -36,7 +37,9 @@ export function useImport(): Importer {
     setUnfinished(!dryRun);
     const outcome = await sender.send({ file: chosen, query: { id, dryRun: String(dryRun) } });
     renewId();
-    if (!outcome.ok) return setProblem(outcome.failure.message);
+    // Where a reply was lost, `unfinished` says all there is to say.
+    if (!outcome.ok)
+      return setProblem(!dryRun && isInDoubt(outcome.failure) ? undefined : outcome.failure.message);
     setResult(outcome.reply);
     setUnfinished(false);
   }

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -15,7 +14,7 @@ import {
 } from '../testing/served';
 import { databaseFile } from './folder';
 import { openStore } from './open';
-import { recordTables } from './sqlite-file';
+import { copyDatabase, recordTables } from './sqlite-file';
 
 let postgres;
 beforeAll(async () => void (postgres = await startPostgres()));
@@ -31,7 +30,7 @@ async function prepare() {
   const { loan } = await fillBook(lender);
   const token = await tokenOf(lender, 'officer');
   const location = await scratchLocation(postgres.url);
-  await runLending(['backup', join(location.dataDir, 'lending.db'), '--data', lender.location.dataDir]);
+  await copyDatabase(databaseFile(lender.location.dataDir), databaseFile(location.dataDir));
   const target = await openStore(location);
   onTestFinished(target.close);
   return { lender, loan, token, location, target };
