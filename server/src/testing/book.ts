@@ -29,3 +29,10 @@ export async function fillBook(lender: TestLender): Promise<{ loan: Json; paymen
   await officer.post(`/accounts/${defaulted.id}/default`, { reason: 'Has left the district' });
   return { loan, payment, check };
 }
+
+/** Each book's debits less credits through a day. A book with nothing in it is left out. */
+export async function netsOf({ manager }: TestLender, to?: string): Promise<Record<string, number>> {
+  const { items } = await manager.get(`/reports/trial-balance${to ? `?to=${to}` : ''}`);
+  const nets = items.map(({ book, debit, credit }: Json) => [book, debit - credit]);
+  return Object.fromEntries(nets.filter(([, net]: Json) => net !== 0));
+}

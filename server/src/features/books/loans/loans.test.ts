@@ -2,16 +2,11 @@ import { addDays, buildSchedule } from '@lending/core';
 import { expect, test } from 'vitest';
 import { makeChange } from '../../../change';
 import { wholeOrganization } from '../../../db/scope';
+import { netsOf } from '../../../testing/book';
 import { startLender } from '../../../testing/lender';
 import { findBreaches } from '../../views/verify/service';
 import { lockAccount } from './balance';
 import { replaceSchedule } from './schedule';
-
-async function booksOf(lender) {
-  const { items } = await lender.manager.get('/reports/trial-balance');
-  const nets = items.map(({ book, debit, credit }) => [book, debit - credit]);
-  return Object.fromEntries(nets.filter(([, net]) => net !== 0));
-}
 
 test('a payment goes to interest before principal, and a reversal splits the rest again', async () => {
   const lender = await startLender();
@@ -30,7 +25,7 @@ test('a payment goes to interest before principal, and a reversal splits the res
     interestDue: 50_000,
     amountPaid: 70_000,
   });
-  expect(await booksOf(lender)).toEqual({
+  expect(await netsOf(lender)).toEqual({
     bank: -1_000_000,
     cash: 370_000,
     loans: 730_000,
@@ -39,7 +34,7 @@ test('a payment goes to interest before principal, and a reversal splits the res
 
   await lender.pay(id, 30_000);
   await lender.manager.post(`/payments/${second.id}/reverse`, { reason: 'Entered by mistake' });
-  expect(await booksOf(lender)).toEqual({
+  expect(await netsOf(lender)).toEqual({
     bank: -1_000_000,
     cash: 330_000,
     loans: 750_000,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { dayIn } from '@lending/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { netsOf } from '../../../testing/book';
 import { startLender, type TestLender } from '../../../testing/lender';
 import {
   arrearsOf,
@@ -106,10 +107,10 @@ async function repeat(world: World) {
   expect(replies.map(({ status }) => status)).toEqual([200, 200, 409]);
 }
 
-async function reverse(world: World) {
+async function reverse(world: World, chosen?: PlainPayment) {
   const typed = world.payments.filter(({ channel }) => channel === 'cash');
   const withHeldMoney = typed.filter(({ repayments }) => repayments[0]!.books.held);
-  const payment = world.pick(world.between(0, 3) === 0 ? withHeldMoney : typed);
+  const payment = chosen ?? world.pick(world.between(0, 3) === 0 ? withHeldMoney : typed);
   if (!payment) return;
   await world.lender.manager.post(`/payments/${payment.id}/reverse`, { reason: 'Entered by mistake' });
   reversePayment(payment, world, 'staff');
@@ -120,6 +121,9 @@ async function resolveHeld(world: World) {
   const payment = world.pick(world.payments.filter(({ held }) => held > 0));
   if (!payment) return;
   const { loan } = payment;
+  // Money is held once its loan is paid off, so only a reversal makes room for it.
+  const other = world.payments.find((one) => one.loan === loan && one !== payment && one.channel === 'cash');
+  if (other && world.between(0, 1) === 0) await reverse(world, other);
   const { items } = await manager.get(`/held-money?clientId=${loan.clientId}`);
   const { id, amount } = items.find(({ paymentId }) => paymentId === payment.id);
   expect(amount).toBe(payment.held);
@@ -204,7 +208,8 @@ async function endVerifying(world: World) {
   reversePayment(unsettled.payment, { ...world, today }, 'provider');
 }
 
-async function compareReports({ lender: { manager }, loans }: World, range: PlainRange) {
+async function compareReports({ lender, loans }: World, range: PlainRange) {
+  const { manager } = lender;
   const { from, to, branchId } = range;
   const query = `from=${dateOf(from)}&to=${dateOf(to)}${branchId ? `&branchId=${branchId}` : ''}`;
   const { par30Pct, defaultRatePct, ...amounts } = portfolioOf(loans, range);
@@ -220,9 +225,7 @@ async function compareReports({ lender: { manager }, loans }: World, range: Plai
     earned: interest,
   });
 
-  const { items } = await manager.get(`/reports/trial-balance?to=${dateOf(to)}`);
-  const books = items.map(({ book, debit, credit }) => [book, debit - credit]).filter(([, net]) => net !== 0);
-  expect(Object.fromEntries(books), query).toEqual(booksOf(loans, { from: 0, to }));
+  expect(await netsOf(lender, dateOf(to)), query).toEqual(booksOf(loans, { from: 0, to }));
 }
 
 async function compare(world: World) {

@@ -16,6 +16,7 @@ import { requireAsSeen } from '../../../seen';
 import { lockApplication, type LockedApplication } from '../applications/queries';
 import { moveApplication } from '../applications/steps';
 import { requireMayBorrow } from '../applications/guards';
+import { postStrayPayout } from '../../books/journal/stray-payouts';
 import type { LockedAccount } from '../../books/loans/balance';
 import { createAccount, startAccount } from '../../books/loans/opening';
 import { findIdUse, idReused } from '../../base/ids/id-use';
@@ -95,6 +96,20 @@ async function savePayout(
   return saved;
 }
 
+/** Money that arrived after a cancellation becomes the loan by being recorded by hand, and must not go out twice in the books. */
+async function takeInLateArrival(
+  change: Change,
+  account: LockedAccount,
+  channel: PayoutChannel,
+): Promise<void> {
+  const late = await change.tx
+    .selectFrom('payouts')
+    .selectAll()
+    .where((eb) => eb.and({ applicationId: account.applicationId, status: 'failed', channel }))
+    .execute();
+  for (const payout of late) await postStrayPayout(change, payout, account.branchId, 'back');
+}
+
 function outsideFigures(gross: number, { net, charge, confirmBy }: DisburseRequest): PayoutQuote {
   if (confirmBy === 'customer')
     throw fieldRefusal('confirmBy', 'The customer cannot confirm a transfer that was already made');
@@ -172,6 +187,7 @@ async function attempt(
   } else if (reference) {
     const payout = { ...outsideFigures(gross, request), id, channel: requireChannel(request), reference };
     const account = await open();
+    await takeInLateArrival(change, account, payout.channel);
     await completePayout(
       change,
       account,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { netsOf } from '../../../testing/book';
 import { startPayoutScene } from '../../../testing/payouts';
 
 async function startFailed() {
@@ -196,7 +197,7 @@ test('a success after a failure starts the loan, withdraws a waiting offer and r
 });
 
 test('a late success on top of a second payout is listed as paid twice until one comes back', async () => {
-  const { customer, texts, first, disburse, disbursement, endAttempt, waitMinutes, stuck } =
+  const { lender, customer, texts, first, disburse, disbursement, endAttempt, waitMinutes, stuck } =
     await startFailed();
   await disburse();
   await endAttempt(0, 'settle');
@@ -207,12 +208,17 @@ test('a late success on top of a second payout is listed as paid twice until one
     { id: first.id, laterNews: 'arrived_to_return' },
   ]);
   expect((await texts()).at(-1)).toContain('UGX 98,500 that had failed has now reached you');
+  expect(await netsOf(lender)).toEqual({ loans: 100_000, owed_by_clients: 100_000, mobile_money: -200_000 });
   await endAttempt(1, 'reverse');
   await waitMinutes(60);
+  expect(await netsOf(lender)).toEqual({ loans: 100_000, mobile_money: -100_000 });
   expect(await disbursement()).toMatchObject({
     stage: 'done',
     payouts: [{ status: 'failed' }, { status: 'sent' }],
   });
+  await endAttempt(0, 'reverse');
+  await waitMinutes(60);
+  expect(await netsOf(lender)).toEqual({});
 });
 
 test('a late success takes the place of a second attempt that then fails', async () => {
@@ -238,6 +244,7 @@ test('money that arrives after a cancellation blocks another payout, and can be 
   expect(await stuck()).toMatchObject([{ problem: expect.stringContaining('cancelled') }]);
   expect((await disburse()).status).toBe(409);
   expect((await disburse({ reference: 'LATE-1' })).body.status).toBe('sent');
+  expect(await netsOf(lender)).toEqual({ loans: 100_000, mobile_money: -100_000 });
   expect(await arrived()).toEqual([98_500]);
 });
 
@@ -281,13 +288,19 @@ test('a prompt that was declined does not keep a reversed loan running, and hold
   expect((await disburse()).body.status).toBe('sent');
 });
 
-test('a reversal after a repayment leaves the books alone and reaches a manager', async () => {
+test('a reversal after a repayment leaves the loan alone and reaches a manager', async () => {
   const { lender, disburse, endAttempt, waitMinutes, stuck } = await startPayoutScene();
   const { accountId } = (await disburse()).body;
   await lender.pay(accountId, 30_000);
   await endAttempt(0, 'reverse');
   await waitMinutes(60);
   expect((await lender.manager.get(`/accounts/${accountId}`)).balance).toBe(90_000);
+  expect(await netsOf(lender)).toEqual({
+    loans: 75_000,
+    interest: -5_000,
+    cash: 30_000,
+    owed_by_clients: -100_000,
+  });
   expect(await stuck()).toMatchObject([
     { status: 'sent', laterNews: 'taken_back', problem: expect.stringContaining('took this money back') },
   ]);

@@ -79,7 +79,9 @@ async function readBatch(db: Db, clientIds: string[]): Promise<Batch> {
       .execute(),
     ...(await readJournal(db, clientIds)),
     payouts: await accounts
-      .innerJoin('payouts', 'payouts.accountId', 'accounts.id')
+      // Payouts have an index by application, and none by account.
+      .innerJoin('payouts', 'payouts.applicationId', 'accounts.applicationId')
+      .whereRef('payouts.accountId', '=', 'accounts.id')
       .select(['payouts.id', 'payouts.accountId', 'payouts.channel', 'payouts.status'])
       .select(['payouts.gross', 'payouts.charge', 'payouts.net'])
       .execute(),
