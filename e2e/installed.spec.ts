@@ -149,6 +149,11 @@ test('the installed app takes cash after a restart with no server, and keeps it 
 
     await page.getByRole('tab', { name: 'More' }).click();
     await button(page, 'Sign out').click();
+    await page.clock.setSystemTime(Date.now() + 6 * 60_000);
+    await expect(text(page, 'Lending is locked')).toBeVisible();
+    await expect(text(page, 'Sign out?')).toBeHidden();
+    await page.keyboard.press('Escape');
+    await enterPin(page);
     await button(page, 'Yes, sign out').click();
     await expect(button(page, 'Sign in')).toBeVisible();
     page = await phone.start();

@@ -8,7 +8,7 @@ declare const self: { skipWaiting: () => Promise<void> };
 
 // It keeps the app's own files and nothing else: no reply of the server's, and none of the app's storage.
 precacheAndRoute(APP_FILES);
-registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
+registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html'), { allowlist: [/^\/app($|[/?])/] }));
 
 // A release takes over once all its files are here. An open page goes on as it is, and the next start has the new one.
 void self.skipWaiting();

@@ -1,11 +1,6 @@
 import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
-import {
-  getPathFromState,
-  type LinkingOptions,
-  type NavigatorScreenParams,
-  type ParamListBase,
-} from '@react-navigation/native';
+import type { LinkingOptions, NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
 import { hasRole, type Role } from '@lending/core';
 import type { IconName } from '@/components/base';
 import { type OpenScreens, type ScreenName, type ScreenTable, TABS } from './screen';
@@ -60,8 +55,6 @@ export function layoutFor(table: ScreenTable, role: Role | undefined): Layout {
     open: Object.fromEntries(screens.map(({ name }) => [name, { tab: name in TAB_BAR }])),
     linking: {
       prefixes: ['lending://'],
-      // Without its last slash, Home would be outside the installed app.
-      getPathFromState: (state, config) => getPathFromState(state, config).replace(/^\/app(?=$|\?)/, '/app/'),
       config: {
         path: Platform.OS === 'web' ? 'app' : undefined,
         initialRouteName: role ? TABS : 'SignIn',

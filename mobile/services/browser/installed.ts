@@ -8,7 +8,7 @@ export function keepAppFiles(): () => void {
   // With no network these fail, and the files that are kept stay in use.
   const renew = (): void =>
     void navigator.serviceWorker
-      .register('/app/service-worker.js')
+      .register('/app/service-worker.js', { scope: '/app' })
       .then((registration) => registration.update())
       .catch(noop);
   const listening = new AbortController();

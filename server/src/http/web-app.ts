@@ -12,6 +12,8 @@ export async function serveWebApp(app: FastifyInstance, webDir: string): Promise
 
   app.get<{ Params: { '*': string } }>('/app/*', HIDDEN, (request, reply) => {
     const path = request.params['*'];
+    // The app writes Home's address with no last slash, which is outside the worker's own folder.
+    if (path === 'service-worker.js') reply.header('Service-Worker-Allowed', '/app');
     // These files carry a hash of their content in their names.
     if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '365d', immutable: true });
     return reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html', { maxAge: 0 });
