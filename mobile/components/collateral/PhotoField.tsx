@@ -35,13 +35,6 @@ export function PhotoField<V extends FieldValues>({
   const [denied, setDenied] = useState(false);
   const [error, setError] = useState<string>();
 
-  const keepingDraft = usePhotoDraft(form, () => take('camera', recoverPhoto()));
-  const pick = (source: PhotoSource): Promise<void> =>
-    take(
-      source,
-      keepingDraft(() => pickPhoto(source)),
-    );
-
   async function take(source: PhotoSource, picking: ReturnType<typeof pickPhoto>): Promise<void> {
     setError(undefined);
     try {
@@ -56,6 +49,13 @@ export function PhotoField<V extends FieldValues>({
       onPreparing(false);
     }
   }
+
+  const keepingDraft = usePhotoDraft(form, () => take('camera', recoverPhoto()));
+  const pick = (source: PhotoSource): Promise<void> =>
+    take(
+      source,
+      keepingDraft(() => pickPhoto(source)),
+    );
 
   return (
     <FieldCard label="Photo (optional)">
