@@ -99,7 +99,17 @@ test('refused cash shows on its account, and its receipt says what became of it'
   await button(page, `Save payment of UGX ${check.fee.toLocaleString('en')}`).click();
   await expect(text(page, 'Check fees')).toBeVisible();
 
+  const overtaken = randomUUID();
+  await refuse(overtaken, 410_000);
   await page.goto('refused-cash');
+  await expect(button(page, 'Cash returned')).toHaveCount(3);
+  await button(page, 'Cash returned').last().click();
+  await field(page, 'Who gave it back, and when').fill('Oliver, yesterday');
+  const { id: accountId } = await lendTo(lender, 'Esther Auma');
+  await (await lender.as('otherManager')).post(`/refused-cash/${overtaken}/move`, { accountId });
+  await button(page, 'Record the return').click();
+  await expect(text(page, /already been dealt with/)).toBeVisible();
+
   await button(page, 'Cash returned').last().click();
   await field(page, 'Who gave it back, and when').fill('Oliver, this morning');
   await button(page, 'Record the return').click();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { type AccountSummary, type PaymentRequest, paymentRequestRoutes } from '@lending/core';
+import { type CheckoutQuote, type PaymentRequest, paymentRequestRoutes } from '@lending/core';
 import { toast } from '@/components/base/toast';
-import { type Failure, isInDoubt } from '@/services/failure';
+import { type Failure, isInDoubt, isRefusal } from '@/services/failure';
 import { PAYMENT_POLL_MS } from './usePaymentStatus';
 import { useRead } from './useRead';
 import { useAttemptId, useSend } from './useSend';
@@ -14,11 +14,11 @@ export interface Requesting {
   justPaid: boolean;
   busy: boolean;
   failure: Failure | undefined;
-  ask: (account: AccountSummary, amount: number) => Promise<void>;
+  ask: (quote: CheckoutQuote) => Promise<void>;
 }
 
-/** Sends a request to the customer's app, and follows it while it waits. */
-export function usePaymentRequest(accountId: string, staff: boolean): Requesting {
+/** Sends a request to the customer's app, and follows it while it waits. `requote` is called if the balance has moved. */
+export function usePaymentRequest(accountId: string, staff: boolean, requote: () => void): Requesting {
   const params = { id: accountId };
   const [awaitedId, setAwaitedId] = useState<string>();
   const [waiting, setWaiting] = useState(false);
@@ -33,11 +33,13 @@ export function usePaymentRequest(accountId: string, staff: boolean): Requesting
 
   const { send, busy, failure } = useSend(paymentRequestRoutes.ask);
   const [id, renewId] = useAttemptId();
-  async function ask({ balance }: AccountSummary, amount: number): Promise<void> {
+  async function ask(quote: CheckoutQuote): Promise<void> {
+    const amount = quote.amount - quote.roundedOver;
     const outcome = await send({
       params,
-      body: { id, amount: Math.min(amount, balance), seen: { balance } },
+      body: { id, amount, seen: { balance: quote.balanceAfter + amount } },
     });
+    if (!outcome.ok && isRefusal(outcome.failure, 'changed')) requote();
     if (outcome.ok || !isInDoubt(outcome.failure)) renewId();
     if (outcome.ok) toast.success('Request sent');
   }

@@ -155,7 +155,6 @@ export function shownFromCopy(
     applicationId: older?.applicationId ?? '',
     itemDescription: older?.itemDescription ?? null,
     payments: older ? shownFromServer(older, phone).payments : sent.map(({ payment }) => payment),
-    refusedCash: older?.refusedCash,
     unpaidFees: older?.unpaidFees ?? [],
     history: older?.history ?? [],
     queued,

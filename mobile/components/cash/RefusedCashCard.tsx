@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { formatDay, type RefusedCash, refusedCashRoutes } from '@lending/core';
 import { Button, Card, DividedRows, MoneyRow, Notice, Row, toast } from '@/components/base';
+import { useCardSheet } from '@/hooks/useCardSheet';
 import { type Question, useConfirm } from '@/hooks/useConfirm';
 import { useGo } from '@/hooks/useGo';
 import { useSend } from '@/hooks/useSend';
@@ -28,7 +29,7 @@ export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
   const confirm = useConfirm();
   const { money, amount } = useMoney();
   const applying = useSend(refusedCashRoutes.apply);
-  const [sheet, setSheet] = useState<'move' | 'return'>();
+  const [sheet, setSheet] = useCardSheet<'move' | 'return'>();
   const close = (): void => setSheet(undefined);
   const params = { id: cash.id };
   const { accountId, balance } = cash;

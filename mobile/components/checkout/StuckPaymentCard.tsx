@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { type StuckPayment, stuckPaymentRoutes } from '@lending/core';
 import {
@@ -13,6 +13,7 @@ import {
   toast,
 } from '@/components/base';
 import { AmountField, ChoiceField, SaveButton, TextField } from '@/components/form';
+import { useCardSheet } from '@/hooks/useCardSheet';
 import { useClock } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
 import { useRouteForm } from '@/hooks/useRouteForm';
@@ -63,7 +64,7 @@ export function StuckPaymentCard({ payment }: { payment: StuckPayment }): ReactE
   const go = useGo();
   const { amount } = useMoney();
   const { formatInstant } = useClock();
-  const [resolving, setResolving] = useState(false);
+  const [resolving, setResolving] = useCardSheet<true>();
   const { title, advice } = WORDING[payment.trouble];
   return (
     <Card compact>
@@ -79,7 +80,7 @@ export function StuckPaymentCard({ payment }: { payment: StuckPayment }): ReactE
       </DividedRows>
       <Notice title={title} message={payment.detail ?? advice} />
       <Button small label="Record the provider's answer" needsConnection onPress={() => setResolving(true)} />
-      {resolving && <ResolveSheet payment={payment} onClose={() => setResolving(false)} />}
+      {resolving && <ResolveSheet payment={payment} onClose={() => setResolving()} />}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { formatDay, type HeldMoney } from '@lending/core';
 import { Button, Card, DividedRows, MoneyRow, Row } from '@/components/base';
+import { useCardSheet } from '@/hooks/useCardSheet';
 import { useClock } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
 import { useMoney } from '@/hooks/useSession';
@@ -12,7 +13,7 @@ export function HeldMoneyCard({ held }: { held: HeldMoney }): ReactElement {
   const go = useGo();
   const { amount } = useMoney();
   const { dayOf } = useClock();
-  const [sheet, setSheet] = useState<keyof typeof SHEETS>();
+  const [sheet, setSheet] = useCardSheet<keyof typeof SHEETS>();
   const OpenSheet = sheet && SHEETS[sheet];
   const owed = held.owedByClient > 0;
   return (

@@ -22,13 +22,13 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
   const go = useGo();
   const staff = useHasRole(STAFF);
   const read = useAccount(params.accountId);
-  const requesting = usePaymentRequest(params.accountId, staff);
   const showStatus = (id: string): void => go.replace('PaymentStatus', { id });
   const checkout = useCheckout(
     params.accountId,
     { amount: Number(params.amount) || undefined, phone: params.wallet },
     showStatus,
   );
+  const requesting = usePaymentRequest(params.accountId, staff, () => checkout.choose(checkout.choice));
   const { quote } = checkout;
   const account = read.data;
   if (requesting.justPaid) {
@@ -56,9 +56,7 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
             quote={quote}
             staff={staff}
             request={
-              requesting.usesApp
-                ? { busy: requesting.busy, send: () => requesting.ask(account, quote.amount) }
-                : undefined
+              requesting.usesApp ? { busy: requesting.busy, send: () => requesting.ask(quote) } : undefined
             }
             onOpenPrompt={showStatus}
           />

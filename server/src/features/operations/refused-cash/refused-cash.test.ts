@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { unpackAccount } from '@lending/core';
 import { expect, test } from 'vitest';
 import { startLender } from '../../../testing/lender';
 import { textsTo } from '../../../testing/sign-in';
@@ -204,6 +205,9 @@ test('the account shows refused cash, and its taker and payer learn what became 
     expect((await reader.get(`/accounts/${account.id}`)).refusedCash).toBe(475_000);
     expect((await reader.get('/accounts')).items).toMatchObject([{ refusedCash: 475_000 }]);
   }
+
+  const { parts } = await officer.post('/offline-copy/changes', { digests: [] });
+  expect(unpackAccount(parts.flatMap(({ accounts }) => accounts)[0]).refusedCash).toBe(475_000);
 
   await lender.pay(account.id, 1_150_000);
   const stale = await manager.try.post(`${applied.path}/apply`, { seen: { balance: 1_200_000 } });
