@@ -71,3 +71,26 @@ test("an administrator changes the organization's name and bank details", async 
   await expect(page.getByText('Hill Top SACCO')).toBeVisible();
   expect((await (await lender.as('officer')).get('/me')).organization.bankAccountNumber).toBe('55 001 22');
 });
+
+test('an administrator closes the books, and reopens some days', async ({ page, lender, signInAs }) => {
+  await signInAs(page, 'admin');
+  await page.goto('close-books');
+  await expect(page.getByLabel('Last closed day')).toHaveValue('2026-12-31');
+  await snap(page, 'close-books');
+  await page.getByRole('button', { name: 'Close the books' }).click();
+  await expect(page.getByText('The books are closed through 31 Dec 2026')).toBeVisible();
+
+  await page.goto('close-books');
+  await page.getByLabel('Last closed day').fill('2026-11-30');
+  await expect(page.getByText('This reopens 1 Dec 2026 to 31 Dec 2026')).toBeVisible();
+  await page.getByLabel('Reason').fill('A slip was found');
+  await snap(page, 'reopen-books');
+  const admin = await lender.as('admin');
+  await admin.post('/books/close', { through: '2027-01-10' });
+  const reopen = page.getByRole('button', { name: 'Reopen these days' });
+  await reopen.click();
+  await expect(page.getByText('This reopens 1 Dec 2026 to 10 Jan 2027')).toBeVisible();
+  await snap(page, 'reopen-books-changed');
+  await reopen.click();
+  await expect(page.getByText('The books are closed through 30 Nov 2026')).toBeVisible();
+});

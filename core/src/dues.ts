@@ -5,6 +5,9 @@ import { addDays, addMonths, type Day, daysBetween } from './calendar';
 import { sum } from './money';
 import type { ScheduledInstalment } from './schedule';
 
+const dateOf = (day: Day): number => Number(day.slice(8));
+const monthNumberOf = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+
 /** The day on `date` of a later month, or that month's last. */
 function monthsAfter(first: Day, months: number, date: number): Day {
   const [year, month] = [first.slice(0, 4), Number(first.slice(5, 7))];
@@ -12,9 +15,13 @@ function monthsAfter(first: Day, months: number, date: number): Day {
 }
 
 function packDates(days: readonly Day[]): Dues[1] {
-  const [first = ''] = days;
-  const date = Math.max(...days.map((day) => Number(day.slice(8))));
-  if (days.every((day, index) => day === monthsAfter(first, index, date))) return date;
+  const firstMonth = monthNumberOf(days[0] ?? '');
+  const date = Math.max(...days.map(dateOf));
+  const isMonthly = days.every(
+    (day, index) =>
+      monthNumberOf(day) === firstMonth + index && (dateOf(day) === date || dateOf(addDays(day, 1)) === 1),
+  );
+  if (isMonthly) return date;
   const gaps = days.slice(1).map((day, index) => daysBetween(days[index] ?? day, day));
   let length = 1;
   while (gaps.some((gap, index) => gap !== gaps[index % length])) length++;

@@ -18,7 +18,6 @@ export const COPIED_ACCOUNT: CopiedAccount = {
   oldestUnpaidDue: '2027-03-01',
   loanNo: null,
   totalDue: 1_200_000,
-  principalBalance: 1_000_000,
   penaltiesDue: 0,
   lastEntry: 1,
   dues: [1, 1, [[300_000, 4]]],

@@ -39,7 +39,6 @@ const packedAccountSchema = z.tuple([
   z.string().nullable().describe('oldestUnpaidDue'),
   z.string().nullable().describe('loanNo'),
   z.int().describe('totalDue'),
-  z.int().describe('principalBalance'),
   z.int().describe('penaltiesDue'),
   z.int().describe('lastEntry'),
   duesSchema.nullable(),

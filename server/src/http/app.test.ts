@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import manifest from '../../../mobile/package.json';
 import { startLender } from '../testing/lender';
 
 test('an officer sees their own branch and a manager sees both, a page at a time', async () => {
@@ -24,6 +25,28 @@ test('refusals share one shape', async () => {
     status: 400,
     body: { code: 'invalid', fields: { limit: expect.any(String) } },
   });
+});
+
+test('an app that is too old is told to update, and can still hand in its cash', async () => {
+  const { officer, lend } = await startLender();
+  const { id } = await lend();
+  const from = (version, url, payload?) =>
+    officer.request({
+      method: payload ? 'POST' : 'GET',
+      url,
+      payload,
+      headers: { 'lending-app-version': version },
+    });
+  expect(await from('0.1.9', '/accounts')).toMatchObject({ status: 426, body: { code: 'update_required' } });
+  const cash = { id: crypto.randomUUID(), channel: 'cash', amount: 1000, recordedOffline: true };
+  for (const reply of [
+    await from('0.1.9', '/me'),
+    await from('0.1.9', `/accounts/${id}/payments`, cash),
+    await from(manifest.version, '/accounts'),
+    await from('0.10.0', '/accounts'),
+  ]) {
+    expect(reply.status).toBe(200);
+  }
 });
 
 test('the OpenAPI document describes the routes', async () => {

@@ -39,7 +39,6 @@ export async function readOpenAccounts(db: Db, scope: Scope, limit: number): Pro
       'oldestUnpaidDue',
       'loanNo',
       'totalDue',
-      'principalBalance',
       'penaltiesDue',
       'lastEntry',
       'oldestUnpaidSeq',
