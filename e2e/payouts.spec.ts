@@ -117,7 +117,7 @@ test('A customer sees a payout that arrives late, and a manager hears of a chang
   await disburse(loan, 'staff');
   await disburse(loan, 'staff');
   await lender.standIn.endPayout(customer.phone, 0, 'settle');
-  await lender.standIn.setClock('2027-01-15T06:00:00Z');
+  await lender.standIn.setClock('2027-01-15T05:05:00Z');
   await signInAs(page, customer, 'withdrawals');
   await expect(text(page, 'Sent')).toBeVisible();
   await snap(page, 'withdrawals-late');
@@ -125,7 +125,7 @@ test('A customer sees a payout that arrives late, and a manager hears of a chang
   await expect(text(page, 'You received')).toBeVisible();
   await snap(page, 'withdrawal-late');
 
-  const offered = await approveFor(lender, 'Moses Okello', { principal: 100_000 });
+  const offered = await approveFor(lender, 'Isaac Lubega', { principal: 100_000 });
   await disburse(offered, 'customer');
   await manager.patch(`/clients/${offered.clientId}`, { phone: '0772 999888' });
   await signInAs(page, 'manager', 'attention');

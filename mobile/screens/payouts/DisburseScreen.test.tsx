@@ -24,6 +24,8 @@ function openDisburse(loan, replies) {
         gatewayConnected: true,
         stage: 'ready',
         accountId: null,
+        revision: 2,
+        attempts: 0,
         payouts: [],
         ...loan,
       },
@@ -49,7 +51,13 @@ test('a payout with no clear answer is sent again under the same id, and never a
   await sendNow('UGX 98,500');
   await sendNow('UGX 98,500');
   const [first, second] = server.sent(DISBURSE).map(({ body }) => body);
-  expect(first).toEqual({ id: expect.any(String), channel: 'mobile_money', confirmBy: 'staff', net: 98_500 });
+  expect(first).toEqual({
+    id: expect.any(String),
+    channel: 'mobile_money',
+    confirmBy: 'staff',
+    net: 98_500,
+    seen: { revision: 2, attempts: 0 },
+  });
   expect(second).toEqual(first);
 });
 
