@@ -11,6 +11,7 @@ import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { sessionSlice } from '@/store/sessionSlice';
 import { store } from '@/store/store';
 import { meAs, openApp, press, settle, tableOf, type } from '@/testing/app';
+import { SAMPLE_ID } from '@/testing/sampleReplies';
 import { unreachable } from '@/testing/server';
 
 const table = {
@@ -51,10 +52,12 @@ async function comeBackAfter(ms) {
 
 async function reachCode(forStaff = true) {
   const expiresAt = new Date(Date.now() + 7 * DAY_MS).toISOString();
+  // The next sign-in names the last lender, by an id that its form checks.
+  const organization = { ...meAs('officer').organization, id: SAMPLE_ID };
   const replies = {
     'POST /auth/sign-in': { challengeId: 'challenge-1', phoneEnd: '004', forStaff },
     'POST /auth/verify-code': { token: 'token-2', role: 'officer', expiresAt },
-    'GET /me': () => meAs('officer', { serverTime: new Date(Date.now()).toISOString() }),
+    'GET /me': () => meAs('officer', { organization, serverTime: new Date(Date.now()).toISOString() }),
   };
   const server = await openApp({ role: null, replies, table });
   await type('Phone number or e-mail', '0700000004');
