@@ -23,7 +23,7 @@ export interface Rhythm {
   frequency?: Frequency;
   /** For a daily loan, the days with no instalment. At least one day of the week remains. */
   skipWeekdays?: readonly number[] | null;
-  /** After the day the loan starts. Later dates count from it. */
+  /** Later dates count from it. If the loan starts on or after it, the first of those still to come takes its place. */
   firstDueOn?: Day | null;
 }
 
@@ -42,10 +42,22 @@ export function isSkipped({ frequency, skipWeekdays }: Rhythm, day: Day): boolea
   return frequency === 'daily' && !!skipWeekdays?.includes(weekdayOf(day));
 }
 
+/** A payout can arrive later than was planned, and the client's payday still holds. */
+function firstDueAfter({ frequency = 'monthly', firstDueOn }: Rhythm, startsOn: Day): Day | undefined {
+  if (!firstDueOn) return undefined;
+  let periods = 0;
+  while (LATER[frequency](firstDueOn, periods) <= startsOn) periods++;
+  return LATER[frequency](firstDueOn, periods);
+}
+
 function dailyPeriods(rhythm: Rhythm, count: number, startsOn: Day): InterestPeriod[] {
   const periods: InterestPeriod[] = [];
   let previous = startsOn;
-  for (let day = rhythm.firstDueOn ?? addDays(startsOn, 1); periods.length < count; day = addDays(day, 1)) {
+  for (
+    let day = firstDueAfter(rhythm, startsOn) ?? addDays(startsOn, 1);
+    periods.length < count;
+    day = addDays(day, 1)
+  ) {
     if (isSkipped(rhythm, day)) continue;
     periods.push({ dueDate: day, length: ratio(daysBetween(previous, day)) });
     previous = day;
@@ -54,12 +66,12 @@ function dailyPeriods(rhythm: Rhythm, count: number, startsOn: Day): InterestPer
 }
 
 export function interestPeriodsOf(rhythm: Rhythm, count: number, startsOn: Day): InterestPeriod[] {
-  const { frequency = 'monthly', firstDueOn } = rhythm;
-  if (firstDueOn && firstDueOn <= startsOn) throw new RangeError('The first due date is not after the start');
+  const { frequency = 'monthly' } = rhythm;
   if (new Set(rhythm.skipWeekdays).size >= 7) throw new RangeError('Every day is skipped');
   if (frequency === 'daily') return dailyPeriods(rhythm, count, startsOn);
 
   const later = LATER[frequency];
+  const firstDueOn = firstDueAfter(rhythm, startsOn);
   const whole = ratio(1);
   const first = firstDueOn
     ? ratio(daysBetween(startsOn, firstDueOn), daysBetween(startsOn, later(startsOn, 1)))

@@ -60,3 +60,7 @@ export * from './api/offline-copy';
 export * from './offline-copy';
 export * from './journal';
 export * from './api/server-status';
+export * from './api/loan-terms';
+export * from './api/loan-types';
+export * from './loan-terms';
+export * from './loan-types';

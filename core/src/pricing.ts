@@ -6,13 +6,14 @@ import {
   PERIODS_IN_YEAR,
   totalLengthOf,
 } from './due-dates';
-import { percentOf, type Ratio, sum } from './money';
+import { percentOf, type Ratio } from './money';
 import {
   buildSchedule,
   instalmentCountOf,
   methodOf,
   type ScheduleTerms,
   type SplitInstalment,
+  totalDueOf,
 } from './schedule';
 
 export const MAX_TERM_MONTHS = 60;
@@ -111,23 +112,13 @@ function priceFieldOf({ instalmentAmount, termRatePct }: PricedTerms): TermsProb
   return termRatePct == null ? 'monthlyRatePct' : 'termRatePct';
 }
 
-/** A loan's schedule and whole cost, or the field that keeps its terms from working. */
-export function priceLoan(
-  terms: PricedTerms,
-  startsOn: Day,
-  maxMonthlyRatePct = MAX_MONTHLY_RATE_PCT,
-): Priced {
-  const problem = problemWith(terms, startsOn);
-  if (problem) return { ok: false, ...problem };
+/** The schedule and whole cost of terms that were already agreed. */
+export function costOf(terms: PricedTerms, startsOn: Day): LoanPrice {
   const { principal, frequency = 'monthly' } = terms;
   const periods = interestPeriodsOf(terms, instalmentCountOf(terms), startsOn);
-  if ((periods.at(-1)?.dueDate ?? startsOn) > addMonths(startsOn, MAX_TERM_MONTHS))
-    return { ok: false, ...TOO_LONG };
-
   const instalments = buildSchedule(terms, startsOn);
-  const last = instalments.at(-1);
-  const lastDueOn = last?.dueDate ?? startsOn;
-  const totalDue = sum(instalments.map(({ amountDue }) => amountDue));
+  const lastDueOn = instalments.at(-1)?.dueDate ?? startsOn;
+  const totalDue = totalDueOf(instalments);
   const interest = totalDue - principal;
 
   const field = priceFieldOf(terms);
@@ -135,22 +126,11 @@ export function priceLoan(
   const length = roughly(totalLengthOf(periods.filter(({ dueDate }) => dueDate <= lastDueOn)));
   const months = (length * 12) / PERIODS_IN_YEAR[frequency];
   const wholeTermPct = field === 'termRatePct' ? (terms.termRatePct ?? 0) : (100 * interest) / principal;
-  const spreadPct = wholeTermPct / months;
-  const monthlyRatePct =
-    field === 'monthlyRatePct' ? (terms.monthlyRatePct ?? 0) : Number(spreadPct.toFixed(4));
-  if (monthlyRatePct > maxMonthlyRatePct) {
-    const message = `This comes to ${monthlyRatePct}% a month, and the highest allowed is ${maxMonthlyRatePct}%`;
-    return { ok: false, field, message };
-  }
-  if (methodOf(terms) === 'reducing_instalments' && periods.length > 1 && last?.principalDue === principal) {
-    const message = 'These instalments would never repay the loan. Choose fewer of them';
-    return { ok: false, field: 'instalmentCount', message };
-  }
+  const spreadPct = Number((wholeTermPct / months).toFixed(4));
 
   const fee = feeOn(principal, terms.fee);
   const yearlyRate = ratePerPeriod(principal - fee, instalments, periods) * PERIODS_IN_YEAR[frequency];
   return {
-    ok: true,
     instalments,
     totalDue,
     interest,
@@ -158,6 +138,31 @@ export function priceLoan(
     totalCost: interest + fee,
     yearlyRatePct: Math.round(yearlyRate * 1000) / 10,
     termMonths: monthsUntil(startsOn, lastDueOn),
-    monthlyRatePct,
+    monthlyRatePct: field === 'monthlyRatePct' ? (terms.monthlyRatePct ?? 0) : spreadPct,
   };
+}
+
+/** The same for new terms, or the field that keeps them from working. */
+export function priceLoan(
+  terms: PricedTerms,
+  startsOn: Day,
+  maxMonthlyRatePct = MAX_MONTHLY_RATE_PCT,
+): Priced {
+  const problem = problemWith(terms, startsOn);
+  if (problem) return { ok: false, ...problem };
+  const periods = interestPeriodsOf(terms, instalmentCountOf(terms), startsOn);
+  if ((periods.at(-1)?.dueDate ?? startsOn) > addMonths(startsOn, MAX_TERM_MONTHS))
+    return { ok: false, ...TOO_LONG };
+
+  const price = costOf(terms, startsOn);
+  if (price.monthlyRatePct > maxMonthlyRatePct) {
+    const message = `This comes to ${price.monthlyRatePct}% a month, and the highest allowed is ${maxMonthlyRatePct}%`;
+    return { ok: false, field: priceFieldOf(terms), message };
+  }
+  const allAtTheEnd = periods.length > 1 && price.instalments.at(-1)?.principalDue === terms.principal;
+  if (methodOf(terms) === 'reducing_instalments' && allAtTheEnd) {
+    const message = 'These instalments would never repay the loan. Choose fewer of them';
+    return { ok: false, field: 'instalmentCount', message };
+  }
+  return { ok: true, ...price };
 }

@@ -74,6 +74,14 @@ export function fieldRefusal(field: string, message: string, code: RefusalCode =
   return new Refusal(code, message, { fields: { [field]: message } });
 }
 
+/** For several fields at once. The first one's message stands for them all. */
+export function fieldsRefusal(problems: Partial<Record<string, string>>): Refusal {
+  const faults = Object.entries(problems).filter(
+    (entry): entry is [string, string] => entry[1] !== undefined,
+  );
+  return new Refusal('invalid', faults[0]?.[1] ?? 'Check the fields', { fields: Object.fromEntries(faults) });
+}
+
 /** A record outside the caller's scope reads exactly like one that does not exist. */
 export function found<T>(record: T | undefined | null, name: string): T {
   if (record === undefined || record === null) throw new Refusal('not_found', `${name} not found`);

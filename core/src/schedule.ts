@@ -6,7 +6,7 @@ import {
   type Rhythm,
   totalLengthOf,
 } from './due-dates';
-import { partOf, partRoundedUp, percentOf, productOf, type Ratio, ratio, ratioOfPct } from './money';
+import { partOf, partRoundedUp, percentOf, productOf, type Ratio, ratio, ratioOfPct, sum } from './money';
 
 export const INTEREST_METHODS = [
   'flat',
@@ -15,13 +15,6 @@ export const INTEREST_METHODS = [
   'interest_only',
 ] as const;
 export type InterestMethod = (typeof INTEREST_METHODS)[number];
-
-/** The specification's loan: flat interest, paid monthly. */
-export interface LoanTerms {
-  principal: number;
-  termMonths: number;
-  monthlyRatePct: number;
-}
 
 /** Any loan. Of its three prices, `instalmentAmount` wins over `termRatePct`, and that over `monthlyRatePct`. */
 export type ScheduleTerms = Rhythm & {
@@ -49,8 +42,8 @@ interface Parts {
 
 export type SplitInstalment = ScheduledInstalment & Parts;
 
-export function totalDueOf({ principal, termMonths, monthlyRatePct }: LoanTerms): number {
-  return principal + percentOf(principal, monthlyRatePct, termMonths);
+export function totalDueOf(schedule: readonly Pick<ScheduledInstalment, 'amountDue'>[]): number {
+  return sum(schedule.map(({ amountDue }) => amountDue));
 }
 
 export function instalmentCountOf(terms: ScheduleTerms): number {

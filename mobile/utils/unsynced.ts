@@ -27,7 +27,8 @@ export interface PhonePayments {
 /** The balance and standing are those that the waiting cash will leave. Refused cash is listed but not counted. */
 export type ListedAccount = AccountSummary & { queued?: QueuedCash[] };
 
-export interface ShownAccount extends Omit<Account, 'instalments'> {
+export interface ShownAccount extends Omit<Account, 'instalments' | 'terms'> {
+  terms?: Account['terms'];
   instalments: PaidInstalment[];
   queued: QueuedCash[];
   /** The balance before the waiting cash. */
@@ -153,6 +154,8 @@ export function shownFromCopy(
     ...atBalance(copied, afterWaiting(storedBalance, queued), phone.today),
     clientId: older?.clientId ?? '',
     applicationId: older?.applicationId ?? '',
+    terms: older?.terms,
+    serialNumber: older?.serialNumber ?? null,
     itemDescription: older?.itemDescription ?? null,
     payments: older ? shownFromServer(older, phone).payments : sent.map(({ payment }) => payment),
     unpaidFees: older?.unpaidFees ?? [],

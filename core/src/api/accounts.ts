@@ -4,6 +4,7 @@ import { CLOSED_AS } from '../journal';
 import { MAX_AMOUNT } from '../money';
 import { EVERYONE, STAFF } from '../roles';
 import { idField, idParams, pageOf, pageQuery, noteField, reasonField, searchField } from './fields';
+import { loanTermsSchema } from './loan-terms';
 import { PAYMENT_CHANNELS, paymentSchema } from './payments';
 import { route } from './route';
 import { seenOf } from './seen';
@@ -77,6 +78,9 @@ const accountEventSchema = z.object({
 export type AccountEvent = z.output<typeof accountEventSchema>;
 
 export const accountSchema = accountSummarySchema.extend({
+  /** As agreed. What is due is in `instalments`. */
+  terms: loanTermsSchema,
+  serialNumber: z.string().nullable(),
   instalments: z.array(instalmentSchema.extend({ id: z.string(), accountId: z.string() })),
   /** Newest first. */
   payments: z.array(paymentSchema),

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { APPLICATION_STATUSES, type Product, PRODUCTS } from '../applications';
 import { MANAGERS, STAFF } from '../roles';
+import { keyOf } from '../text';
 import { clientChecksSchema } from './checks';
 import { collateralSchema } from './collateral';
 import {
   amountField,
+  amountOrZeroField,
+  dayField,
   emptyReply,
   idField,
   idParams,
@@ -14,21 +17,16 @@ import {
   searchField,
   textField,
 } from './fields';
+import {
+  instalmentCountField,
+  loanTermsSchema,
+  monthlyRateField,
+  monthlyTermsSchema,
+  termRateField,
+} from './loan-terms';
+import { productField } from './loan-types';
 import { route } from './route';
 import { seenOf } from './seen';
-
-const TERM_RANGE = 'Enter a term of 1 to 60 months';
-const RATE_RANGE = 'Enter a rate of 0 to 30%';
-
-export const loanTermsSchema = z.object({
-  principal: amountField,
-  termMonths: z.int({ error: TERM_RANGE }).min(1, TERM_RANGE).max(60, TERM_RANGE),
-  monthlyRatePct: z
-    .number({ error: RATE_RANGE })
-    .min(0, RATE_RANGE)
-    .max(30, RATE_RANGE)
-    .refine((rate) => Number(rate.toFixed(4)) === rate, 'Use at most 4 decimal places'),
-});
 
 export const bankAccountFields = z.object({
   bankName: textField('the name of the bank', { max: 100 }),
@@ -37,8 +35,23 @@ export const bankAccountFields = z.object({
 });
 export type BankAccount = z.output<typeof bankAccountFields>;
 
-const applicationFields = loanTermsSchema.extend({
-  product: z.enum(PRODUCTS, { error: 'Choose cash loan or credit sale' }),
+/** With no loan type it needs `product`, `termMonths` and `monthlyRatePct`, and with one only `instalmentCount`. */
+const applicationFields = z.object({
+  loanTypeId: idField.nullish(),
+  product: productField.optional(),
+  /** For a sale, the cash price less the deposit. */
+  principal: amountField,
+  termMonths: monthlyTermsSchema.shape.termMonths.nullish(),
+  instalmentCount: instalmentCountField.nullish(),
+  monthlyRatePct: monthlyRateField.nullish(),
+  termRatePct: termRateField.nullish(),
+  /** In place of a rate. */
+  instalmentAmount: amountField.nullish(),
+  firstDueOn: dayField.nullish(),
+  deposit: amountOrZeroField.nullish(),
+  serialNumber: optionalTextField(60)
+    .refine((text) => !text || keyOf(text) !== '', 'A serial number needs a letter or a digit')
+    .optional(),
   itemDescription: optionalTextField(300),
   collateralIds: z.array(idField).max(50, 'Link at most 50 items').optional(),
   bankAccount: bankAccountFields.nullish(),
@@ -47,7 +60,7 @@ const applicationFields = loanTermsSchema.extend({
 });
 
 /** What is wrong with the item description, or null. */
-export function itemProblem(terms: { product: Product; itemDescription?: string | null }): string | null {
+export function itemProblem(terms: { product?: Product; itemDescription?: string | null }): string | null {
   return terms.product === 'credit_sale' && !terms.itemDescription ? 'Describe the item being sold' : null;
 }
 
@@ -58,16 +71,16 @@ const newApplicationSchema = applicationFields.extend({
 });
 export type NewApplication = z.output<typeof newApplicationSchema>;
 
-export const applicationSchema = z.object({
+export const applicationSchema = loanTermsSchema.extend({
   id: z.string(),
   clientId: z.string(),
   clientName: z.string(),
   branchId: z.string(),
   product: z.enum(PRODUCTS),
   itemDescription: z.string().nullable(),
-  principal: z.int(),
-  termMonths: z.int(),
-  monthlyRatePct: z.number(),
+  serialNumber: z.string().nullable(),
+  loanTypeId: z.string().nullable(),
+  loanTypeName: z.string().nullable(),
   status: z.enum(APPLICATION_STATUSES),
   rejectReason: z.string().nullable(),
   /** Its creator took it back, as when the client walks away. Its status is `rejected`. */
@@ -117,6 +130,13 @@ const applicationEditsSchema = applicationFields.partial().extend({
     'principal',
     'termMonths',
     'monthlyRatePct',
+    'loanTypeId',
+    'instalmentCount',
+    'termRatePct',
+    'instalmentAmount',
+    'firstDueOn',
+    'deposit',
+    'serialNumber',
     'collateralIds',
     'bankAccount',
   ]),
@@ -138,7 +158,8 @@ export const applicationRoutes = {
   list: route({
     method: 'GET',
     path: '/applications',
-    summary: "Applications, newest first. `search` takes a client's name, phone number or national ID",
+    summary:
+      "Applications, newest first. `search` takes a client's name, phone number or national ID, or a serial number",
     roles: STAFF,
     query: applicationsQuery,
     reply: pageOf(applicationSchema),

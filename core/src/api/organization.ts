@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ADMINS } from '../roles';
 import { optionalTextField, nameField } from './fields';
+import { monthlyRateField } from './loan-terms';
 import { route } from './route';
 import { seenOf } from './seen';
 
@@ -14,6 +15,8 @@ export const organizationSchema = z.object({
   bankName: z.string().nullable(),
   bankAccountNumber: z.string().nullable(),
   bankAccountName: z.string().nullable(),
+  /** No new loan may cost more, whichever way its rate is given. */
+  maxMonthlyRatePct: z.number(),
 });
 export type Organization = z.output<typeof organizationSchema>;
 
@@ -21,7 +24,7 @@ export const organizationRoutes = {
   edit: route({
     method: 'PATCH',
     path: '/organization',
-    summary: "Change the organization's name, or the bank details that customers pay into",
+    summary: "Change the organization's name, its highest rate, or the bank details that customers pay into",
     roles: ADMINS,
     sensitive: true,
     body: z.object({
@@ -29,7 +32,14 @@ export const organizationRoutes = {
       bankName: optionalTextField(100),
       bankAccountNumber: optionalTextField(40),
       bankAccountName: optionalTextField(100),
-      seen: seenOf(organizationSchema, ['name', 'bankName', 'bankAccountNumber', 'bankAccountName']),
+      maxMonthlyRatePct: monthlyRateField.optional(),
+      seen: seenOf(organizationSchema, [
+        'name',
+        'bankName',
+        'bankAccountNumber',
+        'bankAccountName',
+        'maxMonthlyRatePct',
+      ]),
     }),
     reply: organizationSchema,
   }),

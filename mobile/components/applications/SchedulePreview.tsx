@@ -1,6 +1,6 @@
 import { memo, type ReactElement, startTransition, useDeferredValue, useEffect, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { buildSchedule, formatDay, type LoanTerms, loanTermsSchema, totalDueOf } from '@lending/core';
+import { buildSchedule, formatDay, type MonthlyTerms, monthlyTermsSchema, totalDueOf } from '@lending/core';
 import { Button, Card, StatementRow, Text } from '@/components/base';
 import type { ApplicationValues } from '@/hooks/useApplicationForm';
 import { useToday } from '@/hooks/useClock';
@@ -21,12 +21,12 @@ function useRowsShown(total: number, whole: boolean): number {
 }
 
 /** Takes each term by itself, so that it is drawn again only when one changes. */
-function PlainSchedule(terms: LoanTerms): ReactElement {
+function PlainSchedule(terms: MonthlyTerms): ReactElement {
   const { money, amount } = useMoney();
   const [whole, setWhole] = useState(false);
   const schedule = buildSchedule(terms, useToday());
   const shown = schedule.slice(0, useRowsShown(schedule.length, whole));
-  const totalDue = totalDueOf(terms);
+  const totalDue = totalDueOf(schedule);
   return (
     <Card rows title="Schedule preview">
       <StatementRow total label="Total due" value={money(totalDue)} />
@@ -57,7 +57,7 @@ export const SchedulePreview = memo(PlainSchedule);
 
 /** Follows a form's terms a moment behind the typing, which it would otherwise hold up. */
 export function TypedSchedulePreview({ control }: { control: Control<ApplicationValues> }): ReactElement {
-  const { data: terms } = loanTermsSchema.safeParse(useDeferredValue(useWatch({ control })));
+  const { data: terms } = monthlyTermsSchema.safeParse(useDeferredValue(useWatch({ control })));
   if (terms) return <SchedulePreview {...terms} />;
   return (
     <Card title="Schedule preview">

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { buildSchedule, type Day, formatDay, type LoanTerms, totalDueOf } from '@lending/core';
+import { buildSchedule, type Day, formatDay, type MonthlyTerms, totalDueOf } from '@lending/core';
 import { Card, StatementRow } from '@/components/base';
 import { useToday } from '@/hooks/useClock';
 import { useMoney } from '@/hooks/useSession';
 
 interface Props {
   title: string;
-  terms: LoanTerms;
+  terms: MonthlyTerms;
   /** Until there is one, the dates are estimates. */
   disbursedOn?: Day | null;
 }
@@ -16,7 +16,7 @@ export function RepaymentTerms({ title, terms, disbursedOn }: Props): ReactEleme
   const today = useToday();
   const schedule = buildSchedule(terms, disbursedOn ?? today);
   const [first, last] = [schedule[0], schedule.at(-1)];
-  const totalDue = totalDueOf(terms);
+  const totalDue = totalDueOf(schedule);
   return (
     <Card rows title={title}>
       <StatementRow label="Total to repay" value={money(totalDue)} />

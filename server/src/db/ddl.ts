@@ -12,6 +12,8 @@ export interface Ddl {
    * A type ending in `?` allows null.
    */
   table(name: string, columns: Record<string, string>, options?: { key?: string[] }): Promise<void>;
+  /** Columns are written as for `table`. One that allows no null needs a default. */
+  addColumns(table: string, columns: Record<string, string>): Promise<void>;
   index(table: string, columns: string[], options?: { unique?: true; where?: string }): Promise<void>;
   /** Makes the database itself refuse to change or delete the table's rows. */
   appendOnly(table: string): Promise<void>;
@@ -60,6 +62,10 @@ export function ddlFor(db: Db, engine: Engine): Ddl {
       return run(
         `create table "${name}" (${parts.join(', ')})${key && engine === 'sqlite' ? ' without rowid' : ''}`,
       );
+    },
+    async addColumns(table, columns) {
+      for (const entry of Object.entries(columns))
+        await run(`alter table "${table}" add column ${column(entry)}`);
     },
     index: (table, columns, { unique, where } = {}) =>
       run(

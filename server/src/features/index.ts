@@ -35,11 +35,13 @@ import { clientEditEndpoints } from './operations/client-edits/routes';
 import { clientPageEndpoints } from './views/client-page/routes';
 import { planEndpoints } from './people/plan/routes';
 import { collateralEndpoints } from './operations/collateral/routes';
+import { loanTypeEndpoints } from './operations/loan-types/routes';
 
 /** Every feature's routes. */
 export const endpoints: Endpoint[] = [
   ...collateralEndpoints,
   ...planEndpoints,
+  ...loanTypeEndpoints,
   ...checkEndpoints,
   ...heldMoneyEndpoints,
   ...paymentRequestEndpoints,

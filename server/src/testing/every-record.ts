@@ -13,6 +13,14 @@ export function uploadOf(content: Buffer | string = Buffer.from(ONE_PIXEL_PNG, '
 
 export const TERMS = { product: 'cash_loan', principal: 1_000_000, termMonths: 4, monthlyRatePct: 5 };
 
+export const LOAN_TYPE = {
+  name: 'Private loan',
+  product: 'cash_loan',
+  frequency: 'weekly',
+  method: 'flat',
+  monthlyRatePct: 5,
+};
+
 /** One client in the first branch who has one of every kind of record. */
 export async function makeEveryRecord(lender: TestLender): Promise<Json> {
   const { admin, manager, officer, demo } = lender;
@@ -74,6 +82,7 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
     collateral,
     payout: await manager.post(`/applications/${approved.id}/disburse`, offer),
     submitted: await apply(),
+    loanType: await admin.post('/loan-types', LOAN_TYPE),
     held: (await manager.get('/held-money')).items[0],
     check: await officer.post(`/clients/${clientId}/checks`, { id: randomUUID(), kind: 'credit' }),
     request: await officer.post(`/accounts/${otherAccount.id}/payment-requests`, { id: randomUUID() }),

@@ -1,9 +1,51 @@
-import type { ClosedAs, Day } from '@lending/core';
+import type { ClosedAs, Day, Frequency, InterestMethod, Product } from '@lending/core';
 import type { Generated } from 'kysely';
-import type { Instant } from './columns';
+import type { Instant, Json } from './columns';
+
+/** Core's `TypeTerms`, laid flat. */
+export interface TypeTermColumns {
+  frequency: Generated<Frequency>;
+  skipWeekdays: Json | null;
+  method: Generated<InterestMethod>;
+  termRatePct: number | null;
+  roundTo: number | null;
+  feePct: number | null;
+  feeFlat: number | null;
+  penaltyPct: number | null;
+  penaltyGraceDays: number | null;
+  rebate: Generated<boolean>;
+  savingsMultiple: number | null;
+}
+
+/** Core's `LoanTerms`. Read them with `loanTermsOf`. */
+export interface LoanTermColumns extends TypeTermColumns {
+  principal: number;
+  termMonths: number;
+  monthlyRatePct: number;
+  /** Null stands for `termMonths`. */
+  instalmentCount: number | null;
+  instalmentAmount: number | null;
+  firstDueOn: Day | null;
+  feeAmount: Generated<number>;
+  deposit: Generated<number>;
+}
 
 export interface LendingTables {
-  applications: {
+  loanTypes: TypeTermColumns & {
+    id: string;
+    orgId: string;
+    name: string;
+    product: Product;
+    monthlyRatePct: number | null;
+    minPrincipal: number | null;
+    maxPrincipal: number | null;
+    minInstalments: number | null;
+    maxInstalments: number | null;
+    minRatePct: number | null;
+    maxRatePct: number | null;
+    active: boolean;
+  };
+  applications: LoanTermColumns & {
     number: Generated<number>;
     id: string;
     orgId: string;
@@ -11,9 +53,9 @@ export interface LendingTables {
     clientId: string;
     product: 'cash_loan' | 'credit_sale';
     itemDescription: string | null;
-    principal: number;
-    termMonths: number;
-    monthlyRatePct: number;
+    serialNumber: string | null;
+    serialKey: string | null;
+    loanTypeId: string | null;
     status: 'draft' | 'submitted' | 'approved' | 'rejected' | 'disbursed';
     rejectReason: string | null;
     /** Its creator took it back. It then counts as rejected. */
@@ -32,7 +74,7 @@ export interface LendingTables {
     decidedBy: string | null;
     decidedAt: Instant | null;
   };
-  accounts: {
+  accounts: LoanTermColumns & {
     number: Generated<number>;
     id: string;
     orgId: string;
@@ -40,9 +82,6 @@ export interface LendingTables {
     clientId: string;
     applicationId: string;
     product: 'cash_loan' | 'credit_sale';
-    principal: number;
-    termMonths: number;
-    monthlyRatePct: number;
     /** The present sum of its instalments. */
     totalDue: number;
     /** `totalDue` less what was paid to instalments, plus `penaltiesDue`. */

@@ -25,6 +25,7 @@ export interface PeopleTables {
     bankName: string | null;
     bankAccountNumber: string | null;
     bankAccountName: string | null;
+    maxMonthlyRatePct: Generated<number>;
     gatewaySettings: Json | null;
     checkSettings: Json | null;
     createdAt: Instant;

@@ -4,6 +4,7 @@ import { keepWhatWasApproved } from './approvals';
 import { extendGatewayTables } from './gateways';
 import { holdEarlierServers, shutOutEarlierServers } from './earlier-servers';
 import { createJournalTables } from './journal';
+import { addLoanTerms } from './loan-terms';
 import { createNumberRuns } from './number-runs';
 import { replayIntoJournal } from './replay';
 import { rekeyTypedText } from './typed-keys';
@@ -17,6 +18,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   recordCashMovements,
   extendGatewayTables,
   createNumberRuns,
+  addLoanTerms,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {

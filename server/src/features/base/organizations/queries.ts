@@ -12,6 +12,7 @@ export const ORGANIZATION_COLUMNS = [
   'organizations.bankName',
   'organizations.bankAccountNumber',
   'organizations.bankAccountName',
+  'organizations.maxMonthlyRatePct',
 ] as const;
 
 export function listOrganizations(db: Db): Promise<Organization[]> {

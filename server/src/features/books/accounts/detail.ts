@@ -3,6 +3,7 @@ import type { Db } from '../../../db/tables';
 import { readHistory } from '../../base/audit/history';
 import { unpaidFees } from './check-fees';
 import { readInstalments } from '../loans/instalments';
+import { loanTermsOf } from '../loans/terms';
 import { presentPayment, selectPayments, type Viewer } from '../payments/queries';
 import { getAccountRow, presentAccount } from './queries';
 
@@ -15,6 +16,8 @@ export async function getAccount(db: Db, viewer: Viewer, id: string, today: Day)
     .orderBy('payments.number', 'desc')
     .execute();
   return {
+    terms: loanTermsOf(row),
+    serialNumber: row.serialNumber,
     ...presentAccount(scope, row, instalments, today),
     instalments: identifyInstalments(row.id, instalments),
     payments: payments.map((payment) => presentPayment(viewer, payment)),

@@ -16,6 +16,7 @@ import { LAST_SEQ } from '../loans/instalments';
 
 type AccountRow = Row<'accounts'> &
   Pick<AccountSummary, 'clientName' | 'clientPhone' | 'itemDescription'> & {
+    serialNumber: string | null;
     payoutFailure?: string | null;
     refusedCash?: number | null;
     heldForClient?: number | null;
@@ -46,6 +47,7 @@ export function selectAccounts(
       'clients.fullName as clientName',
       'clients.phone as clientPhone',
       'applications.itemDescription',
+      'applications.serialNumber',
       PAYOUT_FAILURE.as('payoutFailure'),
       REFUSED_CASH.as('refusedCash'),
       HELD_FOR_CLIENT.as('heldForClient'),

@@ -1,4 +1,4 @@
-import { parseAccountNo } from '@lending/core';
+import { keyOf, parseAccountNo } from '@lending/core';
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import { clientMatches } from '../../../db/search';
 import type { Store } from '../../../db/store';
@@ -9,7 +9,7 @@ import type { Viewer } from '../payments/queries';
 /** Up to this many accounts are fetched by number. With more, walking a list in its own order soon fills a page. */
 const FEW_ACCOUNTS = 500;
 
-/** A condition on `accounts`: its number, its imported loan number, or its client. The query must still apply a scope. */
+/** A condition on `accounts`: its number, its imported loan number, its item's serial number, or its client. The query must still apply a scope. */
 export async function accountMatches(
   store: Store,
   { organization }: Viewer,
@@ -24,6 +24,15 @@ export async function accountMatches(
     .where('number', 'in', serial ? await numbersShownAs(store.db, run, serial) : [0])
     .union(
       accounts.where('orgId', '=', organization.id).where('loanNo', 'in', [search, search.toUpperCase()]),
+    )
+    .union(
+      store.db
+        .selectFrom('applications')
+        .crossJoin('accounts')
+        .select('accounts.number')
+        .whereRef('accounts.applicationId', '=', 'applications.id')
+        .where('applications.orgId', '=', organization.id)
+        .where('serialKey', '=', keyOf(search)),
     )
     .execute();
   const owned = await store.db

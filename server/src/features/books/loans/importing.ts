@@ -7,6 +7,7 @@ import { postEntries } from '../journal/post';
 import { stateAt } from './balance';
 import { dueDateSumOf, progressOf, storedSchedule } from './instalments';
 import { accountOf, type Lent } from './opening';
+import { loanTermsOf } from './terms';
 
 interface ImportedLoan {
   application: Lent;
@@ -19,7 +20,7 @@ interface ImportedLoan {
 export async function openImportedAccounts(change: Change, loans: readonly ImportedLoan[]): Promise<void> {
   const { tx, today } = change;
   const opened = loans.map(({ application, loanNo, disbursedOn, paidToDate }) => {
-    const instalments = storedSchedule(buildSchedule(application, disbursedOn), paidToDate);
+    const instalments = storedSchedule(buildSchedule(loanTermsOf(application), disbursedOn), paidToDate);
     const fresh = accountOf(change, application, instalments);
     const balance = fresh.totalDue - paidToDate;
     const account = Object.assign(fresh, stateAt(balance, { defaultedAt: null }), progressOf(instalments), {

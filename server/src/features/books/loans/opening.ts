@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { buildSchedule, credit, debit, type ScheduledInstalment, sum } from '@lending/core';
+import { buildSchedule, credit, debit, type ScheduledInstalment, totalDueOf } from '@lending/core';
 import type { Insertable } from 'kysely';
 import type { Change } from '../../../change';
 import type { Row, Tables } from '../../../db/tables';
@@ -11,13 +11,12 @@ import { readStandingEntries } from '../journal/queries';
 import { postStrayPayout } from '../journal/stray-payouts';
 import { editAccount, type LockedAccount } from './balance';
 import { replaceSchedule } from './schedule';
+import { loanTermsOf, type StoredTerms, storedTerms } from './terms';
 
 type Account = Row<'accounts'>;
 
-export type Lent = Pick<
-  Row<'applications'>,
-  'id' | 'orgId' | 'branchId' | 'clientId' | 'product' | 'principal' | 'termMonths' | 'monthlyRatePct'
->;
+export type Lent = StoredTerms &
+  Pick<Row<'applications'>, 'id' | 'orgId' | 'branchId' | 'clientId' | 'product'>;
 
 export type StartedAccount = LockedAccount & { firstInstalment: ScheduledInstalment };
 
@@ -26,8 +25,8 @@ export function accountOf(
   application: Lent,
   schedule: readonly ScheduledInstalment[],
 ): Insertable<Tables['accounts']> {
-  const { id, orgId, branchId, clientId, product, principal, termMonths, monthlyRatePct } = application;
-  const totalDue = sum(schedule.map(({ amountDue }) => amountDue));
+  const { id, orgId, branchId, clientId, product, principal } = application;
+  const totalDue = totalDueOf(schedule);
   return {
     id: newId(),
     orgId,
@@ -35,9 +34,7 @@ export function accountOf(
     clientId,
     applicationId: id,
     product,
-    principal,
-    termMonths,
-    monthlyRatePct,
+    ...storedTerms(loanTermsOf(application)),
     totalDue,
     balance: totalDue,
     principalBalance: principal,
@@ -52,7 +49,11 @@ export async function createAccount(change: Change, application: Lent, id = newI
   const [number] = await takeNumbers(change, 'accounts', 1);
   const account = await change.tx
     .insertInto('accounts')
-    .values({ ...accountOf(change, application, buildSchedule(application, change.today)), id, number })
+    .values({
+      ...accountOf(change, application, buildSchedule(loanTermsOf(application), change.today)),
+      id,
+      number,
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
   const { principal, totalDue } = account;
@@ -73,7 +74,7 @@ export async function startAccount(
 ): Promise<StartedAccount> {
   const { now, today } = change;
   const { principal } = account;
-  const schedule = buildSchedule(account, today);
+  const schedule = buildSchedule(loanTermsOf(account), today);
   const [firstInstalment] = schedule;
   assert(firstInstalment && !account.bookedOn, 'an account starts once, with something to pay');
   const { account: started } = await replaceSchedule(

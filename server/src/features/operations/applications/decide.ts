@@ -3,7 +3,7 @@ import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import { requireAsSeen } from '../../../seen';
-import { requireMayBorrow } from './guards';
+import { requireMayBorrow, requireRateAllowed, requireSerialFree } from './guards';
 import { makersOf, readManagers } from './makers';
 import { pledgedIds, requirePledgeable } from './pledges';
 import { bankAccountOf, getApplication, lockApplication } from './queries';
@@ -24,6 +24,8 @@ export function approveApplication(
     requireAsSeen(application, seen);
     await requireMayBorrow(change, caller.scope, application.branchId, application.clientDob);
     await requirePledgeable(tx, application, await pledgedIds(tx, id));
+    requireRateAllowed(change, application);
+    await requireSerialFree(change, application);
     const walletPhone = application.clientPhone;
     await moveApplication(
       change,

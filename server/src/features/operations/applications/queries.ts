@@ -6,6 +6,7 @@ import {
   type BankAccount,
   type Day,
   found,
+  keyOf,
   type Page,
 } from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
@@ -15,6 +16,7 @@ import { inScope, type Scope } from '../../../db/scope';
 import { belongsToClientMatching } from '../../../db/search';
 import type { Store } from '../../../db/store';
 import type { Db, Row, Tables } from '../../../db/tables';
+import { loanTermsOf } from '../../books/loans/terms';
 import { narrowToBranch } from '../../people/branches/queries';
 import { makersOf, readManagers } from './makers';
 
@@ -47,7 +49,7 @@ export function bankAccountOf(
 }
 
 type NamedRow = Row<'applications'> &
-  Record<'clientName' | 'createdByName' | 'decidedByName' | 'accountId', string | null>;
+  Record<'clientName' | 'createdByName' | 'decidedByName' | 'accountId' | 'loanTypeName', string | null>;
 
 function selectApplications(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'applications', NamedRow> {
   return db
@@ -66,6 +68,10 @@ function selectApplications(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'a
         .select('name')
         .whereRef('staff.id', '=', 'applications.decidedBy')
         .as('decidedByName'),
+      selectFrom('loanTypes')
+        .select('name')
+        .whereRef('loanTypes.id', '=', 'applications.loanTypeId')
+        .as('loanTypeName'),
       selectFrom('accounts')
         .select('accounts.id')
         .whereRef('accounts.applicationId', '=', 'applications.id')
@@ -80,6 +86,7 @@ function present(row: NamedRow, caller: Caller, managers: string[]): Application
   const approvalNote = undecided ? approverProblem(makersOf(row, managers), caller) : null;
   return {
     ...row,
+    ...loanTermsOf(row),
     clientName: row.clientName ?? '',
     bankAccount: bankAccountOf(row),
     canApprove: undecided && !approvalNote,
@@ -103,8 +110,21 @@ export async function listApplications(
   if (query.status) matching = matching.where('applications.status', '=', query.status);
   if (query.clientId) matching = matching.where('applications.clientId', '=', query.clientId);
   if (query.search) {
-    matching = matching.where(
-      await belongsToClientMatching(store, 'applications', query.search, caller.organization.country),
+    const ofClient = await belongsToClientMatching(
+      store,
+      'applications',
+      query.search,
+      caller.organization.country,
+    );
+    const bySerial = await db
+      .selectFrom('applications')
+      .select('id')
+      .where('orgId', '=', caller.scope.orgId)
+      .where('serialKey', '=', keyOf(query.search))
+      .execute();
+    const ids = bySerial.map(({ id }) => id);
+    matching = matching.where((eb) =>
+      ids.length > 0 ? eb.or([ofClient, eb('applications.id', 'in', ids)]) : ofClient,
     );
   }
   const managers = await readManagers(db, caller.scope.orgId);

@@ -1,11 +1,4 @@
-import {
-  allowsStep,
-  type Application,
-  type ApplicationEdits,
-  fieldRefusal,
-  itemProblem,
-  type NewApplication,
-} from '@lending/core';
+import { allowsStep, type Application, type ApplicationEdits, type NewApplication } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
@@ -14,42 +7,14 @@ import { newId } from '../../../ids';
 import { requireAsSeen } from '../../../seen';
 import { differences } from '../../base/audit/record';
 import { idReused } from '../../base/ids/id-use';
+import { loanTermsOf, storedTerms } from '../../books/loans/terms';
 import { lockClient } from '../../people/clients/queries';
-import { requireMayBorrow } from './guards';
+import { requireMayBorrow, requireSerialFree } from './guards';
 import { requireMayTakeOver } from './makers';
 import { addPledges, pledgedIds, replacePledges, requirePledgeable } from './pledges';
 import { bankAccountOf, getApplication, lockApplication } from './queries';
 import { auditApplication, reopenApplication, requireStep } from './steps';
-
-type Terms = Pick<
-  Row<'applications'>,
-  | 'product'
-  | 'principal'
-  | 'termMonths'
-  | 'monthlyRatePct'
-  | 'itemDescription'
-  | 'bankName'
-  | 'bankAccountNumber'
-  | 'bankAccountName'
->;
-
-/** Only a credit sale has an item, and only a cash loan is paid into a bank. */
-function termsOf(fields: Omit<NewApplication, 'id' | 'clientId'>): Terms {
-  const problem = itemProblem(fields);
-  if (problem) throw fieldRefusal('itemDescription', problem);
-  const { product, principal, termMonths, monthlyRatePct } = fields;
-  const bank = product === 'cash_loan' ? fields.bankAccount : null;
-  return {
-    product,
-    principal,
-    termMonths,
-    monthlyRatePct,
-    itemDescription: product === 'credit_sale' ? (fields.itemDescription ?? null) : null,
-    bankName: bank?.bankName ?? null,
-    bankAccountNumber: bank?.accountNumber ?? null,
-    bankAccountName: bank?.accountName ?? null,
-  };
-}
+import { auditedTerms, editedTerms, isSameRequest, newTerms } from './terms';
 
 export function createApplication(
   context: Context,
@@ -57,7 +22,6 @@ export function createApplication(
   fields: NewApplication,
 ): Promise<Application> {
   const { id = newId(), clientId, collateralIds = [] } = fields;
-  const terms = termsOf(fields);
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
     const { orgId, branchId, dob } = await lockClient(tx, caller.scope, clientId);
@@ -65,11 +29,14 @@ export function createApplication(
     if (first) {
       const saved = { ...first, draft: first.status === 'draft', pledged: (await pledgedIds(tx, id)).join() };
       const pledged = [...new Set(collateralIds)].sort().join();
-      if (differences(saved, { ...terms, clientId, draft: fields.draft ?? false, pledged })) throw idReused();
+      const differs = differences(saved, { clientId, draft: fields.draft ?? false, pledged });
+      if (differs || !isSameRequest(first, fields)) throw idReused();
       return getApplication(tx, caller, id);
     }
 
+    const terms = await newTerms(change, fields);
     await requireMayBorrow(change, caller.scope, branchId, dob);
+    await requireSerialFree(change, { ...terms, id });
     await requirePledgeable(tx, { id, clientId }, collateralIds);
     const status = fields.draft ? 'draft' : 'submitted';
     await tx
@@ -88,7 +55,11 @@ export function createApplication(
       .execute();
     await addPledges(tx, id, collateralIds);
     const action = fields.draft ? 'drafted' : 'submitted';
-    await auditApplication(change, { id, clientId }, { action, after: { ...terms, collateralIds } });
+    await auditApplication(
+      change,
+      { id, clientId },
+      { action, after: { ...auditedTerms(terms), collateralIds } },
+    );
     return getApplication(tx, caller, id);
   });
 }
@@ -109,13 +80,19 @@ export function editApplication(
     const application = await lockApplication(tx, caller.scope, id);
     requireStep(application, 'edit');
     const pledged = await pledgedIds(tx, id);
-    const stored = { ...application, bankAccount: bankAccountOf(application), collateralIds: pledged };
+    const stored = {
+      ...application,
+      ...loanTermsOf(application),
+      bankAccount: bankAccountOf(application),
+      collateralIds: pledged,
+    };
     requireAsSeen(stored, seen, edits);
-    const terms = termsOf({ ...stored, ...edits });
+    const terms = await editedTerms(change, application, edits);
     const collateralIds = [...new Set(edits.collateralIds ?? pledged)].sort();
     const status = statusAfterEdit(application, edits.draft);
-    const before = { ...application, collateralIds: pledged.join() };
-    const after = { ...terms, collateralIds: collateralIds.join() };
+    const before = { ...application, ...storedTerms(stored), collateralIds: pledged.join() };
+    const { serialKey: _key, ...shown } = terms;
+    const after = { ...shown, collateralIds: collateralIds.join() };
     const handover = { status, createdBy: caller.id };
     const edited = differences(before, after);
     const changed = edited ?? (edits.draft === false && differences(before, handover));
@@ -124,6 +101,7 @@ export function editApplication(
     if (!edited && allowsStep(application.status, 'turnDown')) await requireMayTakeOver(change, application);
     await requireMayBorrow(change, caller.scope, application.branchId, application.clientDob);
     await requirePledgeable(tx, application, collateralIds);
+    await requireSerialFree(change, { ...terms, id });
     await tx.updateTable('applications').set(terms).where('id', '=', id).execute();
     await replacePledges(tx, id, collateralIds);
     await reopenApplication(change, application, status);

@@ -6,8 +6,9 @@ import {
   foldText,
   formatMoney,
   keyOf,
-  type LoanTerms,
-  loanTermsSchema,
+  buildSchedule,
+  type MonthlyTerms,
+  monthlyTermsSchema,
   normalizeNationalId,
   type Organization,
   type Parsed,
@@ -43,7 +44,7 @@ export interface LoanRow {
   loanNo: string;
   nationalIdKey: string;
   client: ImportedClient;
-  terms: LoanTerms & Pick<Row<'applications'>, 'product' | 'itemDescription'>;
+  terms: MonthlyTerms & Pick<Row<'applications'>, 'product' | 'itemDescription'>;
   disbursedOn: Day;
   paidToDate: number;
   balance: number;
@@ -102,7 +103,7 @@ function isTotals({ cells }: BookRow): boolean {
 function readLoan({ row, cells }: BookRow, reading: Reading): LoanRow {
   const { country, currency } = reading.organization;
   const { shape: client } = clientFields;
-  const { shape: limits } = loanTermsSchema;
+  const { shape: limits } = monthlyTermsSchema;
   const money = (amount: number): string => formatMoney(amount, currency);
 
   function cell<T>(column: Column, read: (text: string) => Parsed<T>): T {
@@ -144,7 +145,7 @@ function readLoan({ row, cells }: BookRow, reading: Reading): LoanRow {
   const disbursedOn = cell('disbursedOn', (text) => pastDate(text, reading));
   if (disbursedOn <= person.dob) throw rejection(row, 'disbursedOn', 'This is not after the date of birth.');
 
-  const totalDue = totalDueOf(terms);
+  const totalDue = totalDueOf(buildSchedule(terms, disbursedOn));
   if (!amountField.safeParse(totalDue).success)
     throw rejection(row, 'principal', 'With its interest, this is too large.');
   const paidToDate = cell('paidToDate', (text) => readAmount(text || '0', currency));

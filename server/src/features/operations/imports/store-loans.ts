@@ -1,6 +1,8 @@
+import { plainTermsOf } from '@lending/core';
 import type { Change } from '../../../change';
 import { newId } from '../../../ids';
 import { openImportedAccounts } from '../../books/loans/importing';
+import { storedTerms } from '../../books/loans/terms';
 import { registerImportedClients } from '../../people/clients/register';
 import { saveImportedApplications } from '../applications/imported';
 import type { MatchedLoan } from './matching';
@@ -28,6 +30,7 @@ export async function storeLoans(change: Change, loans: MatchedLoan[]): Promise<
       createdBy: change.actor.id,
       createdAt: change.now,
       ...terms,
+      ...storedTerms(plainTermsOf(terms)),
     },
   }));
   await saveImportedApplications(
