@@ -50,7 +50,7 @@ export function ScheduleCard({ instalments }: { instalments: PaidInstalment[] })
             key={seq}
             dense
             label={formatDay(dueDate)}
-            note={`${seq} of ${length}${left}`}
+            note={`${seq} of ${instalments.at(-1)?.seq}${left}`}
             value={
               <Stack gap="xs" style={beside && styles.end}>
                 <Text variant="strong">{amount(amountDue)}</Text>

@@ -42,6 +42,7 @@ export interface PeopleTables {
     active: boolean;
     createdAt: Instant;
   };
+  clientMoves: { number: Generated<number>; clientId: string; fromBranchId: string };
   clients: {
     number: Generated<number>;
     id: string;

@@ -42,6 +42,10 @@ export async function saveClientBranch(
 ): Promise<void> {
   await requireActiveBranch(change.tx, scope, branchId);
   await change.tx.updateTable('clients').set({ branchId }).where('id', '=', client.id).execute();
+  await change.tx
+    .insertInto('clientMoves')
+    .values({ clientId: client.id, fromBranchId: client.branchId })
+    .execute();
   await recordAudit(change, {
     entity: 'client',
     entityId: client.id,

@@ -76,17 +76,13 @@ export async function countOpenAccounts(db: Db, scope: Scope): Promise<number> {
 /** Newest first. A manager sees every branch, so no client ever leaves them. */
 export async function readMovedClientIds(db: Db, scope: Scope, limit: number): Promise<string[]> {
   if (!scope.branchIds?.length) return [];
-  const fromHere = scope.branchIds.map((branchId) => JSON.stringify({ branchId }));
   const moves = await db
-    .selectFrom('audit')
-    .innerJoin('clients', 'clients.id', 'audit.entityId')
+    .selectFrom('clientMoves')
+    .innerJoin('clients', 'clients.id', 'clientMoves.clientId')
     .select('clients.id')
-    .where('audit.orgId', '=', scope.orgId)
-    .where('audit.action', '=', 'moved')
-    .where('audit.before', 'in', fromHere)
+    .where(inBranches(scope, 'clientMoves.fromBranchId'))
     .where(sql<boolean>`not (${inBranches(scope, 'clients.branchId')})`)
-    .orderBy('audit.at', 'desc')
-    .orderBy('audit.number', 'desc')
+    .orderBy('clientMoves.number', 'desc')
     .limit(limit)
     .execute();
   return moves.map(({ id }) => id);

@@ -53,7 +53,20 @@ export async function fillAccounts({ ddl, accountOf }: Book): Promise<void> {
   }
 }
 
-export async function recordMoves({ ddl, dayOf }: Book): Promise<void> {
+/** Until now only the audit trail knew which branches a client had left. */
+export async function recordClientMoves({ ddl: { table, index, run, engine } }: Book): Promise<void> {
+  await table('clientMoves', {
+    number: 'serial',
+    clientId: 'text references clients (id)',
+    fromBranchId: 'text',
+  });
+  await index('clientMoves', ['fromBranchId', 'number']);
+  await run(`insert into "clientMoves" ("clientId", "fromBranchId")
+    select "entityId", ${engine === 'sqlite' ? '"before"' : '"before"::json'} ->> 'branchId' from audit
+    where "orgId" in (select id from organizations) and action = 'moved' and entity = 'client' order by number`);
+}
+
+export async function recordAccountMoves({ ddl, dayOf }: Book): Promise<void> {
   const moves = await readRows<{ accountNumber: number; orgId: string; at: string; before: string }>(
     ddl,
     `select accounts.number as "accountNumber", audit."orgId", at, "before"

@@ -1,5 +1,5 @@
 import type { Ddl } from '../../../ddl';
-import { fillAccounts, recordMoves, splitInstalments } from './accounts';
+import { fillAccounts, recordAccountMoves, recordClientMoves, splitInstalments } from './accounts';
 import { openBook } from './book';
 import { replayLedger } from './ledger';
 import { replayRefunds, replayRefusedCash } from './loose-money';
@@ -15,7 +15,8 @@ export async function replayIntoJournal(ddl: Ddl): Promise<void> {
   await replayRefunds(book);
   await replayRefusedCash(book);
   await fillAccounts(book);
-  await recordMoves(book);
+  await recordClientMoves(book);
+  await recordAccountMoves(book);
   await proveJournal(ddl);
 
   await ddl.run('drop table ledger');
