@@ -64,3 +64,4 @@ export * from './api/loan-terms';
 export * from './api/loan-types';
 export * from './loan-terms';
 export * from './loan-types';
+export * from './term-words';
