@@ -65,3 +65,4 @@ export * from './api/loan-types';
 export * from './loan-terms';
 export * from './loan-types';
 export * from './term-words';
+export * from './api/portfolios';
