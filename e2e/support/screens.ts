@@ -28,6 +28,17 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
   const account = home.accounts.find(({ awaitingPayout }) => !awaitingPayout);
   const payment = home.recentPayments[0].id;
   const officer = await lender.as('officer');
+  const admin = await lender.as('admin');
+  const retired = {
+    name: 'Old loan',
+    product: 'cash_loan',
+    frequency: 'daily',
+    method: 'flat',
+    termRatePct: 20,
+    fee: { pct: 2 },
+    active: false,
+  };
+  const [loanType] = (await admin.get('/loan-types')).items;
   const unsent = '00000000-0000-4000-8000-000000000000?phoneEnd=006&who=customer';
   return {
     accounts: account.id,
@@ -38,6 +49,7 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
     withdrawals: home.withdrawals[0].id,
     applications: await first(manager, '/applications?status=approved'),
     collateral: await first(manager, '/collateral'),
+    types: (loanType ?? (await admin.post('/loan-types', retired))).id,
     branches: account.branchId,
     staff: await first(manager, '/staff'),
     counts: await first(officer, '/cash-counts'),

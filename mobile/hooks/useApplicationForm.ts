@@ -1,17 +1,47 @@
-import { useRef, useState } from 'react';
-import type { DefaultValues } from 'react-hook-form';
-import { type ApplicationReview, applicationRoutes, itemProblem } from '@lending/core';
+import { useMemo, useRef, useState } from 'react';
+import { type DefaultValues, useWatch } from 'react-hook-form';
+import {
+  type ApplicationReview,
+  applicationRoutes,
+  type FieldProblems,
+  isRateOpen,
+  itemProblem,
+  type LoanType,
+  typeAsCopied,
+} from '@lending/core';
 import { toast } from '@/components/base';
 import { isRefusal } from '@/services/failure';
 import { send } from '@/store/send';
+import {
+  applicationFormRoute,
+  type ApplicationValues,
+  askedFrom,
+  layoutOf,
+  missingIn,
+  offerOf,
+  typedTermsOf,
+} from '@/utils/typedTerms';
+import { useToday } from './useClock';
 import { useGo } from './useGo';
-import { type BodyOf, type RouteForm, useRouteForm } from './useRouteForm';
+import { type RouteForm, useRouteForm } from './useRouteForm';
 import { useAttemptId } from './useSend';
+import { useMe } from './useSession';
 
-export type ApplicationValues = BodyOf<typeof applicationRoutes.create>;
+export type { ApplicationValues };
+
+export interface ApplicationSource {
+  clientId: string;
+  types: LoanType[];
+  /** The one to edit. */
+  application?: ApplicationReview;
+  /** An earlier one whose terms are offered again. */
+  like?: ApplicationReview;
+}
 
 interface ApplicationForm {
   form: RouteForm<ApplicationValues>;
+  /** The chosen loan type. */
+  type: LoanType | null;
   toBank: boolean;
   setToBank: (on: boolean) => void;
   saveDraft: () => Promise<void>;
@@ -19,44 +49,92 @@ interface ApplicationForm {
 
 const NO_BANK = { bankName: '', accountNumber: '', accountName: '' };
 
-function valuesOf(application: ApplicationReview | undefined): DefaultValues<ApplicationValues> {
-  if (!application) return { product: 'cash_loan', collateralIds: [], bankAccount: NO_BANK };
-  const { product, itemDescription, principal, termMonths, monthlyRatePct, collateralIds, bankAccount } =
-    application;
+function valuesOf({ application, like, types }: ApplicationSource): DefaultValues<ApplicationValues> {
+  const source = application ?? like;
+  if (!source)
+    return {
+      product: 'cash_loan',
+      loanTypeId: null,
+      pricedBy: 'rate',
+      collateralIds: [],
+      bankAccount: NO_BANK,
+    };
+  const type = types.find(({ id }) => id === source.loanTypeId) ?? null;
   return {
-    product,
-    itemDescription,
-    principal,
-    termMonths,
-    monthlyRatePct,
-    collateralIds,
-    bankAccount: bankAccount ?? NO_BANK,
+    ...typedTermsOf(source),
+    ...(!isRateOpen(type) && { monthlyRatePct: null, termRatePct: null }),
+    ...(like && { firstDueOn: null, serialNumber: null }),
+    itemDescription: source.itemDescription,
+    collateralIds: application?.collateralIds ?? [],
+    bankAccount: source.bankAccount ?? NO_BANK,
   };
 }
 
+/** An application keeps the terms that it copied for as long as it keeps its type. */
+function typeNamed(
+  id: string | null | undefined,
+  types: LoanType[],
+  application?: ApplicationReview,
+): LoanType | null {
+  const type = types.find((each) => each.id === id) ?? null;
+  return type && application?.loanTypeId === type.id ? typeAsCopied(type, application) : type;
+}
+
 /** Makes an application, or edits the one given. */
-export function useApplicationForm(clientId: string, application?: ApplicationReview): ApplicationForm {
+export function useApplicationForm(source: ApplicationSource): ApplicationForm {
+  const { clientId, types, application, like } = source;
   const go = useGo();
+  const today = useToday();
+  const { organization } = useMe();
   const [id] = useAttemptId();
   const [bankChoice, setToBank] = useState<boolean>();
-  const toBank = bankChoice ?? Boolean(application?.bankAccount);
+  const toBank = bankChoice ?? Boolean((application ?? like)?.bankAccount);
   const asDraft = useRef(false);
-  const form = useRouteForm(applicationRoutes.create, {
-    defaults: valuesOf(application),
-    extra: ({ product, bankAccount, itemDescription }) => ({
-      id,
-      clientId,
-      itemDescription: product === 'credit_sale' ? itemDescription : null,
-      bankAccount: toBank && product === 'cash_loan' ? bankAccount : null,
-    }),
-    check: (values) => ({ itemDescription: itemProblem(values) ?? undefined }),
+
+  function check(values: ApplicationValues): FieldProblems {
+    const type = typeNamed(values.loanTypeId, types, application);
+    // Terms that an edit leaves alone stand, even where their type or their first day has moved on.
+    const offer = application ? null : offerOf(values, type, organization, today);
+    const { principal, ...problems } = offer?.ok === false ? offer.problems : {};
+    return {
+      ...problems,
+      ...missingIn(values, type),
+      ...(principal && { [layoutOf(values, type).byCashPrice ? 'cashPrice' : 'principal']: principal }),
+      itemDescription: itemProblem(values) ?? undefined,
+    };
+  }
+
+  const form = useRouteForm(applicationFormRoute, {
+    defaults: valuesOf(source),
+    extra: (values) => {
+      const type = typeNamed(values.loanTypeId, types, application);
+      const { sale, byCashPrice } = layoutOf(values, type);
+      return {
+        ...askedFrom(values, type),
+        id,
+        clientId,
+        cashPrice: byCashPrice ? values.cashPrice : null,
+        itemDescription: sale ? values.itemDescription : null,
+        serialNumber: byCashPrice ? values.serialNumber : null,
+        bankAccount: toBank && !sale ? values.bankAccount : null,
+      };
+    },
+    check,
     editing: application && {
       route: applicationRoutes.edit,
       params: { id: application.id },
       record: application,
     },
-    async deliver(values, plain) {
+    async deliver({ cashPrice: _cashPrice, more: _more, pricedBy, ...values }, plain) {
       const body = { ...values, draft: asDraft.current };
+      const pricedAsBefore =
+        application?.loanTypeId === values.loanTypeId &&
+        Boolean(application?.instalmentAmount) === (pricedBy === 'instalment');
+      if (application && !pricedAsBefore) {
+        // The terms now mean something else, so those that look unchanged must go too.
+        const seen = { revision: application.revision };
+        return send(applicationRoutes.edit, { params: { id: application.id }, body: { ...body, seen } });
+      }
       const outcome = await plain(body);
       // An earlier try, whose reply was lost, saved it as the form stood then.
       const savedBefore = !outcome.ok && isRefusal(outcome.failure, 'id_reused');
@@ -68,11 +146,13 @@ export function useApplicationForm(clientId: string, application?: ApplicationRe
       else go.replace('Application', { id: saved.id });
     },
   });
+  const loanTypeId = useWatch({ control: form.control, name: 'loanTypeId' });
+  const type = useMemo(() => typeNamed(loanTypeId, types, application), [loanTypeId, types, application]);
 
   async function saveDraft(): Promise<void> {
     asDraft.current = true;
     await form.submit();
     asDraft.current = false;
   }
-  return { form, toBank, setToBank, saveDraft };
+  return { form, type, toBank, setToBank, saveDraft };
 }

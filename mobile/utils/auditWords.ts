@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import lowerCase from 'lodash/lowerCase';
 import upperFirst from 'lodash/upperFirst';
-import { type AuditEntry, formatDay, formatPhone } from '@lending/core';
+import { type AuditEntry, formatDay, formatPhone, skippedDaysWords } from '@lending/core';
 import { ROLE_LABELS } from './roles';
 
 const plain = (name: string): string => upperFirst(lowerCase(name));
@@ -49,12 +49,23 @@ const FIELD_LABELS: Record<string, string> = {
   branchIds: 'Branches',
   dob: 'Date of birth',
   email: 'E-mail',
+  feeAmount: 'Fee',
+  feeFlat: 'Fixed fee',
+  feePct: 'Fee %',
   feesIncluded: 'Check fees',
+  firstDueOn: 'First due',
+  instalmentCount: 'Payments',
+  maxMonthlyRatePct: 'Highest monthly rate %',
+  maxRatePct: 'Highest rate %',
+  minRatePct: 'Lowest rate %',
   monthlyRatePct: 'Monthly rate %',
   nationalId: 'National ID',
+  penaltyPct: 'Late penalty %',
   providerRef: 'Provider reference',
   reminderSmsOn: 'Reminder SMS',
+  skipWeekdays: 'No payment on',
   termMonths: 'Months',
+  termRatePct: 'Rate for the term %',
   timezone: 'Time zone',
 };
 
@@ -62,8 +73,9 @@ const VALUE_LABELS: Record<string, string> = {
   ...ROLE_LABELS,
   received_verifying: 'Received – being verified',
 };
-const CODED_FIELDS = /^(status|role|channel|product|custody|type|kind|result|source|confirmBy)$/;
-const PLAIN_NUMBERS = /^(termMonths|monthlyRatePct|score|.*PerMonth|.*[cC]ount)$/;
+const CODED_FIELDS =
+  /^(status|role|channel|product|custody|type|kind|result|source|frequency|method|confirmBy)$/;
+const PLAIN_NUMBERS = /^(termMonths|.*Pct|.*Instalments|.*Days|savingsMultiple|score|.*PerMonth|.*[cC]ount)$/;
 const OTHER_IDS = /^(?!branch|national).*(Ids?|By)$/;
 
 interface Wording {
@@ -78,6 +90,7 @@ function valueInWords(field: string, value: unknown, { money, formatInstant, bra
   if (typeof value === 'number') return PLAIN_NUMBERS.test(field) ? String(value) : money(value);
   if (field.startsWith('branchId')) return [value].flat().map(String).map(branchName).join(', ');
   if (typeof value !== 'string') return 'Set';
+  if (field === 'skipWeekdays') return skippedDaysWords(JSON.parse(value) as number[]);
   if (CODED_FIELDS.test(field)) return VALUE_LABELS[value] ?? plain(value);
   if (/phone$/i.test(field)) return formatPhone(value);
   if (field.endsWith('At')) return formatInstant(value);

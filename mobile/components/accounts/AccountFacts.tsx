@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
-import { formatDay, PRODUCT_LABELS } from '@lending/core';
+import upperFirst from 'lodash/upperFirst';
+import { formatDay, PRODUCT_LABELS, rateWords, termsWords } from '@lending/core';
+import { TermRows } from '@/components/applications/TermRows';
 import { Card, StatementRow } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
 import { useMe, useMoney } from '@/hooks/useSession';
 import { titleOf } from '@/utils/auditWords';
-import { countOf } from '@/utils/plural';
 import type { ShownAccount } from '@/utils/unsynced';
 
 export function TermsCard({ account }: { account: ShownAccount }): ReactElement {
   const go = useGo();
   const { money } = useMoney();
+  const { terms } = account;
   return (
     <Card rows title="Details">
       {go.canOpen('Client') && account.clientId !== '' && (
@@ -34,9 +36,10 @@ export function TermsCard({ account }: { account: ShownAccount }): ReactElement 
       <StatementRow label={PRODUCT_LABELS[account.product]} value={money(account.principal)} />
       <StatementRow
         label="Interest"
-        note={`${account.monthlyRatePct}% a month for ${countOf(account.termMonths, 'month')}`}
+        note={terms && `${upperFirst(rateWords(terms))}, over ${termsWords(terms)}`}
         value={money(account.totalDue - account.principal)}
       />
+      {terms && <TermRows terms={terms} serialNumber={account.serialNumber} />}
       {account.disbursedOn && <StatementRow label="Started on" value={formatDay(account.disbursedOn)} />}
     </Card>
   );

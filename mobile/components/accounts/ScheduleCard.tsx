@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import clamp from 'lodash/clamp';
 import {
@@ -9,9 +9,19 @@ import {
   type PaidInstalment,
   unpaidOf,
 } from '@lending/core';
-import { Badge, type BadgeProps, Button, Card, Stack, StatementRow, Text } from '@/components/base';
+import {
+  Badge,
+  type BadgeProps,
+  Button,
+  Card,
+  Stack,
+  StatementRow,
+  Text,
+  Unfolding,
+} from '@/components/base';
 import { useToday } from '@/hooks/useClock';
 import { useMoney } from '@/hooks/useSession';
+import { countOf } from '@/utils/plural';
 
 const BADGES: Record<InstalmentState, BadgeProps | null> = {
   paid: { label: 'Paid', tone: 'good', icon: 'checkmark' },
@@ -23,14 +33,47 @@ const BADGES: Record<InstalmentState, BadgeProps | null> = {
 
 const ROWS_AT_FIRST = 6;
 
-/** A long schedule opens on the instalments around the oldest unpaid one. */
-export function ScheduleCard({ instalments }: { instalments: PaidInstalment[] }): ReactElement {
+function InstalmentRow({
+  instalment,
+  lastSeq,
+}: {
+  instalment: PaidInstalment;
+  lastSeq: number;
+}): ReactElement {
   const today = useToday();
   const { amount } = useMoney();
-  const [whole, setWhole] = useState(false);
   // Under large text the amount drops below its date, and lines up with it.
   const beside = useWindowDimensions().fontScale < 1.5;
+  const { seq, dueDate, amountDue, amountPaid } = instalment;
+  const badge = BADGES[instalmentStateOf(instalment, today)];
+  const left = amountPaid > 0 && amountPaid < amountDue ? ` • ${amount(unpaidOf(instalment))} left` : '';
+  return (
+    <StatementRow
+      dense
+      label={formatDay(dueDate)}
+      note={`${seq} of ${lastSeq}${left}`}
+      value={
+        <Stack gap="xs" style={beside && styles.end}>
+          <Text variant="strong">{amount(amountDue)}</Text>
+          {badge && <Badge {...badge} />}
+        </Stack>
+      }
+    />
+  );
+}
+
+/** A long schedule opens on the instalments around the oldest unpaid one. */
+export function ScheduleCard({ instalments }: { instalments: PaidInstalment[] }): ReactElement {
+  const [whole, setWhole] = useState(false);
   const { length } = instalments;
+  // The offline copy lacks those that are paid.
+  const lastSeq = instalments.at(-1)?.seq ?? 0;
+  const renderItem = useCallback(
+    (instalment: PaidInstalment) => (
+      <InstalmentRow key={instalment.seq} instalment={instalment} lastSeq={lastSeq} />
+    ),
+    [lastSeq],
+  );
   const oldest = oldestUnpaid(instalments);
   const start = clamp(
     (oldest ? instalments.indexOf(oldest) : length) - 1,
@@ -40,28 +83,14 @@ export function ScheduleCard({ instalments }: { instalments: PaidInstalment[] })
   const shown = whole ? instalments : instalments.slice(start, start + ROWS_AT_FIRST);
   return (
     <Card rows title="Schedule">
-      {shown.map((instalment) => {
-        const { seq, dueDate, amountDue, amountPaid } = instalment;
-        const badge = BADGES[instalmentStateOf(instalment, today)];
-        const left =
-          amountPaid > 0 && amountPaid < amountDue ? ` • ${amount(unpaidOf(instalment))} left` : '';
-        return (
-          <StatementRow
-            key={seq}
-            dense
-            label={formatDay(dueDate)}
-            note={`${seq} of ${instalments.at(-1)?.seq}${left}`}
-            value={
-              <Stack gap="xs" style={beside && styles.end}>
-                <Text variant="strong">{amount(amountDue)}</Text>
-                {badge && <Badge {...badge} />}
-              </Stack>
-            }
-          />
-        );
-      })}
+      <Unfolding items={shown} renderItem={renderItem} />
       {shown.length < length && (
-        <Button small kind="text" label={`Show all ${length} instalments`} onPress={() => setWhole(true)} />
+        <Button
+          small
+          kind="text"
+          label={`Show all ${countOf(length, 'instalment')}`}
+          onPress={() => setWhole(true)}
+        />
       )}
     </Card>
   );

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
+import upperFirst from 'lodash/upperFirst';
 import {
   APPLICATION_STATUS_LABELS,
   type ApplicationReview,
   formatPhone,
   PRODUCT_LABELS,
+  rateWords,
+  termsWords,
 } from '@lending/core';
 import { Badge, Card, StatementRow } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
 import { useMoney } from '@/hooks/useSession';
-import { applicationBadge, termWords } from './ApplicationRow';
+import { applicationBadge } from './ApplicationRow';
+import { TermRows } from './TermRows';
 
 export function ApplicationFacts({ application }: { application: ApplicationReview }): ReactElement {
   const go = useGo();
@@ -28,7 +32,7 @@ export function ApplicationFacts({ application }: { application: ApplicationRevi
   const decision = status === 'rejected' ? badge.label : APPLICATION_STATUS_LABELS.approved;
   return (
     <>
-      <Card rows title={PRODUCT_LABELS[product]} right={<Badge {...badge} />}>
+      <Card rows title={application.loanTypeName ?? PRODUCT_LABELS[product]} right={<Badge {...badge} />}>
         <StatementRow total label="Principal" value={money(application.principal)} />
         <StatementRow
           dense
@@ -37,8 +41,9 @@ export function ApplicationFacts({ application }: { application: ApplicationRevi
           onPress={() => go.open('Client', { id: application.clientId })}
         />
         {itemDescription !== null && <StatementRow dense label="Item" value={itemDescription} />}
-        <StatementRow dense label="Term" value={termWords(application.termMonths)} />
-        <StatementRow dense label="Interest" value={`${application.monthlyRatePct}% a month`} />
+        <StatementRow dense label="Term" value={termsWords(application)} />
+        <StatementRow dense label="Interest" value={upperFirst(rateWords(application))} />
+        <TermRows terms={application} serialNumber={application.serialNumber} />
         {otherBalance > 0 && (
           <StatementRow
             dense

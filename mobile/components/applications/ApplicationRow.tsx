@@ -6,6 +6,7 @@ import {
   formatDay,
   type Product,
   PRODUCT_LABELS,
+  termsWords,
 } from '@lending/core';
 import { type BadgeProps, EntryCard, type IconName, MoneyRow } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
@@ -31,10 +32,6 @@ export function applicationBadge({ status, withdrawn }: Application): BadgeProps
   return { label: APPLICATION_STATUS_LABELS[status], tone: STATUS_TONES[status] };
 }
 
-export function termWords(months: number): string {
-  return months === 1 ? '1 month' : `${months} months`;
-}
-
 /** `inCard` is for a client's own page, which needs no name. */
 export function ApplicationRow({
   application,
@@ -46,12 +43,13 @@ export function ApplicationRow({
   const go = useGo();
   const { amount } = useMoney();
   const { dayOf } = useClock();
-  const { id, product, termMonths, monthlyRatePct } = application;
-  const what = application.itemDescription ?? PRODUCT_LABELS[product];
+  const { id, product, termRatePct, monthlyRatePct, instalmentAmount } = application;
+  const price = instalmentAmount ? amount(instalmentAmount) : `${termRatePct ?? monthlyRatePct}%`;
+  const what = application.itemDescription ?? application.loanTypeName ?? PRODUCT_LABELS[product];
   const day = formatDay(dayOf(application.createdAt));
   const row = {
     amount: amount(application.principal),
-    meta: `${termWords(termMonths)} at ${monthlyRatePct}% • ${application.imported ? `Imported ${day}` : day}`,
+    meta: `${termsWords(application)} at ${price} • ${application.imported ? `Imported ${day}` : day}`,
     badge: applicationBadge(application),
     onPress: () => go.open('Application', { id }),
   };

@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
-import { type Application, applicationRoutes } from '@lending/core';
+import { type Application, applicationRoutes, costOf, rateWords, termsWords } from '@lending/core';
 import { Button, Notice, Row, Stack, Text, toast } from '@/components/base';
+import { useToday } from '@/hooks/useClock';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSend } from '@/hooks/useSend';
 import { useMoney } from '@/hooks/useSession';
-import { termWords } from './ApplicationRow';
 import { TurnDownButton } from './TurnDownButton';
 
 /** A manager's Approve and Reject. */
 export function Decision({ application }: { application: Application }): ReactElement {
   const { money } = useMoney();
+  const today = useToday();
   const confirm = useConfirm();
   const approval = useSend(applicationRoutes.approve);
-  const { id, revision, status, clientName, principal, termMonths, monthlyRatePct } = application;
+  const { id, revision, status, clientName, principal } = application;
 
   async function approve(): Promise<void> {
-    const message = `${money(principal)} for ${clientName}, over ${termWords(termMonths)} at ${monthlyRatePct}% a month. Nothing is paid out yet.`;
+    const { yearlyRatePct } = costOf(application, today);
+    const message = `${money(principal)} for ${clientName}, over ${termsWords(application)} at ${rateWords(application)}. Its true yearly cost is ${yearlyRatePct}%. Nothing is paid out yet.`;
     if (!(await confirm({ title: 'Approve this application?', message, action: 'Yes, approve' }))) return;
     const outcome = await approval.send({ params: { id }, body: { seen: { revision, status } } });
     if (outcome.ok) toast.success('Application approved');

@@ -28,3 +28,4 @@ export { Text } from './Text';
 export { toast } from './toast';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
+export { Unfolding } from './Unfolding';

@@ -7,6 +7,7 @@ import { accountsScreens } from './accounts';
 import { checkoutScreens } from './checkout';
 import { clientsScreens } from './clients';
 import { importsScreens } from './imports';
+import { loanTypesScreens } from './loan-types';
 import { offlineScreens } from './offline';
 import { payoutsScreens } from './payouts';
 import { reportsScreens } from './reports';
@@ -19,6 +20,7 @@ export const screenTable: ScreenTable = {
   ...checkoutScreens,
   ...clientsScreens,
   ...importsScreens,
+  ...loanTypesScreens,
   ...offlineScreens,
   ...payoutsScreens,
   ...reportsScreens,

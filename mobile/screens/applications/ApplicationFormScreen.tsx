@@ -1,73 +1,29 @@
-import { memo, type ReactElement } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
-import {
-  type ApplicationReview,
-  applicationRoutes,
-  clientRoutes,
-  PRODUCT_LABELS,
-  PRODUCTS,
-} from '@lending/core';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { type ApplicationReview, applicationRoutes, clientRoutes, type LoanType } from '@lending/core';
 import { CollateralLinks } from '@/components/applications/CollateralLinks';
-import { TypedSchedulePreview } from '@/components/applications/SchedulePreview';
+import { LoanTypeField } from '@/components/applications/LoanTypeField';
+import { TermFields } from '@/components/applications/TermFields';
 import { Button, Loaded, Notice, Page } from '@/components/base';
 import { ClientList } from '@/components/clients/ClientList';
-import {
-  AmountField,
-  ChoiceField,
-  RateField,
-  SaveButton,
-  SwitchRow,
-  TextField,
-  WholeNumberField,
-} from '@/components/form';
-import { type ApplicationValues, useApplicationForm } from '@/hooks/useApplicationForm';
+import { SaveButton, SwitchRow, TextField } from '@/components/form';
+import { type ApplicationSource, useApplicationForm } from '@/hooks/useApplicationForm';
 import { useGo } from '@/hooks/useGo';
-import { useRead } from '@/hooks/useRead';
+import { useLoanTypes } from '@/hooks/useLoanTypes';
+import { type Reading, useRead } from '@/hooks/useRead';
 import type { ScreenProps } from '@/navigation/screen';
 
-const PRODUCT_OPTIONS = PRODUCTS.map((value) => ({ value, label: PRODUCT_LABELS[value] }));
+const NO_TYPES: LoanType[] = [];
 
-interface Props {
-  clientId: string;
-  clientName?: string;
-  application?: ApplicationReview;
-}
-
-/** The first key in each field draws the form again, which these can sit out. */
-const TermFields = memo(function TermFields({
-  control,
-  sale,
-}: {
-  control: Control<ApplicationValues>;
-  sale: boolean;
-}): ReactElement {
-  return (
-    <>
-      <ChoiceField
-        control={control}
-        name="product"
-        label="Product"
-        look="segments"
-        options={PRODUCT_OPTIONS}
-      />
-      {sale && <TextField control={control} name="itemDescription" label="Item description" />}
-      <AmountField
-        control={control}
-        name="principal"
-        label="Principal"
-        hint={sale ? 'The price that is bought on credit' : 'The amount borrowed'}
-      />
-      <WholeNumberField control={control} name="termMonths" label="Term in months" />
-      <RateField control={control} name="monthlyRatePct" label="Interest rate per month" />
-      <TypedSchedulePreview control={control} />
-    </>
-  );
-});
-
-function ApplicationForm({ clientId, clientName, application }: Props): ReactElement {
-  const { form, toBank, setToBank, saveDraft } = useApplicationForm(clientId, application);
-  const { control } = form;
-  const sale = useWatch({ control, name: 'product' }) === 'credit_sale';
+function ApplicationForm({
+  clientName,
+  ...source
+}: ApplicationSource & { clientName?: string }): ReactElement {
+  const { clientId, application, types } = source;
+  const { form, type, toBank, setToBank, saveDraft } = useApplicationForm(source);
+  const { control, setValue, getValues } = form;
+  const product = useWatch({ control, name: 'product' });
+  const sale = (type?.product ?? product) === 'credit_sale';
   const unsent = !application || application.status === 'draft';
   return (
     <Page
@@ -83,7 +39,8 @@ function ApplicationForm({ clientId, clientName, application }: Props): ReactEle
             : 'This sends it for approval again, in your name. You cannot then approve it yourself.'
         }
       />
-      <TermFields control={control} sale={sale} />
+      <LoanTypeField control={control} setValue={setValue} types={types} type={type} />
+      <TermFields control={control} setValue={setValue} getValues={getValues} type={type} />
       <CollateralLinks control={control} clientId={clientId} application={application} />
       {!sale && (
         <SwitchRow
@@ -123,10 +80,32 @@ function ApplicationForm({ clientId, clientName, application }: Props): ReactEle
   );
 }
 
+/** Starts from a saved application, once that and its type have been read. */
+function FormFrom({ read, again }: { read: Reading<ApplicationReview>; again?: boolean }): ReactElement {
+  const types = useLoanTypes();
+  const { data } = read;
+  if (data && (types.data || !data.loanTypeId)) {
+    return (
+      <ApplicationForm
+        clientId={data.clientId}
+        clientName={data.clientName}
+        types={types.data ?? NO_TYPES}
+        {...(again ? { like: data } : { application: data })}
+      />
+    );
+  }
+  return (
+    <Page title={again ? 'New application' : 'Edit application'}>
+      <Loaded<unknown> read={data ? types : read}>{() => null}</Loaded>
+    </Page>
+  );
+}
+
 export function NewApplicationScreen({ route }: ScreenProps<'NewApplication'>): ReactElement {
   const go = useGo();
   const clientId = route.params?.clientId;
   const client = useRead(clientRoutes.get, { params: { id: clientId ?? '' } }, { skip: !clientId });
+  const types = useLoanTypes().data ?? NO_TYPES;
   const problem = client.data?.applicationProblem;
   if (clientId && problem) {
     const action = { label: 'Open client', onPress: () => go.replace('Client', { id: clientId }) };
@@ -136,7 +115,8 @@ export function NewApplicationScreen({ route }: ScreenProps<'NewApplication'>): 
       </Page>
     );
   }
-  if (clientId) return <ApplicationForm clientId={clientId} clientName={client.data?.fullName} />;
+  if (clientId)
+    return <ApplicationForm clientId={clientId} clientName={client.data?.fullName} types={types} />;
   return (
     <ClientList
       title="Who is applying?"
@@ -147,13 +127,9 @@ export function NewApplicationScreen({ route }: ScreenProps<'NewApplication'>): 
 }
 
 export function EditApplicationScreen({ route: { params } }: ScreenProps<'EditApplication'>): ReactElement {
-  const application = useRead(applicationRoutes.get, { params });
-  const { data } = application;
-  if (data)
-    return <ApplicationForm clientId={data.clientId} clientName={data.clientName} application={data} />;
-  return (
-    <Page title="Edit application">
-      <Loaded read={application}>{() => null}</Loaded>
-    </Page>
-  );
+  return <FormFrom read={useRead(applicationRoutes.get, { params })} />;
+}
+
+export function LendAgainScreen({ route: { params } }: ScreenProps<'LendAgain'>): ReactElement {
+  return <FormFrom again read={useRead(applicationRoutes.get, { params })} />;
 }

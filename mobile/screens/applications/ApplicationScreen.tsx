@@ -29,7 +29,7 @@ function Review({ application }: { application: ApplicationReview }): ReactEleme
           <CollateralRow key={item.id} item={item} inCard />
         ))}
       </Card>
-      {application.status !== 'disbursed' && <SchedulePreview {...application} />}
+      {application.status !== 'disbursed' && <SchedulePreview terms={application} />}
     </>
   );
 }

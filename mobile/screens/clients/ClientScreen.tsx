@@ -17,6 +17,7 @@ function ClientBody({ client }: { client: ClientDetail }): ReactElement {
   const go = useGo();
   const edit = useSend(clientRoutes.edit);
   const { id: clientId } = client;
+  const lastLoan = client.accounts.items.find(({ cancelled }) => !cancelled);
   return (
     <>
       <Notice tone="neutral" message={client.applicationProblem} />
@@ -27,6 +28,15 @@ function ClientBody({ client }: { client: ClientDetail }): ReactElement {
             small
             label="New application"
             onPress={() => go.open('NewApplication', { clientId })}
+          />
+        )}
+        {!client.applicationProblem && lastLoan && (
+          <Button
+            grow
+            small
+            kind="outlined"
+            label="Lend again"
+            onPress={() => go.open('LendAgain', { id: lastLoan.applicationId })}
           />
         )}
         <Button

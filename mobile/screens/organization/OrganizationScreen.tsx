@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { organizationRoutes } from '@lending/core';
+import { organizationRoutes, RATE_RANGE } from '@lending/core';
 import { Card, DividedRows, Page, StatementRow, toast } from '@/components/base';
-import { SaveButton, TextField } from '@/components/form';
+import { RateField, SaveButton, TextField } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import { useMe } from '@/hooks/useSession';
@@ -15,8 +15,11 @@ export function OrganizationScreen(): ReactElement {
       bankName: organization.bankName ?? '',
       bankAccountNumber: organization.bankAccountNumber ?? '',
       bankAccountName: organization.bankAccountName ?? '',
+      maxMonthlyRatePct: organization.maxMonthlyRatePct,
     },
     editing: { route: organizationRoutes.edit, record: organization },
+    check: ({ maxMonthlyRatePct }) =>
+      maxMonthlyRatePct == null ? { maxMonthlyRatePct: RATE_RANGE } : undefined,
     onSaved: () => {
       toast.success('Organization saved');
       go.back();
@@ -34,6 +37,12 @@ export function OrganizationScreen(): ReactElement {
       />
       <TextField control={control} name="bankAccountNumber" label="Account number" autoCorrect={false} />
       <TextField control={control} name="bankAccountName" label="Account name" />
+      <RateField
+        control={control}
+        name="maxMonthlyRatePct"
+        label="Highest rate per month"
+        hint="No new loan may cost more. Your law may set a limit."
+      />
       <Card rows>
         <DividedRows>
           <StatementRow label="Country" value={organization.country} />
