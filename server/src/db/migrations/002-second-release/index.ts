@@ -4,6 +4,7 @@ import { keepWhatWasApproved } from './approvals';
 import { extendGatewayTables } from './gateways';
 import { holdEarlierServers, shutOutEarlierServers } from './earlier-servers';
 import { createJournalTables } from './journal';
+import { createLoanChangeTables } from './loan-changes';
 import { addLoanTerms } from './loan-terms';
 import { createNumberRuns } from './number-runs';
 import { replayIntoJournal } from './replay';
@@ -19,6 +20,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   extendGatewayTables,
   createNumberRuns,
   addLoanTerms,
+  createLoanChangeTables,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {
