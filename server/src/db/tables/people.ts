@@ -26,6 +26,8 @@ export interface PeopleTables {
     bankAccountNumber: string | null;
     bankAccountName: string | null;
     maxMonthlyRatePct: Generated<number>;
+    phone: string | null;
+    overdueRemindersOn: Generated<boolean>;
     gatewaySettings: Json | null;
     checkSettings: Json | null;
     createdAt: Instant;
@@ -60,6 +62,8 @@ export interface PeopleTables {
     dob: Day;
     address: string;
     employer: string;
+    officerId: string | null;
+    groupId: string | null;
     reminderSmsOn: boolean;
     reminderChangedBy: 'customer' | 'staff' | null;
     reminderChangedAt: Instant | null;
