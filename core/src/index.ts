@@ -66,3 +66,6 @@ export * from './loan-terms';
 export * from './loan-types';
 export * from './term-words';
 export * from './api/portfolios';
+export * from './loan-changes';
+export * from './penalties';
+export * from './api/loan-change-records';

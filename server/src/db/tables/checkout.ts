@@ -1,3 +1,4 @@
+import type { Day } from '@lending/core';
 import type { Generated } from 'kysely';
 import type { Instant, Json } from './columns';
 
@@ -7,6 +8,8 @@ export interface CheckoutTables {
     accountId: string;
     chosenAmount: number | null;
     chosenPhone: string | null;
+    /** Set where the customer chose to pay the loan off: the day that the figure is for. */
+    payoffOn: Day | null;
     /** The figures as the customer saw them. */
     shown: Json;
     /** The last payment that it was confirmed for. */

@@ -55,6 +55,7 @@ export interface JournalTables {
     dueDate: Day;
     principalDue: number;
     interestDue: number;
+    interestCarried: number;
     dueThrough: number;
   };
   /** On an earlier day, an account was in the branch that its first move after that day left. */

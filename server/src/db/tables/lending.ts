@@ -1,6 +1,7 @@
 import type { ClosedAs, Day, Frequency, InterestMethod, Product } from '@lending/core';
 import type { Generated } from 'kysely';
 import type { Instant, Json } from './columns';
+import type { ChangedLoanColumns } from './loan-changes';
 
 /** Core's `TypeTerms`, laid flat. */
 export interface TypeTermColumns {
@@ -74,47 +75,48 @@ export interface LendingTables {
     decidedBy: string | null;
     decidedAt: Instant | null;
   };
-  accounts: LoanTermColumns & {
-    number: Generated<number>;
-    id: string;
-    orgId: string;
-    branchId: string;
-    clientId: string;
-    applicationId: string;
-    product: 'cash_loan' | 'credit_sale';
-    /** The present sum of its instalments. */
-    totalDue: number;
-    /** `totalDue` less what was paid to instalments, plus `penaltiesDue`. */
-    balance: number;
-    /** The principal within the balance. */
-    principalBalance: Generated<number>;
-    /** Penalties that are still unpaid. */
-    penaltiesDue: Generated<number>;
-    /** The number of its latest journal entry, or 0. The higher it is, the newer the balance. */
-    lastEntry: Generated<number>;
-    /** A check on its instalments' due dates: the sum of each `seq` times its date's digits. */
-    dueDateSum: Generated<number>;
-    closedAs: ClosedAs | null;
-    status: 'active' | 'defaulted' | 'closed';
-    /** Kept when a defaulted account is paid off, so that a reversal returns it to default. */
-    defaultReason: string | null;
-    defaultedAt: Instant | null;
-    defaultedBy: string | null;
-    /** Null while awaiting payout. */
-    disbursedAt: Instant | null;
-    disbursedOn: Day | null;
-    /** The branch that lent it, which a client's move does not change. */
-    disbursedBranchId: string;
-    /** The day it enters reports and starts taking payments: its disbursement or its import. */
-    bookedOn: Day | null;
-    /** The lender's own number for an imported loan; null for any other. */
-    loanNo: string | null;
-    cancelledAt: Instant | null;
-    /** Null when nothing is unpaid. */
-    oldestUnpaidDue: Day | null;
-    oldestUnpaidSeq: number | null;
-    createdAt: Instant;
-  };
+  accounts: ChangedLoanColumns &
+    LoanTermColumns & {
+      number: Generated<number>;
+      id: string;
+      orgId: string;
+      branchId: string;
+      clientId: string;
+      applicationId: string;
+      product: 'cash_loan' | 'credit_sale';
+      /** The present sum of its instalments. */
+      totalDue: number;
+      /** `totalDue` less what was paid to instalments, plus `penaltiesDue`. */
+      balance: number;
+      /** The principal within the balance. */
+      principalBalance: Generated<number>;
+      /** Penalties that are still unpaid. */
+      penaltiesDue: Generated<number>;
+      /** The number of its latest journal entry, or 0. The higher it is, the newer the balance. */
+      lastEntry: Generated<number>;
+      /** A check on its instalments' due dates: the sum of each `seq` times its date's digits. */
+      dueDateSum: Generated<number>;
+      closedAs: ClosedAs | null;
+      status: 'active' | 'defaulted' | 'closed';
+      /** Kept when a defaulted account is paid off, so that a reversal returns it to default. */
+      defaultReason: string | null;
+      defaultedAt: Instant | null;
+      defaultedBy: string | null;
+      /** Null while awaiting payout. */
+      disbursedAt: Instant | null;
+      disbursedOn: Day | null;
+      /** The branch that lent it, which a client's move does not change. */
+      disbursedBranchId: string;
+      /** The day it enters reports and starts taking payments: its disbursement or its import. */
+      bookedOn: Day | null;
+      /** The lender's own number for an imported loan; null for any other. */
+      loanNo: string | null;
+      cancelledAt: Instant | null;
+      /** Null when nothing is unpaid. */
+      oldestUnpaidDue: Day | null;
+      oldestUnpaidSeq: number | null;
+      createdAt: Instant;
+    };
   instalments: {
     accountNumber: number;
     seq: number;
@@ -122,6 +124,8 @@ export interface LendingTables {
     amountDue: number;
     principalDue: number;
     interestDue: number;
+    /** The part of `interestDue` that was earned before a rescheduling. */
+    interestCarried: Generated<number>;
     /** The sum of `amountDue` from the first instalment through this one. */
     dueThrough: number;
     amountPaid: number;

@@ -2,24 +2,32 @@ import assert from 'node:assert';
 import {
   allocate,
   type Day,
+  type DueInstalment,
   oldestUnpaid,
   type PaidInstalment,
   reallocate,
   type Split,
-  type SplitInstalment,
   sum,
 } from '@lending/core';
 import { sql } from 'kysely';
 import { prepared } from '../../../db/prepared';
 import type { Db, Row } from '../../../db/tables';
 
-export type Instalment = SplitInstalment & PaidInstalment;
+export type Instalment = DueInstalment & PaidInstalment;
 type Account = Row<'accounts'>;
 
 /** Where an account stands in its schedule. Both are null when no instalment is unpaid. */
 export type Progress = Pick<Account, 'oldestUnpaidDue' | 'oldestUnpaidSeq'>;
 
-const COLUMNS = ['seq', 'dueDate', 'amountDue', 'principalDue', 'interestDue', 'amountPaid'] as const;
+const COLUMNS = [
+  'seq',
+  'dueDate',
+  'amountDue',
+  'principalDue',
+  'interestDue',
+  'interestCarried',
+  'amountPaid',
+] as const;
 
 /** Higher than any instalment's `seq`. */
 export const LAST_SEQ = sql.lit(1_000_000);
@@ -45,14 +53,14 @@ export function dueDateSumOf(instalments: readonly { seq: number; dueDate: Day }
 
 /** A schedule as it is stored, with `paid` allocated to it. */
 export function storedSchedule(
-  schedule: readonly SplitInstalment[],
+  schedule: readonly DueInstalment[],
   paid: number,
 ): Omit<Row<'instalments'>, 'accountNumber'>[] {
   let dueThrough = 0;
   return allocate(schedule, paid).map(
-    ({ seq, dueDate, amountDue, principalDue, interestDue, amountPaid }) => {
+    ({ seq, dueDate, amountDue, principalDue, interestDue, interestCarried = 0, amountPaid }) => {
       dueThrough += amountDue;
-      return { seq, dueDate, amountDue, principalDue, interestDue, amountPaid, dueThrough };
+      return { seq, dueDate, amountDue, principalDue, interestDue, interestCarried, amountPaid, dueThrough };
     },
   );
 }

@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { type SplitInstalment, sum, unpaidSplitOf } from '@lending/core';
+import { type DueInstalment, sum, unpaidSplitOf } from '@lending/core';
 import type { Change } from '../../../change';
 import { insertMany } from '../../../db/bulk';
 import type { Db, Row } from '../../../db/tables';
@@ -13,7 +13,15 @@ async function retireSchedule(tx: Db, accountNumber: number, entry: Entry): Prom
   const retired = await tx
     .deleteFrom('instalments')
     .where('accountNumber', '=', accountNumber)
-    .returning(['accountNumber', 'seq', 'dueDate', 'principalDue', 'interestDue', 'dueThrough'])
+    .returning([
+      'accountNumber',
+      'seq',
+      'dueDate',
+      'principalDue',
+      'interestDue',
+      'interestCarried',
+      'dueThrough',
+    ])
     .execute();
   const rows = retired.map((row) => ({ ...row, entryNumber: entry.number, replacedOn: entry.day }));
   if (rows.length > 0) await insertMany(tx, 'pastInstalments', rows).execute();
@@ -27,7 +35,7 @@ async function retireSchedule(tx: Db, accountNumber: number, entry: Entry): Prom
 export async function replaceSchedule<A extends Account>(
   change: Change,
   account: A,
-  schedule: readonly SplitInstalment[],
+  schedule: readonly DueInstalment[],
   {
     penaltiesChange = 0,
     ...entry
