@@ -59,6 +59,8 @@ export * from './api/imports';
 export * from './api/offline-copy';
 export * from './offline-copy';
 export * from './journal';
+export * from './savings';
+export * from './api/members';
 export * from './api/server-status';
 export * from './api/loan-terms';
 export * from './api/loan-types';

@@ -10,6 +10,7 @@ import type { NumberTables } from './numbers';
 import type { PayoutTables } from './payouts';
 import type { PeopleTables } from './people';
 import type { RecordTables } from './records';
+import type { SavingsTables } from './savings';
 import type { TransferTables } from './transfers';
 
 /** Grouped as the migration groups them. Money is in minor units, and an insert may leave out a nullable column. */
@@ -24,6 +25,7 @@ export interface Tables
     NumberTables,
     JournalTables,
     CashTables,
+    SavingsTables,
     TransferTables,
     CheckoutTables,
     RecordTables {}

@@ -28,6 +28,10 @@ export interface PeopleTables {
     maxMonthlyRatePct: Generated<number>;
     phone: string | null;
     overdueRemindersOn: Generated<boolean>;
+    savingsOn: Generated<boolean>;
+    sharesName: Generated<string | null>;
+    depositsName: Generated<string | null>;
+    savingsName: Generated<string | null>;
     gatewaySettings: Json | null;
     checkSettings: Json | null;
     createdAt: Instant;
