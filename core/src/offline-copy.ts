@@ -41,6 +41,7 @@ const FIELDS = [
   'lastEntry',
   'dues',
   'refusedCash',
+  'frequency',
 ] as const;
 
 type Position = Exclude<keyof typeof FIELDS, keyof (readonly unknown[])>;

@@ -22,4 +22,5 @@ export const COPIED_ACCOUNT: CopiedAccount = {
   lastEntry: 1,
   dues: [1, 1, [[300_000, 4]]],
   refusedCash: 0,
+  frequency: 'monthly',
 };

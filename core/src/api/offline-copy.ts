@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FREQUENCIES } from '../due-dates';
 import { STAFF } from '../roles';
 import { route } from './route';
 
@@ -43,6 +44,7 @@ const packedAccountSchema = z.tuple([
   z.int().describe('lastEntry'),
   duesSchema.nullable(),
   z.int().describe('refusedCash'),
+  z.enum(FREQUENCIES),
 ]);
 export type PackedAccount = z.output<typeof packedAccountSchema>;
 

@@ -32,6 +32,7 @@ export async function readOpenAccounts(db: Db, scope: Scope, limit: number): Pro
       'status',
       'principal',
       'termMonths',
+      'frequency',
       'monthlyRatePct',
       'balance',
       'disbursedOn',
