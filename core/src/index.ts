@@ -71,3 +71,7 @@ export * from './api/portfolios';
 export * from './loan-changes';
 export * from './penalties';
 export * from './api/loan-change-records';
+export * from './api/spreadsheets';
+export * from './api/provider-statements';
+export * from './api/unmatched-money';
+export * from './api/payment-batches';

@@ -3,6 +3,7 @@ import type { AccessTables } from './access';
 import type { CashTables } from './cash';
 import type { CheckoutTables } from './checkout';
 import type { CollateralTables } from './collateral';
+import type { CollectionTables } from './collections';
 import type { JournalTables } from './journal';
 import type { LendingTables } from './lending';
 import type { MoneyTables } from './money';
@@ -25,6 +26,7 @@ export interface Tables
     NumberTables,
     JournalTables,
     CashTables,
+    CollectionTables,
     SavingsTables,
     TransferTables,
     CheckoutTables,
