@@ -55,6 +55,16 @@ export const ENTRY_KINDS = {
   /** Takes the money out of `unmatched`, beside the payment that it becomes. */
   unmatched_assigned: 'neither',
   unmatched_returned: 'neither',
+  /** The parts of a payment that go to a member's pots. */
+  pot_payment: 'neither',
+  /** Undoes a `pot_payment`. What a provider takes back and the pot no longer has is owed by the client. */
+  pot_reversal: 'neither',
+  pot_withdrawal: 'neither',
+  /** The provider took a withdrawal back, so the money is in its pot again. */
+  pot_withdrawal_returned: 'neither',
+  share_transfer: 'neither',
+  /** A member's own savings repay their loan. */
+  pot_applied: 'collected',
   /** A shortfall that a manager gave up. Negative for an excess that the lender kept. */
   cash_written_off: 'neither',
 } as const satisfies Record<string, CountsAs>;

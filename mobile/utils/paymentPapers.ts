@@ -56,7 +56,7 @@ export function receiptAsText({ name, currency }: Lender, payment: Payment): str
   const facts: Fact[] = [
     ['Status', payment.statusLabel],
     ['From', payment.clientName],
-    ['Account', payment.accountNo],
+    ...(payment.accountNo ? [['Account', payment.accountNo] as Fact] : []),
     ['Paid on', formatDay(payment.paidOn)],
     ['Paid by', `${CHANNEL_LABELS[payment.channel]} ${payment.reference}`.trim()],
     ['Amount paid', formatMoney(payment.total, currency)],

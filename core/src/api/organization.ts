@@ -15,10 +15,17 @@ export const organizationSchema = z.object({
   bankName: z.string().nullable(),
   bankAccountNumber: z.string().nullable(),
   bankAccountName: z.string().nullable(),
+  savingsOn: z.boolean(),
+  /** What members' pots are called. One with no name is hidden. */
+  sharesName: z.string().nullable(),
+  depositsName: z.string().nullable(),
+  savingsName: z.string().nullable(),
   /** No new loan may cost more, whichever way its rate is given. */
   maxMonthlyRatePct: z.number(),
 });
 export type Organization = z.output<typeof organizationSchema>;
+
+const potNameField = nameField('a name', 24).nullish();
 
 export const organizationRoutes = {
   edit: route({
@@ -33,12 +40,20 @@ export const organizationRoutes = {
       bankAccountNumber: optionalTextField(40),
       bankAccountName: optionalTextField(100),
       maxMonthlyRatePct: monthlyRateField.optional(),
+      savingsOn: z.boolean().optional(),
+      sharesName: potNameField,
+      depositsName: potNameField,
+      savingsName: potNameField,
       seen: seenOf(organizationSchema, [
         'name',
         'bankName',
         'bankAccountNumber',
         'bankAccountName',
         'maxMonthlyRatePct',
+        'savingsOn',
+        'sharesName',
+        'depositsName',
+        'savingsName',
       ]),
     }),
     reply: organizationSchema,

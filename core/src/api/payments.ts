@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_AMOUNT } from '../money';
+import { totalOfPots } from '../savings';
 import { keyOf } from '../text';
 import { EVERYONE, MANAGERS, STAFF } from '../roles';
 import {
@@ -22,15 +23,18 @@ export type PaymentChannel = (typeof PAYMENT_CHANNELS)[number];
 export const paymentSchema = z.object({
   id: z.string(),
   receiptNo: z.string(),
-  accountId: z.string(),
-  accountNo: z.string(),
+  /** Null, like `accountNo`, where a member's pots took all of it. */
+  accountId: z.string().nullable(),
+  accountNo: z.string().nullable(),
   clientId: z.string(),
   clientName: z.string(),
   channel: z.enum(PAYMENT_CHANNELS),
   /** Typed in by staff, or collected through the gateway. */
   source: z.enum(['staff', 'gateway']),
-  /** The part that repays the account. */
+  /** The part that repays the account, and any `pots`. */
   amount: z.int(),
+  /** Present where parts of `amount` went to the client's pots. */
+  pots: z.object({ shares: z.int(), deposits: z.int(), savings: z.int() }).optional(),
   feesIncluded: z.int(),
   charge: z.int(),
   /** What the payer parted with. */
@@ -56,7 +60,7 @@ export const paymentSchema = z.object({
   gatewayRef: z.string().nullable(),
   paidOn: z.string(),
   backDated: z.boolean(),
-  /** Null until the payment counts. */
+  /** Of the account, or else of the pots that it went to. Null until the payment counts. */
   balanceAfter: z.int().nullable(),
   /** Its journal entry. `balanceAfter` is newer than the balance of an account whose `lastEntry` is lower. */
   entryNumber: z.int().nullable(),
@@ -75,12 +79,19 @@ export type Payment = z.output<typeof paymentSchema>;
 
 const channelField = z.enum(PAYMENT_CHANNELS, { error: 'Choose cash, bank transfer or mobile money' });
 
+/** The parts of a payment's `amount` that go to the client's pots. */
+const potPartsField = z
+  .strictObject({ shares: amountOrZeroField, deposits: amountOrZeroField, savings: amountOrZeroField })
+  .partial()
+  .optional();
+
 export const recordPaymentBody = z
   .object({
     id: idField,
     channel: channelField,
     /** 0 where only check fees are collected. */
     amount: amountOrZeroField,
+    pots: potPartsField,
     reference: optionalTextField(100),
     /** Today, where left out. */
     paidOn: dayField.optional(),
@@ -96,7 +107,7 @@ export const recordPaymentBody = z
     shown: z
       .object({
         clientName: textField('the name', { max: 200 }),
-        accountNo: textField('the account number', { max: 20 }),
+        accountNo: textField('the account number', { max: 24 }),
         fees: z.int().min(0).max(MAX_AMOUNT),
       })
       .optional(),
@@ -104,6 +115,10 @@ export const recordPaymentBody = z
   .refine(({ amount, feeCheckIds = [] }) => amount > 0 || feeCheckIds.length > 0, {
     path: ['amount'],
     error: 'Enter an amount above 0',
+  })
+  .refine(({ amount, pots }) => totalOfPots(pots) <= amount, {
+    path: ['amount'],
+    error: 'The parts add up to more than the amount',
   })
   .refine(({ channel, reference }) => channel === 'cash' || keyOf(reference ?? '') !== '', {
     path: ['reference'],
@@ -126,6 +141,7 @@ const correctPaymentBody = z.object({
   reason: reasonField,
   accountId: idField.optional(),
   amount: amountOrZeroField.optional(),
+  pots: potPartsField,
   channel: channelField.optional(),
   reference: optionalTextField(100).optional(),
   paidOn: dayField.optional(),

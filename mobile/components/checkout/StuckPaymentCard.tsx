@@ -73,8 +73,12 @@ export function StuckPaymentCard({ payment }: { payment: StuckPayment }): ReactE
           icon="phone-portrait"
           title={payment.clientName}
           amount={amount(payment.total)}
-          meta={`${payment.accountNo} • ${formatInstant(payment.createdAt)}`}
-          onPress={() => go.open('Account', { id: payment.accountId })}
+          meta={`${payment.accountNo ?? payment.receiptNo} • ${formatInstant(payment.createdAt)}`}
+          onPress={() =>
+            payment.accountId
+              ? go.open('Account', { id: payment.accountId })
+              : go.open('Client', { id: payment.clientId })
+          }
         />
         <StatementRow dense copyable label="Reference" value={payment.providerReference ?? payment.id} />
       </DividedRows>

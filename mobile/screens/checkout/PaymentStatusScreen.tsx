@@ -33,7 +33,7 @@ export function PaymentStatusScreen({ route: { params } }: ScreenProps<'PaymentS
   return (
     <Page
       title="Payment"
-      subtitle={payment?.accountNo}
+      subtitle={payment?.accountNo ?? undefined}
       reads={[read]}
       footer={payment && <NextSteps payment={payment} />}
     >
@@ -101,7 +101,9 @@ function StatusBody({ payment, slow }: { payment: Payment; slow: boolean }): Rea
         ))}
         {counts && <StatementRow label="New balance" value={money(balanceAfter)} />}
       </Card>
-      {status === 'failed' && !staff && <BankDetailsCard accountNo={payment.accountNo} />}
+      {status === 'failed' && !staff && payment.accountNo && (
+        <BankDetailsCard accountNo={payment.accountNo} />
+      )}
     </>
   );
 }
@@ -113,7 +115,7 @@ function NextSteps({
 }): ReactElement {
   const go = useGo();
   if (status === 'pending') return <Button kind="outlined" label="Check later" onPress={go.back} />;
-  if (status === 'failed') {
+  if (status === 'failed' && accountId) {
     return (
       <Row>
         <Button grow kind="outlined" label="Close" onPress={go.back} />

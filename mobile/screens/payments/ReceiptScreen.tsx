@@ -72,7 +72,7 @@ function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
   const mayAmend = useHasRole(MANAGERS) && payment.source === 'staff';
   const { currency, money } = useMoney();
   const badge = paymentBadge(payment);
-  const { reversedAt, correctionId, recordedByName, handedInByName } = payment;
+  const { accountId, accountNo, reversedAt, correctionId, recordedByName, handedInByName } = payment;
   return (
     <>
       <Card style={styles.headline}>
@@ -94,17 +94,19 @@ function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
           }
         />
       )}
-      {payment.balanceAfter === 0 && <PayoffPrompts accountId={payment.accountId} />}
+      {accountId && payment.balanceAfter === 0 && <PayoffPrompts accountId={accountId} />}
       <Card rows>
         {payment.balanceAfter !== null && (
           <StatementRow dense copyable label="Receipt number" value={payment.receiptNo} />
         )}
         <StatementRow label="From" value={payment.clientName} />
-        <StatementRow
-          label="Account"
-          value={payment.accountNo}
-          onPress={() => go.backTo('Account', { id: payment.accountId })}
-        />
+        {accountId && accountNo && (
+          <StatementRow
+            label="Account"
+            value={accountNo}
+            onPress={() => go.backTo('Account', { id: accountId })}
+          />
+        )}
         <StatementRow
           label="Paid on"
           note={payment.backDated ? 'Back-dated' : undefined}

@@ -35,7 +35,9 @@ export const sentSlice = createSlice({
       state.resolved = state.resolved.filter(({ item }) => item.id !== id);
     },
     accountsLeft(state, { payload: ids }: PayloadAction<string[]>) {
-      state.payments = state.payments.filter(({ payment }) => !ids.includes(payment.accountId));
+      state.payments = state.payments.filter(
+        ({ payment }) => !ids.includes(payment.accountId ?? payment.clientId),
+      );
     },
   },
   extraReducers: (builder) => builder.addCase(cacheWiped, () => ({ payments: [], resolved: [] })),

@@ -36,6 +36,7 @@ import { clientPageEndpoints } from './views/client-page/routes';
 import { planEndpoints } from './people/plan/routes';
 import { collateralEndpoints } from './operations/collateral/routes';
 import { loanTypeEndpoints } from './operations/loan-types/routes';
+import { memberEndpoints } from './operations/members/routes';
 
 /** Every feature's routes. */
 export const endpoints: Endpoint[] = [
@@ -75,4 +76,5 @@ export const endpoints: Endpoint[] = [
   ...attentionEndpoints,
   ...smsEndpoints,
   ...payoutEndpoints,
+  ...memberEndpoints,
 ];

@@ -69,6 +69,15 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
   });
   await officer.request({ method: 'POST', url: `/collateral/${collateral.id}/photo`, payload: uploadOf() });
 
+  await admin.patch('/organization', { savingsOn: true });
+  await officer.post(`/clients/${clientId}/membership`);
+  await officer.post(`/clients/${clientId}/pots/savings/payments`, {
+    id: randomUUID(),
+    channel: 'bank',
+    amount: 500_000,
+    reference: 'PRIVATE-POT',
+  });
+
   const records = {
     client,
     account,

@@ -14,5 +14,8 @@ export function expectationsFor(r: Json): Expectations {
 
 export async function urlOf(path: string, { id, query }: Attempt): Promise<string> {
   const value = typeof id === 'function' ? await id() : id;
-  return `${path.replace(':id', encodeURIComponent(value ?? '')).replace(':secret', 'wrong')}?${new URLSearchParams(query)}`;
+  return `${path
+    .replace(':id', encodeURIComponent(value ?? ''))
+    .replace(':pot', 'savings')
+    .replace(':secret', 'wrong')}?${new URLSearchParams(query)}`;
 }

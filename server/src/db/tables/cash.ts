@@ -9,6 +9,10 @@ export interface CashTables {
     orgId: string;
     /** Null where the server has no such account. What the phone showed is kept in its place. */
     accountId: string | null;
+    /** Set in its place where the cash was all for this member's pots. */
+    memberId: string | null;
+    /** The parts of `amount` that were meant for pots. */
+    pots: Json | null;
     shownClientName: string | null;
     shownAccountNo: string | null;
     amount: number;

@@ -10,10 +10,15 @@ export interface MoneyTables {
     /** The branch that took it. */
     branchId: string;
     clientId: string;
-    accountId: string;
+    /** Null where a member's pots take all of it. */
+    accountId: string | null;
     channel: 'cash' | 'bank' | 'mobile_money';
     source: 'staff' | 'gateway';
     amount: number;
+    /** The parts of `amount` that go to the client's pots. */
+    shares: Generated<number>;
+    deposits: Generated<number>;
+    savings: Generated<number>;
     charge: number;
     feesIncluded: number;
     /** The checks whose fees it was meant to pay. */
@@ -55,7 +60,7 @@ export interface MoneyTables {
     applied: number;
     refunded: number;
     refundReference: string | null;
-    /** What was refunded before the payment was reversed, until the client gives it back. */
+    /** What was refunded, or had left a pot, before the payment was reversed, until the client gives it back. */
     owedByClient: number;
     createdAt: Instant;
   };

@@ -8,6 +8,7 @@ import { createLoanChangeTables } from './loan-changes';
 import { addLoanTerms } from './loan-terms';
 import { createNumberRuns } from './number-runs';
 import { replayIntoJournal } from './replay';
+import { createSavingsTables } from './savings';
 import { rekeyTypedText } from './typed-keys';
 
 /** In order: a step may rely on the tables of those before it. */
@@ -21,6 +22,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   createNumberRuns,
   addLoanTerms,
   createLoanChangeTables,
+  createSavingsTables,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {

@@ -16,7 +16,7 @@ async function addColumns({ run, index, engine }: Ddl): Promise<void> {
   await add('payments', 'entryNumber', int);
   // Not all money that a client pays is for an account.
   await run('alter table payments alter column "accountId" drop not null');
-  await index('payments', ['clientId'], { where: '"accountId" is null' });
+  await index('payments', ['clientId']);
   await run(`update accounts set "dueDateSum" = (
     select sum(seq * cast(replace("dueDate", '-', '') as bigint)) from instalments where "accountNumber" = accounts.number
   ) where "bookedOn" is not null`);

@@ -12,6 +12,10 @@ export const ORGANIZATION_COLUMNS = [
   'organizations.bankName',
   'organizations.bankAccountNumber',
   'organizations.bankAccountName',
+  'organizations.savingsOn',
+  'organizations.sharesName',
+  'organizations.depositsName',
+  'organizations.savingsName',
   'organizations.maxMonthlyRatePct',
 ] as const;
 

@@ -23,6 +23,12 @@ const LINE_KINDS: Record<EntryKind, StatementLine['kind'] | null> = {
   unmatched_assigned: null,
   unmatched_returned: null,
   cash_written_off: null,
+  pot_payment: null,
+  pot_reversal: null,
+  pot_withdrawal: null,
+  pot_withdrawal_returned: null,
+  share_transfer: null,
+  pot_applied: 'payment',
 };
 
 const STARTS: readonly EntryKind[] = ['payout', 'hand_over', 'import'];

@@ -42,6 +42,30 @@ export async function holdMoney({ tx, now }: Change, payment: Payment): Promise<
     .execute();
 }
 
+/** Lists for a manager what the client owes because a reversed payment had already left a pot. */
+export async function noteOwed({ tx, now }: Change, payment: Payment, owedByClient: number): Promise<void> {
+  const { id: paymentId, orgId, clientId } = payment;
+  await tx
+    .insertInto('heldMoney')
+    .values({
+      id: newId(),
+      orgId,
+      clientId,
+      paymentId,
+      amount: 0,
+      applied: 0,
+      refunded: 0,
+      owedByClient,
+      createdAt: now,
+    })
+    .onConflict((conflict) =>
+      conflict
+        .column('paymentId')
+        .doUpdateSet((row) => ({ owedByClient: row('heldMoney.owedByClient', '+', owedByClient) })),
+    )
+    .execute();
+}
+
 /** Repays the account with as much as fits. The entry names the original payment, so that reversing that payment takes it back. */
 export async function applyHeldMoney(change: Change, account: LockedAccount, held: Held): Promise<void> {
   const { clientId, phone } = account;

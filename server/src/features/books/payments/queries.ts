@@ -8,8 +8,10 @@ import {
   type PageQuery,
   type Payment,
   paymentStatusLabel,
+  potAmountsOf,
   receiptNoOf,
   Refusal,
+  totalOfPots,
 } from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
 import { mapPage, readPage } from '../../../db/paging';
@@ -23,7 +25,7 @@ export interface Viewer {
 }
 
 export type PaymentRow = Row<'payments'> & {
-  accountNumber: number;
+  accountNumber: number | null;
   clientName: string;
   recordedByName: string | null;
   handedInByName: string | null;
@@ -35,18 +37,21 @@ export type PaymentRow = Row<'payments'> & {
   refundReference?: string | null;
 };
 
-/** A payment is seen by whoever sees its account now, whichever branch took it. */
+/** A payment is seen by whoever sees its client now, whichever branch took it. */
 export function selectPayments(
   db: Db,
   scope: Scope,
-): SelectQueryBuilder<Tables, 'payments' | 'accounts' | 'clients', PaymentRow> {
+): SelectQueryBuilder<Tables, 'payments' | 'clients', PaymentRow> {
   return db
     .selectFrom('payments')
-    .innerJoin('accounts', 'accounts.id', 'payments.accountId')
-    .innerJoin('clients', 'clients.id', 'accounts.clientId')
+    .innerJoin('clients', 'clients.id', 'payments.clientId')
     .selectAll('payments')
-    .select(['accounts.number as accountNumber', 'clients.fullName as clientName'])
+    .select('clients.fullName as clientName')
     .select(({ selectFrom }) => [
+      selectFrom('accounts')
+        .select('accounts.number')
+        .whereRef('accounts.id', '=', 'payments.accountId')
+        .as('accountNumber'),
       selectFrom('staff')
         .select('name')
         .whereRef('staff.id', '=', 'payments.recordedBy')
@@ -73,7 +78,7 @@ export function selectPayments(
         held.select('refundReference').as('refundReference'),
       ];
     })
-    .where(inScope(scope, 'accounts'));
+    .where(inScope(scope, 'clients'));
 }
 
 function holdOf(row: PaymentRow): Payment['hold'] {
@@ -93,12 +98,13 @@ export function presentPayment({ organization, scope }: Viewer, row: PaymentRow)
     id: row.id,
     receiptNo: receiptNoOf(row.number),
     accountId: row.accountId,
-    accountNo: accountNoOf(row.accountNumber),
+    accountNo: row.accountNumber === null ? null : accountNoOf(row.accountNumber),
     clientId: row.clientId,
     clientName: row.clientName,
     channel: row.channel,
     source: row.source,
     amount: row.amount,
+    pots: totalOfPots(row) > 0 ? potAmountsOf(row) : undefined,
     feesIncluded: row.feesIncluded,
     charge: row.charge,
     total: row.amount + row.feesIncluded + row.charge,
@@ -140,7 +146,7 @@ export async function listPayments(
   }
   let query = selectPayments(db, viewer.scope);
   if (accountId) query = query.where('payments.accountId', '=', accountId);
-  if (clientId) query = query.where('accounts.clientId', '=', clientId);
+  if (clientId) query = query.where('payments.clientId', '=', clientId);
   const rows = await readPage(query, page, { 'payments.number': 'int' }, 'desc');
   return mapPage(rows, (row) => presentPayment(viewer, row));
 }

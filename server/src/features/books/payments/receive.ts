@@ -1,5 +1,15 @@
 import assert from 'node:assert';
-import { credit, type Day, debit } from '@lending/core';
+import {
+  credit,
+  type Day,
+  debit,
+  earliestPotDay,
+  type Pot,
+  potAmountsOf,
+  potsIn,
+  sum,
+  totalOfPots,
+} from '@lending/core';
 import type { Insertable } from 'kysely';
 import type { Change } from '../../../change';
 import { prepared } from '../../../db/prepared';
@@ -11,8 +21,11 @@ import { moveCash, wasCounted } from '../cash/movements';
 import { settleFees } from '../../people/checks/store';
 import type { LockedAccount } from '../loans/balance';
 import { repay } from '../loans/repayments';
+import { readPots } from '../savings/pots';
 import { holdMoney } from './held-money';
 import { receiptText } from './messages';
+import { accountOf, parentOf, type Payee } from './payee';
+import { payPotParts } from './pot-parts';
 
 type Payment = Row<'payments'>;
 
@@ -23,14 +36,14 @@ type NewPayment = Omit<
 
 type Counted = Pick<Payment, 'held' | 'balanceAfter' | 'entryNumber' | 'countedAt' | 'branchId'>;
 
-/** Applies what fits, holds the rest, audits, and queues the one receipt. `save` writes the payment's own row. */
-async function count(
+type Money = Pick<NewPayment, 'id' | 'channel' | 'amount' | 'feesIncluded' | 'feeCheckIds' | 'paidOn' | Pot>;
+
+/** Applies what fits and holds the rest. `money.amount` is without the parts that go to pots. */
+async function payAccount(
   change: Change,
   account: LockedAccount,
-  money: Pick<NewPayment, 'id' | 'channel' | 'amount' | 'feesIncluded' | 'feeCheckIds' | 'paidOn'>,
-  save: (counted: Counted) => Promise<Payment>,
-): Promise<Payment> {
-  const { clientId, branchId, phone } = account;
+  money: Money,
+): Promise<Pick<Counted, 'held' | 'balanceAfter' | 'entryNumber'>> {
   const { id: paymentId, channel, amount, feesIncluded, paidOn } = money;
   const applied = account.bookedOn ? Math.min(amount, account.balance) : 0;
   const fees = await settleFees(change.tx, paymentId, JSON.parse(money.feeCheckIds ?? '[]') as string[]);
@@ -42,26 +55,45 @@ async function count(
     paymentId,
     postings: [debit(channel, amount + feesIncluded), credit('fees', fees), credit('held', held)],
   });
-  const { balance } = repaid;
-  const payment = await save({
-    held,
-    balanceAfter: balance,
-    entryNumber: entry.number,
-    countedAt: change.now,
-    branchId,
-  });
+  return { held, balanceAfter: repaid.balance, entryNumber: entry.number };
+}
+
+/** Posts it, audits, and queues the one receipt. `save` writes the payment's own row. */
+async function count(
+  change: Change,
+  payee: Payee,
+  money: Money,
+  save: (counted: Counted) => Promise<Payment>,
+): Promise<Payment> {
+  const { clientId, branchId, phone } = payee;
+  const { id: paymentId, channel, amount, feesIncluded, paidOn } = money;
+  const account = accountOf(payee);
+  const saved = totalOfPots(money);
+  assert(account ? saved <= amount : saved === amount + feesIncluded, 'the parts of a payment add up');
+  const parts = potAmountsOf(money);
+  const potEntry = saved > 0 ? await payPotParts(change, payee, { ...money, ...parts }) : null;
+  const pots = potEntry && (await readPots(change.tx, clientId));
+  const posted = account
+    ? await payAccount(change, account, { ...money, amount: amount - saved })
+    : {
+        held: 0,
+        balanceAfter: sum(potsIn(parts).map((pot) => pots?.[pot].balance ?? 0)),
+        entryNumber: potEntry?.number ?? null,
+      };
+  const payment = await save({ ...posted, countedAt: change.now, branchId });
+  const { charge, status, held, balanceAfter: balance } = payment;
   if (held > 0) await holdMoney(change, payment);
 
-  const { charge, status } = payment;
   await recordAudit(change, {
     entity: 'payment',
     entityId: paymentId,
-    parentId: account.id,
+    parentId: parentOf(payment),
     action: 'received',
-    before: { balance: account.balance },
-    after: { balance, channel, amount, feesIncluded, charge, held, paidOn, status },
+    before: { balance: account ? account.balance : (balance ?? 0) - saved },
+    after: { balance, channel, amount, feesIncluded, charge, held, paidOn, status, ...(pots && parts) },
   });
-  await queueSms(change, { kind: 'receipt', phone, clientId, text: receiptText(change, account, payment) });
+  const text = receiptText(change, account, payment, pots);
+  await queueSms(change, { kind: 'receipt', phone, clientId, text });
   return payment;
 }
 
@@ -71,10 +103,11 @@ const insertRow = prepared((tx, row: Insertable<Tables['payments']>) =>
 
 async function insertPayment(
   change: Change,
-  account: LockedAccount,
+  payee: Payee,
   payment: NewPayment & Pick<Payment, 'status' | 'held'>,
 ): Promise<Payment> {
-  const { orgId, branchId, clientId, id: accountId } = account;
+  const { orgId, branchId, clientId } = payee;
+  const accountId = accountOf(payee)?.id ?? null;
   const [number] = await takeNumbers(change, 'payments', 1);
   const row = { ...payment, number, orgId, branchId, clientId, accountId, createdAt: change.now };
   const [saved] = await insertRow(change.tx, row);
@@ -83,49 +116,43 @@ async function insertPayment(
 }
 
 /** Money that staff have in hand. Callers refuse an overpayment first, unless they mean the rest to be held. */
-export async function receivePayment(
-  change: Change,
-  account: LockedAccount,
-  payment: NewPayment,
-): Promise<Payment> {
+export async function receivePayment(change: Change, payee: Payee, payment: NewPayment): Promise<Payment> {
   const { id: sourceId, channel, amount, feesIncluded, recordedBy: staffId, correctsId } = payment;
   if (channel === 'cash') {
     assert(staffId, 'someone took the cash');
     const carried = correctsId ? await wasCounted(change.tx, correctsId) : false;
     await moveCash(change, { staffId, kind: 'payment', amount: amount + feesIncluded, sourceId, carried });
   }
-  return count(change, account, payment, (counted) =>
-    insertPayment(change, account, { ...payment, ...counted, status: 'received' }),
+  return count(change, payee, payment, (counted) =>
+    insertPayment(change, payee, { ...payment, ...counted, status: 'received' }),
   );
 }
 
 /** A payment that a gateway is about to be asked for. It changes no balance. */
-export function savePendingPayment(
-  change: Change,
-  account: LockedAccount,
-  payment: NewPayment,
-): Promise<Payment> {
-  return insertPayment(change, account, { ...payment, status: 'pending', held: 0 });
+export function savePendingPayment(change: Change, payee: Payee, payment: NewPayment): Promise<Payment> {
+  return insertPayment(change, payee, { ...payment, status: 'pending', held: 0 });
 }
 
 /** For money that cannot be refused: the nearest day on which the account takes payments. */
-export function allowedDay(paidOn: Day, { bookedOn }: LockedAccount, today: Day): Day {
+export function allowedDay(paidOn: Day, payee: Payee, today: Day): Day {
+  const account = accountOf(payee);
+  const bookedOn = account ? account.bookedOn : earliestPotDay(today);
   if (paidOn > today) return today;
   return bookedOn && paidOn < bookedOn ? bookedOn : paidOn;
 }
 
-/** The gateway has taken the money. `payment` must have been read after locking `account`. */
+/** The gateway has taken the money. `payment` must have been read after locking `payee`. */
 export function countPendingPayment(
   change: Change,
-  account: LockedAccount,
+  payee: Payee,
   payment: Payment,
   report: Partial<Pick<Payment, 'gatewayRef' | 'reference' | 'paidOn'>> & {
     status: 'received_verifying' | 'received';
   },
 ): Promise<Payment> {
   assert(!payment.countedAt && !payment.reversedAt, 'a payment counts once');
-  const paidOn = allowedDay(report.paidOn ?? change.today, account, change.today);
-  return count(change, account, { ...payment, paidOn }, (counted) =>
+  const paidOn = allowedDay(report.paidOn ?? change.today, payee, change.today);
+  return count(change, payee, { ...payment, paidOn }, (counted) =>
     change.tx
       .updateTable('payments')
       .set({ ...report, ...counted, paidOn, failureReason: null })

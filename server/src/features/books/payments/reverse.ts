@@ -1,4 +1,4 @@
-import { type Day, sum } from '@lending/core';
+import { type Day, sum, totalOfPots } from '@lending/core';
 import type { Change } from '../../../change';
 import { wholeOrganization } from '../../../db/scope';
 import type { Db, Row } from '../../../db/tables';
@@ -9,8 +9,11 @@ import { reopenFees } from '../../people/checks/store';
 import type { Entry } from '../journal/post';
 import { lockAccount, type LockedAccount } from '../loans/balance';
 import { undoRepayment } from '../loans/repayments';
-import { takeBackHeldMoney } from './held-money';
+import { readPots } from '../savings/pots';
+import { noteOwed, takeBackHeldMoney } from './held-money';
 import { reversalText } from './messages';
+import { accountOf, parentOf, type Payee } from './payee';
+import { reversePotParts } from './pot-parts';
 
 type Payment = Row<'payments'>;
 
@@ -54,23 +57,31 @@ async function feesSettledBy(tx: Db, { id, clientId }: Payment): Promise<number>
   return sum(checks.map(({ fee }) => fee));
 }
 
-/** Final: reopens the balance and the fees, and takes held money back. `payment` must have been read after locking `account`. */
+/**
+ * Final: reopens the balance and the fees, and takes back held money and what went to pots. A person is refused where
+ * a pot can no longer give its part; a provider is not. `payment` must have been read after locking `payee`.
+ */
 export async function reversePayment(
   change: Change,
-  account: LockedAccount,
+  payee: Payee,
   payment: Payment,
   reason: string,
+  forced = payment.source === 'gateway',
 ): Promise<Payment> {
   if (payment.reversedAt) return payment;
   const { tx } = change;
   const { id, clientId } = payment;
   // What staff reverse never happened, so it leaves its own day. A provider takes real money back, today.
   const dayOf = ({ day }: Entry): Day => (payment.source === 'staff' ? day : change.today);
-  const accounts = await undoEntries(change, account, id, dayOf);
-  const [{ balance }] = accounts;
+  const account = accountOf(payee);
+  const saved = totalOfPots(payment) > 0;
+  const short = saved ? await reversePotParts(change, payment, { forced, dayOf }) : 0;
+  const accounts = account ? await undoEntries(change, account, id, dayOf) : [];
+  const balance = accounts[0]?.balance;
   const fees = payment.feesIncluded > 0 ? await feesSettledBy(tx, payment) : 0;
   await reopenFees(tx, payment);
   const refunded = payment.held > 0 ? await takeBackHeldMoney(change, payment, dayOf) : 0;
+  if (short > 0) await noteOwed(change, payment, short);
   if (payment.channel === 'cash' && payment.recordedBy) {
     await moveCash(change, {
       staffId: payment.recordedBy,
@@ -92,15 +103,16 @@ export async function reversePayment(
   await recordAudit(change, {
     entity: 'payment',
     entityId: id,
-    parentId: account.id,
+    parentId: parentOf(payment),
     action: 'reversed',
     reason,
-    before: { status: payment.status, balance: account.balance },
+    before: { status: payment.status, balance: account?.balance },
     after: { status: edits.status, balance },
   });
   if (payment.countedAt) {
-    const text = reversalText(change, accounts, payment, { fees, refunded });
-    await queueSms(change, { kind: 'receipt', phone: account.phone, clientId, text });
+    const pots = saved ? await readPots(tx, clientId) : null;
+    const text = reversalText(change, accounts, payment, { fees, refunded, pots, short });
+    await queueSms(change, { kind: 'receipt', phone: payee.phone, clientId, text });
   }
   return { ...payment, ...edits };
 }

@@ -79,7 +79,15 @@ export async function listCashMovements(
         row('accounts.id', '=', row.fn.coalesce('payments.accountId', 'refusedCash.accountId')),
       ),
     )
-    .leftJoin('clients', 'clients.id', 'accounts.clientId')
+    .leftJoin('clients', (join) =>
+      join.on((row) =>
+        row(
+          'clients.id',
+          '=',
+          row.fn.coalesce('accounts.clientId', 'payments.clientId', 'refusedCash.memberId'),
+        ),
+      ),
+    )
     .leftJoin('staff', (join) =>
       join.onRef('staff.id', '=', 'moved.enteredBy').onRef('staff.id', '!=', 'moved.staffId'),
     )
@@ -89,7 +97,7 @@ export async function listCashMovements(
       'refusedCash.id as refusedId',
       'refusedCash.shownClientName',
     ])
-    .select(['accounts.branchId', 'clients.fullName', 'staff.name as enteredByName'])
+    .select(['clients.branchId', 'clients.fullName', 'staff.name as enteredByName'])
     .where('moved.orgId', '=', scope.orgId)
     .where('moved.staffId', '=', staffId)
     .where('moved.countId', countId ? '=' : 'is', countId);

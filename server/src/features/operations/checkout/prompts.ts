@@ -14,13 +14,12 @@ import type { Row } from '../../../db/tables';
 
 type Prompt = Pick<Row<'payments'>, 'id' | 'status' | 'recordedBy' | 'createdAt'>;
 
-/** On any of the client's accounts, newest first. */
+/** For any of the client's accounts or pots, newest first. */
 function promptsWithin({ tx, now }: Change, clientId: string, periodMs: number): Promise<Prompt[]> {
   return tx
-    .selectFrom('accounts')
-    .innerJoin('payments', 'payments.accountId', 'accounts.id')
+    .selectFrom('payments')
     .select(['payments.id', 'payments.status', 'payments.recordedBy', 'payments.createdAt'])
-    .where('accounts.clientId', '=', clientId)
+    .where('payments.clientId', '=', clientId)
     .where('payments.source', '=', 'gateway')
     .where('payments.createdAt', '>', shiftedBy(now, -periodMs))
     .orderBy('payments.number', 'desc')

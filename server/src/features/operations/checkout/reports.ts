@@ -3,8 +3,8 @@ import type { Change } from '../../../change';
 import { wholeOrganization } from '../../../db/scope';
 import type { Row } from '../../../db/tables';
 import { type AuditEvent, recordAudit } from '../../base/audit/record';
-import { lockAccount, type LockedAccount } from '../../books/loans/balance';
 import { notePayment } from '../../books/payments/edits';
+import { lockPayee, parentOf, type Payee } from '../../books/payments/payee';
 import { countPendingPayment } from '../../books/payments/receive';
 import { reversePayment } from '../../books/payments/reverse';
 import { claimReference } from '../payments/references';
@@ -13,19 +13,24 @@ import { dayMoved, type TransferHandler, type TransferNews } from '../../base/tr
 type Payment = Row<'payments'>;
 
 /** The payment as it is once nobody else can change it. */
-export async function lockPayment(change: Change, id: string): Promise<[LockedAccount, Payment]> {
+export async function lockPayment(change: Change, id: string): Promise<[Payee, Payment]> {
   const query = change.tx.selectFrom('payments').selectAll().where('id', '=', id);
-  const { accountId, orgId } = await query.executeTakeFirstOrThrow();
-  const account = await lockAccount(change.tx, wholeOrganization(orgId), accountId);
-  return [account, await query.executeTakeFirstOrThrow()];
+  const unlocked = await query.executeTakeFirstOrThrow();
+  const payee = await lockPayee(change.tx, wholeOrganization(unlocked.orgId), unlocked);
+  return [payee, await query.executeTakeFirstOrThrow()];
 }
 
 export function auditPayment(
   change: Change,
-  { id, accountId }: Payment,
+  payment: Payment,
   event: Omit<AuditEvent, 'entity' | 'entityId'>,
 ): Promise<void> {
-  return recordAudit(change, { ...event, entity: 'payment', entityId: id, parentId: accountId });
+  return recordAudit(change, {
+    ...event,
+    entity: 'payment',
+    entityId: payment.id,
+    parentId: parentOf(payment),
+  });
 }
 
 /** For a move that changes no balance. */
@@ -41,14 +46,14 @@ async function restate(
 
 async function takeMoney(
   change: Change,
-  account: LockedAccount,
+  payee: Payee,
   payment: Payment,
   news: Extract<TransferNews, { state: 'verifying' | 'completed' }>,
   paidOn: Day,
 ): Promise<void> {
   const status = news.state === 'completed' ? 'received' : 'received_verifying';
   const edits = { status, gatewayRef: news.reference, reference: news.receipt ?? news.reference } as const;
-  await claimReference(change, account, payment, edits.reference);
+  await claimReference(change, payee, payment, edits.reference);
   if (payment.countedAt) {
     if (payment.status === 'received_verifying' && status === 'received') {
       await restate(change, payment, edits, { action: 'verified' });
@@ -60,24 +65,24 @@ async function takeMoney(
     await auditPayment(change, payment, { action: 'succeeded_after_failure', ...statuses });
   }
   // Reversing a typed copy changes the balance.
-  const current = await lockAccount(change.tx, wholeOrganization(account.orgId), account.id);
+  const current = await lockPayee(change.tx, wholeOrganization(payee.orgId), payment);
   await countPendingPayment(change, current, payment, { ...edits, paidOn });
 }
 
 export const paymentHandler: TransferHandler = {
   async apply(change, transfer, news) {
-    const [account, payment] = await lockPayment(change, transfer.id);
+    const [payee, payment] = await lockPayment(change, transfer.id);
     if (payment.reversedAt) return;
     switch (news.state) {
       case 'verifying':
       case 'completed':
-        return takeMoney(change, account, payment, news, dayMoved(change, transfer, news.movedAt));
+        return takeMoney(change, payee, payment, news, dayMoved(change, transfer, news.movedAt));
       case 'failed': {
         const edits = { status: 'failed', failureReason: news.message } as const;
         return restate(change, payment, edits, { action: 'failed', reason: news.code });
       }
       case 'reversed':
-        return void (await reversePayment(change, account, payment, 'Reversed by the payment provider'));
+        return void (await reversePayment(change, payee, payment, 'Reversed by the payment provider'));
       case 'mismatch': {
         // Nothing is posted until a manager has compared it with the provider's statement.
         // Money has moved all the same, so an earlier failure no longer stands.

@@ -96,7 +96,7 @@ export function recoverRefund(
       .select('reversedAt')
       .where('id', '=', held.paymentId)
       .executeTakeFirstOrThrow();
-    if (!reversedAt || held.refunded === 0)
+    if (!reversedAt || held.refunded + held.owedByClient === 0)
       throw new Refusal('conflict', 'The client owes nothing from this payment');
     if (held.owedByClient === 0) return;
     const owed = formatMoney(held.owedByClient, caller.organization.currency);

@@ -2,21 +2,35 @@ import {
   type CorrectPaymentBody,
   fieldRefusal,
   type Payment,
+  type PotAmounts,
+  potAmountsOf,
+  potsIn,
   receiptNoOf,
   Refusal,
-  repaymentRefusal,
+  totalOfPots,
 } from '@lending/core';
 import type { Caller } from '../../../caller';
 import type { Change } from '../../../change';
+import type { Row } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
 import { findIdUse, idReused } from '../../base/ids/id-use';
 import { unpaidFees } from '../../books/accounts/check-fees';
-import { lockAccount } from '../../books/loans/balance';
+import { lockPayee, parentOf } from '../../books/payments/payee';
 import { getPayment } from '../../books/payments/queries';
 import { receivePayment } from '../../books/payments/receive';
 import { reversePayment } from '../../books/payments/reverse';
 import { checkReference } from './references';
+import { paymentRefusal } from './refusal';
 import { lockTypedPayment, requireSecondPerson } from './reverse';
+
+/** A payment to one pot follows its amount, and one that is moved to another account leaves its pots. */
+function potPartsOf(wrong: Row<'payments'>, body: CorrectPaymentBody): PotAmounts {
+  if (body.pots) return potAmountsOf(body.pots);
+  if (body.accountId && body.accountId !== wrong.accountId) return potAmountsOf();
+  const [only, other] = potsIn(wrong);
+  const followsAmount = !wrong.accountId && only && !other;
+  return potAmountsOf(followsAmount ? { [only]: body.amount ?? wrong.amount } : wrong);
+}
 
 /**
  * Reverses a typed payment, unless that is done, and enters the right one in the name of whoever took the money.
@@ -28,11 +42,12 @@ export async function correctPayment(
   wrongId: string,
   body: CorrectPaymentBody,
 ): Promise<Payment> {
-  const { tx, today, organization } = change;
-  const { account: wrongAccount, payment: wrong } = await lockTypedPayment(tx, caller, wrongId);
+  const { tx } = change;
+  const { payee: wrongPayee, payment: wrong } = await lockTypedPayment(tx, caller, wrongId);
   const { id, reason, amount = wrong.amount, accountId = wrong.accountId } = body;
   const { channel = wrong.channel, paidOn = wrong.paidOn } = body;
   const right = {
+    ...potPartsOf(wrong, body),
     amount,
     channel,
     paidOn,
@@ -56,21 +71,26 @@ export async function correctPayment(
   if (await findIdUse(tx, id)) throw idReused();
   await requireSecondPerson(tx, caller, wrong);
 
-  await reversePayment(change, wrongAccount, wrong, reason);
-  const account = await lockAccount(tx, caller.scope, accountId);
-  const refusal = repaymentRefusal(account, right, { today, currency: organization.currency });
+  const saved = totalOfPots(right);
+  if (accountId ? saved > amount : saved !== amount) {
+    throw fieldRefusal('amount', "This does not fit the parts that went to the member's pots");
+  }
+
+  await reversePayment(change, wrongPayee, wrong, reason);
+  const payee = await lockPayee(tx, caller.scope, { ...wrong, accountId });
+  const refusal = await paymentRefusal(change, payee, right);
   if (refusal) throw refusal;
   // The fees go with it, unless they are another client's or have been settled since.
   const meant = JSON.parse(wrong.feeCheckIds ?? '[]') as string[];
-  const sameClient = account.clientId === wrong.clientId;
-  const owed = await unpaidFees(tx, account.clientId);
+  const sameClient = payee.clientId === wrong.clientId;
+  const owed = await unpaidFees(tx, payee.clientId);
   const feeIds = owed.map((fee) => fee.id).filter((checkId) => meant.includes(checkId));
   const feesIncluded = sameClient ? wrong.feesIncluded : 0;
   if (amount + feesIncluded === 0) throw fieldRefusal('amount', 'Enter an amount above 0');
 
-  await receivePayment(change, account, {
+  await receivePayment(change, payee, {
     ...right,
-    ...(channel !== 'cash' && (await checkReference(tx, account, right.reference))),
+    ...(channel !== 'cash' && (await checkReference(tx, payee, right.reference, right))),
     id,
     correctsId: wrongId,
     recordedBy: wrong.recordedBy,
@@ -84,7 +104,7 @@ export async function correctPayment(
   await recordAudit(change, {
     entity: 'payment',
     entityId: wrongId,
-    parentId: wrong.accountId,
+    parentId: parentOf(wrong),
     action: 'corrected',
     reason,
     before: { receipt: receiptNoOf(wrong.number), amount: wrong.amount },

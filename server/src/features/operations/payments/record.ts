@@ -4,10 +4,13 @@ import {
   hasRole,
   MANAGERS,
   type Payment,
+  type PotAmounts,
+  potAmountsOf,
+  POTS,
   type RecordPaymentBody,
   Refusal,
-  repaymentRefusal,
   sum,
+  totalOfPots,
 } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
@@ -16,7 +19,10 @@ import { prepared } from '../../../db/prepared';
 import { wholeOrganization } from '../../../db/scope';
 import type { Db, Row } from '../../../db/tables';
 import { unpaidFees } from '../../books/accounts/check-fees';
-import { lockAccount, type LockedAccount } from '../../books/loans/balance';
+import { lockAccount } from '../../books/loans/balance';
+import { accountOf, type Payee } from '../../books/payments/payee';
+import { lockMember } from '../../books/savings/members';
+import type { PotRef } from '../../books/savings/pots';
 import { receivePayment } from '../../books/payments/receive';
 import { keepRefusedCash, repeatRefusal } from '../refused-cash/keep';
 import { wasOnceInReach } from '../refused-cash/reach';
@@ -24,8 +30,12 @@ import { keepUnmatchedCash } from '../refused-cash/unmatched';
 import { findIdUse, idReused } from '../../base/ids/id-use';
 import { presentPayment, selectPayments } from '../../books/payments/queries';
 import { checkReference } from './references';
+import { paymentRefusal } from './refusal';
 
 const OUT_OF_BRANCH = 'The account is not in a branch of the person who took the cash';
+
+/** An account's id, or a member's pot. */
+type Target = string | PotRef;
 
 type Person = Pick<Row<'staff'>, 'id' | 'name'>;
 
@@ -48,25 +58,37 @@ async function recordersOf(
   return { taker: await read(takenBy), handedInBy: takenBy === caller.id ? null : await read(caller.id) };
 }
 
-function worksAt({ scope }: Caller, { branchId }: LockedAccount): boolean {
+const idOf = (target: Target): string => (typeof target === 'string' ? target : target.clientId);
+
+function worksAt({ scope }: Caller, { branchId }: Payee): boolean {
   return scope.branchIds?.includes(branchId) ?? true;
+}
+
+/** The pot that is named takes whatever the others do not. */
+function potPartsOf(target: Target, { amount, pots }: RecordPaymentBody): PotAmounts {
+  if (typeof target === 'string') return potAmountsOf(pots);
+  const others = { ...pots, [target.pot]: 0 };
+  return potAmountsOf({ ...others, [target.pot]: amount - totalOfPots(others) });
 }
 
 /** The first result again, provided that this really is the same payment. */
 async function repeatPayment(
   tx: Db,
   caller: Caller,
-  account: LockedAccount,
+  payee: Payee,
   { id, channel, amount }: RecordPaymentBody,
+  parts: PotAmounts,
 ): Promise<Payment> {
-  const first = await selectPayments(tx, wholeOrganization(account.orgId))
+  const first = await selectPayments(tx, wholeOrganization(payee.orgId))
     .where('payments.id', '=', id)
-    .where('payments.accountId', '=', account.id)
+    .where('payments.clientId', '=', payee.clientId)
     .where('payments.source', '=', 'staff')
     .executeTakeFirst();
-  if (!first || !(worksAt(caller, account) || first.recordedBy === caller.id)) throw idReused();
+  if (first?.accountId !== (accountOf(payee)?.id ?? null)) throw idReused();
+  if (!(worksAt(caller, payee) || first.recordedBy === caller.id)) throw idReused();
   const payment = presentPayment(caller, first);
-  if (first.channel === channel && first.amount === amount) return payment;
+  const sameParts = POTS.every((pot) => first[pot] === parts[pot]);
+  if (first.channel === channel && first.amount === amount && sameParts) return payment;
   throw new Refusal(
     'id_reused',
     `This payment was already saved as receipt ${payment.receiptNo}, with another amount or channel`,
@@ -76,10 +98,12 @@ async function repeatPayment(
 
 async function feesOf(
   tx: Db,
-  { clientId }: LockedAccount,
+  payee: Payee,
   { feeCheckIds = [], recordedOffline, shown }: RecordPaymentBody,
 ): Promise<Pick<Row<'payments'>, 'feesIncluded' | 'feeCheckIds'>> {
   if (feeCheckIds.length === 0) return { feesIncluded: 0, feeCheckIds: null };
+  if (!accountOf(payee)) throw fieldRefusal('feeCheckIds', 'Check fees are collected with a repayment');
+  const { clientId } = payee;
   // A fee taken offline is already in hand. If it has been settled or lost since, it is held for the client.
   const collectable = recordedOffline
     ? await tx.selectFrom('checks').select(['id', 'fee']).where('clientId', '=', clientId).execute()
@@ -98,36 +122,41 @@ async function feesOf(
 async function record(
   change: Change,
   caller: Caller,
-  accountId: string,
+  target: Target,
   body: RecordPaymentBody,
 ): Promise<Payment | Refusal> {
   const { tx, today, organization } = change;
   const { id, channel, amount, paidOn = today, recordedOffline = false } = body;
   // Cash already taken must be kept even if the client or the officer has since changed branch.
   const scope = recordedOffline ? wholeOrganization(organization.id) : caller.scope;
-  const account = await lockAccount(tx, scope, accountId);
-  if (!worksAt(caller, account) && !(await wasOnceInReach(tx, caller, account))) {
-    throw new Refusal('not_found', 'Account not found');
+  const payee =
+    typeof target === 'string'
+      ? await lockAccount(tx, scope, target)
+      : await lockMember(tx, scope, target.clientId);
+  const account = accountOf(payee);
+  if (!worksAt(caller, payee) && !(await wasOnceInReach(tx, caller, payee))) {
+    throw new Refusal('not_found', `${account ? 'Account' : 'Member'} not found`);
   }
 
+  const parts = potPartsOf(target, body);
   const use = await findIdUse(tx, id);
-  if (use === 'payments') return repeatPayment(tx, caller, account, body);
-  if (use === 'refusedCash') return repeatRefusal(change, account.id, body, worksAt(caller, account));
+  if (use === 'payments') return repeatPayment(tx, caller, payee, body, parts);
+  if (use === 'refusedCash') return repeatRefusal(change, idOf(target), body, worksAt(caller, payee));
   if (use) throw idReused();
 
   const reference = body.reference ?? '';
   const { taker, handedInBy } = await recordersOf(tx, caller, body.takenBy);
   const recorders = { recordedBy: taker.id, handedInBy: handedInBy?.id ?? null };
-  const taken = { id, amount, paidOn, reference, ...recorders, ...(await feesOf(tx, account, body)) };
+  const taken = { id, amount, paidOn, reference, ...recorders, ...parts, ...(await feesOf(tx, payee, body)) };
   if (amount + taken.feesIncluded === 0) throw fieldRefusal('amount', 'Enter an amount above 0');
-  if (!worksAt(caller, account)) return keepRefusedCash(change, account, taken, OUT_OF_BRANCH);
-  const refusal = repaymentRefusal(account, taken, { today, currency: organization.currency });
-  if (refusal && recordedOffline) return keepRefusedCash(change, account, taken, refusal.message);
+  if (!worksAt(caller, payee)) return keepRefusedCash(change, payee, taken, OUT_OF_BRANCH);
+  const refusal = await paymentRefusal(change, payee, taken);
+  if (refusal && recordedOffline) return keepRefusedCash(change, payee, taken, refusal.message);
   if (refusal) throw refusal;
 
-  const payment = await receivePayment(change, account, {
+  const payment = await receivePayment(change, payee, {
     ...taken,
-    ...(channel !== 'cash' && (await checkReference(tx, account, reference))),
+    ...(channel !== 'cash' && (await checkReference(tx, payee, reference, parts))),
     channel,
     source: 'staff',
     charge: 0,
@@ -135,28 +164,28 @@ async function record(
   });
   return presentPayment(caller, {
     ...payment,
-    accountNumber: account.number,
-    clientName: account.clientName,
+    accountNumber: account?.number ?? null,
+    clientName: payee.clientName,
     recordedByName: taker.name,
     handedInByName: handedInBy?.name ?? null,
     correctionId: null,
-    repaid: amount,
+    repaid: amount - totalOfPots(parts),
   });
 }
 
 export async function recordPayment(
   context: Context,
   caller: Caller,
-  accountId: string,
+  target: Target,
   body: RecordPaymentBody,
 ): Promise<Payment> {
-  const result = await makeChange(context, caller, (change) => record(change, caller, accountId, body)).catch(
+  const result = await makeChange(context, caller, (change) => record(change, caller, target, body)).catch(
     (error: unknown) => {
       const { recordedOffline, shown } = body;
       if (!recordedOffline || !shown || !(error instanceof Refusal) || error.code !== 'not_found')
         throw error;
       return makeChange(context, caller, (change) =>
-        keepUnmatchedCash(change, caller, accountId, { ...body, shown }),
+        keepUnmatchedCash(change, caller, idOf(target), { ...body, shown }),
       );
     },
   );

@@ -3,6 +3,8 @@ import {
   found,
   type Page,
   type PageQuery,
+  type PotAmounts,
+  potsIn,
   receiptNoOf,
   keyOf,
   type RepeatedReference,
@@ -13,11 +15,11 @@ import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import { mapPage, readPage } from '../../../db/paging';
 import { prepared } from '../../../db/prepared';
-import type { Scope } from '../../../db/scope';
+import { type Scope, wholeOrganization } from '../../../db/scope';
 import type { Db, Row, Tables } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
-import type { LockedAccount } from '../../books/loans/balance';
 import { acceptRepeat, notePayment } from '../../books/payments/edits';
+import { accountOf, lockPayee, parentOf, type Payee } from '../../books/payments/payee';
 import { reversePayment } from '../../books/payments/reverse';
 import {
   getPayment,
@@ -30,23 +32,30 @@ import {
 const selectUses = prepared((tx, { referenceKey, orgId }: { referenceKey: string; orgId: string }) =>
   tx
     .selectFrom('payments')
-    .select(['id', 'number', 'accountId'])
+    .selectAll()
     .where('referenceKey', '=', referenceKey)
     .where('orgId', '=', orgId)
     .where('reversedAt', 'is', null)
     .orderBy('number'),
 );
 
-/** Refuses a reference that is live on this account, and notes one that is live on another. */
+/** Whether an earlier payment went to the same account, or into one of the same pots. */
+function wentToSame(earlier: Row<'payments'>, payee: Payee, pots?: Partial<PotAmounts>): boolean {
+  if (earlier.clientId !== payee.clientId) return false;
+  return earlier.accountId === accountOf(payee)?.id || potsIn(pots).some((pot) => earlier[pot] > 0);
+}
+
+/** Refuses a reference that is live on this account or pot, and notes one that is live on another. */
 export async function checkReference(
   tx: Db,
-  account: Pick<Row<'accounts'>, 'id' | 'orgId'>,
+  payee: Payee,
   reference: string,
+  pots?: Partial<PotAmounts>,
 ): Promise<Pick<Row<'payments'>, 'referenceKey' | 'repeatsPaymentId'>> {
   const referenceKey = keyOf(reference);
   if (!referenceKey) throw fieldRefusal('reference', 'Enter the reference from the slip or message');
-  const uses = await selectUses(tx, { referenceKey, orgId: account.orgId });
-  const here = uses.find(({ accountId }) => accountId === account.id);
+  const uses = await selectUses(tx, { referenceKey, orgId: payee.orgId });
+  const here = uses.find((use) => wentToSame(use, payee, pots));
   if (here) {
     const message = `This reference is already on receipt ${receiptNoOf(here.number)}`;
     throw fieldRefusal('reference', message, 'duplicate');
@@ -60,7 +69,7 @@ export async function checkReference(
  */
 export async function claimReference(
   change: Change,
-  account: LockedAccount,
+  payee: Payee,
   payment: Row<'payments'>,
   reference: string,
 ): Promise<void> {
@@ -68,16 +77,21 @@ export async function claimReference(
   const referenceKey = keyOf(reference);
   if (!referenceKey || referenceKey === payment.referenceKey) return;
   await notePayment(tx, payment.id, { referenceKey });
-  const copy = await tx
-    .selectFrom('payments')
-    .selectAll()
-    .where((eb) => eb.and({ accountId: account.id, referenceKey, source: 'staff', channel: 'mobile_money' }))
-    .where('reversedAt', 'is', null)
-    .executeTakeFirst();
+  const key = { referenceKey, orgId: payee.orgId };
+  const copy = (await selectUses(tx, key)).find(
+    (use) => use.source === 'staff' && use.channel === 'mobile_money' && wentToSame(use, payee, payment),
+  );
   if (copy) {
-    await reversePayment(change, account, copy, `The provider reported it as ${receiptNoOf(payment.number)}`);
+    const reason = `The provider reported it as ${receiptNoOf(payment.number)}`;
+    await reversePayment(
+      change,
+      await lockPayee(tx, wholeOrganization(payee.orgId), copy),
+      copy,
+      reason,
+      true,
+    );
   }
-  const [first, ...later] = await selectUses(tx, { referenceKey, orgId: account.orgId });
+  const [first, ...later] = await selectUses(tx, key);
   for (const { id } of later) {
     await notePayment(tx, id, { repeatsPaymentId: first?.id });
   }
@@ -87,7 +101,7 @@ export async function claimReference(
 function selectRepeatedReferences(
   db: Db,
   scope: Scope,
-): SelectQueryBuilder<Tables, 'payments' | 'accounts' | 'clients', PaymentRow & { firstId: string | null }> {
+): SelectQueryBuilder<Tables, 'payments' | 'clients', PaymentRow & { firstId: string | null }> {
   const earlierUses = db
     .selectFrom('payments as earlier')
     .select(({ fn }) => fn.min('earlier.id').as('id'))
@@ -137,12 +151,12 @@ export async function listRepeatedReferences(
 
 export function acceptRepeatedReference(context: Context, caller: Caller, id: string): Promise<void> {
   return makeChange(context, caller, async (change) => {
-    const { accountId, reference } = await getPayment(change.tx, caller, id);
+    const { reference, ...payment } = await getPayment(change.tx, caller, id);
     if (!(await acceptRepeat(change, id))) return;
     await recordAudit(change, {
       entity: 'payment',
       entityId: id,
-      parentId: accountId,
+      parentId: parentOf(payment),
       action: 'repeated_reference_accepted',
       after: { reference },
     });

@@ -3,7 +3,7 @@ import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Db, Row } from '../../../db/tables';
-import { lockAccount, type LockedAccount } from '../../books/loans/balance';
+import { lockPayee, type Payee } from '../../books/payments/payee';
 import { getPayment } from '../../books/payments/queries';
 import { reversePayment } from '../../books/payments/reverse';
 import { hasOtherManager } from '../../people/staff/managers';
@@ -16,19 +16,19 @@ export async function requireSecondPerson(tx: Db, caller: Caller, payment: Row<'
   }
 }
 
-/** A payment that staff typed in, as it is once its account is locked. */
+/** A payment that staff typed in, as it is once its account or member is locked. */
 export async function lockTypedPayment(
   tx: Db,
   caller: Caller,
   id: string,
-): Promise<{ account: LockedAccount; payment: Row<'payments'> }> {
-  const { accountId, source } = await getPayment(tx, caller, id);
+): Promise<{ payee: Payee; payment: Row<'payments'> }> {
+  const { source, ...shown } = await getPayment(tx, caller, id);
   if (source === 'gateway') {
     throw new Refusal('conflict', 'Only the mobile money provider can reverse a payment that it collected');
   }
-  const account = await lockAccount(tx, caller.scope, accountId);
+  const payee = await lockPayee(tx, caller.scope, shown);
   const payment = await tx.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
-  return { account, payment };
+  return { payee, payment };
 }
 
 export function reverseRecordedPayment(
@@ -39,9 +39,9 @@ export function reverseRecordedPayment(
 ): Promise<Payment> {
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
-    const { account, payment } = await lockTypedPayment(tx, caller, id);
+    const { payee, payment } = await lockTypedPayment(tx, caller, id);
     if (!payment.reversedAt) await requireSecondPerson(tx, caller, payment);
-    await reversePayment(change, account, payment, reason);
+    await reversePayment(change, payee, payment, reason);
     return getPayment(tx, caller, id);
   });
 }

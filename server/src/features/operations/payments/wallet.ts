@@ -3,6 +3,7 @@ import type { Db } from '../../../db/tables';
 
 /** The number that a prompt went to, where the customer chose one that is not their own. */
 export async function otherWalletOf(db: Db, { id, accountId }: Payment): Promise<string | undefined> {
+  if (!accountId) return undefined;
   const quote = await db
     .selectFrom('checkoutQuotes')
     .select('chosenPhone')

@@ -18,6 +18,7 @@ type RefusedCashRow = Row<'refusedCash'> &
   Pick<RefusedCash, 'clientId' | 'balance' | 'recordedByName'> & {
     accountNumber: number | null;
     branchId: string | null;
+    memberNo: string | null;
     clientName: string | null;
     countId: string | null;
     paidIntoNumber: number | null;
@@ -31,7 +32,10 @@ function selectRefusedCash(
   return db
     .selectFrom('refusedCash')
     .leftJoin('accounts', 'accounts.id', 'refusedCash.accountId')
-    .leftJoin('clients', 'clients.id', 'accounts.clientId')
+    .leftJoin('clients', (join) =>
+      join.on((row) => row('clients.id', '=', row.fn.coalesce('accounts.clientId', 'refusedCash.memberId'))),
+    )
+    .leftJoin('members', 'members.clientId', 'refusedCash.memberId')
     .innerJoin('staff', 'staff.id', 'refusedCash.recordedBy')
     .leftJoin('payments', 'payments.id', 'refusedCash.id')
     .leftJoin('accounts as paidInto', 'paidInto.id', 'payments.accountId')
@@ -42,18 +46,20 @@ function selectRefusedCash(
     .select(['cashMovements.countId', 'paidInto.number as paidIntoNumber', 'payments.held'])
     .select([
       'accounts.number as accountNumber',
-      'accounts.clientId',
-      'accounts.branchId',
+      'clients.id as clientId',
+      'clients.branchId',
+      'members.memberNo',
       'accounts.balance',
     ])
     .select(['clients.fullName as clientName', 'staff.name as recordedByName'])
     .where('refusedCash.orgId', '=', scope.orgId)
-    .where(inBranches(scope, 'accounts.branchId'));
+    .where(inBranches(scope, 'clients.branchId'));
 }
 
 function outcomeOf({ resolution, paidIntoNumber, held }: RefusedCashRow): string | null {
   if (!resolution) return null;
-  if (paidIntoNumber === null) return 'It was given back to the payer.';
+  if (resolution === 'returned') return 'It was given back to the payer.';
+  if (paidIntoNumber === null) return 'A manager paid it in for the member.';
   const account = `account ${accountNoOf(paidIntoNumber)}`;
   if (resolution === 'moved') return `A manager moved it to ${account}.`;
   return `A manager applied it to ${account}.${held ? ' What did not fit was held for the client.' : ''}`;
@@ -67,7 +73,10 @@ function present(row: RefusedCashRow): RefusedCash {
     counted: row.countId !== null,
     provisionalCode: provisionalCodeOf(row.id),
     clientName: row.clientName ?? row.shownClientName ?? '',
-    accountNo: row.accountNumber === null ? (row.shownAccountNo ?? '') : accountNoOf(row.accountNumber),
+    accountNo:
+      row.accountNumber === null
+        ? (row.memberNo ?? row.shownAccountNo ?? '')
+        : accountNoOf(row.accountNumber),
   };
 }
 

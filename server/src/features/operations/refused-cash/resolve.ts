@@ -3,6 +3,7 @@ import {
   fieldRefusal,
   formatMoney,
   found,
+  type PotAmounts,
   provisionalCodeOf,
   Refusal,
   type RefusedCash,
@@ -17,6 +18,8 @@ import { recordAudit } from '../../base/audit/record';
 import { moveCash, wasCounted } from '../../books/cash/movements';
 import { releaseUnmatched } from '../../books/journal/unmatched';
 import { lockAccount, type LockedAccount } from '../../books/loans/balance';
+import { accountOf, type Payee } from '../../books/payments/payee';
+import { lockMember } from '../../books/savings/members';
 import { allowedDay, receivePayment } from '../../books/payments/receive';
 import { queueSms } from '../../base/sms/outbox';
 import { getRefusedCash } from './queries';
@@ -30,12 +33,13 @@ type Resolution =
 
 const wholeOf = ({ amount, feesIncluded }: Cash): number => amount + feesIncluded;
 
-async function post(change: Change, account: LockedAccount, cash: Cash): Promise<void> {
+async function post(change: Change, payee: Payee, cash: Cash): Promise<void> {
   const { id, amount, feesIncluded, feeCheckIds, reference, recordedBy, handedInBy } = cash;
   // The phone's date may be what was refused.
-  const paidOn = allowedDay(cash.paidOn, account, change.today);
+  const paidOn = allowedDay(cash.paidOn, payee, change.today);
   await releaseUnmatched(change, id, 'unmatched_assigned', paidOn);
-  await receivePayment(change, account, {
+  await receivePayment(change, payee, {
+    ...(JSON.parse(cash.pots ?? '{}') as Partial<PotAmounts>),
     id,
     amount,
     reference,
@@ -52,11 +56,12 @@ async function post(change: Change, account: LockedAccount, cash: Cash): Promise
 }
 
 /** Tells the client whose account it was taken for that it went elsewhere. */
-async function tellPayer(change: Change, account: LockedAccount, cash: Cash, what: string): Promise<void> {
+async function tellPayer(change: Change, payee: Payee, cash: Cash, what: string): Promise<void> {
+  const account = accountOf(payee);
   const text =
     `Your cash payment ${provisionalCodeOf(cash.id)} of ${formatMoney(wholeOf(cash), change.organization.currency)} ` +
-    `was ${what}. It was not paid into account ${accountNoOf(account.number)}.`;
-  await queueSms(change, { kind: 'receipt', phone: account.phone, clientId: account.clientId, text });
+    `was ${what}. It was not paid into ${account ? `account ${accountNoOf(account.number)}` : 'your savings'}.`;
+  await queueSms(change, { kind: 'receipt', phone: payee.phone, clientId: payee.clientId, text });
 }
 
 function refusalToTake(
@@ -74,7 +79,8 @@ async function carryOut(
   resolution: Resolution,
 ): Promise<void> {
   const { tx } = change;
-  const meant = cash.accountId ? await lockAccount(tx, scope, cash.accountId) : null;
+  const meantAccount = cash.accountId ? await lockAccount(tx, scope, cash.accountId) : null;
+  const meant = cash.memberId ? await lockMember(tx, scope, cash.memberId) : meantAccount;
   if (resolution.kind === 'applied') {
     if (!meant) {
       throw new Refusal(
@@ -82,9 +88,9 @@ async function carryOut(
         'This cash has no account. Move it to one, or record that it was returned.',
       );
     }
-    requireAsSeen(meant, resolution.seen);
+    requireAsSeen(meantAccount ?? { balance: null }, resolution.seen);
     // Whatever does not fit is held.
-    const refusal = refusalToTake(change, meant, 0);
+    const refusal = meantAccount && refusalToTake(change, meantAccount, 0);
     if (refusal) throw refusal;
     return post(change, meant, cash);
   }
@@ -93,8 +99,14 @@ async function carryOut(
     const refusal = refusalToTake(change, account, wholeOf(cash));
     if (refusal) throw fieldRefusal('accountId', refusal.message, refusal.code);
     // The fees were those of the account that it was not meant for.
-    await post(change, account, { ...cash, amount: wholeOf(cash), feesIncluded: 0, feeCheckIds: null });
-    if (!meant || meant.id === account.id) return;
+    await post(change, account, {
+      ...cash,
+      amount: wholeOf(cash),
+      feesIncluded: 0,
+      feeCheckIds: null,
+      pots: null,
+    });
+    if (!meant || meantAccount?.id === account.id) return;
     const where =
       meant.clientId === account.clientId
         ? `account ${accountNoOf(account.number)}`
@@ -149,7 +161,7 @@ export function resolveRefusedCash(
     await recordAudit(change, {
       entity: 'refused_cash',
       entityId: id,
-      parentId: cash.accountId ?? undefined,
+      parentId: cash.accountId ?? cash.memberId ?? undefined,
       action: resolution.kind,
       reason: resolution.kind === 'returned' ? resolution.note : null,
       after: {

@@ -1,8 +1,27 @@
-import { fieldRefusal, type Organization, type organizationRoutes, type RouteRequest } from '@lending/core';
+import {
+  fieldRefusal,
+  type Organization,
+  type organizationRoutes,
+  potNameOf,
+  POTS,
+  type RouteRequest,
+  searchTextOf,
+} from '@lending/core';
 import type { Change } from '../../../change';
 import { requireAsSeen } from '../../../seen';
 import { differences, recordAudit } from '../../base/audit/record';
 import { ORGANIZATION_COLUMNS } from '../../base/organizations/queries';
+
+async function requireSoundSavings({ tx }: Change, updated: Organization, turnedOff: boolean): Promise<void> {
+  const names = POTS.map((pot) => searchTextOf(potNameOf(updated, pot)));
+  const repeated = POTS.find((_, index) => names.indexOf(names[index] ?? '') < index);
+  if (repeated) throw fieldRefusal(`${repeated}Name`, 'Give each pot a name of its own');
+  if (!turnedOff) return;
+  const filled = tx.selectFrom('pots').select('pot').where('orgId', '=', updated.id).where('balance', '>', 0);
+  if (await filled.limit(1).executeTakeFirst()) {
+    throw fieldRefusal('savingsOn', 'Members still have money here, so savings must stay on', 'conflict');
+  }
+}
 
 export async function editOrganization(
   change: Change,
@@ -22,6 +41,7 @@ export async function editOrganization(
   if (updated.bankAccountNumber && !updated.bankName) {
     throw fieldRefusal('bankName', 'Enter the bank that holds this account, or remove the account number');
   }
+  await requireSoundSavings(change, updated, edited.after.savingsOn === false);
   await change.tx.updateTable('organizations').set(edited.after).where('id', '=', id).execute();
   await recordAudit(change, { entity: 'organization', entityId: id, action: 'edited', ...edited });
   return updated;

@@ -1,4 +1,4 @@
-import { type Book, type EntryKind, ENTRY_KINDS, kindsCountedAs } from '@lending/core';
+import { type Book, type EntryKind, ENTRY_KINDS, kindsCountedAs, POTS } from '@lending/core';
 import { sql } from 'kysely';
 import type { Db, Row } from '../../../db/tables';
 
@@ -23,6 +23,12 @@ const BOOKS_OF: Record<EntryKind, Book[]> = {
   unmatched_received: ['unmatched', ...MONEY],
   unmatched_assigned: ['unmatched', ...MONEY],
   unmatched_returned: ['unmatched', ...MONEY],
+  pot_payment: [...MONEY, ...POTS],
+  pot_reversal: [...MONEY, ...POTS, 'owed_by_clients'],
+  pot_withdrawal: [...POTS, ...MONEY, 'owed_by_clients'],
+  pot_withdrawal_returned: [...POTS, ...MONEY, 'owed_by_clients'],
+  share_transfer: ['shares'],
+  pot_applied: [...POTS, ...REPAID, 'penalties'],
   cash_written_off: ['cash', 'cash_differences'],
 };
 

@@ -1,4 +1,4 @@
-import type { Book } from '@lending/core';
+import { type Book, POTS, sum, totalOfPots } from '@lending/core';
 import type { Row } from '../../../db/tables';
 import { type BookTotal, totalOf } from './groups';
 import type { Entry, Payment } from './queries';
@@ -16,15 +16,16 @@ function* countedFaults(payment: Payment, { entries, settledChecks, held }: Effe
   const repaid = 0 - totalOf(entries, 'balanceChange');
   const fees = totalOf(settledChecks, 'fee');
   const aside = held ? held.amount + held.refunded : 0;
-  if (total !== repaid + fees + charge + aside) {
-    yield `${total} was received, which is not repayments ${repaid} + fees ${fees} + charge ${charge} + held and refunded ${aside}`;
+  const saved = totalOfPots(payment);
+  if (total !== repaid + fees + charge + aside + saved) {
+    yield `${total} was received, which is not repayments ${repaid} + fees ${fees} + charge ${charge} + held and refunded ${aside}${saved ? ` + pots ${saved}` : ''}`;
   }
   const traced = aside + (held?.applied ?? 0);
   if (traced !== payment.held)
     yield `${payment.held} of it was held, but its held money adds up to ${traced}`;
   if (transferred !== null && transferred !== total)
     yield `it shows ${total}, but the gateway moved ${transferred}`;
-  const entry = entries.find(({ kind }) => kind === 'payment');
+  const entry = entries.find(({ kind }) => kind === 'payment' || kind === 'pot_payment');
   if (entry?.happenedOn !== paidOn)
     yield `it was paid on ${paidOn}, but the journal says ${entry?.happenedOn}`;
 }
@@ -37,10 +38,18 @@ function* uncountedFaults({ status }: Payment, { entries, settledChecks, held }:
 }
 
 /** What the payment's records say that it has left in each book. */
-function booksOf(payment: Payment, counts: boolean, { settledChecks, held }: Effects): [Book, number][] {
+function booksOf(
+  payment: Payment,
+  counts: boolean,
+  { entries, settledChecks, held }: Effects,
+  inBook: BookTotal,
+): [Book, number][] {
   const owed = held?.owedByClient ?? 0;
-  const kept = counts ? payment.amount + payment.feesIncluded - (held?.refunded ?? 0) : 0;
+  // What a reversal could not take out of a pot stays there, and is owed until it is paid in again.
+  const leftInPots = 0 - sum(POTS.map((pot) => inBook(entries, pot)));
+  const kept = counts ? payment.amount + payment.feesIncluded - (held?.refunded ?? 0) : leftInPots;
   return [
+    ...(counts ? POTS : []).map((pot): [Book, number] => [pot, 0 - payment[pot]]),
     [payment.channel, kept - owed],
     ['fees', 0 - totalOf(settledChecks, 'fee')],
     ['held', 0 - (held?.amount ?? 0)],
@@ -57,7 +66,7 @@ export function* paymentFaults(payment: Payment, effects: Effects, inBook: BookT
   const times = entries.filter(({ kind }) => kind === 'payment').length;
   if (times > 1) yield `it took effect ${times} times`;
   yield* counts ? countedFaults(payment, effects) : uncountedFaults(payment, effects);
-  for (const [book, recorded] of booksOf(payment, counts, effects)) {
+  for (const [book, recorded] of booksOf(payment, counts, effects, inBook)) {
     const posted = inBook(entries, book);
     if (posted !== recorded) yield `the ${book} book has ${posted} from it, but its records give ${recorded}`;
   }

@@ -1,3 +1,4 @@
+import type { Pot } from '@lending/core';
 import type { Db, Row } from '../../../db/tables';
 
 const CLIENTS_PER_BATCH = 250;
@@ -31,6 +32,7 @@ export type Payment = Pick<
   | 'feesIncluded'
   | 'charge'
   | 'held'
+  | Pot
   | 'paidOn'
   | 'countedAt'
   | 'reversedAt'
@@ -39,7 +41,7 @@ export type Payment = Pick<
   transferred: number | null;
 };
 
-/** All the money records of some clients. Money never moves between clients, so they can be checked alone. */
+/** All the money records of some clients. A payment never reaches another client, so they can be checked alone. */
 export interface Batch {
   accounts: Row<'accounts'>[];
   instalments: Row<'instalments'>[];
@@ -85,12 +87,13 @@ async function readBatch(db: Db, clientIds: string[]): Promise<Batch> {
       .select(['payouts.id', 'payouts.accountId', 'payouts.channel', 'payouts.status'])
       .select(['payouts.gross', 'payouts.charge', 'payouts.net'])
       .execute(),
-    payments: await accounts
-      .innerJoin('payments', 'payments.accountId', 'accounts.id')
+    payments: await db
+      .selectFrom('payments')
+      .where('payments.clientId', 'in', clientIds)
       .leftJoin('transfers', 'transfers.id', 'payments.id')
       .select(['payments.id', 'payments.number', 'payments.channel', 'payments.status', 'payments.amount'])
       .select(['payments.charge', 'payments.feesIncluded', 'payments.held', 'payments.paidOn'])
-      .select(['payments.countedAt', 'payments.reversedAt'])
+      .select(['payments.countedAt', 'payments.reversedAt', 'shares', 'deposits', 'savings'])
       .select(({ fn }) => fn.coalesce('transfers.movedAmount', 'transfers.amount').as('transferred'))
       .execute(),
     heldMoney: await db.selectFrom('heldMoney').selectAll().where('clientId', 'in', clientIds).execute(),

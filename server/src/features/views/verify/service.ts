@@ -6,6 +6,7 @@ import { bookTotals, groupedBy } from './groups';
 import { journalBreaches } from './journal-rules';
 import { feeFaults, paymentFaults } from './payment-rules';
 import { payoutFaults } from './payout-rules';
+import { potBreaches } from './pot-rules';
 import { type Batch, readBook } from './queries';
 
 function* breachesIn(batch: Batch): Generator<string> {
@@ -54,6 +55,7 @@ export function findBreaches({ store }: Pick<Context, 'store'>): Promise<string[
     .setIsolationLevel('repeatable read')
     .execute(async (snapshot) => {
       const breaches = [...(await journalBreaches(snapshot)), ...(await cashBreaches(snapshot))];
+      breaches.push(...(await potBreaches(snapshot)));
       for await (const batch of readBook(snapshot)) breaches.push(...breachesIn(batch));
       return breaches;
     });

@@ -1,0 +1,28 @@
+import { memberRoutes } from '@lending/core';
+import { makeChange, todayOf } from '../../../change';
+import { endpoint, type Endpoint } from '../../../http/endpoint';
+import { getMember } from '../../books/savings/members';
+import { listPotLines, presentMembership } from '../../books/savings/queries';
+import { recordPayment } from '../payments/record';
+import { editMembership, makeMember } from './service';
+
+export const memberEndpoints: Endpoint[] = [
+  endpoint(memberRoutes.join, (context, { caller, params, body }) =>
+    makeChange(context, caller, (change) => makeMember(change, caller, params.id, body ?? {})),
+  ),
+  endpoint(memberRoutes.edit, (context, { caller, params, body }) =>
+    makeChange(context, caller, (change) => editMembership(change, caller, params.id, body)),
+  ),
+  endpoint(memberRoutes.pots, async (context, { caller, params }) => {
+    const { db } = context.store;
+    const member = await getMember(db, caller.scope, params.id);
+    return presentMembership(db, { ...caller, today: todayOf(context, caller) }, member);
+  }),
+  endpoint(memberRoutes.statement, async ({ store: { db } }, { caller, params, query }) => {
+    const { clientId } = await getMember(db, caller.scope, params.id);
+    return listPotLines(db, { clientId, pot: params.pot }, query);
+  }),
+  endpoint(memberRoutes.pay, (context, { caller, params, body }) =>
+    recordPayment(context, caller, { clientId: params.id, pot: params.pot }, body),
+  ),
+];
