@@ -12,6 +12,7 @@ import type { PayoutTables } from './payouts';
 import type { PeopleTables } from './people';
 import type { RecordTables } from './records';
 import type { SavingsTables } from './savings';
+import type { RoundTables } from './rounds';
 import type { TransferTables } from './transfers';
 
 /** Grouped as the migration groups them. Money is in minor units, and an insert may leave out a nullable column. */
@@ -30,6 +31,7 @@ export interface Tables
     SavingsTables,
     TransferTables,
     CheckoutTables,
+    RoundTables,
     RecordTables {}
 
 export type Db = Kysely<Tables>;
