@@ -6,6 +6,7 @@ import { EVERYONE, STAFF } from '../roles';
 import { idField, idParams, pageOf, pageQuery, noteField, reasonField, searchField } from './fields';
 import { loanTermsSchema } from './loan-terms';
 import { PAYMENT_CHANNELS, paymentSchema } from './payments';
+import { portfolioQuery } from './portfolios';
 import { route } from './route';
 import { seenOf } from './seen';
 
@@ -112,6 +113,7 @@ export const accountsQuery = pageQuery.extend({
   filter: z.enum(ACCOUNT_FILTERS).optional(),
   search: searchField,
   branchId: idField.optional(),
+  ...portfolioQuery.shape,
   clientId: idField.optional(),
   /** Only those that could take a payment of this much. */
   owingAtLeast: z.coerce.number<number>().int().min(1).max(MAX_AMOUNT).optional(),

@@ -37,11 +37,13 @@ import { planEndpoints } from './people/plan/routes';
 import { collateralEndpoints } from './operations/collateral/routes';
 import { loanTypeEndpoints } from './operations/loan-types/routes';
 import { memberEndpoints } from './operations/members/routes';
+import { portfolioEndpoints } from './people/portfolios/routes';
 
 /** Every feature's routes. */
 export const endpoints: Endpoint[] = [
   ...collateralEndpoints,
   ...planEndpoints,
+  ...portfolioEndpoints,
   ...loanTypeEndpoints,
   ...checkEndpoints,
   ...heldMoneyEndpoints,

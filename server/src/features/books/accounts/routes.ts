@@ -2,7 +2,7 @@ import { accountRoutes } from '@lending/core';
 import { todayOf } from '../../../change';
 import { readSnapshot } from '../../../db/snapshot';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
-import { narrowToBranch } from '../../people/branches/queries';
+import { narrowScope } from '../../people/portfolios/queries';
 import { getAccount } from './detail';
 import { accountTotals, listAccounts } from './list';
 import { accountMatches } from './search';
@@ -11,9 +11,9 @@ import { getStatement } from './statement';
 export const accountEndpoints: Endpoint[] = [
   endpoint(accountRoutes.list, async (context, { caller, query }) => {
     const { db, reader } = context.store;
-    const { filter, cursor, branchId, search } = query;
+    const { filter, cursor, search } = query;
     const today = todayOf(context, caller);
-    const scope = await narrowToBranch(db, caller.scope, branchId);
+    const scope = await narrowScope(db, caller.scope, query);
     const selection = {
       ...query,
       matching: search ? await accountMatches(context.store, caller, search) : undefined,
