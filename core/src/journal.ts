@@ -40,6 +40,10 @@ export const ENTRY_KINDS = {
   stray_payout: 'neither',
   /** A payout that came back and changed no account. */
   stray_payout_returned: 'neither',
+  /** A manager recorded that such money was repaid, by the client or to them, or is lost. */
+  stray_payout_repaid: 'neither',
+  stray_payout_lost: 'neither',
+  sale_deposit: 'neither',
   import: 'neither',
   payment: 'collected',
   held_applied: 'collected',

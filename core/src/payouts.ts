@@ -1,12 +1,27 @@
+import type { LoanTerms } from './api/loan-terms';
 import type { PayoutQuote, Withdrawal } from './api/payouts';
 import { formatPhone } from './phone';
 
 /** The failure reason of a withdrawal that was turned down. */
 export const DECLINED_BY_CUSTOMER = 'Declined by the customer';
 
-/** The customer bears the charge, and owes on the gross. */
-export function payoutFigures(gross: number, charge: number): PayoutQuote {
-  return { gross, charge, net: gross - charge };
+export type Deductions = Pick<PayoutQuote, 'fee' | 'refinanced' | 'gross'>;
+
+/** What is left of a loan to pay out, once its fee and any loan that it settles are kept back. */
+export function deductionsOf(
+  { principal, feeAmount }: Pick<LoanTerms, 'principal' | 'feeAmount'>,
+  refinanced = 0,
+): Deductions {
+  return { fee: feeAmount, refinanced, gross: principal - feeAmount - refinanced };
+}
+
+/** The customer bears the charge, and owes on the principal. */
+export function payoutFigures({ fee, refinanced, gross }: Deductions, charge: number): PayoutQuote {
+  return { fee, refinanced, gross, charge, net: gross - charge };
+}
+
+export function principalOf({ fee, refinanced, gross }: Deductions): number {
+  return gross + fee + refinanced;
 }
 
 export function awaitsCustomer({ status, confirmedAt }: Pick<Withdrawal, 'status' | 'confirmedAt'>): boolean {
@@ -15,6 +30,7 @@ export function awaitsCustomer({ status, confirmedAt }: Pick<Withdrawal, 'status
 
 export function destinationOf(payout: Pick<Withdrawal, 'channel' | 'walletPhone' | 'bankAccount'>): string {
   const { channel, walletPhone, bankAccount } = payout;
+  if (channel === 'cash') return 'Cash';
   if (channel === 'mobile_money') return walletPhone ? formatPhone(walletPhone) : 'Mobile money';
   return bankAccount ? `${bankAccount.bankName} ${bankAccount.accountNumber}` : 'Bank account';
 }

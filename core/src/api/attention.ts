@@ -6,6 +6,7 @@ import { route } from './route';
 const attentionSchema = z.object({
   total: z.int(),
   stuckPayouts: z.int(),
+  strayPayouts: z.int(),
   refusedCash: z.int(),
   heldMoney: z.int(),
   stuckPayments: z.int(),

@@ -21,6 +21,11 @@ export const CASH_MOVEMENT_LABELS = {
   difference: 'Left from a count',
   recount: 'Count corrected',
   write_off: 'Written off',
+  loan: 'Loan paid out',
+  loan_cancelled: 'Loan cancelled',
+  stray_payout: 'Payout put right',
+  float: 'Given to lend',
+  float_back: 'Taken back unlent',
 } as const;
 export type CashMovementKind = keyof typeof CASH_MOVEMENT_LABELS;
 
@@ -115,7 +120,26 @@ const writeOffCashBody = z.object({
 });
 export type WriteOffCashBody = z.output<typeof writeOffCashBody>;
 
+const floatBody = z.object({
+  id: idField,
+  /** `float_back` takes back, or corrects, what was given since their last count. */
+  kind: z.enum(['float', 'float_back']).default('float'),
+  staffId: idField,
+  amount: amountField,
+  note: optionalTextField(300),
+});
+export type FloatBody = z.output<typeof floatBody>;
+
 export const cashCountRoutes = {
+  float: route({
+    method: 'POST',
+    path: '/cash-floats',
+    summary: 'Record cash given to a staff member to lend. Their next count expects it',
+    roles: MANAGERS,
+    sensitive: true,
+    body: floatBody,
+    reply: cashHolderSchema,
+  }),
   list: route({
     method: 'GET',
     path: '/cash-counts',

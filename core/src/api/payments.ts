@@ -20,6 +20,10 @@ import { route } from './route';
 export const PAYMENT_CHANNELS = ['cash', 'bank', 'mobile_money'] as const;
 export type PaymentChannel = (typeof PAYMENT_CHANNELS)[number];
 
+/** A sale's deposit, what goods or collateral were sold for, and what a return of goods gives back. */
+export const PAYMENT_PURPOSES = ['deposit', 'proceeds', 'returned'] as const;
+export type PaymentPurpose = (typeof PAYMENT_PURPOSES)[number];
+
 export const paymentSchema = z.object({
   id: z.string(),
   receiptNo: z.string(),
@@ -31,6 +35,8 @@ export const paymentSchema = z.object({
   channel: z.enum(PAYMENT_CHANNELS),
   /** Typed in by staff, or collected through the gateway. */
   source: z.enum(['staff', 'gateway']),
+  /** Left out for an ordinary payment. */
+  purpose: z.enum(PAYMENT_PURPOSES).optional(),
   /** The part that repays the account, and any `pots`. */
   amount: z.int(),
   /** Present where parts of `amount` went to the client's pots. */

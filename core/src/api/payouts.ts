@@ -1,18 +1,41 @@
 import { z } from 'zod';
 import { PRODUCTS } from '../applications';
 import { CUSTOMERS, MANAGERS } from '../roles';
-import { amountOrZeroField, idField, idParams, pageOf, pageQuery, reasonField, textField } from './fields';
+import {
+  amountField,
+  noteField,
+  amountOrZeroField,
+  dayField,
+  optionalTextField,
+  idField,
+  idParams,
+  pageOf,
+  pageQuery,
+  reasonField,
+  textField,
+} from './fields';
+import { loanTermsSchema } from './loan-terms';
+import { PAYMENT_CHANNELS } from './payments';
 import { route } from './route';
 import { seenOf } from './seen';
 
-const payoutChannel = z.enum(['mobile_money', 'bank'], { error: 'Choose mobile money or bank' });
+const payoutChannel = z.enum(PAYMENT_CHANNELS, { error: 'Choose mobile money, bank or cash' });
 export type PayoutChannel = z.output<typeof payoutChannel>;
 
 const netField = z
   .int({ error: 'Enter the amount that the customer receives' })
   .min(1, 'The charge leaves nothing to receive');
 
-const payoutQuoteSchema = z.object({ gross: z.int(), charge: z.int(), net: z.int() });
+const payoutQuoteSchema = z.object({
+  /** The lender's, kept back from the loan. */
+  fee: z.int(),
+  /** What settles an earlier loan. */
+  refinanced: z.int(),
+  /** The principal less those two. */
+  gross: z.int(),
+  charge: z.int(),
+  net: z.int(),
+});
 export type PayoutQuote = z.output<typeof payoutQuoteSchema>;
 
 const bankAccountSchema = z.object({
@@ -31,17 +54,18 @@ export const withdrawalSchema = payoutQuoteSchema.extend({
   confirmBy: z.enum(['staff', 'customer']),
   /** A pending one without this is waiting for the customer. */
   confirmedAt: z.string().nullable(),
-  /** Both are null for a transfer made outside the app. */
+  /** Both are null for cash, and for a transfer made outside the app. */
   walletPhone: z.string().nullable(),
   bankAccount: bankAccountSchema.nullable(),
   reference: z.string().nullable(),
   failureReason: z.string().nullable(),
   /** A failed one that arrived after all, beside the loan or after its cancellation; or a sent one that was reversed. */
   laterNews: z.enum(['arrived_to_return', 'arrived_and_settled', 'taken_back']).nullable(),
-  /** The debt is on the gross. */
+  /** The debt is on the principal. */
   totalDue: z.int(),
   termMonths: z.int(),
   monthlyRatePct: z.number(),
+  terms: loanTermsSchema,
   /** The day from which the instalments run. Null until the loan is paid out. */
   disbursedOn: z.string().nullable(),
   createdAt: z.string(),
@@ -55,6 +79,8 @@ const payoutSchema = withdrawalSchema.extend({
   clientName: z.string(),
   source: z.enum(['gateway', 'outside']),
   createdByName: z.string(),
+  /** Whose cash it came from. */
+  handedOverByName: z.string().nullable(),
   /** The provider's last word on a pending or failed transfer. */
   providerDetail: z.string().nullable(),
   /** What a manager must look into, until they settle it. */
@@ -64,7 +90,7 @@ const payoutSchema = withdrawalSchema.extend({
 });
 export type Payout = z.output<typeof payoutSchema>;
 
-const disbursementSchema = z.object({
+const disbursementSchema = loanTermsSchema.extend({
   applicationId: z.string(),
   clientId: z.string(),
   clientName: z.string(),
@@ -73,9 +99,12 @@ const disbursementSchema = z.object({
   revision: z.int(),
   product: z.enum(PRODUCTS),
   itemDescription: z.string().nullable(),
-  principal: z.int(),
-  termMonths: z.int(),
-  monthlyRatePct: z.number(),
+  serialNumber: z.string().nullable(),
+  /** The earliest day that it can be dated. */
+  appliedOn: z.string(),
+  disbursedOn: z.string().nullable(),
+  /** The receipt for a sale's deposit. */
+  depositPaymentId: z.string().nullable(),
   walletPhone: z.string().nullable(),
   bankAccount: bankAccountSchema.nullable(),
   gatewayConnected: z.boolean(),
@@ -84,6 +113,8 @@ const disbursementSchema = z.object({
   /** What changed after approval. Nothing more is sent: cancelling sends the application to be approved again. */
   outdatedReason: z.string().nullable(),
   attempts: z.int(),
+  /** Money that is with the client beside the loan. Below zero where the provider took back money that they owe on. */
+  stray: z.int(),
   /** Every attempt, newest first. */
   payouts: z.array(payoutSchema),
 });
@@ -91,7 +122,7 @@ export type Disbursement = z.output<typeof disbursementSchema>;
 
 const disburseSchema = z.object({
   id: idField,
-  /** A credit sale needs none of the rest. */
+  /** For a cash loan. */
   channel: payoutChannel.optional(),
   /** What the manager was shown. */
   net: netField.optional(),
@@ -100,6 +131,12 @@ const disburseSchema = z.object({
   reference: textField('the reference of the transfer', { max: 100 }).nullish(),
   /** Left out, it is the gross less the net. */
   charge: amountOrZeroField.optional(),
+  /** For cash, a transfer made outside the app or a hand-over. Today, where left out. */
+  disbursedOn: dayField.optional(),
+  /** Whose count it changes, by cash paid out or a cash deposit. The caller's, where left out. */
+  handedOverBy: idField.optional(),
+  depositChannel: payoutChannel.optional(),
+  depositReference: optionalTextField(100),
   seen: seenOf(disbursementSchema, ['revision', 'attempts']),
 });
 export type DisburseRequest = z.output<typeof disburseSchema>;
@@ -114,7 +151,40 @@ const settlementSchema = z.object({
 });
 export type PayoutSettlement = z.output<typeof settlementSchema>;
 
+const strayPayoutSchema = z.object({ id: z.string(), clientName: z.string(), stray: z.int() });
+/** Its id is the application's. */
+export type StrayPayout = z.output<typeof strayPayoutSchema>;
+
+const strayBody = z.object({
+  id: idField,
+  outcome: z.enum(['repaid', 'lost'], { error: 'Say what became of the money' }),
+  amount: amountField,
+  /** How it was repaid. */
+  channel: payoutChannel.default('cash'),
+  note: noteField,
+  seen: seenOf(disbursementSchema, ['stray']),
+});
+export type StrayClearance = z.output<typeof strayBody>;
+
 export const payoutRoutes = {
+  strays: route({
+    method: 'GET',
+    path: '/stray-payouts',
+    summary: 'Loans whose settled payouts left money to get back, or to send again',
+    roles: MANAGERS,
+    query: pageQuery,
+    reply: pageOf(strayPayoutSchema),
+  }),
+  clearStray: route({
+    method: 'POST',
+    path: '/applications/:id/stray-payout',
+    summary: 'Record that such money was repaid, by the client or to them, or is lost',
+    roles: MANAGERS,
+    sensitive: true,
+    params: idParams,
+    body: strayBody,
+    reply: disbursementSchema,
+  }),
   disbursement: route({
     method: 'GET',
     path: '/applications/:id/disbursement',
@@ -126,7 +196,7 @@ export const payoutRoutes = {
   quote: route({
     method: 'POST',
     path: '/applications/:id/payout-quote',
-    summary: 'The gross, the charge and what the customer would receive',
+    summary: 'Each deduction from the loan, and what the customer would receive',
     roles: MANAGERS,
     params: idParams,
     body: z.object({ channel: payoutChannel }),

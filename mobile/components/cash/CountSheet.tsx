@@ -31,7 +31,7 @@ export function CountSheet({ cash, onRecount, onClose }: Props): ReactElement {
   function agreesToDifference(counted: number): Promise<boolean> {
     const stays = counted < expected ? 'The rest stays owed' : 'The excess stays on their record';
     return confirm({
-      title: `${differenceBadge(counted - expected, money).label}. Save this count?`,
+      title: `${differenceBadge(counted - expected, money, expected).label}. Save this count?`,
       message: `You counted ${money(counted)}, and ${staffName} should hold ${money(expected)}. ${stays} until it is put right or written off.`,
       action: 'Yes, save it',
       cancel: 'Count again',
@@ -54,7 +54,8 @@ export function CountSheet({ cash, onRecount, onClose }: Props): ReactElement {
   const { control } = form;
   const counted = useWatch({ control, name: 'counted' });
   const typed = Number.isFinite(counted);
-  const difference = typed && lastCountId !== id ? differenceBadge(counted - expected, money) : null;
+  const difference =
+    typed && lastCountId !== id ? differenceBadge(counted - expected, money, expected) : null;
   return (
     <Sheet title={`Count for ${staffName}`} unsaved={form.unsaved} busy={form.busy} onClose={onClose}>
       {staffId === me.id && <Notice message="This is your own cash, and the count will say so." />}
@@ -68,6 +69,9 @@ export function CountSheet({ cash, onRecount, onClose }: Props): ReactElement {
               : undefined
           }
         />
+      )}
+      {expected < 0 && (
+        <Notice message="More was paid out than they held. Before counting, record the cash that they were given to lend." />
       )}
       <DividedRows>
         <StatementRow total label="Expected" value={money(expected)} />

@@ -29,7 +29,9 @@ export function RecountSheet({ count, suggested, onClose }: RecountProps): React
   });
   const { control } = form;
   const counted = useWatch({ control, name: 'counted' });
-  const difference = Number.isFinite(counted) ? differenceBadge(counted - count.expected, money) : null;
+  const difference = Number.isFinite(counted)
+    ? differenceBadge(counted - count.expected, money, count.expected)
+    : null;
   return (
     <Sheet title="Recount" unsaved={form.unsaved} busy={form.busy} onClose={onClose}>
       <Text tone="neutral">
@@ -66,7 +68,7 @@ export function WriteOffSheet({ cash, onClose }: { cash: CashInHand; onClose: ()
     <Sheet title="Write off" unsaved={form.unsaved} busy={form.busy} onClose={onClose}>
       <Text tone="neutral">
         {carried < 0
-          ? `${staffName} handed in ${money(-carried)} more than is recorded. If a payment is missing, record it instead. What you write off is kept as a gain.`
+          ? `${staffName} handed in or lent ${money(-carried)} more than is recorded. If a payment or cash given to lend is missing, record it instead. What you write off is kept as a gain.`
           : `${staffName} is ${money(carried)} short. What you write off is no longer expected, and goes in the books as a cost.`}
       </Text>
       <AmountField control={form.control} name="amount" label="Amount" />

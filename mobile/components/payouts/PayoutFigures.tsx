@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { destinationOf, type PayoutQuote, type Withdrawal } from '@lending/core';
+import { destinationOf, type PayoutQuote, principalOf, type Withdrawal } from '@lending/core';
 import { Card, StatementRow } from '@/components/base';
 import { useMoney } from '@/hooks/useSession';
 
@@ -18,14 +18,20 @@ export function PayoutFigures({ figures, to, netLabel, changed, children }: Prop
   const { money } = useMoney();
   return (
     <Card rows>
-      <StatementRow label="Loan amount" value={money(figures.gross)} />
-      <StatementRow
-        label="Transfer charge"
-        value={`${figures.charge > 0 ? '− ' : ''}${money(figures.charge)}`}
-        changed={changed}
-      />
+      <StatementRow label="Loan amount" value={money(principalOf(figures))} />
+      {figures.fee > 0 && <StatementRow label="Loan fee" value={`− ${money(figures.fee)}`} />}
+      {figures.refinanced > 0 && (
+        <StatementRow label="Settles the earlier loan" value={`− ${money(figures.refinanced)}`} />
+      )}
+      {to.channel !== 'cash' && (
+        <StatementRow
+          label="Transfer charge"
+          value={`${figures.charge > 0 ? '− ' : ''}${money(figures.charge)}`}
+          changed={changed}
+        />
+      )}
       <StatementRow total label={netLabel} value={money(figures.net)} tone="accent" changed={changed} />
-      <StatementRow label="To" value={destinationOf(to)} />
+      <StatementRow label={to.channel === 'cash' ? 'Paid in' : 'To'} value={destinationOf(to)} />
       {to.channel === 'bank' && to.bankAccount && (
         <StatementRow label="Name on account" value={to.bankAccount.accountName} />
       )}

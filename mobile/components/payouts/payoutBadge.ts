@@ -10,7 +10,8 @@ export function unsentBadge(declined: boolean): BadgeProps {
 export function payoutBadge(payout: Withdrawal, reader: 'customer' | 'staff'): BadgeProps {
   if (payout.laterNews === 'taken_back') return { label: 'Reversed', tone: 'bad', icon: 'arrow-undo' };
   if (payout.laterNews) return { label: 'Arrived late', tone: 'warning', icon: 'alert-circle' };
-  if (payout.status === 'sent') return { label: 'Sent', tone: 'good', icon: 'checkmark-circle' };
+  if (payout.status === 'sent')
+    return { label: payout.channel === 'cash' ? 'Paid' : 'Sent', tone: 'good', icon: 'checkmark-circle' };
   if (payout.status === 'failed') return unsentBadge(payout.failureReason === DECLINED_BY_CUSTOMER);
   if (!awaitsCustomer(payout)) return { label: 'On its way', tone: 'accent', icon: 'paper-plane' };
   return {

@@ -1,6 +1,7 @@
 import { CUSTOMERS, MANAGERS, STAFF } from '@lending/core';
 import { AttentionScreen } from '@/screens/attention/AttentionScreen';
 import { DisburseScreen } from '@/screens/payouts/DisburseScreen';
+import { StrayPayoutsScreen } from '@/screens/payouts/StrayPayout';
 import { StuckPayoutsScreen } from '@/screens/payouts/StuckPayoutsScreen';
 import { WithdrawalScreen } from '@/screens/payouts/WithdrawalScreen';
 import { WithdrawalsScreen } from '@/screens/payouts/WithdrawalsScreen';
@@ -14,6 +15,7 @@ declare module '../screen' {
   interface ScreenParams {
     Disburse: { applicationId: string };
     StuckPayouts: undefined;
+    StrayPayouts: undefined;
     Withdrawals: undefined;
     Withdrawal: { id: string };
     Profile: undefined;
@@ -27,6 +29,7 @@ declare module '../screen' {
 export const payoutsScreens: ScreenTable = {
   Disburse: { component: DisburseScreen, path: 'applications/:applicationId/disburse', roles: MANAGERS },
   StuckPayouts: { component: StuckPayoutsScreen, path: 'stuck-payouts', roles: MANAGERS },
+  StrayPayouts: { component: StrayPayoutsScreen, path: 'stray-payouts', roles: MANAGERS },
   Withdrawals: { component: WithdrawalsScreen, path: 'withdrawals', roles: CUSTOMERS },
   Withdrawal: { component: WithdrawalScreen, path: 'withdrawals/:id', roles: CUSTOMERS },
   Profile: { component: ProfileScreen, path: 'profile', roles: CUSTOMERS },

@@ -22,6 +22,13 @@ const KINDS: Kind[] = [
     to: ['StuckPayouts'],
   },
   {
+    count: 'strayPayouts',
+    title: 'Payouts to put right',
+    note: 'Money to get back, or to send again',
+    icon: 'swap-horizontal',
+    to: ['StrayPayouts'],
+  },
+  {
     count: 'refusedCash',
     title: 'Refused cash',
     note: 'Taken offline, not yet on an account',

@@ -61,7 +61,10 @@ function CountCard({ count }: { count: CashCount }): ReactElement {
           value={money(counted)}
         />
       ))}
-      <StatementRow label="Result" value={<Badge {...differenceBadge(count.difference, money)} />} />
+      <StatementRow
+        label="Result"
+        value={<Badge {...differenceBadge(count.difference, money, count.expected)} />}
+      />
       {count.difference !== 0 && (
         <StatementRow
           label="What is owed now"

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { cashCountRoutes, type CashInHand, MANAGERS } from '@lending/core';
-import { Card, EntryCard, MoneyRow, Page, PagedList, Text } from '@/components/base';
+import { Button, Card, EntryCard, MoneyRow, Page, PagedList, Text } from '@/components/base';
 import { differenceBadge } from '@/components/cash/difference';
+import { FloatSheet } from '@/components/cash/FloatSheet';
 import { QueueNotice } from '@/components/offline/QueueNotice';
 import { useClock } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
@@ -16,8 +17,12 @@ export function CashCountsScreen(): ReactElement {
   const { formatInstant } = useClock();
   const counts = useList(cashCountRoutes.list, { query: {} });
   const inHand = counts.firstPage?.inHand;
+  const [giving, setGiving] = useState(false);
+  const footer = manager && (
+    <Button kind="outlined" label="Cash to lend" needsConnection onPress={() => setGiving(true)} />
+  );
   return (
-    <Page title="Cash count" reads={[counts]} scroll={false}>
+    <Page title="Cash count" reads={[counts]} scroll={false} footer={footer}>
       <PagedList
         list={counts}
         header={
@@ -48,11 +53,12 @@ export function CashCountsScreen(): ReactElement {
               .filter(Boolean)
               .join(': ')}
             meta={formatInstant(count.createdAt)}
-            badge={differenceBadge(count.difference, money)}
+            badge={differenceBadge(count.difference, money, count.expected)}
             onPress={() => go.open('CashCount', { id: count.id })}
           />
         )}
       />
+      {giving && <FloatSheet onClose={() => setGiving(false)} />}
     </Page>
   );
 }
@@ -71,7 +77,7 @@ function InHandCard({ inHand }: { inHand: CashInHand[] }): ReactElement {
           meta={refused > 0 ? `Includes ${amount(refused)} of refused cash` : null}
           amount={amount(expected)}
           amountTone="accent"
-          badge={carried !== 0 && differenceBadge(-carried, money)}
+          badge={carried !== 0 && differenceBadge(-carried, money, expected)}
           onPress={() => go.open('CashHolder', { id: staffId })}
         />
       ))}

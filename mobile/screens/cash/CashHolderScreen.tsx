@@ -3,6 +3,7 @@ import { cashCountRoutes, type CashHolder, MANAGERS } from '@lending/core';
 import { Button, Card, Page, Row, StatementRow } from '@/components/base';
 import { CountSheet } from '@/components/cash/CountSheet';
 import { RecountSheet, WriteOffSheet } from '@/components/cash/DifferenceSheets';
+import { FloatSheet } from '@/components/cash/FloatSheet';
 import { MovementList } from '@/components/cash/MovementList';
 import { useClock } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
@@ -14,11 +15,14 @@ export function CashHolderScreen({ route: { params } }: ScreenProps<'CashHolder'
   const manager = useHasRole(MANAGERS);
   const read = useRead(cashCountRoutes.holder, { params });
   const movements = useList(cashCountRoutes.uncounted, { params, query: {} });
-  const [sheet, setSheet] = useState<'count' | 'writeOff' | { recounted: number }>();
+  const [sheet, setSheet] = useState<'count' | 'float' | 'writeOff' | { recounted: number }>();
   const close = (): void => setSheet(undefined);
   const cash = read.data;
   const footer = manager && cash && (
     <Row>
+      {cash.carried === 0 && (
+        <Button grow kind="outlined" label="Cash to lend" needsConnection onPress={() => setSheet('float')} />
+      )}
       {cash.carried !== 0 && (
         <Button grow kind="outlined" label="Write off" needsConnection onPress={() => setSheet('writeOff')} />
       )}
@@ -41,6 +45,7 @@ export function CashHolderScreen({ route: { params } }: ScreenProps<'CashHolder'
       {cash && sheet === 'count' && (
         <CountSheet cash={cash} onRecount={(recounted) => setSheet({ recounted })} onClose={close} />
       )}
+      {sheet === 'float' && <FloatSheet staffId={params.id} onClose={close} />}
       {cash && sheet === 'writeOff' && <WriteOffSheet cash={cash} onClose={close} />}
       {cash?.lastCount && typeof sheet === 'object' && (
         <RecountSheet count={cash.lastCount} suggested={sheet.recounted} onClose={close} />
@@ -74,10 +79,14 @@ function ExpectedCard({
             tone={carried > 0 ? 'bad' : 'warning'}
             value={money(carried)}
           />
-          <StatementRow label="Taken since" value={money(recorded)} />
+          <StatementRow label="Since then" value={money(recorded)} />
         </>
       )}
-      <StatementRow total label="To hand over" value={money(expected)} />
+      <StatementRow
+        total
+        label={expected < 0 && recorded < 0 ? 'Paid out beyond their cash' : 'To hand over'}
+        value={money(recorded < 0 ? Math.abs(expected) : expected)}
+      />
     </Card>
   );
 }

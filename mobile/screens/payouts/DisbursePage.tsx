@@ -5,6 +5,7 @@ import { ReasonSheet } from '@/components/form';
 import { PayoutRow } from '@/components/payouts/PayoutRow';
 import type { Reading } from '@/hooks/useRead';
 import { PayoutProblem } from './PayoutProblem';
+import { StrayNotice } from './StrayPayout';
 
 export interface DisburseProps {
   loan: Disbursement;
@@ -50,6 +51,7 @@ export function DisbursePage({
   return (
     <Page title="Disburse" subtitle={loan.clientName} reads={[read]} footer={footer}>
       {payouts.map((payout) => payout.problem !== null && <PayoutProblem key={payout.id} payout={payout} />)}
+      <StrayNotice loan={loan} />
       {children}
       {failed.length > 0 && (
         <Card rows title="Earlier attempts">

@@ -1,11 +1,18 @@
 import { screen } from '@testing-library/react-native';
+import { plainTermsOf } from '@lending/core';
 import { openApp, press, type } from '@/testing/app';
 import { refusal } from '@/testing/server';
 
 const DISBURSE = 'POST /applications/a1/disburse';
 const QUOTE = 'POST /applications/a1/payout-quote';
-const quote = (charge) => ({ gross: 100_000, charge, net: 100_000 - charge });
-const PAYOUT = { ...quote(1500), id: 'p1', reference: null, createdAt: '2027-01-15T06:00:00Z' };
+const quote = (charge) => ({ fee: 0, refinanced: 0, gross: 100_000, charge, net: 100_000 - charge });
+const PAYOUT = {
+  ...quote(1500),
+  id: 'p1',
+  reference: null,
+  handedOverByName: null,
+  createdAt: '2027-01-15T06:00:00Z',
+};
 
 function openDisburse(loan, replies) {
   return openApp({
@@ -16,9 +23,9 @@ function openDisburse(loan, replies) {
         applicationId: 'a1',
         clientName: 'Grace Nakato',
         product: 'cash_loan',
-        principal: 100_000,
-        termMonths: 4,
-        monthlyRatePct: 5,
+        ...plainTermsOf({ principal: 100_000, termMonths: 4, monthlyRatePct: 5 }),
+        appliedOn: '2027-01-15',
+        depositPaymentId: null,
         walletPhone: '+256772000001',
         bankAccount: null,
         gatewayConnected: true,
@@ -26,6 +33,7 @@ function openDisburse(loan, replies) {
         accountId: null,
         revision: 2,
         attempts: 0,
+        stray: 0,
         payouts: [],
         ...loan,
       },

@@ -1,14 +1,24 @@
 import type { ReactElement } from 'react';
 import { CHANNEL_LABELS } from '@lending/core';
 import { LoadingState, Notice, type Option } from '@/components/base';
-import { AmountField, ChoiceField, Choices, FieldCard, SaveButton, TextField } from '@/components/form';
+import {
+  AmountField,
+  ChoiceField,
+  Choices,
+  DateField,
+  FieldCard,
+  SaveButton,
+  TextField,
+} from '@/components/form';
+import { StaffField } from '@/components/cash/StaffField';
 import { PayoutFigures } from '@/components/payouts/PayoutFigures';
 import { RepaymentTerms } from '@/components/payouts/RepaymentTerms';
+import { useToday } from '@/hooks/useClock';
 import { usePayoutForm, type Way } from '@/hooks/usePayoutForm';
 import { useMoney } from '@/hooks/useSession';
 import { DisbursePage, type DisburseProps } from './DisbursePage';
 
-const CHANNELS = (['mobile_money', 'bank'] as const).map((value) => ({
+const CHANNELS = (['mobile_money', 'bank', 'cash'] as const).map((value) => ({
   value,
   label: CHANNEL_LABELS[value],
 }));
@@ -19,7 +29,7 @@ const WAYS: Option<Way>[] = [
   { value: 'outside', label: 'Already sent' },
 ];
 
-const WAY_HINTS: Record<Way, string> = {
+const WAY_HINTS: Partial<Record<Way, string>> = {
   staff: 'The money goes at once.',
   customer: 'The money goes when the customer accepts these figures in the app.',
   outside: 'Record a transfer that was made outside the app.',
@@ -27,9 +37,13 @@ const WAY_HINTS: Record<Way, string> = {
 
 export function PayoutForm({ loan, read }: DisburseProps): ReactElement {
   const { money } = useMoney();
-  const { form, channel, way, setWay, quote, figures, chargeChanged } = usePayoutForm(loan);
+  const { form, channel, way, setWay, quote, figures, chargeChanged, startsOn } = usePayoutForm(loan);
+  const today = useToday();
   const outside = way === 'outside';
+  const cash = way === 'cash';
+  const byHand = outside || cash;
   const labels = {
+    cash: figures ? `Pay out ${money(figures.net)}` : 'Pay out',
     staff: figures ? `Send ${money(figures.net)}` : 'Send',
     customer: 'Ask the customer to confirm',
     outside: 'Record transfer',
@@ -47,7 +61,7 @@ export function PayoutForm({ loan, read }: DisburseProps): ReactElement {
           message={`${loan.payouts[0]?.failureReason}. Try again, or cancel this payout.`}
         />
       )}
-      {!loan.gatewayConnected && (
+      {!loan.gatewayConnected && !cash && (
         <Notice
           tone="neutral"
           title="Payouts are not connected"
@@ -62,7 +76,7 @@ export function PayoutForm({ loan, read }: DisburseProps): ReactElement {
         options={CHANNELS}
         disabled={form.busy}
       />
-      {loan.gatewayConnected && (
+      {loan.gatewayConnected && !cash && (
         <FieldCard label="When" hint={WAY_HINTS[way]}>
           <Choices label="When" options={WAYS} chosen={[way]} disabled={form.busy} onPress={setWay} />
         </FieldCard>
@@ -91,11 +105,28 @@ export function PayoutForm({ loan, read }: DisburseProps): ReactElement {
           changed={chargeChanged}
         />
       )}
-      {!outside && quote.failure && (
+      {!byHand && quote.failure && (
         <Notice message={quote.failure.message} action={{ label: 'Try again', onPress: quote.refresh }} />
       )}
-      {!outside && !figures && !quote.failure && <LoadingState message="Finding the charge…" />}
-      <RepaymentTerms title="What they will repay" terms={loan} />
+      {!byHand && !figures && !quote.failure && <LoadingState message="Finding the charge…" />}
+      {cash && (
+        <StaffField
+          control={form.control}
+          name="handedOverBy"
+          label="Handed over by"
+          hint="It comes off their cash count"
+        />
+      )}
+      {byHand && (
+        <DateField
+          control={form.control}
+          name="disbursedOn"
+          label="Paid out on"
+          min={loan.appliedOn}
+          max={today}
+        />
+      )}
+      <RepaymentTerms title="What they will repay" terms={loan} disbursedOn={byHand ? startsOn : null} />
     </DisbursePage>
   );
 }

@@ -40,7 +40,12 @@ function outcomeOf({ stage, product, payouts, outdatedReason }: Disbursement): O
       return {
         icon: 'checkmark',
         tone: 'good',
-        title: product === 'credit_sale' ? 'Goods handed over' : 'Money sent',
+        title:
+          product === 'credit_sale'
+            ? 'Goods handed over'
+            : payouts[0]?.channel === 'cash'
+              ? 'Paid in cash'
+              : 'Money sent',
         message: 'The account has started.',
       };
     default:
@@ -77,7 +82,7 @@ function AskAgain({ id }: { id: string }): ReactElement {
 export function PayoutProgress({ loan, read }: DisburseProps): ReactElement {
   const go = useGo();
   const { formatInstant } = useClock();
-  const { stage, accountId, applicationId } = loan;
+  const { stage, accountId, applicationId, depositPaymentId } = loan;
   const payout = loan.payouts.find(({ status }) => status !== 'failed');
 
   function footerOf(): ReactElement | null {
@@ -91,6 +96,14 @@ export function PayoutProgress({ loan, read }: DisburseProps): ReactElement {
   return (
     <DisbursePage loan={loan} read={read} footer={footerOf()}>
       <Outcome {...outcomeOf(loan)} />
+      {depositPaymentId !== null && (
+        <Button
+          kind="outlined"
+          icon="receipt-outline"
+          label="Deposit receipt"
+          onPress={() => go.open('Receipt', { id: depositPaymentId })}
+        />
+      )}
       {payout && (
         <PayoutFigures
           figures={payout}
@@ -102,6 +115,9 @@ export function PayoutProgress({ loan, read }: DisburseProps): ReactElement {
             note={formatInstant(payout.createdAt)}
             value={payout.createdByName}
           />
+          {payout.handedOverByName !== null && (
+            <StatementRow label="Handed over by" value={payout.handedOverByName} />
+          )}
           {payout.reference !== null && <StatementRow copyable label="Reference" value={payout.reference} />}
           {stage === 'sending' && (
             <StatementRow

@@ -1,5 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { awaitsCustomer, DECLINED_BY_CUSTOMER, type Withdrawal, withdrawalRoutes } from '@lending/core';
+import {
+  awaitsCustomer,
+  DECLINED_BY_CUSTOMER,
+  formatDay,
+  type Withdrawal,
+  withdrawalRoutes,
+} from '@lending/core';
 import { Button, EntryCard, Loaded, Notice, Page, Stack, StatementRow } from '@/components/base';
 import { Outcome, type OutcomeProps } from '@/components/payouts/Outcome';
 import { PayoutFigures } from '@/components/payouts/PayoutFigures';
@@ -42,10 +48,15 @@ function netLabelOf({ status, laterNews }: Withdrawal): string {
   return laterNews === 'taken_back' ? 'Was taken back' : NET_LABELS.sent;
 }
 
-function outcomeOf({ status, failureReason, laterNews, disbursedOn }: Withdrawal): OutcomeProps {
+function outcomeOf({ channel, status, failureReason, laterNews, disbursedOn }: Withdrawal): OutcomeProps {
   if (laterNews) return LATER_NEWS[laterNews];
   if (status === 'sent')
-    return { icon: 'checkmark', tone: 'good', title: 'Money sent', message: 'Your loan has started.' };
+    return {
+      icon: 'checkmark',
+      tone: 'good',
+      title: channel === 'cash' ? 'Paid in cash' : 'Money sent',
+      message: 'Your loan has started.',
+    };
   if (status === 'pending') {
     return {
       icon: 'paper-plane',
@@ -68,7 +79,7 @@ function outcomeOf({ status, failureReason, laterNews, disbursedOn }: Withdrawal
 
 function Details({ withdrawal, changed }: { withdrawal: Withdrawal; changed: boolean }): ReactElement {
   const { formatInstant } = useClock();
-  const { status, reference, endedAt, gross } = withdrawal;
+  const { status, reference, endedAt, channel, disbursedOn } = withdrawal;
   const waiting = awaitsCustomer(withdrawal);
   return (
     <>
@@ -88,15 +99,16 @@ function Details({ withdrawal, changed }: { withdrawal: Withdrawal; changed: boo
         netLabel={netLabelOf(withdrawal)}
         changed={waiting && changed}
       >
-        {status === 'sent' && endedAt && <StatementRow label="Sent on" value={formatInstant(endedAt)} />}
+        {status === 'sent' && endedAt && channel !== 'cash' && (
+          <StatementRow label="Sent on" value={formatInstant(endedAt)} />
+        )}
+        {status === 'sent' && disbursedOn && channel === 'cash' && (
+          <StatementRow label="Paid on" value={formatDay(disbursedOn)} />
+        )}
         {status === 'sent' && reference && <StatementRow copyable label="Reference" value={reference} />}
       </PayoutFigures>
       {status !== 'failed' && (
-        <RepaymentTerms
-          title="What you will repay"
-          terms={{ ...withdrawal, principal: gross }}
-          disbursedOn={withdrawal.disbursedOn}
-        />
+        <RepaymentTerms title="What you will repay" terms={withdrawal.terms} disbursedOn={disbursedOn} />
       )}
     </>
   );

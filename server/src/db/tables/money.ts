@@ -1,4 +1,4 @@
-import type { Day } from '@lending/core';
+import type { Day, PaymentPurpose } from '@lending/core';
 import type { Generated } from 'kysely';
 import type { Instant, Json } from './columns';
 
@@ -14,6 +14,8 @@ export interface MoneyTables {
     accountId: string | null;
     channel: 'cash' | 'bank' | 'mobile_money';
     source: 'staff' | 'gateway';
+    /** Null for an ordinary payment. */
+    purpose: PaymentPurpose | null;
     amount: number;
     /** The parts of `amount` that go to the client's pots. */
     shares: Generated<number>;

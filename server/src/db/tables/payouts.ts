@@ -10,8 +10,11 @@ export interface PayoutTables {
     clientId: string;
     applicationId: string;
     accountId: string;
-    channel: 'bank' | 'mobile_money';
+    channel: 'cash' | 'bank' | 'mobile_money';
     source: 'gateway' | 'outside';
+    /** With these two, the gross makes up the principal. */
+    fee: Generated<number>;
+    refinanced: Generated<number>;
     gross: number;
     charge: number;
     net: number;
@@ -32,8 +35,19 @@ export interface PayoutTables {
     /** What changed after approval, and the staff member who changed it, unless the customer did. */
     outdatedReason: string | null;
     outdatedBy: string | null;
+    /** Whose cash it came from. */
+    handedOverBy: string | null;
     createdBy: string;
     createdAt: Instant;
     endedAt: Instant | null;
+  };
+  /** What a manager said became of money that a loan's payouts left on no account. */
+  strayClearances: {
+    id: string;
+    applicationId: string;
+    outcome: 'repaid' | 'lost';
+    amount: number;
+    channel: 'cash' | 'bank' | 'mobile_money';
+    note: string;
   };
 }

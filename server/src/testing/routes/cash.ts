@@ -10,6 +10,7 @@ export default (r: Json): Expectations => ({
   'GET /staff/:id/cash': ['oma', { id: r.count.staffId }],
   'GET /staff/:id/cash/movements': ['oma', { id: r.count.staffId }],
   'POST /staff/:id/cash/write-offs': ['ma', { id: r.count.staffId, body: fresh({ amount: 1, ...reason }) }],
+  'POST /cash-floats': ['ma', { body: fresh({ staffId: r.colleague.id, amount: 5000 }) }],
   'GET /refused-cash': ['ma', {}],
   'GET /refused-cash/:id': ['oma', of(r.refused)],
   'POST /refused-cash/:id/move': ['ma', once(of(r.refused, { accountId: r.account.id }))],

@@ -46,5 +46,21 @@ export default (r: Json): Expectations => ({
       },
     },
   ],
+  'GET /stray-payouts': ['ma', {}],
+  'POST /applications/:id/stray-payout': [
+    'ma',
+    {
+      ...of(r.approved, fresh({ outcome: 'repaid', amount: 1000, ...note })),
+      async given(lender) {
+        const { id } = await lender.approve();
+        const { accountId } = await lender.manager.post(`/applications/${id}/disburse`, sendNow(r));
+        await lender.pay(accountId, 1000);
+        const sent = (await lender.standIn('/payouts')).at(-1);
+        await lender.standIn(`/payouts/${sent.id}`, { outcome: 'reverse' });
+        await lender.work();
+        return { id };
+      },
+    },
+  ],
   'POST /accounts/:id/cancel': ['ma', { id: r.payout.accountId, body: reason }],
 });

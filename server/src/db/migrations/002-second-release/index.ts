@@ -7,6 +7,7 @@ import { createJournalTables } from './journal';
 import { createLoanChangeTables } from './loan-changes';
 import { addLoanTerms } from './loan-terms';
 import { createNumberRuns } from './number-runs';
+import { extendPayouts } from './payouts';
 import { replayIntoJournal } from './replay';
 import { createSavingsTables } from './savings';
 import { rekeyTypedText } from './typed-keys';
@@ -23,6 +24,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   addLoanTerms,
   createLoanChangeTables,
   createSavingsTables,
+  extendPayouts,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {

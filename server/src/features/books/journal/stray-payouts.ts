@@ -1,18 +1,21 @@
 import { credit, debit } from '@lending/core';
 import type { Change } from '../../../change';
 import type { Row } from '../../../db/tables';
-import { postEntry } from './post';
+import { mirrorOf, postEntry } from './post';
+import { readStandingEntries } from './queries';
 
-type Payout = Pick<Row<'payouts'>, 'id' | 'clientId' | 'channel' | 'gross'>;
+type Payout = Pick<Row<'payouts'>, 'id' | 'applicationId' | 'clientId' | 'channel' | 'gross'>;
 
 /** What the books say went out by this payout and has not come back. */
-async function paidOutBy({ tx }: Change, { id }: Payout): Promise<number> {
+async function paidOutBy({ tx }: Change, { id, channel }: Payout): Promise<number> {
   const { amount } = await tx
     .selectFrom('journal')
-    .select(({ fn, val }) => fn.coalesce(fn.sum<number>('amount'), val(0)).as('amount'))
+    .innerJoin('postings', 'postings.entryNumber', 'journal.number')
+    .select(({ fn, val }) => fn.coalesce(fn.sum<number>('postings.amount'), val(0)).as('amount'))
     .where('sourceId', '=', id)
+    .where('book', '=', channel)
     .executeTakeFirstOrThrow();
-  return amount;
+  return -amount;
 }
 
 /**
@@ -27,6 +30,13 @@ export async function postStrayPayout(
 ): Promise<void> {
   const amount = (money === 'with_client' ? payout.gross : 0) - (await paidOutBy(change, payout));
   if (amount === 0) return;
+  // Money that was given up for lost is not lost after all.
+  const lost =
+    amount < 0
+      ? await readStandingEntries(change.tx, { sourceId: payout.applicationId, kind: 'stray_payout_lost' })
+      : [];
+  for (const entry of lost)
+    await postEntry(change, await mirrorOf(change, entry, { kind: entry.kind, happenedOn: change.today }));
   await postEntry(change, {
     kind: amount > 0 ? 'stray_payout' : 'stray_payout_returned',
     branchId,

@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { buildSchedule, credit, debit, type ScheduledInstalment, totalDueOf } from '@lending/core';
+import { buildSchedule, credit, type Day, debit, type ScheduledInstalment, totalDueOf } from '@lending/core';
 import type { Insertable } from 'kysely';
 import type { Change } from '../../../change';
 import type { Row, Tables } from '../../../db/tables';
@@ -66,15 +66,19 @@ export async function createAccount(change: Change, application: Lent, id = newI
   return account;
 }
 
-/** The payout, or with none the goods, has reached the client, so the schedule runs from today. */
+/** The payout, or with none the goods, has reached the client, so the schedule runs from that day. */
 export async function startAccount(
   change: Change,
   account: LockedAccount,
-  payout: Pick<Row<'payouts'>, 'id' | 'channel'> | null,
+  payout: Pick<Row<'payouts'>, 'id' | 'channel' | 'fee' | 'refinanced' | 'gross'> | null,
+  day: Day,
 ): Promise<StartedAccount> {
-  const { now, today } = change;
   const { principal } = account;
-  const schedule = buildSchedule(loanTermsOf(account), today);
+  const schedule = buildSchedule(loanTermsOf(account), day);
+  // What settles an earlier loan is the client's until that loan's own entry takes it, in the same change.
+  const credits = payout
+    ? [credit('fees', payout.fee), credit('held', payout.refinanced), credit(payout.channel, payout.gross)]
+    : [credit('sales', principal)];
   const [firstInstalment] = schedule;
   assert(firstInstalment && !account.bookedOn, 'an account starts once, with something to pay');
   const { account: started } = await replaceSchedule(
@@ -84,17 +88,18 @@ export async function startAccount(
     {
       kind: payout ? 'payout' : 'hand_over',
       branchId: account.disbursedBranchId,
-      amount: principal,
+      amount: principal - (payout?.refinanced ?? 0),
+      happenedOn: day,
       sourceId: payout?.id,
-      postings: [debit('loans', principal), credit(payout?.channel ?? 'sales', principal)],
+      postings: [debit('loans', principal), ...credits],
     },
-    { disbursedAt: now, disbursedOn: today, bookedOn: today },
+    { disbursedAt: change.now, disbursedOn: day, bookedOn: day },
   );
   await recordAudit(change, {
     entity: 'account',
     entityId: account.id,
     action: 'disbursed',
-    after: { disbursedOn: today, balance: started.balance },
+    after: { disbursedOn: day, balance: started.balance },
   });
   return { ...started, firstInstalment };
 }

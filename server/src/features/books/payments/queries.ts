@@ -103,6 +103,7 @@ export function presentPayment({ organization, scope }: Viewer, row: PaymentRow)
     clientName: row.clientName,
     channel: row.channel,
     source: row.source,
+    purpose: row.purpose ?? undefined,
     amount: row.amount,
     pots: totalOfPots(row) > 0 ? potAmountsOf(row) : undefined,
     feesIncluded: row.feesIncluded,

@@ -101,7 +101,7 @@ const insertRow = prepared((tx, row: Insertable<Tables['payments']>) =>
   tx.insertInto('payments').values(row).returningAll(),
 );
 
-async function insertPayment(
+export async function insertPayment(
   change: Change,
   payee: Payee,
   payment: NewPayment & Pick<Payment, 'status' | 'held'>,

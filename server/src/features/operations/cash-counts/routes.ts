@@ -2,6 +2,7 @@ import { cashCountRoutes, hasRole, MANAGERS } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
+import { recordFloat } from './floats';
 import { getCashHolder, listCashInHand, listCashMovements } from './in-hand';
 import { getCashCount, type Holder, listCashCounts } from './queries';
 import { countCash, recountCash, writeOffCash } from './service';
@@ -17,6 +18,9 @@ export const cashCountEndpoints: Endpoint[] = [
   }),
   endpoint(cashCountRoutes.count, (context, { caller, body }) =>
     makeChange(context, caller, (change) => countCash(change, caller.id, body)),
+  ),
+  endpoint(cashCountRoutes.float, (context, { caller, body }) =>
+    makeChange(context, caller, (change) => recordFloat(change, body)),
   ),
   endpoint(cashCountRoutes.get, ({ store }, { caller, params }) =>
     getCashCount(store.db, cashSeenBy(caller), params.id),

@@ -23,7 +23,10 @@ import { getCashHolder } from './in-hand';
 import { findLastCount, getCashCount, type Holder } from './queries';
 
 /** One person's counts, recounts and write-offs happen one at a time. */
-async function lockHolder({ tx, organization: { id: orgId } }: Change, staffId: string): Promise<Holder> {
+export async function lockHolder(
+  { tx, organization: { id: orgId } }: Change,
+  staffId: string,
+): Promise<Holder> {
   const staff = tx.selectFrom('staff').select('id').where('id', '=', staffId).where('orgId', '=', orgId);
   found(await staff.forNoKeyUpdate().executeTakeFirst(), 'Staff member');
   return { orgId, staffId };

@@ -9,7 +9,7 @@ test('the quoted net reaches the wallet, the debt is on the gross, and the clien
   const quote = await lender.manager.post(`/applications/${application.id}/payout-quote`, {
     channel: 'mobile_money',
   });
-  expect(quote).toEqual({ gross: 100_000, charge: 1500, net: 98_500 });
+  expect(quote).toEqual({ fee: 0, refinanced: 0, gross: 100_000, charge: 1500, net: 98_500 });
 
   const { body } = await disburse();
   expect(body).toMatchObject({ ...quote, status: 'sent', walletPhone: client.phone });

@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  type Deductions,
+  deductionsOf,
   type DisburseRequest,
   fieldRefusal,
   type Payout,
@@ -7,54 +9,81 @@ import {
   payoutFigures,
   type PayoutQuote,
 } from '@lending/core';
-import type { Insertable } from 'kysely';
 import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
-import type { Db, Row, Tables } from '../../../db/tables';
+import type { Db, Row } from '../../../db/tables';
 import { requireAsSeen } from '../../../seen';
 import { lockApplication, type LockedApplication } from '../applications/queries';
 import { moveApplication } from '../applications/steps';
 import { requireMayBorrow } from '../applications/guards';
-import { postStrayPayout } from '../../books/journal/stray-payouts';
 import type { LockedAccount } from '../../books/loans/balance';
-import { createAccount, startAccount } from '../../books/loans/opening';
+import { createAccount } from '../../books/loans/opening';
+import { findDeposit } from '../../books/payments/deposits';
 import { findIdUse, idReused } from '../../base/ids/id-use';
 import { sendTransfer } from '../../base/transfers/follow';
 import { saveTransfer } from '../../base/transfers/record';
+import { handOver, payByHand, startDayOf } from './by-hand';
 import { requireNoDoubt, requireNoLivePayout } from './guards';
-import { handedOverText, offerText, textClient } from './messages';
+import { offerText, textClient } from './messages';
 import { requireApprovalStands } from './outdated';
 import { countAttempts, findAccountOf, getPayout } from './queries';
 import { chargeChanged, type Party, partyOf, quoteTo, requireApproved } from './quote';
 import { payoutHandler } from './reports';
-import { auditPayout, completePayout } from './steps';
+import { savePayout } from './steps';
 
 /** A price, and the destination that it was given for. */
 interface Priced extends PayoutQuote {
   party: Party;
 }
 
-type Outcome = { done: 'sale' | 'payout' } | { toPrice: Party; gross: number };
+type Outcome = { done: 'sale' | 'by_hand' | 'transfer' } | { toPrice: Party; deductions: Deductions };
+
+function isSamePayout(payout: Row<'payouts'>, caller: Caller, request: DisburseRequest): boolean {
+  const { channel, net, reference = null, charge = 0, confirmBy, handedOverBy = caller.id } = request;
+  return (
+    payout.channel === channel &&
+    payout.confirmBy === confirmBy &&
+    (payout.offeredNet ?? payout.net) === (net ?? payout.gross - charge) &&
+    (payout.handedOverBy ?? handedOverBy) === handedOverBy &&
+    (payout.source === 'outside' ? payout.reference === reference : !reference)
+  );
+}
+
+async function isSameSale(db: Db, caller: Caller, request: DisburseRequest): Promise<boolean> {
+  const { depositChannel = 'cash', depositReference, handedOverBy = caller.id } = request;
+  const deposit = await findDeposit(db, request.id);
+  if (!deposit) return true;
+  return (
+    deposit.channel === depositChannel &&
+    deposit.reference === (depositReference ?? '') &&
+    deposit.recordedBy === handedOverBy
+  );
+}
 
 /** Whether this id has already done exactly this. */
-async function isRepeat(db: Db, application: LockedApplication, request: DisburseRequest): Promise<boolean> {
-  const { id, channel, net, reference, charge, confirmBy } = request;
+async function isRepeat(
+  db: Db,
+  caller: Caller,
+  application: LockedApplication,
+  request: DisburseRequest,
+): Promise<boolean> {
+  const { id, disbursedOn } = request;
   const payout = await db.selectFrom('payouts').selectAll().where('id', '=', id).executeTakeFirst();
-  const earlier =
-    payout ??
-    (await db.selectFrom('accounts').select('applicationId').where('id', '=', id).executeTakeFirst());
-  if (!earlier) {
+  const account = await db
+    .selectFrom('accounts')
+    .select(['applicationId', 'disbursedOn'])
+    .where('id', '=', payout?.accountId ?? id)
+    .executeTakeFirst();
+  if (!account) {
     if (await findIdUse(db, id)) throw idReused();
     return false;
   }
   const same = payout
-    ? payout.channel === channel &&
-      payout.confirmBy === confirmBy &&
-      (payout.offeredNet ?? payout.net) === (net ?? payout.gross - (charge ?? NaN)) &&
-      (payout.source === 'outside' ? payout.reference === reference : !reference)
-    : application.product === 'credit_sale';
-  if (same && earlier.applicationId === application.id) return true;
+    ? isSamePayout(payout, caller, request)
+    : application.product === 'credit_sale' && (await isSameSale(db, caller, request));
+  const sameDay = !disbursedOn || !account.disbursedOn || disbursedOn === account.disbursedOn;
+  if (same && sameDay && account.applicationId === application.id) return true;
   throw idReused();
 }
 
@@ -65,62 +94,6 @@ async function openAccount(
 ): Promise<Row<'accounts'>> {
   await moveApplication(change, application, { status: 'disbursed' }, { action: 'disbursed' });
   return createAccount(change, application, id);
-}
-
-async function savePayout(
-  change: Change,
-  { id: accountId, orgId, clientId, applicationId }: LockedAccount,
-  payout: PayoutQuote &
-    Pick<Row<'payouts'>, 'id' | 'channel' | 'source' | 'confirmBy'> &
-    Partial<Insertable<Tables['payouts']>>,
-): Promise<Row<'payouts'>> {
-  const { tx, now, actor } = change;
-  const confirmedAt = payout.confirmBy === 'staff' ? now : null;
-  const saved = await tx
-    .insertInto('payouts')
-    .values({
-      ...payout,
-      orgId,
-      clientId,
-      applicationId,
-      accountId,
-      status: 'pending',
-      confirmedAt,
-      createdBy: actor.id as string,
-      createdAt: now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  const { id: _id, ...after } = payout;
-  await auditPayout(change, saved, { action: 'created', after });
-  return saved;
-}
-
-/** Money that arrived after a cancellation becomes the loan by being recorded by hand, and must not go out twice in the books. */
-async function takeInLateArrival(
-  change: Change,
-  account: LockedAccount,
-  channel: PayoutChannel,
-): Promise<void> {
-  const late = await change.tx
-    .selectFrom('payouts')
-    .selectAll()
-    .where((eb) => eb.and({ applicationId: account.applicationId, status: 'failed', channel }))
-    .execute();
-  for (const payout of late) await postStrayPayout(change, payout, account.branchId, 'back');
-}
-
-function outsideFigures(gross: number, { net, charge, confirmBy }: DisburseRequest): PayoutQuote {
-  if (confirmBy === 'customer')
-    throw fieldRefusal('confirmBy', 'The customer cannot confirm a transfer that was already made');
-  const paid = charge ?? (net === undefined ? undefined : gross - net);
-  if (paid === undefined) throw fieldRefusal('charge', 'Enter the charge, or 0 if there was none');
-  const figures = payoutFigures(gross, paid);
-  if (figures.net <= 0) throw fieldRefusal('charge', 'The charge leaves nothing to receive');
-  if (paid < 0 || figures.net !== (net ?? figures.net)) {
-    throw fieldRefusal('net', 'The amount received must be the loan less the charge');
-  }
-  return figures;
 }
 
 async function startTransfer(
@@ -150,7 +123,7 @@ async function startTransfer(
 }
 
 function requireChannel({ channel }: DisburseRequest): PayoutChannel {
-  if (!channel) throw fieldRefusal('channel', 'Choose mobile money or bank');
+  if (!channel) throw fieldRefusal('channel', 'Choose mobile money, bank or cash');
   return channel;
 }
 
@@ -164,9 +137,10 @@ async function attempt(
 ): Promise<Outcome> {
   const { tx } = change;
   const application = await lockApplication(tx, caller.scope, applicationId);
-  const { product, principal: gross, clientPhone: phone } = application;
-  const done = product === 'credit_sale' ? 'sale' : 'payout';
-  if (await isRepeat(tx, application, request)) return { done };
+  const { product, clientPhone: phone } = application;
+  const way = request.channel === 'cash' || request.reference ? 'by_hand' : 'transfer';
+  const done = product === 'credit_sale' ? 'sale' : way;
+  if (await isRepeat(tx, caller, application, request)) return { done };
   requireApproved(application);
   const existing = await findAccountOf(tx, applicationId);
   if (existing) {
@@ -180,27 +154,26 @@ async function attempt(
     clientName: application.clientName,
   });
 
-  const { id, reference } = request;
-  if (product === 'credit_sale') {
-    const account = await startAccount(change, await open(id), null);
-    await textClient(change, account, handedOverText(change, account));
-  } else if (reference) {
-    const payout = { ...outsideFigures(gross, request), id, channel: requireChannel(request), reference };
-    const account = await open();
-    await takeInLateArrival(change, account, payout.channel);
-    await completePayout(
-      change,
-      account,
-      await savePayout(change, account, { ...payout, source: 'outside', confirmBy: 'staff' }),
-    );
-  } else {
-    const party = partyOf(application, requireChannel(request), phone);
-    if (request.net === undefined) throw fieldRefusal('net', 'Give the net from the payout quote');
-    await requireNoDoubt(tx, applicationId);
-    if (priced?.gross !== gross || !isDeepStrictEqual(priced.party, party)) return { toPrice: party, gross };
-    if (priced.net !== request.net) throw chargeChanged(caller, payoutFigures(gross, priced.charge));
-    await startTransfer(change, await open(), request, priced);
+  const day = startDayOf(change, application, request);
+  if (done === 'sale') {
+    await handOver(change, caller, await open(request.id), request, day);
+    return { done };
   }
+  const channel = requireChannel(request);
+  const deductions = deductionsOf(application);
+  if (done === 'by_hand') {
+    await payByHand(change, caller, await open(), request, { channel, day, deductions });
+    return { done };
+  }
+  if (day !== change.today)
+    throw fieldRefusal('disbursedOn', 'A loan that is sent from here starts on the day it arrives');
+  const party = partyOf(application, channel, phone);
+  if (request.net === undefined) throw fieldRefusal('net', 'Give the net from the payout quote');
+  await requireNoDoubt(tx, applicationId);
+  if (priced?.gross !== deductions.gross || !isDeepStrictEqual(priced.party, party))
+    return { toPrice: party, deductions };
+  if (priced.net !== request.net) throw chargeChanged(caller, payoutFigures(deductions, priced.charge));
+  await startTransfer(change, await open(), request, priced);
   return { done };
 }
 
@@ -214,10 +187,10 @@ export async function disburse(
     makeChange(context, caller, (change) => attempt(change, caller, applicationId, request, priced));
   let outcome = await run();
   while ('toPrice' in outcome) {
-    const { toPrice: party, gross } = outcome;
-    outcome = await run({ ...(await quoteTo(context, caller, party, gross)), party });
+    const { toPrice: party, deductions } = outcome;
+    outcome = await run({ ...(await quoteTo(context, caller, party, deductions)), party });
   }
   if (outcome.done === 'sale') return { accountId: request.id };
-  if (!request.reference) await sendTransfer(context, payoutHandler, request.id);
+  if (outcome.done === 'transfer') await sendTransfer(context, payoutHandler, request.id);
   return getPayout(context.store.db, caller.scope, request.id);
 }

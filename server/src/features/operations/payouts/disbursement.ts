@@ -14,12 +14,16 @@ import { bankAccountOf, lockApplication, type LockedApplication } from '../appli
 import { moveApplication, resubmit } from '../applications/steps';
 import { lockAccount } from '../../books/loans/balance';
 import { cancelAccount } from '../../books/loans/opening';
+import { loanTermsOf } from '../../books/loans/terms';
+import { findDeposit } from '../../books/payments/deposits';
+import { appliedOn } from './by-hand';
 import { findGateway } from '../../base/transfers/gateways';
 import { requireNoDoubt, requireNoLivePayout } from './guards';
 import { cancelledText, textClient } from './messages';
 import { findOutdated } from './outdated';
 import { countAttempts, findAccountOf, findLivePayout, listAttempts } from './queries';
 import { failPayout } from './steps';
+import { strayOf } from './strays';
 
 function stageOf(
   application: LockedApplication,
@@ -53,7 +57,11 @@ export async function readDisbursement(
       .executeTakeFirst();
     return {
       ...application,
+      ...loanTermsOf(account?.disbursedOn ? account : application),
       applicationId,
+      appliedOn: appliedOn(caller, application),
+      disbursedOn: account?.disbursedOn ?? null,
+      depositPaymentId: (account && (await findDeposit(tx, account.id))?.id) ?? null,
       bankAccount: bankAccountOf(application),
       clientHasLogin: login !== undefined,
       gatewayConnected,
@@ -61,6 +69,7 @@ export async function readDisbursement(
       accountId: account?.id ?? null,
       outdatedReason: outdated?.outdatedReason ?? null,
       attempts: payouts.length,
+      stray: await strayOf(tx, application.orgId, applicationId),
       payouts,
     };
   });

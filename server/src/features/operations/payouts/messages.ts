@@ -1,8 +1,17 @@
-import { accountNoOf, formatDay, formatMoney, formatPhone } from '@lending/core';
+import {
+  accountNoOf,
+  costOf,
+  formatDay,
+  formatMoney,
+  formatPhone,
+  principalOf,
+  receiptNoOf,
+} from '@lending/core';
 import type { Change } from '../../../change';
 import type { Row } from '../../../db/tables';
 import type { LockedAccount } from '../../books/loans/balance';
 import type { StartedAccount } from '../../books/loans/opening';
+import { loanTermsOf } from '../../books/loans/terms';
 import { queueSms } from '../../base/sms/outbox';
 
 type Payout = Row<'payouts'>;
@@ -16,10 +25,16 @@ export function textClient(change: Change, { phone, clientId }: LockedAccount, t
 
 function termsText(change: Change, account: StartedAccount): string {
   const { amountDue, dueDate } = account.firstInstalment;
+  const { totalCost, yearlyRatePct } = costOf(loanTermsOf(account), account.disbursedOn ?? change.today);
   return (
     `Account ${accountNoOf(account.number)}: you repay ${money(change, account.totalDue)}, ` +
-    `starting with ${money(change, amountDue)} on ${formatDay(dueDate)}.`
+    `starting with ${money(change, amountDue)} on ${formatDay(dueDate)}. ` +
+    `Total cost ${money(change, totalCost)}, ${yearlyRatePct}% a year.`
   );
+}
+
+function dayText({ today }: Change, { disbursedOn }: StartedAccount): string {
+  return disbursedOn && disbursedOn !== today ? ` on ${formatDay(disbursedOn)}` : '';
 }
 
 function placeOf({ channel, walletPhone, bankName, bankAccountNumber }: Payout): string {
@@ -29,32 +44,50 @@ function placeOf({ channel, walletPhone, bankName, bankAccountNumber }: Payout):
     : 'you by bank transfer';
 }
 
+function deductionsText(change: Change, payout: Payout): string {
+  const deductions = [
+    payout.fee > 0 && `a fee of ${money(change, payout.fee)}`,
+    payout.refinanced > 0 && `${money(change, payout.refinanced)} to settle your earlier loan`,
+    payout.charge > 0 && `a charge of ${money(change, payout.charge)}`,
+  ].filter(Boolean);
+  return deductions.length > 0
+    ? ` (${money(change, principalOf(payout))} less ${deductions.join(' and ')})`
+    : '';
+}
+
 export function sentText(change: Change, account: StartedAccount, payout: Payout): string {
-  const charge =
-    payout.charge > 0
-      ? ` (${money(change, payout.gross)} less a charge of ${money(change, payout.charge)})`
-      : '';
-  return `We sent ${money(change, payout.net)}${charge} to ${placeOf(payout)}. ${termsText(change, account)}`;
+  const amount = money(change, payout.net) + deductionsText(change, payout);
+  const paid =
+    payout.channel === 'cash' ? `We paid you ${amount} in cash` : `We sent ${amount} to ${placeOf(payout)}`;
+  return `${paid}${dayText(change, account)}. ${termsText(change, account)}`;
 }
 
-export function handedOverText(change: Change, account: StartedAccount): string {
-  return `Your goods, worth ${money(change, account.principal)}, were handed over. ${termsText(change, account)}`;
+export function handedOverText(
+  change: Change,
+  account: StartedAccount,
+  deposit: Row<'payments'> | null,
+): string {
+  const price = money(change, account.principal + account.deposit);
+  const receipt = deposit
+    ? ` Receipt ${receiptNoOf(deposit.number)}: deposit of ${money(change, deposit.amount)} received.`
+    : '';
+  return `Your goods, worth ${price}, were handed over${dayText(change, account)}.${receipt} ${termsText(change, account)}`;
 }
 
-export function offerText(change: Change, { gross }: Payout): string {
-  return `Your loan of ${money(change, gross)} is ready. Open the app to see what you will receive, and confirm it.`;
+export function offerText(change: Change, payout: Payout): string {
+  return `Your loan of ${money(change, principalOf(payout))} is ready. Open the app to see what you will receive, and confirm it.`;
 }
 
-export function offerWithdrawnText(change: Change, { gross }: Payout): string {
-  return `Your loan of ${money(change, gross)} must be approved again, so you cannot confirm it for now. We will contact you.`;
+export function offerWithdrawnText(change: Change, payout: Payout): string {
+  return `Your loan of ${money(change, principalOf(payout))} must be approved again, so you cannot confirm it for now. We will contact you.`;
 }
 
 export function arrivedLateText(change: Change, { net }: Payout): string {
   return `An earlier transfer of ${money(change, net)} that had failed has now reached you. It is not part of a loan. Please keep it aside and contact us.`;
 }
 
-export function notSentText(change: Change, { gross }: Payout): string {
-  return `We could not send your loan of ${money(change, gross)}. You owe nothing on it. Please contact us.`;
+export function notSentText(change: Change, payout: Payout): string {
+  return `We could not send your loan of ${money(change, principalOf(payout))}. You owe nothing on it. Please contact us.`;
 }
 
 export function takenBackText(change: Change, { net }: Payout): string {

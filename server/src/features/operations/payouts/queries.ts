@@ -1,14 +1,30 @@
-import { accountNoOf, found, type Page, type PageQuery, type Payout, type Withdrawal } from '@lending/core';
+import {
+  accountNoOf,
+  found,
+  type Page,
+  type PageQuery,
+  type Payout,
+  plainTermsOf,
+  type Withdrawal,
+} from '@lending/core';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { mapPage, readPage } from '../../../db/paging';
 import { inScope, type Scope } from '../../../db/scope';
 import type { Db, Row, Tables } from '../../../db/tables';
+import { loanTermsOf, type StoredTerms, storedTerms } from '../../books/loans/terms';
 import { bankAccountOf } from '../applications/queries';
 
 type PayoutRow = Row<'payouts'> &
-  Pick<Row<'accounts'>, 'totalDue' | 'termMonths' | 'monthlyRatePct' | 'disbursedOn'> &
+  StoredTerms &
+  Pick<Row<'accounts'>, 'totalDue' | 'disbursedOn'> &
   Record<'clientName' | 'createdByName', string> &
-  Record<'providerDetail' | 'transferProblem' | 'transferState', string | null> & { accountNumber: number };
+  Record<'handedOverByName' | 'providerDetail' | 'transferProblem' | 'transferState', string | null> & {
+    accountNumber: number;
+  };
+
+const TERM_COLUMNS = Object.keys(
+  storedTerms(plainTermsOf({ principal: 0, termMonths: 0, monthlyRatePct: 0 })),
+) as (keyof StoredTerms)[];
 
 const PROBLEMS: Record<NonNullable<Row<'payouts'>['problem']>, string> = {
   late_success: 'The provider first said that it failed, then delivered it. The loan has now started.',
@@ -29,8 +45,7 @@ export function selectPayouts(db: Db): SelectQueryBuilder<Tables, 'payouts', Pay
     .select([
       'accounts.number as accountNumber',
       'accounts.totalDue',
-      'accounts.termMonths',
-      'accounts.monthlyRatePct',
+      ...TERM_COLUMNS.map((column) => `accounts.${column}` as const),
       'accounts.disbursedOn',
     ])
     .select(({ selectFrom }) => {
@@ -48,6 +63,10 @@ export function selectPayouts(db: Db): SelectQueryBuilder<Tables, 'payouts', Pay
           .$asScalar()
           .$notNull()
           .as('createdByName'),
+        selectFrom('staff')
+          .select('name')
+          .whereRef('staff.id', '=', 'payouts.handedOverBy')
+          .as('handedOverByName'),
         transfer.select('transfers.detail').as('providerDetail'),
         transfer.select('transfers.state').as('transferState'),
         transfer.select('transfers.problem').as('transferProblem'),
@@ -67,6 +86,7 @@ export function presentPayout(row: PayoutRow): Payout {
   return {
     ...row,
     accountNo: accountNoOf(row.accountNumber),
+    terms: loanTermsOf(row),
     bankAccount: bankAccountOf(row),
     laterNews: laterNewsOf(row),
     problem: transferProblem ?? (problem && PROBLEMS[problem]),

@@ -1,4 +1,6 @@
 import {
+  type Deductions,
+  deductionsOf,
   fieldRefusal,
   formatMoney,
   type PayoutChannel,
@@ -26,7 +28,7 @@ export function partyOf(frozen: Frozen, channel: PayoutChannel, clientPhone: str
       'The application has no bank account. Add one and have it approved again, or use mobile money.',
     );
   }
-  if (frozen.walletPhone === clientPhone) return { channel, phone: clientPhone };
+  if (frozen.walletPhone === clientPhone) return { channel: 'mobile_money', phone: clientPhone };
   throw new Refusal(
     'conflict',
     'The phone number has changed since this loan was approved. A manager must cancel the payout and have it approved again.',
@@ -37,7 +39,7 @@ export async function quoteTo(
   context: Context,
   { organization }: Author,
   party: Party,
-  gross: number,
+  deductions: Deductions,
 ): Promise<PayoutQuote> {
   const gateway = await findGateway(context, organization.id);
   if (!gateway) {
@@ -47,8 +49,8 @@ export async function quoteTo(
     );
   }
   return payoutFigures(
-    gross,
-    await quoteCharge(context, gateway, { direction: 'payout', party, amount: gross }),
+    deductions,
+    await quoteCharge(context, gateway, { direction: 'payout', party, amount: deductions.gross }),
   );
 }
 
@@ -74,10 +76,7 @@ export async function quotePayout(
   requireApproved(application);
   if (application.product === 'credit_sale')
     throw new Refusal('conflict', 'No money is sent for a credit sale');
-  return quoteTo(
-    context,
-    caller,
-    partyOf(application, channel, application.clientPhone),
-    application.principal,
-  );
+  const deductions = deductionsOf(application);
+  if (channel === 'cash') return payoutFigures(deductions, 0);
+  return quoteTo(context, caller, partyOf(application, channel, application.clientPhone), deductions);
 }

@@ -1,9 +1,11 @@
 import { payoutRoutes, withdrawalRoutes } from '@lending/core';
+import { makeChange } from '../../../change';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import { disburse } from './disburse';
 import { cancelDisbursement, readDisbursement } from './disbursement';
 import { getPayout, listWithdrawals } from './queries';
 import { quotePayout } from './quote';
+import { clearStray, listStrayPayouts } from './strays';
 import { askAgain, listStuckPayouts, settlePayout } from './stuck';
 import { confirmWithdrawal, declineWithdrawal } from './withdrawals';
 
@@ -27,6 +29,13 @@ export const payoutEndpoints: Endpoint[] = [
   endpoint(payoutRoutes.settle, (context, { caller, params, body }) =>
     settlePayout(context, caller, params.id, body),
   ),
+  endpoint(payoutRoutes.strays, ({ store }, { caller, query }) =>
+    listStrayPayouts(store.db, caller.scope, query),
+  ),
+  endpoint(payoutRoutes.clearStray, async (context, { caller, params, body }) => {
+    await makeChange(context, caller, (change) => clearStray(change, caller, params.id, body));
+    return readDisbursement(context, caller, params.id);
+  }),
 
   endpoint(withdrawalRoutes.list, ({ store }, { caller, query }) =>
     listWithdrawals(store.db, caller.id, query),

@@ -1,6 +1,8 @@
+import type { Day, PayoutQuote } from '@lending/core';
+import type { Insertable } from 'kysely';
 import type { Change } from '../../../change';
 import { type Scope, wholeOrganization } from '../../../db/scope';
-import type { Row } from '../../../db/tables';
+import type { Row, Tables } from '../../../db/tables';
 import { type AuditEvent, differences, recordAudit } from '../../base/audit/record';
 import { postStrayPayout } from '../../books/journal/stray-payouts';
 import { lockAccount, type LockedAccount } from '../../books/loans/balance';
@@ -25,6 +27,35 @@ export async function lockPayout(
 
 export function auditPayout(change: Change, { id, accountId }: Payout, event: Event): Promise<void> {
   return recordAudit(change, { ...event, entity: 'disbursement', entityId: id, parentId: accountId });
+}
+
+export async function savePayout(
+  change: Change,
+  { id: accountId, orgId, clientId, applicationId }: LockedAccount,
+  payout: PayoutQuote &
+    Pick<Row<'payouts'>, 'id' | 'channel' | 'source' | 'confirmBy'> &
+    Partial<Insertable<Tables['payouts']>>,
+): Promise<Row<'payouts'>> {
+  const { tx, now, actor } = change;
+  const confirmedAt = payout.confirmBy === 'staff' ? now : null;
+  const saved = await tx
+    .insertInto('payouts')
+    .values({
+      ...payout,
+      orgId,
+      clientId,
+      applicationId,
+      accountId,
+      status: 'pending',
+      confirmedAt,
+      createdBy: actor.id as string,
+      createdAt: now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const { id: _id, ...after } = payout;
+  await auditPayout(change, saved, { action: 'created', after });
+  return saved;
 }
 
 /** Saves and audits the edits, and returns the payout as it now is. */
@@ -55,6 +86,7 @@ export async function completePayout(
   account: LockedAccount,
   payout: Payout,
   edits: Partial<Payout> = {},
+  day: Day = change.today,
 ): Promise<void> {
   const action = payout.status === 'failed' ? 'succeeded_after_failure' : 'sent';
   await editPayout(
@@ -65,6 +97,6 @@ export async function completePayout(
   );
   // If it arrived on top of another, the books already have it as owed by the client.
   await postStrayPayout(change, payout, account.branchId, 'back');
-  const started = await startAccount(change, account, payout);
+  const started = await startAccount(change, account, payout, day);
   await textClient(change, account, sentText(change, started, payout));
 }

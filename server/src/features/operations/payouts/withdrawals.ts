@@ -64,7 +64,7 @@ export async function confirmWithdrawal(
 ): Promise<Withdrawal> {
   const waiting = await makeChange(context, caller, (change) => lockWaiting(change, caller, id));
   if (waiting) {
-    const quote = await quoteTo(context, caller, waiting.party, waiting.payout.gross);
+    const quote = await quoteTo(context, caller, waiting.party, waiting.payout);
     const agreed = await makeChange(context, caller, (change) => confirmAt(change, caller, id, quote, net));
     if (!agreed) throw chargeChanged(caller, quote);
     await sendTransfer(context, payoutHandler, id);

@@ -4,6 +4,7 @@ import type { Context } from '../../../context';
 import { countStuckPayments } from '../../operations/checkout/stuck';
 import { countHeldMoney } from '../../operations/held-money/queries';
 import { countRepeatedReferences } from '../../operations/payments/references';
+import { countStrayPayouts } from '../../operations/payouts/strays';
 import { countStuckPayouts } from '../../operations/payouts/stuck';
 import { countRefusedCash } from '../../operations/refused-cash/queries';
 import { countRepeatedIds } from '../../people/clients/repeated-ids';
@@ -14,6 +15,7 @@ export async function countAttention({ store: { db }, clock }: Context, caller: 
   const { scope } = caller;
   const counts = {
     stuckPayouts: await countStuckPayouts(db, scope, clock.now()),
+    strayPayouts: await countStrayPayouts(db, scope),
     refusedCash: await countRefusedCash(db, scope),
     heldMoney: await countHeldMoney(db, scope),
     stuckPayments: await countStuckPayments(db, caller, clock.now()),

@@ -7,11 +7,14 @@ const REPAID: Book[] = ['loans', 'interest'];
 
 /** The books that each kind of entry may post to. */
 const BOOKS_OF: Record<EntryKind, Book[]> = {
-  payout: ['loans', ...MONEY],
+  payout: ['loans', 'fees', 'held', ...MONEY],
   hand_over: ['loans', 'sales'],
-  payout_returned: ['loans', ...MONEY],
+  payout_returned: ['loans', 'fees', 'held', ...MONEY],
   stray_payout: ['owed_by_clients', ...MONEY],
   stray_payout_returned: ['owed_by_clients', ...MONEY],
+  stray_payout_repaid: ['owed_by_clients', ...MONEY],
+  stray_payout_lost: ['owed_by_clients', 'write_offs'],
+  sale_deposit: ['sales', ...MONEY],
   import: ['loans', 'opening'],
   payment: [...MONEY, ...REPAID, 'fees', 'held'],
   held_applied: ['held', ...REPAID],

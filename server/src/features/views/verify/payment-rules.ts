@@ -57,11 +57,29 @@ function booksOf(
   ];
 }
 
+/** A deposit, and what a return gives back, repay nothing. */
+function* unscheduledFaults(
+  payment: Payment,
+  counts: boolean,
+  { entries, held }: Effects,
+  inBook: BookTotal,
+): Generator<string> {
+  const [book, recorded]: [Book, number] =
+    payment.purpose === 'deposit'
+      ? [payment.channel, counts ? payment.amount : 0]
+      : ['held', 0 - (held?.amount ?? 0)];
+  const posted = inBook(entries, book);
+  if (posted !== recorded) yield `the ${book} book has ${posted} from it, but its records give ${recorded}`;
+}
+
 export function* paymentFaults(payment: Payment, effects: Effects, inBook: BookTotal): Generator<string> {
   const { entries } = effects;
   const counts = payment.countedAt !== null && payment.reversedAt === null;
   if (counts !== (payment.status === 'received' || payment.status === 'received_verifying')) {
     yield `it is ${payment.status}, but it ${counts ? 'counts' : 'does not count'} toward the balance`;
+  }
+  if (payment.purpose === 'deposit' || payment.purpose === 'returned') {
+    return yield* unscheduledFaults(payment, counts, effects, inBook);
   }
   const times = entries.filter(({ kind }) => kind === 'payment').length;
   if (times > 1) yield `it took effect ${times} times`;

@@ -1,3 +1,4 @@
+import { principalOf } from '@lending/core';
 import type { Row } from '../../../db/tables';
 import type { BookTotal } from './groups';
 import type { Entry, Payout } from './queries';
@@ -25,9 +26,10 @@ export function* payoutFaults(
       yield `entry ${entry.number} does not match its payout`;
     }
   }
-  for (const { gross, charge, net } of live) {
-    if (gross !== account.principal)
-      yield `its payout is of ${gross}, but its principal is ${account.principal}`;
+  for (const payout of live) {
+    const { gross, charge, net } = payout;
+    if (principalOf(payout) !== account.principal)
+      yield `its payout is of ${principalOf(payout)}, but its principal is ${account.principal}`;
     if (gross !== charge + net) yield `its payout of ${gross} is not the charge ${charge} + the net ${net}`;
   }
 }

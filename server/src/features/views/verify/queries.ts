@@ -20,7 +20,7 @@ export type Entry = Pick<Row<'journal'>, (typeof ENTRY)[number]>;
 export type Posting = Pick<Row<'postings'>, 'entryNumber' | 'book' | 'amount'>;
 export type Payout = Pick<
   Row<'payouts'>,
-  'id' | 'accountId' | 'channel' | 'status' | 'gross' | 'charge' | 'net'
+  'id' | 'accountId' | 'channel' | 'status' | 'fee' | 'refinanced' | 'gross' | 'charge' | 'net'
 >;
 export type Payment = Pick<
   Row<'payments'>,
@@ -32,6 +32,7 @@ export type Payment = Pick<
   | 'feesIncluded'
   | 'charge'
   | 'held'
+  | 'purpose'
   | Pot
   | 'paidOn'
   | 'countedAt'
@@ -85,7 +86,7 @@ async function readBatch(db: Db, clientIds: string[]): Promise<Batch> {
       .innerJoin('payouts', 'payouts.applicationId', 'accounts.applicationId')
       .whereRef('payouts.accountId', '=', 'accounts.id')
       .select(['payouts.id', 'payouts.accountId', 'payouts.channel', 'payouts.status'])
-      .select(['payouts.gross', 'payouts.charge', 'payouts.net'])
+      .select(['payouts.fee', 'payouts.refinanced', 'payouts.gross', 'payouts.charge', 'payouts.net'])
       .execute(),
     payments: await db
       .selectFrom('payments')
@@ -93,7 +94,14 @@ async function readBatch(db: Db, clientIds: string[]): Promise<Batch> {
       .leftJoin('transfers', 'transfers.id', 'payments.id')
       .select(['payments.id', 'payments.number', 'payments.channel', 'payments.status', 'payments.amount'])
       .select(['payments.charge', 'payments.feesIncluded', 'payments.held', 'payments.paidOn'])
-      .select(['payments.countedAt', 'payments.reversedAt', 'shares', 'deposits', 'savings'])
+      .select([
+        'payments.purpose',
+        'payments.countedAt',
+        'payments.reversedAt',
+        'shares',
+        'deposits',
+        'savings',
+      ])
       .select(({ fn }) => fn.coalesce('transfers.movedAmount', 'transfers.amount').as('transferred'))
       .execute(),
     heldMoney: await db.selectFrom('heldMoney').selectAll().where('clientId', 'in', clientIds).execute(),
