@@ -22,7 +22,7 @@ export async function lockTypedPayment(
   caller: Caller,
   id: string,
 ): Promise<{ payee: Payee; payment: Row<'payments'> }> {
-  const { source, ...shown, purpose } = await getPayment(tx, caller, id);
+  const { source, purpose, ...shown } = await getPayment(tx, caller, id);
   if (purpose === 'deposit') throw new Refusal('conflict', 'A deposit is reversed by cancelling its sale');
   if (purpose === 'returned')
     throw new Refusal('conflict', 'This came from a return of goods. Undo that return instead.');
