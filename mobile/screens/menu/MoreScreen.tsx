@@ -3,7 +3,7 @@ import { EntryCard, Page } from '@/components/base';
 import { SignOutButton } from '@/components/session/SignOutButton';
 import { useMe } from '@/hooks/useSession';
 import { ROLE_LABELS } from '@/utils/roles';
-import { MORE_ENTRIES } from './entries';
+import { MORE_SECTIONS } from './entries';
 import { ScreenMenu } from './ScreenMenu';
 
 export function MoreScreen(): ReactElement {
@@ -11,7 +11,9 @@ export function MoreScreen(): ReactElement {
   return (
     <Page title="More">
       <EntryCard title={me.name} note={`${ROLE_LABELS[me.role]} • ${me.organization.name}`} discTone="dark" />
-      <ScreenMenu entries={MORE_ENTRIES} />
+      {MORE_SECTIONS.map((section) => (
+        <ScreenMenu key={section.heading} {...section} />
+      ))}
       <SignOutButton />
     </Page>
   );

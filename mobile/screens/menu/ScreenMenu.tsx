@@ -1,12 +1,30 @@
 import type { ReactElement } from 'react';
-import { Menu } from '@/components/base';
+import { Menu, Text } from '@/components/base';
 import { useGo } from '@/hooks/useGo';
 import type { MenuEntry } from './entries';
+import { useOffered } from './useOffered';
 
-export function ScreenMenu({ entries }: { entries: MenuEntry[] }): ReactElement {
+export function ScreenMenu({
+  heading,
+  entries,
+}: {
+  heading?: string;
+  entries: MenuEntry[];
+}): ReactElement | null {
   const go = useGo();
-  const items = entries
-    .filter(({ to }) => go.canOpen(to[0]))
-    .map(({ to, ...entry }) => ({ ...entry, onPress: () => go.open(...to) }));
-  return <Menu items={items} />;
+  const items = useOffered(entries).map(({ to, when: _, ...entry }) => ({
+    ...entry,
+    onPress: () => go.open(...to),
+  }));
+  if (items.length === 0) return null;
+  return (
+    <>
+      {heading && (
+        <Text role="heading" aria-level={2} variant="label">
+          {heading}
+        </Text>
+      )}
+      <Menu items={items} />
+    </>
+  );
 }

@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/base';
 import type { Destination } from '@/hooks/useGo';
+import type { Identity } from '@/store/sessionSlice';
 
 /** Shown to whoever may open its screen. */
 export interface MenuEntry {
@@ -7,6 +8,8 @@ export interface MenuEntry {
   description: string;
   icon: IconName;
   to: Destination;
+  /** For something that not every lender uses. */
+  when?: (me: Identity) => boolean;
 }
 
 export const ADD_ENTRIES: MenuEntry[] = [
@@ -26,52 +29,82 @@ export const ADD_ENTRIES: MenuEntry[] = [
   { title: 'Import loans', description: 'Bring in a spreadsheet', icon: 'cloud-upload', to: ['Import'] },
 ];
 
-export const MORE_ENTRIES: MenuEntry[] = [
+export const MORE_SECTIONS: { heading: string; entries: MenuEntry[] }[] = [
   {
-    title: 'Applications',
-    description: 'Waiting, approved and rejected',
-    icon: 'document-text',
-    to: ['Applications'],
+    heading: 'Daily work',
+    entries: [
+      {
+        title: 'Applications',
+        description: 'Waiting, approved and rejected',
+        icon: 'document-text',
+        to: ['Applications'],
+      },
+      {
+        title: 'Needs attention',
+        description: 'Money that needs a decision',
+        icon: 'alert-circle',
+        to: ['Attention'],
+      },
+      {
+        title: 'Collections',
+        description: 'Payments received, day by day',
+        icon: 'cash-outline',
+        to: ['Collections'],
+      },
+      { title: 'Cash count', description: 'Cash to hand over', icon: 'calculator', to: ['CashCounts'] },
+      {
+        title: 'Offline payments',
+        description: 'Cash waiting to be sent',
+        icon: 'cloud-offline',
+        to: ['Queue'],
+      },
+      {
+        title: 'Collateral',
+        description: 'Held, released and seized',
+        icon: 'shield-checkmark',
+        to: ['CollateralList'],
+      },
+    ],
   },
   {
-    title: 'Needs attention',
-    description: 'Money that needs a decision',
-    icon: 'alert-circle',
-    to: ['Attention'],
+    heading: 'Reports and books',
+    entries: [
+      { title: 'Reports', description: 'How the loans are doing', icon: 'stats-chart', to: ['Reports'] },
+      {
+        title: 'Close the books',
+        description: 'Keep past reports as they are',
+        icon: 'lock-closed',
+        to: ['CloseBooks'],
+      },
+      { title: 'Audit trail', description: 'Who did what, and when', icon: 'time', to: ['Audit'] },
+    ],
   },
   {
-    title: 'Collections',
-    description: 'Payments received, day by day',
-    icon: 'cash-outline',
-    to: ['Collections'],
+    heading: 'Set-up',
+    entries: [
+      { title: 'Staff', description: 'People, roles and access', icon: 'people', to: ['Staff'] },
+      { title: 'Branches', description: 'Where you lend', icon: 'business', to: ['Branches'] },
+      { title: 'Loan types', description: 'The terms that you lend on', icon: 'options', to: ['LoanTypes'] },
+      {
+        title: 'Organization',
+        description: 'Name, bank details and highest rate',
+        icon: 'briefcase',
+        to: ['Organization'],
+      },
+      { title: 'Plan and billing', description: 'Checks included and used', icon: 'card', to: ['Plan'] },
+    ],
   },
-  { title: 'Cash count', description: 'Cash to hand over', icon: 'calculator', to: ['CashCounts'] },
-  { title: 'Offline payments', description: 'Cash waiting to be sent', icon: 'cloud-offline', to: ['Queue'] },
-  { title: 'Reports', description: 'How the loans are doing', icon: 'stats-chart', to: ['Reports'] },
   {
-    title: 'Close the books',
-    description: 'Keep past reports as they are',
-    icon: 'lock-closed',
-    to: ['CloseBooks'],
+    heading: 'Your access',
+    entries: [
+      {
+        title: 'My devices',
+        description: 'Where you are signed in',
+        icon: 'phone-portrait',
+        to: ['Devices'],
+      },
+      { title: 'Change phone number', description: 'Where your codes go', icon: 'call', to: ['ChangePhone'] },
+      { title: 'Change password', description: 'Choose a new one', icon: 'key', to: ['ChangePassword'] },
+    ],
   },
-  {
-    title: 'Collateral',
-    description: 'Held, released and seized',
-    icon: 'shield-checkmark',
-    to: ['CollateralList'],
-  },
-  { title: 'Staff', description: 'People, roles and access', icon: 'people', to: ['Staff'] },
-  { title: 'Loan types', description: 'The terms that you lend on', icon: 'options', to: ['LoanTypes'] },
-  { title: 'Branches', description: 'Where you lend', icon: 'business', to: ['Branches'] },
-  { title: 'Plan and billing', description: 'Checks included and used', icon: 'card', to: ['Plan'] },
-  {
-    title: 'Organization',
-    description: 'Name, bank details and highest rate',
-    icon: 'briefcase',
-    to: ['Organization'],
-  },
-  { title: 'Audit trail', description: 'Who did what, and when', icon: 'time', to: ['Audit'] },
-  { title: 'My devices', description: 'Where you are signed in', icon: 'phone-portrait', to: ['Devices'] },
-  { title: 'Change phone number', description: 'Where your codes go', icon: 'call', to: ['ChangePhone'] },
-  { title: 'Change password', description: 'Choose a new one', icon: 'key', to: ['ChangePassword'] },
 ];
