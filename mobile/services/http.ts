@@ -53,7 +53,9 @@ export async function exchange(call: Call): Promise<Outcome<unknown>> {
     responseType: call.binary ? 'arraybuffer' : 'json',
   };
   if (call.file) {
-    config.data = await formOf(call.file);
+    const form = await formOf(call.file);
+    for (const [name, value] of Object.entries(call.file.fields ?? {})) form.append(name, value);
+    config.data = form;
     config.headers = { 'Content-Type': 'multipart/form-data' };
     config.timeout = UPLOAD_TIMEOUT_MS;
     config.onUploadProgress = ({ progress }) => call.onProgress?.(progress ?? 0);

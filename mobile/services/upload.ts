@@ -4,4 +4,6 @@ export interface Upload {
   name: string;
   mimeType?: string;
   file?: Blob;
+  /** Text to send in the same form. */
+  fields?: Record<string, string>;
 }

@@ -1,6 +1,7 @@
 import type { Ddl } from '../../ddl';
 import { recordCashMovements } from './cash';
 import { keepWhatWasApproved } from './approvals';
+import { createCollectionTables } from './collections';
 import { extendGatewayTables } from './gateways';
 import { holdEarlierServers, shutOutEarlierServers } from './earlier-servers';
 import { createJournalTables } from './journal';
@@ -25,6 +26,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   createLoanChangeTables,
   createSavingsTables,
   extendPayouts,
+  createCollectionTables,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {

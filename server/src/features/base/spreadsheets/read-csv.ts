@@ -2,8 +2,18 @@ import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import Papa from 'papaparse';
-import { fileRefusal, isFilled, MAX_FILLED_ROWS, type Sheet, type SheetRow, tooManyRows } from './sheet';
+import { looksLikeHeading } from './headings';
+import {
+  fileRefusal,
+  isFilled,
+  MAX_FILLED_ROWS,
+  MAX_TITLE_ROWS,
+  type Sheet,
+  type SheetRow,
+  tooManyRows,
+} from './sheet';
 
+const SEPARATORS = [',', ';', '\t', '|'];
 const SLICE_CHARS = 32 * 1024;
 const HEADER_SEARCH_CHARS = 64 * 1024;
 /** As many as a spreadsheet has, which writes a line for each formatted row however blank. */
@@ -18,19 +28,27 @@ async function* slicesOf(text: string, signal?: AbortSignal): AsyncGenerator<str
   }
 }
 
-export function readCsv(bytes: Buffer, headerPattern: RegExp, signal?: AbortSignal): Promise<Sheet> {
+/** The one that gives the best row of column names. The parser's own guess is misled by a title, or by 1,000. */
+function separatorOf(top: string): string {
+  const scores = SEPARATORS.map((delimiter) => {
+    const rows = Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: MAX_TITLE_ROWS }).data;
+    const headerScores = rows.filter(isFilled).map((cells, index, filled) => {
+      const words = cells.filter(looksLikeHeading).length;
+      return words > 1 && filled[index + 1]?.length === cells.length ? words * 2 : words;
+    });
+    return Math.max(0, ...headerScores);
+  });
+  return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+export function readCsv(bytes: Buffer, signal?: AbortSignal): Promise<Sheet> {
   if (!isUtf8(bytes) || bytes.includes(0)) {
     throw fileRefusal(
       'This file is not UTF-8 text. In Excel, save it as "CSV UTF-8" or as an .xlsx workbook.',
     );
   }
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
-  // The parser is shown the header alone, because a title or an amount like 1,000 would mislead it about the separator.
-  const header = text
-    .slice(0, HEADER_SEARCH_CHARS)
-    .split('\n')
-    .find((line) => headerPattern.test(line));
-  const { delimiter } = Papa.parse(header ?? '').meta;
+  const delimiter = separatorOf(text.slice(0, HEADER_SEARCH_CHARS));
 
   return new Promise((resolve, reject) => {
     const source = Readable.from(slicesOf(text, signal), { highWaterMark: 1 });

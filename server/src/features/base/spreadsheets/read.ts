@@ -4,18 +4,11 @@ import { readCsv } from './read-csv';
 import { readWorkbook } from './read-workbook';
 import { fileRefusal, type Sheet } from './sheet';
 
-interface Reading {
-  /** Matches the line of column names in a CSV file, from which its separator is learned. */
-  headerPattern: RegExp;
-  signal?: AbortSignal;
-}
-
-async function readByKind(bytes: Buffer, { headerPattern, signal }: Reading): Promise<Sheet[]> {
+async function readByKind(bytes: Buffer, signal?: AbortSignal): Promise<Sheet[]> {
   signal?.throwIfAborted();
   const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
   // Text can begin with the bytes that mark some other kind of file: a title's letters, or UTF-16's mark, which reads as MPEG.
-  if (!type || type.mime === 'audio/mpeg' || !bytes.includes(0))
-    return [await readCsv(bytes, headerPattern, signal)];
+  if (!type || type.mime === 'audio/mpeg' || !bytes.includes(0)) return [await readCsv(bytes, signal)];
   // The detector gives up on a large workbook from LibreOffice, and calls it a plain archive.
   const isLargeWorkbook = type.ext === 'zip' && bytes.includes('xl/workbook.xml');
   if (type.ext === 'xlsx' || type.ext === 'xlsm' || isLargeWorkbook) return readWorkbook(bytes, signal);
@@ -29,6 +22,6 @@ async function readByKind(bytes: Buffer, { headerPattern, signal }: Reading): Pr
 const oneAtATime = pLimit(1);
 
 /** Reads a .csv or .xlsx file whole, judging it by its content. */
-export function readSheets(bytes: Buffer, reading: Reading): Promise<Sheet[]> {
-  return oneAtATime(readByKind, bytes, reading);
+export function readSheets(bytes: Buffer, signal?: AbortSignal): Promise<Sheet[]> {
+  return oneAtATime(readByKind, bytes, signal);
 }

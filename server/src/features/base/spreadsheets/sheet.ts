@@ -24,6 +24,18 @@ export async function* rowsOf({ batches }: Sheet): AsyncGenerator<SheetRow[]> {
   }
 }
 
+/** The rows among which the column names may be. */
+export function topRowsOf({ batches }: Sheet): SheetRow[] {
+  const top: SheetRow[] = [];
+  for (const batch of batches) {
+    for (const row of JSON.parse(batch) as SheetRow[]) {
+      if (row[0] > MAX_TITLE_ROWS) return top;
+      top.push(row);
+    }
+  }
+  return top;
+}
+
 /** The first row, under any title, that `read` takes for the column names. */
 export function findHeader<Header>(
   { batches }: Sheet,

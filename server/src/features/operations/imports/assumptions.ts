@@ -1,5 +1,5 @@
 import type { Book } from './book';
-import { type DateOrder, hasUnclearYear, possibleOrders } from './dates';
+import { type DateOrder, hasUnclearYear, possibleOrders } from '../../base/spreadsheets/dates';
 import { namesOtherOrder } from './units';
 
 interface Assumptions {

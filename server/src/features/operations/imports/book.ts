@@ -42,7 +42,7 @@ async function* loanRowsOf(sheet: Sheet, header: Header, headerRow: number): Asy
 
 /** Reads the whole file before anything is stored, so a file that is refused leaves nothing behind. */
 export async function openBook(bytes: Buffer, signal?: AbortSignal): Promise<Book> {
-  const sheets = await readSheets(bytes, { headerPattern: /national[\W_]*id/i, signal });
+  const sheets = await readSheets(bytes, signal);
   const [found, ...others] = sheets.flatMap((sheet) => {
     const heading = findHeader(sheet, readHeader);
     return heading ? [{ sheet, ...heading }] : [];

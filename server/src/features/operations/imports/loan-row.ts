@@ -20,19 +20,9 @@ import type { Row } from '../../../db/tables';
 import type { ImportedClient } from '../../people/clients/register';
 import type { BookRow } from './book';
 import { type Column, COLUMNS } from './columns';
-import { type DateOrder, possibleOrders, readDate } from './dates';
-import {
-  bad,
-  bySchema,
-  good,
-  readAmount,
-  readDigits,
-  readMonths,
-  readNationalId,
-  readPhone,
-  readProduct,
-  readRate,
-} from './values';
+import { type DateOrder, possibleOrders, readDate } from '../../base/spreadsheets/dates';
+import { bad, good, readAmount, readDigits } from '../../base/spreadsheets/cells';
+import { bySchema, readMonths, readNationalId, readPhone, readProduct, readRate } from './values';
 
 const SHOWN_CHARS = 40;
 const FORMULA_ERROR = /^#(?:N\/A|DIV\/0!|[A-Z]+[!?]|#+)$/;

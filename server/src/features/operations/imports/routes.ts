@@ -1,7 +1,7 @@
 import { IMPORT_LIMITS, importRoutes } from '@lending/core';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import { readUpload } from '../../../http/upload';
-import { progressWriter, readProgress } from './progress';
+import { progressWriter, readProgress } from '../../base/spreadsheets/progress';
 import { importLoans } from './service';
 import { templateCsv } from './template';
 

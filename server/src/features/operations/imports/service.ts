@@ -7,7 +7,7 @@ import { inLendersTurn } from '../../base/spreadsheets/turns';
 import { findAssumptions } from './assumptions';
 import { readBatches } from './batches';
 import { type Book, openBook } from './book';
-import { dateOrderIn } from './dates';
+import { dateOrderIn } from '../../base/spreadsheets/dates';
 import type { LoanRow } from './loan-row';
 import { type KnownClient, type Matches, matchLoans } from './matching';
 import { storeLoans } from './store-loans';

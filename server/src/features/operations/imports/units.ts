@@ -1,5 +1,5 @@
 import { AMOUNTS, type Column, COLUMNS, type Header } from './columns';
-import type { DateOrder } from './dates';
+import type { DateOrder } from '../../base/spreadsheets/dates';
 import { fileRefusal } from '../../base/spreadsheets/sheet';
 
 const SCALED = /000|thousand|million|cents|\bk\b|\bmn?\b/i;

@@ -35,7 +35,7 @@ function monthNumber(part: string): string {
   return named === -1 ? part : String(named + 1);
 }
 
-/** Every date in a loan book is past, so a two-digit year is the latest such year up to this one. */
+/** Every date in these files is past, so a two-digit year is the latest such year up to this one. */
 function fullYear(year: string, today: Day): string {
   if (year.length !== 2) return year;
   return String(Number(today.slice(0, 2)) - (year > today.slice(2, 4) ? 1 : 0)) + year;

@@ -8,7 +8,7 @@ interface Progress {
   total: number;
 }
 
-/** One note for each organization, in the database, so that any server can answer for a running import. */
+/** One note for each organization, in the database, so that any server can answer for a file that is being worked on. */
 const keyOf = (orgId: string): string => `importProgress:${orgId}`;
 
 export function progressWriter(
