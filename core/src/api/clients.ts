@@ -19,6 +19,7 @@ import {
   searchField,
   textField,
 } from './fields';
+import { portfolioQuery } from './portfolios';
 import { route } from './route';
 import { seenOf } from './seen';
 
@@ -33,6 +34,9 @@ export const clientSchema = z.object({
   dob: z.string(),
   address: z.string(),
   employer: z.string(),
+  /** The staff member who looks after them. Access is by branch all the same. */
+  officerId: z.string().nullable(),
+  groupId: z.string().nullable(),
   reminderSmsOn: z.boolean(),
   reminderChangedBy: z.enum(['customer', 'staff']).nullable(),
   reminderChangedAt: z.string().nullable(),
@@ -54,6 +58,8 @@ export const clientFields = z.object({
   address: textField('an address', { min: 0, max: 300 }),
   employer: textField('an employer or business', { min: 0, max: 200 }),
   branchId: idField,
+  officerId: idField.nullish(),
+  groupId: idField.nullish(),
 });
 
 export const newClientSchema = clientFields.extend({
@@ -88,7 +94,11 @@ export function birthDateProblem(dob: Day, today: Day): string | null {
   return dob > today ? 'A date of birth cannot be in the future' : null;
 }
 
-const clientsQuery = pageQuery.extend({ search: searchField, branchId: idField.optional() });
+const clientsQuery = pageQuery.extend({
+  search: searchField,
+  branchId: idField.optional(),
+  ...portfolioQuery.shape,
+});
 export type ClientsQuery = z.output<typeof clientsQuery>;
 
 const sameIdClientSchema = clientSchema.pick({
@@ -149,7 +159,7 @@ export const clientRoutes = {
     method: 'PATCH',
     path: '/clients/:id',
     summary:
-      'Edit a client. Only a manager changes the branch, or the phone of a client with an application or a login',
+      'Edit a client. Only a manager changes the branch, the officer, or the phone of a client with an application or a login',
     roles: STAFF,
     params: idParams,
     body: clientEditsSchema,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { STAFF } from '../roles';
 import { dayField, idField, pageOf, pageQuery } from './fields';
 import { PAYMENT_CHANNELS } from './payments';
+import { portfolioQuery } from './portfolios';
 import { route } from './route';
 
 /** A repayment, or the reversal of one, as the ledger has it. */
@@ -40,6 +41,7 @@ export const collectionRoutes = {
     query: pageQuery.extend({
       day: dayField.optional(),
       branchId: idField.optional(),
+      ...portfolioQuery.shape,
       recordedBy: idField.or(z.literal(NO_RECORDER)).optional(),
       channel: z.enum(PAYMENT_CHANNELS).optional(),
     }),

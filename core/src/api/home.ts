@@ -3,6 +3,7 @@ import { EVERYONE } from '../roles';
 import { collectionSchema } from './collections';
 import { customerHomeSchema } from './customer-home';
 import { idField } from './fields';
+import { portfolioQuery } from './portfolios';
 import { route } from './route';
 
 const staffHomeSchema = z.object({
@@ -29,7 +30,7 @@ export const homeRoutes = {
     summary:
       "Everything on the caller's Home: the day's figures for staff, their own accounts for a customer",
     roles: EVERYONE,
-    query: z.object({ branchId: idField.optional() }),
+    query: portfolioQuery.extend({ branchId: idField.optional() }),
     reply: z.union([staffHomeSchema, customerHomeSchema]),
   }),
 };

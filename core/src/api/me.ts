@@ -7,7 +7,7 @@ import { seenOf } from './seen';
 
 /** A customer also gets the fields of their client record. */
 export const meSchema = z.object({
-  ...clientSchema.partial().shape,
+  ...clientSchema.omit({ officerId: true, groupId: true }).partial().shape,
   active: z.boolean().optional(),
   /** The staff member's or the client's id. */
   id: z.string(),

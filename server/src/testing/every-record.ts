@@ -91,6 +91,7 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
     collateral,
     payout: await manager.post(`/applications/${approved.id}/disburse`, offer),
     submitted: await apply(),
+    group: await manager.post('/groups', { name: 'Owino market' }),
     loanType: await admin.post('/loan-types', LOAN_TYPE),
     held: (await manager.get('/held-money')).items[0],
     check: await officer.post(`/clients/${clientId}/checks`, { id: randomUUID(), kind: 'credit' }),

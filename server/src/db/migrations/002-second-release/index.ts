@@ -11,6 +11,7 @@ import { createNumberRuns } from './number-runs';
 import { extendPayouts } from './payouts';
 import { replayIntoJournal } from './replay';
 import { createSavingsTables } from './savings';
+import { createRoundTables } from './rounds';
 import { rekeyTypedText } from './typed-keys';
 
 /** In order: a step may rely on the tables of those before it. */
@@ -23,6 +24,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   extendGatewayTables,
   createNumberRuns,
   addLoanTerms,
+  createRoundTables,
   createLoanChangeTables,
   createSavingsTables,
   extendPayouts,

@@ -14,6 +14,7 @@ import { differences } from '../../base/audit/record';
 import { moveAccounts } from '../../books/loans/moves';
 import { findLoginOf } from '../../people/access/logins';
 import { requireRecentPassword } from '../../people/access/sessions';
+import { assignClients, dropDistantOfficer } from '../../people/clients/assign';
 import { editDetails, saveClientBranch } from '../../people/clients/edit';
 import { isPhoneProtected } from '../../people/clients/guards';
 import { identityOf } from '../../people/clients/keys';
@@ -36,6 +37,7 @@ async function moveClient(
 ): Promise<void> {
   requireManager(caller, 'branchId', 'Only a manager can move a client to another branch');
   await saveClientBranch(change, caller.scope, client, branchId);
+  await dropDistantOfficer(change, client, branchId);
   await moveApplicationsToBranch(change.tx, client.id, branchId);
   await moveAccounts(change, client, branchId);
 }
@@ -46,13 +48,22 @@ export function editClient(
   id: string,
   edits: ClientEdits,
 ): Promise<ClientRow> {
-  const { branchId, reminderSmsOn, seen, phone: typedPhone, nationalId: typedId, ...details } = edits;
+  const {
+    branchId,
+    officerId,
+    groupId,
+    reminderSmsOn,
+    seen,
+    phone: typedPhone,
+    nationalId: typedId,
+    ...details
+  } = edits;
   const phone = typedPhone && requirePhone(typedPhone, caller.organization.country);
   const nationalId = typedId && normalizeNationalId(typedId);
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
     const client = await lockClient(tx, caller.scope, id);
-    requireAsSeen(client, seen, { ...details, branchId, phone, nationalId });
+    requireAsSeen(client, seen, { ...details, branchId, officerId, groupId, phone, nationalId });
     const newPhone = phone === client.phone ? undefined : phone;
     const isProtected = newPhone && (await isPhoneProtected(tx, id));
     if (isProtected) requireManager(caller, 'phone', "Only a manager can change this client's phone number");
@@ -73,6 +84,10 @@ export function editClient(
       );
     }
     if (branchId && branchId !== client.branchId) await moveClient(change, caller, client, branchId);
+    if (differences(client, { officerId }))
+      requireManager(caller, 'officerId', "Only a manager can change a client's officer");
+    if (differences(client, { officerId, groupId }))
+      await assignClients(change, [await getClient(tx, caller.scope, id)], { officerId, groupId });
     if (reminderSmsOn !== undefined) await setReminderChoice(change, client, reminderSmsOn);
     return getClient(tx, caller.scope, id);
   });

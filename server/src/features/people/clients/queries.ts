@@ -6,7 +6,7 @@ import { checkedLast, inScope, type Scope } from '../../../db/scope';
 import { clientMatches } from '../../../db/search';
 import type { Store } from '../../../db/store';
 import type { Db, Row, Tables } from '../../../db/tables';
-import { narrowToBranch } from '../branches/queries';
+import { narrowScope } from '../portfolios/queries';
 
 export type ClientRow = Row<'clients'> & Pick<Client, 'authSubject'>;
 
@@ -45,7 +45,7 @@ export async function listClients(
   caller: Caller,
   query: ClientsQuery,
 ): Promise<Page<ClientRow>> {
-  const scope = await narrowToBranch(store.db, caller.scope, query.branchId);
+  const scope = await narrowScope(store.db, caller.scope, query);
   const { condition, areFew } = await clientMatches(store, query.search, caller.organization.country);
   const visible = inScope(scope, 'clients');
   // The page is cut from an index alone, and only its own rows are then read.

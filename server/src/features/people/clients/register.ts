@@ -1,4 +1,4 @@
-import { type NewClient, normalizeNationalId, Refusal, requirePhone } from '@lending/core';
+import { fieldRefusal, type NewClient, normalizeNationalId, Refusal, requirePhone } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
@@ -7,6 +7,7 @@ import type { Db, Row } from '../../../db/tables';
 import { newId } from '../../../ids';
 import { insertMany } from '../../../db/bulk';
 import { differences, recordAudit } from '../../base/audit/record';
+import { firstOfficerFor, requireAssignable } from './assign';
 import { requireActiveBranch, requireBirthDate, requireUnusedNationalId } from './guards';
 import { clientKeys } from './keys';
 import { type ClientRow, findClient } from './queries';
@@ -41,10 +42,15 @@ export function registerClient(
     requireBirthDate(details.dob, change.today);
     await requireActiveBranch(tx, scope, details.branchId);
     await requireUnusedNationalId(tx, scope, details.nationalId);
+    if (caller.role === 'officer' && (details.officerId ?? caller.id) !== caller.id)
+      throw fieldRefusal('officerId', 'Only a manager can give a client to another officer', 'forbidden');
+    await requireAssignable(change, [details], details);
+    const officerId = details.officerId === undefined ? await firstOfficerFor(tx, caller) : details.officerId;
     const client = await tx
       .insertInto('clients')
       .values({
         ...details,
+        officerId,
         id: id ?? newId(),
         orgId: organization.id,
         ...clientKeys(details),
@@ -66,7 +72,8 @@ export function registerClient(
 export type ImportedClient = Pick<
   Row<'clients'>,
   'fullName' | 'phone' | 'nationalId' | 'dob' | 'address' | 'employer' | 'branchId'
->;
+> &
+  Partial<Pick<Row<'clients'>, 'officerId' | 'groupId'>>;
 
 /** The importer has already checked each of them. */
 export async function registerImportedClients(
@@ -78,7 +85,14 @@ export async function registerImportedClients(
   await insertMany(
     change.tx,
     'clients',
-    clients.map(({ id, details }) => ({ id, ...shared, ...details, ...clientKeys(details) })),
+    clients.map(({ id, details }) => ({
+      id,
+      ...shared,
+      ...details,
+      ...clientKeys(details),
+      officerId: details.officerId ?? null,
+      groupId: details.groupId ?? null,
+    })),
   ).execute();
   await recordAudit(
     change,

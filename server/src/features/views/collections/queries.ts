@@ -11,7 +11,7 @@ import {
 } from '@lending/core';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { mapPage, readPage } from '../../../db/paging';
-import { inBranches, type Scope } from '../../../db/scope';
+import { accountInPortfolio, inBranches, type Scope } from '../../../db/scope';
 import type { Db, Tables } from '../../../db/tables';
 
 export interface DayRange {
@@ -38,6 +38,7 @@ function selectCounted(
     .where('journal.day', '>=', from)
     .where('journal.day', '<=', to)
     .where(inBranches(scope, 'journal.branchId'))
+    .where(accountInPortfolio(scope, 'journal.accountNumber'))
     .where('journal.kind', 'in', kindsCountedAs(total))
     .where('journal.amount', '!=', 0);
 }

@@ -1,13 +1,13 @@
 import { collectionRoutes, sum } from '@lending/core';
 import { todayOf } from '../../../change';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
-import { narrowToBranch } from '../../people/branches/queries';
+import { narrowScope } from '../../people/portfolios/queries';
 import { collectedShares, listCollections } from './queries';
 
 export const collectionEndpoints: Endpoint[] = [
   endpoint(collectionRoutes.list, async (context, { caller, query }) => {
     const { db } = context.store;
-    const scope = await narrowToBranch(db, caller.scope, query.branchId);
+    const scope = await narrowScope(db, caller.scope, query);
     const day = query.day ?? todayOf(context, caller);
     const range = { from: day, to: day };
     const [page, shares] = await Promise.all([

@@ -5,8 +5,6 @@ import { readStaffHome } from './service';
 
 export const homeEndpoints: Endpoint[] = [
   endpoint(homeRoutes.get, (context, { caller, query }) =>
-    caller.role === 'customer'
-      ? readCustomerHome(context, caller)
-      : readStaffHome(context, caller, query.branchId),
+    caller.role === 'customer' ? readCustomerHome(context, caller) : readStaffHome(context, caller, query),
   ),
 ];

@@ -1,11 +1,11 @@
-import { addDays, hasRole, MANAGERS, type StaffHome, sum } from '@lending/core';
+import { addDays, hasRole, MANAGERS, type PortfolioFilter, type StaffHome, sum } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { todayOf } from '../../../change';
 import type { Context } from '../../../context';
 import { inScope, type Scope } from '../../../db/scope';
 import { accountTotals } from '../../books/accounts/list';
 import { countAttention } from '../attention/service';
-import { narrowToBranch } from '../../people/branches/queries';
+import { narrowScope } from '../../people/portfolios/queries';
 import { collectedByDay, listCollections } from '../collections/queries';
 import { positionsNow } from '../reports/queries';
 import { standingFigures } from '../reports/standing';
@@ -27,9 +27,13 @@ async function countWaiting(context: Context, caller: Caller, scope: Scope): Pro
   return { toApprove: countOf('submitted'), toDisburse: countOf('approved'), needsAttention: total };
 }
 
-export async function readStaffHome(context: Context, caller: Caller, branchId?: string): Promise<StaffHome> {
+export async function readStaffHome(
+  context: Context,
+  caller: Caller,
+  filter: PortfolioFilter & { branchId?: string },
+): Promise<StaffHome> {
   const { db, reader } = context.store;
-  const scope = await narrowToBranch(db, caller.scope, branchId);
+  const scope = await narrowScope(db, caller.scope, filter);
   const today = todayOf(context, caller);
   const recent = { from: addDays(today, 1 - RECENT_DAYS), to: today };
   const [positions, due, collected, latest, waiting] = await Promise.all([
