@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import {
   accountRoutes,
   type AccountTotals,
@@ -33,18 +33,29 @@ export function useAccounts({ filter, search, branchId }: Omit<CopySelection, 'l
   const [shown, setShown] = useState({ selection, limit: COPY_PAGE_SIZE });
   const limit = shown.selection === selection ? shown.limit : COPY_PAGE_SIZE;
 
-  const page = useMemo(() => {
-    const { today } = phone;
-    const summarize = listedFromCopy(copiedAt, phone);
-    return copy && listCopied(copy, { filter, search, branchId, limit }, { today, country, summarize });
-  }, [copy, copiedAt, filter, search, branchId, limit, country, phone]);
+  const readCopy = useCallback(
+    (limit: number) => {
+      const { today } = phone;
+      const summarize = listedFromCopy(copiedAt, phone);
+      return copy && listCopied(copy, { filter, search, branchId, limit }, { today, country, summarize });
+    },
+    [copy, copiedAt, filter, search, branchId, country, phone],
+  );
+  const page = useMemo(() => readCopy(limit), [readCopy, limit]);
 
   const { data, fetchedAt = 0 } = list;
   const rows = useMemo(
     () => data?.map((account) => listedFromServer(account, fetchedAt, phone)),
     [data, fetchedAt, phone],
   );
-  if (!page) return { ...list, data: rows, fromCopy: false };
+  if (!page) {
+    const readWhole: AccountListing['readWhole'] = async (onProgress) => {
+      const whole = (await list.readWhole?.(onProgress)) ?? { ok: true, reply: [] };
+      if (!whole.ok) return whole;
+      return { ok: true, reply: whole.reply.map((account) => listedFromServer(account, Date.now(), phone)) };
+    };
+    return { ...list, data: rows, readWhole, fromCopy: false };
+  }
   return {
     data: page.items,
     firstPage: page,
@@ -54,6 +65,8 @@ export function useAccounts({ filter, search, branchId }: Omit<CopySelection, 'l
     refresh: list.refresh,
     hasMore: page.hasMore,
     loadMore: () => void (page.hasMore && setShown({ selection, limit: limit + COPY_PAGE_SIZE })),
+    selection,
+    readWhole: async () => ({ ok: true, reply: readCopy(Infinity)?.items ?? [] }),
     fromCopy: true,
   };
 }

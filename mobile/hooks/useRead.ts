@@ -4,6 +4,7 @@ import type { SerializedError } from '@reduxjs/toolkit';
 import type { Page, Route, RouteInput, RouteReply } from '@lending/core';
 import type { Failure } from '@/services/failure';
 import { callOf } from '@/services/http';
+import { type ReadWhole, wholeListReader } from '@/store/readWhole';
 import { reads } from '@/store/reads';
 import { useStoreState } from '@/store/store';
 
@@ -22,7 +23,13 @@ export interface Listing<T, P = unknown> extends Reading<T[]> {
   firstPage: P | undefined;
   hasMore: boolean;
   loadMore: () => void;
+  /** Differs with each filter and search. */
+  selection?: string;
+  readWhole?: ReadWhole<T>;
 }
+
+/** Any list that can be drawn, whether or not it comes in pages. */
+export type Listed<T> = Reading<T[]> & Partial<Omit<Listing<T>, keyof Reading<T[]> | 'firstPage'>>;
 
 interface ReadOptions {
   skip?: boolean;
@@ -114,6 +121,8 @@ export function useList<R extends Route>(
     fetchedAt: query.fulfilledTimeStamp,
     refresh,
     hasMore: query.hasNextPage,
+    selection: JSON.stringify(input),
+    readWhole: wholeListReader(route, input),
     loadMore: () => void (query.hasNextPage && !query.isFetching && query.fetchNextPage()),
   };
 }

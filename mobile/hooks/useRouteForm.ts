@@ -13,9 +13,10 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import type { Route } from '@lending/core';
+import { type Route, isOpenToAuditors } from '@lending/core';
 import type { Failure, Outcome } from '@/services/failure';
 import { type Reply, send, type SendInput } from '@/store/send';
+import { useStoreState } from '@/store/store';
 import { checkBody, type FieldMessages } from '@/utils/validation';
 import { shownFields } from './useField';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -51,6 +52,8 @@ export interface FormStatus {
   submit: () => Promise<void>;
   busy: boolean;
   unsaved: boolean;
+  /** A read-only manager may not send it. */
+  forbidden?: boolean;
   /** What went wrong, where it belongs to no field on the screen. */
   problem: string | undefined;
   failure: Failure | undefined;
@@ -82,6 +85,7 @@ export function useUnguardedForm<R extends FormRoute, Saved = Reply<R>>(
   } = options;
   const [failure, setFailure] = useState<Failure>();
   const [problem, setProblem] = useState<string>();
+  const forbidden = useStoreState(({ session }) => session.me?.readOnly) && !isOpenToAuditors(route);
   const submitting = useRef(false);
   const saved = useRef(false);
 
@@ -166,7 +170,7 @@ export function useUnguardedForm<R extends FormRoute, Saved = Reply<R>>(
   }
 
   async function submit(): Promise<void> {
-    if (submitting.current) return;
+    if (submitting.current || forbidden) return;
     submitting.current = true;
     setFailure(undefined);
     setProblem(undefined);
@@ -182,6 +186,7 @@ export function useUnguardedForm<R extends FormRoute, Saved = Reply<R>>(
     ...form,
     submit,
     busy: isSubmitting,
+    forbidden,
     unsaved: Object.keys(dirtyFields).length > 0,
     problem: failure || Object.keys(errors).length > 0 ? problem : undefined,
     failure,

@@ -23,8 +23,8 @@ export function Root({ table }: { table: ScreenTable }): ReactElement | null {
   if (signedIn && !me) return <Opening failure={failure} onRetry={refresh} />;
   // The key drops every open screen and form when the person or their role changes.
   const screens = (
-    <CrashGuard key={`${me?.id} ${me?.role}`}>
-      <Navigator table={table} role={me?.role} onMove={refreshIfOld} />
+    <CrashGuard key={`${me?.id} ${me?.role} ${me?.readOnly}`}>
+      <Navigator table={table} role={me?.role} readOnly={me?.readOnly} onMove={refreshIfOld} />
     </CrashGuard>
   );
   return me ? <AppLock>{screens}</AppLock> : screens;

@@ -5,6 +5,7 @@ import { selectionAsync } from 'expo-haptics';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/base';
 import { useReturnToDraft } from '@/hooks/usePhotoDraft';
+import { useWide } from '@/hooks/useWide';
 import { colors, fontFamily, sizes, space } from '@/theme';
 import type { Layout } from './layout';
 
@@ -15,9 +16,11 @@ export function Tabs({ tabs }: Pick<Layout, 'tabs'>): ReactElement {
   // In a wide window the tabs stay under the page's column.
   const paddingHorizontal = Math.max(0, (useWindowDimensions().width - sizes.column) / 2);
   const { bottom } = useSafeAreaInsets();
+  const wide = useWide();
   useReturnToDraft();
   return (
     <Bar.Navigator
+      tabBar={wide ? () => null : undefined}
       screenListeners={{ tabPress: () => Platform.OS === 'ios' && void selectionAsync() }}
       screenOptions={{
         headerShown: false,

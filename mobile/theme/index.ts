@@ -31,7 +31,7 @@ export type Tone = keyof typeof tones;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const corners = { field: 6, card: 10, dialog: 14, round: 999 } as const;
-export const sizes = { touch: 44, column: 640 } as const;
+export const sizes = { touch: 44, column: 640, wide: 1000, sideMenu: 220 } as const;
 export const shadows = {
   card: '0 2px 4px rgba(0, 0, 0, 0.1)',
   footer: '0 -2px 8px rgba(0, 0, 0, 0.1)',

@@ -17,6 +17,7 @@ export interface Caller extends Author {
   /** The staff member's or the client's id. */
   id: string;
   role: Role;
+  readOnly: boolean;
   scope: Scope;
   loginId: string;
   sessionId: string;

@@ -9,6 +9,7 @@ import { seenOf } from './seen';
 export const meSchema = z.object({
   ...clientSchema.omit({ officerId: true, groupId: true }).partial().shape,
   active: z.boolean().optional(),
+  readOnly: z.boolean().optional(),
   /** The staff member's or the client's id. */
   id: z.string(),
   role: z.enum(EVERYONE),

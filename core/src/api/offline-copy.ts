@@ -79,6 +79,7 @@ export const offlineCopyRoutes = {
     path: '/offline-copy/changes',
     summary: 'The parts of the copy that differ from those the phone holds. It changes nothing',
     roles: STAFF,
+    changesNothing: true,
     body: z.object({
       /** By part index. Left out, the whole copy is sent. */
       digests: z.array(z.string().max(16)).max(COPY_PARTS).optional(),

@@ -10,6 +10,8 @@ export interface Route {
   roles: readonly Role[] | 'public';
   /** Needs the password to have been entered recently. */
   sensitive?: true;
+  /** Not a GET, but only reads. */
+  changesNothing?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
@@ -21,6 +23,13 @@ export interface Route {
 
 export function route<const R extends Route>(definition: R): R {
   return definition;
+}
+
+export const READ_ONLY_NOTE = 'Your access is read-only, so you cannot change anything';
+
+/** A read-only manager may read, and look after their own signing in. */
+export function isOpenToAuditors({ method, path, changesNothing }: Route): boolean {
+  return method === 'GET' || changesNothing === true || path.startsWith('/auth/');
 }
 
 type Part = 'params' | 'query' | 'body';

@@ -24,6 +24,8 @@ const staffSchema = z.object({
   /** Empty for managers, who see every branch. */
   branchIds: z.array(z.string()),
   active: z.boolean(),
+  /** A manager who can change nothing, such as an auditor. */
+  readOnly: z.boolean(),
   hasPassword: z.boolean(),
 });
 export type StaffMember = z.output<typeof staffSchema>;
@@ -35,6 +37,7 @@ const staffFields = z.object({
   role: z.enum(STAFF, { error: 'Choose a role' }),
   branchIds: z.array(idField).max(200).optional(),
   active: z.boolean().optional(),
+  readOnly: z.boolean().optional(),
 });
 
 export const staffRoutes = {

@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePull } from '@/hooks/usePull';
 import type { Reading } from '@/hooks/useRead';
+import { useWide } from '@/hooks/useWide';
 import { colors, corners, shadows, sizes, space } from '@/theme';
 import { Motif } from './Motif';
 import { OfflineBanner } from './OfflineBanner';
@@ -21,12 +22,15 @@ interface Props extends HeaderProps {
   scroll?: boolean;
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Fills a wide window, for a table. */
+  broad?: boolean;
 }
 
-export function Page({ children, reads = [], scroll = true, footer, ...header }: Props): ReactElement {
+export function Page({ children, reads = [], scroll = true, footer, broad, ...header }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const wide = useWide();
   const pull = usePull(reads);
   const bottomInset = tabBarHeight ? 0 : insets.bottom;
   // The footer rides on the keyboard, and hides this much more of the screen than the keyboard alone.
@@ -35,7 +39,7 @@ export function Page({ children, reads = [], scroll = true, footer, ...header }:
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset }]}>
       <Motif />
-      <View style={styles.column}>
+      <View style={[styles.column, wide && broad && styles.broad]}>
         <Stack gap="sm" style={styles.top}>
           <PageHeader {...header} />
           <OfflineBanner fetchedAt={min(reads.map((read) => read.fetchedAt))} />
@@ -77,6 +81,7 @@ const ERROR_ROOM = 64;
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
   column: { flex: 1, width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  broad: { maxWidth: '100%' },
   top: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
   body: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   footer: {

@@ -23,6 +23,7 @@ export function PageHeader({ title, subtitle, right, add }: HeaderProps): ReactE
   const state = navigation.getState();
   const pushed = state?.type === 'stack' && state.routes[0]?.key !== key;
   const demo = useStoreState(({ session }) => session.demo);
+  const readOnly = useStoreState(({ session }) => session.me?.readOnly);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
@@ -49,8 +50,9 @@ export function PageHeader({ title, subtitle, right, add }: HeaderProps): ReactE
         ) : null}
       </View>
       {demo && <Badge fixed label="Demo" tone="warning" />}
+      {readOnly && <Badge fixed label="Read only" />}
       {right}
-      {add && <IconButton icon="add-circle" size={30} {...add} />}
+      {add && !readOnly && <IconButton icon="add-circle" size={30} {...add} />}
     </View>
   );
 }

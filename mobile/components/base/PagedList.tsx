@@ -7,20 +7,23 @@ import {
   useDeferredValue,
   useState,
 } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { usePull } from '@/hooks/usePull';
-import type { Listing, Reading } from '@/hooks/useRead';
+import type { Listed } from '@/hooks/useRead';
+import { useWide } from '@/hooks/useWide';
 import { colors, corners, shadows, space } from '@/theme';
+import type { TableShape } from '@/utils/table';
 import { Button } from './Button';
 import { DividedRows } from './Card';
 import { NotRenewed, Waiting } from './Loaded';
 import { Stack } from './Stack';
 import { EmptyState } from './States';
 import type { EmptyProps } from './States';
+import { Table } from './Table';
 import { TapShield } from './TapShield';
 
 interface Props<T> {
-  list: Reading<T[]> & Partial<Pick<Listing<T>, 'hasMore' | 'loadMore'>> & { fromCopy?: boolean };
+  list: Listed<T> & { fromCopy?: boolean };
   renderItem: (item: T) => ReactElement;
   /** By default the item's `id`. */
   keyOf?: (item: T) => string;
@@ -29,6 +32,8 @@ interface Props<T> {
   header?: ReactNode;
   /** Draws money rows as one card. */
   joined?: boolean;
+  /** Drawn in place of the rows in a wide window, on a `broad` page. */
+  table?: TableShape<T>;
 }
 
 type CellProps<T> = Pick<Props<T>, 'renderItem' | 'joined'> & { item: T; index: number; last: boolean };
@@ -110,11 +115,25 @@ function PlainList<T>({ list, renderItem, keyOf, empty, joined }: Props<T>): Rea
 
 const List = memo(PlainList) as typeof PlainList;
 
+function TableList<T>({ list, header, empty, table }: Props<T> & { table: TableShape<T> }): ReactElement {
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={[styles.content, styles.aboveTable]}>
+      {header ? <View style={styles.toolbar}>{header}</View> : null}
+      {list.data && <NotRenewed read={list} />}
+      {!list.data && <Waiting read={list} />}
+      {list.data?.length === 0 && <EmptyState {...empty} />}
+      {Boolean(list.data?.length) && <Table list={list} shape={table} />}
+    </ScrollView>
+  );
+}
+
 /** The body of `<Page scroll={false}>`. New rows are drawn in short slices, so that typing and scrolling go on. */
 export function PagedList<T>(props: Props<T>): ReactElement {
+  const deferred = useDeferredValue(props);
+  if (useWide() && props.table) return <TableList {...props} table={props.table} />;
   return (
     <HeaderContext value={props.header}>
-      <List {...useDeferredValue(props)} />
+      <List {...deferred} />
     </HeaderContext>
   );
 }
@@ -122,6 +141,14 @@ export function PagedList<T>(props: Props<T>): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   header: { marginBottom: space.md },
+  aboveTable: { gap: space.sm, paddingTop: 0, paddingBottom: space.sm },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xxl,
+    rowGap: space.sm,
+  },
   apart: { marginBottom: space.sm },
   joined: { paddingHorizontal: space.lg, backgroundColor: colors.card },
   first: { borderTopLeftRadius: corners.card, borderTopRightRadius: corners.card },

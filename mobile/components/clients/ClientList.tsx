@@ -5,6 +5,15 @@ import type { EmptyProps } from '@/components/base/States';
 import { BranchFilter } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
 import { useList } from '@/hooks/useRead';
+import type { Column } from '@/utils/table';
+
+const COLUMNS: Column<Client>[] = [
+  { title: 'Name', width: 1.4, value: ({ fullName }) => fullName },
+  { title: 'Phone', value: ({ phone }) => formatPhone(phone) },
+  { title: 'National ID', value: ({ nationalId }) => nationalId },
+  { title: 'Employer or business', width: 1.4, value: ({ employer }) => employer },
+  { title: 'Address', width: 1.4, value: ({ address }) => address },
+];
 
 interface Props {
   title: string;
@@ -46,7 +55,7 @@ export function ClientList({ title, startBranchId, choosingFor, onChoose }: Prop
   }
 
   return (
-    <Page title={title} add={{ label: 'New client', onPress }} reads={[clients]} scroll={false}>
+    <Page title={title} add={{ label: 'New client', onPress }} reads={[clients]} scroll={false} broad>
       <PagedList
         list={unreachable ? { ...clients, data: [] } : clients}
         header={
@@ -56,6 +65,7 @@ export function ClientList({ title, startBranchId, choosingFor, onChoose }: Prop
           </>
         }
         empty={empty()}
+        table={{ name: 'Clients', columns: COLUMNS, onOpen: onChoose }}
         renderItem={(client) => (
           <EntryCard
             title={client.fullName}

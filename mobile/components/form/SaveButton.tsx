@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { READ_ONLY_NOTE } from '@lending/core';
 import { Button, Notice, Stack } from '@/components/base';
 import type { ButtonProps } from '@/components/base/Button';
 import type { FormStatus } from '@/hooks/useRouteForm';
@@ -8,6 +9,7 @@ export function SaveButton({
   form,
   ...button
 }: { form: FormStatus } & Omit<ButtonProps, 'onPress'>): ReactElement {
+  if (form.forbidden) return <Notice tone="accent" message={READ_ONLY_NOTE} />;
   return (
     <Stack gap="sm">
       <Notice tone="bad" message={form.problem} />

@@ -7,6 +7,7 @@ import {
   groupThousands,
   listedFigureOf,
 } from '@lending/core';
+import { ACCOUNT_COLUMNS } from '@/components/accounts/accountColumns';
 import { AccountRow } from '@/components/accounts/AccountRow';
 import { Card, FilterPills, Page, PagedList, SearchBox, SummaryStrip } from '@/components/base';
 import type { EmptyProps } from '@/components/base/States';
@@ -101,11 +102,16 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
   }
 
   return (
-    <Page title="Accounts" reads={[accounts]} scroll={false}>
+    <Page title="Accounts" reads={[accounts]} scroll={false} broad>
       <PagedList
         list={accounts}
         empty={empty()}
         renderItem={renderRow}
+        table={{
+          name: `Accounts, ${ACCOUNT_FILTER_LABELS[filter].toLowerCase()}`,
+          columns: ACCOUNT_COLUMNS,
+          onOpen: ({ id }) => go.open('Account', { id }),
+        }}
         header={
           <>
             <SearchBox

@@ -1,9 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { APPLICATION_STATUS_LABELS, APPLICATION_STATUSES, applicationRoutes } from '@lending/core';
-import { ApplicationRow } from '@/components/applications/ApplicationRow';
+import {
+  APPLICATION_STATUS_LABELS,
+  APPLICATION_STATUSES,
+  applicationRoutes,
+  PRODUCT_LABELS,
+  termsWords,
+} from '@lending/core';
+import { applicationBadge, ApplicationRow } from '@/components/applications/ApplicationRow';
 import { FilterPills, Page, PagedList, SearchBox } from '@/components/base';
 import type { EmptyProps } from '@/components/base/States';
 import { BranchFilter } from '@/components/form';
+import { useClock } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
 import { useList } from '@/hooks/useRead';
 import type { ScreenProps } from '@/navigation/screen';
@@ -15,6 +22,7 @@ const FILTERS = [
 
 export function ApplicationsScreen({ route: { params } }: ScreenProps<'Applications'>): ReactElement {
   const go = useGo();
+  const { dayOf } = useClock();
   const clientId = params?.clientId;
   const [status, setStatus] = useState(APPLICATION_STATUSES.find((known) => known === params?.status));
   const [branchId, setBranchId] = useState(params?.branchId);
@@ -41,7 +49,7 @@ export function ApplicationsScreen({ route: { params } }: ScreenProps<'Applicati
   }
 
   return (
-    <Page title="Applications" add={add} reads={[applications]} scroll={false}>
+    <Page title="Applications" add={add} reads={[applications]} scroll={false} broad>
       <PagedList
         list={applications}
         header={
@@ -52,6 +60,23 @@ export function ApplicationsScreen({ route: { params } }: ScreenProps<'Applicati
           </>
         }
         empty={empty()}
+        table={{
+          name: 'Applications',
+          onOpen: ({ id }) => go.open('Application', { id }),
+          columns: [
+            { title: 'Client', width: 1.4, value: ({ clientName }) => clientName },
+            {
+              title: 'For',
+              width: 1.4,
+              value: (row) => row.itemDescription ?? row.loanTypeName ?? PRODUCT_LABELS[row.product],
+            },
+            { title: 'Term', value: termsWords },
+            { title: 'Status', value: (row) => applicationBadge(row).label },
+            { title: 'Taken by', value: ({ createdByName }) => createdByName },
+            { title: 'Taken on', kind: 'day', value: ({ createdAt }) => dayOf(createdAt) },
+            { title: 'Principal', kind: 'money', value: ({ principal }) => principal },
+          ],
+        }}
         renderItem={(application) => <ApplicationRow application={application} />}
       />
     </Page>

@@ -1,5 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { collateralRoutes, CUSTODIES, type Custody, CUSTODY_LABELS } from '@lending/core';
+import {
+  COLLATERAL_TYPE_LABELS,
+  collateralRoutes,
+  CUSTODIES,
+  type Custody,
+  CUSTODY_LABELS,
+} from '@lending/core';
 import { FilterPills, Page, PagedList, SearchBox } from '@/components/base';
 import type { EmptyProps } from '@/components/base/States';
 import { CollateralRow } from '@/components/collateral/CollateralRow';
@@ -35,7 +41,13 @@ export function CollateralListScreen({ route: { params } }: ScreenProps<'Collate
   }
 
   return (
-    <Page title="Collateral" add={{ label: 'New collateral', onPress }} reads={[collateral]} scroll={false}>
+    <Page
+      title="Collateral"
+      add={{ label: 'New collateral', onPress }}
+      reads={[collateral]}
+      scroll={false}
+      broad
+    >
       <PagedList
         list={collateral}
         header={
@@ -45,6 +57,18 @@ export function CollateralListScreen({ route: { params } }: ScreenProps<'Collate
           </>
         }
         empty={empty()}
+        table={{
+          name: 'Collateral',
+          onOpen: ({ id }) => go.open('Collateral', { id }),
+          columns: [
+            { title: 'Description', width: 2, value: ({ description }) => description },
+            { title: 'Type', value: ({ type }) => COLLATERAL_TYPE_LABELS[type] },
+            { title: 'Owner', width: 1.5, value: ({ clientName }) => clientName },
+            { title: 'Account', value: ({ accountNo }) => accountNo },
+            { title: 'Custody', value: (item) => CUSTODY_LABELS[item.custody] },
+            { title: 'Value', kind: 'money', value: ({ estimatedValue }) => estimatedValue },
+          ],
+        }}
         renderItem={(item) => <CollateralRow item={item} />}
       />
     </Page>

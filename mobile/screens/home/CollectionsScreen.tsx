@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { collectionRoutes, type PaymentChannel } from '@lending/core';
+import { CHANNEL_LABELS, collectionRoutes, type PaymentChannel } from '@lending/core';
 import { Card, FilterPills, Notice, Page, PagedList, StatementRow } from '@/components/base';
 import { CollectionRow } from '@/components/collections/CollectionRow';
 import { type Recorder, SharesCard } from '@/components/collections/SharesCard';
 import { BranchFilter, DayBox } from '@/components/form';
 import { CHANNEL_OPTIONS } from '@/components/payments/paymentLook';
 import { useToday } from '@/hooks/useClock';
+import { useGo } from '@/hooks/useGo';
 import { useUnsyncedAmount } from '@/hooks/useOffline';
 import { useList } from '@/hooks/useRead';
 import { useMoney } from '@/hooks/useSession';
@@ -14,6 +15,7 @@ import type { ScreenProps } from '@/navigation/screen';
 const CHANNELS = [{ value: undefined, label: 'All' }, ...CHANNEL_OPTIONS];
 
 export function CollectionsScreen({ route: { params } }: ScreenProps<'Collections'>): ReactElement {
+  const go = useGo();
   const today = useToday();
   const { money } = useMoney();
   const [day, setDay] = useState<string | null>(params?.day ?? today);
@@ -31,12 +33,27 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
       title={(day ?? today) === today ? 'Collections today' : 'Collections'}
       reads={[collections]}
       scroll={false}
+      broad
     >
       <PagedList
         joined
         list={collections}
         keyOf={({ number }) => String(number)}
         renderItem={(collection) => <CollectionRow collection={collection} />}
+        table={{
+          name: 'Collections',
+          onOpen: ({ paymentId }) => paymentId && go.open('Receipt', { id: paymentId }),
+          columns: [
+            { title: 'Receipt', value: ({ receiptNo }) => receiptNo },
+            { title: 'Client', width: 2, value: ({ clientName }) => clientName },
+            {
+              title: 'Paid by',
+              value: ({ kind, channel }) => (kind === 'reversal' ? 'Reversed' : CHANNEL_LABELS[channel]),
+            },
+            { title: 'Day', kind: 'day', value: (row) => row.day },
+            { title: 'Amount', kind: 'money', value: ({ amount }) => amount },
+          ],
+        }}
         empty={{
           icon: 'cash-outline',
           title: 'No payments on this day',

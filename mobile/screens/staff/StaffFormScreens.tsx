@@ -43,6 +43,13 @@ function StaffFields<V extends FieldValues>({
         options={isAdmin ? ROLE_OPTIONS : ROLE_OPTIONS.slice(0, 1)}
         hint={isAdmin ? ROLE_HINTS[role] : 'Only an administrator can make someone a manager.'}
       />
+      {role === 'manager' && (
+        <SwitchField
+          {...field('readOnly')}
+          label="Read only"
+          hint="For an auditor, who sees everything and can change nothing."
+        />
+      )}
       {role === 'officer' && (
         <BranchField {...field('branchIds')} label="Branches" multiple setValue={setValue} />
       )}
@@ -54,7 +61,16 @@ export function NewStaffScreen(): ReactElement {
   const go = useGo();
   const mayShare = useSharedContactCheck();
   const form = useRouteForm(staffRoutes.create, {
-    defaults: { name: '', phone: '', email: '', role: 'officer', branchIds: [], active: true },
+    defaults: {
+      name: '',
+      phone: '',
+      email: '',
+      role: 'officer',
+      branchIds: [],
+      active: true,
+      readOnly: false,
+    },
+    extra: ({ role, readOnly }) => ({ readOnly: role === 'manager' && readOnly }),
     deliver: async (body, plain) => ((await mayShare(body)) ? plain(body) : null),
     onSaved({ id, name }) {
       toast.success(`${name} added`);
@@ -83,11 +99,12 @@ interface EditProps {
 function EditStaff({ member, reads, children }: EditProps): ReactElement {
   const go = useGo();
   const me = useMe();
-  const { id, name, phone, email, role, branchIds, active, hasPassword } = member;
+  const { id, name, phone, email, role, branchIds, active, readOnly, hasPassword } = member;
   const mayShare = useSharedContactCheck();
   const form = useRouteForm(staffRoutes.edit, {
     params: { id },
-    defaults: { name, phone: formatPhone(phone), email: email ?? '', role, branchIds, active },
+    defaults: { name, phone: formatPhone(phone), email: email ?? '', role, branchIds, active, readOnly },
+    extra: (values) => (values.role !== 'manager' && values.readOnly ? { readOnly: false } : {}),
     editing: { route: staffRoutes.edit, params: { id }, record: member },
     deliver: async (body, plain) => ((await mayShare(body, member)) ? plain(body) : null),
     onSaved() {

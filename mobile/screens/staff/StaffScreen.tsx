@@ -6,10 +6,11 @@ import { useGo } from '@/hooks/useGo';
 import { useList } from '@/hooks/useRead';
 import { ROLE_LABELS } from '@/utils/roles';
 
-function badgeOf({ active, hasPassword, role, branchIds }: StaffMember): BadgeProps | null {
+function badgeOf({ active, readOnly, hasPassword, role, branchIds }: StaffMember): BadgeProps | null {
   if (!active) return { label: 'Not active' };
   if (role === 'officer' && branchIds.length === 0) return { label: 'Has no branch', tone: 'warning' };
-  return hasPassword ? null : { label: 'No password yet', tone: 'warning' };
+  if (!hasPassword) return { label: 'No password yet', tone: 'warning' };
+  return readOnly ? { label: 'Read only' } : null;
 }
 
 export function StaffScreen(): ReactElement {
@@ -18,26 +19,40 @@ export function StaffScreen(): ReactElement {
   const { data: branches = [] } = useBranches();
   const add = { label: 'Add staff member', onPress: () => go.open('NewStaff') };
 
+  const branchesOf = (member: StaffMember): string =>
+    branches.flatMap(({ id, name }) => (member.branchIds.includes(id) ? name : [])).join(', ');
+  const open = ({ id }: StaffMember): void => go.open('StaffMember', { id });
+
   function draw(member: StaffMember): ReactElement {
-    const own = branches.filter(({ id }) => member.branchIds.includes(id)).map(({ name }) => name);
     return (
       <EntryCard
         title={member.name}
-        note={[ROLE_LABELS[member.role], own.join(', ')].filter(Boolean).join(' • ')}
+        note={[ROLE_LABELS[member.role], branchesOf(member)].filter(Boolean).join(' • ')}
         meta={formatPhone(member.phone)}
         discTone={member.active ? 'accent' : 'neutral'}
         badge={badgeOf(member)}
-        onPress={() => go.open('StaffMember', { id: member.id })}
+        onPress={() => open(member)}
       />
     );
   }
 
   return (
-    <Page title="Staff" add={add} reads={[staff]} scroll={false}>
+    <Page title="Staff" add={add} reads={[staff]} scroll={false} broad>
       <PagedList
         list={staff}
         empty={{ icon: 'people', title: 'Add your first colleague', action: add }}
         renderItem={draw}
+        table={{
+          name: 'Staff',
+          onOpen: open,
+          columns: [
+            { title: 'Name', value: ({ name }) => name },
+            { title: 'Role', value: ({ role }) => ROLE_LABELS[role] },
+            { title: 'Branches', value: branchesOf },
+            { title: 'Phone', value: ({ phone }) => formatPhone(phone) },
+            { title: 'Note', value: (member) => badgeOf(member)?.label },
+          ],
+        }}
       />
     </Page>
   );

@@ -1,4 +1,4 @@
-import { Refusal, type Route } from '@lending/core';
+import { isOpenToAuditors, READ_ONLY_NOTE, Refusal, type Route } from '@lending/core';
 import type { FastifyInstance } from 'fastify';
 import type { Caller } from '../caller';
 import type { Context } from '../context';
@@ -6,7 +6,7 @@ import { authenticate, requireRecentPassword } from '../features/people/access/s
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    access?: Pick<Route, 'roles' | 'sensitive'>;
+    access?: Route | { roles: 'public' };
   }
   interface FastifyRequest {
     caller: Caller | null;
@@ -31,6 +31,7 @@ export function enforceAccess(app: FastifyInstance, context: Context): void {
     if (!caller) throw new Refusal('not_signed_in', 'Sign in to continue');
     request.caller = caller;
     if (!access.roles.includes(caller.role)) throw new Refusal('forbidden', 'Your role does not allow this');
+    if (caller.readOnly && !isOpenToAuditors(access)) throw new Refusal('forbidden', READ_ONLY_NOTE);
     if (access.sensitive) requireRecentPassword(context, caller);
   });
 }

@@ -46,6 +46,7 @@ export interface PeopleTables {
     role: StaffRole;
     branchIds: Json;
     active: boolean;
+    readOnly: Generated<boolean>;
     createdAt: Instant;
   };
   clientMoves: { number: Generated<number>; clientId: string; fromBranchId: string };

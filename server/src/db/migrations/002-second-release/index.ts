@@ -1,4 +1,5 @@
 import type { Ddl } from '../../ddl';
+import { addReadOnlyFlag } from './auditors';
 import { recordCashMovements } from './cash';
 import { keepWhatWasApproved } from './approvals';
 import { createCollectionTables } from './collections';
@@ -29,6 +30,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   createSavingsTables,
   extendPayouts,
   createCollectionTables,
+  addReadOnlyFlag,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {

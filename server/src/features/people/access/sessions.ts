@@ -58,7 +58,14 @@ const selectSession = prepared((db, { tokenHash, now }: { tokenHash: string; now
     .leftJoin('staff', 'staff.id', 'logins.staffId')
     .select(ORGANIZATION_COLUMNS)
     .select(['sessions.id as sessionId', 'loginId', 'keepSignedIn', 'lastSeenAt', 'passwordEnteredAt'])
-    .select(['logins.staffId', 'logins.clientId', 'staff.role', 'staff.branchIds', 'staff.active'])
+    .select([
+      'logins.staffId',
+      'logins.clientId',
+      'staff.role',
+      'staff.branchIds',
+      'staff.active',
+      'staff.readOnly',
+    ])
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', now),
 );
@@ -73,7 +80,7 @@ export async function authenticate(
   if (!row) return null;
 
   const { sessionId, loginId, keepSignedIn, lastSeenAt, passwordEnteredAt, ...person } = row;
-  const { staffId, clientId, role, branchIds, active, ...organization } = person;
+  const { staffId, clientId, role, branchIds, active, readOnly, ...organization } = person;
   const id = staffId ?? clientId;
   const idleMs = now.getTime() - Date.parse(lastSeenAt);
   if (!id || active === false || (!keepSignedIn && idleMs > SESSION_IDLE_MS)) return null;
@@ -94,6 +101,7 @@ export async function authenticate(
   return {
     id,
     role: role ?? 'customer',
+    readOnly: readOnly ?? false,
     organization,
     actor: { kind: staffId ? 'staff' : 'customer', id },
     scope: {

@@ -20,7 +20,7 @@ async function readPerson(
   }
   return db
     .selectFrom('staff')
-    .select(['name', 'phone', 'email', 'active'])
+    .select(['name', 'phone', 'email', 'active', 'readOnly'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
 }

@@ -9,6 +9,7 @@ export async function hasOtherManager(db: Db, orgId: string, exceptIds: string[]
     .where('orgId', '=', orgId)
     .where('role', 'in', MANAGERS)
     .where('active', '=', true)
+    .where('readOnly', '=', false)
     .where('id', 'not in', exceptIds)
     .executeTakeFirst();
   return other !== undefined;

@@ -29,7 +29,7 @@ function selectStaff(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'staff', 
 }
 
 function presentStaff(row: StaffRow): StaffMember {
-  const { id, orgId, authSubject, name, phone, email, role, active } = row;
+  const { id, orgId, authSubject, name, phone, email, role, active, readOnly } = row;
   const branchIds = JSON.parse(row.branchIds) as string[];
   return {
     id,
@@ -41,6 +41,7 @@ function presentStaff(row: StaffRow): StaffMember {
     role,
     branchIds,
     active,
+    readOnly,
     hasPassword: row.loginWithPassword !== null,
   };
 }

@@ -47,10 +47,17 @@ async function storedBranches({ tx, organization }: Change, role: StaffRole, ids
   return JSON.stringify(role === 'officer' ? [...new Set(ids)].sort() : []);
 }
 
+/** The flag ends when a manager is given another role. */
+function readOnlyFor(role: StaffRole, typed: boolean | undefined, stored = false): boolean {
+  if (typed && role !== 'manager') throw fieldRefusal('readOnly', 'Only a manager can be read-only');
+  return role === 'manager' && (typed ?? stored);
+}
+
 /** They can sign in once they have been given a setup code. */
 export async function hireStaff(change: Change, typed: NewStaff, id = newId()): Promise<StaffMember> {
   const { tx, organization, now } = change;
   const { name, role, email = null, active = true } = typed;
+  const readOnly = readOnlyFor(role, typed.readOnly);
   const phone = requirePhone(typed.phone, organization.country);
   const sameNumber = await tx
     .selectFrom('staff')
@@ -65,10 +72,27 @@ export async function hireStaff(change: Change, typed: NewStaff, id = newId()): 
   const branchIds = await storedBranches(change, role, typed.branchIds ?? []);
   await tx
     .insertInto('staff')
-    .values({ id, orgId: organization.id, name, phone, email, role, branchIds, active, createdAt: now })
+    .values({
+      id,
+      orgId: organization.id,
+      name,
+      phone,
+      email,
+      role,
+      branchIds,
+      active,
+      readOnly,
+      createdAt: now,
+    })
     .execute();
   await ensureLogin(change, { kind: 'staff', id });
-  const after = { name, phone, role, branchIds: JSON.parse(branchIds) as string[] };
+  const after = {
+    name,
+    phone,
+    role,
+    ...(readOnly && { readOnly }),
+    branchIds: JSON.parse(branchIds) as string[],
+  };
   await auditPerson(change, { kind: 'staff', id }, 'added', { after });
   return getStaff(tx, wholeOrganization(organization.id), id);
 }
@@ -84,7 +108,8 @@ async function saveEdits(change: Change, member: StaffMember, edits: Partial<New
   const placed = edits.role !== undefined || edits.branchIds !== undefined;
   if (placed && role === 'officer' && branchIds === '[]') throw fieldRefusal('branchIds', NO_BRANCH);
   const stored = { ...member, branchIds: JSON.stringify(member.branchIds) };
-  const edited = differences(stored, { name, email, role, active, branchIds });
+  const readOnly = readOnlyFor(role, edits.readOnly, member.readOnly);
+  const edited = differences(stored, { name, email, role, active, readOnly, branchIds });
   if (!edited) return;
 
   const person: Person = { kind: 'staff', id: member.id };
@@ -126,7 +151,8 @@ export function editStaff(
       const message = 'Change your own number under More, where a code to the new number proves it';
       throw fieldRefusal('phone', message, 'conflict');
     }
-    if (differences(member, { role, phone, email: edits.email })) requireRecentPassword(context, caller);
+    if (differences(member, { role, phone, email: edits.email, readOnly: edits.readOnly }))
+      requireRecentPassword(context, caller);
     if (member.role === 'admin' && (role !== 'admin' || !active))
       requireSuccessor(otherAdmins, active ? 'role' : 'active');
 

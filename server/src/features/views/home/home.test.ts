@@ -16,19 +16,20 @@ test('each card equals the list it opens and the report', async () => {
   await pay(behind.id, 100_000);
   await pay(paidUp.id, 650_000);
   await pay(behind.id, 5_000, { paidOn: '2027-04-14' });
+  // It comes off the day it was paid, not off today.
   await manager.post(`/payments/${mistake.id}/reverse`, { reason: 'Wrong account' });
 
   expect(await manager.get('/home')).toMatchObject({
     dueToday: 300_000 + 300_000 + 250_000 + 120_000,
     overdueCount: 4,
-    collectedToday: 743_000,
+    collectedToday: 750_000,
     atRisk: 1_095_000 + 1_200_000 + 480_000,
     par30Pct: 61.33,
     waiting: { toApprove: 0, toDisburse: 1, needsAttention: 0 },
   });
   expect((await officer.get('/home')).recentDays.slice(-2)).toEqual([
     { day: '2027-04-14', collected: 5_000 },
-    { day: '2027-04-15', collected: 743_000 },
+    { day: '2027-04-15', collected: 750_000 },
   ]);
 
   const views = [
