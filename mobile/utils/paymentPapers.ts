@@ -6,6 +6,7 @@ import {
   formatMoney,
   type Organization,
   type Payment,
+  type PaymentPurpose,
   PRODUCT_LABELS,
   type Statement,
   type StatementLine,
@@ -18,6 +19,12 @@ const asLines = (facts: Fact[]): string[] => facts.map(([label, value]) => `${la
 
 const inWords = (parts: [string, number][], currency: string): Fact[] =>
   parts.filter(([, amount]) => amount > 0).map(([label, amount]) => [label, formatMoney(amount, currency)]);
+
+export const PURPOSE_LABELS: Record<PaymentPurpose, string> = {
+  deposit: 'Deposit on the goods',
+  proceeds: 'Proceeds of a sale',
+  returned: 'Credit for returned goods',
+};
 
 /** Where the part that did not fit is now. */
 export function heldFigures({ hold }: Payment, currency: string): Fact[] {
@@ -47,6 +54,7 @@ export function receiptFigures(payment: Payment, currency: string): Fact[] {
   const { total, amount, held, balanceAfter, reversedAt } = payment;
   const isPlainRepayment = total === amount && held === 0;
   const figures = isPlainRepayment ? [] : paymentParts(payment, currency);
+  if (payment.purpose) figures.unshift(['This is', PURPOSE_LABELS[payment.purpose]]);
   if (balanceAfter !== null && !reversedAt)
     figures.push(['Balance after', formatMoney(balanceAfter, currency)]);
   return figures;

@@ -3,7 +3,7 @@ import { CHANNEL_LABELS, formatDay, type Payment } from '@lending/core';
 import { MoneyRow } from '@/components/base';
 import { useGo } from '@/hooks/useGo';
 import { useMoney } from '@/hooks/useSession';
-import { heldFigures } from '@/utils/paymentPapers';
+import { PURPOSE_LABELS, heldFigures } from '@/utils/paymentPapers';
 import { CHANNEL_ICONS, paymentBadge } from './paymentLook';
 
 /** Opens its receipt, or while the customer has yet to approve it, its status. */
@@ -22,7 +22,7 @@ export function PaymentRow({ payment }: { payment: Payment }): ReactElement {
   return (
     <MoneyRow
       icon={CHANNEL_ICONS[channel]}
-      title={CHANNEL_LABELS[channel]}
+      title={payment.purpose ? PURPOSE_LABELS[payment.purpose] : CHANNEL_LABELS[channel]}
       note={feesAlone ? 'Check fees' : held.join('\n')}
       meta={meta.filter(Boolean).join(' • ')}
       amount={`${counts ? '+' : ''}${amount(feesAlone ? payment.feesIncluded : payment.amount)}`}

@@ -69,7 +69,10 @@ function StoredReceipt({ id }: { id: string }): ReactElement {
 
 function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
   const go = useGo();
-  const mayAmend = useHasRole(MANAGERS) && payment.source === 'staff';
+  const mayAmend =
+    useHasRole(MANAGERS) &&
+    payment.source === 'staff' &&
+    (!payment.purpose || payment.purpose === 'proceeds');
   const { currency, money } = useMoney();
   const badge = paymentBadge(payment);
   const { accountId, accountNo, reversedAt, correctionId, recordedByName, handedInByName } = payment;
@@ -122,7 +125,7 @@ function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
           <StatementRow key={label} label={label} value={value} />
         ))}
       </Card>
-      {mayAmend && !correctionId && (
+      {mayAmend && !correctionId && !payment.purpose && (
         <Button
           kind="outlined"
           icon="create-outline"
