@@ -50,6 +50,15 @@ test('a wide window has a side menu, and tables that sort, export and print the 
     await snap(page, `wide-${name.toLowerCase()}`);
   }
 
+  // A large workbook is zipped by a worker, which the page's security policy must allow.
+  await page.route('**/clients?*limit=200*', async (route) => {
+    const { items } = await (await route.fetch()).json();
+    await route.fulfill({ json: { items: Array(20).fill(items).flat(), nextCursor: null } });
+  });
+  await menu.getByRole('link', { name: 'Clients', exact: true }).click();
+  await Promise.all([page.waitForEvent('download'), button(page, 'Export').click()]);
+
+  await menu.getByRole('link', { name: 'Staff', exact: true }).click();
   const { id, name } = await (await lender.as('manager')).get('/me');
   await rows.filter({ hasText: name }).click();
   await page.getByRole('switch', { name: 'Read only' }).click();

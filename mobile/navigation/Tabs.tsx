@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { selectionAsync } from 'expo-haptics';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/base';
@@ -12,6 +13,16 @@ import type { Layout } from './layout';
 const Bar = createBottomTabNavigator();
 const BAR_HEIGHT = 60;
 
+/** A browser keeps the other tabs in the page, where the Tab key would still reach them. */
+function InertBehind({ children }: { children: ReactElement }): ReactElement {
+  const behind = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={styles.tab} {...(behind && { inert: true })}>
+      {children}
+    </View>
+  );
+}
+
 export function Tabs({ tabs }: Pick<Layout, 'tabs'>): ReactElement {
   // In a wide window the tabs stay under the page's column.
   const paddingHorizontal = Math.max(0, (useWindowDimensions().width - sizes.column) / 2);
@@ -20,6 +31,7 @@ export function Tabs({ tabs }: Pick<Layout, 'tabs'>): ReactElement {
   useReturnToDraft();
   return (
     <Bar.Navigator
+      screenLayout={({ children }) => <InertBehind>{children}</InertBehind>}
       tabBar={wide ? () => null : undefined}
       screenListeners={{ tabPress: () => Platform.OS === 'ios' && void selectionAsync() }}
       screenOptions={{
@@ -49,5 +61,6 @@ export function Tabs({ tabs }: Pick<Layout, 'tabs'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  tab: { flex: 1 },
   label: { fontFamily, fontSize: 11, lineHeight: 14, fontWeight: '500' },
 });

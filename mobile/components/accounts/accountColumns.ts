@@ -9,6 +9,7 @@ export const ACCOUNT_COLUMNS: Column<ListedAccount>[] = [
   { title: 'Phone', width: 1.3, value: ({ clientPhone }) => formatPhone(clientPhone) },
   {
     title: 'Status',
+    width: 1.3,
     value: (account) =>
       account.queued?.length ? 'Not synced' : (rowBadge(account) ?? accountBadge(account)).label,
   },

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import debounce from 'lodash/debounce';
+import { useWide } from '@/hooks/useWide';
 import { colors, corners, sizes, space, typography } from '@/theme';
 import { cardSurface } from './Card';
 import { Icon } from './Icon';
@@ -17,6 +18,7 @@ interface Props {
 
 export function SearchBox({ label, onSearch }: Props): ReactElement {
   const [text, setText] = useState('');
+  const wide = useWide();
   const search = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch]);
   useEffect(() => () => search.cancel(), [search]);
 
@@ -27,7 +29,7 @@ export function SearchBox({ label, onSearch }: Props): ReactElement {
   }
 
   return (
-    <View style={[cardSurface, styles.box]}>
+    <View style={[cardSurface, styles.box, wide && styles.wide]}>
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -62,6 +64,7 @@ export function SearchBox({ label, onSearch }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
+  wide: { minWidth: 400 },
   input: { ...typography.body, minHeight: 48, paddingHorizontal: sizes.touch, borderRadius: corners.card },
   blank: { paddingRight: space.sm },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },

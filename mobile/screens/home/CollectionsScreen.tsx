@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CHANNEL_LABELS, collectionRoutes, type PaymentChannel } from '@lending/core';
 import { Card, FilterPills, Notice, Page, PagedList, StatementRow } from '@/components/base';
 import { CollectionRow } from '@/components/collections/CollectionRow';
@@ -11,6 +12,7 @@ import { useUnsyncedAmount } from '@/hooks/useOffline';
 import { useList } from '@/hooks/useRead';
 import { useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
+import { space } from '@/theme';
 
 const CHANNELS = [{ value: undefined, label: 'All' }, ...CHANNEL_OPTIONS];
 
@@ -64,7 +66,10 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
         }}
         header={
           <>
-            <BranchFilter value={branchId} onChange={setBranchId} />
+            <View style={styles.filters}>
+              <BranchFilter value={branchId} onChange={setBranchId} />
+              <FilterPills label="Paid by" options={CHANNELS} value={channel} onChange={setChannel} />
+            </View>
             <Card compact>
               <DayBox label="Day" value={day} max={today} onChange={setDay} />
               <StatementRow total label="Collected" value={total === undefined ? null : money(total)} />
@@ -72,7 +77,6 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
                 <StatementRow label="Not synced" note="On this phone" value={money(unsynced)} />
               )}
             </Card>
-            <FilterPills label="Paid by" options={CHANNELS} value={channel} onChange={setChannel} />
             {recorder ? (
               <Notice
                 tone="accent"
@@ -89,3 +93,5 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ filters: { width: '100%', gap: space.md } });

@@ -11,6 +11,8 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
       directives: {
         defaultSrc: [NONE],
         scriptSrc: [SELF],
+        // A large table's workbook is zipped in a worker that the page's own script makes.
+        workerSrc: [SELF, 'blob:'],
         // React Native for Web writes its styles into the page.
         styleSrc: [SELF, "'unsafe-inline'"],
         fontSrc: [SELF],
