@@ -75,3 +75,4 @@ export * from './api/spreadsheets';
 export * from './api/provider-statements';
 export * from './api/unmatched-money';
 export * from './api/payment-batches';
+export * from './api/loan-changes';

@@ -4,6 +4,7 @@ import { CLOSED_AS } from '../journal';
 import { MAX_AMOUNT } from '../money';
 import { EVERYONE, STAFF } from '../roles';
 import { idField, idParams, pageOf, pageQuery, noteField, reasonField, searchField } from './fields';
+import { loanChangeSchema, payoffSchema, penaltySchema } from './loan-change-records';
 import { loanTermsSchema } from './loan-terms';
 import { PAYMENT_CHANNELS, paymentSchema } from './payments';
 import { portfolioQuery } from './portfolios';
@@ -43,6 +44,11 @@ export const accountSummarySchema = z.object({
   lastEntry: z.int(),
   status: z.enum(['active', 'defaulted', 'closed']),
   closedAs: z.enum(CLOSED_AS).nullable(),
+  /** Present once it is written off: what was owed then, less recoveries. It takes payments up to this. */
+  recoverable: z.int().optional(),
+  /** Present once it is rescheduled: the day and the rate of the latest time. */
+  rescheduledOn: z.string().optional(),
+  rescheduledRatePct: z.number().optional(),
   statusLabel: z.string(),
   awaitingPayout: z.boolean(),
   /** Present while it awaits a payout whose last attempt came to nothing. */
@@ -89,6 +95,11 @@ export const accountSchema = accountSummarySchema.extend({
   unpaidFees: z.array(
     z.object({ id: z.string(), kind: z.enum(['credit', 'id']), fee: z.int(), day: z.string() }),
   ),
+  /** Present while it can be paid off or changed. */
+  payoff: payoffSchema.optional(),
+  /** These two are newest first, and present where there are any. */
+  penalties: z.array(penaltySchema).optional(),
+  changes: z.array(loanChangeSchema).optional(),
   /** Newest first. Empty for customers. */
   history: z.array(accountEventSchema),
 });
@@ -121,12 +132,14 @@ export const accountsQuery = pageQuery.extend({
 export type AccountsQuery = z.output<typeof accountsQuery>;
 
 const statementLineSchema = z.object({
-  kind: z.enum(['opening', 'payment', 'reversal']),
+  kind: z.enum(['opening', 'payment', 'reversal', 'recovery', 'penalty', 'change']),
+  /** What a line that is not a payment says. */
+  words: z.string().optional(),
   day: z.string(),
   paymentId: z.string().nullable(),
   receiptNo: z.string().nullable(),
   channel: z.enum(PAYMENT_CHANNELS).nullable(),
-  /** What it took off the balance: negative for a reversal. */
+  /** What it took off the balance: negative for a reversal or a penalty. A recovery leaves the balance at 0. */
   amount: z.int(),
   balance: z.int(),
 });

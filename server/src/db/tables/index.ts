@@ -6,6 +6,7 @@ import type { CollateralTables } from './collateral';
 import type { CollectionTables } from './collections';
 import type { JournalTables } from './journal';
 import type { LendingTables } from './lending';
+import type { LoanChangeTables } from './loan-changes';
 import type { MoneyTables } from './money';
 import type { NumberTables } from './numbers';
 import type { PayoutTables } from './payouts';
@@ -26,6 +27,7 @@ export interface Tables
     MoneyTables,
     NumberTables,
     JournalTables,
+    LoanChangeTables,
     CashTables,
     CollectionTables,
     SavingsTables,
