@@ -19,6 +19,7 @@ import {
 } from '@/components/form';
 import { useField } from '@/hooks/useField';
 import { type LoanTypeValues, rateFieldIn } from '@/hooks/useLoanTypeForm';
+import { useMe } from '@/hooks/useSession';
 
 type Props = { control: Control<LoanTypeValues> };
 
@@ -136,6 +137,7 @@ export function ChargeFields({ control }: Props): ReactElement {
 }
 
 export function LimitFields({ control }: Props): ReactElement {
+  const { savingsOn } = useMe().organization;
   return (
     <>
       <AmountField control={control} name="minPrincipal" label="Smallest amount" />
@@ -154,7 +156,9 @@ export function LimitFields({ control }: Props): ReactElement {
         hint="With either rate set, an officer may choose the rate."
       />
       <RateField control={control} name="maxRatePct" label="Highest rate" />
-      <RateField control={control} name="savingsMultiple" label="Most times a member's savings" end="×" />
+      {savingsOn && (
+        <RateField control={control} name="savingsMultiple" label="Most times a member's savings" end="×" />
+      )}
     </>
   );
 }
