@@ -30,6 +30,8 @@ export function endOfDueWeek(today: Day): Day {
 export interface Standing {
   daysOverdue: number;
   overdueAmount: number;
+  /** The overdue instalments, a part-paid one included. */
+  paymentsBehind: number;
   dueToday: number;
   dueThisWeek: number;
   /** The first unpaid instalment that is not yet overdue. */
@@ -40,7 +42,8 @@ export interface Standing {
 }
 
 export function standingOf(instalments: readonly PaidInstalment[], today: Day): Standing {
-  const overdueAmount = sum(instalments.filter(({ dueDate }) => dueDate < today).map(unpaidOf));
+  const late = instalments.filter(({ dueDate }) => dueDate < today).map(unpaidOf);
+  const overdueAmount = sum(late);
   const coming = instalments.filter(({ dueDate }) => dueDate >= today);
   const dueThrough = (day: Day): number => sum(coming.filter(({ dueDate }) => dueDate <= day).map(unpaidOf));
   const next = oldestUnpaid(coming);
@@ -49,6 +52,7 @@ export function standingOf(instalments: readonly PaidInstalment[], today: Day): 
   return {
     daysOverdue: daysOverdue(oldestUnpaid(instalments)?.dueDate, today),
     overdueAmount,
+    paymentsBehind: late.filter((unpaid) => unpaid > 0).length,
     dueToday,
     dueThisWeek: dueThrough(endOfDueWeek(today)),
     nextDueDate: next?.dueDate ?? null,

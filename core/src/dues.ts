@@ -67,6 +67,13 @@ export function afterPaying<T extends PaidInstalment>(
   return { instalments: allocate(instalments, paid), penaltiesDue: penaltiesDue - toPenalties };
 }
 
+/** Takes the overdue instalments to be the size of the next one, or else of each other. */
+function stillBehind({ paymentsBehind, overdueAmount, nextDueAmount }: Standing, left: number): number {
+  if (left === overdueAmount) return paymentsBehind;
+  const each = Math.max(nextDueAmount, overdueAmount / paymentsBehind);
+  return Math.ceil(left / each);
+}
+
 /** The same for a list's row, which has no instalments. A next due date that the payment covers is no longer known. */
 export function standingAfterPaying(standing: Standing & { penaltiesDue: number }, amount: number): Standing {
   const less = (due: number, paid: number): number => Math.max(0, due - paid);
@@ -77,6 +84,7 @@ export function standingAfterPaying(standing: Standing & { penaltiesDue: number 
   return {
     daysOverdue: overdueAmount > 0 ? standing.daysOverdue : 0,
     overdueAmount,
+    paymentsBehind: stillBehind(standing, overdueAmount),
     dueToday,
     dueThisWeek: less(standing.dueThisWeek, ahead),
     nextDueDate: nextDueAmount > 0 ? standing.nextDueDate : null,

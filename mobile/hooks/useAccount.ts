@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { accountRoutes } from '@lending/core';
+import { accountRoutes, LATEST_PAYMENTS } from '@lending/core';
 import { selectCopiedAccounts } from '@/store/offline/selectors';
 import { useStoreState } from '@/store/store';
 import { type ShownAccount, shownFromCopy, shownFromServer } from '@/utils/unsynced';
@@ -8,7 +8,7 @@ import { type Reading, useRead } from './useRead';
 
 /** The account with this phone's unsynced cash. Without the server, it comes from whichever saved source is newer. */
 export function useAccount(id: string): Reading<ShownAccount> {
-  const read = useRead(accountRoutes.get, { params: { id } });
+  const read = useRead(accountRoutes.get, { params: { id }, query: { payments: LATEST_PAYMENTS } });
   const phone = usePhonePayments();
   const copiedAt = useStoreState((state) => state.offlineCopy.copy?.fetchedAt ?? 0);
   const copyIsBest = useNeedsCopy(read) && copiedAt > (read.fetchedAt ?? 0);

@@ -33,6 +33,7 @@ export const accountSummarySchema = z.object({
   product: z.enum(['cash_loan', 'credit_sale']),
   itemDescription: z.string().nullable(),
   principal: z.int(),
+  frequency: loanTermsSchema.shape.frequency,
   termMonths: z.int(),
   monthlyRatePct: z.number(),
   totalDue: z.int(),
@@ -68,6 +69,7 @@ export const accountSummarySchema = z.object({
   bookedOn: z.string().nullable(),
   daysOverdue: z.int(),
   overdueAmount: z.int(),
+  paymentsBehind: z.int(),
   dueToday: z.int(),
   dueThisWeek: z.int(),
   nextDueDate: z.string().nullable(),
@@ -158,6 +160,9 @@ export type Statement = z.output<typeof statementSchema>;
 const markDefaultBody = z.object({ reason: reasonField, seen: seenOf(accountSchema, ['balance']) });
 const clearDefaultBody = z.object({ note: noteField });
 
+/** How many payments the app asks for with an account. A daily loan can have hundreds. */
+export const LATEST_PAYMENTS = 20;
+
 export const accountRoutes = {
   list: route({
     method: 'GET',
@@ -171,7 +176,8 @@ export const accountRoutes = {
   get: route({
     method: 'GET',
     path: '/accounts/:id',
-    summary: 'One account with its schedule and payments',
+    summary: 'One account with its schedule and payments. `payments` asks for only that many of the latest',
+    query: z.object({ payments: z.coerce.number<number>().int().min(1).max(10_000).optional() }),
     roles: EVERYONE,
     params: idParams,
     reply: accountSchema,

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import { LATEST_PAYMENTS } from '@lending/core';
 import { Button, Card, Text } from '@/components/base';
 import { PaymentRow } from '@/components/payments/PaymentRow';
+import { useGo } from '@/hooks/useGo';
 import type { ShownAccount } from '@/utils/unsynced';
 
 const ROWS_AT_FIRST = 5;
@@ -13,6 +15,7 @@ function whyNone({ partial, storedBalance, totalDue }: ShownAccount): string {
 }
 
 export function AccountPayments({ account }: { account: ShownAccount }): ReactElement {
+  const go = useGo();
   const { payments, partial } = account;
   const [whole, setWhole] = useState(false);
   if (payments.length === 0) {
@@ -23,6 +26,7 @@ export function AccountPayments({ account }: { account: ShownAccount }): ReactEl
     );
   }
   const shown = whole ? payments : payments.slice(0, ROWS_AT_FIRST);
+  const mayBeMore = payments.length >= LATEST_PAYMENTS;
   return (
     <Card rows title={partial ? 'Payments saved on this phone' : 'Payments'}>
       {shown.map((payment) => (
@@ -32,8 +36,16 @@ export function AccountPayments({ account }: { account: ShownAccount }): ReactEl
         <Button
           small
           kind="text"
-          label={`Show all ${payments.length} payments`}
+          label={`Show ${mayBeMore ? 'the latest' : 'all'} ${payments.length} payments`}
           onPress={() => setWhole(true)}
+        />
+      )}
+      {whole && mayBeMore && (
+        <Button
+          small
+          kind="text"
+          label="See every payment"
+          onPress={() => go.open('Statement', { accountId: account.id })}
         />
       )}
     </Card>

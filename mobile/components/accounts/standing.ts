@@ -32,7 +32,9 @@ export function unpaidOutWords({ unsent }: AccountSummary): string {
 }
 
 /** When money is next wanted, or null where none is. */
-export function dueWords({ daysOverdue, dueToday, nextDueDate }: AccountSummary): string | null {
+export function dueWords(account: AccountSummary): string | null {
+  const { frequency, paymentsBehind, daysOverdue, dueToday, nextDueDate } = account;
+  if (paymentsBehind > 0 && frequency !== 'monthly') return `${countOf(paymentsBehind, 'payment')} behind`;
   if (daysOverdue > 0) return `${countOf(daysOverdue, 'day')} overdue`;
   if (dueToday > 0) return 'Due today';
   return nextDueDate && `Due ${formatDay(nextDueDate)}`;

@@ -9,6 +9,11 @@ export interface Fixtures {
   approve(terms?: { clientId?: string } & Record<string, unknown>): Promise<Json>;
   /** The same, paid out. Returns the account. */
   lend(terms?: { clientId?: string } & Record<string, unknown>): Promise<Json>;
+  /** The same, on a loan type's terms. */
+  lendOn(
+    type: Json,
+    terms: { principal: number; instalmentCount: number } & Record<string, unknown>,
+  ): Promise<Json>;
   /** Cash, recorded by the first officer. */
   pay(accountId: string, amount: number, fields?: object): Promise<Json>;
 }
@@ -42,13 +47,12 @@ export function fixturesOf(
   };
 
   const lend: Fixtures['lend'] = async (terms) => {
-    const { id, product, principal } = await approve(terms);
+    const { id, product } = await approve(terms);
     // A transfer made outside the app has no minimum and needs no gateway, so any principal can be lent.
     const payout = product === 'cash_loan' && {
       channel: 'bank',
       reference: `OUT-${id}`,
       charge: 0,
-      net: principal,
       confirmBy: 'staff',
     };
     const { accountId } = await manager.post(`/applications/${id}/disburse`, { id: randomUUID(), ...payout });
@@ -60,6 +64,8 @@ export function fixturesOf(
     addClient,
     approve,
     lend,
+    lendOn: ({ id, product }, terms) =>
+      lend({ loanTypeId: id, product, termMonths: null, monthlyRatePct: null, ...terms }),
     pay: (accountId, amount, fields) =>
       officer.post(`/accounts/${accountId}/payments`, {
         id: randomUUID(),

@@ -3,6 +3,8 @@
  * days are whole numbers since 1970, and every figure is recomputed from the list of what happened.
  */
 
+import type { PlainInstalment } from './plain-schedule';
+
 const DAY_MS = 86_400_000;
 
 /** Something that changed a loan or the books on one day. In `books`, a debit is positive. */
@@ -18,9 +20,7 @@ export interface PlainLoan {
   clientId: string;
   phone: string;
   principal: number;
-  /** Hundredths of a percent a month. */
-  rate: number;
-  months: number;
+  schedule: PlainInstalment[];
   startDay: number;
   /** Each holds from its day on. The first branch is the one that lent. */
   branches: { day: number; branchId: string }[];
@@ -31,12 +31,10 @@ export interface PlainLoan {
 export const dateOf = (day: number): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
 export const dayNumberOf = (date: string): number => Date.parse(date) / DAY_MS;
 
-function totalOf({ principal, rate, months }: PlainLoan): number {
-  return principal + Math.floor((principal * rate * months + 5_000) / 10_000);
-}
-
 const sumOf = <T>(items: T[], figure: (item: T) => number): number =>
   items.reduce((sum, item) => sum + figure(item), 0);
+
+const totalOf = ({ schedule }: PlainLoan): number => sumOf(schedule, ({ due }) => due);
 
 function through<T extends { day: number }>(items: T[], last: number): T[] {
   return items.filter(({ day }) => day <= last);
@@ -50,37 +48,31 @@ export const branchOf = (loan: PlainLoan, day = Infinity): string =>
 export const inDefault = (loan: PlainLoan, day = Infinity): boolean =>
   through(loan.defaults, day).at(-1)?.inDefault ?? false;
 
-function owedAfter(loan: PlainLoan, months: number): number {
-  return months === loan.months ? totalOf(loan) : months * Math.floor(totalOf(loan) / loan.months);
+/** Each instalment with its share of `paid`, oldest first. */
+function filled({ schedule }: PlainLoan, paid: number): (PlainInstalment & { share: number })[] {
+  let left = paid;
+  return schedule.map((instalment) => {
+    const share = Math.min(left, instalment.due);
+    left -= share;
+    return { ...instalment, share };
+  });
 }
 
-/** How much of `paid` is interest, when each month's interest is paid before its principal. */
+/** How much of `paid` is interest, when each instalment's interest is paid before its principal. */
 export function interestIn(loan: PlainLoan, paid: number): number {
-  const total = totalOf(loan);
-  const interestAfter = (months: number): number =>
-    Math.floor((2 * (total - loan.principal) * owedAfter(loan, months) + total) / (2 * total));
-  let whole = 0;
-  while (whole < loan.months && owedAfter(loan, whole + 1) <= paid) whole++;
-  if (whole === loan.months) return interestAfter(whole);
-  return Math.min(interestAfter(whole) + paid - owedAfter(loan, whole), interestAfter(whole + 1));
+  return sumOf(filled(loan, paid), ({ share, interest }) => Math.min(share, interest));
 }
 
-function dueDayOf({ startDay }: PlainLoan, month: number): number {
-  const start = new Date(startDay * DAY_MS);
-  const inMonth = (months: number, date: number): number =>
-    Date.UTC(start.getUTCFullYear(), start.getUTCMonth() + months, date) / DAY_MS;
-  return Math.min(inMonth(month, start.getUTCDate()), inMonth(month + 1, 0));
-}
-
-export function arrearsOf(loan: PlainLoan, today: number): { daysOverdue: number; overdueAmount: number } {
-  const arrears = { daysOverdue: 0, overdueAmount: 0 };
-  for (let month = 1; month <= loan.months && dueDayOf(loan, month) < today; month++) {
-    const unpaid = owedAfter(loan, month) - paidOf(loan, today);
-    if (unpaid <= 0) continue;
-    arrears.overdueAmount = unpaid;
-    arrears.daysOverdue ||= today - dueDayOf(loan, month);
-  }
-  return arrears;
+export function arrearsOf(
+  loan: PlainLoan,
+  today: number,
+): Record<'daysOverdue' | 'overdueAmount' | 'paymentsBehind', number> {
+  const late = filled(loan, paidOf(loan, today)).filter(({ day, due, share }) => day < today && share < due);
+  return {
+    daysOverdue: today - (late[0]?.day ?? today),
+    overdueAmount: sumOf(late, ({ due, share }) => due - share),
+    paymentsBehind: late.length,
+  };
 }
 
 export function statusOf(loan: PlainLoan): string {

@@ -7,13 +7,20 @@ import { loanTermsOf } from '../loans/terms';
 import { presentPayment, selectPayments, type Viewer } from '../payments/queries';
 import { getAccountRow, presentAccount } from './queries';
 
-export async function getAccount(db: Db, viewer: Viewer, id: string, today: Day): Promise<Account> {
+export async function getAccount(
+  db: Db,
+  viewer: Viewer,
+  id: string,
+  today: Day,
+  latestPayments?: number,
+): Promise<Account> {
   const { scope } = viewer;
   const row = await getAccountRow(db, scope, id);
   const instalments = await readInstalments(db, row.number);
   const payments = await selectPayments(db, scope)
     .where('payments.accountId', '=', id)
     .orderBy('payments.number', 'desc')
+    .$call((all) => (latestPayments ? all.limit(latestPayments) : all))
     .execute();
   return {
     terms: loanTermsOf(row),

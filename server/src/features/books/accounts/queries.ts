@@ -80,6 +80,7 @@ export function presentAccount(
     product: row.product,
     itemDescription: row.itemDescription,
     principal: row.principal,
+    frequency: row.frequency,
     termMonths: row.termMonths,
     monthlyRatePct: row.monthlyRatePct,
     totalDue: row.totalDue,

@@ -25,8 +25,10 @@ export const accountEndpoints: Endpoint[] = [
     ]);
     return { ...page, totals };
   }),
-  endpoint(accountRoutes.get, (context, { caller, params }) =>
-    readSnapshot(context.store, (db) => getAccount(db, caller, params.id, todayOf(context, caller))),
+  endpoint(accountRoutes.get, (context, { caller, params, query }) =>
+    readSnapshot(context.store, (db) =>
+      getAccount(db, caller, params.id, todayOf(context, caller), query.payments),
+    ),
   ),
   endpoint(accountRoutes.statement, (context, { caller, params }) =>
     readSnapshot(context.store, (db) => getStatement(db, caller.scope, params.id, todayOf(context, caller))),

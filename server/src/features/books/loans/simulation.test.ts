@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dayIn } from '@lending/core';
+import { dayIn, FREQUENCIES, INTEREST_METHODS } from '@lending/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { netsOf } from '../../../testing/book';
@@ -26,6 +26,7 @@ import {
   refundHeld,
   reversePayment,
 } from '../../../testing/plain-payments';
+import { plainScheduleOf, type PlainTerms } from '../../../testing/plain-schedule';
 import { findBreaches } from '../../views/verify/service';
 
 const SEED = Number(process.env.SIMULATION_SEED ?? 20_270_115);
@@ -54,18 +55,58 @@ async function passDays(world: World, days = world.between(1, 25)) {
   await world.lender.moveTo(dateOf(world.today));
 }
 
-async function lend(world: World) {
-  const { lender, between, today } = world;
-  const terms = { principal: between(50_000, 900_000), rate: between(0, 1_000), months: between(1, 14) };
-  const { id, clientId, clientPhone, product, branchId } = await lender.lend({
-    principal: terms.principal,
-    monthlyRatePct: terms.rate / 100,
-    termMonths: terms.months,
-    ...(between(0, 3) === 0 && { product: 'credit_sale', itemDescription: 'Solar lamp' }),
+type DrawnTerms = PlainTerms & { typed: boolean; fee: number };
+
+/** The specification's loan, or one with a type of its own. */
+function drawTerms({ between, pick }: World, product: string): DrawnTerms {
+  const [principal, rate] = [between(50_000, 900_000), between(0, 1_000)];
+  if (between(0, 3) === 0)
+    return {
+      typed: false,
+      fee: 0,
+      principal,
+      rate,
+      frequency: 'monthly',
+      method: 'flat',
+      count: between(1, 14),
+    };
+  const [frequency, method] = [pick([...FREQUENCIES])!, pick([...INTEREST_METHODS])!];
+  return {
+    ...{ typed: true, principal, rate, frequency, method },
+    count: frequency === 'daily' ? between(14, 90) : between(2, 14),
+    forTerm: method === 'flat' && between(0, 1) === 0,
+    noSundays: frequency === 'daily' && between(0, 1) === 0,
+    fee: product === 'cash_loan' ? between(0, 2) * 1_500 : 0,
+    roundTo: pick([undefined, 500]),
+  };
+}
+
+async function openLoan({ lender, loans }: World, terms: DrawnTerms, product: string) {
+  const { principal, frequency, method, count, roundTo } = terms;
+  const rate = { [terms.forTerm ? 'termRatePct' : 'monthlyRatePct']: terms.rate / 100 };
+  const asked = { principal, itemDescription: 'Solar lamp' };
+  if (!terms.typed) return lender.lend({ ...asked, ...rate, product, termMonths: count });
+  const type = await lender.admin.post('/loan-types', {
+    ...{ name: `Type ${loans.length}`, product, frequency, method, roundTo, ...rate },
+    fee: { flat: terms.fee },
+    skipWeekdays: terms.noSundays ? [7] : [],
   });
+  return lender.lendOn(type, { ...asked, instalmentCount: count });
+}
+
+async function lend(world: World) {
+  const { today } = world;
+  const product = world.between(0, 3) === 0 ? 'credit_sale' : 'cash_loan';
+  const drawn = drawTerms(world, product);
+  const { id, clientId, clientPhone, branchId } = await openLoan(world, drawn, product);
+  const terms = { principal: drawn.principal, schedule: plainScheduleOf(drawn, today) };
   const records = { branches: [{ day: today, branchId }], defaults: [], moves: [] };
   const loan = { ...terms, ...records, id, clientId, phone: clientPhone, startDay: today };
-  const books = { loans: terms.principal, [product === 'cash_loan' ? 'bank' : 'sales']: -terms.principal };
+  const books = {
+    loans: terms.principal,
+    fees: -drawn.fee,
+    [product === 'cash_loan' ? 'bank' : 'sales']: drawn.fee - terms.principal,
+  };
   addMove(loan, world, { day: today, books });
   world.loans.push(loan);
 }
@@ -219,10 +260,12 @@ async function compareReports({ lender, loans }: World, range: PlainRange) {
     par30Pct: rounded(par30Pct),
     defaultRatePct: rounded(defaultRatePct),
   });
-  const interest = 0 - (booksOf(loans, range).interest ?? 0);
+  const books = booksOf(loans, range);
+  const [interest, fees] = [0 - (books.interest ?? 0), 0 - (books.fees ?? 0)];
   expect(await manager.get(`/reports/earnings?${query}`), query).toMatchObject({
     interest,
-    earned: interest,
+    fees,
+    earned: interest + fees,
   });
 
   expect(await netsOf(lender, dateOf(to)), query).toEqual(booksOf(loans, { from: 0, to }));

@@ -6,6 +6,7 @@ import {
   dayIn,
   formatDay,
   formatMoney,
+  type Frequency,
   HOUR_MS,
   MINUTE_MS,
   type Organization,
@@ -29,13 +30,18 @@ import { SKIP_REASONS, skipped } from '../../base/sms/skipping';
 import { unpaidFees } from '../../books/accounts/check-fees';
 
 const SENDING_STARTS_MS = 9 * HOUR_MS;
-const DAYS_BEFORE = [0, 3];
+/** Who is reminded, by the days before an instalment. A daily loan would get a text every day, so it gets none. */
+const REMINDED: [daysBefore: number, frequencies: Frequency[]][] = [
+  [0, ['weekly', 'fortnightly', 'monthly']],
+  [3, ['fortnightly', 'monthly']],
+];
 const BATCH = 100;
 
 /** One day's reminders of one kind. */
 interface Round {
   dueDate: Day;
   daysBefore: number;
+  frequencies: Frequency[];
   /** The end of the day, after which the wording would be wrong. */
   expiresAt: string;
 }
@@ -50,7 +56,12 @@ type Unpaid = PaidInstalment & {
   penaltiesDue: number;
 };
 
-function findUnpaid(db: Db, orgId: string, dueDate: Day, afterAccount: number): Promise<Unpaid[]> {
+function findUnpaid(
+  db: Db,
+  orgId: string,
+  { dueDate, frequencies }: Round,
+  afterAccount: number,
+): Promise<Unpaid[]> {
   return db
     .selectFrom('instalments')
     .innerJoin('accounts', 'accounts.number', 'instalments.accountNumber')
@@ -69,6 +80,7 @@ function findUnpaid(db: Db, orgId: string, dueDate: Day, afterAccount: number): 
     .whereRef('instalments.amountPaid', '<', 'instalments.amountDue')
     .where('accounts.orgId', '=', orgId)
     .where('accounts.status', '<>', 'closed')
+    .where('accounts.frequency', 'in', frequencies)
     .orderBy('instalments.accountNumber')
     .limit(BATCH)
     .execute();
@@ -94,13 +106,16 @@ async function reminderText(
 }
 
 async function queueReminders(change: Change, round: Round, instalments: Unpaid[]): Promise<void> {
+  const { dueDate, daysBefore, expiresAt } = round;
   const rows = [];
   for (const instalment of instalments) {
     const { accountNumber, clientId, phone, reminderSmsOn } = instalment;
     const text = await reminderText(change, instalment, round);
     rows.push({
       ...outboxRowOf(change, { kind: 'reminder', clientId, phone, text }),
-      ...round,
+      dueDate,
+      daysBefore,
+      expiresAt,
       ...(!reminderSmsOn && skipped(SKIP_REASONS.switchedOff)),
       accountNumber,
     });
@@ -114,7 +129,7 @@ async function continueRound(context: Context, organization: Organization, round
   const key = `reminders:${organization.id}:${round.daysBefore}`;
   const [bookmarkedDate, lastAccount] = ((await readSetting(db, key)) ?? '').split(' ');
   const after = bookmarkedDate === round.dueDate ? Number(lastAccount) : 0;
-  const instalments = await findUnpaid(db, organization.id, round.dueDate, after);
+  const instalments = await findUnpaid(db, organization.id, round, after);
   const last = instalments.at(-1);
   if (!last) return false;
   await makeChange(context, automatic(organization), async (change) => {
@@ -128,8 +143,9 @@ function roundsAt(now: Date, timeZone: string): Round[] {
   const sinceMidnightMs = (now.getTime() + utcOffsetMinutes(now, timeZone) * MINUTE_MS) % DAY_MS;
   if (sinceMidnightMs < SENDING_STARTS_MS) return [];
   const expiresAt = shiftedBy(now, DAY_MS - sinceMidnightMs);
-  return DAYS_BEFORE.map((daysBefore) => ({
+  return REMINDED.map(([daysBefore, frequencies]) => ({
     daysBefore,
+    frequencies,
     dueDate: addDays(dayIn(now, timeZone), daysBefore),
     expiresAt,
   }));

@@ -109,3 +109,20 @@ test('a day with more than one batch reminds everyone, in the name of their own 
   expect(texts.filter((text: string) => text.includes('Reminder'))).toHaveLength(106);
   expect(texts.filter((text: string) => text.startsWith('Other Lender: Reminder'))).toHaveLength(1);
 }, 60_000);
+
+test('a daily loan gets none, and a weekly one only on the day', async () => {
+  const lender = await startLender();
+  const phones = [];
+  for (const frequency of ['daily', 'weekly', 'fortnightly']) {
+    const terms = { name: frequency, product: 'cash_loan', frequency, method: 'flat', monthlyRatePct: 5 };
+    const type = await lender.admin.post('/loan-types', terms);
+    phones.push((await lender.lendOn(type, { principal: 300_000, instalmentCount: 20 })).clientPhone);
+  }
+  for (const day of [26, 29]) await lender.moveTo(`2027-01-${day}T06:00:00Z`);
+  const texts = await Promise.all(phones.map((phone) => textsTo(lender, phone)));
+  expect(texts.map((all) => all.flatMap((text) => /Reminder.* is due (\w+)/.exec(text)?.[1] ?? []))).toEqual([
+    [],
+    ['today'],
+    ['on', 'today'],
+  ]);
+});
