@@ -49,8 +49,23 @@ export const ENTRY_KINDS = {
   held_applied: 'collected',
   /** Mirrors a `payment` or a `held_applied`. */
   reversal: 'collected',
-  /** After a reversal, the payments that stand divide differently between principal and interest. */
+  /** After a reversal or a withdrawn penalty, the payments that stand divide differently. */
   resplit: 'neither',
+  /** What a payment had put toward a penalty that was withdrawn becomes held money. */
+  penalty_held: 'collected',
+  /** A provider reversed a payment that a later change rests on, so the client owes it apart from the account. */
+  payment_owed: 'neither',
+  penalty: 'neither',
+  penalty_withdrawn: 'neither',
+  waiver: 'neither',
+  rebate: 'neither',
+  reschedule: 'neither',
+  write_off: 'neither',
+  /** Money for an account that was written off. */
+  recovery: 'neither',
+  recovery_reversed: 'neither',
+  /** Mirrors the entry of a change to a loan. */
+  change_undone: 'neither',
   held_refunded: 'neither',
   /** The payment behind a refund was reversed, so the client owes the refund back. */
   refund_owed: 'neither',

@@ -31,8 +31,10 @@ const ACCOUNT_STATUS_LABELS: Record<AccountSummary['status'], string> = {
 };
 
 export function accountStatusLabel(
-  account: Pick<AccountSummary, 'status' | 'awaitingPayout' | 'cancelled'>,
+  account: Pick<AccountSummary, 'status' | 'awaitingPayout' | 'cancelled'> &
+    Partial<Pick<AccountSummary, 'closedAs'>>,
 ): string {
   if (account.cancelled) return 'Cancelled';
+  if (account.closedAs === 'written_off') return 'Written off';
   return account.awaitingPayout ? 'Awaiting payout' : ACCOUNT_STATUS_LABELS[account.status];
 }

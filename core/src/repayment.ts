@@ -11,16 +11,25 @@ export function isBackDated(paidOn: Day, recordedOn: Day): boolean {
 
 interface Repayable {
   balance: number;
+  /** What may still be paid on an account that was written off. */
+  recoverable?: number;
   /** The first day that it takes payments; null until it is paid out. */
   bookedOn: Day | null;
 }
 
+/** The most that can be paid to it. */
+export function payableOn({ balance, recoverable = 0 }: Omit<Repayable, 'bookedOn'>): number {
+  return balance + recoverable;
+}
+
 /** Why the account cannot take this payment, or null where it can. The form and the server both ask here. */
 export function repaymentRefusal(
-  { balance, bookedOn }: Repayable,
+  account: Repayable,
   { amount, paidOn }: { amount: number; paidOn: Day },
   { today, currency }: { today: Day; currency: string },
 ): Refusal | null {
+  const { bookedOn } = account;
+  const balance = payableOn(account);
   if (!bookedOn)
     return new Refusal('conflict', 'This account has not been paid out, so it takes no payments');
   if (paidOn > today) return fieldRefusal('paidOn', 'The date cannot be in the future');

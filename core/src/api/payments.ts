@@ -103,6 +103,8 @@ export const recordPaymentBody = z
     paidOn: dayField.optional(),
     /** Checks whose fees are collected on top of `amount`. */
     feeCheckIds: z.array(idField).max(200).optional(),
+    /** Ends the loan early. `amount` must be the payoff figure for `paidOn`. */
+    payOff: z.boolean().optional(),
     recordedOffline: z.boolean().optional(),
     /** The staff member who took it, where a manager hands in their queue. */
     takenBy: idField.optional(),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { Path } from 'react-hook-form';
 import { Sheet, Text, toast } from '@/components/base';
 import { type BodyOf, type FormRoute, type RouteFormOptions, useRouteForm } from '@/hooks/useRouteForm';
@@ -20,6 +20,8 @@ interface Props<R extends FormRoute> {
   /** The toast after saving. */
   done: string;
   onClose: () => void;
+  /** The figures, above the field. */
+  children?: ReactNode;
 }
 
 /** An action that needs a few words first. */
@@ -36,6 +38,7 @@ export function ReasonSheet<R extends FormRoute>(props: Props<R>): ReactElement 
   return (
     <Sheet title={props.title} unsaved={form.unsaved} busy={form.busy} onClose={onClose}>
       {message !== undefined && <Text tone="neutral">{message}</Text>}
+      {props.children}
       <TextField control={form.control} name={name} label={label} multiline />
       <SaveButton form={form} label={props.action} tone={props.danger ? 'bad' : 'accent'} needsConnection />
     </Sheet>

@@ -6,6 +6,8 @@ import { CashCountScreen } from '@/screens/cash/CashCountScreen';
 import { CashHolderScreen } from '@/screens/cash/CashHolderScreen';
 import { CashCountsScreen } from '@/screens/cash/CashCountsScreen';
 import { RefusedCashScreen } from '@/screens/cash/RefusedCashScreen';
+import { ChangeLoanScreen } from '@/screens/loan-changes/ChangeLoanScreen';
+import { RescheduleScreen } from '@/screens/loan-changes/RescheduleScreen';
 import { CorrectPaymentScreen } from '@/screens/payments/CorrectPaymentScreen';
 import { ReceiptScreen } from '@/screens/payments/ReceiptScreen';
 import { RecordPaymentScreen } from '@/screens/payments/RecordPaymentScreen';
@@ -17,7 +19,9 @@ declare module '../screen' {
     Accounts: { filter?: string; branchId?: string } | undefined;
     Account: { id: string };
     Statement: { accountId: string };
-    RecordPayment: { accountId: string };
+    ChangeLoan: { accountId: string };
+    Reschedule: { accountId: string };
+    RecordPayment: { accountId: string; portion?: string };
     Receipt: { id: string };
     Collections: { branchId?: string; day?: string } | undefined;
     CorrectPayment: { id: string };
@@ -35,6 +39,8 @@ export const accountsScreens: ScreenTable = {
   Account: { component: AccountScreen, path: 'accounts/:id', roles: EVERYONE },
   Statement: { component: StatementScreen, path: 'accounts/:accountId/statement', roles: EVERYONE },
   RecordPayment: { component: RecordPaymentScreen, path: 'accounts/:accountId/record-payment', roles: STAFF },
+  ChangeLoan: { component: ChangeLoanScreen, path: 'accounts/:accountId/change', roles: MANAGERS },
+  Reschedule: { component: RescheduleScreen, path: 'accounts/:accountId/reschedule', roles: MANAGERS },
   Receipt: { component: ReceiptScreen, path: 'receipts/:id', roles: EVERYONE },
   CashCounts: { component: CashCountsScreen, path: 'cash-counts', roles: STAFF },
   CashCount: { component: CashCountScreen, path: 'cash-counts/:id', roles: STAFF },

@@ -9,6 +9,7 @@ import { ScheduleCard } from '@/components/accounts/ScheduleCard';
 import { takesPayments, unpaidOutWords } from '@/components/accounts/standing';
 import { Button, Loaded, Notice, Page } from '@/components/base';
 import { AccountCollateral, ReleasePrompts } from '@/components/collateral/AccountCollateral';
+import { ChangesCard, PenaltiesCard } from '@/components/loan-changes/LoanLifeCards';
 import { AccountQueueCard } from '@/components/offline/AccountQueueCard';
 import { useAccount } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
@@ -80,8 +81,10 @@ function AccountBody({ account, staff, collateral }: BodyProps): ReactElement {
       )}
       {account.bookedOn && (
         <>
+          {account.penalties && <PenaltiesCard penalties={account.penalties} />}
           <ScheduleCard instalments={account.instalments} />
           <AccountPayments account={account} />
+          {account.changes && <ChangesCard changes={account.changes} />}
           <Button
             kind="outlined"
             icon="document-text-outline"
@@ -89,6 +92,15 @@ function AccountBody({ account, staff, collateral }: BodyProps): ReactElement {
             onPress={() => go.open('Statement', { accountId })}
           />
         </>
+      )}
+      {account.bookedOn && go.canOpen('ChangeLoan') && (
+        <Button
+          kind="outlined"
+          icon="options-outline"
+          label="Change or end"
+          needsConnection
+          onPress={() => go.open('ChangeLoan', { accountId })}
+        />
       )}
       {!staff && payable && <BankDetailsCard accountNo={account.accountNo} />}
       <AccountCollateral items={collateral} />

@@ -38,6 +38,7 @@ import { collateralEndpoints } from './operations/collateral/routes';
 import { loanTypeEndpoints } from './operations/loan-types/routes';
 import { memberEndpoints } from './operations/members/routes';
 import { portfolioEndpoints } from './people/portfolios/routes';
+import { loanChangeEndpoints } from './operations/loan-changes/routes';
 
 /** Every feature's routes. */
 export const endpoints: Endpoint[] = [
@@ -60,6 +61,7 @@ export const endpoints: Endpoint[] = [
   ...paymentEndpoints,
   ...offlineCopyEndpoints,
   ...defaultEndpoints,
+  ...loanChangeEndpoints,
   ...cashCountEndpoints,
   ...refusedCashEndpoints,
   ...applicationEndpoints,

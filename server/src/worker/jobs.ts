@@ -1,5 +1,6 @@
 import { pruneAccessJob } from '../features/people/access/prune';
 import { clockJob } from '../features/operations/recovery/clock-job';
+import { penaltyJob } from '../features/operations/loan-changes/penalty-job';
 import { reminderJob } from '../features/operations/reminders/job';
 import { securitySmsJob, smsJob } from '../features/base/sms/delivery';
 import { transferJob } from '../features/base/transfers/job';
@@ -13,6 +14,7 @@ export const jobs: Job[] = [
   pruneAccessJob,
   transferJob(transferHandlers),
   reversalSweepJob(transferHandlers),
+  penaltyJob,
   reminderJob,
   securitySmsJob,
   smsJob,

@@ -32,6 +32,8 @@ export interface MoneyTables {
     failureReason: string | null;
     gatewayRef: string | null;
     paidOn: Day;
+    /** Set where it is meant to end the loan early: the day whose payoff figure it pays. */
+    payoffOn: Day | null;
     /** Set once the payment counts. */
     countedAt: Instant | null;
     balanceAfter: number | null;

@@ -3,6 +3,7 @@ import type { Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
 import { readInstalments } from '../loans/instalments';
 import { getAccountRow, presentAccount } from './queries';
+import { readLineWords } from './statement-words';
 
 /** How each kind of entry reads on its account's statement, if at all. */
 const LINE_KINDS: Record<EntryKind, StatementLine['kind'] | null> = {
@@ -19,6 +20,17 @@ const LINE_KINDS: Record<EntryKind, StatementLine['kind'] | null> = {
   held_applied: 'payment',
   reversal: 'reversal',
   resplit: null,
+  penalty_held: 'penalty',
+  payment_owed: null,
+  penalty: 'penalty',
+  penalty_withdrawn: 'penalty',
+  waiver: 'change',
+  rebate: 'change',
+  reschedule: 'change',
+  write_off: 'change',
+  recovery: 'recovery',
+  recovery_reversed: 'recovery',
+  change_undone: 'change',
   held_refunded: null,
   refund_owed: null,
   refund_recovered: null,
@@ -43,10 +55,12 @@ export async function getStatement(db: Db, scope: Scope, id: string, today: Day)
     .selectFrom('journal')
     .leftJoin('payments', 'payments.id', 'journal.paymentId')
     .select(['kind', 'happenedOn', 'enteredOn', 'paymentId', 'balanceChange', 'paidChange'])
+    .select(['sourceId', 'reverses', 'journal.amount'])
     .select(['payments.number', 'payments.channel'])
     .where('journal.accountNumber', '=', row.number)
     .orderBy('journal.number')
     .execute();
+  const wordsFor = await readLineWords(db, row.number);
   const lines: StatementLine[] = [];
   let [startingBalance, balance] = [row.totalDue, 0];
   for (const {
@@ -63,15 +77,17 @@ export async function getStatement(db: Db, scope: Scope, id: string, today: Day)
     const starts = STARTS.includes(entry.kind);
     if (starts) startingBalance = balanceChange + paidChange;
     const kind = LINE_KINDS[entry.kind];
-    if (!kind || (balanceChange === 0 && !starts)) continue;
+    const recovered = kind === 'recovery' ? entry.amount : 0;
+    if (!kind || (balanceChange === 0 && recovered === 0 && !starts && kind !== 'change')) continue;
     lines.push({
       kind,
       // The client is told of a reversal on the day that it is made, whichever day it corrects.
-      day: kind === 'reversal' ? enteredOn : happenedOn,
+      day: entry.reverses || entry.kind === 'penalty_withdrawn' ? enteredOn : happenedOn,
+      words: wordsFor(entry),
       paymentId,
       receiptNo: number === null ? null : receiptNoOf(number),
       channel,
-      amount: starts ? paidChange : -balanceChange,
+      amount: starts ? paidChange : recovered - balanceChange,
       balance,
     });
   }

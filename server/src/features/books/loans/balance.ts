@@ -1,10 +1,10 @@
 import assert from 'node:assert';
 import { found, sum } from '@lending/core';
-import { sql, type SqlBool } from 'kysely';
+import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Change } from '../../../change';
 import { prepared } from '../../../db/prepared';
 import { inScope, type Scope } from '../../../db/scope';
-import type { Db, Row } from '../../../db/tables';
+import type { Db, Row, Tables } from '../../../db/tables';
 import { type Entry, type NewEntry, postEntry } from '../journal/post';
 
 type Account = Row<'accounts'>;
@@ -18,21 +18,27 @@ export const IS_OPEN = sql<SqlBool>`accounts.status <> 'closed'`;
 /** Open and paid out. Only these take payments and are in reports. */
 export const IS_RUNNING = sql<SqlBool>`${IS_OPEN} and accounts."bookedOn" is not null`;
 
-const selectLocked = prepared((tx, { scope, id }: { scope: Scope; id: string }) =>
-  tx
+function selectWithClient(tx: Db): SelectQueryBuilder<Tables, 'clients' | 'accounts', LockedAccount> {
+  return tx
     .selectFrom('clients')
     .innerJoin('accounts', 'accounts.clientId', 'clients.id')
     .selectAll('accounts')
-    .select(['clients.phone', 'clients.fullName as clientName'])
-    .where('accounts.id', '=', id)
-    .where(inScope(scope, 'accounts'))
-    .forNoKeyUpdate(),
+    .select(['clients.phone', 'clients.fullName as clientName']);
+}
+
+const selectLocked = prepared((tx, { scope, id }: { scope: Scope; id: string }) =>
+  selectWithClient(tx).where('accounts.id', '=', id).where(inScope(scope, 'accounts')).forNoKeyUpdate(),
 );
 
 /** Locks the client too, so everything that touches one client's money happens one change at a time. */
 export async function lockAccount(tx: Db, scope: Scope, id: string): Promise<LockedAccount> {
   const [account] = await selectLocked(tx, { scope, id });
   return found(account, 'Account');
+}
+
+/** For background work: locks those that nobody is changing, and waits for none. */
+export function lockIdleAccounts(tx: Db, numbers: number[]): Promise<LockedAccount[]> {
+  return selectWithClient(tx).where('accounts.number', 'in', numbers).forNoKeyUpdate().skipLocked().execute();
 }
 
 const updateAccount = prepared((tx, { number, edits }: { number: number; edits: Partial<Account> }) =>
@@ -89,7 +95,8 @@ function figuresAfter(account: Account, entries: readonly Entry[], totalDue?: nu
     principalBalance >= 0 && penaltiesDue >= 0 && principalBalance + penaltiesDue <= balance,
     'the entry fits the account',
   );
-  return { balance, principalBalance, penaltiesDue, ...stateAt(balance, account) };
+  const staysClosed = balance === 0 && account.status === 'closed';
+  return { balance, principalBalance, penaltiesDue, ...(!staysClosed && stateAt(balance, account)) };
 }
 
 /**

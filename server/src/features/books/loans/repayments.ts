@@ -1,54 +1,101 @@
-import { credit, type Day, debit } from '@lending/core';
+import { credit, type Day, debit, sum } from '@lending/core';
 import type { Change } from '../../../change';
 import type { Db } from '../../../db/tables';
 import { type Entry, mirrorOf } from '../journal/post';
 import { type AccountEntry, type LockedAccount, type Posted, postToAccount } from './balance';
-import { shiftPaid } from './instalments';
+import { paidOf, shiftPaid } from './instalments';
 
-/** Pays `entry.amount` into the account. `entry.postings` say where the money came from, and this adds its split. */
+type Repayment = Omit<AccountEntry, 'balanceChange' | 'paidChange'>;
+
+/** The most that the account can take now. More than this is held. */
+export function roomIn({ bookedOn, frozenOn, balance, recoverable }: LockedAccount): number {
+  return bookedOn && !frozenOn ? balance + recoverable : 0;
+}
+
+/** Money goes to instalments due by its day, then penalties dated by then, then later instalments, then later penalties. */
+async function penaltiesPartOf(tx: Db, account: LockedAccount, amount: number, day: Day): Promise<number> {
+  const { number, penaltiesDue, totalDue } = account;
+  if (penaltiesDue === 0) return 0;
+  const { dueBy, datedLater } = await tx
+    .selectNoFrom(({ selectFrom }) => [
+      selectFrom('instalments')
+        .select(({ fn }) => fn.max('dueThrough').as('due'))
+        .where('accountNumber', '=', number)
+        .where('dueDate', '<=', day)
+        .as('dueBy'),
+      selectFrom('penalties')
+        .select(({ fn, eb }) => fn.sum<number>(eb('amount', '-', eb.ref('waived'))).as('later'))
+        .where('accountNumber', '=', number)
+        .where('day', '>', day)
+        .as('datedLater'),
+    ])
+    .executeTakeFirstOrThrow();
+  const paid = paidOf(account);
+  const fallenDue = Math.max(0, (dueBy ?? 0) - paid);
+  const inTurn = Math.min(amount - fallenDue, penaltiesDue - (datedLater ?? 0));
+  return Math.max(0, inTurn, amount - (totalDue - paid));
+}
+
+function recover(change: Change, account: LockedAccount, entry: Repayment): Promise<Posted<LockedAccount>> {
+  const postings = [...entry.postings, credit('recoveries', entry.amount)];
+  const recoverable = account.recoverable - entry.amount;
+  return postToAccount(change, account, [{ ...entry, kind: 'recovery', postings }], { recoverable });
+}
+
+/**
+ * Pays `entry.amount` into the account, or recovers it on one that was written off. `entry.postings` say where the
+ * money came from, and this adds its split. The account's penalties must have been caught up.
+ */
 export async function repay(
   change: Change,
   account: LockedAccount,
-  entry: Omit<AccountEntry, 'balanceChange' | 'paidChange'>,
+  entry: Repayment,
 ): Promise<Posted<LockedAccount>> {
-  const { amount } = entry;
-  const { split, progress } = await shiftPaid(change.tx, account, amount);
-  const postings = [...entry.postings, credit('loans', split.principal), credit('interest', split.interest)];
+  if (account.writtenOffOn) return recover(change, account, entry);
+  const { amount, happenedOn = change.today } = entry;
+  const penalties = await penaltiesPartOf(change.tx, account, amount, happenedOn);
+  const paidChange = amount - penalties;
+  const { split, progress } = await shiftPaid(change.tx, account, paidChange);
+  const parts = [
+    credit('loans', split.principal),
+    credit('interest', split.interest),
+    credit('penalties', penalties),
+  ];
+  const postings = [...entry.postings, ...parts];
   return postToAccount(
     change,
     account,
-    [{ ...entry, postings, balanceChange: -amount, paidChange: amount }],
+    [{ ...entry, postings, balanceChange: -amount, paidChange }],
     progress,
   );
 }
 
 /**
- * Mirrors a repayment on `happenedOn`. The instalments lose their latest money, which need not be this
- * repayment's, so any difference between the two splits is a further entry, dated today.
+ * Mirrors the entries that one payment made on an account, each on `dayOf` it. The instalments lose their latest
+ * money, which need not be this payment's, so any difference between the two splits is a further entry, dated today.
  */
-export async function undoRepayment(
+export async function undoRepayments(
   change: Change,
   account: LockedAccount,
-  repayment: Entry,
-  happenedOn: Day,
+  repayments: readonly [Entry, ...Entry[]],
+  dayOf: (undone: Entry) => Day,
 ): Promise<LockedAccount> {
-  const { split, progress } = await shiftPaid(change.tx, account, -repayment.paidChange);
-  const mirror = await mirrorOf(change, repayment, { kind: 'reversal', happenedOn });
-  const principal = repayment.principalChange - split.principal;
-  const resplit: AccountEntry = {
-    kind: 'resplit',
-    branchId: repayment.branchId,
-    amount: 0,
-    paymentId: repayment.paymentId,
-    postings: [debit('loans', principal), credit('interest', principal)],
-  };
-  const posted = await postToAccount(
-    change,
-    account,
-    principal === 0 ? [mirror] : [mirror, resplit],
-    progress,
-  );
-  return posted.account;
+  const total = (figure: 'paidChange' | 'principalChange'): number =>
+    sum(repayments.map((entry) => entry[figure]));
+  const { split, progress } = await shiftPaid(change.tx, account, -total('paidChange'));
+  const entries: AccountEntry[] = [];
+  let { recoverable } = account;
+  for (const entry of repayments) {
+    const recovered = entry.kind === 'recovery';
+    if (recovered) recoverable += entry.amount;
+    const kind = recovered ? 'recovery_reversed' : 'reversal';
+    entries.push(await mirrorOf(change, entry, { kind, happenedOn: dayOf(entry) }));
+  }
+  const principal = total('principalChange') - split.principal;
+  const [{ branchId, paymentId }] = repayments;
+  const postings = [debit('loans', principal), credit('interest', principal)];
+  if (principal !== 0) entries.push({ kind: 'resplit', branchId, amount: 0, paymentId, postings });
+  return (await postToAccount(change, account, entries, { ...progress, recoverable })).account;
 }
 
 /** Whether any money was ever applied to the account, even if it was reversed since. */

@@ -8,7 +8,8 @@ import { queueSms } from '../../base/sms/outbox';
 import { type Entry, type NewEntry, postEntry } from '../journal/post';
 import { readStandingEntries } from '../journal/queries';
 import type { LockedAccount } from '../loans/balance';
-import { repay } from '../loans/repayments';
+import { catchUpPenalties } from '../loans/penalties';
+import { repay, roomIn } from '../loans/repayments';
 
 // Each of these needs its client locked, and held money that was read after that.
 
@@ -42,7 +43,23 @@ export async function holdMoney({ tx, now }: Change, payment: Payment): Promise<
     .execute();
 }
 
-/** Lists for a manager what the client owes because a reversed payment had already left a pot. */
+/** The same, for money that a later entry moved there from the payment's penalties. */
+export async function holdMore(change: Change, paymentId: string, amount: number): Promise<void> {
+  const payment = await change.tx
+    .updateTable('payments')
+    .set((row) => ({ held: row('held', '+', amount) }))
+    .where('id', '=', paymentId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (payment.held === amount) return holdMoney(change, payment);
+  await change.tx
+    .updateTable('heldMoney')
+    .set((row) => ({ amount: row('amount', '+', amount) }))
+    .where('paymentId', '=', paymentId)
+    .execute();
+}
+
+/** Lists for a manager what the client owes because a reversed payment could not be taken back from a pot or a loan. */
 export async function noteOwed({ tx, now }: Change, payment: Payment, owedByClient: number): Promise<void> {
   const { id: paymentId, orgId, clientId } = payment;
   await tx
@@ -67,14 +84,21 @@ export async function noteOwed({ tx, now }: Change, payment: Payment, owedByClie
 }
 
 /** Repays the account with as much as fits. The entry names the original payment, so that reversing that payment takes it back. */
-export async function applyHeldMoney(change: Change, account: LockedAccount, held: Held): Promise<void> {
+export async function applyHeldMoney(
+  change: Change,
+  locked: LockedAccount,
+  held: Held,
+  happenedOn = change.today,
+): Promise<LockedAccount> {
+  const account = await catchUpPenalties(change, locked);
   const { clientId, phone } = account;
-  const amount = Math.min(held.amount, account.balance);
+  const amount = Math.min(held.amount, roomIn(account));
   assert(amount > 0 && held.clientId === clientId, 'the held money does not fit the account');
   const { account: repaid } = await repay(change, account, {
     ...namesOf(held),
     kind: 'held_applied',
     amount,
+    happenedOn,
     postings: [debit('held', amount)],
   });
   const { balance } = repaid;
@@ -93,10 +117,11 @@ export async function applyHeldMoney(change: Change, account: LockedAccount, hel
     `${money(amount)} that we held for you was paid to account ${accountNoOf(account.number)}. ` +
     `Balance ${money(balance)}.${left > 0 ? ` We still hold ${money(left)} for you.` : ''}`;
   await queueSms(change, { kind: 'receipt', phone, clientId, text });
+  return repaid;
 }
 
 export async function wasAppliedTo(db: Db, held: Held, account: LockedAccount): Promise<boolean> {
-  const filter = { sourceId: held.id, accountNumber: account.number, kind: 'held_applied' } as const;
+  const filter = { sourceId: held.id, accountNumber: account.number };
   return (await readStandingEntries(db, filter)).length > 0;
 }
 
@@ -106,7 +131,7 @@ export async function refundHeldMoney(change: Change, held: Held, reference: str
   const { channel, branchId } = await originOf(change.tx, held);
   const postings = [debit('held', amount), credit(channel, amount)];
   await postEntry(change, { ...namesOf(held), kind: 'held_refunded', branchId, amount, postings });
-  const edits = { amount: 0, refunded: amount, refundReference: reference };
+  const edits = { amount: 0, refunded: held.refunded + amount, refundReference: reference };
   await editHeld(change.tx, held, edits);
   return edits;
 }

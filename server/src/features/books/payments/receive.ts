@@ -1,15 +1,5 @@
 import assert from 'node:assert';
-import {
-  credit,
-  type Day,
-  debit,
-  earliestPotDay,
-  type Pot,
-  potAmountsOf,
-  potsIn,
-  sum,
-  totalOfPots,
-} from '@lending/core';
+import { type Day, earliestPotDay, type Pot, potAmountsOf, potsIn, sum, totalOfPots } from '@lending/core';
 import type { Insertable } from 'kysely';
 import type { Change } from '../../../change';
 import { prepared } from '../../../db/prepared';
@@ -18,13 +8,12 @@ import { recordAudit } from '../../base/audit/record';
 import { takeNumbers } from '../../base/numbers/runs';
 import { queueSms } from '../../base/sms/outbox';
 import { moveCash, wasCounted } from '../cash/movements';
-import { settleFees } from '../../people/checks/store';
-import type { LockedAccount } from '../loans/balance';
-import { repay } from '../loans/repayments';
 import { readPots } from '../savings/pots';
 import { holdMoney } from './held-money';
 import { receiptText } from './messages';
+import { type Money, payAccount } from './pay-account';
 import { accountOf, parentOf, type Payee } from './payee';
+import { reviewPenalties } from './penalties';
 import { payPotParts } from './pot-parts';
 
 type Payment = Row<'payments'>;
@@ -36,33 +25,11 @@ type NewPayment = Omit<
 
 type Counted = Pick<Payment, 'held' | 'balanceAfter' | 'entryNumber' | 'countedAt' | 'branchId'>;
 
-type Money = Pick<NewPayment, 'id' | 'channel' | 'amount' | 'feesIncluded' | 'feeCheckIds' | 'paidOn' | Pot>;
-
-/** Applies what fits and holds the rest. `money.amount` is without the parts that go to pots. */
-async function payAccount(
-  change: Change,
-  account: LockedAccount,
-  money: Money,
-): Promise<Pick<Counted, 'held' | 'balanceAfter' | 'entryNumber'>> {
-  const { id: paymentId, channel, amount, feesIncluded, paidOn } = money;
-  const applied = account.bookedOn ? Math.min(amount, account.balance) : 0;
-  const fees = await settleFees(change.tx, paymentId, JSON.parse(money.feeCheckIds ?? '[]') as string[]);
-  const held = amount + feesIncluded - applied - fees;
-  const { entry, account: repaid } = await repay(change, account, {
-    kind: 'payment',
-    amount: applied,
-    happenedOn: paidOn,
-    paymentId,
-    postings: [debit(channel, amount + feesIncluded), credit('fees', fees), credit('held', held)],
-  });
-  return { held, balanceAfter: repaid.balance, entryNumber: entry.number };
-}
-
 /** Posts it, audits, and queues the one receipt. `save` writes the payment's own row. */
 async function count(
   change: Change,
   payee: Payee,
-  money: Money,
+  money: Money & Pick<NewPayment, Pot>,
   save: (counted: Counted) => Promise<Payment>,
 ): Promise<Payment> {
   const { clientId, branchId, phone } = payee;
@@ -73,8 +40,9 @@ async function count(
   const parts = potAmountsOf(money);
   const potEntry = saved > 0 ? await payPotParts(change, payee, { ...money, ...parts }) : null;
   const pots = potEntry && (await readPots(change.tx, clientId));
-  const posted = account
-    ? await payAccount(change, account, { ...money, amount: amount - saved })
+  const paid = account && (await payAccount(change, account, { ...money, amount: amount - saved }));
+  const posted = paid
+    ? { held: paid.held, balanceAfter: paid.account.balance, entryNumber: paid.entryNumber }
     : {
         held: 0,
         balanceAfter: sum(potsIn(parts).map((pot) => pots?.[pot].balance ?? 0)),
@@ -92,9 +60,11 @@ async function count(
     before: { balance: account ? account.balance : (balance ?? 0) - saved },
     after: { balance, channel, amount, feesIncluded, charge, held, paidOn, status, ...(pots && parts) },
   });
-  const text = receiptText(change, account, payment, pots);
+  const text = receiptText(change, paid, payment, pots);
   await queueSms(change, { kind: 'receipt', phone, clientId, text });
-  return payment;
+  if (!paid?.account.penaltyPct || paidOn >= change.today) return payment;
+  await reviewPenalties(change, paid.account, 'own_day');
+  return change.tx.selectFrom('payments').selectAll().where('id', '=', paymentId).executeTakeFirstOrThrow();
 }
 
 const insertRow = prepared((tx, row: Insertable<Tables['payments']>) =>
@@ -123,8 +93,10 @@ export async function receivePayment(change: Change, payee: Payee, payment: NewP
     const carried = correctsId ? await wasCounted(change.tx, correctsId) : false;
     await moveCash(change, { staffId, kind: 'payment', amount: amount + feesIncluded, sourceId, carried });
   }
-  return count(change, payee, payment, (counted) =>
-    insertPayment(change, payee, { ...payment, ...counted, status: 'received' }),
+  const writtenOffOn = accountOf(payee)?.writtenOffOn;
+  const paidOn = writtenOffOn && payment.paidOn < writtenOffOn ? writtenOffOn : payment.paidOn;
+  return count(change, payee, { ...payment, paidOn }, (counted) =>
+    insertPayment(change, payee, { ...payment, ...counted, paidOn, status: 'received' }),
   );
 }
 
@@ -136,7 +108,7 @@ export function savePendingPayment(change: Change, payee: Payee, payment: NewPay
 /** For money that cannot be refused: the nearest day on which the account takes payments. */
 export function allowedDay(paidOn: Day, payee: Payee, today: Day): Day {
   const account = accountOf(payee);
-  const bookedOn = account ? account.bookedOn : earliestPotDay(today);
+  const bookedOn = account ? (account.writtenOffOn ?? account.bookedOn) : earliestPotDay(today);
   if (paidOn > today) return today;
   return bookedOn && paidOn < bookedOn ? bookedOn : paidOn;
 }

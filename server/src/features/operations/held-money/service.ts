@@ -7,6 +7,7 @@ import { requireAsSeen } from '../../../seen';
 import { recordAudit } from '../../base/audit/record';
 import { lockClient } from '../../people/clients/queries';
 import { lockAccount } from '../../books/loans/balance';
+import { roomIn } from '../../books/loans/repayments';
 import {
   applyHeldMoney,
   recoverRefundedMoney,
@@ -71,7 +72,7 @@ export function refundHeld(
   return changeHeld(context, caller, id, async (change, held) => {
     const { amount, refundReference } = held;
     if (refundReference && keyOf(refundReference) === keyOf(reference)) return;
-    if (refundReference)
+    if (refundReference && amount === 0)
       throw new Refusal('conflict', `This was already refunded, with reference ${refundReference}`);
     if (amount === 0) throw noLongerHeld();
     requireAsSeen(held, { amount: amountSeen, ...seen });
@@ -117,9 +118,9 @@ export function applyHeld(
 ): Promise<HeldMoney> {
   return changeHeld(context, caller, id, async (change, held) => {
     const account = await lockAccount(change.tx, { ...caller.scope, clientId: held.clientId }, accountId);
-    if (held.amount > 0 && account.balance > 0 && account.bookedOn) {
+    if (held.amount > 0 && roomIn(account) > 0) {
       requireAsSeen(held, seen);
-      return applyHeldMoney(change, account, held);
+      return void (await applyHeldMoney(change, account, held));
     }
     if (await wasAppliedTo(change.tx, held, account)) return;
     if (held.amount === 0) throw noLongerHeld();

@@ -93,6 +93,7 @@ export async function correctPayment(
     ...(channel !== 'cash' && (await checkReference(tx, payee, right.reference, right))),
     id,
     correctsId: wrongId,
+    payoffOn: wrong.payoffOn && accountId === wrong.accountId ? paidOn : null,
     recordedBy: wrong.recordedBy,
     feesIncluded,
     feeCheckIds: feeIds.length > 0 ? JSON.stringify(feeIds) : null,

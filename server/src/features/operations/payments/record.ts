@@ -30,7 +30,7 @@ import { keepUnmatchedCash } from '../refused-cash/unmatched';
 import { findIdUse, idReused } from '../../base/ids/id-use';
 import { presentPayment, selectPayments } from '../../books/payments/queries';
 import { checkReference } from './references';
-import { paymentRefusal } from './refusal';
+import { paymentRefusal, requirePayoff } from './refusal';
 
 const OUT_OF_BRANCH = 'The account is not in a branch of the person who took the cash';
 
@@ -153,11 +153,14 @@ async function record(
   const refusal = await paymentRefusal(change, payee, taken);
   if (refusal && recordedOffline) return keepRefusedCash(change, payee, taken, refusal.message);
   if (refusal) throw refusal;
+  // Cash that is already in hand is kept, and ends the loan only if it is enough.
+  if (account && body.payOff && !recordedOffline) await requirePayoff(change, account, taken);
 
   const payment = await receivePayment(change, payee, {
     ...taken,
     ...(channel !== 'cash' && (await checkReference(tx, payee, reference, parts))),
     channel,
+    payoffOn: body.payOff ? paidOn : null,
     source: 'staff',
     charge: 0,
     recordedOffline,

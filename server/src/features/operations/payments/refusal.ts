@@ -1,5 +1,7 @@
 import {
   type Day,
+  fieldRefusal,
+  formatMoney,
   type PotAmounts,
   potPaymentRefusal,
   type Refusal,
@@ -8,6 +10,10 @@ import {
 } from '@lending/core';
 import type { Change } from '../../../change';
 import { wholeOrganization } from '../../../db/scope';
+import type { LockedAccount } from '../../books/loans/balance';
+import { changeRefusal } from '../../books/loans/changes';
+import { readPayoff } from '../../books/loans/ending';
+import { catchUpPenalties } from '../../books/loans/penalties';
 import { accountOf, type Payee } from '../../books/payments/payee';
 import { findMember } from '../../books/savings/members';
 
@@ -29,4 +35,18 @@ export async function paymentRefusal(
     { pots: payment, paidOn },
     { today, names: organization },
   );
+}
+
+/** A payoff goes ahead only on the very figure that ends the loan on its day. */
+export async function requirePayoff(
+  change: Change,
+  account: LockedAccount,
+  payment: { amount: number; paidOn: Day } & PotAmounts,
+): Promise<void> {
+  const refusal = changeRefusal(account);
+  if (refusal) throw refusal;
+  const { amount } = await readPayoff(change.tx, await catchUpPenalties(change, account), payment.paidOn);
+  if (payment.amount - totalOfPots(payment) === amount) return;
+  const message = `Paying off now takes ${formatMoney(amount, change.organization.currency)}`;
+  throw fieldRefusal('amount', message, 'conflict');
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db, Row } from '../../../db/tables';
 
 const MONEY: Book[] = ['cash', 'bank', 'mobile_money'];
-const REPAID: Book[] = ['loans', 'interest'];
+const REPAID: Book[] = ['loans', 'interest', 'penalties'];
 
 /** The books that each kind of entry may post to. */
 const BOOKS_OF: Record<EntryKind, Book[]> = {
@@ -20,6 +20,17 @@ const BOOKS_OF: Record<EntryKind, Book[]> = {
   held_applied: ['held', ...REPAID],
   reversal: [...MONEY, ...REPAID, 'fees', 'held'],
   resplit: REPAID,
+  penalty_held: ['penalties', 'held'],
+  payment_owed: [...MONEY, 'fees', 'held', 'owed_by_clients'],
+  penalty: [],
+  penalty_withdrawn: [],
+  waiver: [],
+  rebate: [],
+  reschedule: [],
+  write_off: ['write_offs', 'loans'],
+  recovery: [...MONEY, 'recoveries', 'fees', 'held'],
+  recovery_reversed: [...MONEY, 'recoveries', 'fees', 'held'],
+  change_undone: ['write_offs', 'loans'],
   held_refunded: ['held', ...MONEY],
   refund_owed: ['owed_by_clients', 'held'],
   refund_recovered: ['owed_by_clients', ...MONEY],

@@ -10,10 +10,28 @@ interface Effects {
   held: Row<'heldMoney'> | undefined;
 }
 
+/** What the payment has left on accounts, recoveries included. */
+function repaidBy(entries: Entry[]): number {
+  const recoveries = entries.filter(({ kind }) => kind === 'recovery' || kind === 'recovery_reversed');
+  return totalOf(recoveries, 'amount') - totalOf(entries, 'balanceChange');
+}
+
+/** What a provider took back while a change to the loan kept it on the account. */
+function leftOnLoans(entries: Entry[]): number {
+  return totalOf(
+    entries.filter(({ kind }) => kind === 'payment_owed'),
+    'amount',
+  );
+}
+
+function isReceipt({ kind, sourceId }: Entry): boolean {
+  return kind === 'payment' || (kind === 'recovery' && sourceId === null);
+}
+
 function* countedFaults(payment: Payment, { entries, settledChecks, held }: Effects): Generator<string> {
   const { charge, transferred, paidOn } = payment;
   const total = payment.amount + payment.feesIncluded + charge;
-  const repaid = 0 - totalOf(entries, 'balanceChange');
+  const repaid = repaidBy(entries);
   const fees = totalOf(settledChecks, 'fee');
   const aside = held ? held.amount + held.refunded : 0;
   const saved = totalOfPots(payment);
@@ -25,13 +43,13 @@ function* countedFaults(payment: Payment, { entries, settledChecks, held }: Effe
     yield `${payment.held} of it was held, but its held money adds up to ${traced}`;
   if (transferred !== null && transferred !== total)
     yield `it shows ${total}, but the gateway moved ${transferred}`;
-  const entry = entries.find(({ kind }) => kind === 'payment' || kind === 'pot_payment');
+  const entry = entries.find((one) => isReceipt(one) || one.kind === 'pot_payment');
   if (entry?.happenedOn !== paidOn)
     yield `it was paid on ${paidOn}, but the journal says ${entry?.happenedOn}`;
 }
 
 function* uncountedFaults({ status }: Payment, { entries, settledChecks, held }: Effects): Generator<string> {
-  const repaid = 0 - totalOf(entries, 'balanceChange');
+  const repaid = repaidBy(entries) - leftOnLoans(entries);
   if (repaid !== 0) yield `it is ${status}, but it still repays ${repaid}`;
   if (settledChecks.length > 0) yield `it is ${status}, but it still settles a fee`;
   if (held && held.amount > 0) yield `it is ${status}, but ${held.amount} of it is still held`;
@@ -47,7 +65,9 @@ function booksOf(
   const owed = held?.owedByClient ?? 0;
   // What a reversal could not take out of a pot stays there, and is owed until it is paid in again.
   const leftInPots = 0 - sum(POTS.map((pot) => inBook(entries, pot)));
-  const kept = counts ? payment.amount + payment.feesIncluded - (held?.refunded ?? 0) : leftInPots;
+  const kept = counts
+    ? payment.amount + payment.feesIncluded - (held?.refunded ?? 0)
+    : leftInPots + leftOnLoans(entries);
   return [
     ...(counts ? POTS : []).map((pot): [Book, number] => [pot, 0 - payment[pot]]),
     [payment.channel, kept - owed],
@@ -81,7 +101,7 @@ export function* paymentFaults(payment: Payment, effects: Effects, inBook: BookT
   if (payment.purpose === 'deposit' || payment.purpose === 'returned') {
     return yield* unscheduledFaults(payment, counts, effects, inBook);
   }
-  const times = entries.filter(({ kind }) => kind === 'payment').length;
+  const times = entries.filter(isReceipt).length;
   if (times > 1) yield `it took effect ${times} times`;
   yield* counts ? countedFaults(payment, effects) : uncountedFaults(payment, effects);
   for (const [book, recorded] of booksOf(payment, counts, effects, inBook)) {
