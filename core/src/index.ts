@@ -61,6 +61,8 @@ export * from './offline-copy';
 export * from './journal';
 export * from './savings';
 export * from './api/members';
+export * from './api/pot-transfers';
+export * from './api/pot-withdrawals';
 export * from './api/server-status';
 export * from './api/loan-terms';
 export * from './api/loan-types';

@@ -24,8 +24,15 @@ export function principalOf({ fee, refinanced, gross }: Deductions): number {
   return gross + fee + refinanced;
 }
 
-export function awaitsCustomer({ status, confirmedAt }: Pick<Withdrawal, 'status' | 'confirmedAt'>): boolean {
-  return status === 'pending' && confirmedAt === null;
+type Progress = Pick<Withdrawal, 'status' | 'confirmedAt' | 'confirmBy'>;
+
+export function awaitsCustomer({ status, confirmedAt, confirmBy }: Progress): boolean {
+  return status === 'pending' && confirmedAt === null && confirmBy === 'customer';
+}
+
+/** Only a withdrawal from pots is saved before a manager has agreed to it. */
+export function awaitsApproval({ status, confirmedAt, confirmBy }: Progress): boolean {
+  return status === 'pending' && confirmedAt === null && confirmBy === 'staff';
 }
 
 export function destinationOf(payout: Pick<Withdrawal, 'channel' | 'walletPhone' | 'bankAccount'>): string {

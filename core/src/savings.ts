@@ -34,6 +34,12 @@ export function potsIn(amounts: Partial<PotAmounts> = {}): Pot[] {
   return POTS.filter((pot) => (amounts[pot] ?? 0) > 0);
 }
 
+/** "Deposits and Savings" */
+export function potWordsOf(names: PotNames, amounts: Partial<PotAmounts> = {}): string {
+  const words = potsIn(amounts).map((pot) => potNameOf(names, pot));
+  return [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
+}
+
 export function totalOfPots(amounts: Partial<PotAmounts> = {}): number {
   return sum(POTS.map((pot) => amounts[pot] ?? 0));
 }

@@ -5,6 +5,8 @@ import { route } from './route';
 /** Each count is the length of the list of the same name, such as `/held-money`. */
 const attentionSchema = z.object({
   total: z.int(),
+  potWithdrawals: z.int(),
+  potTransfers: z.int(),
   stuckPayouts: z.int(),
   strayPayouts: z.int(),
   refusedCash: z.int(),

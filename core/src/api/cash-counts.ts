@@ -24,6 +24,7 @@ export const CASH_MOVEMENT_LABELS = {
   loan: 'Loan paid out',
   loan_cancelled: 'Loan cancelled',
   stray_payout: 'Payout put right',
+  withdrawal: 'Withdrawal paid',
   float: 'Given to lend',
   float_back: 'Taken back unlent',
 } as const;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { EVERYONE, STAFF } from '../roles';
+import { EVERYONE, MANAGERS, STAFF } from '../roles';
 import { POTS } from '../savings';
 import { keyOf } from '../text';
-import { amountOrZeroField, dayField, idParams, pageOf, pageQuery, textField } from './fields';
+import { amountOrZeroField, dayField, idParams, pageOf, pageQuery, searchField, textField } from './fields';
 import { paymentSchema, recordPaymentBody } from './payments';
+import { reportRangeSchema } from './reports';
 import { route } from './route';
 import { seenOf } from './seen';
 
@@ -50,6 +51,28 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.output<typeof membershipSchema>;
 
+const memberSummarySchema = membershipSchema
+  .pick({ clientName: true, memberNo: true, leftOn: true, shares: true, deposits: true, savings: true })
+  .extend({ id: z.string() });
+export type MemberSummary = z.output<typeof memberSummarySchema>;
+
+const savingsTotalsSchema = z.object({
+  to: z.string(),
+  members: z.int(),
+  items: z.array(
+    z.object({
+      pot: z.enum(POTS),
+      name: z.string(),
+      opening: z.int(),
+      paidIn: z.int(),
+      paidOut: z.int(),
+      closing: z.int(),
+    }),
+  ),
+  total: z.int(),
+});
+export type SavingsTotals = z.output<typeof savingsTotalsSchema>;
+
 const potLineSchema = z.object({
   id: z.string(),
   day: z.string(),
@@ -62,6 +85,22 @@ const potLineSchema = z.object({
 export type PotLine = z.output<typeof potLineSchema>;
 
 export const memberRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/members',
+    summary: 'Members by name, with their pots. `id` is the client',
+    roles: STAFF,
+    query: pageQuery.extend({ search: searchField }),
+    reply: pageOf(memberSummarySchema),
+  }),
+  totals: route({
+    method: 'GET',
+    path: '/reports/savings',
+    summary: 'What each pot held before the range, took in, paid out and held on its last day',
+    roles: MANAGERS,
+    query: reportRangeSchema,
+    reply: savingsTotalsSchema,
+  }),
   join: route({
     method: 'POST',
     path: '/clients/:id/membership',

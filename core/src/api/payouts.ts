@@ -19,14 +19,14 @@ import { PAYMENT_CHANNELS } from './payments';
 import { route } from './route';
 import { seenOf } from './seen';
 
-const payoutChannel = z.enum(PAYMENT_CHANNELS, { error: 'Choose mobile money, bank or cash' });
+export const payoutChannel = z.enum(PAYMENT_CHANNELS, { error: 'Choose mobile money, bank or cash' });
 export type PayoutChannel = z.output<typeof payoutChannel>;
 
-const netField = z
+export const netField = z
   .int({ error: 'Enter the amount that the customer receives' })
   .min(1, 'The charge leaves nothing to receive');
 
-const payoutQuoteSchema = z.object({
+export const payoutQuoteSchema = z.object({
   /** The lender's, kept back from the loan. */
   fee: z.int(),
   /** What settles an earlier loan. */
@@ -44,15 +44,19 @@ const bankAccountSchema = z.object({
   accountName: z.string(),
 });
 
-/** The customer's side of a payout. */
+/** The customer's side of a payout: of a loan, or from their pots, where all that concerns a loan is null. */
 export const withdrawalSchema = payoutQuoteSchema.extend({
   id: z.string(),
-  accountId: z.string(),
-  accountNo: z.string(),
+  accountId: z.string().nullable(),
+  accountNo: z.string().nullable(),
+  /** What it takes from each of a member's pots. */
+  pots: z.object({ shares: z.int(), deposits: z.int(), savings: z.int() }).optional(),
+  /** Paying it ends the membership. */
+  leaving: z.boolean(),
   channel: payoutChannel,
   status: z.enum(['pending', 'sent', 'failed']),
   confirmBy: z.enum(['staff', 'customer']),
-  /** A pending one without this is waiting for the customer. */
+  /** A pending one without this is waiting for whoever `confirmBy` names. */
   confirmedAt: z.string().nullable(),
   /** Both are null for cash, and for a transfer made outside the app. */
   walletPhone: z.string().nullable(),
@@ -62,10 +66,10 @@ export const withdrawalSchema = payoutQuoteSchema.extend({
   /** A failed one that arrived after all, beside the loan or after its cancellation; or a sent one that was reversed. */
   laterNews: z.enum(['arrived_to_return', 'arrived_and_settled', 'taken_back']).nullable(),
   /** The debt is on the principal. */
-  totalDue: z.int(),
-  termMonths: z.int(),
-  monthlyRatePct: z.number(),
-  terms: loanTermsSchema,
+  totalDue: z.int().nullable(),
+  termMonths: z.int().nullable(),
+  monthlyRatePct: z.number().nullable(),
+  terms: loanTermsSchema.nullable(),
   /** The day from which the instalments run. Null until the loan is paid out. */
   disbursedOn: z.string().nullable(),
   createdAt: z.string(),
@@ -73,12 +77,15 @@ export const withdrawalSchema = payoutQuoteSchema.extend({
 });
 export type Withdrawal = z.output<typeof withdrawalSchema>;
 
-const payoutSchema = withdrawalSchema.extend({
-  applicationId: z.string(),
+export const payoutSchema = withdrawalSchema.extend({
+  applicationId: z.string().nullable(),
   clientId: z.string(),
   clientName: z.string(),
   source: z.enum(['gateway', 'outside']),
-  createdByName: z.string(),
+  /** Null where a member asked for it. */
+  createdBy: z.string().nullable(),
+  createdByName: z.string().nullable(),
+  approvedByName: z.string().nullable(),
   /** Whose cash it came from. */
   handedOverByName: z.string().nullable(),
   /** The provider's last word on a pending or failed transfer. */
@@ -210,7 +217,7 @@ export const payoutRoutes = {
     sensitive: true,
     params: idParams,
     body: disburseSchema,
-    reply: payoutSchema.partial().extend({ accountId: z.string() }),
+    reply: payoutSchema.partial().required({ accountId: true }),
   }),
   cancel: route({
     method: 'POST',
@@ -253,7 +260,7 @@ export const withdrawalRoutes = {
   list: route({
     method: 'GET',
     path: '/withdrawals',
-    summary: "The customer's disbursements, newest first",
+    summary: "The customer's disbursements and withdrawals from pots, newest first",
     roles: CUSTOMERS,
     query: pageQuery,
     reply: pageOf(withdrawalSchema),

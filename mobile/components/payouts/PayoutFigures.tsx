@@ -6,6 +6,8 @@ import { useMoney } from '@/hooks/useSession';
 interface Props {
   figures: PayoutQuote;
   to: Pick<Withdrawal, 'channel' | 'walletPhone' | 'bankAccount'>;
+  /** Where it is not a loan, such as "From Savings". */
+  grossLabel?: string;
   /** Such as "You will receive". */
   netLabel: string;
   /** Marks the charge and the net as different from the ones last shown. */
@@ -14,11 +16,18 @@ interface Props {
   children?: ReactNode;
 }
 
-export function PayoutFigures({ figures, to, netLabel, changed, children }: Props): ReactElement {
+export function PayoutFigures({
+  figures,
+  to,
+  grossLabel = 'Loan amount',
+  netLabel,
+  changed,
+  children,
+}: Props): ReactElement {
   const { money } = useMoney();
   return (
     <Card rows>
-      <StatementRow label="Loan amount" value={money(principalOf(figures))} />
+      <StatementRow label={grossLabel} value={money(principalOf(figures))} />
       {figures.fee > 0 && <StatementRow label="Loan fee" value={`− ${money(figures.fee)}`} />}
       {figures.refinanced > 0 && (
         <StatementRow label="Settles the earlier loan" value={`− ${money(figures.refinanced)}`} />

@@ -1,4 +1,4 @@
-import { awaitsCustomer, DECLINED_BY_CUSTOMER, type Withdrawal } from '@lending/core';
+import { awaitsApproval, awaitsCustomer, DECLINED_BY_CUSTOMER, type Withdrawal } from '@lending/core';
 import type { BadgeProps } from '@/components/base';
 
 export function unsentBadge(declined: boolean): BadgeProps {
@@ -13,6 +13,7 @@ export function payoutBadge(payout: Withdrawal, reader: 'customer' | 'staff'): B
   if (payout.status === 'sent')
     return { label: payout.channel === 'cash' ? 'Paid' : 'Sent', tone: 'good', icon: 'checkmark-circle' };
   if (payout.status === 'failed') return unsentBadge(payout.failureReason === DECLINED_BY_CUSTOMER);
+  if (awaitsApproval(payout)) return { label: 'Waiting for approval', tone: 'warning', icon: 'time' };
   if (!awaitsCustomer(payout)) return { label: 'On its way', tone: 'accent', icon: 'paper-plane' };
   return {
     label: reader === 'customer' ? 'Waiting for you' : 'Waiting for the customer',

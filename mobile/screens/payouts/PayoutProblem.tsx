@@ -27,7 +27,7 @@ function SettleSheet({ payout, onClose }: { payout: Payout; onClose: () => void 
           control={form.control}
           name="outcome"
           label="Did the customer get the money?"
-          hint="If it arrived, make up any difference first: the whole loan starts today."
+          hint={`If it arrived, make up any difference first: ${payout.pots ? 'the whole amount leaves the pot' : 'the whole loan starts today'}.`}
           look="segments"
           options={OUTCOMES}
         />

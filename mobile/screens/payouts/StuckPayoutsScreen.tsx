@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { awaitsCustomer, type Payout, payoutRoutes } from '@lending/core';
+import { awaitsApproval, awaitsCustomer, type Payout, payoutRoutes } from '@lending/core';
 import { Page, PagedList } from '@/components/base';
 import { PayoutRow } from '@/components/payouts/PayoutRow';
 import { useGo } from '@/hooks/useGo';
 import { useList } from '@/hooks/useRead';
 
 function troubleOf(payout: Payout): string {
+  if (awaitsApproval(payout)) return 'Still waiting for approval';
   const slow = awaitsCustomer(payout) ? 'No answer from the customer yet' : 'No answer from the provider yet';
   return payout.problem ?? payout.failureReason ?? slow;
 }
@@ -21,7 +22,7 @@ export function StuckPayoutsScreen(): ReactElement {
         empty={{
           icon: 'checkmark-circle',
           title: 'No payouts to check',
-          message: 'A loan that has not reached its client appears here.',
+          message: 'A loan or withdrawal that has not reached its client appears here.',
         }}
         renderItem={(payout) => (
           <PayoutRow
@@ -29,7 +30,11 @@ export function StuckPayoutsScreen(): ReactElement {
             reader="staff"
             title={payout.clientName}
             note={troubleOf(payout)}
-            onPress={() => go.open('Disburse', { applicationId: payout.applicationId })}
+            onPress={() =>
+              payout.applicationId
+                ? go.open('Disburse', { applicationId: payout.applicationId })
+                : go.open('Client', { id: payout.clientId })
+            }
           />
         )}
       />

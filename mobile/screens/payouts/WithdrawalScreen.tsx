@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import {
+  awaitsApproval,
   awaitsCustomer,
   DECLINED_BY_CUSTOMER,
   formatDay,
@@ -10,12 +11,13 @@ import { Button, EntryCard, Loaded, Notice, Page, Stack, StatementRow } from '@/
 import { Outcome, type OutcomeProps } from '@/components/payouts/Outcome';
 import { PayoutFigures } from '@/components/payouts/PayoutFigures';
 import { RepaymentTerms } from '@/components/payouts/RepaymentTerms';
+import { potOutcomeOf, sourceOf } from '@/components/payouts/withdrawalWords';
 import { useClock } from '@/hooks/useClock';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useGo } from '@/hooks/useGo';
 import { useReadWhilePending } from '@/hooks/useReadWhilePending';
 import { useSend } from '@/hooks/useSend';
-import { useMoney } from '@/hooks/useSession';
+import { useMe, useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
 import { isRefusal } from '@/services/failure';
 
@@ -79,7 +81,8 @@ function outcomeOf({ channel, status, failureReason, laterNews, disbursedOn }: W
 
 function Details({ withdrawal, changed }: { withdrawal: Withdrawal; changed: boolean }): ReactElement {
   const { formatInstant } = useClock();
-  const { status, reference, endedAt, channel, disbursedOn } = withdrawal;
+  const { organization } = useMe();
+  const { pots, terms, status, reference, endedAt, channel, disbursedOn } = withdrawal;
   const waiting = awaitsCustomer(withdrawal);
   return (
     <>
@@ -91,37 +94,40 @@ function Details({ withdrawal, changed }: { withdrawal: Withdrawal; changed: boo
           note="Nothing is sent until you confirm."
         />
       ) : (
-        <Outcome {...outcomeOf(withdrawal)} />
+        <Outcome {...(pots ? potOutcomeOf(withdrawal) : outcomeOf(withdrawal))} />
       )}
       <PayoutFigures
         figures={withdrawal}
         to={withdrawal}
+        grossLabel={pots && sourceOf(organization, withdrawal)}
         netLabel={netLabelOf(withdrawal)}
         changed={waiting && changed}
       >
-        {status === 'sent' && endedAt && channel !== 'cash' && (
-          <StatementRow label="Sent on" value={formatInstant(endedAt)} />
+        {status === 'sent' && endedAt && (pots || channel !== 'cash') && (
+          <StatementRow label={channel === 'cash' ? 'Paid on' : 'Sent on'} value={formatInstant(endedAt)} />
         )}
         {status === 'sent' && disbursedOn && channel === 'cash' && (
           <StatementRow label="Paid on" value={formatDay(disbursedOn)} />
         )}
         {status === 'sent' && reference && <StatementRow copyable label="Reference" value={reference} />}
       </PayoutFigures>
-      {status !== 'failed' && (
-        <RepaymentTerms title="What you will repay" terms={withdrawal.terms} disbursedOn={disbursedOn} />
+      {status !== 'failed' && terms && (
+        <RepaymentTerms title="What you will repay" terms={terms} disbursedOn={disbursedOn} />
       )}
     </>
   );
 }
 
 function Decision({
-  withdrawal: { id, net },
+  withdrawal,
   onChanged,
 }: {
   withdrawal: Withdrawal;
   onChanged: () => void;
 }): ReactElement {
   const { money } = useMoney();
+  const { id, net, pots } = withdrawal;
+  const asked = awaitsApproval(withdrawal);
   const ask = useConfirm();
   const confirm = useSend(withdrawalRoutes.confirm);
   const decline = useSend(withdrawalRoutes.decline);
@@ -130,26 +136,36 @@ function Decision({
     if (!outcome.ok && isRefusal(outcome.failure, 'quote_changed')) onChanged();
   }
   async function turnDown(): Promise<void> {
-    const message = 'No money will be sent, and you will owe nothing for it.';
-    if (await ask({ title: 'Decline this withdrawal?', message, action: 'Yes, decline', danger: true }))
+    const message = `No money will be sent, and ${pots ? 'the amount will be free again' : 'you will owe nothing for it'}.`;
+    const verb = asked ? 'Cancel' : 'Decline';
+    if (
+      await ask({
+        title: `${verb} this withdrawal?`,
+        message,
+        action: `Yes, ${verb.toLowerCase()}`,
+        danger: true,
+      })
+    )
       await decline.send({ params: { id } });
   }
   const failure = decline.failure ?? confirm.failure;
   return (
     <Stack gap="sm">
       <Notice tone={isRefusal(failure, 'quote_changed') ? 'warning' : 'bad'} message={failure?.message} />
-      <Button
-        label={`Confirm and receive ${money(net)}`}
-        needsConnection
-        busy={confirm.busy}
-        disabled={decline.busy}
-        onPress={accept}
-      />
+      {!asked && (
+        <Button
+          label={`Confirm and receive ${money(net)}`}
+          needsConnection
+          busy={confirm.busy}
+          disabled={decline.busy}
+          onPress={accept}
+        />
+      )}
       <Button
         small
         kind="text"
         tone="bad"
-        label="Decline"
+        label={asked ? 'Cancel this request' : 'Decline'}
         needsConnection
         busy={decline.busy}
         disabled={confirm.busy}
@@ -161,20 +177,27 @@ function Decision({
 
 export function WithdrawalScreen({ route: { params } }: ScreenProps<'Withdrawal'>): ReactElement {
   const go = useGo();
-  const read = useReadWhilePending(withdrawalRoutes.get, { params }, ({ status }) => status === 'pending');
+  const read = useReadWhilePending(
+    withdrawalRoutes.get,
+    { params },
+    (shown) => shown.status === 'pending' && !awaitsApproval(shown),
+  );
+  const { organization } = useMe();
   const [changed, setChanged] = useState(false);
   const withdrawal = read.data;
 
   function footerOf(shown: Withdrawal): ReactElement | null {
-    if (awaitsCustomer(shown)) return <Decision withdrawal={shown} onChanged={() => setChanged(true)} />;
-    return shown.status === 'sent' ? (
-      <Button label="View my loan" onPress={() => go.open('Account', { id: shown.accountId })} />
+    const { accountId } = shown;
+    if (awaitsCustomer(shown) || awaitsApproval(shown))
+      return <Decision withdrawal={shown} onChanged={() => setChanged(true)} />;
+    return shown.status === 'sent' && accountId ? (
+      <Button label="View my loan" onPress={() => go.open('Account', { id: accountId })} />
     ) : null;
   }
   return (
     <Page
       title="Withdrawal"
-      subtitle={withdrawal && `Loan ${withdrawal.accountNo}`}
+      subtitle={withdrawal && sourceOf(organization, withdrawal)}
       reads={[read]}
       footer={withdrawal && footerOf(withdrawal)}
     >

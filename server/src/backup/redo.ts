@@ -16,6 +16,7 @@ function describeLender({
   nextReceiptNo,
   nextAccountNo,
   loansInDoubt,
+  withdrawalsInDoubt,
 }: RestoredLender): string[] {
   const last = lastReceipt
     ? `its last receipt is ${lastReceipt.receiptNo}, of ${lastReceipt.at}`
@@ -25,6 +26,10 @@ function describeLender({
     ...loansInDoubt.map(
       ({ fullName, principal, status }) =>
         `  May have been paid out: ${fullName}, ${formatMoney(principal, organization.currency)} (was ${status === 'disbursed' ? 'awaiting its payout' : status})`,
+    ),
+    ...withdrawalsInDoubt.map(
+      ({ clientName, gross }) =>
+        `  May have been paid out: ${clientName}, ${formatMoney(gross, organization.currency)} (a withdrawal that was waiting)`,
     ),
   ];
 }

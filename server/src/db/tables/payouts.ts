@@ -8,8 +8,14 @@ export interface PayoutTables {
     id: string;
     orgId: string;
     clientId: string;
-    applicationId: string;
-    accountId: string;
+    /** Both are null for a member's withdrawal, whose gross is made up of these three parts. */
+    applicationId: string | null;
+    accountId: string | null;
+    shares: Generated<number>;
+    deposits: Generated<number>;
+    savings: Generated<number>;
+    leaving: Generated<boolean>;
+    approvedBy: string | null;
     channel: 'cash' | 'bank' | 'mobile_money';
     source: 'gateway' | 'outside';
     /** With these two, the gross makes up the principal. */
@@ -22,7 +28,7 @@ export interface PayoutTables {
     offeredNet: number | null;
     status: 'pending' | 'sent' | 'failed';
     confirmBy: 'staff' | 'customer';
-    /** Null until the customer confirms, and the gateway is asked only after that. */
+    /** Null until whoever `confirmBy` names has agreed, and the gateway is asked only after that. */
     confirmedAt: Instant | null;
     walletPhone: string | null;
     bankName: string | null;
@@ -31,13 +37,21 @@ export interface PayoutTables {
     reference: string | null;
     failureReason: string | null;
     /** Something that the gateway reported and a manager must look into. */
-    problem: 'late_success' | 'paid_twice' | 'paid_after_cancel' | 'reversed' | null;
+    problem:
+      | 'late_success'
+      | 'paid_twice'
+      | 'paid_after_cancel'
+      | 'reversed'
+      | 'late_withdrawal'
+      | 'overdrawn'
+      | null;
     /** What changed after approval, and the staff member who changed it, unless the customer did. */
     outdatedReason: string | null;
     outdatedBy: string | null;
     /** Whose cash it came from. */
     handedOverBy: string | null;
-    createdBy: string;
+    /** Null where a member asked for it. */
+    createdBy: string | null;
     createdAt: Instant;
     endedAt: Instant | null;
   };

@@ -1,6 +1,40 @@
 import type { Ddl } from '../../ddl';
 
-export async function createSavingsTables({ table, index, addColumns }: Ddl): Promise<void> {
+const POT_PARTS = { shares: 'int default 0', deposits: 'int default 0', savings: 'int default 0' };
+
+async function addWaysInAndOut({ table, index, addColumns, run }: Ddl): Promise<void> {
+  await addColumns('payments', POT_PARTS);
+  await addColumns('refusedCash', { memberId: 'text?', pots: 'text?' });
+  await run('alter table "checkoutQuotes" alter column "accountId" drop not null');
+  await addColumns('checkoutQuotes', { memberId: 'text?', pot: 'text?' });
+  await index('checkoutQuotes', ['memberId'], { where: '"memberId" is not null' });
+
+  for (const column of ['applicationId', 'accountId', 'createdBy']) {
+    await run(`alter table payouts alter column "${column}" drop not null`);
+  }
+  await addColumns('payouts', { ...POT_PARTS, leaving: 'bool default false', approvedBy: 'text?' });
+  await index('payouts', ['orgId', 'status', 'number'], {
+    where: `status = 'pending' and "accountId" is null and "approvedBy" is null`,
+  });
+
+  await table('potTransfers', {
+    number: 'serial',
+    id: 'text unique',
+    orgId: 'text',
+    clientId: 'text references members ("clientId")',
+    pot: 'text',
+    amount: 'int check (amount > 0)',
+    toClientId: 'text?',
+    accountId: 'text?',
+    status: 'text',
+    askedBy: 'text?',
+    createdAt: 'text',
+  });
+  await index('potTransfers', ['orgId', 'number'], { where: `status = 'waiting'` });
+}
+
+export async function createSavingsTables(ddl: Ddl): Promise<void> {
+  const { table, index, addColumns } = ddl;
   await addColumns('organizations', {
     savingsOn: 'bool default false',
     sharesName: "text? default 'Shares'",
@@ -38,11 +72,5 @@ export async function createSavingsTables({ table, index, addColumns }: Ddl): Pr
     { key: ['clientId', 'pot'] },
   );
   await index('pots', ['orgId', 'pot']);
-
-  await addColumns('payments', {
-    shares: 'int default 0',
-    deposits: 'int default 0',
-    savings: 'int default 0',
-  });
-  await addColumns('refusedCash', { memberId: 'text?', pots: 'text?' });
+  await addWaysInAndOut(ddl);
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { prepared } from '../../../db/prepared';
 import type { Db } from '../../../db/tables';
 
-const TABLES = ['refusedCash', 'payments', 'checks', 'payouts', 'loanChanges'] as const;
+const TABLES = ['refusedCash', 'payments', 'checks', 'payouts', 'potTransfers', 'loanChanges'] as const;
 const USES = TABLES.map((table) => `select '${table}' as name, id from "${table}"`).join(' union all ');
 
 const selectUses = prepared((db, id: string) => ({

@@ -32,7 +32,7 @@ export async function postStrayPayout(
   if (amount === 0) return;
   // Money that was given up for lost is not lost after all.
   const lost =
-    amount < 0
+    amount < 0 && payout.applicationId
       ? await readStandingEntries(change.tx, { sourceId: payout.applicationId, kind: 'stray_payout_lost' })
       : [];
   for (const entry of lost)

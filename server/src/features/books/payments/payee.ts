@@ -6,8 +6,12 @@ import { type LockedMember, lockMember } from '../savings/members';
 /** What a payment is made to: an account, or a member whose pots take all of it. */
 export type Payee = LockedAccount | LockedMember;
 
+export function isMember(payee: Payee): payee is LockedMember {
+  return 'memberNoKey' in payee;
+}
+
 export function accountOf(payee: Payee): LockedAccount | null {
-  return 'memberNoKey' in payee ? null : payee;
+  return isMember(payee) ? null : payee;
 }
 
 /** The record whose history shows the payment. */

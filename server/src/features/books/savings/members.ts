@@ -9,7 +9,7 @@ import {
   POTS,
   Refusal,
 } from '@lending/core';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Change } from '../../../change';
 import { insertMany } from '../../../db/bulk';
 import { inScope, type Scope } from '../../../db/scope';
@@ -35,6 +35,13 @@ export function selectMembers(
     .select(['clients.branchId', 'clients.phone', 'clients.fullName as clientName'])
     .where(inScope(scope, 'clients'));
 }
+
+/** To select beside `selectMembers`. */
+export const POT_BALANCES = POTS.map((pot) =>
+  sql<number>`(select balance from pots where pots."clientId" = members."clientId" and pot = ${sql.lit(pot)})`.as(
+    pot,
+  ),
+);
 
 /** Those who have left are found too, with a `leftOn`. */
 export function findMember(db: Db, scope: Scope, clientId: string): Promise<Member | undefined> {

@@ -42,10 +42,10 @@ export function startDayOf(
   return disbursedOn;
 }
 
-async function holderOf(
+export async function holderOf(
   { tx }: Change,
   caller: Caller,
-  { handedOverBy = caller.id }: DisburseRequest,
+  { handedOverBy = caller.id }: Pick<DisburseRequest, 'handedOverBy'>,
 ): Promise<string> {
   const { id, name, active } = await getStaff(tx, caller.scope, handedOverBy);
   if (!active) throw fieldRefusal('handedOverBy', `${name} no longer works here`);

@@ -1,4 +1,5 @@
 import { awaitsCustomer, Refusal } from '@lending/core';
+import { sql, type SqlBool } from 'kysely';
 import type { Db, Row } from '../../../db/tables';
 import { findLivePayout } from './queries';
 
@@ -35,6 +36,27 @@ export async function requireNoDoubt(db: Db, applicationId: string): Promise<voi
     throw new Refusal(
       'conflict',
       'An earlier transfer for this loan may have arrived. A manager must settle that first.',
+    );
+  }
+}
+
+/** The same for a member, whose pots may not yet show what an earlier withdrawal took. */
+export async function requireNoWithdrawalInDoubt(db: Db, clientId: string): Promise<void> {
+  const doubtful = await db
+    .selectFrom('payouts')
+    .innerJoin('transfers', 'transfers.id', 'payouts.id')
+    .select('payouts.id')
+    .where('payouts.clientId', '=', clientId)
+    .where('payouts.accountId', 'is', null)
+    .where(
+      sql<SqlBool>`(payouts.problem is not null
+        or payouts.status = 'failed' and (transfers.problem is not null or transfers.state = 'verifying'))`,
+    )
+    .executeTakeFirst();
+  if (doubtful) {
+    throw new Refusal(
+      'conflict',
+      'An earlier withdrawal may have arrived after it failed. A manager must settle that first.',
     );
   }
 }

@@ -12,6 +12,7 @@ import type { Row } from '../../../db/tables';
 import type { LockedAccount } from '../../books/loans/balance';
 import type { StartedAccount } from '../../books/loans/opening';
 import { loanTermsOf } from '../../books/loans/terms';
+import type { Payee } from '../../books/payments/payee';
 import { queueSms } from '../../base/sms/outbox';
 
 type Payout = Row<'payouts'>;
@@ -19,7 +20,7 @@ type Payout = Row<'payouts'>;
 const money = ({ organization }: Change, amount: number): string =>
   formatMoney(amount, organization.currency);
 
-export function textClient(change: Change, { phone, clientId }: LockedAccount, text: string): Promise<void> {
+export function textClient(change: Change, { phone, clientId }: Payee, text: string): Promise<void> {
   return queueSms(change, { kind: 'receipt', phone, clientId, text });
 }
 
@@ -37,7 +38,7 @@ function dayText({ today }: Change, { disbursedOn }: StartedAccount): string {
   return disbursedOn && disbursedOn !== today ? ` on ${formatDay(disbursedOn)}` : '';
 }
 
-function placeOf({ channel, walletPhone, bankName, bankAccountNumber }: Payout): string {
+export function placeOf({ channel, walletPhone, bankName, bankAccountNumber }: Payout): string {
   if (channel === 'mobile_money') return walletPhone ? formatPhone(walletPhone) : 'you by mobile money';
   return bankAccountNumber
     ? `your ${bankName} account ending ${bankAccountNumber.slice(-4)}`

@@ -5,6 +5,7 @@ import {
   type PageQuery,
   type Payout,
   plainTermsOf,
+  potAmountsOf,
   type Withdrawal,
 } from '@lending/core';
 import { type SelectQueryBuilder, sql } from 'kysely';
@@ -14,13 +15,24 @@ import type { Db, Row, Tables } from '../../../db/tables';
 import { loanTermsOf, type StoredTerms, storedTerms } from '../../books/loans/terms';
 import { bankAccountOf } from '../applications/queries';
 
-type PayoutRow = Row<'payouts'> &
-  StoredTerms &
-  Pick<Row<'accounts'>, 'totalDue' | 'disbursedOn'> &
-  Record<'clientName' | 'createdByName', string> &
-  Record<'handedOverByName' | 'providerDetail' | 'transferProblem' | 'transferState', string | null> & {
-    accountNumber: number;
-  };
+type Loan = StoredTerms & Pick<Row<'accounts'>, 'totalDue' | 'disbursedOn'> & { accountNumber: number };
+type Words =
+  | 'createdByName'
+  | 'approvedByName'
+  | 'handedOverByName'
+  | 'providerDetail'
+  | 'transferProblem'
+  | 'transferState';
+
+/** A withdrawal from pots has no loan. */
+type PayoutRow = Row<'payouts'> & { [Name in keyof Loan]: Loan[Name] | null } & Record<
+    Words,
+    string | null
+  > & { clientName: string };
+
+function hasLoan(row: PayoutRow): row is PayoutRow & Loan {
+  return row.accountNumber !== null;
+}
 
 const TERM_COLUMNS = Object.keys(
   storedTerms(plainTermsOf({ principal: 0, termMonths: 0, monthlyRatePct: 0 })),
@@ -32,6 +44,10 @@ const PROBLEMS: Record<NonNullable<Row<'payouts'>['problem']>, string> = {
     'The provider first said that it failed, then delivered it after another payout had been made. The customer may have been paid twice.',
   paid_after_cancel:
     'The provider delivered it after the loan was cancelled. Record it as a transfer made outside the app, or get the money back.',
+  late_withdrawal:
+    'The provider first said that it failed, then delivered it. It has now been taken from the pot.',
+  overdrawn:
+    'The provider first said that it failed, then delivered it when the pot no longer had the money. The member owes the rest. Settling takes it from the pot.',
   reversed:
     'The provider took this money back, but the loan is already running. Send the money again outside the app.',
 };
@@ -40,10 +56,12 @@ const PROBLEMS: Record<NonNullable<Row<'payouts'>['problem']>, string> = {
 export function selectPayouts(db: Db): SelectQueryBuilder<Tables, 'payouts', PayoutRow> {
   return db
     .selectFrom('payouts')
-    .innerJoin('accounts', 'accounts.id', 'payouts.accountId')
+    .innerJoin('clients', 'clients.id', 'payouts.clientId')
+    .leftJoin('accounts', 'accounts.id', 'payouts.accountId')
     .selectAll('payouts')
     .select([
       'accounts.number as accountNumber',
+      'clients.fullName as clientName',
       'accounts.totalDue',
       ...TERM_COLUMNS.map((column) => `accounts.${column}` as const),
       'accounts.disbursedOn',
@@ -51,18 +69,11 @@ export function selectPayouts(db: Db): SelectQueryBuilder<Tables, 'payouts', Pay
     .select(({ selectFrom }) => {
       const transfer = selectFrom('transfers').whereRef('transfers.id', '=', 'payouts.id');
       return [
-        selectFrom('clients')
-          .select('fullName')
-          .whereRef('clients.id', '=', 'payouts.clientId')
-          .$asScalar()
-          .$notNull()
-          .as('clientName'),
+        selectFrom('staff').select('name').whereRef('staff.id', '=', 'payouts.createdBy').as('createdByName'),
         selectFrom('staff')
           .select('name')
-          .whereRef('staff.id', '=', 'payouts.createdBy')
-          .$asScalar()
-          .$notNull()
-          .as('createdByName'),
+          .whereRef('staff.id', '=', 'payouts.approvedBy')
+          .as('approvedByName'),
         selectFrom('staff')
           .select('name')
           .whereRef('staff.id', '=', 'payouts.handedOverBy')
@@ -85,8 +96,9 @@ export function presentPayout(row: PayoutRow): Payout {
   const { problem, transferProblem, status } = row;
   return {
     ...row,
-    accountNo: accountNoOf(row.accountNumber),
-    terms: loanTermsOf(row),
+    ...(hasLoan(row)
+      ? { accountNo: accountNoOf(row.accountNumber), terms: loanTermsOf(row) }
+      : { accountNo: null, terms: null, pots: potAmountsOf(row) }),
     bankAccount: bankAccountOf(row),
     laterNews: laterNewsOf(row),
     problem: transferProblem ?? (problem && PROBLEMS[problem]),
@@ -97,7 +109,7 @@ export function presentPayout(row: PayoutRow): Payout {
 export async function getPayout(db: Db, scope: Scope, id: string): Promise<Payout> {
   const row = await selectPayouts(db)
     .where('payouts.id', '=', id)
-    .where(inScope(scope, 'accounts'))
+    .where(inScope(scope, 'clients'))
     .executeTakeFirst();
   return presentPayout(found(row, scope.clientId ? 'Withdrawal' : 'Payout'));
 }
@@ -121,7 +133,7 @@ export async function listWithdrawals(db: Db, clientId: string, page: PageQuery)
   return mapPage(await readPage(query, page, { 'payouts.number': 'int' }, 'desc'), presentPayout);
 }
 
-/** Those that wait for this customer's answer, oldest first. */
+/** Those that wait for this customer's answer or for a manager's, oldest first. */
 export async function listWaitingWithdrawals(db: Db, clientId: string): Promise<Withdrawal[]> {
   const rows = await selectPayouts(db)
     .where('payouts.clientId', '=', clientId)

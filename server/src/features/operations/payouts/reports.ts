@@ -5,14 +5,22 @@ import { postStrayPayout } from '../../books/journal/stray-payouts';
 import type { LockedAccount } from '../../books/loans/balance';
 import { suspendAccount } from '../../books/loans/opening';
 import { wasRepaid } from '../../books/loans/repayments';
+import { isMember, type Payee } from '../../books/payments/payee';
 import type { TransferHandler } from '../../base/transfers/record';
 import { arrivedLateText, notSentText, takenBackText, textClient } from './messages';
+import { potOutcomes } from './pot-outcomes';
 import { findLivePayout } from './queries';
-import { auditPayout, completePayout, editPayout, failPayout, lockPayout } from './steps';
+import {
+  auditPayout,
+  completePayout,
+  editPayout,
+  failPayout,
+  lockPayout,
+  type Outcomes,
+  REVERSED,
+} from './steps';
 
 type Payout = Row<'payouts'>;
-
-const REVERSED = 'The provider reversed the transfer';
 
 /** Money that we called failed has arrived. It starts the loan where nothing else has, and a manager always hears of it. */
 async function takeLateSuccess(
@@ -43,7 +51,7 @@ function findSecondArrival(change: Change, account: LockedAccount): Promise<Payo
     .executeTakeFirst();
 }
 
-export async function takeFailure(
+async function takeFailure(
   change: Change,
   account: LockedAccount,
   payout: Payout,
@@ -71,30 +79,46 @@ async function takeBack(change: Change, account: LockedAccount, payout: Payout):
   await textClient(change, account, takenBackText(change, payout));
 }
 
+function loanOutcomes(change: Change, account: LockedAccount, payout: Payout): Outcomes {
+  return {
+    complete: (edits) => completePayout(change, account, payout, edits),
+    fail: (message, reason) => takeFailure(change, account, payout, message, reason),
+    arriveLate: (reference) => takeLateSuccess(change, account, payout, reference),
+    takeBack: () => takeBack(change, account, payout),
+    async comeBack() {
+      await postStrayPayout(change, payout, account.branchId, 'back');
+      await editPayout(change, payout, { problem: null }, { action: 'reversed' });
+    },
+  };
+}
+
+export function outcomesOf(change: Change, payee: Payee, payout: Payout): Outcomes {
+  return isMember(payee) ? potOutcomes(change, payee, payout) : loanOutcomes(change, payee, payout);
+}
+
 export const payoutHandler: TransferHandler = {
   async apply(change, { id }, news) {
-    const [account, payout] = await lockPayout(change, id);
+    const [payee, payout] = await lockPayout(change, id);
+    const outcomes = outcomesOf(change, payee, payout);
     const { status } = payout;
     switch (news.state) {
       case 'verifying':
-        // The loan starts only once the money has arrived.
+        // Nothing is posted until the money has arrived.
         return;
       case 'completed': {
         const reference = news.receipt ?? news.reference;
-        if (status === 'pending') await completePayout(change, account, payout, { reference });
-        if (status === 'failed') await takeLateSuccess(change, account, payout, reference);
+        if (status === 'pending') await outcomes.complete({ reference });
+        if (status === 'failed') await outcomes.arriveLate(reference);
         return;
       }
       case 'failed':
-        if (status === 'pending') await takeFailure(change, account, payout, news.message, news.code);
+        if (status === 'pending') await outcomes.fail(news.message, news.code);
         // A manager had recorded it as arrived while the provider was silent.
-        if (status === 'sent') await takeBack(change, account, payout);
+        if (status === 'sent') await outcomes.takeBack();
         return;
       case 'reversed':
-        if (status === 'pending') return takeFailure(change, account, payout, REVERSED, REVERSED);
-        if (status === 'sent') return takeBack(change, account, payout);
-        await postStrayPayout(change, payout, account.branchId, 'back');
-        return void (await editPayout(change, payout, { problem: null }, { action: 'reversed' }));
+        if (status === 'pending') return outcomes.fail(REVERSED, REVERSED);
+        return status === 'sent' ? outcomes.takeBack() : outcomes.comeBack();
       case 'mismatch':
         return auditPayout(change, payout, { action: 'mismatched', reason: news.detail });
     }

@@ -3,6 +3,7 @@ import { makeChange } from '../../../change';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import { disburse } from './disburse';
 import { cancelDisbursement, readDisbursement } from './disbursement';
+import { potWithdrawalEndpoints } from './pot-routes';
 import { getPayout, listWithdrawals } from './queries';
 import { quotePayout } from './quote';
 import { clearStray, listStrayPayouts } from './strays';
@@ -49,4 +50,5 @@ export const payoutEndpoints: Endpoint[] = [
   endpoint(withdrawalRoutes.decline, (context, { caller, params }) =>
     declineWithdrawal(context, caller, params.id),
   ),
+  ...potWithdrawalEndpoints,
 ];

@@ -5,50 +5,73 @@ import { type Scope, wholeOrganization } from '../../../db/scope';
 import type { Row, Tables } from '../../../db/tables';
 import { type AuditEvent, differences, recordAudit } from '../../base/audit/record';
 import { postStrayPayout } from '../../books/journal/stray-payouts';
-import { lockAccount, type LockedAccount } from '../../books/loans/balance';
+import type { LockedAccount } from '../../books/loans/balance';
 import { startAccount } from '../../books/loans/opening';
+import { accountOf, lockPayee, parentOf, type Payee } from '../../books/payments/payee';
 import { sentText, textClient } from './messages';
 import { getPayout } from './queries';
 
 type Payout = Row<'payouts'>;
 type Event = Omit<AuditEvent, 'entity' | 'entityId'>;
 
-/** The payout as it is once nobody else can change it. Its account's lock guards it. */
+export const REVERSED = 'The provider reversed the transfer';
+
+/** What the provider's word, or a manager's in its place, does to one payout. A loan and a member's pots each have theirs. */
+export interface Outcomes {
+  /** These two end a pending one. */
+  complete(edits: Partial<Payout>): Promise<void>;
+  fail(message: string, reason: string): Promise<void>;
+  /** One that had failed has arrived. */
+  arriveLate(reference: string): Promise<void>;
+  /** These two are reversals: of one that was sent, and of one that still reads as failed. */
+  takeBack(): Promise<void>;
+  comeBack(): Promise<void>;
+  /** A manager is about to mark its problem as dealt with. */
+  settle?(): Promise<void>;
+}
+
+/** The payout as it is once nobody else can change it. Its client's lock guards it. */
 export async function lockPayout(
   change: Change,
   id: string,
   scope: Scope = wholeOrganization(change.organization.id),
-): Promise<[LockedAccount, Payout]> {
-  const { accountId } = await getPayout(change.tx, scope, id);
+): Promise<[Payee, Payout]> {
+  const shown = await getPayout(change.tx, scope, id);
   const query = change.tx.selectFrom('payouts').selectAll().where('id', '=', id);
-  const account = await lockAccount(change.tx, scope, accountId);
-  return [account, await query.executeTakeFirstOrThrow()];
+  const payee = await lockPayee(change.tx, scope, shown);
+  return [payee, await query.executeTakeFirstOrThrow()];
 }
 
-export function auditPayout(change: Change, { id, accountId }: Payout, event: Event): Promise<void> {
-  return recordAudit(change, { ...event, entity: 'disbursement', entityId: id, parentId: accountId });
+export function auditPayout(change: Change, payout: Payout, event: Event): Promise<void> {
+  return recordAudit(change, {
+    ...event,
+    entity: payout.accountId ? 'disbursement' : 'withdrawal',
+    entityId: payout.id,
+    parentId: parentOf(payout),
+  });
 }
 
 export async function savePayout(
   change: Change,
-  { id: accountId, orgId, clientId, applicationId }: LockedAccount,
+  payee: Payee,
   payout: PayoutQuote &
     Pick<Row<'payouts'>, 'id' | 'channel' | 'source' | 'confirmBy'> &
     Partial<Insertable<Tables['payouts']>>,
 ): Promise<Row<'payouts'>> {
   const { tx, now, actor } = change;
-  const confirmedAt = payout.confirmBy === 'staff' ? now : null;
+  const { orgId, clientId } = payee;
+  const account = accountOf(payee);
   const saved = await tx
     .insertInto('payouts')
     .values({
+      confirmedAt: payout.confirmBy === 'staff' ? now : null,
       ...payout,
       orgId,
       clientId,
-      applicationId,
-      accountId,
+      applicationId: account?.applicationId,
+      accountId: account?.id,
       status: 'pending',
-      confirmedAt,
-      createdBy: actor.id as string,
+      createdBy: actor.kind === 'staff' ? actor.id : null,
       createdAt: now,
     })
     .returningAll()

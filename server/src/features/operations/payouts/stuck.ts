@@ -19,8 +19,8 @@ import { requireAsSeen } from '../../../seen';
 import { sendTransfer } from '../../base/transfers/follow';
 import { editTransfer, lockTransfer } from '../../base/transfers/record';
 import { getPayout, presentPayout, selectPayouts } from './queries';
-import { payoutHandler, takeFailure } from './reports';
-import { completePayout, editPayout, lockPayout } from './steps';
+import { outcomesOf, payoutHandler } from './reports';
+import { editPayout, lockPayout } from './steps';
 
 const SLOW_PROVIDER_MS = 15 * MINUTE_MS;
 const SLOW_CUSTOMER_MS = 3 * DAY_MS;
@@ -75,7 +75,7 @@ export function settlePayout(
   return makeChange(context, caller, async (change) => {
     const read = (): Promise<Payout> => getPayout(change.tx, caller.scope, id);
     if ((await read()).problem) await lockTransfer(change.tx, id);
-    const [account, payout] = await lockPayout(change, id);
+    const [payee, payout] = await lockPayout(change, id);
     const current = await read();
     // One that has ended the way this manager says needs nothing more, whoever ended it.
     if (current.problem || (outcome && outcome !== current.status)) requireAsSeen(current, seen);
@@ -83,6 +83,8 @@ export function settlePayout(
     if (current.needsOutcome && !outcome)
       throw fieldRefusal('outcome', 'Say whether the money reached the customer');
 
+    const outcomes = outcomesOf(change, payee, payout);
+    await outcomes.settle?.();
     await editTransfer(change.tx, id, { problem: null });
     await editPayout(
       change,
@@ -90,9 +92,8 @@ export function settlePayout(
       { problem: null },
       { action: 'settled', reason: note, before: { problem: current.problem } },
     );
-    if (current.needsOutcome && outcome === 'sent') await completePayout(change, account, payout);
-    else if (current.needsOutcome)
-      await takeFailure(change, account, payout, 'The money did not arrive', note);
+    if (current.needsOutcome && outcome === 'sent') await outcomes.complete({});
+    else if (current.needsOutcome) await outcomes.fail('The money did not arrive', note);
     return read();
   });
 }

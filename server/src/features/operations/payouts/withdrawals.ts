@@ -1,4 +1,5 @@
 import {
+  awaitsApproval,
   awaitsCustomer,
   DECLINED_BY_CUSTOMER,
   type PayoutQuote,
@@ -11,7 +12,9 @@ import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
 import { sendTransfer } from '../../base/transfers/follow';
 import { saveTransfer } from '../../base/transfers/record';
-import { requireNoDoubt } from './guards';
+import { isMember } from '../../books/payments/payee';
+import { requireNoDoubt, requireNoWithdrawalInDoubt } from './guards';
+import { dropWithdrawal } from './pot-outcomes';
 import { getPayout } from './queries';
 import { chargeChanged, type Party, partyOf, quoteTo } from './quote';
 import { payoutHandler } from './reports';
@@ -23,12 +26,14 @@ async function lockWaiting(
   caller: Caller,
   id: string,
 ): Promise<{ payout: Row<'payouts'>; party: Party } | null> {
-  const [account, payout] = await lockPayout(change, id, caller.scope);
+  const [payee, payout] = await lockPayout(change, id, caller.scope);
   if (payout.confirmedAt) return null;
+  if (awaitsApproval(payout)) throw new Refusal('conflict', 'This withdrawal is waiting for a manager');
   if (!awaitsCustomer(payout))
     throw new Refusal('conflict', `This withdrawal is no longer waiting for you. ${payout.failureReason}.`);
-  await requireNoDoubt(change.tx, payout.applicationId);
-  return { payout, party: partyOf(payout, payout.channel, account.phone) };
+  if (payout.applicationId) await requireNoDoubt(change.tx, payout.applicationId);
+  else await requireNoWithdrawalInDoubt(change.tx, payout.clientId);
+  return { payout, party: partyOf(payout, payout.channel, payee.phone) };
 }
 
 /** Keeps the new figures either way, so that the customer's screen shows them. Says whether they were the agreed ones. */
@@ -74,10 +79,14 @@ export async function confirmWithdrawal(
 
 export function declineWithdrawal(context: Context, caller: Caller, id: string): Promise<Withdrawal> {
   return makeChange(context, caller, async (change) => {
-    const [, payout] = await lockPayout(change, id, caller.scope);
+    const [payee, payout] = await lockPayout(change, id, caller.scope);
     if (payout.confirmedAt) throw new Refusal('conflict', 'This withdrawal has already been confirmed');
-    if (awaitsCustomer(payout))
-      await failPayout(change, payout, DECLINED_BY_CUSTOMER, { action: 'declined' });
+    const event = { action: 'declined' };
+    if (payout.status === 'pending') {
+      await (isMember(payee)
+        ? dropWithdrawal(change, payee, payout, DECLINED_BY_CUSTOMER, event)
+        : failPayout(change, payout, DECLINED_BY_CUSTOMER, event));
+    }
     return getPayout(change.tx, caller.scope, id);
   });
 }

@@ -1,6 +1,7 @@
-import { accountNoOf, dayIn, type Organization, receiptNoOf } from '@lending/core';
+import { accountNoOf, dayIn, type Organization, type Payout, receiptNoOf } from '@lending/core';
 import { automatic } from '../../../caller';
 import type { Change } from '../../../change';
+import { wholeOrganization } from '../../../db/scope';
 import type { Store } from '../../../db/store';
 import type { Db, Row } from '../../../db/tables';
 import { recordAudit } from '../../base/audit/record';
@@ -10,6 +11,9 @@ import { dropWaitingMessages } from '../../base/sms/recovery';
 import { stopSendingTransfers } from '../../base/transfers/recovery';
 import { endAllAccess } from '../../people/access/recovery';
 import { outdateApprovals } from '../approvals/outdate';
+import { dropWaitingTransfers } from '../members/transfers';
+import { dropWaitingWithdrawals } from '../payouts/pot-approval';
+import { getPayout } from '../payouts/queries';
 
 const REASON = 'The records were restored from a backup';
 /** Room for the largest import. One more is added for each second that was lost, so a later restore goes further still. */
@@ -26,6 +30,7 @@ export interface RestoredLender {
   nextAccountNo: string;
   /** Each may have been paid out after the backup. */
   loansInDoubt: LoanInDoubt[];
+  withdrawalsInDoubt: Pick<Payout, 'clientName' | 'gross'>[];
 }
 
 function findLoansInDoubt({ tx, organization }: Change): Promise<LoanInDoubt[]> {
@@ -52,6 +57,10 @@ async function prepareLender(change: Change, skip: number): Promise<RestoredLend
   const loansInDoubt = await findLoansInDoubt(change);
   for (const { id, clientId } of loansInDoubt)
     await outdateApprovals(change, { clientId, applicationId: id }, REASON);
+  const withdrawalsInDoubt: Payout[] = [];
+  for (const { id } of await dropWaitingWithdrawals(change, REASON))
+    withdrawalsInDoubt.push(await getPayout(tx, wholeOrganization(organization.id), id));
+  await dropWaitingTransfers(change, REASON);
   const last = await tx
     .selectFrom('payments')
     .select(['number', 'createdAt'])
@@ -70,7 +79,7 @@ async function prepareLender(change: Change, skip: number): Promise<RestoredLend
     reason: REASON,
   });
   const lastReceipt = last ? { receiptNo: receiptNoOf(last.number), at: last.createdAt } : null;
-  return { organization, lastReceipt, loansInDoubt, ...next };
+  return { organization, lastReceipt, loansInDoubt, withdrawalsInDoubt, ...next };
 }
 
 /** Every sign-in and payment leaves a message, so the newest is from shortly before the backup. */

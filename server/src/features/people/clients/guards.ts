@@ -34,13 +34,14 @@ export async function requireUnusedNationalId(db: Db, scope: Scope, nationalId: 
   throw fieldRefusal('nationalId', message, 'duplicate');
 }
 
-/** A number that receives codes, receipts or loans is no longer an officer's to change. */
+/** A number that receives codes, receipts, loans or withdrawals is no longer an officer's to change. */
 export async function isPhoneProtected(db: Db, clientId: string): Promise<boolean> {
   const use = await db
     .selectFrom('applications')
     .select('id')
     .where('clientId', '=', clientId)
     .unionAll(db.selectFrom('logins').select('id').where('clientId', '=', clientId))
+    .unionAll(db.selectFrom('members').select('clientId as id').where('clientId', '=', clientId))
     .limit(1)
     .executeTakeFirst();
   return use !== undefined;

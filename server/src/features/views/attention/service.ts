@@ -5,6 +5,8 @@ import { countStuckPayments } from '../../operations/checkout/stuck';
 import { countHeldMoney } from '../../operations/held-money/queries';
 import { countRepeatedReferences } from '../../operations/payments/references';
 import { countStrayPayouts } from '../../operations/payouts/strays';
+import { countWaitingTransfers } from '../../operations/members/transfer-queries';
+import { countWaitingWithdrawals } from '../../operations/payouts/pot-queries';
 import { countStuckPayouts } from '../../operations/payouts/stuck';
 import { countRefusedCash } from '../../operations/refused-cash/queries';
 import { countRepeatedIds } from '../../people/clients/repeated-ids';
@@ -14,6 +16,8 @@ import { countFailedSms } from '../../base/sms/log';
 export async function countAttention({ store: { db }, clock }: Context, caller: Caller): Promise<Attention> {
   const { scope } = caller;
   const counts = {
+    potWithdrawals: await countWaitingWithdrawals(db, scope),
+    potTransfers: await countWaitingTransfers(db, scope),
     stuckPayouts: await countStuckPayouts(db, scope, clock.now()),
     strayPayouts: await countStrayPayouts(db, scope),
     refusedCash: await countRefusedCash(db, scope),

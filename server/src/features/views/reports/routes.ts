@@ -1,7 +1,8 @@
-import { reportRoutes } from '@lending/core';
+import { memberRoutes, reportRoutes } from '@lending/core';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import { readEarnings, readTrialBalance } from './books';
 import { portfolioCsv } from './csv';
+import { readSavingsTotals } from './savings';
 import { readPortfolio } from './service';
 
 export const reportEndpoints: Endpoint[] = [
@@ -11,6 +12,7 @@ export const reportEndpoints: Endpoint[] = [
     http.reply.header('content-disposition', `attachment; filename="portfolio-${portfolio.to}.csv"`);
     return portfolioCsv(portfolio, caller.organization.currency);
   }),
+  endpoint(memberRoutes.totals, (context, { caller, query }) => readSavingsTotals(context, caller, query)),
   endpoint(reportRoutes.trialBalance, (context, { caller, query }) =>
     readTrialBalance(context, caller, query),
   ),
