@@ -217,7 +217,7 @@ export const payoutRoutes = {
     sensitive: true,
     params: idParams,
     body: disburseSchema,
-    reply: payoutSchema.partial().required({ accountId: true }),
+    reply: payoutSchema.partial().extend({ accountId: z.string() }),
   }),
   cancel: route({
     method: 'POST',

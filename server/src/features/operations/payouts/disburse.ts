@@ -4,6 +4,7 @@ import {
   deductionsOf,
   type DisburseRequest,
   fieldRefusal,
+  found,
   type Payout,
   type PayoutChannel,
   payoutFigures,
@@ -182,7 +183,7 @@ export async function disburse(
   caller: Caller,
   applicationId: string,
   request: DisburseRequest,
-): Promise<Payout | { accountId: string }> {
+): Promise<Partial<Payout> & { accountId: string }> {
   const run = (priced?: Priced): Promise<Outcome> =>
     makeChange(context, caller, (change) => attempt(change, caller, applicationId, request, priced));
   let outcome = await run();
@@ -192,5 +193,6 @@ export async function disburse(
   }
   if (outcome.done === 'sale') return { accountId: request.id };
   if (outcome.done === 'transfer') await sendTransfer(context, payoutHandler, request.id);
-  return getPayout(context.store.db, caller.scope, request.id);
+  const payout = await getPayout(context.store.db, caller.scope, request.id);
+  return { ...payout, accountId: found(payout.accountId, 'Account') };
 }
