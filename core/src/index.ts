@@ -78,3 +78,6 @@ export * from './api/provider-statements';
 export * from './api/unmatched-money';
 export * from './api/payment-batches';
 export * from './api/loan-changes';
+export * from './api/guarantors';
+export * from './api/papers';
+export * from './lateness';

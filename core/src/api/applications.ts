@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { APPLICATION_STATUSES, type Product, PRODUCTS } from '../applications';
+import { CLOSED_AS } from '../journal';
 import { MANAGERS, STAFF } from '../roles';
 import { keyOf } from '../text';
 import { clientChecksSchema } from './checks';
@@ -17,6 +18,7 @@ import {
   searchField,
   textField,
 } from './fields';
+import { guarantorSchema, guarantorsField } from './guarantors';
 import {
   instalmentCountField,
   loanTermsSchema,
@@ -54,6 +56,7 @@ const applicationFields = z.object({
     .optional(),
   itemDescription: optionalTextField(300),
   collateralIds: z.array(idField).max(50, 'Link at most 50 items').optional(),
+  guarantors: guarantorsField.optional(),
   bankAccount: bankAccountFields.nullish(),
   /** Keeps it from the managers until it is submitted. */
   draft: z.boolean().optional(),
@@ -108,6 +111,30 @@ export const applicationSchema = loanTermsSchema.extend({
 });
 export type Application = z.output<typeof applicationSchema>;
 
+/** The client's record, apart from the application at hand. */
+const clientPastSchema = z.object({
+  loanCount: z.int(),
+  worstDaysLate: z.int(),
+  defaults: z.int(),
+  writeOffs: z.int(),
+  /** The newest few. */
+  loans: z.array(
+    z.object({
+      id: z.string(),
+      accountNo: z.string(),
+      principal: z.int(),
+      disbursedOn: z.string().nullable(),
+      status: z.enum(['active', 'defaulted', 'closed']),
+      closedAs: z.enum(CLOSED_AS).nullable(),
+      worstDaysLate: z.int(),
+    }),
+  ),
+  openApplications: z.array(
+    applicationSchema.pick({ id: true, product: true, principal: true, status: true }),
+  ),
+});
+export type ClientPast = z.output<typeof clientPastSchema>;
+
 const applicationReviewSchema = applicationSchema.extend({
   clientPhone: z.string(),
   /** What the client owes on their other accounts. */
@@ -117,6 +144,8 @@ const applicationReviewSchema = applicationSchema.extend({
   awaitingPayout: z.boolean(),
   collateralIds: z.array(z.string()),
   collateral: z.array(collateralSchema),
+  guarantors: z.array(guarantorSchema),
+  past: clientPastSchema,
   checks: clientChecksSchema,
 });
 export type ApplicationReview = z.output<typeof applicationReviewSchema>;
@@ -138,6 +167,7 @@ const applicationEditsSchema = applicationFields.partial().extend({
     'deposit',
     'serialNumber',
     'collateralIds',
+    'guarantors',
     'bankAccount',
   ]),
 });
@@ -175,7 +205,7 @@ export const applicationRoutes = {
   get: route({
     method: 'GET',
     path: '/applications/:id',
-    summary: "One application, with its collateral and the client's checks",
+    summary: "One application, with its collateral and guarantors, and the client's past and checks",
     roles: STAFF,
     params: idParams,
     reply: applicationReviewSchema,

@@ -20,6 +20,7 @@ import {
   textField,
 } from './fields';
 import { portfolioQuery } from './portfolios';
+import { guaranteeSchema } from './guarantors';
 import { route } from './route';
 import { seenOf } from './seen';
 
@@ -85,6 +86,7 @@ const clientDetailSchema = clientSchema.extend({
   accounts: pageOf(accountSummarySchema),
   applications: pageOf(applicationSchema),
   collateral: pageOf(collateralSchema),
+  guarantees: z.array(guaranteeSchema),
   checks: clientChecksSchema,
 });
 export type ClientDetail = z.output<typeof clientDetailSchema>;

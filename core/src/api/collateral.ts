@@ -46,12 +46,22 @@ export const collateralSchema = z.object({
   /** A path on this server, which needs the session like any other. */
   photoUri: z.string().nullable(),
   photoId: z.string().nullable(),
-  /** What it is pledged to now, or else the closed account that it last backed. */
+  /** The newest of `backs`, or else the closed account that it last backed. */
   applicationId: z.string().nullable(),
   accountId: z.string().nullable(),
   accountNo: z.string().nullable(),
-  /** It backs an open account, or an application that is waiting. */
+  /** It backs a loan that is still owed, or an application that is waiting. */
   inUse: z.boolean(),
+  /** Each of those, oldest first, with the principal that is owed or asked for. */
+  backs: z.array(
+    z.object({
+      applicationId: z.string(),
+      accountId: z.string().nullable(),
+      accountNo: z.string().nullable(),
+      principal: z.int(),
+    }),
+  ),
+  totalBacked: z.int(),
   createdAt: z.string(),
 });
 export type Collateral = z.output<typeof collateralSchema>;
@@ -71,7 +81,7 @@ const collateralFields = z.object({
   type: z.enum(COLLATERAL_TYPES, { error: 'Choose a type' }),
   description: textField('a description', { max: 300 }),
   estimatedValue: amountField,
-  /** An open account of the client that it backs from now on. For a new loan, link it on the application. */
+  /** An open account of the client that it also backs from now on. For a new loan, link it on the application. */
   accountId: idField.nullish(),
 });
 
@@ -95,7 +105,9 @@ const custodyChangeSchema = z.object({
 export type CustodyChange = z.output<typeof custodyChangeSchema>;
 
 const collateralMoveSchema = z.object({
-  /** Null leaves it linked to nothing. */
+  /** Where it backs several, the one that it leaves. Otherwise it leaves the newest. */
+  fromAccountId: idField.optional(),
+  /** Null only takes it off. */
   accountId: idField.nullable(),
   reason: reasonField,
   seen: seenOf(collateralSchema, ['accountId']),

@@ -16,6 +16,23 @@ export function textField(label: string, { min = 1, max }: { min?: number; max: 
     .refine((text) => !UNSTORABLE.test(text), 'Remove the invisible characters');
 }
 
+/** Typed or pasted text that keeps its line breaks. */
+export function paragraphsField(label: string, max: number): z.ZodString {
+  const tidy = (line: string): string => withoutStrayMarks(line).replace(/\s+/g, ' ').trim();
+  return z
+    .string({ error: `Enter ${label}` })
+    .overwrite((text) =>
+      text
+        .split(/\r\n|[\r\n]/)
+        .map(tidy)
+        .join('\n')
+        .trim(),
+    )
+    .min(1, `Enter ${label}`)
+    .max(max, `Use at most ${max} characters`)
+    .refine((text) => !UNSTORABLE.test(text.replaceAll('\n', '')), 'Remove the invisible characters');
+}
+
 /** What a person or a business is called. */
 export function nameField(label: string, max: number): z.ZodString {
   return textField(label, { max }).refine(

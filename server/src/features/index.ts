@@ -39,10 +39,14 @@ import { loanTypeEndpoints } from './operations/loan-types/routes';
 import { memberEndpoints } from './operations/members/routes';
 import { portfolioEndpoints } from './people/portfolios/routes';
 import { loanChangeEndpoints } from './operations/loan-changes/routes';
+import { paperEndpoints } from './operations/papers/routes';
+import { paperViewEndpoints } from './views/papers/routes';
 
 /** Every feature's routes. */
 export const endpoints: Endpoint[] = [
   ...collateralEndpoints,
+  ...paperEndpoints,
+  ...paperViewEndpoints,
   ...planEndpoints,
   ...portfolioEndpoints,
   ...loanTypeEndpoints,

@@ -78,7 +78,15 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
     reference: 'PRIVATE-POT',
   });
 
+  const { body: attachment } = await officer.request({
+    method: 'POST',
+    url: `/applications/${account.applicationId}/attachments?kind=id`,
+    payload: uploadOf(),
+  });
+
   const records = {
+    paidOff,
+    attachment,
     client,
     account,
     payment,

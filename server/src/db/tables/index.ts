@@ -9,6 +9,7 @@ import type { LendingTables } from './lending';
 import type { LoanChangeTables } from './loan-changes';
 import type { MoneyTables } from './money';
 import type { NumberTables } from './numbers';
+import type { PaperTables } from './papers';
 import type { PayoutTables } from './payouts';
 import type { PeopleTables } from './people';
 import type { RecordTables } from './records';
@@ -23,6 +24,7 @@ export interface Tables
     AccessTables,
     LendingTables,
     CollateralTables,
+    PaperTables,
     PayoutTables,
     MoneyTables,
     NumberTables,

@@ -10,6 +10,7 @@ import { createLoanChangeTables } from './loan-changes';
 import { addLoanTerms } from './loan-terms';
 import { createNumberRuns } from './number-runs';
 import { extendPayouts } from './payouts';
+import { createPaperTables } from './papers';
 import { replayIntoJournal } from './replay';
 import { createSavingsTables } from './savings';
 import { createRoundTables } from './rounds';
@@ -31,6 +32,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   extendPayouts,
   createCollectionTables,
   addReadOnlyFlag,
+  createPaperTables,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {

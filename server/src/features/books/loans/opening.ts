@@ -6,6 +6,7 @@ import type { Row, Tables } from '../../../db/tables';
 import { newId } from '../../../ids';
 import { recordAudit } from '../../base/audit/record';
 import { takeNumbers } from '../../base/numbers/runs';
+import { concludeAgreement } from '../agreements/particulars';
 import { mirrorOf } from '../journal/post';
 import { readStandingEntries } from '../journal/queries';
 import { postStrayPayout } from '../journal/stray-payouts';
@@ -101,6 +102,7 @@ export async function startAccount(
     action: 'disbursed',
     after: { disbursedOn: day, balance: started.balance },
   });
+  await concludeAgreement(change, started);
   return { ...started, firstInstalment };
 }
 

@@ -1,12 +1,12 @@
-import { accountNoOf, type Collateral, CUSTODY_LABELS, fieldRefusal } from '@lending/core';
+import { accountNoOf, type Collateral, CUSTODY_LABELS, fieldRefusal, sum } from '@lending/core';
 import type { Db } from '../../../db/tables';
 
-export type Link = Pick<Collateral, 'applicationId' | 'accountId' | 'accountNo' | 'inUse'>;
+export type Link = Pick<
+  Collateral,
+  'applicationId' | 'accountId' | 'accountNo' | 'inUse' | 'backs' | 'totalBacked'
+>;
 
-/**
- * What each item backs, worked out from the applications it is pledged to. Drafts and rejections hold nothing.
- * Its newest pledge in use wins, so an old account that a reversal reopens never takes an item back.
- */
+/** What each item backs, worked out from the applications it is pledged to. Drafts and rejections hold nothing. */
 export async function readLinks(db: Db, collateralIds: string[]): Promise<Map<string, Link>> {
   const links = new Map<string, Link>();
   if (collateralIds.length === 0) return links;
@@ -21,20 +21,26 @@ export async function readLinks(db: Db, collateralIds: string[]): Promise<Map<st
       'pledges.applicationId',
       'accounts.id as accountId',
       'accounts.number',
-      'accounts.status',
+      'closedAs',
+      'applications.principal as asked',
+      'principalBalance as owed',
     ])
     .where('collateralId', 'in', collateralIds)
     .where('applications.status', 'not in', ['draft', 'rejected'])
     .orderBy('pledges.number')
     .execute();
-  for (const { collateralId, applicationId, accountId, number, status } of pledges) {
-    const inUse = status !== 'closed';
-    if (!inUse && links.get(collateralId)?.inUse) continue;
+  for (const { collateralId, applicationId, accountId, number, closedAs, asked, owed } of pledges) {
+    const loan = { applicationId, accountId, accountNo: number === null ? null : accountNoOf(number) };
+    const earlier = links.get(collateralId)?.backs ?? [];
+    // A loan that was written off is still owed, so what backs it is not to be handed back.
+    const inUse = closedAs === null || closedAs === 'written_off';
+    if (!inUse && earlier.length > 0) continue;
+    const backs = inUse ? [...earlier, { ...loan, principal: owed ?? asked }] : [];
     links.set(collateralId, {
-      applicationId,
-      accountId,
-      accountNo: number === null ? null : accountNoOf(number),
+      ...loan,
       inUse,
+      backs,
+      totalBacked: sum(backs.map(({ principal }) => principal)),
     });
   }
   return links;
@@ -50,36 +56,30 @@ export async function pledgedIds(db: Db, applicationId: string): Promise<string[
   return pledges.map(({ collateralId }) => collateralId);
 }
 
-/** Each item must be this client's, held, and backing nothing else. The client is locked, so that stays true. */
+/** Each item must be this client's, and held. The client is locked, so that stays true. */
 export async function requirePledgeable(
   tx: Db,
-  application: { id: string; clientId: string },
+  application: { clientId: string },
   collateralIds: string[],
   field = 'collateralIds',
 ): Promise<void> {
   if (collateralIds.length === 0) return;
   const items = await tx
     .selectFrom('collateral')
-    .select(['id', 'description', 'custody'])
+    .select(['description', 'custody'])
     .where('clientId', '=', application.clientId)
     .where('id', 'in', collateralIds)
     .execute();
   if (items.length < new Set(collateralIds).size) {
     throw fieldRefusal(field, 'This collateral was not found for this client', 'not_found');
   }
-  const links = await readLinks(tx, collateralIds);
-  for (const { id, description, custody } of items) {
+  for (const { description, custody } of items) {
     if (custody !== 'held') {
       throw fieldRefusal(
         field,
         `"${description}" was ${CUSTODY_LABELS[custody].toLowerCase()}, so it cannot back a loan`,
         'conflict',
       );
-    }
-    const link = links.get(id);
-    if (link?.inUse && link.applicationId !== application.id) {
-      const other = link.accountNo ? `account ${link.accountNo}` : 'another application';
-      throw fieldRefusal(field, `"${description}" already backs ${other}`, 'conflict');
     }
   }
 }

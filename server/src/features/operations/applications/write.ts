@@ -7,6 +7,14 @@ import { newId } from '../../../ids';
 import { requireAsSeen } from '../../../seen';
 import { differences } from '../../base/audit/record';
 import { idReused } from '../../base/ids/id-use';
+import {
+  describeGuarantors,
+  guarantorsInWords,
+  isSameNaming,
+  replaceGuarantors,
+  withoutConsent,
+} from '../../books/guarantors/naming';
+import { readGuarantors } from '../../books/guarantors/queries';
 import { loanTermsOf, storedTerms } from '../../books/loans/terms';
 import { lockClient } from '../../people/clients/queries';
 import { requireMayBorrow, requireSerialFree } from './guards';
@@ -21,7 +29,7 @@ export function createApplication(
   caller: Caller,
   fields: NewApplication,
 ): Promise<Application> {
-  const { id = newId(), clientId, collateralIds = [] } = fields;
+  const { id = newId(), clientId, collateralIds = [], guarantors = [] } = fields;
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
     const { orgId, branchId, dob } = await lockClient(tx, caller.scope, clientId);
@@ -30,14 +38,16 @@ export function createApplication(
       const saved = { ...first, draft: first.status === 'draft', pledged: (await pledgedIds(tx, id)).join() };
       const pledged = [...new Set(collateralIds)].sort().join();
       const differs = differences(saved, { clientId, draft: fields.draft ?? false, pledged });
-      if (differs || !isSameRequest(first, fields)) throw idReused();
+      const sameGuarantors = isSameNaming(await readGuarantors(tx, id), guarantors);
+      if (differs || !sameGuarantors || !isSameRequest(first, fields)) throw idReused();
       return getApplication(tx, caller, id);
     }
 
     const terms = await newTerms(change, fields);
     await requireMayBorrow(change, caller.scope, branchId, dob);
     await requireSerialFree(change, { ...terms, id });
-    await requirePledgeable(tx, { id, clientId }, collateralIds);
+    await requirePledgeable(tx, { clientId }, collateralIds);
+    const named = await describeGuarantors(change, caller.scope, clientId, guarantors);
     const status = fields.draft ? 'draft' : 'submitted';
     await tx
       .insertInto('applications')
@@ -54,11 +64,15 @@ export function createApplication(
       })
       .execute();
     await addPledges(tx, id, collateralIds);
+    await replaceGuarantors(tx, id, named);
     const action = fields.draft ? 'drafted' : 'submitted';
     await auditApplication(
       change,
       { id, clientId },
-      { action, after: { ...auditedTerms(terms), collateralIds } },
+      {
+        action,
+        after: { ...auditedTerms(terms), collateralIds, guarantors: guarantorsInWords(change, named) },
+      },
     );
     return getApplication(tx, caller, id);
   });
@@ -85,17 +99,32 @@ export function editApplication(
       ...loanTermsOf(application),
       bankAccount: bankAccountOf(application),
       collateralIds: pledged,
+      guarantors: await readGuarantors(tx, id),
     };
     requireAsSeen(stored, seen, edits);
     const terms = await editedTerms(change, application, edits);
     const collateralIds = [...new Set(edits.collateralIds ?? pledged)].sort();
     const status = statusAfterEdit(application, edits.draft);
-    const before = { ...application, ...storedTerms(stored), collateralIds: pledged.join() };
+    const before = {
+      ...application,
+      ...storedTerms(stored),
+      collateralIds: pledged.join(),
+      guarantors: guarantorsInWords(change, stored.guarantors),
+    };
     const { serialKey: _key, ...shown } = terms;
-    const after = { ...shown, collateralIds: collateralIds.join() };
+    // A guarantor agreed to the loan as it then was.
+    const standing = differences(before, shown) ? stored.guarantors.map(withoutConsent) : stored.guarantors;
+    const named = edits.guarantors
+      ? await describeGuarantors(change, caller.scope, application.clientId, edits.guarantors, standing)
+      : standing;
+    const after = {
+      ...shown,
+      collateralIds: collateralIds.join(),
+      guarantors: guarantorsInWords(change, named),
+    };
     const handover = { status, createdBy: caller.id };
-    const edited = differences(before, after);
-    const changed = edited ?? (edits.draft === false && differences(before, handover));
+    const edited = differences(before, after) ?? !isSameNaming(stored.guarantors, named);
+    const changed = edited || (edits.draft === false && differences(before, handover));
     if (!changed) return getApplication(tx, caller, id);
 
     if (!edited && allowsStep(application.status, 'turnDown')) await requireMayTakeOver(change, application);
@@ -104,6 +133,7 @@ export function editApplication(
     await requireSerialFree(change, { ...terms, id });
     await tx.updateTable('applications').set(terms).where('id', '=', id).execute();
     await replacePledges(tx, id, collateralIds);
+    await replaceGuarantors(tx, id, named);
     await reopenApplication(change, application, status);
     const submission = application.status === 'draft' ? 'submitted' : 'resubmitted';
     await auditApplication(change, application, {
@@ -120,6 +150,7 @@ export function discardDraft(context: Context, caller: Caller, id: string): Prom
     const application = await lockApplication(tx, caller.scope, id);
     requireStep(application, 'discard');
     await replacePledges(tx, id, []);
+    await replaceGuarantors(tx, id, []);
     await tx.deleteFrom('applications').where('id', '=', id).execute();
     await auditApplication(change, application, { action: 'discarded' });
     return {};

@@ -1,16 +1,13 @@
-import { type Collateral, fieldRefusal, found } from '@lending/core';
-import { fileTypeFromBuffer } from 'file-type';
+import { type Collateral, found } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Scope } from '../../../db/scope';
 import type { Db, Row } from '../../../db/tables';
 import { newId } from '../../../ids';
+import { pictureTypeOf } from '../../base/pictures/media-type';
 import { getCollateral, lockCollateral } from './queries';
 import { auditCollateral, outdateItsApproval, requireMayEdit } from './service';
-
-/** What phones and browsers can all draw, and none can run. */
-const PICTURE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 export async function savePhoto(
   context: Context,
@@ -18,10 +15,7 @@ export async function savePhoto(
   id: string,
   bytes: Buffer,
 ): Promise<Collateral> {
-  const mediaType = (await fileTypeFromBuffer(bytes))?.mime;
-  if (!mediaType || !PICTURE_TYPES.includes(mediaType)) {
-    throw fieldRefusal('file', 'This file is not a picture that we can show. Use a JPEG, PNG or WebP photo.');
-  }
+  const mediaType = await pictureTypeOf(bytes);
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
     const item = await lockCollateral(tx, caller.scope, id);

@@ -17,7 +17,14 @@ import { type Link, readLinks } from '../applications/pledges';
 
 type NamedRow = Row<'collateral'> & { clientName: string };
 
-const UNLINKED: Link = { applicationId: null, accountId: null, accountNo: null, inUse: false };
+const UNLINKED: Link = {
+  applicationId: null,
+  accountId: null,
+  accountNo: null,
+  inUse: false,
+  backs: [],
+  totalBacked: 0,
+};
 
 function selectCollateral(
   db: Db,

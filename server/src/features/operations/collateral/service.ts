@@ -44,15 +44,15 @@ export function requireMayEdit({ role }: Caller, item: Collateral): void {
 
 /** `item` is as it was before the change. */
 export async function outdateItsApproval(change: Change, item: Collateral, what: string): Promise<void> {
-  const { clientId, applicationId, inUse } = item;
-  if (applicationId && inUse)
+  const { clientId, backs } = item;
+  for (const { applicationId } of backs)
     await outdateApprovals(change, { clientId, applicationId }, `Its collateral was ${what}`);
 }
 
 async function linkToAccount(change: Change, item: Item, accountId: string, reason?: string): Promise<void> {
   const { tx } = change;
   const { id, clientId } = item;
-  if ((await readLinks(tx, [id])).get(id)?.accountId === accountId) return;
+  if ((await readLinks(tx, [id])).get(id)?.backs.some((loan) => loan.accountId === accountId)) return;
   const account = await tx
     .selectFrom('accounts')
     .select(['applicationId', 'status', 'number'])
@@ -61,7 +61,7 @@ async function linkToAccount(change: Change, item: Item, accountId: string, reas
     .executeTakeFirst();
   const { applicationId, status, number } = found(account, 'Account');
   if (status === 'closed') throw fieldRefusal('accountId', 'This account is closed', 'conflict');
-  await requirePledgeable(tx, { id: applicationId, clientId }, [id], 'accountId');
+  await requirePledgeable(tx, { clientId }, [id], 'accountId');
   await addPledges(tx, applicationId, [id]);
   await auditCollateral(change, item, {
     action: 'linked',
@@ -136,20 +136,24 @@ export function moveCollateral(
   context: Context,
   caller: Caller,
   id: string,
-  { accountId, reason, seen }: CollateralMove,
+  { fromAccountId, accountId, reason, seen }: CollateralMove,
 ): Promise<Collateral> {
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
     const item = await lockCollateral(tx, caller.scope, id);
     requireAsSeen(item, seen, { accountId });
-    if (item.inUse && !item.accountId) {
+    const from = fromAccountId
+      ? item.backs.find((loan) => loan.accountId === fromAccountId)
+      : item.backs.at(-1);
+    if (fromAccountId && !from) throw new Refusal('conflict', 'This item no longer backs that account');
+    if (from && !from.accountId) {
       throw new Refusal('conflict', 'This item is on an application. Edit that application to take it off.');
     }
-    if (item.inUse && item.applicationId && item.accountId !== accountId) {
-      await removePledge(tx, item.applicationId, id);
-      const before = { accountId: item.accountId, account: item.accountNo };
+    if (from && from.accountId !== accountId) {
+      await removePledge(tx, from.applicationId, id);
+      const before = { accountId: from.accountId, account: from.accountNo };
       await auditCollateral(change, item, { action: 'unlinked', reason, before });
-      await outdateItsApproval(change, item, 'moved');
+      await outdateItsApproval(change, { ...item, backs: [from] }, 'moved');
     }
     if (accountId) await linkToAccount(change, item, accountId, reason);
     return getCollateral(tx, caller.scope, id);

@@ -2,10 +2,12 @@ import { type ApplicationReview, sum } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { todayOf } from '../../../change';
 import type { Context } from '../../../context';
+import { readGuarantors } from '../../books/guarantors/queries';
 import { listClientChecks } from '../../people/checks/queries';
 import { getClient } from '../../people/clients/queries';
 import { listPledged } from '../../operations/collateral/queries';
 import { getApplication } from '../../operations/applications/queries';
+import { readClientPast } from './past';
 
 const LATEST_CHECKS = { limit: 5 };
 
@@ -40,6 +42,8 @@ export async function reviewApplication(
     awaitingPayout: open.some((account) => account.id === accountId && !account.bookedOn),
     collateralIds: collateral.map((item) => item.id),
     collateral,
+    guarantors: await readGuarantors(db, id),
+    past: await readClientPast(db, application, today),
     checks,
   };
 }

@@ -3,6 +3,7 @@ import type { Caller } from '../../../caller';
 import { todayOf } from '../../../change';
 import type { Context } from '../../../context';
 import { listAccounts } from '../../books/accounts/list';
+import { readGuarantees } from '../../books/guarantors/queries';
 import { listApplications } from '../../operations/applications/queries';
 import { findBranch } from '../../people/branches/queries';
 import { listClientChecks } from '../../people/checks/queries';
@@ -39,6 +40,7 @@ export async function getClientDetail(
     accounts,
     applications,
     collateral,
+    guarantees: await readGuarantees(db, scope, client, today),
     checks,
   };
 }
