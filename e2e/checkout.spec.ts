@@ -95,7 +95,7 @@ test('a changed quote is shown again, and a declined prompt can be tried again',
 }) => {
   const { account, customer, phone } = await customerWithLoan(lender);
   await signInAs(page, customer, `accounts/${account.id}/checkout`);
-  await page.getByRole('radio', { name: 'Whole balance' }).click();
+  await page.getByRole('radio', { name: 'Pay off' }).click();
   await expect(row(page, 'Total')).toContainText('UGX 1,203,000');
   await page.getByRole('radio', { name: 'Other amount' }).click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('2,000,000');

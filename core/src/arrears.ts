@@ -37,11 +37,11 @@ export interface Standing {
   /** The first unpaid instalment that is not yet overdue. */
   nextDueDate: Day | null;
   nextDueAmount: number;
-  /** What to ask for: everything due up to today, or else the rest of the next instalment. */
+  /** What to ask for: everything due up to today with any penalties, or else the rest of the next instalment. */
   toCollect: number;
 }
 
-export function standingOf(instalments: readonly PaidInstalment[], today: Day): Standing {
+export function standingOf(instalments: readonly PaidInstalment[], today: Day, penaltiesDue = 0): Standing {
   const late = instalments.filter(({ dueDate }) => dueDate < today).map(unpaidOf);
   const overdueAmount = sum(late);
   const coming = instalments.filter(({ dueDate }) => dueDate >= today);
@@ -57,6 +57,6 @@ export function standingOf(instalments: readonly PaidInstalment[], today: Day): 
     dueThisWeek: dueThrough(endOfDueWeek(today)),
     nextDueDate: next?.dueDate ?? null,
     nextDueAmount,
-    toCollect: overdueAmount + dueToday || nextDueAmount,
+    toCollect: overdueAmount + dueToday + penaltiesDue || nextDueAmount,
   };
 }

@@ -75,20 +75,25 @@ function stillBehind({ paymentsBehind, overdueAmount, nextDueAmount }: Standing,
 }
 
 /** The same for a list's row, which has no instalments. A next due date that the payment covers is no longer known. */
-export function standingAfterPaying(standing: Standing & { penaltiesDue: number }, amount: number): Standing {
+export function standingAfterPaying(
+  standing: Standing & { penaltiesDue: number },
+  amount: number,
+): Standing & { penaltiesDue: number } {
   const less = (due: number, paid: number): number => Math.max(0, due - paid);
   const overdueAmount = less(standing.overdueAmount, amount);
   const pastArrears = less(amount, standing.overdueAmount);
   const ahead = Math.max(Math.min(pastArrears, standing.dueToday), pastArrears - standing.penaltiesDue);
+  const penaltiesDue = standing.penaltiesDue - (pastArrears - ahead);
   const [dueToday, nextDueAmount] = [less(standing.dueToday, ahead), less(standing.nextDueAmount, ahead)];
   return {
     daysOverdue: overdueAmount > 0 ? standing.daysOverdue : 0,
     overdueAmount,
+    penaltiesDue,
     paymentsBehind: stillBehind(standing, overdueAmount),
     dueToday,
     dueThisWeek: less(standing.dueThisWeek, ahead),
     nextDueDate: nextDueAmount > 0 ? standing.nextDueDate : null,
     nextDueAmount,
-    toCollect: overdueAmount + dueToday || nextDueAmount,
+    toCollect: overdueAmount + dueToday + penaltiesDue || nextDueAmount,
   };
 }

@@ -76,7 +76,7 @@ export function summarizeCopied(account: CopiedAccount, today: Day): AccountSumm
   return {
     ...held,
     ...state,
-    ...standingOf(instalmentsOwed(account), today),
+    ...standingOf(instalmentsOwed(account), today, account.penaltiesDue),
     accountNo: accountNoOf(number),
     statusLabel: accountStatusLabel(state),
     refusedCash: account.refusedCash || undefined,

@@ -1,5 +1,6 @@
 import { allocate, type PaidInstalment, unpaidOf } from './allocation';
 import { type Day, daysBetween, formatDay } from './calendar';
+import type { ClosedAs } from './journal';
 import { formatMoney, sum } from './money';
 import { fieldRefusal, Refusal } from './refusals';
 
@@ -15,6 +16,11 @@ interface Repayable {
   recoverable?: number;
   /** The first day that it takes payments; null until it is paid out. */
   bookedOn: Day | null;
+}
+
+/** Whether it was closed by dropping what was unpaid, so that its instalments no longer add up to the loan. */
+export function endedUnpaid({ closedAs }: { closedAs: ClosedAs | null }): boolean {
+  return closedAs !== null && closedAs !== 'repaid' && closedAs !== 'paid_off';
 }
 
 /** The most that can be paid to it. */

@@ -9,6 +9,7 @@ import { useOnline } from './useSession';
 /** Left out, they are what is due and the registered number. */
 export interface CheckoutChoice {
   amount?: number;
+  payOff?: boolean;
   phone?: string | null;
 }
 

@@ -1,21 +1,25 @@
 import { useEffect, useRef, useState } from 'react';
-import { paymentRoutes, repaymentRefusal } from '@lending/core';
+import { type Day, type Payoff, paymentRoutes, repaymentRefusal } from '@lending/core';
 import { toast } from '@/components/base/toast';
 import { takePayment } from '@/store/offline/takePayment';
 import { store, useStoreState } from '@/store/store';
 import type { ShownAccount } from '@/utils/unsynced';
 import { useToday } from './useClock';
 import { useGo } from './useGo';
+import { usePayoff } from './usePayoff';
 import { type BodyOf, type RouteForm, useRouteForm } from './useRouteForm';
 import { useMoney } from './useSession';
 
-export type PaymentForm = RouteForm<BodyOf<typeof paymentRoutes.record>>;
+export type PaymentForm = RouteForm<BodyOf<typeof paymentRoutes.record>> & {
+  /** For the day in the form. Paying this very amount ends the loan. */
+  payoff: Payoff | undefined;
+};
 
 /**
  * Follows the account until it is kept or the screen reads a second time. By then it may be cash
  * that the officer has counted, which a newer balance must not change.
  */
-function useSuggestedAmount({ toCollect }: ShownAccount): [amount: number, keep: (amount: number) => void] {
+function useSuggestedAmount(toCollect: number): [amount: number, keep: (amount: number) => void] {
   const revision = useStoreState((state) => state.network.revision);
   const [firstRevision] = useState(revision);
   const [kept, keep] = useState<number>();
@@ -24,11 +28,15 @@ function useSuggestedAmount({ toCollect }: ShownAccount): [amount: number, keep:
 }
 
 /** `id` must stay the same across retries, so that a payment whose reply was lost is stored once. */
-export function usePaymentForm(account: ShownAccount, id: string): PaymentForm {
+export function usePaymentForm(account: ShownAccount, id: string, payingOff = false): PaymentForm {
   const go = useGo();
   const today = useToday();
   const { currency } = useMoney();
-  const [suggested, keepSuggested] = useSuggestedAmount(account);
+  const [day, setDay] = useState<Day>();
+  const payoff = usePayoff(account, day ?? today);
+  const [suggested, keepSuggested] = useSuggestedAmount(
+    (payingOff && account.payoff?.amount) || account.recoverable || account.toCollect,
+  );
   const open = useRef(false);
   useEffect(() => {
     open.current = true;
@@ -42,6 +50,7 @@ export function usePaymentForm(account: ShownAccount, id: string): PaymentForm {
     extra: ({ amount, feeCheckIds }) => ({
       id,
       amount: amount ?? 0,
+      payOff: payoff?.early && amount === payoff.amount ? true : undefined,
       feeCheckIds: feeCheckIds?.filter(isOwed),
     }),
     check: ({ amount, paidOn }) =>
@@ -66,5 +75,6 @@ export function usePaymentForm(account: ShownAccount, id: string): PaymentForm {
     () => watch((_values, { type }) => type === 'change' && keepSuggested(suggested)).unsubscribe,
     [watch, keepSuggested, suggested],
   );
-  return form;
+  useEffect(() => watch(({ paidOn }) => setDay(paidOn || undefined)).unsubscribe, [watch]);
+  return { ...form, payoff };
 }

@@ -23,6 +23,8 @@ const queuedCashSchema = z.object({
   amount: z.int(),
   /** Check fees taken on top of `amount`, where the connection failed in the middle of saving. */
   fees: z.array(z.object({ id: z.string(), fee: z.int() })),
+  /** It was the payoff figure, where the connection failed in the middle of saving. */
+  payOff: z.boolean().optional(),
   paidOn: z.string(),
   reference: z.string().nullish(),
   /** As far as the phone knew when the cash was taken. */

@@ -73,28 +73,35 @@ export function receiptAsText({ name, currency }: Lender, payment: Payment): str
   return [name, `Receipt ${payment.receiptNo}`, ...asLines(facts)].join('\n');
 }
 
-export function describeLine({ kind, receiptNo, channel }: StatementLine): string {
+export function describeLine({ kind, words, receiptNo, channel, amount }: StatementLine): string {
+  if (words) return words;
   if (kind === 'opening') return 'Paid earlier';
-  return kind === 'reversal'
-    ? `Reversal of ${receiptNo}`
-    : `${CHANNEL_LABELS[channel ?? 'cash']} ${receiptNo}`;
+  if (amount < 0) return `Reversal of ${receiptNo}`;
+  return `${CHANNEL_LABELS[channel ?? 'cash']} ${receiptNo}${kind === 'recovery' ? ', toward what was written off' : ''}`;
 }
 
-export function statementFacts({ account }: Statement, currency: string): Fact[] {
+export function statementFacts({ account, startingBalance }: Statement, currency: string): Fact[] {
   const money = (amount: number): string => formatMoney(amount, currency);
   return [
     ['Customer', account.clientName],
     ['Account', account.accountNo],
     ['Started on', account.disbursedOn ? formatDay(account.disbursedOn) : account.statusLabel],
     [PRODUCT_LABELS[account.product], money(account.principal)],
-    ['Interest', money(account.totalDue - account.principal)],
-    ['Total to repay', money(account.totalDue)],
+    ['Interest', money(startingBalance - account.principal)],
+    ['Total to repay', money(startingBalance)],
   ];
 }
 
 function closingFacts({ account, asOf }: Statement, currency: string): Fact[] {
   return [
     ['Overdue', formatMoney(account.overdueAmount, currency)],
+    ...inWords(
+      [
+        ['Unpaid penalties', account.penaltiesDue],
+        ['Written off and unpaid', account.recoverable ?? 0],
+      ],
+      currency,
+    ),
     [`Balance on ${formatDay(asOf)}`, formatMoney(account.balance, currency)],
   ];
 }

@@ -42,7 +42,7 @@ type Scheduled = AccountSummary & { instalments: PaidInstalment[] };
 /** Takes the fall in its balance as paid today. */
 function atBalance<T extends Scheduled>(account: T, balance: number, today: Day): T {
   const owed = afterPaying(account, Math.max(0, account.balance - balance), today);
-  return { ...account, balance, ...owed, ...standingOf(owed.instalments, today) };
+  return { ...account, balance, ...owed, ...standingOf(owed.instalments, today, owed.penaltiesDue) };
 }
 
 const sentTo = ({ id }: AccountSummary, { sent }: PhonePayments): SentPayment[] =>
@@ -60,6 +60,7 @@ function afterSent({ balance, lastEntry }: AccountSummary, sent: SentPayment[]):
 }
 
 function afterWaiting(balance: number, queued: QueuedCash[]): number {
+  if (queued.some((item) => item.payOff && isWaiting(item))) return 0;
   return Math.max(0, balance - sum(queued.filter(isWaiting).map(({ amount }) => amount)));
 }
 
@@ -134,6 +135,8 @@ export function shownFromServer(account: Account, phone: PhonePayments, fetchedA
     // Worked out afresh, because a saved record may be from an earlier day.
     ...atBalance(account, afterWaiting(storedBalance, queued), phone.today),
     payments: [...sent.map(({ payment }) => payment), ...account.payments],
+    // Only the server can work it out again.
+    payoff: sent.length + queued.length === 0 ? account.payoff : undefined,
     queued,
     storedBalance,
     partial: false,

@@ -10,6 +10,10 @@ export const checkoutQuoteSchema = z.object({
   /** The wallet that will get the prompt. */
   phone: z.string(),
   amount: z.int(),
+  /** Present where part of `amount` goes to penalties. */
+  penalties: z.int().optional(),
+  /** Present where it pays the loan off: the interest that this saves. */
+  rebate: z.int().optional(),
   fees: z.array(z.object({ id: z.string(), kind: z.enum(['credit', 'id']), day: z.string(), fee: z.int() })),
   feesIncluded: z.int(),
   charge: z.int(),
@@ -26,8 +30,10 @@ export type CheckoutQuote = z.output<typeof checkoutQuoteSchema>;
 
 const quoteBody = z.object({
   accountId: idField,
-  /** Left out, it is everything due up to today, or else the rest of the next instalment. */
+  /** Left out, it is everything due up to today with any penalties, or else the rest of the next instalment. */
   amount: amountField.optional(),
+  /** Pays the loan off, as an `amount` that is today's payoff figure also does. */
+  payOff: z.boolean().optional(),
   /** Another wallet. Only a customer may name one. */
   phone: optionalTextField(30).optional(),
 });

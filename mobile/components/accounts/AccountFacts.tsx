@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import upperFirst from 'lodash/upperFirst';
-import { formatDay, PRODUCT_LABELS, rateWords, termsWords } from '@lending/core';
+import { endedUnpaid, formatDay, PRODUCT_LABELS, rateWords, termsWords } from '@lending/core';
 import { TermRows } from '@/components/applications/TermRows';
 import { Card, StatementRow } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
@@ -12,7 +12,7 @@ import type { ShownAccount } from '@/utils/unsynced';
 export function TermsCard({ account }: { account: ShownAccount }): ReactElement {
   const go = useGo();
   const { money } = useMoney();
-  const { terms } = account;
+  const { terms, rescheduledOn, rescheduledRatePct } = account;
   return (
     <Card rows title="Details">
       {go.canOpen('Client') && account.clientId !== '' && (
@@ -36,8 +36,12 @@ export function TermsCard({ account }: { account: ShownAccount }): ReactElement 
       <StatementRow label={PRODUCT_LABELS[account.product]} value={money(account.principal)} />
       <StatementRow
         label="Interest"
-        note={terms && `${upperFirst(rateWords(terms))}, over ${termsWords(terms)}`}
-        value={money(account.totalDue - account.principal)}
+        note={
+          rescheduledOn
+            ? `${rescheduledRatePct}% a month since it was rescheduled on ${formatDay(rescheduledOn)}`
+            : terms && `${upperFirst(rateWords(terms))}, over ${termsWords(terms)}`
+        }
+        value={endedUnpaid(account) ? null : money(account.totalDue - account.principal)}
       />
       {terms && <TermRows terms={terms} serialNumber={account.serialNumber} />}
       {account.disbursedOn && <StatementRow label="Started on" value={formatDay(account.disbursedOn)} />}

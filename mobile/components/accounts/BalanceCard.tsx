@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type AccountSummary, formatDay } from '@lending/core';
+import { type Account, type AccountSummary, endedUnpaid, formatDay } from '@lending/core';
 import {
   Badge,
   Card,
@@ -9,16 +9,23 @@ import {
   ProgressBar,
   Row,
   Stack,
+  StatementRow,
   SummaryStrip,
   Text,
 } from '@/components/base';
 import { useMoney } from '@/hooks/useSession';
 import { colors, corners, space } from '@/theme';
-import { accountBadge, dueWords, takesPayments } from './standing';
+import { accountBadge, dueWords, repaidOf, takesPayments } from './standing';
 
-export function BalanceCard({ account }: { account: AccountSummary }): ReactElement {
+export function BalanceCard({
+  account,
+}: {
+  account: AccountSummary & Pick<Account, 'payoff'>;
+}): ReactElement {
   const { money, amount } = useMoney();
   const { balance, totalDue, overdueAmount, nextDueDate, nextDueAmount, dueToday } = account;
+  const { penaltiesDue, recoverable, payoff } = account;
+  const repaid = repaidOf(account);
   const overdue: Figure = {
     label: 'Overdue',
     value: money(overdueAmount),
@@ -43,12 +50,12 @@ export function BalanceCard({ account }: { account: AccountSummary }): ReactElem
         </Row>
         <MainAmount value={money(account.awaitingPayout ? 0 : balance)} />
       </Stack>
-      {account.bookedOn && (
+      {account.bookedOn && !endedUnpaid(account) && (
         <ProgressBar
           label="Repaid"
           tone="good"
-          share={(totalDue - balance) / totalDue}
-          startCaption={`${amount(totalDue - balance)} repaid`}
+          share={repaid / totalDue}
+          startCaption={`${amount(repaid)} repaid`}
           endCaption={`of ${amount(totalDue)}`}
         />
       )}
@@ -56,6 +63,26 @@ export function BalanceCard({ account }: { account: AccountSummary }): ReactElem
         <View style={styles.due}>
           <SummaryStrip figures={[overdue, ...next]} />
         </View>
+      )}
+      {penaltiesDue > 0 && (
+        <StatementRow
+          dense
+          label="Due now"
+          note={`Includes ${money(penaltiesDue)} in penalties`}
+          tone="bad"
+          value={money(account.toCollect)}
+        />
+      )}
+      {payoff && payoff.rebate > 0 && (
+        <StatementRow
+          dense
+          label="To pay off today"
+          note={`Saves ${money(payoff.rebate)} in interest`}
+          value={money(payoff.amount)}
+        />
+      )}
+      {recoverable !== undefined && (
+        <StatementRow dense label="Written off and unpaid" value={money(recoverable)} />
       )}
     </Card>
   );

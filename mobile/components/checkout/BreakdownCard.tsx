@@ -17,11 +17,14 @@ export function BreakdownCard({ quote, changed, label }: Props): ReactElement {
     changed: changed.includes(part),
   });
   const feesChanged = changed.includes('feesIncluded');
-  const rounding =
-    quote.roundedOver > 0 ? `Rounded up. ${money(quote.roundedOver)} will be owed back.` : undefined;
+  const notes = [
+    quote.penalties && `Includes ${money(quote.penalties)} in penalties.`,
+    quote.rebate && `Saves ${money(quote.rebate)} in interest.`,
+    quote.roundedOver && `Rounded up. ${money(quote.roundedOver)} will be owed back.`,
+  ];
   return (
     <Card rows>
-      <StatementRow label={label} note={rounding} {...figure('amount')} />
+      <StatementRow label={label} note={notes.filter(Boolean).join(' ') || undefined} {...figure('amount')} />
       {quote.fees.map(({ id, kind, day, fee }) => (
         <StatementRow
           key={id}

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { type AccountSummary, checkoutRoutes } from '@lending/core';
+import { type AccountSummary, checkoutRoutes, payableOn } from '@lending/core';
 import { Button, Sheet } from '@/components/base';
 import { AmountField, PhoneField, SaveButton } from '@/components/form';
 import type { Checkout } from '@/hooks/useCheckout';
@@ -26,14 +26,19 @@ function useChoiceForm(
     return () => void (open.current = false);
   }, []);
   return useRouteForm(checkoutRoutes.quote, {
-    extra: (values) => ({ ...checkout.choice, accountId: account.id, [field]: values[field] }),
+    extra: (values) => ({
+      ...checkout.choice,
+      ...(field === 'amount' && { payOff: undefined }),
+      accountId: account.id,
+      [field]: values[field],
+    }),
     check: (values) => (values[field] ? undefined : { [field]: MISSING[field] }),
     askBeforeLeaving: false,
     deliver: (body) => ask(checkoutRoutes.quote, { body }),
-    onSaved: (quote, { amount, phone }) => {
+    onSaved: (quote, { amount, payOff, phone }) => {
       // Closing the sheet gave this choice up, and the customer may be confirming the earlier total.
       if (!open.current) return;
-      checkout.choose({ amount, phone }, quote);
+      checkout.choose({ amount, payOff, phone }, quote);
       onClose();
     },
   });
@@ -48,7 +53,7 @@ export function AmountSheet(props: Props): ReactElement {
         control={form.control}
         name="amount"
         label="Amount"
-        hint={`Up to the balance of ${money(props.account.balance)}`}
+        hint={`Up to the balance of ${money(payableOn(props.account))}`}
         onSubmitEditing={form.submit}
       />
       <SaveButton form={form} label="See the total" needsConnection />
@@ -60,7 +65,7 @@ export function WalletSheet(props: Props): ReactElement {
   const { checkout, onClose } = props;
   const form = useChoiceForm(props, 'phone');
   function backToOwnNumber(): void {
-    checkout.choose({ amount: checkout.choice.amount });
+    checkout.choose({ ...checkout.choice, phone: undefined });
     onClose();
   }
   return (

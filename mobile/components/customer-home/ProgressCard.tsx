@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type AccountSummary, formatDay, PRODUCT_LABELS } from '@lending/core';
-import { accountBadge, dueWords, takesPayments, unpaidOutWords } from '@/components/accounts/standing';
+import {
+  accountBadge,
+  dueWords,
+  isDueNow,
+  repaidOf,
+  takesPayments,
+  unpaidOutWords,
+} from '@/components/accounts/standing';
 import { PRODUCT_ICONS } from '@/components/applications/ApplicationRow';
 import { Badge, Button, Card, Disc, MainAmount, ProgressBar, Row, Stack, Text } from '@/components/base';
 import { useGo } from '@/hooks/useGo';
@@ -32,8 +39,8 @@ export function ProgressCard({ account }: { account: AccountSummary }): ReactEle
           <ProgressBar
             label={`Repaid on ${accountNo}`}
             tone="good"
-            share={(totalDue - balance) / totalDue}
-            startCaption={`${amount(totalDue - balance)} repaid`}
+            share={repaidOf(account) / totalDue}
+            startCaption={`${amount(repaidOf(account))} repaid`}
             endCaption={`${money(balance)} left`}
           />
         </>
@@ -63,9 +70,9 @@ export function ProgressCard({ account }: { account: AccountSummary }): ReactEle
 
 function WhatIsDue({ account }: { account: AccountSummary }): ReactElement {
   const { money } = useMoney();
-  const { overdueAmount, dueToday, nextDueDate, nextDueAmount, toCollect } = account;
+  const { overdueAmount, dueToday, nextDueDate, nextDueAmount, penaltiesDue, toCollect } = account;
   const late = overdueAmount > 0;
-  const tone = (late && 'bad') || (dueToday > 0 ? 'warning' : undefined);
+  const tone = (late && 'bad') || (isDueNow(account) ? 'warning' : undefined);
   return (
     <Stack gap="xs">
       <Row spread>
@@ -75,6 +82,7 @@ function WhatIsDue({ account }: { account: AccountSummary }): ReactElement {
         </Text>
       </Row>
       <MainAmount value={money(toCollect)} tone={late ? 'bad' : undefined} />
+      {penaltiesDue > 0 && <Text variant="caption">{`Includes ${money(penaltiesDue)} in penalties`}</Text>}
       {late && nextDueDate && (
         <Text variant="caption">
           {dueToday > 0

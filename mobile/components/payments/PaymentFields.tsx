@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import uniqBy from 'lodash/uniqBy';
 import { useWatch } from 'react-hook-form';
-import { CHECK_LABELS, formatDay, isBackDated } from '@lending/core';
+import { CHECK_LABELS, formatDay, isBackDated, payableOn } from '@lending/core';
 import { FilterPills } from '@/components/base';
 import { AmountField, ChoiceField, DateField, TextField } from '@/components/form';
+import { isDueNow } from '@/components/accounts/standing';
 import { useToday } from '@/hooks/useClock';
 import type { PaymentForm } from '@/hooks/usePaymentForm';
 import { useMoney, useOnline } from '@/hooks/useSession';
@@ -27,10 +28,12 @@ export function PaymentFields({ account, form }: { account: ShownAccount; form: 
     name: ['channel', 'amount', 'paidOn', 'feeCheckIds'],
   });
   const usualAmounts = [
-    { value: account.balance, label: 'Whole balance' },
+    form.payoff
+      ? { value: form.payoff.amount, label: 'Pay off' }
+      : { value: payableOn(account), label: 'Whole balance' },
     {
       value: account.toCollect,
-      label: account.overdueAmount + account.dueToday > 0 ? 'Due now' : 'Next instalment',
+      label: isDueNow(account) ? 'Due now' : 'Next instalment',
     },
   ];
   const fees = account.unpaidFees.map(({ id, kind, day, fee }) => ({
@@ -47,7 +50,10 @@ export function PaymentFields({ account, form }: { account: ShownAccount; form: 
         below={
           <FilterPills
             label="Usual amounts"
-            options={uniqBy(usualAmounts, 'value').reverse()}
+            options={uniqBy(
+              usualAmounts.filter(({ value }) => value > 0),
+              'value',
+            ).reverse()}
             value={paying}
             onChange={(value) => form.setValue('amount', value, { shouldDirty: true, shouldValidate: true })}
           />
@@ -86,7 +92,7 @@ export function PaymentFields({ account, form }: { account: ShownAccount; form: 
           options={fees}
         />
       )}
-      <SettlementCard account={account} paying={paying} />
+      <SettlementCard account={account} paying={paying} paidOn={paidOn || today} payoff={form.payoff} />
     </>
   );
 }

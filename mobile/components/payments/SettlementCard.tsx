@@ -1,23 +1,53 @@
 import type { ReactElement } from 'react';
-import { formatDay, settlementsOf, unpaidOf } from '@lending/core';
-import { Card, StatementRow } from '@/components/base';
+import {
+  afterPaying,
+  type Day,
+  formatDay,
+  payableOn,
+  type Payoff,
+  settlementsOf,
+  unpaidOf,
+} from '@lending/core';
+import { Card, Notice, StatementRow } from '@/components/base';
 import { useMoney } from '@/hooks/useSession';
 import type { ShownAccount } from '@/utils/unsynced';
 
-/** What an amount would do. Draws nothing for one that the account cannot take. */
-export function SettlementCard({
-  account,
-  paying,
-}: {
+interface Props {
   account: ShownAccount;
   paying: number;
-}): ReactElement | null {
+  paidOn: Day;
+  payoff: Payoff | undefined;
+}
+
+/** What an amount would do. Draws nothing for one that the account cannot take. */
+export function SettlementCard({ account, paying, paidOn, payoff }: Props): ReactElement | null {
   const { money, amount } = useMoney();
-  if (!(paying > 0 && paying <= account.balance)) return null;
-  const left = account.balance - paying;
+  if (!(paying > 0 && paying <= payableOn(account))) return null;
+  const left = payableOn(account) - paying;
+  if (account.recoverable) {
+    return (
+      <Card rows title="This is a recovery">
+        <StatementRow label="Written off and still unpaid" value={money(left)} />
+      </Card>
+    );
+  }
+  if (payoff?.rebate && paying === payoff.amount) {
+    return (
+      <Card rows title="This pays off the loan">
+        <StatementRow dense label="Owed now" value={money(account.balance)} />
+        <StatementRow dense label="Interest saved" note="For paying early" value={money(-payoff.rebate)} />
+        <StatementRow label="Balance after" note="This closes the account" value={money(0)} />
+      </Card>
+    );
+  }
+  const penalties = account.penaltiesDue - afterPaying(account, paying, paidOn).penaltiesDue;
   return (
     <Card rows title="This pays">
-      {settlementsOf(account.instalments, paying).map((settlement) => {
+      {payoff && paying > payoff.amount && (
+        <Notice message={`Paying off takes only ${money(payoff.amount)}. Choose Pay off.`} />
+      )}
+      {penalties > 0 && <StatementRow dense label="Penalties" value={amount(penalties)} />}
+      {settlementsOf(account.instalments, paying - penalties).map((settlement) => {
         const unpaid = unpaidOf(settlement);
         return (
           <StatementRow

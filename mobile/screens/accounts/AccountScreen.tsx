@@ -6,7 +6,7 @@ import { BalanceCard } from '@/components/accounts/BalanceCard';
 import { ClearDefault, MarkDefault } from '@/components/accounts/DefaultActions';
 import { HeldMoneyNotice, RefusedCashNotice } from '@/components/accounts/MoneyAside';
 import { ScheduleCard } from '@/components/accounts/ScheduleCard';
-import { takesPayments, unpaidOutWords } from '@/components/accounts/standing';
+import { acceptsMoney, takesPayments, unpaidOutWords } from '@/components/accounts/standing';
 import { Button, Loaded, Notice, Page } from '@/components/base';
 import { AccountCollateral, ReleasePrompts } from '@/components/collateral/AccountCollateral';
 import { ChangesCard, PenaltiesCard } from '@/components/loan-changes/LoanLifeCards';
@@ -36,7 +36,7 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>): Re
       title={(staff ? account?.clientName : product) ?? 'Account'}
       subtitle={account && (staff ? `${account.accountNo} • ${product}` : account.accountNo)}
       reads={[read]}
-      footer={account && takesPayments(account) && mainAction}
+      footer={account && acceptsMoney(account) && mainAction}
     >
       <Loaded read={read}>
         {(loaded) => <AccountBody account={loaded} staff={staff} collateral={collateral.data} />}
@@ -82,7 +82,7 @@ function AccountBody({ account, staff, collateral }: BodyProps): ReactElement {
       {account.bookedOn && (
         <>
           {account.penalties && <PenaltiesCard penalties={account.penalties} />}
-          <ScheduleCard instalments={account.instalments} />
+          {account.instalments.length > 0 && <ScheduleCard instalments={account.instalments} />}
           <AccountPayments account={account} />
           {account.changes && <ChangesCard changes={account.changes} />}
           <Button

@@ -1,6 +1,17 @@
 import type { ReactElement } from 'react';
-import { accountRoutes, formatDay } from '@lending/core';
-import { Button, Card, Loaded, MoneyRow, Notice, Page, Row, StatementRow, toast } from '@/components/base';
+import { accountRoutes, formatDay, type StatementLine } from '@lending/core';
+import {
+  Button,
+  Card,
+  type IconName,
+  Loaded,
+  MoneyRow,
+  Notice,
+  Page,
+  Row,
+  StatementRow,
+  toast,
+} from '@/components/base';
 import { CHANNEL_ICONS } from '@/components/payments/paymentLook';
 import { ShareButton } from '@/components/payments/ShareButton';
 import { usePhonePayments } from '@/hooks/useOffline';
@@ -10,6 +21,12 @@ import type { ScreenProps } from '@/navigation/screen';
 import { printHtml } from '@/services/sharing';
 import { describeLine, statementAsHtml, statementAsText, statementFacts } from '@/utils/paymentPapers';
 import { describeStatementGap } from '@/utils/statementGap';
+
+const LINE_ICONS: Partial<Record<StatementLine['kind'], IconName>> = {
+  reversal: 'arrow-undo',
+  penalty: 'alert-circle',
+  change: 'swap-horizontal',
+};
 
 export function StatementScreen({ route: { params } }: ScreenProps<'Statement'>): ReactElement {
   const { organization } = useMe();
@@ -48,13 +65,7 @@ export function StatementScreen({ route: { params } }: ScreenProps<'Statement'>)
               {statement.lines.map((line, index) => (
                 <MoneyRow
                   key={index}
-                  icon={
-                    line.kind === 'reversal'
-                      ? 'arrow-undo'
-                      : line.channel
-                        ? CHANNEL_ICONS[line.channel]
-                        : 'albums'
-                  }
+                  icon={LINE_ICONS[line.kind] ?? (line.channel ? CHANNEL_ICONS[line.channel] : 'albums')}
                   title={formatDay(line.day)}
                   note={describeLine(line)}
                   amount={amount(line.amount)}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { formatPhone, PRODUCT_LABELS, STAFF } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
 import { RefusedCashNotice } from '@/components/accounts/MoneyAside';
-import { takesPayments } from '@/components/accounts/standing';
+import { acceptsMoney } from '@/components/accounts/standing';
 import { Button, Card, EmptyState, ErrorState, Loaded, Notice, Page, StatementRow } from '@/components/base';
 import { AwaitedBreakdownCard, BreakdownCard } from '@/components/checkout/BreakdownCard';
 import { AmountSheet, WalletSheet } from '@/components/checkout/ChoiceSheets';
@@ -11,7 +11,7 @@ import { RequestNotice } from '@/components/checkout/RequestNotice';
 import { Choices, FieldCard } from '@/components/form';
 import { UnfinishedPayment } from '@/components/payments/UnfinishedPayment';
 import { useAccount } from '@/hooks/useAccount';
-import { type Checkout, useCheckout } from '@/hooks/useCheckout';
+import { type Checkout, type CheckoutChoice, useCheckout } from '@/hooks/useCheckout';
 import { useGo } from '@/hooks/useGo';
 import { type Requesting, usePaymentRequest } from '@/hooks/usePaymentRequest';
 import { useHasRole } from '@/hooks/useSession';
@@ -72,11 +72,15 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
   );
 }
 
-type Portion = 'due' | 'balance' | 'other';
+type Portion = 'due' | 'payoff' | 'other';
 
-function portionOf({ toCollect, balance }: ShownAccount, amount = toCollect): Portion {
+function portionOf(
+  { toCollect, payoff }: ShownAccount,
+  { amount = toCollect, payOff }: CheckoutChoice,
+): Portion {
+  if (payOff) return 'payoff';
   if (amount === toCollect) return 'due';
-  return amount === balance ? 'balance' : 'other';
+  return amount === payoff?.amount ? 'payoff' : 'other';
 }
 
 interface Props {
@@ -93,24 +97,30 @@ function CheckoutBody({
 }: Props & { requesting: Requesting }): ReactElement {
   const [sheet, setSheet] = useState<'amount' | 'wallet'>();
   const { choice, quote, changed, choose } = checkout;
-  if (!takesPayments(account) && !quote) {
+  if (!acceptsMoney(account) && !quote) {
     const message = account.awaitingPayout ? 'Repayments start after the payout.' : 'This account is closed.';
     return <EmptyState icon="checkmark-circle" title="Nothing to pay" message={message} />;
   }
 
   const locked = checkout.confirming || checkout.inDoubt;
-  const portion = portionOf(account, choice.amount);
+  const portion = portionOf(account, choice);
   const labels = {
-    due: account.overdueAmount > 0 ? 'Due now' : 'Instalment',
-    balance: 'Whole balance',
+    due: account.recoverable
+      ? 'Unpaid'
+      : account.overdueAmount + account.penaltiesDue > 0
+        ? 'Due now'
+        : 'Instalment',
+    payoff: 'Pay off',
     other: 'Other amount',
   };
   const label = portion === 'other' ? 'Repayment' : labels[portion];
   const portions: Portion[] =
-    account.toCollect < account.balance ? ['due', 'balance', 'other'] : ['due', 'other'];
+    account.payoff && account.payoff.amount !== account.toCollect
+      ? ['due', 'payoff', 'other']
+      : ['due', 'other'];
   function pick(next: Portion): void {
     if (next === 'other') setSheet('amount');
-    else choose({ ...choice, amount: next === 'balance' ? account.balance : undefined });
+    else choose({ ...choice, amount: undefined, payOff: next === 'payoff' || undefined });
   }
   const sheetProps = { account, checkout, onClose: () => setSheet(undefined) };
 
@@ -160,7 +170,16 @@ function CheckoutBody({
 
 function NoQuote({ account, checkout, staff, label }: Props & { label: string }): ReactElement {
   const { quoteFailure: failure, choice, choose } = checkout;
-  if (!failure) return <AwaitedBreakdownCard label={label} amount={choice.amount ?? account.toCollect} />;
+  if (!failure)
+    return (
+      <AwaitedBreakdownCard
+        label={label}
+        amount={
+          (choice.payOff && account.payoff?.amount) ||
+          (choice.amount ?? account.recoverable ?? account.toCollect)
+        }
+      />
+    );
   const retry = (): void => choose(choice);
   if (failure.kind !== 'refusal') {
     return (

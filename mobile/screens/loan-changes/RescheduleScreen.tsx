@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/navigation/screen';
 const TITLE = 'Reschedule';
 
 export function RescheduleScreen({ route: { params } }: ScreenProps<'Reschedule'>): ReactElement {
-  const read = useRead(accountRoutes.get, { params: { id: params.accountId } });
+  const read = useRead(accountRoutes.get, { params: { id: params.accountId }, query: {} });
   if (read.data && isChangeable(read.data)) return <ReschedulePage account={read.data} />;
   return (
     <Page title={TITLE} reads={[read]}>

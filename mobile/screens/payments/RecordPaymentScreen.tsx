@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { sum } from '@lending/core';
 import { RefusedCashNotice } from '@/components/accounts/MoneyAside';
-import { takesPayments } from '@/components/accounts/standing';
+import { acceptsMoney } from '@/components/accounts/standing';
 import { EmptyState, Loaded, Page } from '@/components/base';
 import { SaveButton } from '@/components/form';
 import { PaymentFields } from '@/components/payments/PaymentFields';
@@ -25,8 +25,8 @@ export function RecordPaymentScreen({ route: { params } }: ScreenProps<'RecordPa
   // The reply may have been lost although the payment was stored.
   const stored =
     read.data && [...read.data.payments, ...read.data.queued].some((payment) => payment.id === id);
-  if (read.data && takesPayments(read.data) && !stored)
-    return <PaymentPage id={id} account={read.data} read={read} />;
+  if (read.data && acceptsMoney(read.data) && !stored)
+    return <PaymentPage id={id} account={read.data} read={read} payingOff={params.portion === 'payoff'} />;
   return (
     <Page title={TITLE} reads={[read]}>
       <Loaded read={read}>
@@ -55,13 +55,15 @@ function PaymentPage({
   id,
   account,
   read,
+  payingOff,
 }: {
   id: string;
   account: ShownAccount;
   read: Reading<ShownAccount>;
+  payingOff: boolean;
 }): ReactElement {
   const { money } = useMoney();
-  const form = usePaymentForm(account, id);
+  const form = usePaymentForm(account, id, payingOff);
   const [paying, feeCheckIds] = useWatch({ control: form.control, name: ['amount', 'feeCheckIds'] });
   const fees = account.unpaidFees.filter((fee) => feeCheckIds?.includes(fee.id));
   const total = (paying ?? 0) + sum(fees.map(({ fee }) => fee));

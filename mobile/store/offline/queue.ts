@@ -93,6 +93,7 @@ async function sendItem(item: QueuedCash): Promise<Failure | null> {
     paidOn,
     feeCheckIds,
     takenBy,
+    payOff: item.payOff,
     recordedOffline: true,
     shown: { clientName, accountNo, fees: sumBy(fees, 'fee') },
   });

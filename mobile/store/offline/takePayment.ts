@@ -34,7 +34,7 @@ export function hasUnconfirmedCash(): boolean {
 /** Null where nobody is signed in. */
 function asQueued(
   account: ShownAccount,
-  { id, amount, paidOn, reference, feeCheckIds }: Body,
+  { id, amount, paidOn, reference, feeCheckIds, payOff }: Body,
 ): QueuedCash | null {
   const { session, queue } = store.getState();
   const { me, serverAddress } = session;
@@ -57,7 +57,8 @@ function asQueued(
       .map((fee) => ({ id: fee.id, fee: fee.fee })),
     paidOn,
     reference,
-    balanceAfter: account.balance - amount,
+    payOff,
+    balanceAfter: payOff ? 0 : Math.max(0, account.balance - amount),
     refusal: null,
   };
 }

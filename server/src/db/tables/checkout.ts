@@ -23,6 +23,8 @@ export interface CheckoutTables {
     amount: number;
     /** The account's balance once this much has been paid. */
     paidAtBalance: number;
+    /** The account's latest entry when it was asked. */
+    afterEntry: number;
     endedAs: 'declined' | 'replaced' | null;
     createdBy: string;
     createdAt: Instant;

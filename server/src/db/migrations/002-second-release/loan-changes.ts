@@ -16,6 +16,7 @@ export async function createLoanChangeTables({ table, index, addColumns }: Ddl):
   await addColumns('instalments', { interestCarried: 'int default 0' });
   await addColumns('pastInstalments', { interestCarried: 'int default 0' });
   await addColumns('payments', { payoffOn: 'text?' });
+  await addColumns('paymentRequests', { afterEntry: 'int default 0' });
   await addColumns('checkoutQuotes', { payoffOn: 'text?' });
 
   await table(

@@ -1,6 +1,7 @@
 import { type Account, type Day, identifyInstalments } from '@lending/core';
 import type { Db } from '../../../db/tables';
 import { readHistory } from '../../base/audit/history';
+import { readLoanLife } from './changes';
 import { unpaidFees } from './check-fees';
 import { readInstalments } from '../loans/instalments';
 import { loanTermsOf } from '../loans/terms';
@@ -26,6 +27,7 @@ export async function getAccount(
     terms: loanTermsOf(row),
     serialNumber: row.serialNumber,
     ...presentAccount(scope, row, instalments, today),
+    ...(await readLoanLife(db, viewer, row, { instalments, today })),
     instalments: identifyInstalments(row.id, instalments),
     payments: payments.map((payment) => presentPayment(viewer, payment)),
     unpaidFees: await unpaidFees(db, row.clientId),

@@ -66,7 +66,12 @@ export function presentAccount(
   today: Day,
 ): AccountSummary {
   const cancelled = row.cancelledAt !== null;
-  const state = { status: row.status, cancelled, awaitingPayout: !row.bookedOn && !cancelled };
+  const state = {
+    status: row.status,
+    closedAs: row.closedAs,
+    cancelled,
+    awaitingPayout: !row.bookedOn && !cancelled,
+  };
   const forStaff = !scope.clientId;
   return {
     id: row.id,
@@ -88,7 +93,9 @@ export function presentAccount(
     principalBalance: row.principalBalance,
     penaltiesDue: row.penaltiesDue,
     lastEntry: row.lastEntry,
-    closedAs: row.closedAs,
+    recoverable: row.writtenOffOn ? row.recoverable : undefined,
+    rescheduledOn: row.rescheduledOn ?? undefined,
+    rescheduledRatePct: row.rescheduledRatePct ?? undefined,
     ...state,
     ...(row.payoutFailure && { unsent: row.payoutFailure === DECLINED_BY_CUSTOMER ? 'declined' : 'failed' }),
     refusedCash: row.refusedCash || undefined,
@@ -100,7 +107,7 @@ export function presentAccount(
     disbursedAt: row.disbursedAt,
     disbursedOn: row.disbursedOn,
     bookedOn: row.bookedOn,
-    ...standingOf(instalments, today),
+    ...standingOf(instalments, today, row.penaltiesDue),
   };
 }
 

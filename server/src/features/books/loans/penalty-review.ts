@@ -1,4 +1,4 @@
-import { type Day, debit, credit, percentOf, sum, withUnpaid } from '@lending/core';
+import { type Day, debit, credit, endedUnpaid, percentOf, sum, withUnpaid } from '@lending/core';
 import type { Change } from '../../../change';
 import type { Db, Row } from '../../../db/tables';
 import { newId } from '../../../ids';
@@ -192,9 +192,8 @@ export async function correctPenalties(
   start: LockedAccount,
   dating: Dating,
 ): Promise<{ account: LockedAccount; held: Freed[] }> {
-  const { penaltyPct, bookedOn, frozenOn, closedAs } = start;
-  const endedUnpaid = closedAs !== null && closedAs !== 'repaid' && closedAs !== 'paid_off';
-  if (!penaltyPct || !bookedOn || frozenOn || endedUnpaid) return { account: start, held: [] };
+  const { penaltyPct, bookedOn, frozenOn } = start;
+  if (!penaltyPct || !bookedOn || frozenOn || endedUnpaid(start)) return { account: start, held: [] };
   let pass = await correct(change, start, dating);
   const held = [...pass.held];
   while (pass.moved) {

@@ -1,5 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { changedParts, type ConfirmBody, found, type Payment, PROMPT_OPEN_MS, Refusal } from '@lending/core';
+import {
+  changedParts,
+  type ConfirmBody,
+  found,
+  payableOn,
+  type Payment,
+  PROMPT_OPEN_MS,
+  Refusal,
+} from '@lending/core';
 import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import { shiftedBy } from '../../../clock';
@@ -70,7 +78,8 @@ async function examine(
   if (await isRepeat(tx, quote, body)) return null;
   await requireMayPrompt(change, account.clientId);
   const choice = {
-    chosenAmount: quote.chosenAmount && Math.min(quote.chosenAmount, account.balance),
+    chosenAmount: quote.chosenAmount && Math.min(quote.chosenAmount, payableOn(account)),
+    payoffOn: quote.payoffOn && change.today,
     chosenPhone: caller.role === 'customer' ? quote.chosenPhone : null,
   };
   return { account, quote, choice, bill: await drawUpBill(change, account, choice, step) };
@@ -114,6 +123,8 @@ async function savePrompt(
     charge,
     reference: '',
     paidOn: change.today,
+    // The figure that was confirmed stands, even if the prompt is answered on a later day.
+    payoffOn: breakdown.rebate === undefined ? null : change.today,
     recordedBy: staffId,
     recordedOffline: false,
   });

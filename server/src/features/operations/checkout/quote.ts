@@ -1,7 +1,9 @@
 import {
+  afterPaying,
   type CheckoutQuote,
   DAY_MS,
   fieldRefusal,
+  payableOn,
   QUOTE_LIFE_MS,
   type QuoteBody,
   repaymentRefusal,
@@ -19,12 +21,15 @@ import { newId } from '../../../ids';
 import type { Gateway } from '../../../providers/gateway';
 import { unpaidFees } from '../../books/accounts/check-fees';
 import { lockAccount, type LockedAccount } from '../../books/loans/balance';
+import { changeRefusal } from '../../books/loans/changes';
+import { payoffFrom } from '../../books/loans/ending';
 import { readInstalments } from '../../books/loans/instalments';
+import { catchUpPenalties } from '../../books/loans/penalties';
 import { quoteCharge, requireGateway } from '../../base/transfers/gateways';
 import { findOpenPrompt } from './prompts';
 
 /** Null leaves it to the account: what is due, and the registered number. */
-export type Choice = Pick<Row<'checkoutQuotes'>, 'chosenAmount' | 'chosenPhone'>;
+export type Choice = Pick<Row<'checkoutQuotes'>, 'chosenAmount' | 'chosenPhone' | 'payoffOn'>;
 
 /** Every figure on the checkout screen. */
 export type Breakdown = Omit<CheckoutQuote, 'quoteId' | 'expiresAt' | 'openPaymentId'>;
@@ -39,7 +44,10 @@ export async function amountToRepay(
   chosen: number | null,
 ): Promise<number> {
   const { tx, today, organization } = change;
-  const amount = chosen ?? standingOf(await readInstalments(tx, account.number), today).toCollect;
+  const amount =
+    chosen ??
+    (account.recoverable ||
+      standingOf(await readInstalments(tx, account.number), today, account.penaltiesDue).toCollect);
   // Nothing is due only where nothing is owed, and then even the least amount is too much.
   const attempt = { amount: Math.max(amount, 1), paidOn: today };
   const refusal = repaymentRefusal(account, attempt, { today, currency: organization.currency });
@@ -49,24 +57,33 @@ export async function amountToRepay(
 
 export async function drawUpBill(
   change: Change,
-  account: LockedAccount,
-  { chosenAmount, chosenPhone }: Choice,
+  locked: LockedAccount,
+  { chosenAmount, chosenPhone, payoffOn }: Choice,
   step: number,
 ): Promise<Bill> {
+  const account = await catchUpPenalties(change, locked);
+  const instalments = await readInstalments(change.tx, account.number);
   const fees = await unpaidFees(change.tx, account.clientId);
   const feesIncluded = sum(fees.map(({ fee }) => fee));
-  // Trying a failed payment again asks for its amount, which may be the balance already rounded up.
-  const isWhole = chosenAmount === roundUpToStep(account.balance, feesIncluded, step);
-  const wanted = await amountToRepay(change, account, isWhole ? account.balance : chosenAmount);
+  // Trying a failed payment again asks for its amount, which may be a figure already rounded up.
+  const asksFor = (figure: number): boolean =>
+    chosenAmount === figure || chosenAmount === roundUpToStep(figure, feesIncluded, step);
+  const offer = changeRefusal(account) ? undefined : payoffFrom(account, instalments, change.today);
+  const payoff = offer && (payoffOn || (offer.rebate > 0 && asksFor(offer.amount))) ? offer : undefined;
+  const owed = payoff?.amount ?? payableOn(account);
+  const wanted = await amountToRepay(change, account, payoff || asksFor(owed) ? owed : chosenAmount);
   const amount = roundUpToStep(wanted, feesIncluded, step);
+  const after = afterPaying({ ...account, instalments }, amount, change.today);
   return {
     accountId: account.id,
+    penalties: (payoff ? account.penaltiesDue : account.penaltiesDue - after.penaltiesDue) || undefined,
+    rebate: payoff?.rebate,
     phone: chosenPhone ?? account.phone,
     amount,
     fees,
     feesIncluded,
-    balanceAfter: Math.max(account.balance - amount, 0),
-    roundedOver: Math.max(amount - account.balance, 0),
+    balanceAfter: Math.max(owed - amount, 0),
+    roundedOver: Math.max(amount - owed, 0),
   };
 }
 
@@ -116,6 +133,7 @@ export async function quoteCheckout(
     const account = await lockAccount(change.tx, caller.scope, body.accountId);
     const choice = {
       chosenAmount: body.amount ?? null,
+      payoffOn: body.payOff ? change.today : null,
       chosenPhone: otherWallet(caller, account, body.phone),
     };
     const bill = await drawUpBill(change, account, choice, gateway.amountStep);

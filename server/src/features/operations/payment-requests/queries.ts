@@ -1,9 +1,22 @@
-import { accountNoOf, found, type PaymentRequest } from '@lending/core';
-import type { SelectQueryBuilder } from 'kysely';
+import { accountNoOf, found, kindsCountedAs, type PaymentRequest } from '@lending/core';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { inScope, type Scope } from '../../../db/scope';
 import type { Db, Row, Tables } from '../../../db/tables';
 
-type RequestRow = Row<'paymentRequests'> & { accountNumber: number; balance: number; askedByName: string };
+type RequestRow = Row<'paymentRequests'> & {
+  accountNumber: number;
+  balance: number;
+  adjusted: number;
+  askedByName: string;
+};
+
+const NOT_ADJUSTMENTS = [...kindsCountedAs('collected'), ...kindsCountedAs('disbursed'), 'import'];
+
+/** What penalties, waivers and other changes have done to the balance since the request, none of which pays it. */
+const ADJUSTED = sql<number>`(
+  select coalesce(sum("balanceChange"), 0) from journal
+  where "accountNumber" = accounts.number and number > "paymentRequests"."afterEntry"
+    and kind not in (${sql.join(NOT_ADJUSTMENTS)}))`;
 
 /** Newest first. */
 export function selectRequests(
@@ -16,14 +29,15 @@ export function selectRequests(
     .innerJoin('staff', 'staff.id', 'paymentRequests.createdBy')
     .selectAll('paymentRequests')
     .select(['accounts.number as accountNumber', 'accounts.balance', 'staff.name as askedByName'])
+    .select(ADJUSTED.as('adjusted'))
     .where(inScope(scope, 'accounts'))
     .orderBy('paymentRequests.number', 'desc');
 }
 
-/** A request is paid once the balance has fallen that far, so cash answers it too and a failed prompt leaves it open. */
+/** A request is paid once payments have brought the balance that far down, so cash answers it too and a failed prompt leaves it open. */
 export function presentRequest(row: RequestRow, now: string): PaymentRequest {
   const { id, accountId, amount, askedByName, createdAt, expiresAt } = row;
-  const unpaid = Math.min(amount, Math.max(row.balance - row.paidAtBalance, 0));
+  const unpaid = Math.min(amount, row.balance, Math.max(row.balance - row.adjusted - row.paidAtBalance, 0));
   const unanswered = now < expiresAt ? 'waiting' : 'expired';
   const status = row.endedAs ?? (unpaid === 0 ? 'paid' : unanswered);
   const accountNo = accountNoOf(row.accountNumber);

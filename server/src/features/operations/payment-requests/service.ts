@@ -51,7 +51,16 @@ async function saveRequest(
   const paidAtBalance = account.balance - amount;
   await tx
     .insertInto('paymentRequests')
-    .values({ id, accountId, amount, paidAtBalance, createdBy: caller.id, createdAt: now, expiresAt })
+    .values({
+      id,
+      accountId,
+      amount,
+      paidAtBalance,
+      afterEntry: account.lastEntry,
+      createdBy: caller.id,
+      createdAt: now,
+      expiresAt,
+    })
     .execute();
   await recordAudit(change, {
     entity: 'payment_request',
@@ -79,6 +88,8 @@ export async function askForPayment(
     const first = await tx.selectFrom('paymentRequests').selectAll().where('id', '=', id).executeTakeFirst();
     if (!first) {
       requireAsSeen(account, seen);
+      if (account.writtenOffOn)
+        throw new Refusal('conflict', 'This account was written off, so it takes no requests');
       const asked = await amountToRepay(change, account, amount ?? null);
       await requireMayAsk(change, caller, account.clientId);
       await saveRequest(change, caller, account, id, asked);
