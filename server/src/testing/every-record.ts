@@ -84,7 +84,12 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
     payload: uploadOf(),
   });
 
+  const fromSavings = (what: string, to: object): Promise<Json> =>
+    officer.post(`/clients/${clientId}/pots/savings/${what}`, { id: randomUUID(), amount: 1000, ...to });
+
   const records = {
+    potWithdrawal: await fromSavings('withdrawals', { channel: 'cash' }),
+    potTransfer: await fromSavings('transfers', { accountId: account.id }),
     paidOff,
     attachment,
     client,
