@@ -290,7 +290,7 @@ test('another item can be added after the answer to the first was lost', async (
   const { officer, clientId } = await addGrace(lender);
   await signInAs(page, 'officer', `clients/${clientId}`);
   await button(page, 'New application').click();
-  await expect(shown(page, 'This client has no collateral free to link.')).toBeVisible();
+  await expect(shown(page, 'This client has no collateral to link.')).toBeVisible();
   let sendList = () => {};
   const slowList = new Promise<void>((resolve) => (sendList = resolve));
   await page.route(/\/collateral\?/, (route) => slowList.then(() => route.continue()));

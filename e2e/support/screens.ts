@@ -43,6 +43,8 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
   return {
     accounts: account.id,
     history: account.id,
+    agreements: account.applicationId,
+    clearances: await first(manager, '/accounts?filter=closed'),
     clients: account.clientId,
     payments: payment,
     receipts: payment,

@@ -4,9 +4,11 @@ import {
   type ApplicationReview,
   applicationRoutes,
   type FieldProblems,
+  type Guarantor,
   isRateOpen,
   itemProblem,
   type LoanType,
+  type NewGuarantor,
   typeAsCopied,
 } from '@lending/core';
 import { toast } from '@/components/base';
@@ -49,6 +51,10 @@ interface ApplicationForm {
 
 const NO_BANK = { bankName: '', accountNumber: '', accountName: '' };
 
+function typedGuarantorOf({ clientId, name, phone, nationalId, amount, answer }: Guarantor): NewGuarantor {
+  return { ...(clientId ? { clientId } : { phone, nationalId }), name, amount, signed: answer === 'signed' };
+}
+
 function valuesOf({ application, like, types }: ApplicationSource): DefaultValues<ApplicationValues> {
   const source = application ?? like;
   if (!source)
@@ -57,6 +63,7 @@ function valuesOf({ application, like, types }: ApplicationSource): DefaultValue
       loanTypeId: null,
       pricedBy: 'rate',
       collateralIds: [],
+      guarantors: [],
       bankAccount: NO_BANK,
     };
   const type = types.find(({ id }) => id === source.loanTypeId) ?? null;
@@ -66,6 +73,7 @@ function valuesOf({ application, like, types }: ApplicationSource): DefaultValue
     ...(like && { firstDueOn: null, serialNumber: null }),
     itemDescription: source.itemDescription,
     collateralIds: application?.collateralIds ?? [],
+    guarantors: application?.guarantors.map(typedGuarantorOf) ?? [],
     bankAccount: source.bankAccount ?? NO_BANK,
   };
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { type Control } from 'react-hook-form';
 import union from 'lodash/union';
 import xor from 'lodash/xor';
-import { type Application, type Collateral, collateralRoutes } from '@lending/core';
+import { type Collateral, collateralRoutes } from '@lending/core';
 import { Button, Loaded, Text } from '@/components/base';
 import { Choices, FieldCard } from '@/components/form';
 import type { ApplicationValues } from '@/hooks/useApplicationForm';
@@ -15,22 +15,22 @@ import { newId } from '@/services/ids';
 interface Props {
   control: Control<ApplicationValues>;
   clientId: string;
-  application?: Application;
 }
 
-/** Offers the client's items that are held and back nothing else. One added from here comes back chosen. */
-export function CollateralLinks({ control, clientId, application }: Props): ReactElement {
+/** Offers the client's items that are held. One added from here comes back chosen. */
+export function CollateralLinks({ control, clientId }: Props): ReactElement {
   const go = useGo();
   const { amount } = useMoney();
   const collateral = useList(collateralRoutes.list, { query: { clientId, limit: 200 } });
   const { field, fieldState } = useField({ control, name: 'collateralIds' });
   const chosen = field.value ?? [];
-  const isOffered = (item: Collateral): boolean =>
-    chosen.includes(item.id) ||
-    (item.custody === 'held' && (!item.inUse || item.applicationId === application?.id));
+  const isOffered = (item: Collateral): boolean => chosen.includes(item.id) || item.custody === 'held';
   const options = (collateral.data ?? [])
     .filter(isOffered)
-    .map((item) => ({ value: item.id, label: `${item.description} • ${amount(item.estimatedValue)}` }));
+    .map((item) => ({
+      value: item.id,
+      label: `${item.description} • ${amount(item.estimatedValue)}${item.inUse ? ` • backs ${amount(item.totalBacked)}` : ''}`,
+    }));
   const awaited = useRef(new Set<string>());
   useEffect(() => {
     const arrived = options.map(({ value }) => value).filter((id) => awaited.current.delete(id));
@@ -48,7 +48,7 @@ export function CollateralLinks({ control, clientId, application }: Props): Reac
       <Loaded read={collateral}>
         {() =>
           options.length === 0 ? (
-            <Text variant="caption">This client has no collateral free to link.</Text>
+            <Text variant="caption">This client has no collateral to link.</Text>
           ) : (
             <Choices
               multiple

@@ -5,6 +5,7 @@ import { dueWords, rowBadge, takesPayments } from '@/components/accounts/standin
 import { ApplicationRow, PRODUCT_ICONS } from '@/components/applications/ApplicationRow';
 import { Card, MoneyRow, Text } from '@/components/base';
 import { CollateralRow } from '@/components/collateral/CollateralRow';
+import { GuaranteesCard } from '@/components/guarantors/GuarantorCards';
 import { useGo } from '@/hooks/useGo';
 import { useMoney } from '@/hooks/useSession';
 
@@ -27,7 +28,7 @@ function OwnAccountRow({ account }: { account: AccountSummary }): ReactElement {
   );
 }
 
-/** A client's accounts, the applications that have not become one, and their collateral. */
+/** A client's accounts, the applications that have not become one, what they guarantee, and their collateral. */
 export function ClientRecords({ client }: { client: ClientDetail }): ReactElement {
   const go = useGo();
   const { id: clientId, accounts, applications, collateral } = client;
@@ -61,6 +62,7 @@ export function ClientRecords({ client }: { client: ClientDetail }): ReactElemen
           ))}
         </Card>
       )}
+      <GuaranteesCard guarantees={client.guarantees} />
       {collateral.items.length > 0 && (
         <Card
           rows

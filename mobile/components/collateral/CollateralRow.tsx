@@ -19,11 +19,14 @@ const ICONS: Record<CollateralType, IconName> = {
 };
 const TONES: Record<Custody, Tone> = { held: 'accent', released: 'neutral', seized: 'bad' };
 
+const OVERSTRETCHED: BadgeProps = { label: 'Held, worth less than it backs', tone: 'warning' };
+
 export function custodyBadge(custody: Custody): BadgeProps {
   return { label: CUSTODY_LABELS[custody], tone: TONES[custody] };
 }
 
-function linkWords({ accountNo, inUse }: Collateral): string {
+function linkWords({ accountNo, inUse, backs }: Collateral): string {
+  if (backs.length > 1) return `${backs.length} loans`;
   if (accountNo) return inUse ? `Account ${accountNo}` : `Account ${accountNo}, now closed`;
   return inUse ? 'On an application' : 'Not linked';
 }
@@ -38,9 +41,13 @@ export function CollateralRow({ item, inCard }: { item: Collateral; inCard?: boo
       icon={ICONS[item.type]}
       title={item.description}
       note={inCard ? COLLATERAL_TYPE_LABELS[item.type] : item.clientName}
-      meta={linkWords(item)}
+      meta={linkWords(item) + (item.inUse ? ` • backs ${amount(item.totalBacked)}` : '')}
       amount={amount(item.estimatedValue)}
-      badge={custodyBadge(item.custody)}
+      badge={
+        item.custody === 'held' && item.totalBacked > item.estimatedValue
+          ? OVERSTRETCHED
+          : custodyBadge(item.custody)
+      }
       onPress={() => go.open('Collateral', { id: item.id })}
     />
   );

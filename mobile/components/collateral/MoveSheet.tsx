@@ -6,14 +6,22 @@ import { useList } from '@/hooks/useRead';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import { AccountChoice } from './AccountChoice';
 
-export function MoveSheet({ item, onClose }: { item: Collateral; onClose: () => void }): ReactElement {
-  const { id, clientId, accountId, accountNo } = item;
+interface Props {
+  item: Collateral;
+  from: Collateral['backs'][number];
+  onClose: () => void;
+}
+
+export function MoveSheet({ item, from, onClose }: Props): ReactElement {
+  const { id, clientId, backs } = item;
+  const { accountId, accountNo } = from;
   const accounts = useList(accountRoutes.list, { query: { clientId, filter: 'open' } });
   const form = useRouteForm(collateralRoutes.move, {
     params: { id },
-    seen: { accountId },
-    onSaved: (moved) => {
-      toast.success(moved.inUse ? `Moved to ${moved.accountNo}` : `Taken off ${accountNo}`);
+    extra: { fromAccountId: accountId ?? undefined },
+    onSaved: (moved, body) => {
+      const to = body.accountId && moved.backs.find((loan) => loan.accountId === body.accountId);
+      toast.success(to ? `Moved to ${to.accountNo}` : `Taken off ${accountNo}`);
       onClose();
     },
   });
@@ -25,7 +33,7 @@ export function MoveSheet({ item, onClose }: { item: Collateral; onClose: () => 
             control={form.control}
             name="accountId"
             label="The account that it should back"
-            accounts={open.filter((account) => account.id !== accountId)}
+            accounts={open.filter((account) => !backs.some((loan) => loan.accountId === account.id))}
           />
         )}
       </Loaded>

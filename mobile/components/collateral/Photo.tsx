@@ -6,15 +6,21 @@ import { LoadingState, Notice } from '@/components/base';
 import { usePhoto } from '@/hooks/useFile';
 import { colors, corners } from '@/theme';
 
+interface Look {
+  label?: string;
+  /** For a page of text. */
+  upright?: boolean;
+}
+
 /** Never cached, so that no photo stays on the phone after signing out. */
-export function Photo({ uri }: { uri: string }): ReactElement {
+export function Photo({ uri, label = 'Photo of the item', upright }: Look & { uri: string }): ReactElement {
   return (
     <Image
       source={{ uri }}
-      accessibilityLabel="Photo of the item"
+      accessibilityLabel={label}
       cachePolicy="none"
       contentFit="contain"
-      style={styles.photo}
+      style={[styles.photo, upright && styles.upright]}
     />
   );
 }
@@ -24,15 +30,23 @@ export function StoredPhoto({
 }: {
   item: Pick<Collateral, 'id' | 'photoId'>;
 }): ReactElement {
-  const { uri, failure } = usePhoto(collateralRoutes.photo, {
+  const photo = usePhoto(collateralRoutes.photo, {
     params: { id },
     query: { photoId: photoId ?? undefined },
   });
-  if (uri) return <Photo uri={uri} />;
+  return <FetchedPhoto photo={photo} />;
+}
+
+export function FetchedPhoto({
+  photo: { uri, failure },
+  ...look
+}: Look & { photo: ReturnType<typeof usePhoto> }): ReactElement {
+  if (uri) return <Photo uri={uri} {...look} />;
   if (!failure) return <LoadingState message="Loading the photo…" />;
   return <Notice message={failure.kind === 'refusal' ? failure.message : 'The photo needs a connection.'} />;
 }
 
 const styles = StyleSheet.create({
   photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: corners.field, backgroundColor: colors.inset },
+  upright: { aspectRatio: 3 / 4 },
 });

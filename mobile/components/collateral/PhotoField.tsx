@@ -17,6 +17,7 @@ const UNREADABLE: Record<PhotoSource, string> = {
 interface Props<V extends FieldValues> {
   form: UseFormReturn<V>;
   item?: Collateral;
+  required?: boolean;
   photo: Upload | undefined;
   onChange: (photo: Upload | undefined) => void;
   /** A chosen photo is being shrunk, which takes seconds on a slow phone. */
@@ -27,6 +28,7 @@ interface Props<V extends FieldValues> {
 export function PhotoField<V extends FieldValues>({
   form,
   item,
+  required,
   photo,
   onChange,
   preparing,
@@ -58,12 +60,12 @@ export function PhotoField<V extends FieldValues>({
     );
 
   return (
-    <FieldCard label="Photo (optional)">
+    <FieldCard label={required ? 'Photo' : 'Photo (optional)'}>
       {preparing && <LoadingState message="Preparing the photo…" />}
       {photo ? <Photo uri={photo.uri} /> : item?.photoId && <StoredPhoto item={item} />}
       {denied && (
         <Notice
-          message="The camera is not allowed. You can save without a photo, or allow the camera in your phone's settings."
+          message={`The camera is not allowed. You can ${required ? 'choose' : 'save without'} a photo, or allow the camera in your phone's settings.`}
           action={{ label: 'Open settings', onPress: () => Linking.openSettings() }}
         />
       )}

@@ -9,6 +9,7 @@ import { clientsScreens } from './clients';
 import { importsScreens } from './imports';
 import { loanTypesScreens } from './loan-types';
 import { offlineScreens } from './offline';
+import { papersScreens } from './papers';
 import { payoutsScreens } from './payouts';
 import { reportsScreens } from './reports';
 
@@ -22,6 +23,7 @@ export const screenTable: ScreenTable = {
   ...importsScreens,
   ...loanTypesScreens,
   ...offlineScreens,
+  ...papersScreens,
   ...payoutsScreens,
   ...reportsScreens,
 };

@@ -1,5 +1,13 @@
 import type { ReactElement } from 'react';
-import { type Collateral, collateralRoutes, PRODUCT_LABELS, STAFF } from '@lending/core';
+import {
+  type Collateral,
+  collateralRoutes,
+  type Guarantor,
+  isRepaid,
+  paperRoutes,
+  PRODUCT_LABELS,
+  STAFF,
+} from '@lending/core';
 import { BankDetailsCard, MilestonesCard, TermsCard } from '@/components/accounts/AccountFacts';
 import { AccountPayments } from '@/components/accounts/AccountPayments';
 import { BalanceCard } from '@/components/accounts/BalanceCard';
@@ -10,10 +18,12 @@ import { acceptsMoney, takesPayments, unpaidOutWords } from '@/components/accoun
 import { Button, Loaded, Notice, Page } from '@/components/base';
 import { AccountCollateral, ReleasePrompts } from '@/components/collateral/AccountCollateral';
 import { ChangesCard, PenaltiesCard } from '@/components/loan-changes/LoanLifeCards';
+import { GuarantorsCard } from '@/components/guarantors/GuarantorCards';
 import { AccountQueueCard } from '@/components/offline/AccountQueueCard';
+import { PaperLinks } from '@/components/papers/PaperLinks';
 import { useAccount } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
-import { useList } from '@/hooks/useRead';
+import { useList, useRead } from '@/hooks/useRead';
 import { useHasRole } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
 import type { ShownAccount } from '@/utils/unsynced';
@@ -25,6 +35,7 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>): Re
   const account = read.data;
   const target = { accountId: params.id };
   const collateral = useList(collateralRoutes.list, { query: target }, { skip: !staff });
+  const guarantors = useRead(paperRoutes.guarantors, { params: { id: params.id } }, { skip: !staff });
   const product = account && PRODUCT_LABELS[account.product];
   const mainAction = staff ? (
     <Button icon="cash-outline" label="Record payment" onPress={() => go.open('RecordPayment', target)} />
@@ -39,7 +50,14 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>): Re
       footer={account && acceptsMoney(account) && mainAction}
     >
       <Loaded read={read}>
-        {(loaded) => <AccountBody account={loaded} staff={staff} collateral={collateral.data} />}
+        {(loaded) => (
+          <AccountBody
+            account={loaded}
+            staff={staff}
+            collateral={collateral.data}
+            guarantors={guarantors.data?.items}
+          />
+        )}
       </Loaded>
     </Page>
   );
@@ -49,9 +67,10 @@ interface BodyProps {
   account: ShownAccount;
   staff: boolean;
   collateral: Collateral[] | undefined;
+  guarantors: Guarantor[] | undefined;
 }
 
-function AccountBody({ account, staff, collateral }: BodyProps): ReactElement {
+function AccountBody({ account, staff, collateral, guarantors }: BodyProps): ReactElement {
   const go = useGo();
   const { id: accountId, applicationId, status } = account;
   const payable = takesPayments(account);
@@ -103,6 +122,14 @@ function AccountBody({ account, staff, collateral }: BodyProps): ReactElement {
         />
       )}
       {!staff && payable && <BankDetailsCard accountNo={account.accountNo} />}
+      {applicationId !== '' && !account.cancelled && (
+        <PaperLinks
+          applicationId={applicationId}
+          hasAgreement={account.loanNo === null}
+          clearedAccountId={isRepaid(account) ? accountId : undefined}
+        />
+      )}
+      <GuarantorsCard guarantors={guarantors} />
       <AccountCollateral items={collateral} />
       <TermsCard account={account} />
       {account.history.length > 0 && <MilestonesCard account={account} />}

@@ -12,13 +12,13 @@ import {
   StatementRow,
   toast,
 } from '@/components/base';
+import { PrintButton } from '@/components/papers/PrintButton';
 import { CHANNEL_ICONS } from '@/components/payments/paymentLook';
 import { ShareButton } from '@/components/payments/ShareButton';
 import { usePhonePayments } from '@/hooks/useOffline';
 import { useRead } from '@/hooks/useRead';
 import { useMe, useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
-import { printHtml } from '@/services/sharing';
 import { describeLine, statementAsHtml, statementAsText, statementFacts } from '@/utils/paymentPapers';
 import { describeStatementGap } from '@/utils/statementGap';
 
@@ -38,16 +38,7 @@ export function StatementScreen({ route: { params } }: ScreenProps<'Statement'>)
   const footer = data && (
     <Row>
       <ShareButton label="Share" text={statementAsText(organization, data, gap)} />
-      <Button
-        grow
-        icon="print-outline"
-        label="Print"
-        onPress={() =>
-          printHtml(statementAsHtml(organization, data, gap)).catch(() =>
-            toast.error('Printing did not start. Use Share instead.'),
-          )
-        }
-      />
+      <PrintButton grow html={() => statementAsHtml(organization, data, gap)} />
     </Row>
   );
   return (

@@ -8,6 +8,7 @@ import { Button, Loaded, Notice, Page } from '@/components/base';
 import { ClientList } from '@/components/clients/ClientList';
 import { SaveButton, SwitchRow, TextField } from '@/components/form';
 import { type ApplicationSource, useApplicationForm } from '@/hooks/useApplicationForm';
+import { GuarantorsField } from '@/components/guarantors/GuarantorsField';
 import { useGo } from '@/hooks/useGo';
 import { useLoanTypes } from '@/hooks/useLoanTypes';
 import { type Reading, useRead } from '@/hooks/useRead';
@@ -41,7 +42,8 @@ function ApplicationForm({
       />
       <LoanTypeField control={control} setValue={setValue} types={types} type={type} />
       <TermFields control={control} setValue={setValue} getValues={getValues} type={type} />
-      <CollateralLinks control={control} clientId={clientId} application={application} />
+      <CollateralLinks control={control} clientId={clientId} />
+      <GuarantorsField control={control} clientId={clientId} />
       {!sale && (
         <SwitchRow
           label="Add a bank account"

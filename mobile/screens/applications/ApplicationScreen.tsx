@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
 import { allowsStep, type ApplicationReview, applicationRoutes } from '@lending/core';
 import { ApplicationFacts } from '@/components/applications/ApplicationFacts';
+import { ClientPastCard } from '@/components/applications/ClientPastCard';
 import { NextStep } from '@/components/applications/NextStep';
 import { SchedulePreview } from '@/components/applications/SchedulePreview';
 import { HistoryCard } from '@/components/audit/HistoryCard';
 import { Card, IconButton, Loaded, Notice, Page, Text } from '@/components/base';
 import { ChecksCards } from '@/components/checks/ChecksCards';
 import { CollateralRow } from '@/components/collateral/CollateralRow';
+import { GuarantorsCard } from '@/components/guarantors/GuarantorCards';
+import { PaperLinks } from '@/components/papers/PaperLinks';
 import { useGo } from '@/hooks/useGo';
 import { useHistory } from '@/hooks/useHistory';
 import { useRead } from '@/hooks/useRead';
 import type { ScreenProps } from '@/navigation/screen';
 
 function Review({ application }: { application: ApplicationReview }): ReactElement {
-  const { collateral } = application;
+  const { collateral, status } = application;
   return (
     <>
       <Notice
@@ -22,6 +25,14 @@ function Review({ application }: { application: ApplicationReview }): ReactEleme
         message={application.rejectReason}
       />
       <ApplicationFacts application={application} />
+      {status !== 'draft' && (
+        <PaperLinks
+          applicationId={application.id}
+          hasAgreement={(status === 'approved' || status === 'disbursed') && !application.imported}
+        />
+      )}
+      {!application.imported && <ClientPastCard past={application.past} />}
+      <GuarantorsCard guarantors={application.guarantors} />
       <ChecksCards clientId={application.clientId} checks={application.checks} />
       <Card rows={collateral.length > 0} title="Collateral">
         {collateral.length === 0 && <Text variant="caption">None is linked.</Text>}
@@ -29,7 +40,7 @@ function Review({ application }: { application: ApplicationReview }): ReactEleme
           <CollateralRow key={item.id} item={item} inCard />
         ))}
       </Card>
-      {application.status !== 'disbursed' && <SchedulePreview terms={application} />}
+      {status !== 'disbursed' && <SchedulePreview terms={application} />}
     </>
   );
 }

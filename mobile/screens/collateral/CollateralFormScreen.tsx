@@ -17,18 +17,19 @@ function CollateralForm(subject: CollateralSubject): ReactElement {
   const { form, photo, setPhoto } = useCollateralForm(subject);
   const [preparing, setPreparing] = useState(false);
   const { control } = form;
-  const free = !item || (item.custody === 'held' && !item.inUse);
-  const { data: accounts = [] } = useList(
+  const free = !item || item.custody === 'held';
+  const { data: open = [] } = useList(
     accountRoutes.list,
     { query: { clientId, filter: 'open' } },
     { skip: !free },
   );
+  const accounts = open.filter(({ id }) => !item?.backs.some((loan) => loan.accountId === id));
   return (
     <Page
       title={item ? 'Edit collateral' : 'New collateral'}
       footer={<SaveButton form={form} label="Save collateral" disabled={preparing} needsConnection />}
     >
-      {item?.inUse && !item.accountId && (
+      {item?.backs.some(({ accountId }) => !accountId) && (
         <Notice tone="accent" message="A change sends its application for approval again, in your name." />
       )}
       <ChoiceField control={control} name="type" label="Type" options={TYPES} />
@@ -51,7 +52,7 @@ function CollateralForm(subject: CollateralSubject): ReactElement {
         <AccountChoice
           control={control}
           name="accountId"
-          label="Linked account"
+          label={item?.inUse ? 'Also link it to' : 'Linked account'}
           hint="For a new loan, link it on the application instead."
           accounts={accounts}
         />

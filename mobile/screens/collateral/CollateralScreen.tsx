@@ -23,7 +23,7 @@ import type { ScreenProps } from '@/navigation/screen';
 function LinkRow({
   item: { accountId, accountNo, applicationId, inUse },
 }: {
-  item: Collateral;
+  item: Pick<Collateral, 'accountId' | 'accountNo' | 'applicationId' | 'inUse'>;
 }): ReactElement {
   const go = useGo();
   if (accountId) {
@@ -92,7 +92,17 @@ function Details({ item }: { item: CollateralDetail }): ReactElement {
           value={item.clientName}
           onPress={() => go.open('Client', { id: item.clientId })}
         />
-        <LinkRow item={item} />
+        {!item.inUse && <LinkRow item={item} />}
+        {item.backs.map((loan) => (
+          <LinkRow key={loan.applicationId} item={{ ...loan, inUse: true }} />
+        ))}
+        {item.inUse && (
+          <StatementRow
+            label="Principal that it backs"
+            tone={item.totalBacked > item.estimatedValue ? 'warning' : undefined}
+            value={money(item.totalBacked)}
+          />
+        )}
         {item.custodyReason !== null && (
           <StatementRow label={`Why it is ${item.custody}`} value={item.custodyReason} />
         )}
@@ -117,7 +127,7 @@ export function CollateralScreen({ route: { params } }: ScreenProps<'Collateral'
   const manager = useHasRole(MANAGERS);
   const item = useRead(collateralRoutes.get, { params });
   const history = useHistory(params.id);
-  const [moving, setMoving] = useState(false);
+  const [moving, setMoving] = useState<Collateral['backs'][number]>();
   return (
     <Page
       title="Collateral"
@@ -138,15 +148,21 @@ export function CollateralScreen({ route: { params } }: ScreenProps<'Collateral'
         {(loaded) => (
           <>
             <Details item={loaded} />
-            {manager && loaded.inUse && loaded.accountId !== null && (
-              <Button
-                kind="outlined"
-                label="Move to another account"
-                needsConnection
-                onPress={() => setMoving(true)}
-              />
-            )}
-            {moving && <MoveSheet item={loaded} onClose={() => setMoving(false)} />}
+            {manager &&
+              loaded.backs
+                .filter(({ accountId }) => accountId !== null)
+                .map((loan) => (
+                  <Button
+                    key={loan.applicationId}
+                    kind="outlined"
+                    label={
+                      loaded.backs.length > 1 ? `Move from ${loan.accountNo}` : 'Move to another account'
+                    }
+                    needsConnection
+                    onPress={() => setMoving(loan)}
+                  />
+                ))}
+            {moving && <MoveSheet item={loaded} from={moving} onClose={() => setMoving(undefined)} />}
             <HistoryCard history={history} />
           </>
         )}

@@ -76,6 +76,12 @@ export const MORE_SECTIONS: { heading: string; entries: MenuEntry[] }[] = [
         icon: 'lock-closed',
         to: ['CloseBooks'],
       },
+      {
+        title: 'Agreement wording',
+        description: 'The terms that clients sign',
+        icon: 'reader',
+        to: ['Wording'],
+      },
       { title: 'Audit trail', description: 'Who did what, and when', icon: 'time', to: ['Audit'] },
     ],
   },
