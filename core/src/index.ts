@@ -1,6 +1,7 @@
 export * from './allocation';
 export * from './api/attention';
 export * from './api/auth';
+export * from './api/authenticator';
 export * from './api/branches';
 export * from './api/fields';
 export * from './api/me';

@@ -7,6 +7,7 @@ export const REFUSAL_STATUS = {
 
   forbidden: 403,
   password_required: 403,
+  authenticator_required: 403,
   own_application: 403,
 
   not_found: 404,

@@ -18,6 +18,8 @@ export interface Caller extends Author {
   id: string;
   role: Role;
   readOnly: boolean;
+  /** Present for a manager who must add an authenticator app before anything else. */
+  needsAuthenticator?: true;
   scope: Scope;
   loginId: string;
   sessionId: string;

@@ -34,6 +34,12 @@ export const securityCodeField = z
   .overwrite(withoutSeparators)
   .regex(/^\d{6}$/, 'Enter the 6 digits from the SMS');
 
+/** From an SMS or an authenticator app, or a recovery code. */
+export const secondFactorField = z
+  .string({ error: 'Enter the code' })
+  .overwrite(withoutSeparators)
+  .regex(/^(\d{6}|[a-z\d]{24})$/i, 'Enter the whole code');
+
 export const challengeIdField = textField('the challenge', { max: 100 });
 const identifierField = textField('your phone number or e-mail', { max: 254 }).overwrite(withoutInvisibles);
 
@@ -45,6 +51,8 @@ export const challengeSchema = z.object({
   /** The last digits of the number that the code went to. */
   phoneEnd: z.string(),
   forStaff: z.boolean(),
+  /** No SMS was sent. The code is their authenticator app's, or a recovery code. */
+  byAuthenticator: z.boolean(),
 });
 export type Challenge = z.output<typeof challengeSchema>;
 
@@ -82,7 +90,7 @@ export type Device = z.output<typeof deviceSchema>;
 
 const answerFields = {
   challengeId: challengeIdField,
-  code: securityCodeField,
+  code: secondFactorField,
   keepSignedIn: z.boolean().optional(),
 };
 

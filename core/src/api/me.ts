@@ -9,6 +9,8 @@ import { seenOf } from './seen';
 export const meSchema = z.object({
   ...clientSchema.omit({ officerId: true, groupId: true }).partial().shape,
   active: z.boolean().optional(),
+  /** Their lender requires an authenticator app, and nothing else opens until they add one. */
+  needsAuthenticator: z.boolean().optional(),
   readOnly: z.boolean().optional(),
   /** The staff member's or the client's id. */
   id: z.string(),

@@ -15,6 +15,7 @@ export const organizationSchema = z.object({
   bankName: z.string().nullable(),
   bankAccountNumber: z.string().nullable(),
   bankAccountName: z.string().nullable(),
+  managersNeedAuthenticator: z.boolean(),
   savingsOn: z.boolean(),
   /** What members' pots are called. One with no name is hidden. */
   sharesName: z.string().nullable(),
@@ -40,6 +41,7 @@ export const organizationRoutes = {
       bankAccountNumber: optionalTextField(40),
       bankAccountName: optionalTextField(100),
       maxMonthlyRatePct: monthlyRateField.optional(),
+      managersNeedAuthenticator: z.boolean().optional(),
       savingsOn: z.boolean().optional(),
       sharesName: potNameField,
       depositsName: potNameField,
@@ -50,6 +52,7 @@ export const organizationRoutes = {
         'bankAccountNumber',
         'bankAccountName',
         'maxMonthlyRatePct',
+        'managersNeedAuthenticator',
         'savingsOn',
         'sharesName',
         'depositsName',

@@ -27,6 +27,7 @@ const staffSchema = z.object({
   /** A manager who can change nothing, such as an auditor. */
   readOnly: z.boolean(),
   hasPassword: z.boolean(),
+  hasAuthenticator: z.boolean(),
 });
 export type StaffMember = z.output<typeof staffSchema>;
 

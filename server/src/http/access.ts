@@ -31,6 +31,9 @@ export function enforceAccess(app: FastifyInstance, context: Context): void {
     if (!caller) throw new Refusal('not_signed_in', 'Sign in to continue');
     request.caller = caller;
     if (!access.roles.includes(caller.role)) throw new Refusal('forbidden', 'Your role does not allow this');
+    if (caller.needsAuthenticator && !/^\/(auth\/|me$)/.test(access.path)) {
+      throw new Refusal('authenticator_required', 'Add an authenticator app first, under More');
+    }
     if (caller.readOnly && !isOpenToAuditors(access)) throw new Refusal('forbidden', READ_ONLY_NOTE);
     if (access.sensitive) requireRecentPassword(context, caller);
   });

@@ -10,6 +10,17 @@ export interface AccessTables {
     setupCodeHash: string | null;
     setupCodeExpiresAt: Instant | null;
   };
+  authenticators: {
+    loginId: string;
+    /** Base32. */
+    secret: string;
+    /** False until its owner has typed one of its codes. */
+    confirmed: boolean;
+    /** The 30-second step of the last code that was used. */
+    lastStep: number;
+    /** Of the recovery codes that are left. */
+    recoveryHashes: Json;
+  };
   lockouts: {
     /** A login's id, or a stand-in for a phone number or e-mail that has none. */
     subject: string;

@@ -32,6 +32,7 @@ export interface PeopleTables {
     sharesName: Generated<string | null>;
     depositsName: Generated<string | null>;
     savingsName: Generated<string | null>;
+    managersNeedAuthenticator: Generated<boolean>;
     gatewaySettings: Json | null;
     checkSettings: Json | null;
     createdAt: Instant;

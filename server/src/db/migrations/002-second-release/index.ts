@@ -1,5 +1,6 @@
 import type { Ddl } from '../../ddl';
 import { addReadOnlyFlag } from './auditors';
+import { createAuthenticators } from './authenticators';
 import { recordCashMovements } from './cash';
 import { keepWhatWasApproved } from './approvals';
 import { createCollectionTables } from './collections';
@@ -33,6 +34,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   createCollectionTables,
   addReadOnlyFlag,
   createPaperTables,
+  createAuthenticators,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {

@@ -12,6 +12,7 @@ export const ORGANIZATION_COLUMNS = [
   'organizations.bankName',
   'organizations.bankAccountNumber',
   'organizations.bankAccountName',
+  'organizations.managersNeedAuthenticator',
   'organizations.savingsOn',
   'organizations.sharesName',
   'organizations.depositsName',

@@ -5,8 +5,9 @@ import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
 import { hashSecret, newSecret } from '../../../ids';
 import { type Attempt, incorrectDetails, makeAttempt, retryDetails } from './attempt';
-import { type Counter, countFailure, holdCounters, lockRefusal } from './lockout';
+import { type Counter, countFailure, holdCounters, isOpen, lockRefusal } from './lockout';
 import { findLogins, type Login, textPerson } from './logins';
+import { spendCode } from './second-factor';
 
 const CODE_LIFE_MS = 5 * MINUTE_MS;
 const CHALLENGE_LIFE_MS = 30 * MINUTE_MS;
@@ -42,6 +43,11 @@ function stampOf({ passwordHash, phone, setupCodeHash }: Login, purpose: Purpose
 
 // The challenge's id is stored only as a hash, so a copy of the database cannot be searched for the code.
 const hashCode = (challengeId: string, code: string): string => hashSecret(`${challengeId}:${code}`);
+
+/** A new number is proved by SMS whoever owns it. Otherwise an authenticator takes the place of SMS. */
+function openedBySms(logins: Login[], purpose: Purpose): Login[] {
+  return logins.filter(({ hasAuthenticator }) => purpose === 'change_phone' || !hasAuthenticator);
+}
 
 /** A challenge is deleted once answered, so only codes that led nowhere count towards the limit. */
 async function requireCodesLeft({ tx, now }: Attempt, phone: string, purpose: Purpose): Promise<void> {
@@ -82,19 +88,29 @@ export async function startChallenge(
   phone = logins[0].phone,
 ): Promise<Challenge> {
   const challengeId = newSecret();
-  const codeHash = await sendSecurityCode(attempt, logins[0], { challengeId, phone, purpose });
+  const [texted] = openedBySms(logins, purpose);
+  const codeHash = texted ? await sendSecurityCode(attempt, texted, { challengeId, phone, purpose }) : '';
   const stamps = JSON.stringify(
     Object.fromEntries(logins.map((login) => [login.id, stampOf(login, purpose)])),
   );
   const times = { sentAt: attempt.now, createdAt: attempt.now };
   await attempt.tx
     .insertInto('challenges')
-    .values({ idHash: hashSecret(challengeId), purpose, phone, stamps, codeHash, codesSent: 1, ...times })
+    .values({
+      idHash: hashSecret(challengeId),
+      purpose,
+      phone,
+      stamps,
+      codeHash,
+      codesSent: texted ? 1 : 0,
+      ...times,
+    })
     .execute();
   return {
     challengeId,
     phoneEnd: phone.slice(-3),
     forStaff: logins.every(({ role }) => role !== 'customer'),
+    byAuthenticator: !texted,
   };
 }
 
@@ -134,10 +150,20 @@ export async function answerChallenge(
   const challenge = await holdChallenge(attempt, challengeId);
   const { row, counters, logins } = challenge;
   if (row.purpose !== purpose) throw ended();
+  const [texted, ...alsoTexted] = openedBySms(logins, purpose);
+  for (const login of logins) {
+    if (purpose === 'change_phone' || !login.hasAuthenticator || !isOpen(counters, login)) continue;
+    if (await spendCode(attempt, login, code)) return { ...challenge, logins: [login], shared: false };
+  }
+  if (!texted) {
+    return countFailure(attempt, counters, logins, {
+      code: 'Incorrect details. Each code works once, so wait for the next.',
+    });
+  }
   if (shiftedBy(row.sentAt, CODE_LIFE_MS) <= attempt.now) {
     throw incorrectDetails({ fields: { code: 'This code is too old. Ask for a new one.' } });
   }
-  if (row.codeHash === hashCode(challengeId, code)) return challenge;
+  if (row.codeHash === hashCode(challengeId, code)) return { ...challenge, logins: [texted, ...alsoTexted] };
   return countFailure(attempt, counters, logins, {
     code: 'Incorrect details. Check the code in the newest SMS.',
   });
@@ -150,6 +176,8 @@ export async function closeChallenge({ tx }: Attempt, { row }: OpenChallenge): P
 export function resendCode(context: Context, challengeId: string): Promise<void> {
   return makeAttempt(context, async (attempt) => {
     const { row, logins } = await holdChallenge(attempt, challengeId);
+    const [texted] = openedBySms(logins, row.purpose);
+    if (!texted) throw new Refusal('conflict', 'Use the code in your authenticator app, or a recovery code');
     const retryAt = shiftedBy(row.sentAt, RESEND_AFTER_SECONDS * 1000);
     if (retryAt > attempt.now) {
       throw new Refusal(
@@ -158,7 +186,7 @@ export function resendCode(context: Context, challengeId: string): Promise<void>
         retryDetails(retryAt, attempt.now),
       );
     }
-    const codeHash = await sendSecurityCode(attempt, logins[0], { ...row, challengeId });
+    const codeHash = await sendSecurityCode(attempt, texted, { ...row, challengeId });
     await attempt.tx
       .updateTable('challenges')
       .set({ codeHash, codesSent: row.codesSent + 1, sentAt: attempt.now })

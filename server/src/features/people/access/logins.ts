@@ -24,6 +24,8 @@ export interface Login extends Pick<
   phone: string;
   email: string | null;
   nationalId: string | null;
+  /** Then no SMS code opens it. */
+  hasAuthenticator: boolean;
 }
 
 const ownerColumn = ({ kind }: Person): 'staffId' | 'clientId' => (kind === 'staff' ? 'staffId' : 'clientId');
@@ -39,7 +41,9 @@ async function selectLogins(
     .innerJoin('organizations', 'organizations.id', 'logins.orgId')
     .leftJoin('staff', 'staff.id', 'logins.staffId')
     .leftJoin('clients', 'clients.id', 'logins.clientId')
+    .leftJoin('authenticators', 'authenticators.loginId', 'logins.id')
     .select(ORGANIZATION_COLUMNS)
+    .select('authenticators.confirmed')
     .select(['logins.id as loginId', 'passwordHash', 'setupCodeHash', 'setupCodeExpiresAt'])
     .select(['staff.role', 'staff.active', 'clients.nationalId'])
     .select(({ fn }) => [
@@ -51,11 +55,11 @@ async function selectLogins(
     .orderBy('logins.id')
     .execute();
   return rows.flatMap((row): Login[] => {
-    const { loginId, passwordHash, setupCodeHash, setupCodeExpiresAt, ...owner } = row;
+    const { loginId, passwordHash, setupCodeHash, setupCodeExpiresAt, confirmed, ...owner } = row;
     const { personId, personName, role, active, phone, email, nationalId, ...organization } = owner;
     const person: Person = { kind: role ? 'staff' : 'client', id: personId };
     const details = { role: role ?? ('customer' as const), name: personName, phone, email, nationalId };
-    const secrets = { passwordHash, setupCodeHash, setupCodeExpiresAt };
+    const secrets = { passwordHash, setupCodeHash, setupCodeExpiresAt, hasAuthenticator: confirmed === true };
     return active === false ? [] : [{ id: loginId, organization, person, ...details, ...secrets }];
   });
 }

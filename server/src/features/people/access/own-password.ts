@@ -9,7 +9,7 @@ import { hashPassword, matchesHash, requireImpersonal, requireUncommon } from '.
 import { replacePassword } from './second-step';
 import { hasRecentPassword } from './sessions';
 
-async function loginOf(db: Db, caller: Caller): Promise<Login> {
+export async function loginOf(db: Db, caller: Caller): Promise<Login> {
   const [login] = await findLogins(db, [caller.loginId]);
   if (!login) throw new Refusal('not_signed_in', 'Sign in to continue');
   return login;
@@ -20,7 +20,7 @@ export async function withOwnPassword<T>(
   context: Context,
   caller: Caller,
   { password, field = 'password' }: { password: string; field?: string },
-  work: (attempt: Attempt, login: Login) => Promise<T>,
+  work: (attempt: Attempt, login: Login) => Promise<T | Refusal>,
 ): Promise<T> {
   const { passwordHash } = await loginOf(context.store.db, caller);
   const fits = passwordHash !== null && (await matchesHash(passwordHash, password));

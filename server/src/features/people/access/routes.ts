@@ -1,5 +1,12 @@
-import { authRoutes, clientAccessRoutes } from '@lending/core';
+import { authenticatorRoutes, authRoutes, clientAccessRoutes } from '@lending/core';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
+import {
+  confirmAuthenticator,
+  readAuthenticator,
+  removeAuthenticator,
+  renewRecoveryCodes,
+  startAuthenticator,
+} from './authenticator';
 import { resendCode } from './challenges';
 import { endClientSessions, giveClientSetupCode } from './client-access';
 import { readCodeStatus } from './code-status';
@@ -33,6 +40,19 @@ export const authEndpoints: Endpoint[] = [
   endpoint(authRoutes.devices, (context, { caller, query }) => listDevices(context, caller, query)),
   endpoint(authRoutes.signOutDevice, (context, { caller, params }) =>
     signOut(context, caller, params.id).then(nothing),
+  ),
+  endpoint(authenticatorRoutes.get, ({ store }, { caller }) => readAuthenticator(store.db, caller)),
+  endpoint(authenticatorRoutes.start, (context, { caller, body }) =>
+    startAuthenticator(context, caller, body.password),
+  ),
+  endpoint(authenticatorRoutes.confirm, (context, { caller, body }) =>
+    confirmAuthenticator(context, caller, body.code),
+  ),
+  endpoint(authenticatorRoutes.renewCodes, (context, { caller, body }) =>
+    renewRecoveryCodes(context, caller, body),
+  ),
+  endpoint(authenticatorRoutes.remove, (context, { caller, body }) =>
+    removeAuthenticator(context, caller, body).then(nothing),
   ),
   endpoint(clientAccessRoutes.setupCode, (context, { caller, params, body }) =>
     giveClientSetupCode(context, caller, params.id, body),

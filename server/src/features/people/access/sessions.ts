@@ -56,8 +56,16 @@ const selectSession = prepared((db, { tokenHash, now }: { tokenHash: string; now
     .innerJoin('logins', 'logins.id', 'sessions.loginId')
     .innerJoin('organizations', 'organizations.id', 'logins.orgId')
     .leftJoin('staff', 'staff.id', 'logins.staffId')
+    .leftJoin('authenticators', 'authenticators.loginId', 'logins.id')
     .select(ORGANIZATION_COLUMNS)
-    .select(['sessions.id as sessionId', 'loginId', 'keepSignedIn', 'lastSeenAt', 'passwordEnteredAt'])
+    .select('authenticators.confirmed')
+    .select([
+      'sessions.id as sessionId',
+      'sessions.loginId',
+      'keepSignedIn',
+      'lastSeenAt',
+      'passwordEnteredAt',
+    ])
     .select([
       'logins.staffId',
       'logins.clientId',
@@ -80,7 +88,7 @@ export async function authenticate(
   if (!row) return null;
 
   const { sessionId, loginId, keepSignedIn, lastSeenAt, passwordEnteredAt, ...person } = row;
-  const { staffId, clientId, role, branchIds, active, readOnly, ...organization } = person;
+  const { staffId, clientId, role, branchIds, active, readOnly, confirmed, ...organization } = person;
   const id = staffId ?? clientId;
   const idleMs = now.getTime() - Date.parse(lastSeenAt);
   if (!id || active === false || (!keepSignedIn && idleMs > SESSION_IDLE_MS)) return null;
@@ -102,6 +110,10 @@ export async function authenticate(
     id,
     role: role ?? 'customer',
     readOnly: readOnly ?? false,
+    ...(organization.managersNeedAuthenticator &&
+      role &&
+      role !== 'officer' &&
+      !confirmed && { needsAuthenticator: true }),
     organization,
     actor: { kind: staffId ? 'staff' : 'customer', id },
     scope: {

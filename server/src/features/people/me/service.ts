@@ -34,6 +34,7 @@ export async function readMe({ store, clock }: Context, caller: Caller): Promise
     orgId: organization.id,
     authSubject: caller.loginId,
     role,
+    needsAuthenticator: caller.needsAuthenticator,
     branchIds: [...(scope.branchIds ?? [])],
     organization,
     serverTime: now.toISOString(),

@@ -11,6 +11,7 @@ import type { Change } from '../../../change';
 import { requireAsSeen } from '../../../seen';
 import { differences, recordAudit } from '../../base/audit/record';
 import { ORGANIZATION_COLUMNS } from '../../base/organizations/queries';
+import { findLoginOf } from '../access/logins';
 
 async function requireSoundSavings({ tx }: Change, updated: Organization, turnedOff: boolean): Promise<void> {
   const names = POTS.map((pot) => searchTextOf(potNameOf(updated, pot)));
@@ -21,6 +22,16 @@ async function requireSoundSavings({ tx }: Change, updated: Organization, turned
   if (await filled.limit(1).executeTakeFirst()) {
     throw fieldRefusal('savingsOn', 'Members still have money here, so savings must stay on', 'conflict');
   }
+}
+
+/** So that an administrator has tried it before their colleagues must. */
+async function requireOwnAuthenticator({ tx, actor }: Change): Promise<void> {
+  if (actor.id && (await findLoginOf(tx, { kind: 'staff', id: actor.id }))?.hasAuthenticator) return;
+  throw fieldRefusal(
+    'managersNeedAuthenticator',
+    'Add your own authenticator app first, under More',
+    'conflict',
+  );
 }
 
 export async function editOrganization(
@@ -41,6 +52,7 @@ export async function editOrganization(
   if (updated.bankAccountNumber && !updated.bankName) {
     throw fieldRefusal('bankName', 'Enter the bank that holds this account, or remove the account number');
   }
+  if (edited.after.managersNeedAuthenticator) await requireOwnAuthenticator(change);
   await requireSoundSavings(change, updated, edited.after.savingsOn === false);
   await change.tx.updateTable('organizations').set(edited.after).where('id', '=', id).execute();
   await recordAudit(change, { entity: 'organization', entityId: id, action: 'edited', ...edited });

@@ -12,7 +12,11 @@ import { mapPage, readPage } from '../../../db/paging';
 import type { Scope } from '../../../db/scope';
 import type { Db, Row, Tables } from '../../../db/tables';
 
-type StaffRow = Row<'staff'> & { authSubject: string; loginWithPassword: string | null };
+type StaffRow = Row<'staff'> & {
+  authSubject: string;
+  loginWithPassword: string | null;
+  loginWithApp: string | null;
+};
 
 function selectStaff(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'staff', StaffRow> {
   return db
@@ -23,6 +27,10 @@ function selectStaff(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'staff', 
       return [
         login.$asScalar().$notNull().as('authSubject'),
         login.where('passwordHash', 'is not', null).as('loginWithPassword'),
+        login
+          .innerJoin('authenticators', 'authenticators.loginId', 'logins.id')
+          .where('confirmed', '=', true)
+          .as('loginWithApp'),
       ];
     })
     .where('orgId', '=', scope.orgId);
@@ -43,6 +51,7 @@ function presentStaff(row: StaffRow): StaffMember {
     active,
     readOnly,
     hasPassword: row.loginWithPassword !== null,
+    hasAuthenticator: row.loginWithApp !== null,
   };
 }
 

@@ -4,10 +4,11 @@ import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import { resetCounter } from '../access/lockout';
 import { ensureLogin, type Person } from '../access/logins';
+import { dropAuthenticator } from '../access/second-factor';
 import { drawSetupCode, issueSetupCode } from '../access/setup-codes';
 import { changeStaffPhone } from './phone';
 
-/** The operator's way in for an administrator who has lost their password, or their number with it. */
+/** The operator's way in for an administrator who has lost their password, their number or their authenticator. */
 export async function recoverAdmin(
   context: Context,
   organization: Organization,
@@ -33,6 +34,7 @@ export async function recoverAdmin(
     const person: Person = { kind: 'staff', id: admin.id };
     const phone = wanted.newPhone ? requirePhone(wanted.newPhone, organization.country) : admin.phone;
     await changeStaffPhone(change, admin.id, { from: admin.phone, to: phone });
+    await dropAuthenticator(change, person);
     await resetCounter(change, await ensureLogin(change, person));
     return { ...(await issueSetupCode(change, person, code)), name: admin.name, phone };
   });

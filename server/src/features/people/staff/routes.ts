@@ -1,7 +1,13 @@
-import { staffRoutes } from '@lending/core';
+import { authenticatorRoutes, staffRoutes } from '@lending/core';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import { getStaff, listStaff } from './queries';
-import { addStaff, editStaff, endStaffSessions, giveStaffSetupCode } from './service';
+import {
+  addStaff,
+  editStaff,
+  endStaffSessions,
+  giveStaffSetupCode,
+  removeStaffAuthenticator,
+} from './service';
 
 export const staffEndpoints: Endpoint[] = [
   endpoint(staffRoutes.list, ({ store }, { caller, query }) => listStaff(store.db, caller, query)),
@@ -15,5 +21,8 @@ export const staffEndpoints: Endpoint[] = [
   ),
   endpoint(staffRoutes.endSessions, (context, { caller, params }) =>
     endStaffSessions(context, caller, params.id),
+  ),
+  endpoint(authenticatorRoutes.removeFor, (context, { caller, params }) =>
+    removeStaffAuthenticator(context, caller, params.id).then(() => ({})),
   ),
 ];

@@ -21,6 +21,7 @@ import { requireAsSeen } from '../../../seen';
 import { differences, editAction } from '../../base/audit/record';
 import { signOutEverywhere } from '../access/devices';
 import { auditPerson, ensureLogin, type Person } from '../access/logins';
+import { dropAuthenticator } from '../access/second-factor';
 import { requireRecentPassword } from '../access/sessions';
 import { drawSetupCode, issueSetupCode, withdrawAccess } from '../access/setup-codes';
 import { changeStaffPhone } from './phone';
@@ -177,6 +178,14 @@ export async function giveStaffSetupCode(
     if (!member.active)
       throw new Refusal('conflict', `${member.name} is not active. Make them active first.`);
     return issueSetupCode(change, { kind: 'staff', id }, code, asked);
+  });
+}
+
+export function removeStaffAuthenticator(context: Context, caller: Caller, id: string): Promise<void> {
+  return makeChange(context, caller, async (change) => {
+    requireManages(caller, (await lockStaff(change.tx, caller.scope, id)).member.role);
+    if (id === caller.id) throw new Refusal('forbidden', 'Remove your own under More, with one of its codes');
+    await dropAuthenticator(change, { kind: 'staff', id });
   });
 }
 
