@@ -12,6 +12,9 @@ export const organizationSchema = z.object({
   currency: z.string(),
   timezone: z.string(),
   planId: z.string(),
+  /** For customers to call. */
+  phone: z.string().nullable(),
+  overdueRemindersOn: z.boolean(),
   bankName: z.string().nullable(),
   bankAccountNumber: z.string().nullable(),
   bankAccountName: z.string().nullable(),
@@ -37,6 +40,8 @@ export const organizationRoutes = {
     sensitive: true,
     body: z.object({
       name: nameField("the organization's name", 60).optional(),
+      phone: optionalTextField(30),
+      overdueRemindersOn: z.boolean().optional(),
       bankName: optionalTextField(100),
       bankAccountNumber: optionalTextField(40),
       bankAccountName: optionalTextField(100),
@@ -48,6 +53,8 @@ export const organizationRoutes = {
       savingsName: potNameField,
       seen: seenOf(organizationSchema, [
         'name',
+        'phone',
+        'overdueRemindersOn',
         'bankName',
         'bankAccountNumber',
         'bankAccountName',

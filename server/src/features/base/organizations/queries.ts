@@ -9,6 +9,8 @@ export const ORGANIZATION_COLUMNS = [
   'organizations.currency',
   'organizations.timezone',
   'organizations.planId',
+  'organizations.phone',
+  'organizations.overdueRemindersOn',
   'organizations.bankName',
   'organizations.bankAccountNumber',
   'organizations.bankAccountName',

@@ -1,5 +1,6 @@
 import {
   fieldRefusal,
+  normalizePhone,
   type Organization,
   type organizationRoutes,
   potNameOf,
@@ -34,11 +35,19 @@ async function requireOwnAuthenticator({ tx, actor }: Change): Promise<void> {
   );
 }
 
+/** Unlike a client's, it may be a landline. */
+function readPhone(typed: string, country: string): string {
+  const phone = normalizePhone(typed, country);
+  if (!phone) throw fieldRefusal('phone', 'This is not a full phone number. Check its digits.');
+  return phone;
+}
+
 export async function editOrganization(
   change: Change,
-  { seen, ...edits }: RouteRequest<typeof organizationRoutes.edit>['body'],
+  { seen, ...typed }: RouteRequest<typeof organizationRoutes.edit>['body'],
 ): Promise<Organization> {
-  const { id } = change.organization;
+  const { id, country } = change.organization;
+  const edits = { ...typed, phone: typed.phone && readPhone(typed.phone, country) };
   const organization = await change.tx
     .selectFrom('organizations')
     .select(ORGANIZATION_COLUMNS)
