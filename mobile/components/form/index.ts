@@ -11,3 +11,4 @@ export { SaveButton } from './SaveButton';
 export { SwitchField, SwitchRow } from './SwitchRow';
 export { PasswordField, PhoneField, TextField } from './TextField';
 export { optionNamed, SuggestField } from './SuggestField';
+export { NameChoices, NameField, PortfolioPicker } from './Portfolios';
