@@ -6,6 +6,7 @@ import { selectionAsync } from 'expo-haptics';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/base';
 import { useReturnToDraft } from '@/hooks/usePhotoDraft';
+import { useRequiredAuthenticator } from '@/hooks/useRequiredAuthenticator';
 import { useWide } from '@/hooks/useWide';
 import { colors, fontFamily, sizes, space } from '@/theme';
 import type { Layout } from './layout';
@@ -29,6 +30,7 @@ export function Tabs({ tabs }: Pick<Layout, 'tabs'>): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const wide = useWide();
   useReturnToDraft();
+  useRequiredAuthenticator();
   return (
     <Bar.Navigator
       screenLayout={({ children }) => <InertBehind>{children}</InertBehind>}

@@ -1,5 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { clientAccessRoutes, MANAGERS, type SetupCode, staffRoutes } from '@lending/core';
+import {
+  authenticatorRoutes,
+  clientAccessRoutes,
+  MANAGERS,
+  type SetupCode,
+  staffRoutes,
+} from '@lending/core';
 import { Button, Card, DividedRows, Notice, Row, Sheet, StatementRow, Text, toast } from '@/components/base';
 import { useClock } from '@/hooks/useClock';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -39,17 +45,19 @@ interface Props {
   name: string;
   /** Where it is known. */
   hasPassword?: boolean;
+  hasAuthenticator?: boolean;
 }
 
 /** Lets a person in with a setup code, or signs them out of a lost phone. */
-export function AccessCard({ kind, id, name, hasPassword }: Props): ReactElement {
+export function AccessCard({ kind, id, name, hasPassword, hasAuthenticator }: Props): ReactElement {
   const routes = kind === 'staff' ? staffRoutes : clientAccessRoutes;
   const issuing = useSend(routes.setupCode);
   const ending = useSend(routes.endSessions);
+  const removing = useSend(authenticatorRoutes.removeFor);
   const mayEnd = useHasRole(MANAGERS) && hasPassword !== false;
   const confirm = useConfirm();
   const [code, setCode] = useState<SetupCode>();
-  const failure = ending.failure ?? issuing.failure;
+  const failure = removing.failure ?? ending.failure ?? issuing.failure;
 
   async function issue(): Promise<void> {
     let outcome = await issuing.send({ params: { id }, body: { seen: { codeWaiting: false } } });
@@ -67,6 +75,20 @@ export function AccessCard({ kind, id, name, hasPassword }: Props): ReactElement
     if (!(await confirm({ title: 'End their sessions?', message, action: 'Yes, end them', danger: true })))
       return;
     if ((await ending.send({ params: { id } })).ok) toast.success(`${name} is signed out everywhere`);
+  }
+
+  async function removeApp(): Promise<void> {
+    const message = `Do this only with ${name} in front of you. They are signed out, and sign in by SMS again.`;
+    if (
+      !(await confirm({
+        title: 'Remove their authenticator app?',
+        message,
+        action: 'Yes, remove it',
+        danger: true,
+      }))
+    )
+      return;
+    if ((await removing.send({ params: { id } })).ok) toast.success(`${name} signs in by SMS again`);
   }
 
   return (
@@ -100,6 +122,17 @@ export function AccessCard({ kind, id, name, hasPassword }: Props): ReactElement
           />
         )}
       </Row>
+      {hasAuthenticator && (
+        <Button
+          small
+          kind="text"
+          tone="bad"
+          label="Remove their authenticator app"
+          needsConnection
+          busy={removing.busy}
+          onPress={removeApp}
+        />
+      )}
       {code && <SetupCodeSheet name={name} code={code} onClose={() => setCode(undefined)} />}
     </Card>
   );

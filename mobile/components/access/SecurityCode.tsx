@@ -9,14 +9,15 @@ import { useRead } from '@/hooks/useRead';
 import { useReadWhilePending } from '@/hooks/useReadWhilePending';
 import { useSend } from '@/hooks/useSend';
 import { typography } from '@/theme';
+import { AuthenticatorCodeField } from './AuthenticatorCodeField';
 import { DemoPhoneButton } from './DemoPeople';
 
 type Props<V extends FieldValues> = Pick<FieldProps<V>, 'control' | 'name'> & {
-  challenge: Pick<Challenge, 'challengeId' | 'phoneEnd'>;
+  challenge: Pick<Challenge, 'challengeId' | 'phoneEnd'> & { by?: 'authenticator' };
   onSubmit?: () => void;
 };
 
-export function SecurityCodeField<V extends FieldValues>({
+function SmsCodeField<V extends FieldValues>({
   challenge: { challengeId, phoneEnd },
   onSubmit,
   ...field
@@ -58,6 +59,14 @@ export function SecurityCodeField<V extends FieldValues>({
         onSubmitEditing={onSubmit}
       />
     </>
+  );
+}
+
+export function SecurityCodeField<V extends FieldValues>({ challenge, ...field }: Props<V>): ReactElement {
+  return challenge.by ? (
+    <AuthenticatorCodeField {...field} />
+  ) : (
+    <SmsCodeField challenge={challenge} {...field} />
   );
 }
 

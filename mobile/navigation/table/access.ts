@@ -8,6 +8,7 @@ import { SetPasswordScreen } from '@/screens/auth/SetPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { BranchesScreen } from '@/screens/branches/BranchesScreen';
 import { BranchScreen, NewBranchScreen } from '@/screens/branches/BranchFormScreens';
+import { AuthenticatorScreen } from '@/screens/security/AuthenticatorScreen';
 import { ChangePasswordScreen } from '@/screens/security/ChangePasswordScreen';
 import { ChangePhoneScreen } from '@/screens/security/ChangePhoneScreen';
 import { DevicesScreen } from '@/screens/security/DevicesScreen';
@@ -32,6 +33,7 @@ declare module '../screen' {
     Audit: undefined;
     History: { entityId: string };
     Devices: undefined;
+    Authenticator: undefined;
     ChangePassword: undefined;
     ChangePhone: undefined;
   }
@@ -52,6 +54,7 @@ export const accessScreens: ScreenTable = {
   Audit: { component: AuditScreen, path: 'audit', roles: MANAGERS },
   History: { component: HistoryScreen, path: 'history/:entityId', roles: STAFF },
   Devices: { component: DevicesScreen, path: 'devices', roles: EVERYONE },
+  Authenticator: { component: AuthenticatorScreen, path: 'authenticator', roles: STAFF },
   ChangePassword: { component: ChangePasswordScreen, path: 'change-password', roles: EVERYONE },
   ChangePhone: { component: ChangePhoneScreen, path: 'change-phone', roles: EVERYONE },
 };

@@ -67,7 +67,7 @@ export function CodeScreen({ route: { params } }: ScreenProps<'Code'>): ReactEle
       )}
       <KeepSignedInRow keep={keep} />
       <SaveButton form={form} label="Continue" />
-      <ResendCode challengeId={challengeId} />
+      {!params.by && <ResendCode challengeId={challengeId} />}
     </Page>
   );
 }

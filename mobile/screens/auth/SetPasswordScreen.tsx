@@ -41,7 +41,7 @@ export function SetPasswordScreen({ route: { params } }: ScreenProps<'SetPasswor
           <KeepSignedInRow keep={keep} />
           <MaybeSaved failure={form.failure} onSignIn={() => go.backTo('SignIn')} />
           <SaveButton form={form} label="Save and sign in" />
-          <ResendCode challengeId={challengeId} />
+          {!params.by && <ResendCode challengeId={challengeId} />}
         </>
       )}
     </Page>

@@ -7,10 +7,21 @@ export interface ChallengeParams {
   challengeId: string;
   phoneEnd: string;
   who: 'staff' | 'customer';
+  by?: 'authenticator';
 }
 
-export function challengeParams({ challengeId, phoneEnd, forStaff }: Challenge): ChallengeParams {
-  return { challengeId, phoneEnd, who: forStaff ? 'staff' : 'customer' };
+export function challengeParams({
+  challengeId,
+  phoneEnd,
+  forStaff,
+  byAuthenticator,
+}: Challenge): ChallengeParams {
+  return {
+    challengeId,
+    phoneEnd,
+    who: forStaff ? 'staff' : 'customer',
+    ...(byAuthenticator && { by: 'authenticator' }),
+  };
 }
 
 export function IdentifierField<V extends FieldValues>({

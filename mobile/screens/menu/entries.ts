@@ -111,6 +111,12 @@ export const MORE_SECTIONS: { heading: string; entries: MenuEntry[] }[] = [
       },
       { title: 'Change phone number', description: 'Where your codes go', icon: 'call', to: ['ChangePhone'] },
       { title: 'Change password', description: 'Choose a new one', icon: 'key', to: ['ChangePassword'] },
+      {
+        title: 'Authenticator app',
+        description: 'Sign in without SMS',
+        icon: 'qr-code',
+        to: ['Authenticator'],
+      },
     ],
   },
 ];

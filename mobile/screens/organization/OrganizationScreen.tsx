@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { organizationRoutes, RATE_RANGE } from '@lending/core';
 import { Card, DividedRows, Page, StatementRow, toast } from '@/components/base';
-import { RateField, SaveButton, TextField } from '@/components/form';
+import { RateField, SaveButton, SwitchField, TextField } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import { useMe } from '@/hooks/useSession';
@@ -16,6 +16,7 @@ export function OrganizationScreen(): ReactElement {
       bankAccountNumber: organization.bankAccountNumber ?? '',
       bankAccountName: organization.bankAccountName ?? '',
       maxMonthlyRatePct: organization.maxMonthlyRatePct,
+      managersNeedAuthenticator: organization.managersNeedAuthenticator,
     },
     editing: { route: organizationRoutes.edit, record: organization },
     check: ({ maxMonthlyRatePct }) =>
@@ -42,6 +43,12 @@ export function OrganizationScreen(): ReactElement {
         name="maxMonthlyRatePct"
         label="Highest rate per month"
         hint="No new loan may cost more. Your law may set a limit."
+      />
+      <SwitchField
+        control={control}
+        name="managersNeedAuthenticator"
+        label="Managers need an authenticator app"
+        hint="Then someone who takes over a manager's number cannot sign in."
       />
       <Card rows>
         <DividedRows>

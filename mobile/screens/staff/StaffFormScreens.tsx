@@ -114,7 +114,15 @@ function EditStaff({ member, reads, children }: EditProps): ReactElement {
   });
   return (
     <Page title={name} reads={reads} footer={<SaveButton form={form} label="Save" needsConnection />}>
-      {active && id !== me.id && <AccessCard kind="staff" id={id} name={name} hasPassword={hasPassword} />}
+      {active && id !== me.id && (
+        <AccessCard
+          kind="staff"
+          id={id}
+          name={name}
+          hasPassword={hasPassword}
+          hasAuthenticator={member.hasAuthenticator}
+        />
+      )}
       {id === me.id && (
         <Card rows>
           <StatementRow label="Phone number" value={formatPhone(phone)} />

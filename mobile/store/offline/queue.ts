@@ -58,7 +58,8 @@ export async function keepCash(item: QueuedCash): Promise<boolean> {
 
 /** The server has not said no to the payment itself, so it must be sent again. */
 export function isWorthRetrying(failure: Failure): boolean {
-  return failure.kind !== 'refusal' || failure.status >= 500 || [401, 429].includes(failure.status);
+  if (failure.kind !== 'refusal' || failure.code === 'authenticator_required') return true;
+  return failure.status >= 500 || [401, 429].includes(failure.status);
 }
 
 const receiptSchema = paymentSchema.pick({ id: true, accountId: true, amount: true, receiptNo: true });
