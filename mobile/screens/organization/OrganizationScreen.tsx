@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { organizationRoutes, RATE_RANGE } from '@lending/core';
+import { formatPhone, organizationRoutes, RATE_RANGE } from '@lending/core';
 import { Card, DividedRows, Page, StatementRow, toast } from '@/components/base';
-import { RateField, SaveButton, SwitchField, TextField } from '@/components/form';
+import { PhoneField, RateField, SaveButton, SwitchField, TextField } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import { useMe } from '@/hooks/useSession';
@@ -12,6 +12,7 @@ export function OrganizationScreen(): ReactElement {
   const form = useRouteForm(organizationRoutes.edit, {
     defaults: {
       name: organization.name,
+      phone: formatPhone(organization.phone ?? ''),
       bankName: organization.bankName ?? '',
       bankAccountNumber: organization.bankAccountNumber ?? '',
       bankAccountName: organization.bankAccountName ?? '',
@@ -30,6 +31,7 @@ export function OrganizationScreen(): ReactElement {
   return (
     <Page title="Organization" footer={<SaveButton form={form} label="Save organization" needsConnection />}>
       <TextField control={control} name="name" label="Name" hint="Every SMS starts with it." />
+      <PhoneField control={control} name="phone" label="Phone" hint="For customers who need help paying." />
       <TextField
         control={control}
         name="bankName"
