@@ -41,6 +41,7 @@ const WHOLE_TITLES: Record<string, string> = {
   books_reopened: 'Books reopened',
   providers_set: 'Provider settings changed',
   counted: 'Cash counted',
+  message_reworded: 'SMS reworded',
   refused: 'Offline cash refused',
 };
 
