@@ -30,6 +30,18 @@ export async function requireAssignable(
   }
 }
 
+/** The audit trail shows no ids, so its entry carries the names. */
+async function describe({ tx, organization }: Change, { officerId, groupId }: Assignment): Promise<string> {
+  const officer = officerId && (await getOfficer(tx, organization.id, officerId)).name;
+  const group = groupId && (await getGroup(tx, organization.id, groupId)).name;
+  return [
+    officer !== undefined && `Officer: ${officer ?? 'none'}`,
+    group !== undefined && `Group: ${group ?? 'none'}`,
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
+
 /** The clients are locked. Returns how many of them changed. */
 export async function assignClients(change: Change, clients: Assigned[], to: Assignment): Promise<number> {
   const edits = clients.flatMap((client) => {
@@ -42,6 +54,7 @@ export async function assignClients(change: Change, clients: Assigned[], to: Ass
     ...to,
     ...(newOfficers.length === 0 && { officerId: null }),
   });
+  const reason = await describe(change, to);
   for (let start = 0; start < edits.length; start += BATCH) {
     const batch = edits.slice(start, start + BATCH);
     const ids = batch.map(({ client }) => client.id);
@@ -52,6 +65,7 @@ export async function assignClients(change: Change, clients: Assigned[], to: Ass
         entity: 'client',
         entityId: client.id,
         action: 'reassigned',
+        reason,
         ...edited,
       })),
     );
