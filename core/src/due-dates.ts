@@ -52,15 +52,13 @@ function firstDueAfter({ frequency = 'monthly', firstDueOn }: Rhythm, startsOn: 
 
 function dailyPeriods(rhythm: Rhythm, count: number, startsOn: Day): InterestPeriod[] {
   const periods: InterestPeriod[] = [];
-  let previous = startsOn;
-  for (
-    let day = firstDueAfter(rhythm, startsOn) ?? addDays(startsOn, 1);
-    periods.length < count;
-    day = addDays(day, 1)
-  ) {
-    if (isSkipped(rhythm, day)) continue;
-    periods.push({ dueDate: day, length: ratio(daysBetween(previous, day)) });
-    previous = day;
+  // Counted in numbers, since reading a date costs more than all the rest of a long preview.
+  const [weekday, firstDueOn] = [weekdayOf(startsOn), firstDueAfter(rhythm, startsOn)];
+  let previous = 0;
+  for (let days = firstDueOn ? daysBetween(startsOn, firstDueOn) : 1; periods.length < count; days++) {
+    if (rhythm.skipWeekdays?.includes(((weekday + days - 1) % 7) + 1)) continue;
+    periods.push({ dueDate: addDays(startsOn, days), length: ratio(days - previous) });
+    previous = days;
   }
   return periods;
 }

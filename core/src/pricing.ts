@@ -8,9 +8,9 @@ import {
 } from './due-dates';
 import { percentOf, type Ratio } from './money';
 import {
-  buildSchedule,
   instalmentCountOf,
   methodOf,
+  scheduleOver,
   type ScheduleTerms,
   type SplitInstalment,
   totalDueOf,
@@ -112,11 +112,9 @@ function priceFieldOf({ instalmentAmount, termRatePct }: PricedTerms): TermsProb
   return termRatePct == null ? 'monthlyRatePct' : 'termRatePct';
 }
 
-/** The schedule and whole cost of terms that were already agreed. */
-export function costOf(terms: PricedTerms, startsOn: Day): LoanPrice {
+function costOver(terms: PricedTerms, startsOn: Day, periods: InterestPeriod[]): LoanPrice {
   const { principal, frequency = 'monthly' } = terms;
-  const periods = interestPeriodsOf(terms, instalmentCountOf(terms), startsOn);
-  const instalments = buildSchedule(terms, startsOn);
+  const instalments = scheduleOver(terms, periods);
   const lastDueOn = instalments.at(-1)?.dueDate ?? startsOn;
   const totalDue = totalDueOf(instalments);
   const interest = totalDue - principal;
@@ -142,6 +140,11 @@ export function costOf(terms: PricedTerms, startsOn: Day): LoanPrice {
   };
 }
 
+/** The schedule and whole cost of terms that were already agreed. */
+export function costOf(terms: PricedTerms, startsOn: Day): LoanPrice {
+  return costOver(terms, startsOn, interestPeriodsOf(terms, instalmentCountOf(terms), startsOn));
+}
+
 /** The same for new terms, or the field that keeps them from working. */
 export function priceLoan(
   terms: PricedTerms,
@@ -154,7 +157,7 @@ export function priceLoan(
   if ((periods.at(-1)?.dueDate ?? startsOn) > addMonths(startsOn, MAX_TERM_MONTHS))
     return { ok: false, ...TOO_LONG };
 
-  const price = costOf(terms, startsOn);
+  const price = costOver(terms, startsOn, periods);
   if (price.monthlyRatePct > maxMonthlyRatePct) {
     const message = `This comes to ${price.monthlyRatePct}% a month, and the highest allowed is ${maxMonthlyRatePct}%`;
     return { ok: false, field: priceFieldOf(terms), message };

@@ -125,9 +125,7 @@ export function methodOf({ method = 'flat', instalmentAmount, termRatePct }: Sch
   return instalmentAmount == null && termRatePct == null ? method : 'flat';
 }
 
-/** For a preview, an opening or a rescheduling. Everything else reads the stored instalments. */
-export function buildSchedule(terms: ScheduleTerms, startsOn: Day): SplitInstalment[] {
-  const periods = interestPeriodsOf(terms, instalmentCountOf(terms), startsOn);
+export function scheduleOver(terms: ScheduleTerms, periods: InterestPeriod[]): SplitInstalment[] {
   return METHODS[methodOf(terms)](terms, periods)
     .filter(({ principalDue, interestDue }) => principalDue + interestDue > 0)
     .map(({ dueDate, principalDue, interestDue }, index) => ({
@@ -137,4 +135,9 @@ export function buildSchedule(terms: ScheduleTerms, startsOn: Day): SplitInstalm
       principalDue,
       interestDue,
     }));
+}
+
+/** For a preview, an opening or a rescheduling. Everything else reads the stored instalments. */
+export function buildSchedule(terms: ScheduleTerms, startsOn: Day): SplitInstalment[] {
+  return scheduleOver(terms, interestPeriodsOf(terms, instalmentCountOf(terms), startsOn));
 }

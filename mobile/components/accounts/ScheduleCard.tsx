@@ -83,7 +83,7 @@ export function ScheduleCard({ instalments }: { instalments: PaidInstalment[] })
   const shown = whole ? instalments : instalments.slice(start, start + ROWS_AT_FIRST);
   return (
     <Card rows title="Schedule">
-      <Unfolding items={shown} renderItem={renderItem} />
+      <Unfolding items={shown} renderItem={renderItem} openAt={whole ? start : 0} />
       {shown.length < length && (
         <Button
           small

@@ -35,6 +35,8 @@ export function PaymentFields({ account, form }: { account: ShownAccount; form: 
       value: account.toCollect,
       label: isDueNow(account) ? 'Due now' : 'Next instalment',
     },
+    // Someone who is behind on a daily or weekly loan often brings the usual amount.
+    { value: account.frequency === 'monthly' ? 0 : account.nextDueAmount, label: 'One instalment' },
   ];
   const fees = account.unpaidFees.map(({ id, kind, day, fee }) => ({
     value: id,

@@ -6,11 +6,15 @@ import {
   payableOn,
   type Payoff,
   settlementsOf,
+  sum,
   unpaidOf,
 } from '@lending/core';
 import { Card, Notice, StatementRow } from '@/components/base';
 import { useMoney } from '@/hooks/useSession';
 import type { ShownAccount } from '@/utils/unsynced';
+
+/** Past this many, all but the last share one row. */
+const MOST_ROWS = 4;
 
 interface Props {
   account: ShownAccount;
@@ -41,13 +45,25 @@ export function SettlementCard({ account, paying, paidOn, payoff }: Props): Reac
     );
   }
   const penalties = account.penaltiesDue - afterPaying(account, paying, paidOn).penaltiesDue;
+  const settlements = settlementsOf(account.instalments, paying - penalties);
+  const [first] = settlements;
+  const folded = settlements.length > MOST_ROWS ? settlements.slice(0, -1) : [];
   return (
     <Card rows title="This pays">
       {payoff && paying > payoff.amount && (
         <Notice message={`Paying off takes only ${money(payoff.amount)}. Choose Pay off.`} />
       )}
       {penalties > 0 && <StatementRow dense label="Penalties" value={amount(penalties)} />}
-      {settlementsOf(account.instalments, paying - penalties).map((settlement) => {
+      {first && folded.length > 0 && (
+        <StatementRow
+          dense
+          label={`Instalments ${first.seq} to ${first.seq + folded.length - 1}`}
+          note="Paid in full"
+          tone="good"
+          value={amount(sum(folded.map(({ share }) => share)))}
+        />
+      )}
+      {settlements.slice(folded.length).map((settlement) => {
         const unpaid = unpaidOf(settlement);
         return (
           <StatementRow
