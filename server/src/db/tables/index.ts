@@ -12,6 +12,7 @@ import type { NumberTables } from './numbers';
 import type { PaperTables } from './papers';
 import type { PayoutTables } from './payouts';
 import type { PeopleTables } from './people';
+import type { ReportTables } from './reports';
 import type { RecordTables } from './records';
 import type { SavingsTables } from './savings';
 import type { RoundTables } from './rounds';
@@ -36,6 +37,7 @@ export interface Tables
     TransferTables,
     CheckoutTables,
     RoundTables,
+    ReportTables,
     RecordTables {}
 
 export type Db = Kysely<Tables>;

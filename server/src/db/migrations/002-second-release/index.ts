@@ -15,6 +15,7 @@ import { createPaperTables } from './papers';
 import { replayIntoJournal } from './replay';
 import { createSavingsTables } from './savings';
 import { createRoundTables } from './rounds';
+import { createReportTables } from './reports';
 import { rekeyTypedText } from './typed-keys';
 
 /** In order: a step may rely on the tables of those before it. */
@@ -35,6 +36,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   addReadOnlyFlag,
   createPaperTables,
   createAuthenticators,
+  createReportTables,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {
