@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { type Account, accountRoutes } from '@lending/core';
+import { type Account, accountRoutes, LATEST_PAYMENTS } from '@lending/core';
 import { EmptyState, Loaded, Menu, Page } from '@/components/base';
 import { LOAN_ACTIONS, type LoanAction } from '@/components/loan-changes/actions';
 import { useToday } from '@/hooks/useClock';
@@ -8,7 +8,10 @@ import { useRead } from '@/hooks/useRead';
 import type { ScreenProps } from '@/navigation/screen';
 
 export function ChangeLoanScreen({ route: { params } }: ScreenProps<'ChangeLoan'>): ReactElement {
-  const read = useRead(accountRoutes.get, { params: { id: params.accountId } });
+  const read = useRead(accountRoutes.get, {
+    params: { id: params.accountId },
+    query: { payments: LATEST_PAYMENTS },
+  });
   const { data } = read;
   return (
     <Page title="Change or end" subtitle={data && `${data.accountNo} • ${data.clientName}`} reads={[read]}>
