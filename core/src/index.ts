@@ -82,3 +82,4 @@ export * from './api/loan-changes';
 export * from './api/guarantors';
 export * from './api/papers';
 export * from './lateness';
+export * from './spreading';

@@ -119,6 +119,7 @@ export const paymentBatchRoutes = {
     summary: "Post a payroll list or a meeting's takings, whole or not at all",
     roles: STAFF,
     body: postBatchBody,
+    bodyLimitKb: 512,
     reply: batchDetailSchema,
   }),
   list: route({

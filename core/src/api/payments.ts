@@ -33,8 +33,8 @@ export const paymentSchema = z.object({
   clientId: z.string(),
   clientName: z.string(),
   channel: z.enum(PAYMENT_CHANNELS),
-  /** Typed in by staff, or collected through the gateway. */
-  source: z.enum(['staff', 'gateway']),
+  /** Typed in by staff, collected through the gateway, found in a provider's statement, or a batch's line. */
+  source: z.enum(['staff', 'gateway', 'statement', 'batch']),
   /** Left out for an ordinary payment. */
   purpose: z.enum(PAYMENT_PURPOSES).optional(),
   /** The part that repays the account, and any `pots`. */

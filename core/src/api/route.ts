@@ -15,6 +15,8 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** For a body that may be larger than usual. */
+  bodyLimitKb?: number;
   /** The body is a multipart form with one `file`. */
   upload?: true;
   /** The JSON reply, or the media type of a file. */

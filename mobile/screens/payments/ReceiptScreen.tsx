@@ -71,7 +71,7 @@ function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
   const go = useGo();
   const mayAmend =
     useHasRole(MANAGERS) &&
-    payment.source === 'staff' &&
+    payment.source !== 'gateway' &&
     (!payment.purpose || payment.purpose === 'proceeds');
   const { currency, money } = useMoney();
   const badge = paymentBadge(payment);

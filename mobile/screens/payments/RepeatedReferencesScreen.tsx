@@ -39,7 +39,7 @@ function RepeatCard({ repeat: { id, first, payment } }: { repeat: RepeatedRefere
             key={use.id}
             icon={CHANNEL_ICONS[use.channel]}
             title={use.clientName}
-            note={use.source === 'gateway' ? 'Reported by the provider' : `Typed in by ${use.recordedByName}`}
+            note={use.source === 'gateway' ? 'Reported by the provider' : `Entered by ${use.recordedByName}`}
             amount={amount(use.total)}
             meta={`${use.accountNo} • ${formatDay(use.paidOn)}`}
             onPress={() => go.open('Receipt', { id: use.id })}

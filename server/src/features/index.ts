@@ -41,6 +41,10 @@ import { portfolioEndpoints } from './people/portfolios/routes';
 import { loanChangeEndpoints } from './operations/loan-changes/routes';
 import { paperEndpoints } from './operations/papers/routes';
 import { paperViewEndpoints } from './views/papers/routes';
+import { spreadsheetEndpoints } from './base/spreadsheets/routes';
+import { paymentBatchEndpoints } from './operations/payment-batches/routes';
+import { providerStatementEndpoints } from './operations/provider-statements/routes';
+import { unmatchedMoneyEndpoints } from './operations/unmatched-money/routes';
 
 /** Every feature's routes. */
 export const endpoints: Endpoint[] = [
@@ -75,6 +79,10 @@ export const endpoints: Endpoint[] = [
   ...clientPageEndpoints,
   ...collectionEndpoints,
   ...importEndpoints,
+  ...spreadsheetEndpoints,
+  ...providerStatementEndpoints,
+  ...unmatchedMoneyEndpoints,
+  ...paymentBatchEndpoints,
   ...homeEndpoints,
   ...serverStatusEndpoints,
   ...organizationEndpoints,

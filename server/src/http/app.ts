@@ -37,6 +37,7 @@ function addEndpoint(app: FastifyInstance, context: Context, { route, handle }: 
     method,
     url: path,
     config: { access: route },
+    bodyLimit: route.bodyLimitKb && route.bodyLimitKb * 1024,
     schema: {
       summary,
       description: roles === 'public' ? 'Needs no session.' : `Roles: ${roles.join(', ')}.`,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Json } from './api';
 import type { TestLender } from './lender';
+import { makeBulkRecords } from './statements';
 
 const ONE_PIXEL_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
@@ -88,6 +89,7 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
     officer.post(`/clients/${clientId}/pots/savings/${what}`, { id: randomUUID(), amount: 1000, ...to });
 
   const records = {
+    ...(await makeBulkRecords(lender, otherAccount.id)),
     potWithdrawal: await fromSavings('withdrawals', { channel: 'cash' }),
     potTransfer: await fromSavings('transfers', { accountId: account.id }),
     paidOff,

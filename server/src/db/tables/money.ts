@@ -13,7 +13,10 @@ export interface MoneyTables {
     /** Null where a member's pots take all of it. */
     accountId: string | null;
     channel: 'cash' | 'bank' | 'mobile_money';
-    source: 'staff' | 'gateway';
+    source: 'staff' | 'gateway' | 'statement' | 'batch';
+    batchId: string | null;
+    /** Its line in that batch, which may have paid several accounts. */
+    lineId: string | null;
     /** Null for an ordinary payment. */
     purpose: PaymentPurpose | null;
     amount: number;

@@ -6,6 +6,10 @@ export interface ColumnSpec {
   name: string;
   /** Other common headings for it, the likeliest first. */
   headings?: readonly string[];
+  /** Headings that go before even our own name. */
+  preferred?: readonly string[];
+  /** Failing those, any heading that matches. */
+  like?: RegExp;
   hint?: string;
   /** It holds money, so its heading must not name another currency or thousands. */
   isAmount?: true;
@@ -33,11 +37,12 @@ export const looksLikeHeading = (cell: string): boolean =>
 function spellingsOf(heading: string): string[] {
   if (heading.length >= LONGEST_HEADING) return [];
   const bare = headingKeyOf(heading.replace(UNIT, ''));
-  return [headingKeyOf(heading), bare, bare.replace(/no$/, '')];
+  return [headingKeyOf(heading), bare, bare.replace(/(?<=...)no$/, '')];
 }
 
 const columnsOf = <C extends string>(specs: ColumnSpecs<C>): C[] => Object.keys(specs) as C[];
-const keysOf = ({ name, headings = [] }: ColumnSpec): string[] => [name, ...headings].map(headingKeyOf);
+const keysOf = ({ name, preferred = [], headings = [] }: ColumnSpec): string[] =>
+  [...preferred, name, ...headings].map(headingKeyOf);
 
 /** The caller's choice by our own keys. A column may be given by its name, its key or a common heading. */
 export function resolveChoice<C extends string>(
@@ -73,8 +78,10 @@ export function placesIn<C extends string>(
   for (const column of columnsOf(specs)) {
     if (choice.some(([chosen]) => chosen === column)) continue;
     const taken = Object.values(places);
+    const alike = cells.findIndex((cell, index) => specs[column].like?.test(cell) && !taken.includes(index));
     const place = keysOf(specs[column])
       .map((key) => spellings.findIndex((own, index) => own.includes(key) && !taken.includes(index)))
+      .concat(alike)
       .find((index) => index >= 0);
     if (place !== undefined) places[column] = place;
   }

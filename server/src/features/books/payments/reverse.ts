@@ -40,7 +40,7 @@ export async function reversePayment(
   const { tx } = change;
   const { id, clientId } = payment;
   // What staff reverse never happened, so it leaves its own day. A provider takes real money back, today.
-  const dayOf = ({ day }: Pick<Entry, 'day'>): Day => (payment.source === 'staff' ? day : change.today);
+  const dayOf = ({ day }: Pick<Entry, 'day'>): Day => (payment.source === 'gateway' ? change.today : day);
   const account = accountOf(payee);
   const saved = totalOfPots(payment) > 0;
   const short = saved ? await reversePotParts(change, payment, { forced, dayOf }) : 0;

@@ -117,7 +117,9 @@ export async function undoEntries(
       reversing.dayOf,
     );
     const restored = await restoreRebate(change, undone, payment, reversing);
-    accounts.push(await reviewPenalties(change, restored, payment.source === 'staff' ? 'own_day' : 'today'));
+    accounts.push(
+      await reviewPenalties(change, restored, payment.source === 'gateway' ? 'today' : 'own_day'),
+    );
   }
   return { accounts, owed };
 }

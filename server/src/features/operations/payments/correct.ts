@@ -1,6 +1,7 @@
 import {
   type CorrectPaymentBody,
   fieldRefusal,
+  keyOf,
   type Payment,
   type PotAmounts,
   potAmountsOf,
@@ -88,16 +89,24 @@ export async function correctPayment(
   const feesIncluded = sameClient ? wrong.feesIncluded : 0;
   if (amount + feesIncluded === 0) throw fieldRefusal('amount', 'Enter an amount above 0');
 
+  // Put right under the same reference, a part of a batch or of a statement's line is still that part.
+  const { source, referenceKey, batchId, lineId } = wrong;
+  const isSamePart =
+    source !== 'staff' && channel === wrong.channel && keyOf(right.reference) === keyOf(wrong.reference);
+  const typed = { ...right, id, amount: amount + feesIncluded };
+  const origin = isSamePart
+    ? { source, referenceKey, batchId, lineId }
+    : { source: 'staff' as const, ...(channel !== 'cash' && (await checkReference(change, payee, typed))) };
+
   await receivePayment(change, payee, {
     ...right,
-    ...(channel !== 'cash' && (await checkReference(tx, payee, right.reference, right))),
+    ...origin,
     id,
     correctsId: wrongId,
     payoffOn: wrong.payoffOn && accountId === wrong.accountId ? paidOn : null,
     recordedBy: wrong.recordedBy,
     feesIncluded,
     feeCheckIds: feeIds.length > 0 ? JSON.stringify(feeIds) : null,
-    source: 'staff',
     charge: 0,
     recordedOffline: false,
   });

@@ -158,7 +158,8 @@ async function record(
 
   const payment = await receivePayment(change, payee, {
     ...taken,
-    ...(channel !== 'cash' && (await checkReference(tx, payee, reference, parts))),
+    ...(channel !== 'cash' &&
+      (await checkReference(change, payee, { ...taken, channel, amount: amount + taken.feesIncluded }))),
     channel,
     payoffOn: body.payOff ? paidOn : null,
     source: 'staff',

@@ -28,8 +28,10 @@ import {
   selectPayments,
   type Viewer,
 } from '../../books/payments/queries';
+import { settleUnmatched } from '../../books/unmatched/records';
+import { findUnmatchedCopy, lockReferences, replaceUnmatchedCopy, type Transfer } from './arrivals';
 
-const selectUses = prepared((tx, { referenceKey, orgId }: { referenceKey: string; orgId: string }) =>
+export const readLiveUses = prepared((tx, { referenceKey, orgId }: { referenceKey: string; orgId: string }) =>
   tx
     .selectFrom('payments')
     .selectAll()
@@ -45,27 +47,35 @@ function wentToSame(earlier: Row<'payments'>, payee: Payee, pots?: Partial<PotAm
   return earlier.accountId === accountOf(payee)?.id || potsIn(pots).some((pot) => earlier[pot] > 0);
 }
 
-/** Refuses a reference that is live on this account or pot, and notes one that is live on another. */
+type Typed = Omit<Transfer, 'referenceKey'> & { reference: string; amount: number } & Partial<PotAmounts>;
+
+/**
+ * Refuses a reference that is live on this account or pot, or that a statement has brought in already,
+ * and notes one that is live on another. `amount` is all that was sent.
+ */
 export async function checkReference(
-  tx: Db,
+  change: Change,
   payee: Payee,
-  reference: string,
-  pots?: Partial<PotAmounts>,
+  typed: Typed,
 ): Promise<Pick<Row<'payments'>, 'referenceKey' | 'repeatsPaymentId'>> {
-  const referenceKey = keyOf(reference);
+  const referenceKey = keyOf(typed.reference);
   if (!referenceKey) throw fieldRefusal('reference', 'Enter the reference from the slip or message');
-  const uses = await selectUses(tx, { referenceKey, orgId: payee.orgId });
-  const here = uses.find((use) => wentToSame(use, payee, pots));
+  await lockReferences(change, [referenceKey]);
+  const uses = await readLiveUses(change.tx, { referenceKey, orgId: payee.orgId });
+  const here = uses.find(
+    (use) => wentToSame(use, payee, typed) || (use.source === 'statement' && use.channel === typed.channel),
+  );
   if (here) {
     const message = `This reference is already on receipt ${receiptNoOf(here.number)}`;
     throw fieldRefusal('reference', message, 'duplicate');
   }
+  await replaceUnmatchedCopy(change, { ...typed, referenceKey });
   return { referenceKey, repeatsPaymentId: uses[0]?.id ?? null };
 }
 
 /**
- * Stops a gateway's payment from also being typed in from the customer's message. It cannot itself be refused, so a copy
- * that was typed first is reversed, or listed for a manager if it is on another account.
+ * Stops a gateway's payment from also being typed in or posted from a statement. It cannot itself be refused, so a copy
+ * that came first is taken out. One that was typed on another account is listed for a manager.
  */
 export async function claimReference(
   change: Change,
@@ -74,14 +84,18 @@ export async function claimReference(
   reference: string,
 ): Promise<void> {
   const { tx } = change;
+  const { id, channel } = payment;
   const referenceKey = keyOf(reference);
   if (!referenceKey || referenceKey === payment.referenceKey) return;
-  await notePayment(tx, payment.id, { referenceKey });
+  await lockReferences(change, [referenceKey]);
+  await notePayment(tx, id, { referenceKey });
   const key = { referenceKey, orgId: payee.orgId };
-  const copy = (await selectUses(tx, key)).find(
-    (use) => use.source === 'staff' && use.channel === 'mobile_money' && wentToSame(use, payee, payment),
+  const copies = (await readLiveUses(tx, key)).filter(
+    (use) =>
+      use.channel === channel &&
+      (use.source === 'statement' || (use.source !== 'gateway' && wentToSame(use, payee, payment))),
   );
-  if (copy) {
+  for (const copy of copies.toReversed()) {
     const reason = `The provider reported it as ${receiptNoOf(payment.number)}`;
     await reversePayment(
       change,
@@ -91,9 +105,13 @@ export async function claimReference(
       true,
     );
   }
-  const [first, ...later] = await selectUses(tx, key);
-  for (const { id } of later) {
-    await notePayment(tx, id, { repeatsPaymentId: first?.id });
+  const waiting = await findUnmatchedCopy(change, { channel, referenceKey });
+  if (waiting && !waiting.outcome)
+    await settleUnmatched(change, waiting, { outcome: 'assigned', day: waiting.paidOn, paymentId: id });
+
+  const [first, ...later] = await readLiveUses(tx, key);
+  for (const use of later.filter(({ batchId }) => !batchId || batchId !== first?.batchId)) {
+    await notePayment(tx, use.id, { repeatsPaymentId: first?.id });
   }
 }
 

@@ -68,7 +68,13 @@ export async function handOver(
   const deposit =
     account.deposit > 0
       ? await receiveDeposit(change, started, {
-          ...(channel !== 'cash' && (await checkReference(change.tx, account, reference))),
+          ...(channel !== 'cash' &&
+            (await checkReference(change, account, {
+              channel,
+              reference,
+              amount: account.deposit,
+              paidOn: day,
+            }))),
           channel,
           reference,
           paidOn: day,

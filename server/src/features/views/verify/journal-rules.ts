@@ -107,6 +107,8 @@ async function unmatchedFaults(db: Db): Promise<string[]> {
     select id, sum(waiting) as waiting, sum(posted) as posted from (
       select id, amount + "feesIncluded" as waiting, 0 as posted from "refusedCash" where resolution is null
       union all
+      select id, amount, 0 from "unmatchedMoney" where outcome is null
+      union all
       select "sourceId", 0, -postings.amount from postings join journal on number = "entryNumber" where book = 'unmatched'
     ) as money
     group by id having sum(waiting) <> sum(posted)`.execute(db);
