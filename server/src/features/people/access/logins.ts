@@ -49,14 +49,23 @@ async function selectLogins(
     .select(({ fn }) => [
       fn.coalesce('staff.id', 'clients.id').$notNull().as('personId'),
       fn.coalesce('staff.name', 'clients.fullName').$notNull().as('personName'),
-      fn.coalesce('staff.phone', 'clients.phone').$notNull().as('phone'),
+      fn.coalesce('staff.phone', 'clients.phone').$notNull().as('personPhone'),
       fn.coalesce('staff.email', 'clients.email').as('email'),
     ])
     .orderBy('logins.id')
     .execute();
   return rows.flatMap((row): Login[] => {
     const { loginId, passwordHash, setupCodeHash, setupCodeExpiresAt, confirmed, ...owner } = row;
-    const { personId, personName, role, active, phone, email, nationalId, ...organization } = owner;
+    const {
+      personId,
+      personName,
+      role,
+      active,
+      personPhone: phone,
+      email,
+      nationalId,
+      ...organization
+    } = owner;
     const person: Person = { kind: role ? 'staff' : 'client', id: personId };
     const details = { role: role ?? ('customer' as const), name: personName, phone, email, nationalId };
     const secrets = { passwordHash, setupCodeHash, setupCodeExpiresAt, hasAuthenticator: confirmed === true };
