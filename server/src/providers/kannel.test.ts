@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { prepareSmsText } from './gsm-alphabet';
+import { prepareSmsText } from '@lending/core';
 import { createKannelSender } from './kannel';
 import { listen, openStandIn, WALLET } from './testing/rig';
 

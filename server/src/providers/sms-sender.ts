@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { prepareSmsText, type SmsText } from './gsm-alphabet';
+import { prepareSmsText, type SmsText } from '@lending/core';
 import { basicAuthorization, bodyOf, describeReply, exchange, type Outgoing, type Reply } from './http';
 import type { OutgoingSms, SmsAccount, SmsResult, SmsSender } from './sms';
 import { PLACEHOLDER, type Placeholder, type ReplyPattern, type SmsDescription } from './sms-description';
