@@ -1,7 +1,9 @@
+import { signedBy } from '@lending/core';
 import type { Insertable } from 'kysely';
 import type { Change } from '../../../change';
 import { prepared } from '../../../db/prepared';
 import type { Row, Tables } from '../../../db/tables';
+import { putInWords, readWordings, type SmsWords } from './wordings';
 
 export const SMS_JOB = 'sms';
 /** Security messages have a job of their own, so they never wait for another message to finish sending. */
@@ -14,7 +16,7 @@ export interface OutgoingSms {
   kind: Row<'sms'>['kind'];
   phone: string;
   /** Sent after the lender's name. */
-  text: string;
+  text: SmsWords;
   clientId?: string | null;
   staffId?: string | null;
   /** It is not sent after this. Unless it is a reminder, its text is a secret and is never kept. */
@@ -25,11 +27,14 @@ export function isSecret({ kind, expiresAt }: Row<'sms'>): boolean {
   return expiresAt !== null && kind !== 'reminder';
 }
 
-export function outboxRowOf(change: Change, message: OutgoingSms): Insertable<Tables['sms']> {
+export function outboxRowOf(
+  change: Change,
+  message: OutgoingSms & { text: string },
+): Insertable<Tables['sms']> {
   return {
     ...message,
     orgId: change.organization.id,
-    text: `${change.organization.name}: ${message.text}`,
+    text: signedBy(change.organization.name, message.text),
     priority: SMS_PRIORITY[message.kind],
     status: 'queued',
     attempts: 0,
@@ -42,7 +47,10 @@ const insertRows = prepared((tx, rows: Insertable<Tables['sms']>[]) => tx.insert
 
 /** Saves messages in the change's own transaction, so each exists exactly when what it reports does. */
 export async function queueSms(change: Change, ...messages: OutgoingSms[]): Promise<void> {
-  const rows = messages.map((message) => outboxRowOf(change, message));
+  const wordings = await readWordings(change.tx, change.organization.id);
+  const rows = messages.map((message) =>
+    outboxRowOf(change, { ...message, text: putInWords(message.text, wordings) }),
+  );
   await insertRows(change.tx, rows);
   for (const { kind } of messages) change.wake(kind === 'security_code' ? SECURITY_SMS_JOB : SMS_JOB);
 }

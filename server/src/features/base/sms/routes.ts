@@ -1,8 +1,13 @@
-import { smsRoutes } from '@lending/core';
+import { messageRoutes, smsRoutes } from '@lending/core';
+import { makeChange } from '../../../change';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import { dismissFailedSms, listClientSms, listFailedSms, resendFailedSms, resendSms } from './log';
+import { reword } from './wordings';
 
 export const smsEndpoints: Endpoint[] = [
+  endpoint(messageRoutes.reword, (context, { caller, params, body }) =>
+    makeChange(context, caller, (change) => reword(change, params.id, body)),
+  ),
   endpoint(smsRoutes.ofClient, (context, { caller, params, query }) =>
     listClientSms(context, caller.scope, params.id, query),
   ),
