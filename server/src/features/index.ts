@@ -45,6 +45,9 @@ import { spreadsheetEndpoints } from './base/spreadsheets/routes';
 import { paymentBatchEndpoints } from './operations/payment-batches/routes';
 import { providerStatementEndpoints } from './operations/provider-statements/routes';
 import { unmatchedMoneyEndpoints } from './operations/unmatched-money/routes';
+import { noteEndpoints } from './operations/notes/routes';
+import { payCodeEndpoints } from './people/pay-codes/routes';
+import { messageEndpoints } from './views/messages/routes';
 
 /** Every feature's routes. */
 export const endpoints: Endpoint[] = [
@@ -53,6 +56,9 @@ export const endpoints: Endpoint[] = [
   ...paperViewEndpoints,
   ...planEndpoints,
   ...portfolioEndpoints,
+  ...noteEndpoints,
+  ...payCodeEndpoints,
+  ...messageEndpoints,
   ...loanTypeEndpoints,
   ...checkEndpoints,
   ...heldMoneyEndpoints,
