@@ -106,6 +106,7 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
     collateral,
     payout: await manager.post(`/applications/${approved.id}/disburse`, offer),
     submitted: await apply(),
+    payCode: await admin.post('/pay-codes', { name: 'Wallet', kind: 'pay_bill', code: '123456' }),
     group: await manager.post('/groups', { name: 'Owino market' }),
     loanType: await admin.post('/loan-types', LOAN_TYPE),
     held: (await manager.get('/held-money')).items[0],

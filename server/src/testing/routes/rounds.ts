@@ -11,6 +11,7 @@ export default (r: Json): Expectations => ({
   'POST /accounts/:id/notes': ['oma', of(r.account, fresh({ text: 'Stall was shut' }))],
   'GET /pay-codes': ['coma', {}],
   'POST /pay-codes': ['a', { body: { name: 'Another wallet', kind: 'merchant', code: '654321' } }],
+  'PATCH /pay-codes/:id': ['a', of(r.payCode, { code: '111222' })],
   'GET /messages': ['a', {}],
   'PUT /messages/:id': [
     'a',
