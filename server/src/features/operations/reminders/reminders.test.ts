@@ -41,7 +41,7 @@ test('a reminder and a reversal name all that is owed', async () => {
     kind: 'credit',
   });
   const feeAlone = await lender.pay(account.id, 0, { feeCheckIds: [check.id] });
-  expect((await textsTo(lender, client.phone)).at(-1)).toContain('Received UGX 5,000 in check fees for');
+  expect((await textsTo(lender, client.phone)).at(-1)).toContain('plus UGX 5,000 in check fees for');
   await lender.manager.post(`/payments/${feeAlone.id}/reverse`, { reason: 'Never paid' });
   expect((await textsTo(lender, client.phone)).at(-1)).toContain('UGX 5,000 in check fees is owed again');
 
