@@ -9,6 +9,7 @@ import type { PaidInstalment } from './allocation';
 import type { AccountSummary, AccountTotals } from './api/accounts';
 import { NATIONAL_ID_END_LENGTH } from './api/auth';
 import type { PackedAccount } from './api/offline-copy';
+import { type PortfolioFilter, UNASSIGNED } from './api/portfolios';
 import { standingOf } from './arrears';
 import { addDays, type Day } from './calendar';
 import { unpackDues } from './dues';
@@ -42,6 +43,9 @@ const FIELDS = [
   'dues',
   'refusedCash',
   'frequency',
+  'officerKey',
+  'groupKey',
+  'promise',
 ] as const;
 
 type Position = Exclude<keyof typeof FIELDS, keyof (readonly unknown[])>;
@@ -49,6 +53,23 @@ type CopiedFields = { [P in Position as (typeof FIELDS)[P]]: PackedAccount[P] };
 
 /** What a phone knows of an account without a connection. */
 export type CopiedAccount = CopiedFields & { searchName: string };
+
+/** The end of an officer's or a group's id. Two whole ids would take a quarter of each account's room. */
+export function copyKeyOf(id: string): string {
+  return id.slice(-8);
+}
+
+export type CopyFilter = PortfolioFilter & { branchId?: string };
+
+export function fitsFilter(account: CopiedAccount, { branchId, officerId, groupId }: CopyFilter): boolean {
+  const fits = (wanted: string | undefined, key: string | null): boolean =>
+    !wanted || copyKeyOf(wanted) === (key ?? UNASSIGNED);
+  return (
+    (!branchId || account.branchId === branchId) &&
+    fits(officerId, account.officerKey) &&
+    fits(groupId, account.groupKey)
+  );
+}
 
 export function packAccount(account: CopiedFields): PackedAccount {
   return FIELDS.map((field) => account[field]) as PackedAccount;
@@ -71,7 +92,8 @@ export function instalmentsOwed({
 
 /** What the copy does not hold is blank. */
 export function summarizeCopied(account: CopiedAccount, today: Day): AccountSummary {
-  const { number, nationalIdEnd, searchName, oldestUnpaidDue, dues, ...held } = account;
+  const { number, nationalIdEnd, searchName, oldestUnpaidDue, dues, officerKey, groupKey, promise, ...held } =
+    account;
   const state = { status: account.status, cancelled: false, awaitingPayout: !account.bookedOn };
   return {
     ...held,
@@ -117,10 +139,9 @@ function searchFor(search: string, country: string): (account: CopiedAccount) =>
 /** Each row costs a schedule, so a page is little more than a screenful. */
 export const COPY_PAGE_SIZE = 20;
 
-export interface CopySelection {
+export interface CopySelection extends CopyFilter {
   filter: AccountFilter;
   search: string;
-  branchId: string | undefined;
   limit: number;
 }
 
@@ -146,13 +167,11 @@ function inRange<T>(newestFirst: T[], { from = '', to }: DayRange, dayOf: (accou
  */
 export function listCopied<T extends AccountSummary>(
   newestFirst: readonly CopiedAccount[],
-  { filter, search, branchId, limit }: CopySelection,
+  { filter, search, limit, ...whose }: CopySelection,
   { today, country, summarize }: { today: Day; country: string; summarize: (account: CopiedAccount) => T },
 ): CopyPage<T> {
   const matches = searchFor(search, country);
-  const found = newestFirst.filter(
-    (account) => (!branchId || account.branchId === branchId) && matches(account),
-  );
+  const found = newestFirst.filter((account) => fitsFilter(account, whose) && matches(account));
   if (filter === 'open') {
     return { items: found.slice(0, limit).map(summarize), hasMore: found.length > limit, totals: null };
   }

@@ -22,5 +22,8 @@ export const COPIED_ACCOUNT: CopiedAccount = {
   lastEntry: 1,
   dues: [1, 1, [[300_000, 4]]],
   refusedCash: 0,
+  officerKey: null,
+  groupKey: null,
+  promise: null,
   frequency: 'monthly',
 };

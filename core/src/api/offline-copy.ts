@@ -45,6 +45,9 @@ const packedAccountSchema = z.tuple([
   duesSchema.nullable(),
   z.int().describe('refusedCash'),
   z.enum(FREQUENCIES),
+  z.string().nullable().describe("officerKey: the end of the officer's id"),
+  z.string().nullable().describe('groupKey'),
+  z.tuple([z.string(), z.int()]).nullable().describe("The latest promise's day, and what is left of it"),
 ]);
 export type PackedAccount = z.output<typeof packedAccountSchema>;
 

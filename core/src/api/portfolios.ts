@@ -14,15 +14,6 @@ const filterField = idField.or(z.literal(UNASSIGNED)).optional();
 export const portfolioQuery = z.object({ officerId: filterField, groupId: filterField });
 export type PortfolioFilter = z.output<typeof portfolioQuery>;
 
-export function isInPortfolio(
-  client: { officerId: string | null; groupId: string | null },
-  filter: PortfolioFilter,
-): boolean {
-  return (['officerId', 'groupId'] as const).every(
-    (name) => !filter[name] || filter[name] === (client[name] ?? UNASSIGNED),
-  );
-}
-
 export const groupSchema = z.object({ id: z.string(), name: z.string() });
 export type Group = z.output<typeof groupSchema>;
 

@@ -1,9 +1,17 @@
-import { type Dues, NATIONAL_ID_END_LENGTH, packAccount, packDues, type PackedAccount } from '@lending/core';
+import {
+  copyKeyOf,
+  type Dues,
+  NATIONAL_ID_END_LENGTH,
+  packAccount,
+  packDues,
+  type PackedAccount,
+} from '@lending/core';
 import { sql } from 'kysely';
 import { inBranches, inScope, type Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
 import { REFUSED_CASH } from '../../books/accounts/queries';
 import { IS_OPEN } from '../../books/loans/balance';
+import { LATEST_PROMISE } from '../../operations/notes/queries';
 
 /** Each unpaid instalment's day and amount, in one text. */
 const OWED = sql<string | null>`(
@@ -17,6 +25,11 @@ function duesOf(firstSeq: number | null, owed: string | null): Dues | null {
     .split(' ')
     .map((text) => ({ dueDate: text.slice(0, DAY_LENGTH), amountDue: Number(text.slice(DAY_LENGTH)) }));
   return packDues(firstSeq, instalments);
+}
+
+function promiseOf(text: string | null): [by: string, left: number] | null {
+  const left = Number(text?.slice(DAY_LENGTH));
+  return text && left > 0 ? [text.slice(0, DAY_LENGTH), left] : null;
 }
 
 /** Newest first. One statement, so that every account is read as of the same moment. */
@@ -48,6 +61,9 @@ export async function readOpenAccounts(db: Db, scope: Scope, limit: number): Pro
       'clients.fullName as clientName',
       'clients.phone as clientPhone',
       'clients.nationalIdKey',
+      'clients.officerId',
+      'clients.groupId',
+      LATEST_PROMISE.as('promised'),
     ])
     .where(inScope(scope, 'accounts'))
     .where(IS_OPEN)
@@ -58,6 +74,9 @@ export async function readOpenAccounts(db: Db, scope: Scope, limit: number): Pro
     packAccount({
       ...row,
       refusedCash: row.refusedCash ?? 0,
+      officerKey: row.officerId && copyKeyOf(row.officerId),
+      groupKey: row.groupId && copyKeyOf(row.groupId),
+      promise: promiseOf(row.promised),
       dues: duesOf(row.oldestUnpaidSeq, row.owed),
       nationalIdEnd: row.nationalIdKey.slice(-NATIONAL_ID_END_LENGTH),
     }),
