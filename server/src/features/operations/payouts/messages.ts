@@ -4,6 +4,7 @@ import {
   formatDay,
   formatMoney,
   formatPhone,
+  type Message,
   principalOf,
   receiptNoOf,
 } from '@lending/core';
@@ -14,24 +15,29 @@ import type { StartedAccount } from '../../books/loans/opening';
 import { loanTermsOf } from '../../books/loans/terms';
 import type { Payee } from '../../books/payments/payee';
 import { queueSms } from '../../base/sms/outbox';
+import type { SmsWords } from '../../base/sms/wordings';
 
 type Payout = Row<'payouts'>;
 
 const money = ({ organization }: Change, amount: number): string =>
   formatMoney(amount, organization.currency);
 
-export function textClient(change: Change, { phone, clientId }: Payee, text: string): Promise<void> {
+export function textClient(change: Change, { phone, clientId }: Payee, text: SmsWords): Promise<void> {
   return queueSms(change, { kind: 'receipt', phone, clientId, text });
 }
 
-function termsText(change: Change, account: StartedAccount): string {
+function termsText(change: Change, account: StartedAccount): Message {
   const { amountDue, dueDate } = account.firstInstalment;
   const { totalCost, yearlyRatePct } = costOf(loanTermsOf(account), account.disbursedOn ?? change.today);
-  return (
-    `Account ${accountNoOf(account.number)}: you repay ${money(change, account.totalDue)}, ` +
-    `starting with ${money(change, amountDue)} on ${formatDay(dueDate)}. ` +
-    `Total cost ${money(change, totalCost)}, ${yearlyRatePct}% a year.`
-  );
+  const values = {
+    account: accountNoOf(account.number),
+    total: money(change, account.totalDue),
+    amount: money(change, amountDue),
+    date: formatDay(dueDate),
+    cost: money(change, totalCost),
+    rate: `${yearlyRatePct}%`,
+  };
+  return { kind: 'loan_terms', values };
 }
 
 function dayText({ today }: Change, { disbursedOn }: StartedAccount): string {
@@ -56,23 +62,26 @@ function deductionsText(change: Change, payout: Payout): string {
     : '';
 }
 
-export function sentText(change: Change, account: StartedAccount, payout: Payout): string {
+export function sentText(change: Change, account: StartedAccount, payout: Payout): SmsWords {
   const amount = money(change, payout.net) + deductionsText(change, payout);
   const paid =
     payout.channel === 'cash' ? `We paid you ${amount} in cash` : `We sent ${amount} to ${placeOf(payout)}`;
-  return `${paid}${dayText(change, account)}. ${termsText(change, account)}`;
+  return [`${paid}${dayText(change, account)}.`, termsText(change, account)];
 }
 
 export function handedOverText(
   change: Change,
   account: StartedAccount,
   deposit: Row<'payments'> | null,
-): string {
+): SmsWords {
   const price = money(change, account.principal + account.deposit);
   const receipt = deposit
     ? ` Receipt ${receiptNoOf(deposit.number)}: deposit of ${money(change, deposit.amount)} received.`
     : '';
-  return `Your goods, worth ${price}, were handed over${dayText(change, account)}.${receipt} ${termsText(change, account)}`;
+  return [
+    `Your goods, worth ${price}, were handed over${dayText(change, account)}.${receipt}`,
+    termsText(change, account),
+  ];
 }
 
 export function offerText(change: Change, payout: Payout): string {
