@@ -19,3 +19,9 @@ export function isOutOfReach(failure: Failure): boolean {
 export function isInDoubt(failure: Failure | undefined): boolean {
   return failure !== undefined && (failure.kind !== 'refusal' || failure.code === 'internal');
 }
+
+/** The server has not said no to the write itself, so it must be sent again. */
+export function isWorthRetrying(failure: Failure): boolean {
+  if (failure.kind !== 'refusal' || failure.code === 'authenticator_required') return true;
+  return failure.status >= 500 || [401, 429].includes(failure.status);
+}

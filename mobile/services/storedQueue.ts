@@ -4,9 +4,6 @@ import { takingTurns } from '@/utils/turns';
 import type { LastingStorage } from './lastingStorage';
 import { queueHomes } from './queueStorage';
 
-/** Each payment has a key of its own, so no write can lose another: not from a second tab, nor from a later release. */
-const KEY_PREFIX = 'queue:';
-
 const queuedCashSchema = z.object({
   version: z.literal(1),
   id: z.string(),
@@ -36,29 +33,33 @@ const queuedCashSchema = z.object({
 });
 export type QueuedCash = z.output<typeof queuedCashSchema>;
 
-export interface StoredQueue {
-  items: QueuedCash[];
+export interface StoredQueue<Item = QueuedCash> {
+  items: Item[];
   /** Damaged, or written by a later release. They are left as they are. */
   unreadable: number;
 }
 
-type Entry = QueuedCash | 'gone' | 'unreadable';
+type Entry<Item> = Item | 'gone' | 'unreadable';
 
 /** Reading mends a missing copy, which must not bring back a payment that is being removed. */
 const inTurn = takingTurns();
 
-async function readFrom(home: LastingStorage, key: string): Promise<Entry> {
+async function readFrom<Item>(
+  home: LastingStorage,
+  key: string,
+  schema: z.ZodType<Item>,
+): Promise<Entry<Item>> {
   try {
     const text = await home.getItem(key);
-    return text === null ? 'gone' : queuedCashSchema.parse(JSON.parse(text));
+    return text === null ? 'gone' : schema.parse(JSON.parse(text));
   } catch {
     return 'unreadable';
   }
 }
 
 /** Takes the payment from any home that has it, and gives it to those that have lost it. */
-async function readItem(key: string): Promise<Entry> {
-  const entries = await Promise.all(queueHomes.map((home) => readFrom(home, key)));
+async function readItem<Item extends object>(key: string, schema: z.ZodType<Item>): Promise<Entry<Item>> {
+  const entries = await Promise.all(queueHomes.map((home) => readFrom(home, key, schema)));
   const item = entries.find((entry) => typeof entry === 'object');
   if (!item) return entries.includes('unreadable') ? 'unreadable' : 'gone';
   const without = queueHomes.filter((_, index) => entries[index] === 'gone');
@@ -67,12 +68,12 @@ async function readItem(key: string): Promise<Entry> {
 }
 
 /** Rejects only where no home can be listed. */
-export function readStoredQueue(): Promise<StoredQueue> {
+function readAll<Item extends object>(prefix: string, schema: z.ZodType<Item>): Promise<StoredQueue<Item>> {
   return inTurn(async () => {
     const lists = await Promise.all(queueHomes.map((home) => home.keys().catch(() => null)));
     if (lists.every((list) => list === null)) throw new Error('The queue cannot be listed');
-    const keys = new Set(lists.flatMap((list) => list ?? []).filter((key) => key.startsWith(KEY_PREFIX)));
-    const entries = await Promise.all([...keys].map(readItem));
+    const keys = new Set(lists.flatMap((list) => list ?? []).filter((key) => key.startsWith(prefix)));
+    const entries = await Promise.all([...keys].map((key) => readItem(key, schema)));
     return {
       items: entries.filter((entry) => typeof entry === 'object'),
       unreadable: entries.filter((entry) => entry === 'unreadable').length,
@@ -89,13 +90,30 @@ async function writeTo(home: LastingStorage, key: string, text: string): Promise
   }
 }
 
-/** True only once the payment has been read back from a home. */
-export function storeQueued(item: QueuedCash): Promise<boolean> {
-  const write = (home: LastingStorage): Promise<boolean> =>
-    writeTo(home, KEY_PREFIX + item.id, JSON.stringify(item));
-  return inTurn(async () => (await Promise.all(queueHomes.map(write))).includes(true));
+interface Queue<Item> {
+  read: () => Promise<StoredQueue<Item>>;
+  /** True only once the item has been read back from a home. */
+  store: (item: Item) => Promise<boolean>;
+  remove: (id: string) => Promise<void>;
 }
 
-export async function removeQueued(id: string): Promise<void> {
-  await inTurn(() => Promise.all(queueHomes.map((home) => home.removeItem(KEY_PREFIX + id))));
+/** Each item has a key of its own, so no write can lose another: not from a second tab, nor from a later release. */
+export function queueOf<Item extends { id: string }>(prefix: string, schema: z.ZodType<Item>): Queue<Item> {
+  return {
+    read: () => readAll(prefix, schema),
+    store(item) {
+      const write = (home: LastingStorage): Promise<boolean> =>
+        writeTo(home, prefix + item.id, JSON.stringify(item));
+      return inTurn(async () => (await Promise.all(queueHomes.map(write))).includes(true));
+    },
+    async remove(id) {
+      await inTurn(() => Promise.all(queueHomes.map((home) => home.removeItem(prefix + id))));
+    },
+  };
 }
+
+export const {
+  read: readStoredQueue,
+  store: storeQueued,
+  remove: removeQueued,
+} = queueOf('queue:', queuedCashSchema);

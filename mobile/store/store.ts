@@ -7,7 +7,7 @@ import { forgetLock } from '@/services/screenLock';
 import { cacheStorage } from '@/services/storage';
 import { removeStoredCopy } from '@/services/storedCopy';
 import { networkSlice } from './networkSlice';
-import { copySlice, queueSlice, sentSlice } from './offline/slices';
+import { copySlice, noteSlice, queueSlice, sentSlice } from './offline/slices';
 import { reads, tagOf } from './reads';
 import { type CachedRead, readsToForget, readsToSave } from './savedReads';
 import { cacheWiped, sessionSlice } from './sessionSlice';
@@ -17,6 +17,7 @@ const saved = { storage: cacheStorage, writeFailHandler: noop, timeout: 0 };
 
 const reducer = {
   network: networkSlice.reducer,
+  notes: noteSlice.reducer,
   offlineCopy: copySlice.reducer,
   queue: queueSlice.reducer,
   sent: persistReducer({ ...saved, key: 'sent' }, sentSlice.reducer),

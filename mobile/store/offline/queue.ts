@@ -8,7 +8,7 @@ import {
   paymentSchema,
   type RecordPaymentBody,
 } from '@lending/core';
-import type { Failure, Outcome } from '@/services/failure';
+import { type Failure, isWorthRetrying, type Outcome } from '@/services/failure';
 import { callOf, UNREACHABLE } from '@/services/http';
 import { cacheStorage } from '@/services/storage';
 import { removeStoredCopy } from '@/services/storedCopy';
@@ -17,6 +17,7 @@ import { takingTurns } from '@/utils/turns';
 import { perform } from '../calls';
 import { networkSlice } from '../networkSlice';
 import { store } from '../store';
+import { loadNotes, sendNotes } from './notes';
 import { isOwnCash, isWaiting } from './selectors';
 import { copySlice, queueSlice, sentSlice } from './slices';
 
@@ -37,6 +38,7 @@ export async function loadQueue({ starting }: { starting: boolean }): Promise<vo
     !writtenAhead || (starting && !saving.has(id)) || known.items.some((item) => item.id === id);
   const { items, unreadable } = stored ?? { items: known.items, unreadable: 1 };
   store.dispatch(queue.loaded({ items: items.filter(isQueued), unreadable, ownerId: session.me?.id }));
+  await loadNotes();
 }
 
 /** What can be fetched again gives way to cash: first the saved lists, then the copy. */
@@ -54,12 +56,6 @@ export async function keepCash(item: QueuedCash): Promise<boolean> {
     stored = await storeQueued(item);
   }
   return stored;
-}
-
-/** The server has not said no to the payment itself, so it must be sent again. */
-export function isWorthRetrying(failure: Failure): boolean {
-  if (failure.kind !== 'refusal' || failure.code === 'authenticator_required') return true;
-  return failure.status >= 500 || [401, 429].includes(failure.status);
 }
 
 const receiptSchema = paymentSchema.pick({ id: true, accountId: true, amount: true, receiptNo: true });
@@ -144,6 +140,8 @@ async function sendInOrder(handInIds: readonly string[]): Promise<Failure | null
   try {
     while (item && !pause) {
       tried.add(item.id);
+      // A promise must arrive before the cash that keeps it, but a note that fails never holds up cash.
+      await sendNotes(item.takenAt);
       pause = await sendItem(item);
       item = nextToSend(tried, handInIds);
     }
@@ -157,9 +155,9 @@ async function sendInOrder(handInIds: readonly string[]): Promise<Failure | null
 const inTurn = takingTurns();
 
 /**
- * Sends the signed-in person's cash, and for a manager also the payments named in `handInIds`.
+ * Sends the signed-in person's cash and notes, and for a manager also the payments named in `handInIds`.
  * Runs never overlap. Returns the failure that paused the queue, if any.
  */
 export function sendQueue(handInIds: readonly string[] = []): Promise<Failure | null> {
-  return inTurn(() => sendInOrder(handInIds));
+  return inTurn(async () => (await sendInOrder(handInIds)) ?? sendNotes());
 }

@@ -4,7 +4,10 @@ import type { QueuedCash } from '@/services/storedQueue';
 import type { SessionState } from '../sessionSlice';
 import type { StoreState } from '../store';
 
-export function isOwnCash(item: QueuedCash, { me, serverAddress }: SessionState): boolean {
+export function isOwnCash(
+  item: Pick<QueuedCash, 'takenBy' | 'serverAddress'>,
+  { me, serverAddress }: SessionState,
+): boolean {
   return item.takenBy === me?.id && item.serverAddress === serverAddress;
 }
 
@@ -12,6 +15,11 @@ export function isOwnCash(item: QueuedCash, { me, serverAddress }: SessionState)
 export const selectOwnCash = createSelector(
   [(state: StoreState) => state.queue.items, (state: StoreState) => state.session],
   (items, session) => items.filter((item) => isOwnCash(item, session)),
+);
+
+export const selectOwnNotes = createSelector(
+  [(state: StoreState) => state.notes, (state: StoreState) => state.session],
+  (notes, session) => notes.filter((note) => isOwnCash(note, session)),
 );
 
 export const isWaiting = (item: QueuedCash): boolean => item.refusal === null;

@@ -2,6 +2,7 @@ import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 import type { Payment } from '@lending/core';
 import type { Copy } from '@/services/storedCopy';
+import type { QueuedNote } from '@/services/storedNotes';
 import type { QueuedCash, StoredQueue } from '@/services/storedQueue';
 import { cacheWiped } from '../sessionSlice';
 
@@ -85,6 +86,18 @@ export const queueSlice = createSlice({
     builder.addCase(sentSlice.actions.confirmed, (state, { payload }) => {
       state.items = without(state.items, payload.payment.id);
     }),
+});
+
+/** Mirrors the stored notes, oldest first. Like cash, they outlast signing out. */
+export const noteSlice = createSlice({
+  name: 'notes',
+  initialState: [] as QueuedNote[],
+  reducers: {
+    loaded: (_, { payload }: PayloadAction<QueuedNote[]>) => sortBy(payload, 'takenAt'),
+    stored: (notes, { payload }: PayloadAction<QueuedNote>) =>
+      sortBy([...notes.filter(({ id }) => id !== payload.id), payload], 'takenAt'),
+    removed: (notes, { payload }: PayloadAction<string>) => notes.filter(({ id }) => id !== payload),
+  },
 });
 
 interface CopyState {

@@ -81,7 +81,7 @@ export function watchOfflineWork(): () => void {
   let seen: number[] = [];
 
   function follow(): void {
-    const { session, network, queue, offlineCopy } = store.getState();
+    const { session, network, queue, notes, offlineCopy } = store.getState();
     const { me, status } = session;
     const staffId = status === 'signedIn' && me && hasRole(me.role, STAFF) ? me.id : undefined;
     if (staffId !== ownerId) {
@@ -89,7 +89,7 @@ export function watchOfflineWork(): () => void {
       stopSyncing?.();
       stopSyncing = staffId ? syncFor(staffId) : undefined;
     }
-    const triggers = [network.revision, queue.items.length, offlineCopy.wipes];
+    const triggers = [network.revision, queue.items.length, notes.length, offlineCopy.wipes];
     if (!shallowEqual(triggers, seen)) syncSoon();
     seen = triggers;
   }

@@ -1,12 +1,12 @@
 import noop from 'lodash/noop';
 import type { RecordPaymentBody } from '@lending/core';
-import type { Failure, Outcome } from '@/services/failure';
+import { type Failure, isWorthRetrying, type Outcome } from '@/services/failure';
 import { type QueuedCash, removeQueued } from '@/services/storedQueue';
 import type { ShownAccount } from '@/utils/unsynced';
 import { serverNow } from '../clock';
 import { networkSlice } from '../networkSlice';
 import { store } from '../store';
-import { beingSaved, isWorthRetrying, keepCash, postPayment } from './queue';
+import { beingSaved, keepCash, postPayment } from './queue';
 import { isWaiting, selectOwnCash } from './selectors';
 import { queueSlice } from './slices';
 
@@ -31,18 +31,22 @@ export function hasUnconfirmedCash(): boolean {
   return beingSaved.size > 0 || selectOwnCash(store.getState()).some(isWaiting);
 }
 
+export function nextPosition(): number {
+  return (store.getState().queue.items.at(-1)?.position ?? 0) + 1;
+}
+
 /** Null where nobody is signed in. */
-function asQueued(
+export function asQueued(
   account: ShownAccount,
   { id, amount, paidOn, reference, feeCheckIds, payOff }: Body,
 ): QueuedCash | null {
-  const { session, queue } = store.getState();
+  const { session } = store.getState();
   const { me, serverAddress } = session;
   if (!me || serverAddress === null) return null;
   return {
     version: 1,
     id,
-    position: (queue.items.at(-1)?.position ?? 0) + 1,
+    position: nextPosition(),
     serverAddress,
     orgId: me.organization.id,
     takenBy: me.id,
