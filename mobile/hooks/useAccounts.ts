@@ -18,18 +18,24 @@ interface AccountListing extends Listing<ListedAccount, { totals: AccountTotals 
 }
 
 /** The server's list, or without the server the same list made from the copy, which has no closed accounts. */
-export function useAccounts({ filter, search, branchId }: Omit<CopySelection, 'limit'>): AccountListing {
+export function useAccounts({
+  filter,
+  search,
+  branchId,
+  officerId,
+  groupId,
+}: Omit<CopySelection, 'limit'>): AccountListing {
   // A search of the default list finds closed accounts too.
   const asked = search && filter === 'open' ? undefined : filter;
   const list = useList(accountRoutes.list, {
-    query: { filter: asked, branchId, search: search || undefined },
+    query: { filter: asked, branchId, officerId, groupId, search: search || undefined },
   });
   const phone = usePhonePayments();
   const { country } = useMe().organization;
   const needsCopy = useNeedsCopy(list) && filter !== 'closed';
   const copy = useStoreState((state) => (needsCopy ? selectCopiedAccounts(state) : undefined));
   const copiedAt = useStoreState((state) => (needsCopy && state.offlineCopy.copy?.fetchedAt) || 0);
-  const selection = JSON.stringify([filter, search, branchId]);
+  const selection = JSON.stringify([filter, search, branchId, officerId, groupId]);
   const [shown, setShown] = useState({ selection, limit: COPY_PAGE_SIZE });
   const limit = shown.selection === selection ? shown.limit : COPY_PAGE_SIZE;
 
@@ -37,9 +43,16 @@ export function useAccounts({ filter, search, branchId }: Omit<CopySelection, 'l
     (limit: number) => {
       const { today } = phone;
       const summarize = listedFromCopy(copiedAt, phone);
-      return copy && listCopied(copy, { filter, search, branchId, limit }, { today, country, summarize });
+      return (
+        copy &&
+        listCopied(
+          copy,
+          { filter, search, branchId, officerId, groupId, limit },
+          { today, country, summarize },
+        )
+      );
     },
-    [copy, copiedAt, filter, search, branchId, country, phone],
+    [copy, copiedAt, filter, search, branchId, officerId, groupId, country, phone],
   );
   const page = useMemo(() => readCopy(limit), [readCopy, limit]);
 

@@ -1,6 +1,14 @@
 import { useMemo } from 'react';
 import sumBy from 'lodash/sumBy';
-import { type AccountFilter, type AccountTotals, listCopied, sharePct, type StaffHome } from '@lending/core';
+import {
+  type AccountFilter,
+  type AccountTotals,
+  type CopyFilter,
+  fitsFilter,
+  listCopied,
+  sharePct,
+  type StaffHome,
+} from '@lending/core';
 import { selectCopiedAccounts } from '@/store/offline/selectors';
 import { useStoreState } from '@/store/store';
 import { listedFromCopy } from '@/utils/unsynced';
@@ -19,7 +27,7 @@ export type HomeStanding = Pick<
  */
 export function useHomeStanding(
   home: Reading<unknown>,
-  branchId: string | undefined,
+  { branchId, officerId, groupId }: CopyFilter,
 ): HomeStanding | undefined {
   const phone = usePhonePayments();
   const { country } = useMe().organization;
@@ -31,9 +39,10 @@ export function useHomeStanding(
   return useMemo(() => {
     if (!copy) return undefined;
     const { today, queued, sent } = phone;
+    const whose = { branchId, officerId, groupId };
     const summarize = listedFromCopy(copiedAt, phone);
     const totalsOf = (filter: AccountFilter): AccountTotals =>
-      listCopied(copy, { filter, search: '', branchId, limit: 0 }, { today, country, summarize }).totals ?? {
+      listCopied(copy, { filter, search: '', ...whose, limit: 0 }, { today, country, summarize }).totals ?? {
         count: 0,
         amount: 0,
       };
@@ -41,7 +50,7 @@ export function useHomeStanding(
       [...queued, ...sent.map(({ payment }) => payment)].map(({ accountId }) => accountId),
     );
     const open = copy
-      .filter((account) => account.bookedOn && (!branchId || account.branchId === branchId))
+      .filter((account) => account.bookedOn && fitsFilter(account, whose))
       .map((account) => (paidHere.has(account.id) ? summarize(account) : account))
       .filter(({ balance }) => balance > 0);
     const [due, atRisk] = [totalsOf('due_today'), totalsOf('at_risk').amount];
@@ -54,5 +63,5 @@ export function useHomeStanding(
       atRisk,
       par30Pct: sharePct(atRisk, sumBy(open, 'balance')),
     };
-  }, [copy, copiedAt, branchId, country, phone]);
+  }, [copy, copiedAt, branchId, officerId, groupId, country, phone]);
 }

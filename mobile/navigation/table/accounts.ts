@@ -16,14 +16,14 @@ import type { ScreenTable } from '../screen';
 
 declare module '../screen' {
   interface ScreenParams {
-    Accounts: { filter?: string; branchId?: string } | undefined;
+    Accounts: { filter?: string; branchId?: string; officerId?: string; groupId?: string } | undefined;
     Account: { id: string };
     Statement: { accountId: string };
     ChangeLoan: { accountId: string };
     Reschedule: { accountId: string };
     RecordPayment: { accountId: string; portion?: string };
     Receipt: { id: string };
-    Collections: { branchId?: string; day?: string } | undefined;
+    Collections: { branchId?: string; officerId?: string; groupId?: string; day?: string } | undefined;
     CorrectPayment: { id: string };
     CashCounts: undefined;
     CashCount: { id: string };

@@ -11,7 +11,7 @@ import { ACCOUNT_COLUMNS } from '@/components/accounts/accountColumns';
 import { AccountRow } from '@/components/accounts/AccountRow';
 import { Card, FilterPills, Page, PagedList, SearchBox, SummaryStrip } from '@/components/base';
 import type { EmptyProps } from '@/components/base/States';
-import { BranchFilter } from '@/components/form';
+import { BranchFilter, PortfolioPicker } from '@/components/form';
 import { LeftOutNotice } from '@/components/offline/CopyCard';
 import { useAccounts } from '@/hooks/useAccounts';
 import { useGo } from '@/hooks/useGo';
@@ -66,12 +66,12 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
   const { money } = useMoney();
   const { setParams } = useNavigation<Choosing>();
   const filter: AccountFilter = ACCOUNT_FILTERS.find((known) => known === params?.filter) ?? 'open';
-  const branchId = params?.branchId;
+  const { branchId, officerId, groupId } = params ?? {};
   const [search, setSearch] = useState('');
   // A search ends on changing tab, or it would hide part of the list that a card on Home opens.
   const onThisTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Accounts');
   if (!onThisTab && search) setSearch('');
-  const accounts = useAccounts({ filter, search, branchId });
+  const accounts = useAccounts({ filter, search, branchId, officerId, groupId });
   const totals = accounts.firstPage?.totals;
   const lacksCash = useUnsyncedAmount() > 0 && !accounts.fromCopy;
   const renderRow = useCallback(
@@ -120,6 +120,7 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
               onSearch={setSearch}
             />
             <Filters filter={filter} branchId={branchId} withClosed={search !== '' && !accounts.fromCopy} />
+            <PortfolioPicker value={{ officerId, groupId }} onChange={setParams} />
             {accounts.fromCopy && <LeftOutNotice />}
             {totals && totals.count > 0 && (
               <Card compact>

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CHANNEL_LABELS, collectionRoutes, type PaymentChannel } from '@lending/core';
+import { CHANNEL_LABELS, collectionRoutes, type PaymentChannel, type PortfolioFilter } from '@lending/core';
 import { Card, FilterPills, Notice, Page, PagedList, StatementRow } from '@/components/base';
 import { CollectionRow } from '@/components/collections/CollectionRow';
 import { type Recorder, SharesCard } from '@/components/collections/SharesCard';
-import { BranchFilter, DayBox } from '@/components/form';
+import { BranchFilter, DayBox, PortfolioPicker } from '@/components/form';
 import { CHANNEL_OPTIONS } from '@/components/payments/paymentLook';
 import { useToday } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
@@ -22,10 +22,14 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
   const { money } = useMoney();
   const [day, setDay] = useState<string | null>(params?.day ?? today);
   const [branchId, setBranchId] = useState(params?.branchId);
+  const [portfolio, setPortfolio] = useState<PortfolioFilter>({
+    officerId: params?.officerId,
+    groupId: params?.groupId,
+  });
   const [recorder, setRecorder] = useState<Recorder>();
   const [channel, setChannel] = useState<PaymentChannel>();
   const collections = useList(collectionRoutes.list, {
-    query: { day: day ?? today, branchId, recordedBy: recorder?.id, channel },
+    query: { day: day ?? today, branchId, ...portfolio, recordedBy: recorder?.id, channel },
   });
   const unsynced = useUnsyncedAmount(day ?? today);
   const shares = collections.firstPage?.shares?.filter((share) => !channel || share.channel === channel);
@@ -68,6 +72,7 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
           <>
             <View style={styles.filters}>
               <BranchFilter value={branchId} onChange={setBranchId} />
+              <PortfolioPicker value={portfolio} onChange={setPortfolio} />
               <FilterPills label="Paid by" options={CHANNELS} value={channel} onChange={setChannel} />
             </View>
             <Card compact>

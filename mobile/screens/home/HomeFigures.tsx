@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { type AccountFilter, type Day, formatDay, groupThousands, type StaffHome } from '@lending/core';
+import {
+  type AccountFilter,
+  type CopyFilter,
+  type Day,
+  formatDay,
+  groupThousands,
+  type StaffHome,
+} from '@lending/core';
 import { Card, SummaryStrip } from '@/components/base';
 import { useToday } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
@@ -13,12 +20,12 @@ import { countOf } from '@/utils/plural';
 export function HomeFigures({
   home,
   standing,
-  branchId,
+  whose,
 }: {
   /** Missing offline, for a branch that was never read. */
   home?: StaffHome;
   standing: HomeStanding;
-  branchId?: string;
+  whose: CopyFilter;
 }): ReactElement {
   const go = useGo();
   const { money } = useMoney();
@@ -27,7 +34,7 @@ export function HomeFigures({
   const { today: collectedOn = today, collectedToday = 0 } = home ?? {};
   // Offline, these may be an earlier day's figures, and must not pass for today's.
   const when = (day: Day): string => (day === today ? 'today' : formatDay(day));
-  const list = (filter: AccountFilter) => (): void => go.open('Accounts', { filter, branchId });
+  const list = (filter: AccountFilter) => (): void => go.open('Accounts', { filter, ...whose });
   return (
     <>
       <Card>
@@ -45,7 +52,7 @@ export function HomeFigures({
               value: home ? money(collectedToday) : '–',
               note: unsynced > 0 ? `${money(unsynced)} more not synced` : undefined,
               tone: collectedToday < 0 ? 'bad' : 'good',
-              onPress: () => go.open('Collections', { branchId, day: collectedOn }),
+              onPress: () => go.open('Collections', { ...whose, day: collectedOn }),
             },
           ]}
         />

@@ -1,9 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import moment from 'moment';
-import { formatDay, homeRoutes, MANAGERS, type StaffHome } from '@lending/core';
+import {
+  type CopyFilter,
+  formatDay,
+  homeRoutes,
+  MANAGERS,
+  type PortfolioFilter,
+  type StaffHome,
+} from '@lending/core';
 import { Card, Chart, EmptyState, Loaded, Page } from '@/components/base';
 import { CollectionRow } from '@/components/collections/CollectionRow';
-import { BranchFilter } from '@/components/form';
+import { BranchFilter, PortfolioPicker } from '@/components/form';
 import { QueueNotice } from '@/components/offline/QueueNotice';
 import { ResolvedCashNotices } from '@/components/offline/ResolvedCashNotices';
 import { useGo } from '@/hooks/useGo';
@@ -17,23 +24,27 @@ export function StaffHomeScreen(): ReactElement {
   const { organization } = useMe();
   const manager = useHasRole(MANAGERS);
   const [branchId, setBranchId] = useState<string>();
-  const home = useRead(homeRoutes.get, { query: { branchId } });
-  const standing = useHomeStanding(home, branchId);
+  const [portfolio, setPortfolio] = useState<PortfolioFilter>({});
+  // All three are named, so that a list which was open with another filter lets go of it.
+  const whose = { branchId, officerId: portfolio.officerId, groupId: portfolio.groupId };
+  const home = useRead(homeRoutes.get, { query: whose });
+  const standing = useHomeStanding(home, whose);
   return (
     <Page title="Home" subtitle={organization.name} reads={[home]}>
       <QueueNotice />
       <ResolvedCashNotices />
       {manager && <BranchFilter value={branchId} onChange={setBranchId} />}
+      <PortfolioPicker value={portfolio} onChange={setPortfolio} />
       {standing && !home.data ? (
-        <HomeFigures standing={standing} branchId={branchId} />
+        <HomeFigures standing={standing} whose={whose} />
       ) : (
         <Loaded read={home}>
           {(data) =>
             'dueToday' in data && (
               <>
-                <HomeFigures home={data} standing={standing ?? data} branchId={branchId} />
+                <HomeFigures home={data} standing={standing ?? data} whose={whose} />
                 <WaitingCard waiting={data.waiting} branchId={branchId} />
-                <RecentCollections home={data} branchId={branchId} />
+                <RecentCollections home={data} whose={whose} />
               </>
             )
           }
@@ -43,7 +54,7 @@ export function StaffHomeScreen(): ReactElement {
   );
 }
 
-function RecentCollections({ home, branchId }: { home: StaffHome; branchId?: string }): ReactElement {
+function RecentCollections({ home, whose }: { home: StaffHome; whose: CopyFilter }): ReactElement {
   const go = useGo();
   const [latest] = home.latestCollections;
   if (!latest) {
@@ -82,7 +93,7 @@ function RecentCollections({ home, branchId }: { home: StaffHome; branchId?: str
       <Card
         rows
         title="Latest payments"
-        onViewAll={() => go.open('Collections', { branchId, day: latest.day })}
+        onViewAll={() => go.open('Collections', { ...whose, day: latest.day })}
       >
         {home.latestCollections.map((collection) => (
           <CollectionRow key={collection.number} collection={collection} />
