@@ -90,3 +90,5 @@ export * from './messages';
 export * from './wording';
 export * from './gsm-alphabet';
 export * from './pay-by-code';
+export * from './api/goods';
+export * from './goods';

@@ -44,6 +44,14 @@ export const ENTRY_KINDS = {
   stray_payout_repaid: 'neither',
   stray_payout_lost: 'neither',
   sale_deposit: 'neither',
+  /** A top-up's payout settles the earlier loan. */
+  refinanced: 'neither',
+  /** That loan owed more, or less, than the payout had kept back for it. */
+  top_up_difference: 'neither',
+  /** These two take a loan or sale out of the total again. */
+  cancellation: 'disbursed',
+  goods_returned: 'disbursed',
+  repossession: 'neither',
   import: 'neither',
   payment: 'collected',
   held_applied: 'collected',

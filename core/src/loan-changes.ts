@@ -12,6 +12,10 @@ export const LOAN_CHANGE_LABELS = {
   reschedule: 'New schedule',
   rollover: 'Rolled over',
   write_off: 'Written off',
+  top_up: 'Settled by a top-up',
+  cancel: 'Cancelled',
+  return: 'Goods returned',
+  repossession: 'Goods repossessed',
 } as const;
 export type LoanChangeKind = keyof typeof LOAN_CHANGE_LABELS;
 export const LOAN_CHANGE_KINDS = Object.keys(LOAN_CHANGE_LABELS) as [LoanChangeKind, ...LoanChangeKind[]];

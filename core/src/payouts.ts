@@ -5,6 +5,9 @@ import { formatPhone } from './phone';
 /** The failure reason of a withdrawal that was turned down. */
 export const DECLINED_BY_CUSTOMER = 'Declined by the customer';
 
+/** The failure reason of a payout whose loan a manager cancelled. */
+export const CANCELLED_BY_LENDER = 'Cancelled by the lender';
+
 export type Deductions = Pick<PayoutQuote, 'fee' | 'refinanced' | 'gross'>;
 
 /** What is left of a loan to pay out, once its fee and any loan that it settles are kept back. */

@@ -38,6 +38,8 @@ export interface ApplicationSource {
   application?: ApplicationReview;
   /** An earlier one whose terms are offered again. */
   like?: ApplicationReview;
+  /** The account that a new one starts out as a top-up of. */
+  settles?: string;
 }
 
 interface ApplicationForm {
@@ -55,13 +57,19 @@ function typedGuarantorOf({ clientId, name, phone, nationalId, amount, answer }:
   return { ...(clientId ? { clientId } : { phone, nationalId }), name, amount, signed: answer === 'signed' };
 }
 
-function valuesOf({ application, like, types }: ApplicationSource): DefaultValues<ApplicationValues> {
+function valuesOf({
+  application,
+  like,
+  types,
+  settles,
+}: ApplicationSource): DefaultValues<ApplicationValues> {
   const source = application ?? like;
   if (!source)
     return {
       product: 'cash_loan',
       loanTypeId: null,
       pricedBy: 'rate',
+      settlesAccountId: settles ?? null,
       collateralIds: [],
       guarantors: [],
       bankAccount: NO_BANK,
@@ -72,6 +80,7 @@ function valuesOf({ application, like, types }: ApplicationSource): DefaultValue
     ...(!isRateOpen(type) && { monthlyRatePct: null, termRatePct: null }),
     ...(like && { firstDueOn: null, serialNumber: null }),
     itemDescription: source.itemDescription,
+    settlesAccountId: application?.settlesAccountId ?? null,
     collateralIds: application?.collateralIds ?? [],
     guarantors: application?.guarantors.map(typedGuarantorOf) ?? [],
     bankAccount: source.bankAccount ?? NO_BANK,
@@ -124,6 +133,7 @@ export function useApplicationForm(source: ApplicationSource): ApplicationForm {
         cashPrice: byCashPrice ? values.cashPrice : null,
         itemDescription: sale ? values.itemDescription : null,
         serialNumber: byCashPrice ? values.serialNumber : null,
+        settlesAccountId: sale ? null : values.settlesAccountId,
         bankAccount: toBank && !sale ? values.bankAccount : null,
       };
     },

@@ -62,8 +62,12 @@ export function usePayoutForm(loan: Disbursement): PayoutForm {
   const transferWay = loan.gatewayConnected ? chosenWay : 'outside';
   const wayOf = (channel?: PayoutChannel): Way => (channel === 'cash' ? 'cash' : transferWay);
   const params = { id: loan.applicationId };
-  const seen = { revision: loan.revision, attempts: loan.attempts };
-  const deductions = deductionsOf(loan);
+  const seen = {
+    revision: loan.revision,
+    attempts: loan.attempts,
+    ...(loan.refinanced > 0 && { refinanced: loan.refinanced }),
+  };
+  const deductions = deductionsOf(loan, loan.refinanced);
 
   async function agreed({ channel = 'mobile_money', net = 0, disbursedOn = today }: Body): Promise<boolean> {
     const runs = repaymentsRunFrom(disbursedOn, today);

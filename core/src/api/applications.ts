@@ -58,6 +58,8 @@ const applicationFields = z.object({
   collateralIds: z.array(idField).max(50, 'Link at most 50 items').optional(),
   guarantors: guarantorsField.optional(),
   bankAccount: bankAccountFields.nullish(),
+  /** Makes a cash loan a top-up: this account's payoff comes out of the payout. */
+  settlesAccountId: idField.nullish(),
   /** Keeps it from the managers until it is submitted. */
   draft: z.boolean().optional(),
 });
@@ -83,6 +85,7 @@ export const applicationSchema = loanTermsSchema.extend({
   itemDescription: z.string().nullable(),
   serialNumber: z.string().nullable(),
   loanTypeId: z.string().nullable(),
+  settlesAccountId: z.string().nullable(),
   loanTypeName: z.string().nullable(),
   status: z.enum(APPLICATION_STATUSES),
   rejectReason: z.string().nullable(),
@@ -137,6 +140,8 @@ export type ClientPast = z.output<typeof clientPastSchema>;
 
 const applicationReviewSchema = applicationSchema.extend({
   clientPhone: z.string(),
+  /** For a top-up: the earlier loan, and what ends it today. */
+  settles: z.object({ accountId: z.string(), accountNo: z.string(), payoff: z.int() }).optional(),
   /** What the client owes on their other accounts. */
   otherBalance: z.int(),
   otherAccountsOverdue: z.int(),
@@ -166,6 +171,7 @@ const applicationEditsSchema = applicationFields.partial().extend({
     'firstDueOn',
     'deposit',
     'serialNumber',
+    'settlesAccountId',
     'collateralIds',
     'guarantors',
     'bankAccount',

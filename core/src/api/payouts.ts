@@ -120,6 +120,8 @@ const disbursementSchema = loanTermsSchema.extend({
   /** What changed after approval. Nothing more is sent: cancelling sends the application to be approved again. */
   outdatedReason: z.string().nullable(),
   attempts: z.int(),
+  /** For a top-up that can be paid out now, what it takes to settle the earlier loan. */
+  refinanced: z.int(),
   /** Money that is with the client beside the loan. Below zero where the provider took back money that they owe on. */
   stray: z.int(),
   /** Every attempt, newest first. */
@@ -144,11 +146,14 @@ const disburseSchema = z.object({
   handedOverBy: idField.optional(),
   depositChannel: payoutChannel.optional(),
   depositReference: optionalTextField(100),
-  seen: seenOf(disbursementSchema, ['revision', 'attempts']),
+  seen: seenOf(disbursementSchema, ['revision', 'attempts', 'refinanced']),
 });
 export type DisburseRequest = z.output<typeof disburseSchema>;
 
-const cancellationSchema = z.object({ reason: reasonField, seen: seenOf(disbursementSchema, ['attempts']) });
+const cancellationSchema = z.object({
+  reason: reasonField,
+  seen: seenOf(disbursementSchema.extend({ balance: z.int() }), ['attempts', 'balance']),
+});
 export type PayoutCancellation = z.output<typeof cancellationSchema>;
 
 const settlementSchema = z.object({
@@ -222,7 +227,8 @@ export const payoutRoutes = {
   cancel: route({
     method: 'POST',
     path: '/accounts/:id/cancel',
-    summary: 'Close an account that was never paid out, and return its application to Approved',
+    summary:
+      'Close an account that was never paid out, or was recorded by mistake, and return its application to Approved',
     roles: MANAGERS,
     params: idParams,
     body: cancellationSchema,

@@ -25,6 +25,7 @@ export function ApplicationFacts({ application }: { application: ApplicationRevi
     itemDescription,
     bankAccount,
     decidedAt,
+    settles,
     otherBalance,
     otherAccountsOverdue: late,
   } = application;
@@ -43,6 +44,15 @@ export function ApplicationFacts({ application }: { application: ApplicationRevi
         {itemDescription !== null && <StatementRow dense label="Item" value={itemDescription} />}
         <StatementRow dense label="Term" value={termsWords(application)} />
         <StatementRow dense label="Interest" value={upperFirst(rateWords(application))} />
+        {settles && (
+          <StatementRow
+            dense
+            label="Top-up of"
+            note={settles.payoff > 0 ? `${money(settles.payoff)} of this loan settles it` : 'Now closed'}
+            value={settles.accountNo}
+            onPress={() => go.open('Account', { id: settles.accountId })}
+          />
+        )}
         <TermRows terms={application} serialNumber={application.serialNumber} />
         {otherBalance > 0 && (
           <StatementRow

@@ -1,8 +1,9 @@
 import type { ComponentType } from 'react';
-import { type Account, canRollOver, type Day, unpaidInterestOf } from '@lending/core';
+import { type Account, canRollOver, type Day, type Goods, unpaidInterestOf } from '@lending/core';
 import type { IconName } from '@/components/base';
 import type { useGo } from '@/hooks/useGo';
 import { PenaltySheet, WaiverSheet } from './AmountSheets';
+import { CancelSheet, RepossessSheet, ReturnSheet, SaleSheet } from './GoodsSheets';
 import { type ChangeSheetProps, RollOverSheet, UndoSheet, WriteOffSheet } from './ReasonSheets';
 
 /** A line of the manager's menu. It opens a sheet or another screen. */
@@ -10,14 +11,17 @@ export type LoanAction = {
   title: string;
   description: string;
   icon: IconName;
-  applies: (account: Account, today: Day) => boolean;
+  applies: (account: Account, today: Day, goods: Goods) => boolean;
 } & (
-  | { Sheet: ComponentType<ChangeSheetProps> }
+  | { Sheet: ComponentType<ChangeSheetProps & { goods: Goods }> }
   | { open: (go: ReturnType<typeof useGo>, account: Account) => void }
 );
 
 /** Paid out, still owing, and not being settled by a top-up. */
 export const isChangeable = ({ payoff }: Account): boolean => payoff !== undefined;
+
+const hasGoods: LoanAction['applies'] = (account, _today, { repossession }) =>
+  isChangeable(account) && account.product === 'credit_sale' && !repossession;
 
 export const LOAN_ACTIONS: LoanAction[] = [
   {
@@ -26,6 +30,13 @@ export const LOAN_ACTIONS: LoanAction[] = [
     icon: 'checkmark-done',
     applies: isChangeable,
     open: (go, { id }) => go.replace('RecordPayment', { accountId: id, portion: 'payoff' }),
+  },
+  {
+    title: 'Top up',
+    description: 'Apply for a larger loan that settles this one',
+    icon: 'trending-up',
+    applies: isChangeable,
+    open: (go, { id, clientId }) => go.replace('NewApplication', { clientId, settles: id }),
   },
   {
     title: 'Reschedule',
@@ -55,6 +66,35 @@ export const LOAN_ACTIONS: LoanAction[] = [
     icon: 'add-circle',
     applies: isChangeable,
     Sheet: PenaltySheet,
+  },
+  {
+    title: 'Goods returned',
+    description: 'End the sale, and give back what was paid',
+    icon: 'return-down-back',
+    applies: hasGoods,
+    Sheet: ReturnSheet,
+  },
+  {
+    title: 'Repossess',
+    description: 'Take the goods back for what is unpaid',
+    icon: 'cube',
+    applies: hasGoods,
+    Sheet: RepossessSheet,
+  },
+  {
+    title: 'Record a sale',
+    description: 'Of repossessed goods or seized collateral',
+    icon: 'pricetag',
+    applies: (account, _today, { forSale }) =>
+      forSale.length > 0 && (isChangeable(account) || Boolean(account.recoverable)),
+    Sheet: SaleSheet,
+  },
+  {
+    title: 'Cancel',
+    description: 'It was recorded by mistake',
+    icon: 'trash',
+    applies: (_account, _today, { cancellable }) => cancellable,
+    Sheet: CancelSheet,
   },
   {
     title: 'Write off',

@@ -1,4 +1,10 @@
-import { awaitsApproval, awaitsCustomer, DECLINED_BY_CUSTOMER, type Withdrawal } from '@lending/core';
+import {
+  awaitsApproval,
+  awaitsCustomer,
+  CANCELLED_BY_LENDER,
+  DECLINED_BY_CUSTOMER,
+  type Withdrawal,
+} from '@lending/core';
 import type { BadgeProps } from '@/components/base';
 
 export function unsentBadge(declined: boolean): BadgeProps {
@@ -12,6 +18,8 @@ export function payoutBadge(payout: Withdrawal, reader: 'customer' | 'staff'): B
   if (payout.laterNews) return { label: 'Arrived late', tone: 'warning', icon: 'alert-circle' };
   if (payout.status === 'sent')
     return { label: payout.channel === 'cash' ? 'Paid' : 'Sent', tone: 'good', icon: 'checkmark-circle' };
+  if (payout.failureReason === CANCELLED_BY_LENDER)
+    return { label: 'Cancelled', tone: 'neutral', icon: 'close-circle' };
   if (payout.status === 'failed') return unsentBadge(payout.failureReason === DECLINED_BY_CUSTOMER);
   if (awaitsApproval(payout)) return { label: 'Waiting for approval', tone: 'warning', icon: 'time' };
   if (!awaitsCustomer(payout)) return { label: 'On its way', tone: 'accent', icon: 'paper-plane' };

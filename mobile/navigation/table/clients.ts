@@ -25,7 +25,7 @@ declare module '../screen' {
     ClientAccounts: { clientId: string };
     Checks: { clientId: string };
     Applications: { status?: string; clientId?: string; branchId?: string } | undefined;
-    NewApplication: { clientId?: string } | undefined;
+    NewApplication: { clientId?: string; settles?: string } | undefined;
     Application: { id: string };
     EditApplication: { id: string };
     CollateralList: { clientId?: string } | undefined;

@@ -4,6 +4,7 @@ import { type ApplicationReview, applicationRoutes, clientRoutes, type LoanType 
 import { CollateralLinks } from '@/components/applications/CollateralLinks';
 import { LoanTypeField } from '@/components/applications/LoanTypeField';
 import { TermFields } from '@/components/applications/TermFields';
+import { TopUpField } from '@/components/applications/TopUpField';
 import { Button, Loaded, Notice, Page } from '@/components/base';
 import { ClientList } from '@/components/clients/ClientList';
 import { SaveButton, SwitchRow, TextField } from '@/components/form';
@@ -42,6 +43,7 @@ function ApplicationForm({
       />
       <LoanTypeField control={control} setValue={setValue} types={types} type={type} />
       <TermFields control={control} setValue={setValue} getValues={getValues} type={type} />
+      {!sale && <TopUpField control={control} clientId={clientId} />}
       <CollateralLinks control={control} clientId={clientId} />
       <GuarantorsField control={control} clientId={clientId} />
       {!sale && (
@@ -118,7 +120,14 @@ export function NewApplicationScreen({ route }: ScreenProps<'NewApplication'>): 
     );
   }
   if (clientId)
-    return <ApplicationForm clientId={clientId} clientName={client.data?.fullName} types={types} />;
+    return (
+      <ApplicationForm
+        clientId={clientId}
+        clientName={client.data?.fullName}
+        settles={route.params?.settles}
+        types={types}
+      />
+    );
   return (
     <ClientList
       title="Who is applying?"

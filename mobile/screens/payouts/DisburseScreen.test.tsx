@@ -34,6 +34,7 @@ function openDisburse(loan, replies) {
         revision: 2,
         attempts: 0,
         stray: 0,
+        refinanced: 0,
         payouts: [],
         ...loan,
       },

@@ -117,7 +117,7 @@ export function PayoutForm({ loan, read }: DisburseProps): ReactElement {
           hint="It comes off their cash count"
         />
       )}
-      {byHand && (
+      {byHand && loan.refinanced === 0 && (
         <DateField
           control={form.control}
           name="disbursedOn"

@@ -84,8 +84,8 @@ export function StrayNotice({ loan }: { loan: Disbursement }): ReactElement {
           }
           message={
             stray > 0
-              ? 'It went out beside the loan. The figure includes the transfer charge.'
-              : 'The provider took it back after the loan had started.'
+              ? 'It went out beside the loan, and is on no account. The figure includes any transfer charge.'
+              : 'It is part of the loan, but the provider took it back or a top-up kept back too much.'
           }
           action={{
             label: stray > 0 ? 'Record what became of it' : 'Record that it was sent again',

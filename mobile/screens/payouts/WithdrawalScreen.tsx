@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import {
   awaitsApproval,
   awaitsCustomer,
+  CANCELLED_BY_LENDER,
   DECLINED_BY_CUSTOMER,
   formatDay,
   type Withdrawal,
@@ -67,6 +68,13 @@ function outcomeOf({ channel, status, failureReason, laterNews, disbursedOn }: W
       message: 'You can close this screen. We will send you an SMS.',
     };
   }
+  if (failureReason === CANCELLED_BY_LENDER)
+    return {
+      icon: 'close',
+      tone: 'neutral',
+      title: 'Cancelled',
+      message: 'This loan was cancelled. You owe nothing for it.',
+    };
   const declined = failureReason === DECLINED_BY_CUSTOMER;
   const next = disbursedOn
     ? 'This loan was paid out by another withdrawal.'

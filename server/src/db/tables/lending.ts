@@ -57,6 +57,8 @@ export interface LendingTables {
     serialNumber: string | null;
     serialKey: string | null;
     loanTypeId: string | null;
+    /** For a top-up, the account that its payout settles. */
+    settlesAccountId: string | null;
     status: 'draft' | 'submitted' | 'approved' | 'rejected' | 'disbursed';
     rejectReason: string | null;
     /** Its creator took it back. It then counts as rejected. */

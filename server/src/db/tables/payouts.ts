@@ -55,6 +55,14 @@ export interface PayoutTables {
     createdAt: Instant;
     endedAt: Instant | null;
   };
+  /** Repossessed goods, or with a `collateralId` seized collateral, whose price less costs became this payment. */
+  goodsSales: {
+    paymentId: string;
+    collateralId: string | null;
+    price: number;
+    costs: number;
+    reason: string;
+  };
   /** What a manager said became of money that a loan's payouts left on no account. */
   strayClearances: {
     id: string;

@@ -19,4 +19,10 @@ export async function extendPayouts({ addColumns, table }: Ddl): Promise<void> {
     { key: ['id'] },
   );
   await addColumns('payments', { purpose: 'text?' });
+  await addColumns('applications', { settlesAccountId: 'text?' });
+  await table(
+    'goodsSales',
+    { paymentId: 'text', collateralId: 'text?', price: 'int', costs: 'int', reason: 'text' },
+    { key: ['paymentId'] },
+  );
 }

@@ -26,6 +26,7 @@ export async function readReplacedSchedule(db: Db, record: ChangeRow): Promise<D
 export async function undoRefusal(db: Db, account: Account, record: ChangeRow): Promise<Refusal | null> {
   const refuse = (message: string): Refusal => new Refusal('conflict', message);
   if (record.paymentId) return refuse('This came with a payment. Reversing that payment undoes it.');
+  if (record.kind === 'top_up') return refuse('A top-up is undone by cancelling the new loan');
   if (account.frozenOn) return refuse('A top-up is on its way to settle this account');
   const later = ({ entryNumber, undoneOn }: ChangeRow): boolean =>
     !undoneOn && entryNumber > record.entryNumber;

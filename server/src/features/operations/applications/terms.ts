@@ -24,19 +24,28 @@ type Fields = Omit<NewApplication, 'id' | 'clientId'>;
 type Priced = StoredTerms & Pick<Application, 'product' | 'loanTypeId'>;
 type Details = Pick<
   Application,
-  'itemDescription' | 'serialNumber' | 'serialKey' | 'bankName' | 'bankAccountNumber' | 'bankAccountName'
+  | 'settlesAccountId'
+  | 'itemDescription'
+  | 'serialNumber'
+  | 'serialKey'
+  | 'bankName'
+  | 'bankAccountNumber'
+  | 'bankAccountName'
 >;
 
 /** Only a credit sale has an item, and only a cash loan is paid into a bank. */
 function detailsOf(product: Application['product'], fields: Partial<Fields>): Details {
   const problem = itemProblem({ ...fields, product });
   if (problem) throw fieldRefusal('itemDescription', problem);
+  if (product === 'credit_sale' && fields.settlesAccountId)
+    throw fieldRefusal('settlesAccountId', 'Only a cash loan can settle an earlier one');
   const sale = product === 'credit_sale' ? fields : null;
   const bank = sale ? null : fields.bankAccount;
   return {
     itemDescription: sale?.itemDescription ?? null,
     serialNumber: sale?.serialNumber ?? null,
     serialKey: sale?.serialNumber ? keyOf(sale.serialNumber) : null,
+    settlesAccountId: fields.settlesAccountId ?? null,
     bankName: bank?.bankName ?? null,
     bankAccountNumber: bank?.accountNumber ?? null,
     bankAccountName: bank?.accountName ?? null,
@@ -100,7 +109,11 @@ export async function editedTerms(
   const wanted = { ...keptBy(edits, asked, type, retyped), ...edits };
   const priced =
     retyped || differences(wanted, asked) ? price(change, wanted, type) : { ...stored, ...storedTerms(copy) };
-  const details = { itemDescription: stored.itemDescription, serialNumber: stored.serialNumber };
+  const details = {
+    itemDescription: stored.itemDescription,
+    serialNumber: stored.serialNumber,
+    settlesAccountId: stored.settlesAccountId,
+  };
   return {
     ...storedTerms(loanTermsOf(priced)),
     product: priced.product,

@@ -21,6 +21,7 @@ import { requireMayBorrow, requireSerialFree } from './guards';
 import { requireMayTakeOver } from './makers';
 import { addPledges, pledgedIds, replacePledges, requirePledgeable } from './pledges';
 import { bankAccountOf, getApplication, lockApplication } from './queries';
+import { requireSettleable } from './settling';
 import { auditApplication, reopenApplication, requireStep } from './steps';
 import { auditedTerms, editedTerms, isSameRequest, newTerms } from './terms';
 
@@ -46,6 +47,7 @@ export function createApplication(
     const terms = await newTerms(change, fields);
     await requireMayBorrow(change, caller.scope, branchId, dob);
     await requireSerialFree(change, { ...terms, id });
+    await requireSettleable(change, { ...terms, clientId });
     await requirePledgeable(tx, { clientId }, collateralIds);
     const named = await describeGuarantors(change, caller.scope, clientId, guarantors);
     const status = fields.draft ? 'draft' : 'submitted';
@@ -131,6 +133,7 @@ export function editApplication(
     await requireMayBorrow(change, caller.scope, application.branchId, application.clientDob);
     await requirePledgeable(tx, application, collateralIds);
     await requireSerialFree(change, { ...terms, id });
+    await requireSettleable(change, { ...application, ...terms });
     await tx.updateTable('applications').set(terms).where('id', '=', id).execute();
     await replacePledges(tx, id, collateralIds);
     await replaceGuarantors(tx, id, named);

@@ -6,12 +6,14 @@ import { getAccount } from '../../books/accounts/detail';
 import { getAccountRow } from '../../books/accounts/queries';
 import { loanChangeHandler } from '../../books/accounts/change-handler';
 import { readPayoff } from '../../books/loans/ending';
+import { goodsEndpoints } from '../goods/routes';
 import { addPenalty, waive } from './penalties';
 import { reschedule, rollOver } from './reschedule';
 import { undoLoanChange } from './undo';
 import { writeOff } from './write-off';
 
 export const loanChangeEndpoints: Endpoint[] = [
+  ...goodsEndpoints,
   endpoint(loanChangeRoutes.payoff, (context, { caller, params, query }) =>
     readSnapshot(context.store, async (db) => {
       const today = todayOf(context, caller);

@@ -6,6 +6,8 @@ import { lockAccount, type LockedAccount } from '../../books/loans/balance';
 import { type ChangeRow, tellClient } from '../../books/loans/changes';
 import { undoChange, undoRefusal } from '../../books/loans/undo';
 import { reviewPenalties } from '../../books/payments/penalties';
+import { undoReturn } from '../goods/returning';
+import { undoCancel } from '../payouts/cancel';
 import { undoPenalty, undoWaiver } from './penalties';
 import { undoRescheduling } from './reschedule';
 
@@ -26,6 +28,10 @@ const UNDOINGS: Record<LoanChangeKind, Undoing> = {
   reschedule: { what: 'The new schedule', undo: undoRescheduling },
   rollover: { what: 'The rollover', undo: undoRescheduling },
   write_off: { what: 'The write-off', undo: undoPlainly },
+  top_up: { what: 'The top-up', undo: undoPlainly },
+  cancel: { what: 'The closing', undo: undoCancel },
+  return: { what: 'The return of goods', undo: undoReturn },
+  repossession: { what: 'The repossession', undo: undoPlainly },
 };
 
 /** Acts once, however often it is asked. Returns the account's id. */

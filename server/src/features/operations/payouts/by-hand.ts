@@ -21,6 +21,7 @@ import { receiveDeposit } from '../../books/payments/deposits';
 import { getStaff } from '../../people/staff/queries';
 import { checkReference } from '../payments/references';
 import { handedOverText, textClient } from './messages';
+import { chargeChanged } from './quote';
 import { completePayout, savePayout } from './steps';
 import { strayOf } from './strays';
 
@@ -124,6 +125,16 @@ export async function payByHand(
   { channel, day, deductions }: { channel: PayoutChannel; day: Day; deductions: Deductions },
 ): Promise<void> {
   const { id, reference } = request;
+  if (deductions.refinanced > 0) {
+    if (day !== change.today)
+      throw fieldRefusal(
+        'disbursedOn',
+        "A top-up settles the earlier loan at today's figure, so it is dated today",
+      );
+    const quote = payoutFigures(deductions, request.charge ?? 0);
+    const chargeKnown = channel === 'cash' || request.charge !== undefined;
+    if (chargeKnown && quote.net !== (request.net ?? quote.net)) throw chargeChanged(change, quote);
+  }
   const figures = figuresOf(deductions, request);
   const handedOverBy = channel === 'cash' ? await holderOf(change, caller, request) : null;
   await takeInLateArrival(change, account, channel);

@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   type Deductions,
-  deductionsOf,
   type DisburseRequest,
   fieldRefusal,
   found,
@@ -32,6 +31,7 @@ import { countAttempts, findAccountOf, getPayout } from './queries';
 import { chargeChanged, type Party, partyOf, quoteTo, requireApproved } from './quote';
 import { payoutHandler } from './reports';
 import { savePayout } from './steps';
+import { freezeEarlier, readDeductions } from './top-up';
 
 /** A price, and the destination that it was given for. */
 interface Priced extends PayoutQuote {
@@ -119,6 +119,7 @@ async function startTransfer(
     source: 'gateway',
     confirmBy,
   });
+  await freezeEarlier(change, payout);
   if (confirmBy === 'customer') return textClient(change, account, offerText(change, payout));
   await saveTransfer(change, { id, direction: 'payout', party, amount: payout.net, charge: payout.charge });
 }
@@ -148,7 +149,9 @@ async function attempt(
     await requireNoLivePayout(tx, existing);
     await requireApprovalStands(tx, existing);
   } else await requireMayBorrow(change, caller.scope, application.branchId, application.clientDob);
-  requireAsSeen({ ...application, attempts: await countAttempts(tx, applicationId) }, request.seen);
+  const deductions = await readDeductions(change, application);
+  const attempts = await countAttempts(tx, applicationId);
+  requireAsSeen({ ...application, attempts, refinanced: deductions.refinanced }, request.seen);
   const open = async (id?: string): Promise<LockedAccount> => ({
     ...(existing ?? (await openAccount(change, application, id))),
     phone,
@@ -161,7 +164,6 @@ async function attempt(
     return { done };
   }
   const channel = requireChannel(request);
-  const deductions = deductionsOf(application);
   if (done === 'by_hand') {
     await payByHand(change, caller, await open(), request, { channel, day, deductions });
     return { done };

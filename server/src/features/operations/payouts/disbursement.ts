@@ -1,23 +1,27 @@
 import {
   awaitsCustomer,
+  CANCELLED_BY_LENDER,
   type Disbursement,
   type Payout,
   type PayoutCancellation,
-  Refusal,
 } from '@lending/core';
 import type { Actor, Caller } from '../../../caller';
-import { type Change, makeChange } from '../../../change';
+import { type Change, makeChange, todayOf } from '../../../change';
 import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
 import { requireAsSeen } from '../../../seen';
 import { bankAccountOf, lockApplication, type LockedApplication } from '../applications/queries';
+import { readSettled } from '../applications/settling';
 import { moveApplication, resubmit } from '../applications/steps';
 import { lockAccount } from '../../books/loans/balance';
 import { cancelAccount } from '../../books/loans/opening';
 import { loanTermsOf } from '../../books/loans/terms';
 import { findDeposit } from '../../books/payments/deposits';
-import { appliedOn } from './by-hand';
+import { requireRecentPassword } from '../../people/access/sessions';
+import { lockForChange } from '../../books/loans/changes';
 import { findGateway } from '../../base/transfers/gateways';
+import { appliedOn } from './by-hand';
+import { cancelStarted } from './cancel';
 import { requireNoDoubt, requireNoLivePayout } from './guards';
 import { cancelledText, textClient } from './messages';
 import { findOutdated } from './outdated';
@@ -69,6 +73,7 @@ export async function readDisbursement(
       accountId: account?.id ?? null,
       outdatedReason: outdated?.outdatedReason ?? null,
       attempts: payouts.length,
+      refinanced: (await readSettled(tx, application, todayOf(context, caller)))?.payoff ?? 0,
       stray: await strayOf(tx, application.orgId, applicationId),
       payouts,
     };
@@ -105,12 +110,21 @@ export async function cancelDisbursement(
     const { tx } = change;
     const account = await lockAccount(tx, caller.scope, accountId);
     if (account.cancelledAt) return account.applicationId;
-    if (account.disbursedAt)
-      throw new Refusal('conflict', 'This account has been paid out, so it cannot be cancelled');
-    requireAsSeen({ attempts: await countAttempts(tx, account.applicationId) }, seen);
+    requireAsSeen(
+      { attempts: await countAttempts(tx, account.applicationId), balance: account.balance },
+      seen,
+    );
+    if (account.disbursedAt) {
+      requireRecentPassword(context, caller);
+      const running = await lockForChange(change, caller.scope, accountId, 'cancel', {
+        seen: { balance: seen?.balance },
+      });
+      if (running) await cancelStarted(change, running, reason);
+      return account.applicationId;
+    }
     const live = await findLivePayout(tx, accountId);
     if (live && awaitsCustomer(live))
-      await failPayout(change, live, 'Cancelled by the lender', { action: 'cancelled', reason });
+      await failPayout(change, live, CANCELLED_BY_LENDER, { action: 'cancelled', reason });
     await requireNoLivePayout(tx, account);
     await requireNoDoubt(tx, account.applicationId);
     await cancelAccount(change, account, reason);

@@ -1,6 +1,5 @@
 import {
   type Deductions,
-  deductionsOf,
   fieldRefusal,
   formatMoney,
   type PayoutChannel,
@@ -9,11 +8,13 @@ import {
   Refusal,
 } from '@lending/core';
 import type { Author, Caller } from '../../../caller';
+import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import type { Row } from '../../../db/tables';
 import type { BankDestination, Wallet } from '../../../providers/gateway';
 import { bankAccountOf, lockApplication } from '../applications/queries';
 import { findGateway, quoteCharge } from '../../base/transfers/gateways';
+import { readDeductions } from './top-up';
 
 export type Party = Wallet | BankDestination;
 type Frozen = Pick<Row<'applications'>, 'walletPhone' | 'bankName' | 'bankAccountNumber' | 'bankAccountName'>;
@@ -56,7 +57,12 @@ export async function quoteTo(
 
 export function chargeChanged({ organization }: Author, quote: PayoutQuote): Refusal {
   const [charge, net] = [quote.charge, quote.net].map((amount) => formatMoney(amount, organization.currency));
-  const message = `The charge is now ${charge}, so the amount received is ${net}. Nothing was sent.`;
+  const settling =
+    quote.refinanced > 0
+      ? `Settling the earlier loan takes ${formatMoney(quote.refinanced, organization.currency)}. `
+      : '';
+  const charged = quote.charge > 0 || !settling ? `The charge is now ${charge}, so the` : 'So the';
+  const message = `${settling}${charged} amount received is ${net}. Nothing was sent.`;
   return new Refusal('quote_changed', message, { ...quote, quote });
 }
 
@@ -76,7 +82,7 @@ export async function quotePayout(
   requireApproved(application);
   if (application.product === 'credit_sale')
     throw new Refusal('conflict', 'No money is sent for a credit sale');
-  const deductions = deductionsOf(application);
+  const deductions = await makeChange(context, caller, (change) => readDeductions(change, application));
   if (channel === 'cash') return payoutFigures(deductions, 0);
   return quoteTo(context, caller, partyOf(application, channel, application.clientPhone), deductions);
 }

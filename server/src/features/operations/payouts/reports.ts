@@ -19,6 +19,7 @@ import {
   type Outcomes,
   REVERSED,
 } from './steps';
+import { reopenEarlier } from './top-up';
 
 type Payout = Row<'payouts'>;
 
@@ -73,7 +74,10 @@ async function takeBack(change: Change, account: LockedAccount, payout: Payout):
     if (spare) {
       const sent = { status: 'sent', failureReason: null, problem: 'late_success' } as const;
       await editPayout(change, spare, sent, { action: 'succeeded_after_failure' });
-    } else await suspendAccount(change, account, REVERSED);
+    } else {
+      await suspendAccount(change, account, REVERSED);
+      await reopenEarlier(change, account, payout, REVERSED);
+    }
   } else await editPayout(change, payout, { problem: 'reversed' }, { action: 'reversed' });
   await postStrayPayout(change, payout, account.branchId, 'back');
   await textClient(change, account, takenBackText(change, payout));

@@ -10,6 +10,7 @@ import { startAccount } from '../../books/loans/opening';
 import { accountOf, lockPayee, parentOf, type Payee } from '../../books/payments/payee';
 import { sentText, textClient } from './messages';
 import { getPayout } from './queries';
+import { releaseEarlier, settleEarlier } from './top-up';
 
 type Payout = Row<'payouts'>;
 type Event = Omit<AuditEvent, 'entity' | 'entityId'>;
@@ -101,6 +102,7 @@ export async function failPayout(
   event: Event,
 ): Promise<void> {
   await editPayout(change, payout, { status: 'failed', failureReason, endedAt: change.now }, event);
+  await releaseEarlier(change, payout);
 }
 
 /** The money has reached the customer, so the loan starts and they are told. */
@@ -122,4 +124,5 @@ export async function completePayout(
   await postStrayPayout(change, payout, account.branchId, 'back');
   const started = await startAccount(change, account, payout, day);
   await textClient(change, account, sentText(change, started, payout));
+  await settleEarlier(change, started, payout);
 }

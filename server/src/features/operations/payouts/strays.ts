@@ -116,6 +116,6 @@ export async function clearStray(
   const text =
     stray > 0
       ? `Received ${money(amount)} that had reached you beside your loan. Thank you.`
-      : `We paid you ${money(amount)} in place of the transfer that the provider reversed.`;
+      : `We paid you ${money(amount)} that was still due to you from your loan.`;
   await queueSms(change, { kind: 'receipt', phone, clientId, text });
 }

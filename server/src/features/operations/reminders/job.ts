@@ -80,6 +80,7 @@ function findUnpaid(
     .whereRef('instalments.amountPaid', '<', 'instalments.amountDue')
     .where('accounts.orgId', '=', orgId)
     .where('accounts.status', '<>', 'closed')
+    .where('accounts.repossessedOn', 'is', null)
     .where('accounts.frequency', 'in', frequencies)
     .orderBy('instalments.accountNumber')
     .limit(BATCH)

@@ -7,6 +7,7 @@ import { listClientChecks } from '../../people/checks/queries';
 import { getClient } from '../../people/clients/queries';
 import { listPledged } from '../../operations/collateral/queries';
 import { getApplication } from '../../operations/applications/queries';
+import { readSettled } from '../../operations/applications/settling';
 import { readClientPast } from './past';
 
 const LATEST_CHECKS = { limit: 5 };
@@ -44,6 +45,7 @@ export async function reviewApplication(
     collateral,
     guarantors: await readGuarantors(db, id),
     past: await readClientPast(db, application, today),
+    settles: application.status === 'disbursed' ? undefined : await readSettled(db, application, today),
     checks,
   };
 }

@@ -14,7 +14,10 @@ export function* payoutFaults(
 
   // Goods are handed over, and an imported loan was paid out before it came here.
   const moneyWasSent =
-    account.product === 'cash_loan' && account.disbursedAt !== null && account.loanNo === null;
+    account.product === 'cash_loan' &&
+    account.disbursedAt !== null &&
+    account.loanNo === null &&
+    !account.cancelledAt;
   const sent = live.some(({ status }) => status === 'sent');
   if (sent !== moneyWasSent)
     yield sent ? 'a payout was sent that did not start it' : 'it started with no payout sent';
