@@ -10,7 +10,7 @@ const wordingSchema = z.object({
   /** The lender's own, or else the standard one. */
   wording: z.string(),
 });
-export type Wording = z.output<typeof wordingSchema>;
+export type SmsWording = z.output<typeof wordingSchema>;
 
 const rewordingSchema = z.object({
   /** Null goes back to the standard wording. */

@@ -6,7 +6,7 @@ import {
   type MessageKind,
   MESSAGES,
   type Rewording,
-  type Wording,
+  type SmsWording,
   wordingProblem,
 } from '@lending/core';
 import type { Change } from '../../../change';
@@ -45,7 +45,7 @@ export async function reword(
   change: Change,
   kind: MessageKind,
   { seen, ...body }: Rewording,
-): Promise<Wording> {
+): Promise<SmsWording> {
   const { tx, organization } = change;
   const { standard } = MESSAGES[kind];
   const wording = body.wording ?? standard;

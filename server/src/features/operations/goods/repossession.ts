@@ -87,7 +87,8 @@ export async function sellGoods(
     `We sold "${item.description}" for ${money(price)}${less}. ${money(net)} goes to your account ${accountNoOf(account.number)}.`,
   );
   await receivePayment(change, account, {
-    ...(channel !== 'cash' && (await checkReference(change, account, reference))),
+    ...(channel !== 'cash' &&
+      (await checkReference(change, account, { id, channel, reference, amount: net, paidOn: today }))),
     id,
     purpose: 'proceeds',
     source: 'staff',
