@@ -47,7 +47,7 @@ test('a reminder and a reversal name all that is owed', async () => {
 
   await lender.moveTo('2027-03-12T06:00:00Z');
   expect((await reminders()).at(-1)).toContain(
-    'With UGX 300,000 from before and UGX 5,000 in check fees, the total is UGX 605,000.',
+    'UGX 300,000 is overdue. Check fees: UGX 5,000. The total is UGX 605,000. Pay through the app',
   );
 });
 
