@@ -140,7 +140,8 @@ async function postCorrection(
   const rise = amount - was;
   const kind = rise > 0 ? 'penalty' : 'penalty_withdrawn';
   const latest = (await readStandingEntries(change.tx, { sourceId: id })).at(-1);
-  const happenedOn = dating === 'today' ? change.today : (latest?.day ?? day);
+  const ownDay = latest?.day ?? day;
+  const happenedOn = dating === 'own_day' && ownDay < change.today ? ownDay : change.today;
   const entry = { kind, happenedOn, amount: rise, balanceChange: rise, sourceId: id, postings: [] } as const;
   const posted = await postToAccount(change, account, [entry]);
   await savePenalty(change.tx, { ...penalty, entryNumber: penalty.entryNumber || posted.entry.number });
@@ -200,7 +201,9 @@ export async function correctPenalties(
     pass = await correct(change, pass.account, dating);
     held.push(...pass.held);
   }
-  return { account: await editAccount(change.tx, pass.account, { penalizedThrough: change.today }), held };
+  // It never moves back, even if the clock has, or an instalment would be judged twice.
+  const penalizedThrough = start.penalizedThrough > change.today ? start.penalizedThrough : change.today;
+  return { account: await editAccount(change.tx, pass.account, { penalizedThrough }), held };
 }
 
 /** After a rescheduling is undone, the penalties that its schedule brought are judged by the one that is back. */

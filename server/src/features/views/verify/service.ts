@@ -4,6 +4,7 @@ import { accountFaults } from './account-rules';
 import { cashBreaches } from './cash-rules';
 import { bookTotals, groupedBy } from './groups';
 import { journalBreaches } from './journal-rules';
+import { loanChangeBreaches } from './loan-change-rules';
 import { feeFaults, paymentFaults } from './payment-rules';
 import { payoutFaults } from './payout-rules';
 import { potBreaches } from './pot-rules';
@@ -55,7 +56,7 @@ export function findBreaches({ store }: Pick<Context, 'store'>): Promise<string[
     .setIsolationLevel('repeatable read')
     .execute(async (snapshot) => {
       const breaches = [...(await journalBreaches(snapshot)), ...(await cashBreaches(snapshot))];
-      breaches.push(...(await potBreaches(snapshot)));
+      breaches.push(...(await potBreaches(snapshot)), ...(await loanChangeBreaches(snapshot)));
       for await (const batch of readBook(snapshot)) breaches.push(...breachesIn(batch));
       return breaches;
     });
