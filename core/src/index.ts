@@ -92,3 +92,4 @@ export * from './gsm-alphabet';
 export * from './pay-by-code';
 export * from './api/goods';
 export * from './goods';
+export * from './round';
