@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, startTransition, useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import clamp from 'lodash/clamp';
 import {
@@ -89,7 +89,7 @@ export function ScheduleCard({ instalments }: { instalments: PaidInstalment[] })
           small
           kind="text"
           label={`Show all ${countOf(length, 'instalment')}`}
-          onPress={() => setWhole(true)}
+          onPress={() => startTransition(() => setWhole(true))}
         />
       )}
     </Card>

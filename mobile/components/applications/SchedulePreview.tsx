@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, startTransition, useMemo, useState } from 'react';
 import { costOf, formatDay, type LoanPrice, type LoanTerms, type ScheduledInstalment } from '@lending/core';
 import { Button, Card, StatementRow, Unfolding } from '@/components/base';
 import { useToday } from '@/hooks/useClock';
@@ -25,7 +25,7 @@ const renderInstalment = (instalment: ScheduledInstalment): ReactElement => (
   <InstalmentRow key={instalment.seq} {...instalment} />
 );
 
-export function PricedSchedule({ terms, price }: { terms: LoanTerms; price: LoanPrice }): ReactElement {
+function PlainPricedSchedule({ terms, price }: { terms: LoanTerms; price: LoanPrice }): ReactElement {
   const { money, amount } = useMoney();
   const { instalments } = price;
   // Other terms fold it again, so that typing never redraws hundreds of rows.
@@ -43,13 +43,15 @@ export function PricedSchedule({ terms, price }: { terms: LoanTerms; price: Loan
           small
           kind="text"
           label={whole ? 'Hide the instalments' : `Show all ${countOf(instalments.length, 'instalment')}`}
-          onPress={() => setOpened(whole ? undefined : price)}
+          onPress={() => startTransition(() => setOpened(whole ? undefined : price))}
         />
       )}
       {(whole || !long) && <Unfolding items={instalments} renderItem={renderInstalment} />}
     </Card>
   );
 }
+
+export const PricedSchedule = memo(PlainPricedSchedule);
 
 /** The same arithmetic as the real schedule, counted as if the money went out today. */
 export function SchedulePreview({ terms }: { terms: LoanTerms }): ReactElement {

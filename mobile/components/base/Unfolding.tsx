@@ -51,7 +51,12 @@ export function Unfolding<T>({ openAt = 0, ...rows }: Props<T> & { openAt?: numb
     <>
       {pages.length > 1 && (
         <View style={styles.pages}>
-          <FilterPills label="Rows to show" options={pages} value={start} onChange={choose} />
+          <FilterPills
+            label="Rows to show"
+            options={pages}
+            value={start}
+            onChange={(page) => startTransition(() => choose(page))}
+          />
         </View>
       )}
       <RowsFrom key={start} {...rows} start={start} />
