@@ -76,7 +76,11 @@ async function shift(
   assert(numUpdatedRows === 1n, 'only a member has pots');
 }
 
-async function requireFree(change: Change, { clientId, pot }: PotRef, amount: number): Promise<void> {
+export async function requireFree(
+  change: Pick<Change, 'tx' | 'organization'>,
+  { clientId, pot }: PotRef,
+  amount: number,
+): Promise<void> {
   const { free } = (await readPots(change.tx, clientId))[pot];
   if (amount <= free) return;
   const { organization } = change;

@@ -27,5 +27,5 @@ export async function outdateApprovals(change: Change, reach: Reach, reason: str
   if (product) waiting = waiting.where('product', '=', product);
   for (const application of await waiting.execute()) await resubmit(change, application, reason);
   await outdatePayouts(change, reach, reason);
-  if (!applicationId && !product) await dropWaitingWithdrawals(change, reason, clientId);
+  if (!applicationId) await dropWaitingWithdrawals(change, reason, clientId);
 }

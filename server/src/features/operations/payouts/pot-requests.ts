@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   eachPot,
-  fieldRefusal,
   type Membership,
   type PayoutQuote,
   payoutFigures,
@@ -32,7 +31,7 @@ import {
   lockMember,
   type Member,
 } from '../../books/savings/members';
-import { readPots, setAside } from '../../books/savings/pots';
+import { readPots, requireFree, setAside } from '../../books/savings/pots';
 import { presentMembership } from '../../books/savings/queries';
 import { requireRecentPassword } from '../../people/access/sessions';
 import { bankAccountOf } from '../applications/queries';
@@ -117,6 +116,14 @@ function requireAgreed(caller: Caller, { figures }: Price, { net = figures.net }
   if (net !== figures.net) throw chargeChanged(caller, figures);
 }
 
+function requireWithdrawable({ organization }: Caller, { leftOn }: Member, pot: Pot): void {
+  if (pot !== 'shares' || leftOn) return;
+  throw new Refusal(
+    'conflict',
+    `${potNameOf(organization, pot)} go to another member, or are paid out on leaving`,
+  );
+}
+
 export async function askWithdrawal(
   context: Context,
   caller: Caller,
@@ -125,18 +132,17 @@ export async function askWithdrawal(
 ): Promise<Withdrawal> {
   const { db } = context.store;
   const parts = potAmountsOf({ [pot]: request.amount });
-  await getMember(db, caller.scope, clientId);
+  const asker = await getMember(db, caller.scope, clientId);
   if (!(await isRepeat(db, clientId, request, parts))) {
+    requireWithdrawable(caller, asker, pot);
     // Whoever holds the member's phone must not be able to name an account of their own.
     if (request.channel === 'bank' && caller.role === 'customer') requireRecentPassword(context, caller);
+    await requireFree({ ...caller, tx: db }, { clientId, pot }, request.amount);
     const price = await priceWithdrawal(context, caller, clientId, request);
     await makeChange(context, caller, async (change) => {
       const member = await lockMember(change.tx, caller.scope, clientId);
       if (await isRepeat(change.tx, clientId, request, parts)) return;
-      if (pot === 'shares' && !member.leftOn) {
-        const name = potNameOf(change.organization, pot);
-        throw fieldRefusal('pot', `${name} go to another member, or are paid out on leaving`, 'conflict');
-      }
+      requireWithdrawable(caller, member, pot);
       requireAgreed(caller, price, request);
       await saveWithdrawal(change, member, request, price, parts);
     });
