@@ -1,10 +1,19 @@
 import { useEffect, useState } from 'react';
-import { changedParts, type CheckoutQuote, checkoutRoutes, type QuotePart } from '@lending/core';
+import {
+  changedParts,
+  type CheckoutQuote,
+  checkoutRoutes,
+  type QuoteBody,
+  type QuotePart,
+} from '@lending/core';
 import { type Failure, isInDoubt, isRefusal } from '@/services/failure';
 import { newId } from '@/services/ids';
 import { ask } from '@/store/send';
 import { useSend } from './useSend';
 import { useOnline } from './useSession';
+
+/** An account, or a member's pot. */
+export type CheckoutTarget = Pick<QuoteBody, 'accountId' | 'clientId' | 'pot'>;
 
 /** Left out, they are what is due and the registered number. */
 export interface CheckoutChoice {
@@ -22,6 +31,7 @@ interface State {
 }
 
 export interface Checkout extends Omit<State, 'offer'> {
+  target: CheckoutTarget;
   quote: CheckoutQuote | undefined;
   /** What differs from the quote that the customer last tried to confirm. */
   changed: QuotePart[];
@@ -38,7 +48,7 @@ function offerOf(quote: CheckoutQuote, before?: CheckoutQuote): State['offer'] {
 }
 
 export function useCheckout(
-  accountId: string,
+  { accountId, clientId, pot }: CheckoutTarget,
   firstChoice: CheckoutChoice,
   onPrompt: (paymentId: string) => void,
 ): Checkout {
@@ -52,7 +62,7 @@ export function useCheckout(
   useEffect(() => {
     if (!needsQuote) return;
     let wanted = true;
-    void ask(checkoutRoutes.quote, { body: { ...choice, accountId } }).then((outcome) => {
+    void ask(checkoutRoutes.quote, { body: { ...choice, accountId, clientId, pot } }).then((outcome) => {
       if (!wanted) return;
       setState(
         outcome.ok ? { choice, offer: offerOf(outcome.reply) } : { choice, quoteFailure: outcome.failure },
@@ -60,7 +70,7 @@ export function useCheckout(
     });
     return () => void (wanted = false);
     // `online` is here so that the connection's return asks again.
-  }, [accountId, choice, needsQuote, online]);
+  }, [accountId, clientId, pot, choice, needsQuote, online]);
 
   async function confirm(): Promise<void> {
     if (!offer) return;
@@ -80,6 +90,7 @@ export function useCheckout(
   }
 
   return {
+    target: { accountId, clientId, pot },
     choice,
     quote: offer?.quote,
     changed: offer?.changed ?? [],

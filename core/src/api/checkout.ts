@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { EVERYONE } from '../roles';
 import { amountField, idField, optionalTextField } from './fields';
+import { potField } from './members';
 import { paymentSchema } from './payments';
 import { route } from './route';
 
 export const checkoutQuoteSchema = z.object({
   quoteId: z.string(),
-  accountId: z.string(),
+  /** Null where it is paid into a member's `pot`. */
+  accountId: z.string().nullable(),
+  pot: potField.optional(),
   /** The wallet that will get the prompt. */
   phone: z.string(),
   amount: z.int(),
@@ -28,15 +31,23 @@ export const checkoutQuoteSchema = z.object({
 });
 export type CheckoutQuote = z.output<typeof checkoutQuoteSchema>;
 
-const quoteBody = z.object({
-  accountId: idField,
-  /** Left out, it is everything due up to today with any penalties, or else the rest of the next instalment. */
-  amount: amountField.optional(),
-  /** Pays the loan off, as an `amount` that is today's payoff figure also does. */
-  payOff: z.boolean().optional(),
-  /** Another wallet. Only a customer may name one. */
-  phone: optionalTextField(30).optional(),
-});
+const quoteBody = z
+  .object({
+    accountId: idField.optional(),
+    /** In place of an account, these two and an `amount` pay into a member's pot. */
+    clientId: idField.optional(),
+    pot: potField.optional(),
+    /** Left out, it is everything due up to today with any penalties, or else the rest of the next instalment. */
+    amount: amountField.optional(),
+    /** Pays the loan off, as an `amount` that is today's payoff figure also does. */
+    payOff: z.boolean().optional(),
+    /** Another wallet. Only a customer may name one. */
+    phone: optionalTextField(30).optional(),
+  })
+  .refine(({ accountId, clientId, pot }) => (accountId ? !pot : clientId && pot), {
+    path: ['accountId'],
+    error: 'Name an account, or a member and their pot',
+  });
 export type QuoteBody = z.output<typeof quoteBody>;
 
 const confirmBody = z.object({

@@ -21,6 +21,7 @@ import {
 } from './fields';
 import { portfolioQuery } from './portfolios';
 import { guaranteeSchema } from './guarantors';
+import { membershipSchema } from './members';
 import { route } from './route';
 import { seenOf } from './seen';
 
@@ -88,6 +89,7 @@ const clientDetailSchema = clientSchema.extend({
   collateral: pageOf(collateralSchema),
   guarantees: z.array(guaranteeSchema),
   checks: clientChecksSchema,
+  membership: membershipSchema.nullable(),
 });
 export type ClientDetail = z.output<typeof clientDetailSchema>;
 

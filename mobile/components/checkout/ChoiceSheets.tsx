@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { type AccountSummary, checkoutRoutes, payableOn } from '@lending/core';
+import { checkoutRoutes } from '@lending/core';
 import { Button, Sheet } from '@/components/base';
 import { AmountField, PhoneField, SaveButton } from '@/components/form';
 import type { Checkout } from '@/hooks/useCheckout';
@@ -8,7 +8,6 @@ import { useMoney } from '@/hooks/useSession';
 import { ask } from '@/store/send';
 
 interface Props {
-  account: AccountSummary;
   checkout: Checkout;
   onClose: () => void;
 }
@@ -17,7 +16,7 @@ const MISSING = { amount: 'Enter an amount', phone: 'Enter a phone number' };
 
 /** Changes one part of the choice, and closes only once the server has quoted for it. */
 function useChoiceForm(
-  { account, checkout, onClose }: Props,
+  { checkout, onClose }: Props,
   field: keyof typeof MISSING,
 ): RouteForm<BodyOf<typeof checkoutRoutes.quote>> {
   const open = useRef(false);
@@ -29,7 +28,7 @@ function useChoiceForm(
     extra: (values) => ({
       ...checkout.choice,
       ...(field === 'amount' && { payOff: undefined }),
-      accountId: account.id,
+      ...checkout.target,
       [field]: values[field],
     }),
     check: (values) => (values[field] ? undefined : { [field]: MISSING[field] }),
@@ -44,7 +43,7 @@ function useChoiceForm(
   });
 }
 
-export function AmountSheet(props: Props): ReactElement {
+export function AmountSheet({ most, ...props }: Props & { most?: number }): ReactElement {
   const { money } = useMoney();
   const form = useChoiceForm(props, 'amount');
   return (
@@ -53,7 +52,7 @@ export function AmountSheet(props: Props): ReactElement {
         control={form.control}
         name="amount"
         label="Amount"
-        hint={`Up to the balance of ${money(payableOn(props.account))}`}
+        hint={most === undefined ? undefined : `Up to the balance of ${money(most)}`}
         onSubmitEditing={form.submit}
       />
       <SaveButton form={form} label="See the total" needsConnection />

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { formatPhone, PRODUCT_LABELS, STAFF } from '@lending/core';
+import { formatPhone, payableOn, PRODUCT_LABELS, STAFF } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
 import { RefusedCashNotice } from '@/components/accounts/MoneyAside';
 import { acceptsMoney } from '@/components/accounts/standing';
@@ -24,7 +24,7 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
   const read = useAccount(params.accountId);
   const showStatus = (id: string): void => go.replace('PaymentStatus', { id });
   const checkout = useCheckout(
-    params.accountId,
+    { accountId: params.accountId },
     { amount: Number(params.amount) || undefined, phone: params.wallet },
     showStatus,
   );
@@ -122,7 +122,7 @@ function CheckoutBody({
     if (next === 'other') setSheet('amount');
     else choose({ ...choice, amount: undefined, payOff: next === 'payoff' || undefined });
   }
-  const sheetProps = { account, checkout, onClose: () => setSheet(undefined) };
+  const sheetProps = { checkout, onClose: () => setSheet(undefined) };
 
   return (
     <>
@@ -162,7 +162,7 @@ function CheckoutBody({
       ) : (
         <NoQuote account={account} checkout={checkout} staff={staff} label={label} />
       )}
-      {sheet === 'amount' && <AmountSheet {...sheetProps} />}
+      {sheet === 'amount' && <AmountSheet {...sheetProps} most={payableOn(account)} />}
       {sheet === 'wallet' && <WalletSheet {...sheetProps} />}
     </>
   );

@@ -1,11 +1,14 @@
-import type { Day } from '@lending/core';
+import type { Day, Pot } from '@lending/core';
 import type { Generated } from 'kysely';
 import type { Instant, Json } from './columns';
 
 export interface CheckoutTables {
   checkoutQuotes: {
     id: string;
-    accountId: string;
+    accountId: string | null;
+    /** These two are set in its place for a payment into a pot. */
+    memberId: string | null;
+    pot: Pot | null;
     chosenAmount: number | null;
     chosenPhone: string | null;
     /** Set where the customer chose to pay the loan off: the day that the figure is for. */

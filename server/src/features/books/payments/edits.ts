@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import type { PotAmounts } from '@lending/core';
 import type { Change } from '../../../change';
 import type { Db, Row } from '../../../db/tables';
 
@@ -30,7 +31,7 @@ export async function acceptRepeat({ tx, now }: Change, id: string): Promise<boo
 export async function correctPendingPayment(
   tx: Db,
   payment: Payment,
-  amounts: Pick<Payment, 'amount' | 'charge' | 'feesIncluded' | 'feeCheckIds'>,
+  amounts: Pick<Payment, 'amount' | 'charge' | 'feesIncluded' | 'feeCheckIds'> & Partial<PotAmounts>,
 ): Promise<void> {
   assert(!payment.countedAt, 'a payment that counts keeps its amounts');
   await tx.updateTable('payments').set(amounts).where('id', '=', payment.id).execute();

@@ -38,7 +38,7 @@ async function count(
   const saved = totalOfPots(money);
   assert(account ? saved <= amount : saved === amount + feesIncluded, 'the parts of a payment add up');
   const parts = potAmountsOf(money);
-  const potEntry = saved > 0 ? await payPotParts(change, payee, { ...money, ...parts }) : null;
+  const potEntry = saved > 0 || !account ? await payPotParts(change, payee, { ...money, ...parts }) : null;
   const pots = potEntry && (await readPots(change.tx, clientId));
   const paid = account && (await payAccount(change, account, { ...money, amount: amount - saved }));
   const posted = paid

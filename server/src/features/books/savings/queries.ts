@@ -17,8 +17,9 @@ import {
 } from '@lending/core';
 import { sql } from 'kysely';
 import { mapPage, readPage } from '../../../db/paging';
+import type { Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
-import type { Member } from './members';
+import { findMember, type Member } from './members';
 import { owedBy, type PotRef, readPots } from './pots';
 
 async function depositedThisMonth(db: Db, clientId: string, today: Day): Promise<number> {
@@ -55,6 +56,16 @@ export async function presentMembership(
       takesPayments: !leftOn && !isPotHidden(organization, pot),
     })),
   };
+}
+
+/** Null for a client who is not a member, and wherever savings are off. */
+export async function findMembership(
+  db: Db,
+  reader: { organization: Organization; scope: Scope; today: Day },
+  clientId: string,
+): Promise<Membership | null> {
+  const member = reader.organization.savingsOn && (await findMember(db, reader.scope, clientId));
+  return member ? presentMembership(db, reader, member) : null;
 }
 
 /** How each kind of entry that touches a pot reads on its statement. */

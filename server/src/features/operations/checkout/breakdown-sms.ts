@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { accountNoOf, formatMoney } from '@lending/core';
+import { accountNoOf, formatMoney, potNameOf } from '@lending/core';
 import type { Change } from '../../../change';
 import type { Context } from '../../../context';
-import type { LockedAccount } from '../../books/loans/balance';
+import { accountOf, type Payee } from '../../books/payments/payee';
 import { smsJob } from '../../base/sms/delivery';
 import { queueSms } from '../../base/sms/outbox';
 import { waitAtMost } from '../../base/transfers/follow';
@@ -12,14 +12,16 @@ const PATIENCE_MS = 3000;
 const RECHECK_MS = 50;
 
 /** A client who approves on an officer's screen gets the same figures on their own phone. */
-export function queueBreakdown(change: Change, account: LockedAccount, breakdown: Breakdown): Promise<void> {
+export function queueBreakdown(change: Change, payee: Payee, breakdown: Breakdown): Promise<void> {
   const money = (amount: number): string => formatMoney(amount, change.organization.currency);
-  const { amount, feesIncluded, charge, total } = breakdown;
+  const { amount, feesIncluded, charge, total, pot = 'savings' } = breakdown;
   const fees = feesIncluded > 0 ? `, check fees ${money(feesIncluded)}` : '';
+  const account = accountOf(payee);
+  const place = account ? `account ${accountNoOf(account.number)}` : potNameOf(change.organization, pot);
   const text =
     `Approve only if your phone asks for ${money(total)}: ` +
-    `account ${accountNoOf(account.number)} ${money(amount)}${fees}, charge ${money(charge)}.`;
-  return queueSms(change, { kind: 'receipt', phone: account.phone, clientId: account.clientId, text });
+    `${place} ${money(amount)}${fees}, charge ${money(charge)}.`;
+  return queueSms(change, { kind: 'receipt', phone: payee.phone, clientId: payee.clientId, text });
 }
 
 async function hasUntriedSms({ store }: Context, clientId: string): Promise<boolean> {

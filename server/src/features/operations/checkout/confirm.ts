@@ -15,7 +15,7 @@ import type { Context } from '../../../context';
 import { inScope } from '../../../db/scope';
 import type { Db, Row } from '../../../db/tables';
 import type { Gateway } from '../../../providers/gateway';
-import { lockAccount, type LockedAccount } from '../../books/loans/balance';
+import { accountOf, lockPayee, type Payee } from '../../books/payments/payee';
 import { savePendingPayment } from '../../books/payments/receive';
 import { findIdUse, idReused } from '../../base/ids/id-use';
 import { getPayment } from '../../books/payments/queries';
@@ -27,11 +27,11 @@ import { requireMayPrompt } from './prompts';
 import { type Bill, type Breakdown, type Choice, drawUpBill, priceBill, saveQuote } from './quote';
 import { auditPayment, paymentHandler } from './reports';
 
-type SavedQuote = Row<'checkoutQuotes'>;
+type SavedQuote = Row<'checkoutQuotes'> & { clientId: string };
 
 /** Where the checkout stands now, with the client locked. */
 interface Standing {
-  account: LockedAccount;
+  payee: Payee;
   quote: SavedQuote;
   choice: Choice;
   bill: Bill;
@@ -42,10 +42,16 @@ const shownIn = (quote: SavedQuote): Breakdown => JSON.parse(quote.shown) as Bre
 async function getQuote(db: Db, { scope }: Caller, id: string): Promise<SavedQuote> {
   const quote = await db
     .selectFrom('checkoutQuotes')
-    .innerJoin('accounts', 'accounts.id', 'checkoutQuotes.accountId')
+    .leftJoin('accounts', 'accounts.id', 'checkoutQuotes.accountId')
+    .innerJoin('clients', (join) =>
+      join.on((row) =>
+        row('clients.id', '=', row.fn.coalesce('accounts.clientId', 'checkoutQuotes.memberId')),
+      ),
+    )
     .selectAll('checkoutQuotes')
+    .select('clients.id as clientId')
     .where('checkoutQuotes.id', '=', id)
-    .where(inScope(scope, 'accounts'))
+    .where(inScope(scope, 'clients'))
     .executeTakeFirst();
   return found(quote, 'Quote');
 }
@@ -56,11 +62,12 @@ async function isRepeat(tx: Db, quote: SavedQuote, { id, total }: ConfirmBody): 
   const first = await tx
     .selectFrom('payments')
     .innerJoin('transfers', 'transfers.id', 'payments.id')
-    .select('transfers.amount')
+    .select(['transfers.amount', 'payments.accountId', 'shares', 'deposits', 'savings'])
     .where('payments.id', '=', id)
-    .where('payments.accountId', '=', quote.accountId)
+    .where('payments.clientId', '=', quote.clientId)
     .executeTakeFirst();
-  if (first?.amount === total && shownIn(quote).total === total) return true;
+  const samePlace = first?.accountId === quote.accountId && (!quote.pot || first[quote.pot] > 0);
+  if (samePlace && first.amount === total && shownIn(quote).total === total) return true;
   throw idReused();
 }
 
@@ -72,17 +79,19 @@ async function examine(
   step: number,
 ): Promise<Standing | null> {
   const { tx } = change;
-  const { accountId } = await getQuote(tx, caller, body.quoteId);
-  const account = await lockAccount(tx, caller.scope, accountId);
+  const payee = await lockPayee(tx, caller.scope, await getQuote(tx, caller, body.quoteId));
+  const account = accountOf(payee);
   const quote = await getQuote(tx, caller, body.quoteId);
   if (await isRepeat(tx, quote, body)) return null;
-  await requireMayPrompt(change, account.clientId);
+  await requireMayPrompt(change, payee.clientId);
   const choice = {
-    chosenAmount: quote.chosenAmount && Math.min(quote.chosenAmount, payableOn(account)),
+    pot: quote.pot,
+    memberId: quote.memberId,
+    chosenAmount: quote.chosenAmount && Math.min(quote.chosenAmount, account ? payableOn(account) : Infinity),
     payoffOn: quote.payoffOn && change.today,
     chosenPhone: caller.role === 'customer' ? quote.chosenPhone : null,
   };
-  return { account, quote, choice, bill: await drawUpBill(change, account, choice, step) };
+  return { payee, quote, choice, bill: await drawUpBill(change, payee, choice, step) };
 }
 
 /** Why the customer must look again before a prompt is sent, or null. */
@@ -107,13 +116,14 @@ async function reasonToShowAgain(
 
 async function savePrompt(
   change: Change,
-  { account, quote }: Standing,
+  { payee, quote }: Standing,
   breakdown: Breakdown,
   id: string,
 ): Promise<void> {
   const { amount, fees, feesIncluded, charge, total, phone } = breakdown;
   const staffId = change.actor.kind === 'staff' ? change.actor.id : null;
-  const payment = await savePendingPayment(change, account, {
+  const payment = await savePendingPayment(change, payee, {
+    ...(quote.pot && { [quote.pot]: amount }),
     id,
     channel: 'mobile_money',
     source: 'gateway',
@@ -142,7 +152,7 @@ async function savePrompt(
     action: 'confirmed',
     after: { amount, feesIncluded, charge, total, phone },
   });
-  if (staffId) await queueBreakdown(change, account, breakdown);
+  if (staffId) await queueBreakdown(change, payee, breakdown);
 }
 
 type Attempt = 'repeat' | 'stale' | { savedFor: string } | Refusal;
@@ -170,7 +180,7 @@ async function attempt(
       return new Refusal('quote_changed', reason, { quote });
     }
     await savePrompt(change, standing, breakdown, body.id);
-    return { savedFor: standing.account.clientId };
+    return { savedFor: standing.payee.clientId };
   });
 }
 

@@ -20,16 +20,23 @@ import type { Row } from '../../../db/tables';
 import { newId } from '../../../ids';
 import type { Gateway } from '../../../providers/gateway';
 import { unpaidFees } from '../../books/accounts/check-fees';
-import { lockAccount, type LockedAccount } from '../../books/loans/balance';
+import type { LockedAccount } from '../../books/loans/balance';
 import { changeRefusal } from '../../books/loans/changes';
 import { payoffFrom } from '../../books/loans/ending';
 import { readInstalments } from '../../books/loans/instalments';
 import { catchUpPenalties } from '../../books/loans/penalties';
+import { isMember, lockPayee, type Payee } from '../../books/payments/payee';
+import type { LockedMember } from '../../books/savings/members';
+import { readPots } from '../../books/savings/pots';
+import { paymentRefusal } from '../payments/refusal';
 import { quoteCharge, requireGateway } from '../../base/transfers/gateways';
 import { findOpenPrompt } from './prompts';
 
 /** Null leaves it to the account: what is due, and the registered number. */
-export type Choice = Pick<Row<'checkoutQuotes'>, 'chosenAmount' | 'chosenPhone' | 'payoffOn'>;
+export type Choice = Pick<
+  Row<'checkoutQuotes'>,
+  'chosenAmount' | 'chosenPhone' | 'payoffOn' | 'pot' | 'memberId'
+>;
 
 /** Every figure on the checkout screen. */
 export type Breakdown = Omit<CheckoutQuote, 'quoteId' | 'expiresAt' | 'openPaymentId'>;
@@ -55,7 +62,7 @@ export async function amountToRepay(
   return amount;
 }
 
-export async function drawUpBill(
+async function billForAccount(
   change: Change,
   locked: LockedAccount,
   { chosenAmount, chosenPhone, payoffOn }: Choice,
@@ -87,6 +94,37 @@ export async function drawUpBill(
   };
 }
 
+/** Check fees go with a repayment, so none are added here. */
+async function billForPot(
+  change: Change,
+  member: LockedMember,
+  { chosenAmount, chosenPhone, pot }: Choice,
+  step: number,
+): Promise<Bill> {
+  if (!chosenAmount || !pot) throw fieldRefusal('amount', 'Enter an amount');
+  const amount = roundUpToStep(chosenAmount, 0, step);
+  const refusal = await paymentRefusal(change, member, { amount, [pot]: amount, paidOn: change.today });
+  if (refusal) throw refusal;
+  const { balance } = (await readPots(change.tx, member.clientId))[pot];
+  const phone = chosenPhone ?? member.phone;
+  return {
+    accountId: null,
+    pot,
+    phone,
+    amount,
+    fees: [],
+    feesIncluded: 0,
+    balanceAfter: balance + amount,
+    roundedOver: 0,
+  };
+}
+
+export function drawUpBill(change: Change, payee: Payee, choice: Choice, step: number): Promise<Bill> {
+  return isMember(payee)
+    ? billForPot(change, payee, choice, step)
+    : billForAccount(change, payee, choice, step);
+}
+
 export async function priceBill(context: Context, gateway: Gateway, bill: Bill): Promise<Breakdown> {
   const amount = bill.amount + bill.feesIncluded;
   const party = { channel: 'mobile_money', phone: bill.phone } as const;
@@ -106,7 +144,7 @@ export async function saveQuote(
   const longAgo = shiftedBy(now, -7 * DAY_MS);
   await tx
     .deleteFrom('checkoutQuotes')
-    .where('accountId', '=', accountId)
+    .where((eb) => eb.and(accountId ? { accountId } : { memberId: choice.memberId }))
     .where('expiresAt', '<', longAgo)
     .execute();
   await tx
@@ -116,9 +154,9 @@ export async function saveQuote(
   return { ...breakdown, quoteId, expiresAt };
 }
 
-function otherWallet(caller: Caller, account: LockedAccount, typed: QuoteBody['phone']): string | null {
-  const phone = typed ? requirePhone(typed, caller.organization.country) : account.phone;
-  if (phone === account.phone) return null;
+function otherWallet(caller: Caller, payee: Payee, typed: QuoteBody['phone']): string | null {
+  const phone = typed ? requirePhone(typed, caller.organization.country) : payee.phone;
+  if (phone === payee.phone) return null;
   if (caller.role === 'customer') return phone;
   throw fieldRefusal('phone', "Staff can send a prompt only to the client's registered number", 'forbidden');
 }
@@ -130,14 +168,17 @@ export async function quoteCheckout(
 ): Promise<CheckoutQuote> {
   const gateway = await requireGateway(context, caller.scope.orgId);
   const { choice, bill, openPaymentId } = await makeChange(context, caller, async (change) => {
-    const account = await lockAccount(change.tx, caller.scope, body.accountId);
+    const { accountId = null, clientId = '', pot = null } = body;
+    const payee = await lockPayee(change.tx, caller.scope, { accountId, clientId });
     const choice = {
+      pot,
+      memberId: pot && clientId,
       chosenAmount: body.amount ?? null,
       payoffOn: body.payOff ? change.today : null,
-      chosenPhone: otherWallet(caller, account, body.phone),
+      chosenPhone: otherWallet(caller, payee, body.phone),
     };
-    const bill = await drawUpBill(change, account, choice, gateway.amountStep);
-    return { choice, bill, openPaymentId: await findOpenPrompt(change, account.clientId) };
+    const bill = await drawUpBill(change, payee, choice, gateway.amountStep);
+    return { choice, bill, openPaymentId: await findOpenPrompt(change, payee.clientId) };
   });
   const breakdown = await priceBill(context, gateway, bill);
   const quote = await makeChange(context, caller, (change) => saveQuote(change, choice, breakdown));

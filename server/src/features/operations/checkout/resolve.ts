@@ -1,4 +1,4 @@
-import { fieldRefusal, type Payment, Refusal, type ResolveStuckBody } from '@lending/core';
+import { fieldRefusal, type Payment, potsIn, Refusal, type ResolveStuckBody } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
 import type { Context } from '../../../context';
@@ -12,13 +12,20 @@ import { selectStuckIds, troubleOf } from './stuck';
 
 type Transfer = Row<'transfers'>;
 
-/** Splits what really left the wallet: the charge first, the fees if they fit whole, and the rest to the account. */
+/** Splits what really left the wallet: the charge first, the fees if they fit whole, and the rest to the account or pot. */
 async function correctAmounts(change: Change, payment: Row<'payments'>, total: number): Promise<void> {
   const charge = Math.min(payment.charge, total);
   const fees = total - charge >= payment.feesIncluded ? payment : { feesIncluded: 0, feeCheckIds: null };
   const { feesIncluded, feeCheckIds } = fees;
   const amount = total - charge - feesIncluded;
-  await correctPendingPayment(change.tx, payment, { amount, charge, feesIncluded, feeCheckIds });
+  const [pot] = potsIn(payment);
+  await correctPendingPayment(change.tx, payment, {
+    ...(pot && { [pot]: amount }),
+    amount,
+    charge,
+    feesIncluded,
+    feeCheckIds,
+  });
   await auditPayment(change, payment, {
     action: 'amount_corrected',
     before: { amount: payment.amount, feesIncluded: payment.feesIncluded, charge: payment.charge },

@@ -9,6 +9,7 @@ import { findBranch } from '../../people/branches/queries';
 import { listClientChecks } from '../../people/checks/queries';
 import { listCollateral } from '../../operations/collateral/queries';
 import { branchProblem, isPhoneProtected } from '../../people/clients/guards';
+import { findMembership } from '../../books/savings/queries';
 import { getClient } from '../../people/clients/queries';
 
 /** The client with the first page of each of their lists, so that their screen opens in one round trip. */
@@ -42,5 +43,6 @@ export async function getClientDetail(
     collateral,
     guarantees: await readGuarantees(db, scope, client, today),
     checks,
+    membership: await findMembership(db, { ...caller, today }, clientId),
   };
 }

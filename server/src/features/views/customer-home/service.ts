@@ -10,6 +10,7 @@ import { todayOf } from '../../../change';
 import { shiftedBy } from '../../../clock';
 import type { Context } from '../../../context';
 import { selectAccounts, summarizeAccounts } from '../../books/accounts/queries';
+import { findMembership } from '../../books/savings/queries';
 import { totalHeldMoney } from '../../operations/held-money/queries';
 import { listWaitingRequests } from '../../operations/payment-requests/queries';
 import { type PaymentRow, presentPayment, selectPayments } from '../../books/payments/queries';
@@ -55,6 +56,7 @@ export async function readCustomerHome(context: Context, caller: Caller): Promis
     accounts: accounts.filter(({ status }) => status !== 'closed').sort(byUrgency),
     requests: requests.filter((request) => !pending.some((payment) => isAnswering(payment, request, now))),
     withdrawals,
+    membership: await findMembership(db, { ...caller, today: todayOf(context, caller) }, caller.id),
     paymentsInProgress: pending.map((row) => presentPayment(caller, row)),
     recentPayments: recent.map((row) => presentPayment(caller, row)),
     ...heldMoney,
