@@ -12,6 +12,7 @@ import { offlineScreens } from './offline';
 import { papersScreens } from './papers';
 import { payoutsScreens } from './payouts';
 import { reportsScreens } from './reports';
+import { roundsScreens } from './rounds';
 
 export const screenTable: ScreenTable = {
   Add: { component: AddMenuScreen, path: 'add', roles: STAFF },
@@ -26,4 +27,5 @@ export const screenTable: ScreenTable = {
   ...papersScreens,
   ...payoutsScreens,
   ...reportsScreens,
+  ...roundsScreens,
 };

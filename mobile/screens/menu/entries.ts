@@ -19,6 +19,12 @@ export const ADD_ENTRIES: MenuEntry[] = [
     icon: 'cash-outline',
     to: ['Accounts'],
   },
+  {
+    title: 'Collect today',
+    description: 'Everyone who is due, one tap each',
+    icon: 'walk',
+    to: ['CollectToday'],
+  },
   { title: 'New client', description: 'Register a person', icon: 'person-add', to: ['NewClient'] },
   {
     title: 'New application',
@@ -89,6 +95,12 @@ export const MORE_SECTIONS: { heading: string; entries: MenuEntry[] }[] = [
     heading: 'Set-up',
     entries: [
       { title: 'Staff', description: 'People, roles and access', icon: 'people', to: ['Staff'] },
+      {
+        title: 'Officers and groups',
+        description: 'Who looks after whom',
+        icon: 'people-circle',
+        to: ['Portfolios'],
+      },
       { title: 'Branches', description: 'Where you lend', icon: 'business', to: ['Branches'] },
       { title: 'Loan types', description: 'The terms that you lend on', icon: 'options', to: ['LoanTypes'] },
       {
@@ -96,6 +108,18 @@ export const MORE_SECTIONS: { heading: string; entries: MenuEntry[] }[] = [
         description: 'Name, bank details and highest rate',
         icon: 'briefcase',
         to: ['Organization'],
+      },
+      {
+        title: 'Pay codes',
+        description: 'Where customers send mobile money',
+        icon: 'keypad',
+        to: ['PayCodes'],
+      },
+      {
+        title: 'SMS messages',
+        description: 'Wording, and overdue reminders',
+        icon: 'chatbox-ellipses',
+        to: ['Messages'],
       },
       { title: 'Plan and billing', description: 'Checks included and used', icon: 'card', to: ['Plan'] },
     ],
