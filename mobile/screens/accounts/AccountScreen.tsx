@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   type Collateral,
   collateralRoutes,
   type Guarantor,
   isRepaid,
+  noteRoutes,
   paperRoutes,
   PRODUCT_LABELS,
   STAFF,
@@ -19,6 +20,8 @@ import { Button, Loaded, Notice, Page } from '@/components/base';
 import { AccountCollateral, ReleasePrompts } from '@/components/collateral/AccountCollateral';
 import { ChangesCard, PenaltiesCard } from '@/components/loan-changes/LoanLifeCards';
 import { GuarantorsCard } from '@/components/guarantors/GuarantorCards';
+import { AddNoteButton } from '@/components/notes/AddNoteButton';
+import { NotesCard } from '@/components/notes/NotesCard';
 import { AccountQueueCard } from '@/components/offline/AccountQueueCard';
 import { PaperLinks } from '@/components/papers/PaperLinks';
 import { useAccount } from '@/hooks/useAccount';
@@ -36,6 +39,7 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>): Re
   const target = { accountId: params.id };
   const collateral = useList(collateralRoutes.list, { query: target }, { skip: !staff });
   const guarantors = useRead(paperRoutes.guarantors, { params: { id: params.id } }, { skip: !staff });
+  const notes = useList(noteRoutes.list, { params, query: { limit: 3 } }, { skip: !staff, pollMs: 0 });
   const product = account && PRODUCT_LABELS[account.product];
   const mainAction = staff ? (
     <Button icon="cash-outline" label="Record payment" onPress={() => go.open('RecordPayment', target)} />
@@ -47,6 +51,7 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>): Re
       title={(staff ? account?.clientName : product) ?? 'Account'}
       subtitle={account && (staff ? `${account.accountNo} • ${product}` : account.accountNo)}
       reads={[read]}
+      right={staff && account && <AddNoteButton account={account} />}
       footer={account && acceptsMoney(account) && mainAction}
     >
       <Loaded read={read}>
@@ -55,6 +60,7 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>): Re
             account={loaded}
             staff={staff}
             collateral={collateral.data}
+            notes={staff && <NotesCard accountId={params.id} notes={notes} />}
             guarantors={guarantors.data?.items}
           />
         )}
@@ -67,10 +73,11 @@ interface BodyProps {
   account: ShownAccount;
   staff: boolean;
   collateral: Collateral[] | undefined;
+  notes: ReactNode;
   guarantors: Guarantor[] | undefined;
 }
 
-function AccountBody({ account, staff, collateral, guarantors }: BodyProps): ReactElement {
+function AccountBody({ account, staff, collateral, guarantors, notes }: BodyProps): ReactElement {
   const go = useGo();
   const { id: accountId, applicationId, status } = account;
   const payable = takesPayments(account);
@@ -82,6 +89,7 @@ function AccountBody({ account, staff, collateral, guarantors }: BodyProps): Rea
       <RefusedCashNotice account={account} />
       <HeldMoneyNotice account={account} />
       <AccountQueueCard account={account} />
+      {notes}
       {account.awaitingPayout && (
         <Notice
           message={unpaidOutWords(account)}

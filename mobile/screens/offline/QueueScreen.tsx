@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { sum } from '@lending/core';
 import { Button, Card, EmptyState, Notice, Page, SummaryStrip, Text } from '@/components/base';
+import { QueuedNotesCard } from '@/components/notes/NotesCard';
 import { CopyCard } from '@/components/offline/CopyCard';
 import { OthersCash } from '@/components/offline/OthersCash';
 import { QueuedRow } from '@/components/offline/QueuedRow';
@@ -8,7 +9,7 @@ import { ResolvedCashNotices } from '@/components/offline/ResolvedCashNotices';
 import { useOwnCash } from '@/hooks/useOffline';
 import { useMoney, useOnline } from '@/hooks/useSession';
 import { sendQueue } from '@/store/offline/queue';
-import { isWaiting } from '@/store/offline/selectors';
+import { isWaiting, selectOwnNotes } from '@/store/offline/selectors';
 import { syncSoon } from '@/store/offline/sync';
 import { useStoreState } from '@/store/store';
 import { countOf } from '@/utils/plural';
@@ -19,6 +20,7 @@ export function QueueScreen(): ReactElement {
   const { money } = useMoney();
   const own = useOwnCash();
   const { items, unreadable, sending, pause } = useStoreState((state) => state.queue);
+  const noteCount = useStoreState(selectOwnNotes).length;
   const waiting = own.filter(isWaiting);
   useEffect(syncSoon, []);
 
@@ -63,7 +65,7 @@ export function QueueScreen(): ReactElement {
           ))}
         </Card>
       )}
-      {items.length + unreadable === 0 && (
+      {items.length + unreadable + noteCount === 0 && (
         <Card>
           <EmptyState
             icon="cloud-done"
@@ -72,6 +74,7 @@ export function QueueScreen(): ReactElement {
           />
         </Card>
       )}
+      <QueuedNotesCard />
       <OthersCash />
       <CopyCard />
     </Page>
