@@ -17,6 +17,8 @@ function valuesOf({
   address,
   employer,
   branchId,
+  officerId,
+  groupId,
 }: Client): ClientValues {
   return {
     fullName,
@@ -27,6 +29,8 @@ function valuesOf({
     address,
     employer,
     branchId,
+    officerId,
+    groupId,
   };
 }
 

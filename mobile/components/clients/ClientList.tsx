@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { type Client, clientRoutes, formatPhone } from '@lending/core';
+import { type Client, clientRoutes, formatPhone, type PortfolioFilter } from '@lending/core';
 import { EntryCard, Page, PagedList, SearchBox } from '@/components/base';
 import type { EmptyProps } from '@/components/base/States';
-import { BranchFilter } from '@/components/form';
+import { BranchFilter, PortfolioPicker } from '@/components/form';
 import { useGo } from '@/hooks/useGo';
 import { useList } from '@/hooks/useRead';
 import type { Column } from '@/utils/table';
@@ -28,7 +28,10 @@ export function ClientList({ title, startBranchId, choosingFor, onChoose }: Prop
   const go = useGo();
   const [search, setSearch] = useState('');
   const [branchId, setBranchId] = useState(startBranchId);
-  const clients = useList(clientRoutes.list, { query: { search: search || undefined, branchId } });
+  const [portfolio, setPortfolio] = useState<PortfolioFilter>({});
+  const clients = useList(clientRoutes.list, {
+    query: { search: search || undefined, branchId, ...portfolio },
+  });
   const onPress = (): void => go.open('NewClient', choosingFor && { then: choosingFor });
   const unreachable = !clients.data && clients.failure !== undefined && clients.failure.kind !== 'refusal';
 
@@ -42,6 +45,8 @@ export function ClientList({ title, startBranchId, choosingFor, onChoose }: Prop
       };
     }
     const action = { label: 'Add client', onPress };
+    if (portfolio.officerId || portfolio.groupId)
+      return { icon: 'search', title: 'No client found', message: 'Try another officer or group.' };
     if (search) {
       const message = 'Check the spelling, or try their phone number or national ID.';
       return { icon: 'search', title: 'No client found', message, action };
@@ -62,6 +67,7 @@ export function ClientList({ title, startBranchId, choosingFor, onChoose }: Prop
           <>
             <SearchBox label="Name, phone or ID" onSearch={setSearch} />
             <BranchFilter value={branchId} onChange={setBranchId} />
+            <PortfolioPicker value={portfolio} onChange={setPortfolio} />
           </>
         }
         empty={empty()}

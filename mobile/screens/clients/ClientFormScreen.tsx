@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type ClientDetail, clientRoutes, MANAGERS } from '@lending/core';
 import { Loaded, Notice, Page } from '@/components/base';
 import { BranchField, DateField, PhoneField, SaveButton, TextField } from '@/components/form';
+import { AssignmentFields } from '@/components/portfolios/AssignmentFields';
 import { useClientForm } from '@/hooks/useClientForm';
 import { useToday } from '@/hooks/useClock';
 import { useGo } from '@/hooks/useGo';
@@ -70,6 +71,7 @@ function ClientForm({ client, onAdded }: Props): ReactElement {
         hint={client && moveHint}
         disabled={client && !manager}
       />
+      <AssignmentFields control={control} />
       <TextField control={control} name="address" label="Address (optional)" autoComplete="off" />
       <TextField
         control={control}
