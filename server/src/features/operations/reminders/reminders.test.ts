@@ -126,3 +126,44 @@ test('a daily loan gets none, and a weekly one only on the day', async () => {
     ['on', 'today'],
   ]);
 });
+
+test('overdue reminders are off until turned on, and then go at 1, 7 and 30 days, one a day to a client', async () => {
+  const { lender, client, account, logged } = await startLoan();
+  const second = await lender.lend({ clientId: client.id });
+  const overdue = async () => (await logged()).filter(({ text }) => text.includes('overdue since')).reverse();
+  await lender.moveTo('2027-02-16T06:00:00Z');
+  expect(await overdue()).toEqual([]);
+
+  await lender.admin.post('/pay-codes', { name: 'MoMo', kind: 'merchant', code: '123 456' });
+  await lender.admin.patch('/organization', { overdueRemindersOn: true });
+  for (const when of ['02-16T07', '02-16T08', '02-17T06', '02-22T06'])
+    await lender.moveTo(`2027-${when}:00:00Z`);
+  await lender.customer(client.id).patch('/me', { reminderSmsOn: false });
+  await lender.moveTo('2027-03-17T06:00:00Z');
+  const sent = await overdue();
+  expect(sent.map(({ status }) => status)).toEqual(['sent', 'sent', 'skipped']);
+  expect(sent[0].text).toContain(
+    `UGX 600,000 is overdue since 15 Feb 2027 for account ${account.accountNo}, ${second.accountNo}. Pay through MoMo 123456.`,
+  );
+});
+
+test("a lender's own words go in its messages, and in no other lender's", async () => {
+  const { lender, client, account } = await startLoan();
+  const reword = (wording: string | null) =>
+    lender.admin.request({ method: 'PUT', url: '/messages/receipt', payload: { wording } });
+  expect((await reword('Asante {amount}')).body.fields.wording).toContain('{receipt}');
+  await reword('Risiti {receipt}: {amount}, {account}. Salio {balance}.[ Ada {fees}.][ Ziada {held}.]');
+  const { receiptNo } = await lender.pay(account.id, 1000);
+  expect((await textsTo(lender, client.phone)).at(-1)).toContain(
+    `: Risiti ${receiptNo}: UGX 1,000, ${account.accountNo}. Salio UGX 1,199,000.`,
+  );
+  const other = await lender.addOrganization();
+  expect(JSON.stringify(await other.admin.get('/messages'))).not.toContain('Risiti');
+
+  await reword(null);
+  await lender.pay(account.id, 1000);
+  expect((await textsTo(lender, client.phone)).at(-1)).toContain('Received UGX 1,000');
+  expect((await lender.admin.get('/messages')).sentThisMonth.receipt).toBe(3);
+  await lender.moveTo('2027-02-01');
+  expect((await lender.admin.get('/messages')).sentThisMonth.receipt).toBe(0);
+});
