@@ -48,7 +48,7 @@ export function agreementDating({ accountNo, started, day }: Agreement): string 
 export const ESTIMATED_DATES = 'These dates count from today. They move if the loan starts on another day.';
 
 function amountFacts(agreement: Agreement, money: (amount: number) => string): PaperFact[] {
-  const { product, itemDescription, serialNumber, terms, totalDue } = agreement;
+  const { product, itemDescription, serialNumber, settlesAccountNo, terms, totalDue } = agreement;
   const { principal, deposit, feeAmount } = terms;
   const sale = product === 'credit_sale';
   return present<PaperFact>([
@@ -58,6 +58,11 @@ function amountFacts(agreement: Agreement, money: (amount: number) => string): P
     deposit > 0 && { label: 'Deposit', note: 'Paid at hand-over', value: money(deposit) },
     { label: sale ? 'Bought on credit' : 'Amount lent', value: money(principal) },
     feeAmount > 0 && { label: 'Fee', note: 'Kept back from the payout', value: money(feeAmount) },
+    settlesAccountNo !== null && {
+      label: 'Settles account',
+      note: 'What it owes comes out of the payout',
+      value: settlesAccountNo,
+    },
     { label: 'Interest', note: rateWords(terms), value: money(agreement.interest) },
     { label: sale ? 'Total to pay' : 'Total to repay', value: money(totalDue) },
     deposit > 0 && { label: 'Full price', note: 'With the deposit', value: money(deposit + totalDue) },
@@ -117,16 +122,16 @@ export function agreementSections(agreement: Agreement, currency: string): Paper
   return sections.filter(({ facts }) => facts.length > 0);
 }
 
-const STYLE = `@page{size:A4;margin:16mm 18mm;@bottom-right{content:"Page " counter(page) " of " counter(pages);font:8pt system-ui,sans-serif}}
-body{font:10pt/1.35 system-ui,sans-serif;margin:0;overflow-wrap:anywhere}
+const STYLE = `@page{size:A4;margin:14mm 18mm;@bottom-right{content:"Page " counter(page) " of " counter(pages);font:8pt system-ui,sans-serif}}
+body{font:9.5pt/1.3 system-ui,sans-serif;margin:0;overflow-wrap:anywhere}
 h1{font-size:17pt;margin:0}h1+p{margin:2pt 0 0}
-h2{font-size:11pt;margin:11pt 0 3pt;break-after:avoid}
-.fact,li{display:flex;gap:12pt;justify-content:space-between;padding:2pt 0;border-bottom:.5pt solid silver;break-inside:avoid}
+h2{font-size:10.5pt;margin:8pt 0 2pt;break-after:avoid}
+.fact,li{display:flex;gap:12pt;justify-content:space-between;padding:1.5pt 0;border-bottom:.5pt solid silver;break-inside:avoid}
 .fact b{text-align:right;flex:none;max-width:65%}small{font-size:8.5pt;margin-left:5pt}
 ol{columns:3;column-gap:18pt;margin:0;padding:0;font-size:9pt}li{gap:6pt}li i{font-style:normal;min-width:16pt}li b{margin-left:auto;font-weight:400}
 .words{white-space:pre-wrap;margin:0}.letter{font-size:11pt;margin:14pt 0}
-.signing{break-inside:avoid}.lines{display:flex;flex-wrap:wrap;gap:0 8%}
-.lines p{width:46%;margin:34pt 0 0;padding-top:2pt;border-top:.75pt solid;font-size:9pt}`;
+.signing{break-inside:avoid}.lines{display:flex;flex-wrap:wrap;gap:0 5%}
+.lines p{width:30%;margin:28pt 0 0;padding-top:2pt;border-top:.75pt solid;font-size:8.5pt}`;
 
 function pageOf(lender: string, title: string, dating: string, body: string): string {
   return (
@@ -141,7 +146,7 @@ function factAsHtml({ label, note, value }: PaperFact): string {
 }
 
 function signatureLines(signers: string[]): string {
-  const lines = signers.map((signer) => `<p>${escape(signer)}<br>Signature and date</p>`);
+  const lines = signers.map((signer) => `<p>${escape(signer)}</p>`);
   return `<div class="lines">${lines.join('')}</div>`;
 }
 
@@ -160,6 +165,8 @@ export function agreementAsHtml(agreement: Agreement, currency: string): string 
     ...guarantors.map(({ name }) => `Guarantor: ${name}`),
     'Witness',
   ];
+  // The signatures may fall on a page of their own, which must still say what was signed.
+  const signedFor = `We agree to this ${agreementTitle(agreement).toLowerCase()}, with ${formatMoney(agreement.totalDue, currency)} to pay. ${agreementDating(agreement)}.`;
   return pageOf(
     lenderName,
     agreementTitle(agreement),
@@ -167,7 +174,7 @@ export function agreementAsHtml(agreement: Agreement, currency: string): string 
     `${sections.join('')}<h2>Schedule (${escape(currency)})</h2>` +
       (started ? '' : `<p class="words">${ESTIMATED_DATES}</p>`) +
       `<ol>${schedule.join('')}</ol><h2>Terms</h2><p class="words">${escape(wording)}</p>` +
-      `<div class="signing"><h2>Signed</h2>${signatureLines(signers)}</div>`,
+      `<div class="signing"><h2>Signatures and dates</h2><p class="words">${escape(signedFor)}</p>${signatureLines(signers)}</div>`,
   );
 }
 
@@ -176,7 +183,9 @@ export function clearanceParagraphs(clearance: Clearance, currency: string): str
   const principal = formatMoney(clearance.principal, currency);
   const goods = present([itemDescription, serialNumber && `serial number ${serialNumber}`]).join(', ');
   const what =
-    clearance.product === 'cash_loan' ? `a loan of ${principal}` : `a credit sale of ${principal} (${goods})`;
+    clearance.product === 'cash_loan'
+      ? `a loan of ${principal}`
+      : `a sale (${goods}) with ${principal} on credit`;
   return [
     `${clientName}${nationalId && `, national ID ${nationalId},`} has paid account ${accountNo} in full.`,
     `It was ${what}, which started on ${formatDay(clearance.startedOn)} and was paid off on ${formatDay(clearance.repaidOn)}.`,

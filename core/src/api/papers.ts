@@ -39,6 +39,8 @@ const agreementSchema = particularsSchema.extend({
   itemDescription: z.string().nullable(),
   serialNumber: z.string().nullable(),
   accountNo: z.string().nullable(),
+  /** For a top-up. */
+  settlesAccountNo: z.string().nullable(),
   /** Until the loan starts, the dates count from today and are estimates. */
   started: z.boolean(),
   day: z.string(),

@@ -1,17 +1,6 @@
 import type { ReactElement } from 'react';
 import { accountRoutes, formatDay, type StatementLine } from '@lending/core';
-import {
-  Button,
-  Card,
-  type IconName,
-  Loaded,
-  MoneyRow,
-  Notice,
-  Page,
-  Row,
-  StatementRow,
-  toast,
-} from '@/components/base';
+import { Card, type IconName, Loaded, MoneyRow, Notice, Page, Row, StatementRow } from '@/components/base';
 import { PrintButton } from '@/components/papers/PrintButton';
 import { CHANNEL_ICONS } from '@/components/payments/paymentLook';
 import { ShareButton } from '@/components/payments/ShareButton';

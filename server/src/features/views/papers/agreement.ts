@@ -86,6 +86,11 @@ export async function getAgreement(context: Context, caller: Caller, id: string)
   const totalDue = totalDueOf(instalments);
   const { particulars, wordingNumber } = await readFixed(db, caller, application, started);
   const wording = await readWording(db, wordingNumber);
+  const settled = await db
+    .selectFrom('accounts')
+    .select('number')
+    .where('id', '=', application.settlesAccountId)
+    .executeTakeFirst();
   const { product, itemDescription, serialNumber } = application;
   return {
     ...particulars,
@@ -96,6 +101,7 @@ export async function getAgreement(context: Context, caller: Caller, id: string)
     itemDescription,
     serialNumber,
     accountNo: account ? accountNoOf(account.number) : null,
+    settlesAccountNo: settled ? accountNoOf(settled.number) : null,
     started: started !== undefined,
     day,
     terms,
