@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import type { Json } from '../../../testing/api';
 import { netsOf } from '../../../testing/book';
 import { PENALTY, startChanging } from '../../../testing/loan-changes';
+import { findBreaches } from '../../views/verify/service';
 import { penaltyJob } from './penalty-job';
 
 const dues = ({ instalments }: Json) => instalments.map(({ amountDue }: Json) => amountDue);
@@ -380,4 +381,23 @@ describe('writing off', () => {
     expect((await netsOf(lender)).owed_by_clients).toBeUndefined();
     await expectSound();
   });
+});
+
+test('verify names a penalty, a change or a recovery that was tampered with', async () => {
+  const { lender, change, writeOff } = await startChanging();
+  await change(await lender.lend(), 'penalties', { amount: 5_000 });
+  await writeOff(await lender.lend());
+  await lender.demo.context.store.transact(async (tx) => {
+    await tx.updateTable('penalties').set({ amount: 2_000_000 }).execute();
+    await tx.updateTable('loanChanges').set({ balanceBefore: 7 }).where('kind', '=', 'write_off').execute();
+  });
+  expect(await findBreaches(lender.demo.context)).toEqual(
+    [
+      'its unpaid penalties are 5000',
+      'one of its penalties is 2000000',
+      'more than its principal',
+      'one of its changes moves the balance by -7',
+      '1200000 can still be recovered',
+    ].map((words) => expect.stringContaining(words)),
+  );
 });
