@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { formatPhone, payableOn, PRODUCT_LABELS, STAFF } from '@lending/core';
+import { formatPhone, payableOn, type PayCode, payCodeRoutes, PRODUCT_LABELS, STAFF } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
 import { RefusedCashNotice } from '@/components/accounts/MoneyAside';
 import { acceptsMoney } from '@/components/accounts/standing';
@@ -7,15 +7,19 @@ import { Button, Card, EmptyState, ErrorState, Loaded, Notice, Page, StatementRo
 import { AwaitedBreakdownCard, BreakdownCard } from '@/components/checkout/BreakdownCard';
 import { AmountSheet, WalletSheet } from '@/components/checkout/ChoiceSheets';
 import { ConfirmFooter } from '@/components/checkout/ConfirmFooter';
+import { type Portion, PortionChoices, portionLabel } from '@/components/checkout/PortionChoices';
 import { RequestNotice } from '@/components/checkout/RequestNotice';
-import { Choices, FieldCard } from '@/components/form';
+import { CodeCards } from '@/components/pay-codes/CodeCards';
+import { PayByCode } from '@/components/pay-codes/PayByCode';
 import { UnfinishedPayment } from '@/components/payments/UnfinishedPayment';
 import { useAccount } from '@/hooks/useAccount';
 import { type Checkout, type CheckoutChoice, useCheckout } from '@/hooks/useCheckout';
 import { useGo } from '@/hooks/useGo';
 import { type Requesting, usePaymentRequest } from '@/hooks/usePaymentRequest';
+import { useRead } from '@/hooks/useRead';
 import { useHasRole } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
+import { isRefusal } from '@/services/failure';
 import type { ShownAccount } from '@/utils/unsynced';
 
 export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): ReactElement {
@@ -31,6 +35,10 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
   const requesting = usePaymentRequest(params.accountId, staff, () => checkout.choose(checkout.choice));
   const { quote } = checkout;
   const account = read.data;
+  const ways = useRead(payCodeRoutes.list, {});
+  const codes = ways.data?.codes.filter(({ active }) => active) ?? [];
+  const byCode =
+    !quote && (ways.data?.gateway === false || isRefusal(checkout.quoteFailure, 'not_connected'));
   if (requesting.justPaid) {
     return (
       <Page title="Checkout" footer={<Button label="Done" onPress={go.back} />}>
@@ -44,7 +52,8 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
   }
   return (
     <Page
-      title="Checkout"
+      title={byCode ? 'How to pay' : 'Checkout'}
+      reads={byCode ? [read, ways] : undefined}
       subtitle={
         account && `${account.accountNo} • ${staff ? account.clientName : PRODUCT_LABELS[account.product]}`
       }
@@ -64,15 +73,23 @@ export function CheckoutScreen({ route: { params } }: ScreenProps<'Checkout'>): 
       }
     >
       <Loaded read={read}>
-        {(loaded) => (
-          <CheckoutBody account={loaded} checkout={checkout} staff={staff} requesting={requesting} />
-        )}
+        {(loaded) =>
+          byCode && acceptsMoney(loaded) ? (
+            <Loaded read={ways}>{() => <PayByCode account={loaded} codes={codes} />}</Loaded>
+          ) : (
+            <CheckoutBody
+              account={loaded}
+              checkout={checkout}
+              staff={staff}
+              codes={codes}
+              requesting={requesting}
+            />
+          )
+        }
       </Loaded>
     </Page>
   );
 }
-
-type Portion = 'due' | 'payoff' | 'other';
 
 function portionOf(
   { toCollect, payoff }: ShownAccount,
@@ -87,12 +104,14 @@ interface Props {
   account: ShownAccount;
   checkout: Checkout;
   staff: boolean;
+  codes: PayCode[];
 }
 
 function CheckoutBody({
   account,
   checkout,
   staff,
+  codes,
   requesting,
 }: Props & { requesting: Requesting }): ReactElement {
   const [sheet, setSheet] = useState<'amount' | 'wallet'>();
@@ -104,20 +123,7 @@ function CheckoutBody({
 
   const locked = checkout.confirming || checkout.inDoubt;
   const portion = portionOf(account, choice);
-  const labels = {
-    due: account.recoverable
-      ? 'Unpaid'
-      : account.overdueAmount + account.penaltiesDue > 0
-        ? 'Due now'
-        : 'Instalment',
-    payoff: 'Pay off',
-    other: 'Other amount',
-  };
-  const label = portion === 'other' ? 'Repayment' : labels[portion];
-  const portions: Portion[] =
-    account.payoff && account.payoff.amount !== account.toCollect
-      ? ['due', 'payoff', 'other']
-      : ['due', 'other'];
+  const label = portionLabel(account, portion);
   function pick(next: Portion): void {
     if (next === 'other') setSheet('amount');
     else choose({ ...choice, amount: undefined, payOff: next === 'payoff' || undefined });
@@ -129,16 +135,7 @@ function CheckoutBody({
       <Notice tone="bad" message={requesting.failure?.message} />
       {requesting.request && <RequestNotice request={requesting.request} />}
       <RefusedCashNotice account={account} />
-      <FieldCard label="How much to pay">
-        <Choices
-          look="segments"
-          label="How much to pay"
-          options={portions.map((value) => ({ value, label: labels[value] }))}
-          chosen={[portion]}
-          disabled={locked}
-          onPress={pick}
-        />
-      </FieldCard>
+      <PortionChoices account={account} value={portion} disabled={locked} onChange={pick} />
       {quote ? (
         <>
           {!quote.openPaymentId && !checkout.inDoubt && <UnfinishedPayment payments={account.payments} />}
@@ -160,7 +157,7 @@ function CheckoutBody({
           )}
         </>
       ) : (
-        <NoQuote account={account} checkout={checkout} staff={staff} label={label} />
+        <NoQuote account={account} checkout={checkout} staff={staff} codes={codes} label={label} />
       )}
       {sheet === 'amount' && <AmountSheet {...sheetProps} most={payableOn(account)} />}
       {sheet === 'wallet' && <WalletSheet {...sheetProps} />}
@@ -168,7 +165,7 @@ function CheckoutBody({
   );
 }
 
-function NoQuote({ account, checkout, staff, label }: Props & { label: string }): ReactElement {
+function NoQuote({ account, checkout, staff, codes, label }: Props & { label: string }): ReactElement {
   const { quoteFailure: failure, choice, choose } = checkout;
   if (!failure)
     return (
@@ -195,6 +192,17 @@ function NoQuote({ account, checkout, staff, label }: Props & { label: string })
         message={failure.fields?.amount ? `${failure.message}. Choose Other amount.` : failure.message}
         action={failure.status > 409 ? { label: 'Try again', onPress: retry } : undefined}
       />
+      {failure.status >= 500 &&
+        !choice.payOff &&
+        codes.map((code) => (
+          <CodeCards
+            key={code.id}
+            account={account}
+            code={code}
+            amount={choice.amount ?? account.recoverable ?? account.toCollect}
+            label={label}
+          />
+        ))}
       {!staff && <BankDetailsCard accountNo={account.accountNo} />}
     </>
   );
