@@ -39,6 +39,8 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
     active: false,
   };
   const [loanType] = (await admin.get('/loan-types')).items;
+  const lines = [{ id: crypto.randomUUID(), accountId: account.id, amount: 100 }];
+  const batch = { id: crypto.randomUUID(), channel: 'cash', total: 100, lines };
   const unsent = '00000000-0000-4000-8000-000000000000?phoneEnd=006&who=customer';
   return {
     accounts: account.id,
@@ -52,6 +54,7 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
     applications: await first(manager, '/applications?status=approved'),
     collateral: await first(manager, '/collateral'),
     types: (loanType ?? (await admin.post('/loan-types', retired))).id,
+    batches: (await officer.post('/payment-batches', batch)).id,
     branches: account.branchId,
     staff: await first(manager, '/staff'),
     counts: await first(officer, '/cash-counts'),

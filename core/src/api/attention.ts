@@ -11,6 +11,8 @@ const attentionSchema = z.object({
   strayPayouts: z.int(),
   refusedCash: z.int(),
   heldMoney: z.int(),
+  unmatchedMoney: z.int(),
+  amountDifferences: z.int(),
   stuckPayments: z.int(),
   repeatedReferences: z.int(),
   repeatedIds: z.int(),

@@ -104,9 +104,10 @@ export const unmatchedMoneyRoutes = {
   suggestions: route({
     method: 'GET',
     path: '/unmatched-money/:id/suggestions',
-    summary: 'Whose it may be, by its text, a name or a masked number',
+    summary: 'Whose it may be, by its text, a name or a masked number, or else by a `search`',
     roles: MANAGERS,
     params: idParams,
+    query: z.object({ search: searchField }),
     reply: z.object({ items: z.array(suggestionSchema) }),
   }),
   assign: route({

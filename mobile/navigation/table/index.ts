@@ -4,6 +4,7 @@ import { MoreScreen } from '@/screens/menu/MoreScreen';
 import type { ScreenTable } from '../screen';
 import { accessScreens } from './access';
 import { accountsScreens } from './accounts';
+import { bulkScreens } from './bulk';
 import { checkoutScreens } from './checkout';
 import { clientsScreens } from './clients';
 import { importsScreens } from './imports';
@@ -19,6 +20,7 @@ export const screenTable: ScreenTable = {
   More: { component: MoreScreen, path: 'more', roles: STAFF },
   ...accessScreens,
   ...accountsScreens,
+  ...bulkScreens,
   ...checkoutScreens,
   ...clientsScreens,
   ...importsScreens,

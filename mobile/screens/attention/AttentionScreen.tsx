@@ -36,6 +36,13 @@ const KINDS: Kind[] = [
     to: ['RefusedCash'],
   },
   {
+    count: 'unmatchedMoney',
+    title: 'Unmatched money',
+    note: 'In a statement, not yet on an account',
+    icon: 'help-circle',
+    to: ['UnmatchedMoney'],
+  },
+  {
     count: 'heldMoney',
     title: 'Held money',
     note: 'Paid too much: refund it or apply it',
@@ -55,6 +62,13 @@ const KINDS: Kind[] = [
     note: 'One transfer may count twice',
     icon: 'copy',
     to: ['RepeatedReferences'],
+  },
+  {
+    count: 'amountDifferences',
+    title: 'Different amounts',
+    note: 'A statement and the books disagree',
+    icon: 'git-compare',
+    to: ['AmountDifferences'],
   },
   {
     count: 'repeatedIds',

@@ -32,6 +32,18 @@ export const ADD_ENTRIES: MenuEntry[] = [
     icon: 'document-text',
     to: ['NewApplication'],
   },
+  {
+    title: 'Post a statement',
+    description: 'From your wallet or bank',
+    icon: 'receipt',
+    to: ['ProviderStatement'],
+  },
+  {
+    title: 'New batch',
+    description: "A payroll list or a meeting's takings",
+    icon: 'layers',
+    to: ['NewBatch'],
+  },
   { title: 'Import loans', description: 'Bring in a spreadsheet', icon: 'cloud-upload', to: ['Import'] },
 ];
 
@@ -56,6 +68,13 @@ export const MORE_SECTIONS: { heading: string; entries: MenuEntry[] }[] = [
         description: 'Payments received, day by day',
         icon: 'cash-outline',
         to: ['Collections'],
+      },
+      { title: 'Batches', description: 'Payroll lists and meetings', icon: 'layers', to: ['Batches'] },
+      {
+        title: 'Find a reference',
+        description: 'See whether a transfer arrived',
+        icon: 'search',
+        to: ['FindReference'],
       },
       { title: 'Cash count', description: 'Cash to hand over', icon: 'calculator', to: ['CashCounts'] },
       {

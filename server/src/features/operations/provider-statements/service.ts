@@ -77,7 +77,8 @@ async function work(
 
   const { matched, unmatched, repeated, total, from, to } = result;
   if (!dryRun && total > 0) {
-    const after = { channel, from, to, matched, unmatched, repeated, total };
+    const counts = { matchedCount: matched, unmatchedCount: unmatched, repeatedCount: repeated };
+    const after = { channel, firstPaidOn: from, lastPaidOn: to, ...counts, total };
     const event = { entity: 'provider_statement', entityId: newId(), action: 'posted', after };
     await makeChange(context, author, (change) => recordAudit(change, event));
   }

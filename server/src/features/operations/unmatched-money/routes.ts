@@ -10,9 +10,10 @@ export const unmatchedMoneyEndpoints: Endpoint[] = [
   endpoint(routes.list, ({ store }, { caller, query }) =>
     listUnmatched(query.search ? store.reader : store.db, caller.scope, query),
   ),
-  endpoint(routes.suggestions, async ({ store }, { caller, params }) => ({
-    items: await suggestPayers(store.reader, caller, await getUnmatched(store.db, caller.scope, params.id)),
-  })),
+  endpoint(routes.suggestions, async ({ store }, { caller, params, query }) => {
+    const money = await getUnmatched(store.db, caller.scope, params.id);
+    return { items: await suggestPayers(store, caller, money, query.search) };
+  }),
   endpoint(routes.assign, (context, { caller, params, body }) =>
     makeChange(context, caller, (change) => assignUnmatched(change, caller, params.id, body)).then(
       presentUnmatched,

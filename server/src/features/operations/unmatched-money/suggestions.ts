@@ -1,12 +1,18 @@
-import { accountNoOf, parseAccountNo, type PayerSuggestion, searchTextOf } from '@lending/core';
+import { accountNoOf, keyOf, parseAccountNo, type PayerSuggestion, searchTextOf } from '@lending/core';
 import type { Caller } from '../../../caller';
+import { inScope } from '../../../db/scope';
+import { clientMatches } from '../../../db/search';
+import type { Store } from '../../../db/store';
 import type { Db } from '../../../db/tables';
 import { numbersShownAs } from '../../base/numbers/runs';
+import { accountMatches } from '../../books/accounts/search';
+import { selectMembers } from '../../books/savings/members';
 import { IS_RUNNING } from '../../books/loans/balance';
 import type { Unmatched } from '../../books/unmatched/records';
 import { readHoldings } from '../payers/holdings';
 
 const MOST_OF_A_KIND = 5;
+const MOST_FOUND = 8;
 
 /** Client ids, each with why it came up, the likeliest first. */
 async function guessesFor(db: Db, orgId: string, money: Unmatched): Promise<[string, string][]> {
@@ -43,8 +49,32 @@ async function guessesFor(db: Db, orgId: string, money: Unmatched): Promise<[str
   return guesses;
 }
 
-export async function suggestPayers(db: Db, caller: Caller, money: Unmatched): Promise<PayerSuggestion[]> {
-  const guesses = await guessesFor(db, caller.scope.orgId, money);
+async function searchFor(store: Store, caller: Caller, search: string): Promise<[string, string][]> {
+  const { condition } = await clientMatches(store, search, caller.organization.country);
+  const ofAccount = await accountMatches(store, caller, search);
+  const accounts = store.db
+    .selectFrom('accounts')
+    .select('clientId as id')
+    .where(inScope(caller.scope, 'accounts'));
+  const members = selectMembers(store.db, caller.scope).clearSelect().select('clients.id');
+  const found = [
+    ...(await members.where('memberNoKey', '=', keyOf(search)).execute()),
+    ...(await accounts.where(ofAccount).where(IS_RUNNING).limit(MOST_FOUND).execute()),
+    ...(await members.where(condition).limit(MOST_FOUND).execute()),
+  ];
+  return found.map(({ id }) => [id, '']);
+}
+
+export async function suggestPayers(
+  store: Store,
+  caller: Caller,
+  money: Unmatched,
+  search?: string,
+): Promise<PayerSuggestion[]> {
+  const { db } = store;
+  const guesses = await (search
+    ? searchFor(store, caller, search)
+    : guessesFor(store.reader, caller.scope.orgId, money));
   const ids = [...new Set(guesses.map(([id]) => id))];
   if (ids.length === 0) return [];
   const holdings = await readHoldings(db, caller.organization, ids);
@@ -55,7 +85,7 @@ export async function suggestPayers(db: Db, caller: Caller, money: Unmatched): P
     .where(IS_RUNNING)
     .execute();
   return ids.flatMap((clientId): PayerSuggestion[] => {
-    const because = guesses.flatMap(([id, why]) => (id === clientId ? why : [])).join('. ');
+    const because = guesses.flatMap(([id, why]) => (id === clientId && why ? why : [])).join('. ');
     const { clientName = '', memberNo = null } = holdings.get(clientId) ?? {};
     const client = { clientId, clientName, because };
     const own = accounts

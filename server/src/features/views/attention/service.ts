@@ -8,6 +8,8 @@ import { countStrayPayouts } from '../../operations/payouts/strays';
 import { countWaitingTransfers } from '../../operations/members/transfer-queries';
 import { countWaitingWithdrawals } from '../../operations/payouts/pot-queries';
 import { countStuckPayouts } from '../../operations/payouts/stuck';
+import { countDifferences } from '../../operations/provider-statements/differences';
+import { countUnmatched } from '../../operations/unmatched-money/queries';
 import { countRefusedCash } from '../../operations/refused-cash/queries';
 import { countRepeatedIds } from '../../people/clients/repeated-ids';
 import { countFailedSms } from '../../base/sms/log';
@@ -22,6 +24,8 @@ export async function countAttention({ store: { db }, clock }: Context, caller: 
     strayPayouts: await countStrayPayouts(db, scope),
     refusedCash: await countRefusedCash(db, scope),
     heldMoney: await countHeldMoney(db, scope),
+    unmatchedMoney: await countUnmatched(db, scope),
+    amountDifferences: await countDifferences(db, scope),
     stuckPayments: await countStuckPayments(db, caller, clock.now()),
     repeatedReferences: await countRepeatedReferences(db, scope),
     repeatedIds: await countRepeatedIds(db, scope),
