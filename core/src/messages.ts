@@ -13,8 +13,8 @@ const figure =
   (means: string, sample: string | number): MessageFigure => ({ need, means, sample });
 const [always, sometimes, optional] = [figure('always'), figure('sometimes'), figure('optional')];
 
-const receipt = always('The receipt number', 'R-000123');
-const account = always('The account number', 'A-000045');
+const receipt = always('The receipt number', 'R10123');
+const account = always('The account number', 'A10045');
 const balance = always('The balance afterwards', 900_000);
 const date = always('The due date', '15 Feb 2027');
 
@@ -53,7 +53,7 @@ export const MESSAGES = {
     label: 'Receipt for savings',
     standard: '[Receipt {receipt}. ]Received {amount} for {pot}, now {balance}.',
     figures: {
-      receipt: sometimes("The receipt number, unless a loan's receipt has given it", 'R-000123'),
+      receipt: sometimes("The receipt number, unless a loan's receipt has given it", 'R10123'),
       amount: always('What was paid in', 50_000),
       pot: always('Shares, deposits or savings', 'Savings'),
       balance,

@@ -22,6 +22,6 @@ export async function hasGateway(db: Db, orgId: string): Promise<boolean> {
 export async function howToPay(db: Db, { id, bankName, bankAccountNumber }: Organization): Promise<string> {
   const codes = (await listPayCodes(db, id)).filter(({ active }) => active).slice(0, CODES_IN_SMS);
   if (codes.length > 0) return codes.map(({ name, code }) => `${name} ${code}`).join(' / ');
-  if (bankAccountNumber) return `${bankName} ${bankAccountNumber}`;
-  return (await hasGateway(db, id)) ? 'the app or your officer' : 'your officer';
+  const otherwise = bankAccountNumber ? `${bankName} ${bankAccountNumber}` : 'your officer';
+  return (await hasGateway(db, id)) ? `the app or ${otherwise}` : otherwise;
 }

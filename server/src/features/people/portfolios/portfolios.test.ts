@@ -25,7 +25,8 @@ test('lists and Home follow an officer and a group, and access stays by branch',
   });
   expect((await officer.get('/collections?groupId=none')).total).toBe(2000);
   expect((await officer.try.patch(`/clients/${other.clientId}`, { officerId })).status).toBe(403);
-  expect(await lender.addClient()).toMatchObject({ officerId });
+  const person = { fullName: 'New Person', phone: '0701999777', nationalId: 'NEW1', dob: '1990-01-01' };
+  expect(await officer.post('/clients', { ...person, branchId: mine.branchId })).toMatchObject({ officerId });
 
   const elsewhere = { from: { officerId }, officerId: staffIds.otherOfficer };
   expect((await manager.try.post('/portfolios/reassign', elsewhere)).body.message).toContain('does not work');
