@@ -94,6 +94,13 @@ export const ENTRY_KINDS = {
   pot_applied: 'collected',
   /** A shortfall that a manager gave up. Negative for an excess that the lender kept. */
   cash_written_off: 'neither',
+  /** These six are the lender's own money, recorded by an administrator. */
+  expense: 'neither',
+  capital_in: 'neither',
+  capital_out: 'neither',
+  opening_cash: 'neither',
+  transfer: 'neither',
+  book_entry_reversed: 'neither',
 } as const satisfies Record<string, CountsAs>;
 export type EntryKind = keyof typeof ENTRY_KINDS;
 

@@ -1,39 +1,28 @@
 import { z } from 'zod';
-import { PAR_DAYS } from '../arrears';
 import { BOOKS } from '../journal';
 import { MANAGERS } from '../roles';
 import { dayField, idField } from './fields';
+import { portfolioQuery } from './portfolios';
 import { route } from './route';
 
-/** What the report's screen and its export both say about each figure. */
-export const REPORT_FIGURES = {
-  disbursed: {
-    label: 'Disbursed',
-    definition: 'Principal paid out in the period, before charges. Imported loans are left out.',
-  },
-  collected: {
-    label: 'Collected',
-    definition: 'Repayments in the period, without fees or charges. Those that staff reversed are left out.',
-  },
-  outstanding: { label: 'Outstanding', definition: 'Principal and interest still owed on the last day.' },
-  par30Pct: {
-    label: 'PAR30',
-    definition: `Balance of accounts over ${PAR_DAYS} days overdue ÷ outstanding, on the last day.`,
-  },
-  defaultRatePct: {
-    label: 'Default rate',
-    definition: 'Defaulted accounts ÷ open accounts, by count, on the last day.',
-  },
-} as const;
+/** Whose loans a report covers. An officer's or a group's are those of the clients that they have now. */
+export const reportFilter = portfolioQuery.extend({ branchId: idField.optional() });
+export type ReportFilter = z.output<typeof reportFilter>;
+
+/** The day of the latest import, where the report covers a time before it. Those loans count only from their import. */
+export const importedOn = z.string().nullable();
 
 const figuresSchema = z.object({
   disbursed: z.number(),
   collected: z.number(),
   outstanding: z.number(),
+  principalOutstanding: z.number(),
   atRisk: z.number(),
   openCount: z.number(),
   overdueCount: z.number(),
   defaultedCount: z.number(),
+  rescheduledCount: z.number(),
+  rescheduledBalance: z.number(),
   par30Pct: z.number().nullable(),
   defaultRatePct: z.number().nullable(),
 });
@@ -44,6 +33,7 @@ export const portfolioSchema = figuresSchema.extend({
   from: z.string().nullable(),
   /** Never after today. */
   to: z.string(),
+  importedOn,
   /** Only the days on which money moved. */
   days: z.array(z.object({ day: z.string(), disbursed: z.number(), collected: z.number() })),
   arrears: z.array(z.object({ label: z.string(), count: z.number(), balance: z.number() })),
@@ -51,8 +41,8 @@ export const portfolioSchema = figuresSchema.extend({
 });
 export type Portfolio = z.output<typeof portfolioSchema>;
 
-export const reportRangeSchema = z
-  .object({ from: dayField.optional(), to: dayField.optional(), branchId: idField.optional() })
+export const reportRangeSchema = reportFilter
+  .extend({ from: dayField.optional(), to: dayField.optional() })
   .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['to'],
     error: 'The last day cannot be before the first',
@@ -62,14 +52,13 @@ export type ReportRange = z.output<typeof reportRangeSchema>;
 export const trialBalanceSchema = z.object({
   /** Never after today. */
   to: z.string(),
-  /** Every book, with its net on one side. */
+  importedOn,
+  /** Each book, with its net on one side. The members' books are left out while savings is off and they are empty. */
   items: z.array(z.object({ book: z.enum(BOOKS), debit: z.number(), credit: z.number() })),
 });
 export type TrialBalance = z.output<typeof trialBalanceSchema>;
 
-export const earningsSchema = z.object({
-  from: z.string().nullable(),
-  to: z.string(),
+const earningFigures = z.object({
   /** These four are income when they are paid. */
   interest: z.number(),
   fees: z.number(),
@@ -79,7 +68,41 @@ export const earningsSchema = z.object({
   writtenOff: z.number(),
   earned: z.number(),
 });
+export type EarningFigures = z.output<typeof earningFigures>;
+
+const period = { from: z.string().nullable(), to: z.string(), importedOn };
+
+const earningsSchema = earningFigures.extend({
+  ...period,
+  /** Oldest first, as `YYYY-MM`. Only those in which something was earned or lost. */
+  months: z.array(earningFigures.extend({ month: z.string() })),
+  branches: z.array(earningFigures.extend({ id: z.string(), name: z.string() })),
+});
 export type Earnings = z.output<typeof earningsSchema>;
+
+/** The amount is positive where the book stands on its usual side. */
+const linesSchema = z.array(z.object({ book: z.enum(BOOKS), amount: z.number() }));
+export type BookLine = z.output<typeof linesSchema>[number];
+
+const incomeAndCostsSchema = z.object({
+  ...period,
+  income: linesSchema,
+  costs: linesSchema,
+  profit: z.number(),
+});
+export type IncomeAndCosts = z.output<typeof incomeAndCostsSchema>;
+
+const balanceSheetSchema = z.object({
+  to: z.string(),
+  importedOn,
+  /** These equal the liabilities, the equity and the profit together. */
+  assets: linesSchema,
+  liabilities: linesSchema,
+  equity: linesSchema,
+  /** Since the beginning. */
+  profit: z.number(),
+});
+export type BalanceSheet = z.output<typeof balanceSheetSchema>;
 
 export const reportRoutes = {
   portfolio: route({
@@ -113,5 +136,21 @@ export const reportRoutes = {
     roles: MANAGERS,
     query: reportRangeSchema,
     reply: earningsSchema,
+  }),
+  incomeAndCosts: route({
+    method: 'GET',
+    path: '/reports/income-and-costs',
+    summary: 'Each book of income and of costs over a period, and the profit',
+    roles: MANAGERS,
+    query: reportRangeSchema,
+    reply: incomeAndCostsSchema,
+  }),
+  balanceSheet: route({
+    method: 'GET',
+    path: '/reports/balance-sheet',
+    summary: 'What the organization has, owes and is worth at the end of a day',
+    roles: MANAGERS,
+    query: z.object({ to: dayField.optional() }),
+    reply: balanceSheetSchema,
   }),
 };

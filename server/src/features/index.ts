@@ -16,6 +16,9 @@ import { importEndpoints } from './operations/imports/routes';
 import { homeEndpoints } from './views/home/routes';
 import { serverStatusEndpoints } from './views/health/routes';
 import { organizationEndpoints } from './people/organization/routes';
+import { bookEntryEndpoints } from './operations/book-entries/routes';
+import { provisionEndpoints } from './operations/provisions/routes';
+import { exportEndpoints } from './views/exports/routes';
 import { closingEndpoints } from './operations/closing/routes';
 import { reportEndpoints } from './views/reports/routes';
 import { applicationEndpoints } from './operations/applications/routes';
@@ -94,6 +97,9 @@ export const endpoints: Endpoint[] = [
   ...organizationEndpoints,
   ...reportEndpoints,
   ...closingEndpoints,
+  ...bookEntryEndpoints,
+  ...provisionEndpoints,
+  ...exportEndpoints,
   ...meEndpoints,
   ...attentionEndpoints,
   ...smsEndpoints,

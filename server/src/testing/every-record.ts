@@ -108,6 +108,13 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
     submitted: await apply(),
     payCode: await admin.post('/pay-codes', { name: 'Wallet', kind: 'pay_bill', code: '123456' }),
     group: await manager.post('/groups', { name: 'Owino market' }),
+    bookEntry: await admin.post('/books/entries', {
+      id: randomUUID(),
+      kind: 'expense',
+      amount: 700,
+      channel: 'cash',
+      note: 'Private rent',
+    }),
     loanType: await admin.post('/loan-types', LOAN_TYPE),
     held: (await manager.get('/held-money')).items[0],
     check: await officer.post(`/clients/${clientId}/checks`, { id: randomUUID(), kind: 'credit' }),

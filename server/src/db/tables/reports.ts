@@ -1,4 +1,4 @@
-import type { Book, Day, EntryKind } from '@lending/core';
+import type { BookEntryKind, Day, MoneyBook } from '@lending/core';
 import type { Instant, Json } from './columns';
 
 export interface ReportTables {
@@ -8,10 +8,10 @@ export interface ReportTables {
     orgId: string;
     branchId: string | null;
     entryNumber: number;
-    kind: EntryKind;
+    kind: BookEntryKind;
     amount: number;
-    channel: Book;
-    toChannel: Book | null;
+    channel: MoneyBook;
+    toChannel: MoneyBook | null;
     happenedOn: Day;
     note: string | null;
     recordedBy: string;

@@ -26,7 +26,7 @@ export interface DailyTotal {
 }
 
 /** The entries that add to one total, on their own days, in the branch where they happened. */
-function selectCounted(
+export function selectCounted(
   db: Db,
   scope: Scope,
   { from, to }: DayRange,

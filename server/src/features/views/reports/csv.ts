@@ -1,7 +1,7 @@
 import { type Portfolio, REPORT_FIGURES, type ReportFigures, toMajor } from '@lending/core';
 import { stringify } from 'csv-stringify/sync';
 
-const { disbursed, collected, outstanding, par30Pct, defaultRatePct } = REPORT_FIGURES;
+const { disbursed, collected, outstanding, principal, par30Pct, defaultRatePct } = REPORT_FIGURES;
 
 /** One row for each branch, then their total. */
 export function portfolioCsv(portfolio: Portfolio, currency: string): string {
@@ -19,11 +19,19 @@ export function portfolioCsv(portfolio: Portfolio, currency: string): string {
     figures.defaultRatePct ?? '–',
     figures.openCount,
     figures.defaultedCount,
+    major(figures.principalOutstanding),
   ];
   const header = ['Branch', 'From', 'To', 'Currency', disbursed.label, collected.label, outstanding.label];
   return stringify(
     [
-      [...header, `${par30Pct.label} %`, `${defaultRatePct.label} %`, 'Open accounts', 'Defaulted accounts'],
+      [
+        ...header,
+        `${par30Pct.label} %`,
+        `${defaultRatePct.label} %`,
+        'Open accounts',
+        'Defaulted accounts',
+        principal.label,
+      ],
       ...portfolio.branches.map((branch) => row(branch.name, branch)),
       row('Total', portfolio),
     ],

@@ -1,12 +1,10 @@
 import { POTS, potNameOf, type ReportRange, type SavingsTotals, sum } from '@lending/core';
 import { sql } from 'kysely';
 import type { Caller } from '../../../caller';
-import { todayOf } from '../../../change';
 import type { Context } from '../../../context';
 import { inScope } from '../../../db/scope';
 import { selectMembers } from '../../books/savings/members';
-import { narrowToBranch } from '../../people/branches/queries';
-import { daysAskedFor } from './range';
+import { askedFor } from './asked';
 
 /** A member's money goes with them to another branch, so a branch's totals are those of its present members. */
 export async function readSavingsTotals(
@@ -14,9 +12,9 @@ export async function readSavingsTotals(
   caller: Caller,
   query: ReportRange,
 ): Promise<SavingsTotals> {
-  const { db, reader } = context.store;
-  const { from, to } = daysAskedFor(query, todayOf(context, caller));
-  const scope = await narrowToBranch(db, caller.scope, query.branchId);
+  const { reader } = context.store;
+  const { scope, range } = await askedFor(context, caller, query);
+  const { from, to } = range;
   // What was undone is netted against the side that it undoes.
   const isOut = sql<boolean>`case when kind = 'pot_withdrawal_returned' then true
     when reverses is not null then postings.amount < 0 else postings.amount > 0 end`;

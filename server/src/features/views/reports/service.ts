@@ -1,11 +1,10 @@
 import { type Portfolio, type ReportFigures, type ReportRange } from '@lending/core';
 import type { Caller } from '../../../caller';
-import { todayOf } from '../../../change';
 import type { Context } from '../../../context';
-import { listBranches, narrowToBranch } from '../../people/branches/queries';
 import { collectedByDay, type DailyTotal, disbursedByDay } from '../collections/queries';
+import { askedFor, importAfter } from './asked';
+import { namesOf } from './names';
 import { type BranchPosition, positionsOn } from './queries';
-import { daysAskedFor } from './range';
 import { arrearsByAge, standingFigures, total } from './standing';
 
 interface Totals {
@@ -19,6 +18,8 @@ function figuresOf({ disbursed, collected, positions }: Totals): ReportFigures {
     disbursed: total(disbursed, 'amount'),
     collected: total(collected, 'amount'),
     ...standingFigures(positions),
+    rescheduledCount: total(positions, 'rescheduledCount'),
+    rescheduledBalance: total(positions, 'rescheduledBalance'),
   };
 }
 
@@ -49,24 +50,24 @@ export async function readPortfolio(
   query: ReportRange,
 ): Promise<Portfolio> {
   const { db, reader } = context.store;
-  const scope = await narrowToBranch(db, caller.scope, query.branchId);
-  const today = todayOf(context, caller);
-  const range = daysAskedFor(query, today);
+  const { scope, today, range } = await askedFor(context, caller, query);
 
   // The longest first, so that the others run beside it.
-  const [positions, collected, disbursed, branches] = await Promise.all([
+  const [positions, collected, disbursed, importedOn, branches] = await Promise.all([
     positionsOn(reader, scope, range.to, today),
     collectedByDay(reader, scope, range),
     disbursedByDay(reader, scope, range),
-    listBranches(db, scope, { limit: Number.MAX_SAFE_INTEGER - 1 }),
+    importAfter(reader, scope, range.from),
+    namesOf(db, scope, 'branch'),
   ]);
   const totals = { disbursed, collected, positions };
   return {
     ...figuresOf(totals),
     from: query.from ?? null,
     to: range.to,
+    importedOn,
     days: daysOf(totals),
     arrears: arrearsByAge(positions),
-    branches: branches.items.map(({ id, name }) => ({ id, name, ...figuresOf(ofBranch(totals, id)) })),
+    branches: [...branches].map(([id, name]) => ({ id, name, ...figuresOf(ofBranch(totals, id)) })),
   };
 }

@@ -10,12 +10,15 @@ function overdueMoreThan(positions: Position[], days: number): Position[] {
 }
 
 /** The figures that describe one day's book. Home and the report both show these. */
-export function standingFigures(positions: Position[]): Omit<ReportFigures, 'disbursed' | 'collected'> {
+export function standingFigures(
+  positions: Position[],
+): Omit<ReportFigures, 'disbursed' | 'collected' | `rescheduled${string}`> {
   const outstanding = total(positions, 'balance');
   const atRisk = total(overdueMoreThan(positions, PAR_DAYS), 'balance');
   const [openCount, defaultedCount] = [total(positions, 'count'), total(positions, 'defaultedCount')];
   return {
     outstanding,
+    principalOutstanding: total(positions, 'principal'),
     atRisk,
     openCount,
     overdueCount: total(overdueMoreThan(positions, 0), 'count'),

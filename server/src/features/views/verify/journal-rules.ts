@@ -48,6 +48,12 @@ const BOOKS_OF: Record<EntryKind, Book[]> = {
   pot_withdrawal_returned: [...POTS, ...MONEY, 'owed_by_clients'],
   share_transfer: ['shares'],
   pot_applied: [...POTS, ...REPAID, 'penalties'],
+  expense: ['expenses', ...MONEY],
+  capital_in: ['capital', ...MONEY],
+  capital_out: ['capital', ...MONEY],
+  opening_cash: ['opening', ...MONEY],
+  transfer: MONEY,
+  book_entry_reversed: ['expenses', 'capital', 'opening', ...MONEY],
   cash_written_off: ['cash', 'cash_differences'],
 };
 
