@@ -81,6 +81,7 @@ function AccountBody({ account, staff, collateral, guarantors, notes }: BodyProp
   const go = useGo();
   const { id: accountId, applicationId, status } = account;
   const payable = takesPayments(account);
+  const mayChange = acceptsMoney(account) || account.changes?.some(({ undoable }) => undoable);
   const payout = { label: 'See payout', onPress: () => go.open('Disburse', { applicationId }) };
   return (
     <>
@@ -120,7 +121,7 @@ function AccountBody({ account, staff, collateral, guarantors, notes }: BodyProp
           />
         </>
       )}
-      {account.bookedOn && go.canOpen('ChangeLoan') && (
+      {account.bookedOn && mayChange && go.canOpen('ChangeLoan') && (
         <Button
           kind="outlined"
           icon="options-outline"
