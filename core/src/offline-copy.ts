@@ -8,7 +8,7 @@ import {
 import type { PaidInstalment } from './allocation';
 import type { AccountSummary, AccountTotals } from './api/accounts';
 import { NATIONAL_ID_END_LENGTH } from './api/auth';
-import type { PackedAccount } from './api/offline-copy';
+import type { PackedAccount, PackedMember } from './api/offline-copy';
 import { type PortfolioFilter, UNASSIGNED } from './api/portfolios';
 import { standingOf } from './arrears';
 import { addDays, type Day } from './calendar';
@@ -16,6 +16,7 @@ import { unpackDues } from './dues';
 import { accountStatusLabel } from './labels';
 import { sum } from './money';
 import { accountNoOf, parseAccountNo, serialOf } from './numbering';
+import type { PotAmounts } from './savings';
 import { readSearch, type SearchWord } from './search';
 import { searchTextOf } from './text';
 
@@ -78,6 +79,26 @@ export function packAccount(account: CopiedFields): PackedAccount {
 export function unpackAccount(packed: readonly [...PackedAccount, ...unknown[]]): CopiedAccount {
   const fields = Object.fromEntries(FIELDS.map((field, index) => [field, packed[index]])) as CopiedFields;
   return { ...fields, searchName: searchTextOf(fields.clientName) };
+}
+
+/** What a phone knows of a member without a connection. */
+export type CopiedMember = Record<'id' | 'clientName' | 'phone' | 'memberNo', string> & PotAmounts;
+
+export function packMember({
+  id,
+  clientName,
+  phone,
+  memberNo,
+  shares,
+  deposits,
+  savings,
+}: CopiedMember): PackedMember {
+  return [id, clientName, phone, memberNo, shares, deposits, savings];
+}
+
+export function unpackMember(packed: readonly [...PackedMember, ...unknown[]]): CopiedMember {
+  const [id, clientName, phone, memberNo, shares, deposits, savings] = packed;
+  return { id, clientName, phone, memberNo, shares, deposits, savings };
 }
 
 /** Those that are not yet paid in full. */

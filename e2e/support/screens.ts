@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 import * as groups from '../../core/src/roles';
@@ -41,6 +42,12 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
   const [loanType] = (await admin.get('/loan-types')).items;
   const lines = [{ id: crypto.randomUUID(), accountId: account.id, amount: 100 }];
   const batch = { id: crypto.randomUUID(), channel: 'cash', total: 100, lines };
+  const member = `/clients/${account.clientId}`;
+  await admin.patch('/organization', { savingsOn: true });
+  await officer.post(`${member}/membership`, {});
+  const saved = { channel: 'cash', amount: 20_000 };
+  await officer.post(`${member}/pots/savings/payments`, { ...saved, id: randomUUID(), amount: 50_000 });
+  const request = await officer.post(`${member}/pots/savings/withdrawals`, { ...saved, id: randomUUID() });
   const unsent = '00000000-0000-4000-8000-000000000000?phoneEnd=006&who=customer';
   return {
     accounts: account.id,
@@ -48,6 +55,9 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
     agreements: account.applicationId,
     clearances: await first(manager, '/accounts?filter=closed'),
     clients: account.clientId,
+    members: account.clientId,
+    pots: 'savings',
+    requests: request.id,
     payments: payment,
     receipts: payment,
     withdrawals: home.withdrawals[0].id,

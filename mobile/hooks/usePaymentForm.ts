@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { type Day, type Payoff, paymentRoutes, repaymentRefusal } from '@lending/core';
+import { type Day, type Payoff, paymentRoutes, repaymentRefusal, totalOfPots } from '@lending/core';
 import { toast } from '@/components/base/toast';
-import { takePayment } from '@/store/offline/takePayment';
+import { type Payable, takePayment } from '@/store/offline/takePayment';
 import { store, useStoreState } from '@/store/store';
+import type { Outcome } from '@/services/failure';
+import { withPotParts } from '@/utils/potParts';
 import type { ShownAccount } from '@/utils/unsynced';
 import { useToday } from './useClock';
 import { useGo } from './useGo';
@@ -27,39 +29,24 @@ function useSuggestedAmount(toCollect: number): [amount: number, keep: (amount: 
   return [kept ?? toCollect, keep];
 }
 
-/** `id` must stay the same across retries, so that a payment whose reply was lost is stored once. */
-export function usePaymentForm(account: ShownAccount, id: string, payingOff = false): PaymentForm {
+interface Taking {
+  deliver: (body: BodyOf<typeof paymentRoutes.record>) => Promise<Outcome<'stored' | 'queued'>>;
+  onSaved: () => void;
+}
+
+/** The options that send a form's payment or queue it, and then show its receipt. */
+export function useTakingPayment(payable: Payable, id: string): Taking {
   const go = useGo();
   const today = useToday();
-  const { currency } = useMoney();
-  const [day, setDay] = useState<Day>();
-  const payoff = usePayoff(account, day ?? today);
-  const [suggested, keepSuggested] = useSuggestedAmount(
-    (payingOff && account.payoff?.amount) || account.recoverable || account.toCollect,
-  );
   const open = useRef(false);
   useEffect(() => {
     open.current = true;
     return () => void (open.current = false);
   }, []);
-  const isOwed = (checkId: string): boolean => account.unpaidFees.some((fee) => fee.id === checkId);
-  const form = useRouteForm(paymentRoutes.record, {
-    params: { id: account.id },
-    defaults: { channel: 'cash', amount: suggested, reference: '', paidOn: today, feeCheckIds: [] },
-    // An empty amount is none, for someone who pays only a fee.
-    extra: ({ amount, feeCheckIds }) => ({
-      id,
-      amount: amount ?? 0,
-      payOff: payoff?.early && amount === payoff.amount ? true : undefined,
-      feeCheckIds: feeCheckIds?.filter(isOwed),
-    }),
-    check: ({ amount, paidOn }) =>
-      paidOn
-        ? repaymentRefusal(account, { amount, paidOn }, { today, currency })?.details.fields
-        : { paidOn: 'Enter the day it was paid' },
+  return {
     deliver: (body) =>
       takePayment(
-        account,
+        payable,
         { ...paymentRoutes.record.body.parse(body), paidOn: body.paidOn ?? today },
         () => open.current,
       ),
@@ -68,6 +55,35 @@ export function usePaymentForm(account: ShownAccount, id: string, payingOff = fa
         toast.success('The payment is saved on this phone. Sign in to send it.');
       else go.replace('Receipt', { id });
     },
+  };
+}
+
+/** `id` must stay the same across retries, so that a payment whose reply was lost is stored once. */
+export function usePaymentForm(account: ShownAccount, id: string, payingOff = false): PaymentForm {
+  const today = useToday();
+  const { currency } = useMoney();
+  const [day, setDay] = useState<Day>();
+  const payoff = usePayoff(account, day ?? today);
+  const [suggested, keepSuggested] = useSuggestedAmount(
+    (payingOff && account.payoff?.amount) || account.recoverable || account.toCollect,
+  );
+  const isOwed = (checkId: string): boolean => account.unpaidFees.some((fee) => fee.id === checkId);
+  const form = useRouteForm(paymentRoutes.record, {
+    params: { id: account.id },
+    defaults: { channel: 'cash', amount: suggested, reference: '', paidOn: today, feeCheckIds: [] },
+    // An empty amount is none, for someone who pays only a fee.
+    extra: ({ amount, pots, feeCheckIds }) => ({
+      id,
+      ...withPotParts({ amount, pots }),
+      payOff: payoff?.early && amount === payoff.amount ? true : undefined,
+      feeCheckIds: feeCheckIds?.filter(isOwed),
+    }),
+    check: ({ amount, pots, paidOn }) =>
+      paidOn
+        ? repaymentRefusal(account, { amount: amount - totalOfPots(pots), paidOn }, { today, currency })
+            ?.details.fields
+        : { paidOn: 'Enter the day it was paid' },
+    ...useTakingPayment(account, id),
   });
   // Typing the very amount that was suggested does not make its field dirty.
   const { watch } = form;

@@ -1,11 +1,13 @@
 import noop from 'lodash/noop';
 import { z } from 'zod';
+import { POTS } from '@lending/core';
 import { takingTurns } from '@/utils/turns';
 import type { LastingStorage } from './lastingStorage';
 import { queueHomes } from './queueStorage';
 
 const queuedCashSchema = z.object({
-  version: z.literal(1),
+  /** 2 where it has `pots`, so that a release which would drop them leaves it alone. */
+  version: z.literal([1, 2]),
   id: z.string(),
   /** Its place in the queue. A phone's clock can be set back, so the time cannot give the order. */
   position: z.int(),
@@ -16,8 +18,13 @@ const queuedCashSchema = z.object({
   takenAt: z.string(),
   accountId: z.string(),
   accountNo: z.string(),
+  /** Where no account is paid: `accountId` is then the member's client id, and `accountNo` this pot's name. */
+  pot: z.enum(POTS).optional(),
   clientName: z.string(),
+  /** What repays the account. */
   amount: z.int(),
+  /** Taken on top of it. */
+  pots: z.partialRecord(z.enum(POTS), z.int()).optional(),
   /** Check fees taken on top of `amount`, where the connection failed in the middle of saving. */
   fees: z.array(z.object({ id: z.string(), fee: z.int() })),
   /** It was the payoff figure, where the connection failed in the middle of saving. */

@@ -37,6 +37,9 @@ const WHOLE_TITLES: Record<string, string> = {
   repeated_id_accepted: 'Repeated national ID accepted',
   requested: 'Payment requested',
   unlinked: 'Collateral taken off its account',
+  made_member: 'Made a member',
+  membership_edited: 'Membership edited',
+  membership_ended: 'Membership ended',
   books_closed: 'Books closed',
   books_reopened: 'Books reopened',
   providers_set: 'Provider settings changed',
@@ -70,6 +73,7 @@ const FIELD_LABELS: Record<string, string> = {
   maxRatePct: 'Highest rate %',
   minRatePct: 'Lowest rate %',
   monthlyRatePct: 'Monthly rate %',
+  memberNo: 'Member number',
   nationalId: 'National ID',
   penaltyPct: 'Late penalty %',
   providerRef: 'Provider reference',
@@ -85,7 +89,7 @@ const VALUE_LABELS: Record<string, string> = {
   received_verifying: 'Received – being verified',
 };
 const CODED_FIELDS =
-  /^(status|role|channel|product|custody|type|kind|result|source|frequency|method|confirmBy)$/;
+  /^(status|role|channel|product|custody|type|kind|result|source|frequency|method|confirmBy|pot)$/;
 const PLAIN_NUMBERS = /^(termMonths|.*Pct|.*Instalments|.*Days|savingsMultiple|score|.*PerMonth|.*[cC]ount)$/;
 const OTHER_IDS = /^(?!branch|national).*(Ids?|By)$/;
 

@@ -7,9 +7,13 @@ import {
   type Organization,
   type Payment,
   type PaymentPurpose,
+  potNameOf,
+  type PotNames,
+  POTS,
   PRODUCT_LABELS,
   type Statement,
   type StatementLine,
+  totalOfPots,
 } from '@lending/core';
 
 type Lender = Pick<Organization, 'name' | 'currency'>;
@@ -39,28 +43,33 @@ export function heldFigures({ hold }: Payment, currency: string): Fact[] {
 }
 
 /** The parts that add up to what was paid, leaving out those that are zero. */
-export function paymentParts(payment: Payment, currency: string): Fact[] {
-  const { amount, feesIncluded, held, hold, charge } = payment;
+export function paymentParts(payment: Payment, lender: Lender & PotNames): Fact[] {
+  const { currency } = lender;
+  const { pots, feesIncluded, held, hold, charge } = payment;
+  const amount = payment.amount - totalOfPots(pots);
   const repaid = hold?.repaid ?? amount;
   const parts: [string, number][] = [
     ['Repayment', repaid],
+    ...POTS.map((pot): [string, number] => [potNameOf(lender, pot), pots?.[pot] ?? 0]),
     ['Check fees', amount + feesIncluded - held - repaid],
     ['Mobile money charge', charge],
   ];
   return [...inWords(parts, currency), ...heldFigures(payment, currency)];
 }
 
-export function receiptFigures(payment: Payment, currency: string): Fact[] {
+export function receiptFigures(payment: Payment, lender: Lender & PotNames): Fact[] {
+  const { currency } = lender;
   const { total, amount, held, balanceAfter, reversedAt } = payment;
-  const isPlainRepayment = total === amount && held === 0;
-  const figures = isPlainRepayment ? [] : paymentParts(payment, currency);
+  const isPlainRepayment = total === amount && held === 0 && !payment.pots;
+  const figures = isPlainRepayment ? [] : paymentParts(payment, lender);
   if (payment.purpose) figures.unshift(['This is', PURPOSE_LABELS[payment.purpose]]);
   if (balanceAfter !== null && !reversedAt)
     figures.push(['Balance after', formatMoney(balanceAfter, currency)]);
   return figures;
 }
 
-export function receiptAsText({ name, currency }: Lender, payment: Payment): string {
+export function receiptAsText(lender: Lender & PotNames, payment: Payment): string {
+  const { name, currency } = lender;
   const facts: Fact[] = [
     ['Status', payment.statusLabel],
     ['From', payment.clientName],
@@ -68,7 +77,7 @@ export function receiptAsText({ name, currency }: Lender, payment: Payment): str
     ['Paid on', formatDay(payment.paidOn)],
     ['Paid by', `${CHANNEL_LABELS[payment.channel]} ${payment.reference}`.trim()],
     ['Amount paid', formatMoney(payment.total, currency)],
-    ...receiptFigures(payment, currency),
+    ...receiptFigures(payment, lender),
   ];
   return [name, `Receipt ${payment.receiptNo}`, ...asLines(facts)].join('\n');
 }

@@ -1,10 +1,17 @@
-import { formatDay, formatMoney, type Organization, provisionalCodeOf, sum } from '@lending/core';
+import {
+  formatDay,
+  formatMoney,
+  type Organization,
+  provisionalCodeOf,
+  sum,
+  totalOfPots,
+} from '@lending/core';
 import type { QueuedCash } from '@/services/storedQueue';
 import { countOf } from './plural';
 
 /** All the cash that changed hands. */
-export function cashTaken({ amount, fees }: QueuedCash): number {
-  return amount + sum(fees.map(({ fee }) => fee));
+export function cashTaken({ amount, fees, pots }: QueuedCash): number {
+  return amount + totalOfPots(pots) + sum(fees.map(({ fee }) => fee));
 }
 
 /** "2 payments (UGX 450,000)" */
@@ -20,7 +27,7 @@ export function provisionalReceiptAsText(
     name,
     `Provisional receipt ${provisionalCodeOf(item.id)}`,
     `From: ${item.clientName}`,
-    `Account: ${item.accountNo}`,
+    `${item.pot ? 'Into' : 'Account'}: ${item.accountNo}`,
     `Paid on: ${formatDay(item.paidOn)}`,
     `Cash paid: ${formatMoney(cashTaken(item), currency)}`,
     `Taken by: ${item.takenByName}`,

@@ -33,6 +33,8 @@ export type ShownPot = z.output<typeof potStandingSchema>;
 export const membershipSchema = z.object({
   clientId: z.string(),
   clientName: z.string(),
+  /** Where receipts and withdrawals go. */
+  phone: z.string(),
   memberNo: z.string(),
   joinedOn: z.string(),
   leftOn: z.string().nullable(),

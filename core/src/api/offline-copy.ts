@@ -51,12 +51,24 @@ const packedAccountSchema = z.tuple([
 ]);
 export type PackedAccount = z.output<typeof packedAccountSchema>;
 
+const packedMemberSchema = z.tuple([
+  z.string().describe("The client's id"),
+  z.string().describe('clientName'),
+  z.string().describe('phone'),
+  z.string().describe('memberNo'),
+  z.int().describe('shares'),
+  z.int().describe('deposits'),
+  z.int().describe('savings'),
+]);
+export type PackedMember = z.output<typeof packedMemberSchema>;
+
 const copyPartSchema = z.object({
   index: z.int(),
   /** Of the part's contents. Blank for an empty part. */
   digest: z.string(),
   /** A later release may add values, which this one ignores. */
   accounts: z.array(packedAccountSchema.rest(z.unknown())),
+  members: z.array(packedMemberSchema.rest(z.unknown())).optional(),
 });
 export type CopyPart = z.output<typeof copyPartSchema>;
 

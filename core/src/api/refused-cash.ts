@@ -18,6 +18,8 @@ export const refusedCashSchema = z.object({
   /** All the cash, of which `feesIncluded` was meant for check fees. */
   amount: z.int(),
   feesIncluded: z.int(),
+  /** The part of `amount` that was meant for the client's pots. */
+  forPots: z.int(),
   paidOn: z.string(),
   /** Why it was refused. */
   reason: z.string(),

@@ -11,15 +11,23 @@ import { ReturnCashSheet } from './ReturnCashSheet';
 
 /** The account takes what it still owes and the rest is held, so the words follow how much that is. */
 function applyWords(cash: RefusedCash, money: (amount: number) => string): Question & { label: string } {
-  const repayment = cash.amount - cash.feesIncluded;
+  const saved = cash.forPots > 0 ? ` ${money(cash.forPots)} goes into their savings.` : '';
+  if (!cash.accountId)
+    return {
+      label: 'Pay it in',
+      title: 'Pay this cash in?',
+      message: saved.trim(),
+      action: 'Yes, pay it in',
+    };
+  const repayment = cash.amount - cash.feesIncluded - cash.forPots;
   const fits = Math.min(repayment, cash.balance ?? 0);
   const fees = cash.feesIncluded > 0 ? ` ${money(cash.feesIncluded)} is for check fees.` : '';
   const rest = fits < repayment ? ` ${money(repayment - fits)} is held for ${cash.clientName}.` : '';
   if (fits === 0 && repayment > 0) {
-    const message = `Nothing is owed on account ${cash.accountNo}.${fees}${rest}`;
+    const message = `Nothing is owed on account ${cash.accountNo}.${saved}${fees}${rest}`;
     return { label: 'Hold for the client', title: 'Hold this cash?', message, action: 'Yes, hold it' };
   }
-  const message = `${money(fits)} goes to account ${cash.accountNo}.${fees}${rest}`;
+  const message = `${money(fits)} goes to account ${cash.accountNo}.${saved}${fees}${rest}`;
   const label = rest ? 'Apply what fits' : 'Apply to account';
   return { label, title: 'Apply this cash?', message, action: 'Yes, apply it' };
 }
@@ -54,7 +62,9 @@ export function RefusedCashCard({ cash }: { cash: RefusedCash }): ReactElement {
       </DividedRows>
       <Notice message={cash.reason} />
       <Notice tone="bad" message={applying.failure?.message} />
-      {accountId && <Button small label={label} busy={applying.busy} needsConnection onPress={apply} />}
+      {(accountId || cash.forPots > 0) && (
+        <Button small label={label} busy={applying.busy} needsConnection onPress={apply} />
+      )}
       <Row>
         <Button small grow kind="outlined" label="Move" needsConnection onPress={() => setSheet('move')} />
         <Button

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatDay, provisionalCodeOf } from '@lending/core';
+import { formatDay, potNameOf, potsIn, provisionalCodeOf, sum } from '@lending/core';
 import {
   Badge,
   Button,
@@ -26,6 +26,8 @@ export function ProvisionalReceipt({ item }: { item: QueuedCash }): ReactElement
   const { money } = useMoney();
   const badge = queuedBadge(item);
   const total = cashTaken(item);
+  const { accountId, pot, pots } = item;
+  const fees = sum(item.fees.map(({ fee }) => fee));
   const footer = (
     <Row>
       <ShareButton label="Share receipt" text={provisionalReceiptAsText(organization, item)} />
@@ -55,14 +57,19 @@ export function ProvisionalReceipt({ item }: { item: QueuedCash }): ReactElement
         />
         <StatementRow label="From" value={item.clientName} />
         <StatementRow
-          label="Account"
+          label={pot ? 'Into' : 'Account'}
           value={item.accountNo}
-          onPress={() => go.backTo('Account', { id: item.accountId })}
+          onPress={() =>
+            pot ? go.backTo('Pot', { clientId: accountId, pot }) : go.backTo('Account', { id: accountId })
+          }
         />
         <StatementRow label="Paid on" value={formatDay(item.paidOn)} />
         {item.reference ? <StatementRow label="Reference" value={item.reference} /> : null}
         <StatementRow label="Taken by" value={item.takenByName} />
-        {total > item.amount && <StatementRow label="Check fees" value={money(total - item.amount)} />}
+        {potsIn(pots).map((part) => (
+          <StatementRow key={part} label={potNameOf(organization, part)} value={money(pots?.[part] ?? 0)} />
+        ))}
+        {fees > 0 && <StatementRow label="Check fees" value={money(fees)} />}
         {!item.refusal && <StatementRow label="Balance once sent" value={money(item.balanceAfter)} />}
       </Card>
     </Page>

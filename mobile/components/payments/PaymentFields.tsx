@@ -1,31 +1,28 @@
 import type { ReactElement } from 'react';
 import uniqBy from 'lodash/uniqBy';
 import { useWatch } from 'react-hook-form';
-import { CHECK_LABELS, formatDay, isBackDated, payableOn } from '@lending/core';
+import { CHECK_LABELS, formatDay, payableOn } from '@lending/core';
 import { FilterPills } from '@/components/base';
-import { AmountField, ChoiceField, DateField, TextField } from '@/components/form';
+import { AmountField, ChoiceField } from '@/components/form';
 import { isDueNow } from '@/components/accounts/standing';
+import { PotPartsFields } from '@/components/members/PotPartsFields';
 import { useToday } from '@/hooks/useClock';
+import { useCopiedMember } from '@/hooks/useMember';
 import type { PaymentForm } from '@/hooks/usePaymentForm';
 import { useMoney, useOnline } from '@/hooks/useSession';
 import type { ShownAccount } from '@/utils/unsynced';
-import { CHANNEL_OPTIONS } from './paymentLook';
+import { HowPaidFields } from './HowPaidFields';
 import { SettlementCard } from './SettlementCard';
-
-const REFERENCE_HINTS = {
-  cash: 'Optional. The number in your receipt book',
-  bank: 'From the bank slip',
-  mobile_money: 'The transaction ID in the message',
-};
 
 export function PaymentFields({ account, form }: { account: ShownAccount; form: PaymentForm }): ReactElement {
   const { control } = form;
   const today = useToday();
+  const member = useCopiedMember(account.clientId);
   const online = useOnline();
   const { amount } = useMoney();
-  const [channel, paying, paidOn, feeCheckIds = []] = useWatch({
+  const [paying, paidOn, feeCheckIds = []] = useWatch({
     control,
-    name: ['channel', 'amount', 'paidOn', 'feeCheckIds'],
+    name: ['amount', 'paidOn', 'feeCheckIds'],
   });
   const usualAmounts = [
     form.payoff
@@ -61,29 +58,8 @@ export function PaymentFields({ account, form }: { account: ShownAccount; form: 
           />
         }
       />
-      <ChoiceField
-        control={control}
-        name="channel"
-        label="Paid by"
-        look="segments"
-        options={CHANNEL_OPTIONS}
-      />
-      <TextField
-        control={control}
-        name="reference"
-        label="Reference"
-        hint={REFERENCE_HINTS[channel]}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <DateField
-        control={control}
-        name="paidOn"
-        label="Date paid"
-        min={account.bookedOn ?? undefined}
-        max={today}
-        hint={paidOn && isBackDated(paidOn, today) ? 'This will be marked as back-dated' : undefined}
-      />
+      {member && <PotPartsFields control={control} />}
+      <HowPaidFields control={control} earliest={account.bookedOn ?? undefined} />
       {(online || feeCheckIds.length > 0) && fees.length > 0 && (
         <ChoiceField
           multiple

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { CHANNEL_LABELS, formatDay, type Payment } from '@lending/core';
+import { CHANNEL_LABELS, formatDay, type Payment, potWordsOf } from '@lending/core';
 import { MoneyRow } from '@/components/base';
 import { useGo } from '@/hooks/useGo';
-import { useMoney } from '@/hooks/useSession';
+import { useMe, useMoney } from '@/hooks/useSession';
 import { PURPOSE_LABELS, heldFigures } from '@/utils/paymentPapers';
 import { CHANNEL_ICONS, paymentBadge } from './paymentLook';
 
@@ -11,8 +11,11 @@ export function PaymentRow({ payment }: { payment: Payment }): ReactElement {
   const go = useGo();
   const { amount, currency } = useMoney();
   const { id, channel, status, hold } = payment;
+  const { organization } = useMe();
   const feesAlone = payment.amount === 0 && !hold;
   const held = heldFigures(payment, currency).map(([label, value]) => `${label}: ${value}`);
+  if (payment.pots)
+    held.push(`${payment.accountId ? 'Part' : 'All'} into ${potWordsOf(organization, payment.pots)}`);
   const counts = status === 'received' || status === 'received_verifying';
   const meta = [
     formatDay(payment.paidOn),

@@ -9,6 +9,7 @@ import { checkoutScreens } from './checkout';
 import { clientsScreens } from './clients';
 import { importsScreens } from './imports';
 import { loanTypesScreens } from './loan-types';
+import { membersScreens } from './members';
 import { offlineScreens } from './offline';
 import { papersScreens } from './papers';
 import { payoutsScreens } from './payouts';
@@ -25,6 +26,7 @@ export const screenTable: ScreenTable = {
   ...clientsScreens,
   ...importsScreens,
   ...loanTypesScreens,
+  ...membersScreens,
   ...offlineScreens,
   ...papersScreens,
   ...payoutsScreens,

@@ -15,6 +15,20 @@ interface Kind {
 /** Money that someone is waiting for comes first. */
 const KINDS: Kind[] = [
   {
+    count: 'potWithdrawals',
+    title: 'Withdrawals to approve',
+    note: 'Members are waiting for their money',
+    icon: 'arrow-up-circle',
+    to: ['MemberRequests'],
+  },
+  {
+    count: 'potTransfers',
+    title: 'Transfers to approve',
+    note: 'Shares, or savings to repay a loan',
+    icon: 'swap-horizontal',
+    to: ['MemberRequests', { kind: 'transfers' }],
+  },
+  {
     count: 'stuckPayouts',
     title: 'Payouts to check',
     note: 'Failed, slow or not as asked',

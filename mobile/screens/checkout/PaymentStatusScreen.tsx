@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { isBeingChecked, type Payment, STAFF } from '@lending/core';
+import { isBeingChecked, type Payment, potsIn, STAFF } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
 import {
   Button,
@@ -20,7 +20,7 @@ import { paymentBadge } from '@/components/payments/paymentLook';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGo } from '@/hooks/useGo';
 import { type FollowedPayment, usePaymentStatus } from '@/hooks/usePaymentStatus';
-import { useHasRole, useMoney } from '@/hooks/useSession';
+import { useHasRole, useMe, useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
 import { isOutOfReach } from '@/services/failure';
 import { paymentParts } from '@/utils/paymentPapers';
@@ -66,7 +66,8 @@ function adviceOn(payment: Payment, staff: boolean): string {
 
 function StatusBody({ payment, slow }: { payment: Payment; slow: boolean }): ReactElement {
   const staff = useHasRole(STAFF);
-  const { money, currency } = useMoney();
+  const { organization } = useMe();
+  const { money } = useMoney();
   const { status, balanceAfter } = payment;
   const { label, icon, tone } = paymentBadge(payment);
   const waiting = status === 'pending' && !isBeingChecked(payment);
@@ -96,7 +97,7 @@ function StatusBody({ payment, slow }: { payment: Payment; slow: boolean }): Rea
       {waiting && <StandInLink />}
       <Card rows>
         {staff && <StatementRow label="From" value={payment.clientName} />}
-        {paymentParts(payment, currency).map(([part, value]) => (
+        {paymentParts(payment, organization).map(([part, value]) => (
           <StatementRow key={part} label={part} value={value} />
         ))}
         {counts && <StatementRow label="New balance" value={money(balanceAfter)} />}
@@ -109,20 +110,26 @@ function StatusBody({ payment, slow }: { payment: Payment; slow: boolean }): Rea
 }
 
 function NextSteps({
-  payment: { id, status, accountId, amount, wallet },
+  payment: { id, status, accountId, clientId, pots, amount, wallet },
 }: {
   payment: FollowedPayment;
 }): ReactElement {
   const go = useGo();
   if (status === 'pending') return <Button kind="outlined" label="Check later" onPress={go.back} />;
-  if (status === 'failed' && accountId) {
+  if (status === 'failed') {
+    const again = { amount: String(amount), wallet };
+    const [pot = 'savings'] = potsIn(pots);
     return (
       <Row>
         <Button grow kind="outlined" label="Close" onPress={go.back} />
         <Button
           grow
           label="Try again"
-          onPress={() => go.replace('Checkout', { accountId, amount: String(amount), wallet })}
+          onPress={() =>
+            accountId
+              ? go.replace('Checkout', { accountId, ...again })
+              : go.replace('PotCheckout', { clientId, pot, ...again })
+          }
         />
       </Row>
     );

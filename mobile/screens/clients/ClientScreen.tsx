@@ -6,6 +6,7 @@ import { Button, IconButton, Loaded, Menu, Notice, Page, Row } from '@/component
 import { ChecksCards } from '@/components/checks/ChecksCards';
 import { ClientProfile } from '@/components/clients/ClientProfile';
 import { ClientRecords } from '@/components/clients/ClientRecords';
+import { MembershipCard } from '@/components/members/MembershipCard';
 import { ReminderSwitch } from '@/components/sms/ReminderSwitch';
 import { useGo } from '@/hooks/useGo';
 import { useHistory } from '@/hooks/useHistory';
@@ -48,6 +49,7 @@ function ClientBody({ client }: { client: ClientDetail }): ReactElement {
         />
       </Row>
       <ClientProfile client={client} />
+      <MembershipCard clientId={clientId} member={client.membership} />
       <ClientRecords client={client} />
       <ChecksCards clientId={clientId} checks={client.checks} />
       <ReminderSwitch

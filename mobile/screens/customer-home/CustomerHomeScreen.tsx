@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { type CustomerHome, homeRoutes, isBeingChecked, PRODUCT_LABELS } from '@lending/core';
+import { type CustomerHome, potWordsOf, homeRoutes, isBeingChecked, PRODUCT_LABELS } from '@lending/core';
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
 import { takesPayments } from '@/components/accounts/standing';
 import { Card, EmptyState, EntryCard, IconButton, Loaded, MoneyRow, Notice, Page } from '@/components/base';
 import { ProgressCard } from '@/components/customer-home/ProgressCard';
 import { RequestToPayCard } from '@/components/customer-home/RequestToPayCard';
+import { PotsCard } from '@/components/members/PotsCard';
+import { payoutBadge } from '@/components/payouts/payoutBadge';
 import { paymentBadge } from '@/components/payments/paymentLook';
 import { PaymentRow } from '@/components/payments/PaymentRow';
 import { useGo } from '@/hooks/useGo';
@@ -48,6 +50,7 @@ export function CustomerHomeScreen(): ReactElement {
 function Waiting({ home }: { home: CustomerHome }): ReactElement {
   const go = useGo();
   const { money } = useMoney();
+  const { organization } = useMe();
   const { held, owedBack } = home;
   return (
     <>
@@ -56,20 +59,20 @@ function Waiting({ home }: { home: CustomerHome }): ReactElement {
           key={payment.id}
           icon="phone-portrait"
           title="Payment in progress"
-          note={`${money(payment.total)} to ${payment.accountNo}`}
+          note={`${money(payment.total)} to ${payment.accountNo ?? potWordsOf(organization, payment.pots)}`}
           badge={paymentBadge(payment)}
           onPress={() => go.open('PaymentStatus', { id: payment.id })}
         />
       ))}
-      {home.withdrawals.map(({ id, net }) => (
+      {home.withdrawals.map((withdrawal) => (
         <EntryCard
-          key={id}
+          key={withdrawal.id}
           icon="wallet"
           discTone="good"
-          title="Your loan is ready"
-          note={`You will receive ${money(net)}`}
-          badge={{ label: 'Waiting for you', tone: 'warning', icon: 'notifications' }}
-          onPress={() => go.open('Withdrawal', { id })}
+          title={withdrawal.pots ? 'Your withdrawal' : 'Your loan is ready'}
+          note={`You will receive ${money(withdrawal.net)}`}
+          badge={payoutBadge(withdrawal, 'customer')}
+          onPress={() => go.open('Withdrawal', { id: withdrawal.id })}
         />
       ))}
       {home.requests.map((request) => (
@@ -86,7 +89,7 @@ function Waiting({ home }: { home: CustomerHome }): ReactElement {
       {owedBack > 0 && (
         <Notice
           title={`Please return ${money(owedBack)}`}
-          message="It was refunded to you from a payment that was later reversed. Speak to your branch."
+          message="It reached you from a payment that was later reversed. Speak to your branch."
         />
       )}
     </>
@@ -94,7 +97,7 @@ function Waiting({ home }: { home: CustomerHome }): ReactElement {
 }
 
 function Accounts({
-  home: { accounts, paidAccounts, recentPayments, withdrawals },
+  home: { membership, accounts, paidAccounts, recentPayments, withdrawals },
 }: {
   home: CustomerHome;
 }): ReactElement {
@@ -109,7 +112,8 @@ function Accounts({
       {listed.map((account) => (
         <ProgressCard key={account.id} account={account} />
       ))}
-      {accounts.length === 0 && (
+      {membership && <PotsCard member={membership} title="Your savings" />}
+      {accounts.length === 0 && !membership && (
         <EmptyState
           icon="checkmark-circle"
           title="Nothing to pay"

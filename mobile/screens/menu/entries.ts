@@ -12,6 +12,8 @@ export interface MenuEntry {
   when?: (me: Identity) => boolean;
 }
 
+const keepsSavings = ({ organization }: Identity): boolean => organization.savingsOn;
+
 export const ADD_ENTRIES: MenuEntry[] = [
   {
     title: 'Record payment',
@@ -24,6 +26,13 @@ export const ADD_ENTRIES: MenuEntry[] = [
     description: 'Everyone who is due, one tap each',
     icon: 'walk',
     to: ['CollectToday'],
+  },
+  {
+    title: 'Pay in savings',
+    description: 'Choose the member',
+    icon: 'wallet',
+    to: ['Members'],
+    when: keepsSavings,
   },
   { title: 'New client', description: 'Register a person', icon: 'person-add', to: ['NewClient'] },
   {
@@ -68,6 +77,13 @@ export const MORE_SECTIONS: { heading: string; entries: MenuEntry[] }[] = [
         description: 'Payments received, day by day',
         icon: 'cash-outline',
         to: ['Collections'],
+      },
+      {
+        title: 'Members',
+        description: 'Shares, deposits and savings',
+        icon: 'people-circle',
+        to: ['Members'],
+        when: keepsSavings,
       },
       { title: 'Batches', description: 'Payroll lists and meetings', icon: 'layers', to: ['Batches'] },
       {
@@ -127,6 +143,12 @@ export const MORE_SECTIONS: { heading: string; entries: MenuEntry[] }[] = [
         description: 'Name, bank details and highest rate',
         icon: 'briefcase',
         to: ['Organization'],
+      },
+      {
+        title: 'Savings',
+        description: 'For a cooperative or a savings group',
+        icon: 'wallet',
+        to: ['SavingsSettings'],
       },
       {
         title: 'Pay codes',

@@ -90,7 +90,11 @@ function CorrectionPage({ wrong }: { wrong: Payment }): ReactElement {
       {moving && <AccountField control={control} name="accountId" label="Right account" found={found} />}
       <Button
         kind="outlined"
-        label={moving ? `Keep it on ${wrong.accountNo}` : 'It was for another account'}
+        label={
+          moving
+            ? `Keep it ${wrong.accountNo ? `on ${wrong.accountNo}` : 'where it is'}`
+            : `It was for ${wrong.accountNo ? 'another account' : 'a loan'}`
+        }
         onPress={() => setMoving(!moving)}
       />
     </Page>

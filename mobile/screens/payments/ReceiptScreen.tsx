@@ -73,7 +73,8 @@ function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
     useHasRole(MANAGERS) &&
     payment.source !== 'gateway' &&
     (!payment.purpose || payment.purpose === 'proceeds');
-  const { currency, money } = useMoney();
+  const { organization } = useMe();
+  const { money } = useMoney();
   const badge = paymentBadge(payment);
   const { accountId, accountNo, reversedAt, correctionId, recordedByName, handedInByName } = payment;
   return (
@@ -121,7 +122,7 @@ function ReceiptBody({ payment }: { payment: Payment }): ReactElement {
         )}
         {recordedByName && <StatementRow label="Recorded by" value={recordedByName} />}
         {handedInByName && <StatementRow label="Handed in by" value={handedInByName} />}
-        {receiptFigures(payment, currency).map(([label, value]) => (
+        {receiptFigures(payment, organization).map(([label, value]) => (
           <StatementRow key={label} label={label} value={value} />
         ))}
       </Card>

@@ -14,6 +14,7 @@ import type { Reading } from '@/hooks/useRead';
 import { useAttemptId } from '@/hooks/useSend';
 import { useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
+import { withPotParts } from '@/utils/potParts';
 import type { ShownAccount } from '@/utils/unsynced';
 
 const TITLE = 'Record payment';
@@ -64,9 +65,12 @@ function PaymentPage({
 }): ReactElement {
   const { money } = useMoney();
   const form = usePaymentForm(account, id, payingOff);
-  const [paying, feeCheckIds] = useWatch({ control: form.control, name: ['amount', 'feeCheckIds'] });
+  const [amount, pots, feeCheckIds] = useWatch({
+    control: form.control,
+    name: ['amount', 'pots', 'feeCheckIds'],
+  });
   const fees = account.unpaidFees.filter((fee) => feeCheckIds?.includes(fee.id));
-  const total = (paying ?? 0) + sum(fees.map(({ fee }) => fee));
+  const total = withPotParts({ amount, pots }).amount + sum(fees.map(({ fee }) => fee));
   return (
     <Page
       title={TITLE}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CHANNEL_LABELS } from '@lending/core';
-import { LoadingState, Notice, type Option } from '@/components/base';
+import { LoadingState, Notice } from '@/components/base';
 import {
   AmountField,
   ChoiceField,
@@ -11,10 +11,11 @@ import {
   TextField,
 } from '@/components/form';
 import { StaffField } from '@/components/cash/StaffField';
+import { WAY_HINTS, WAYS } from '@/components/payouts/ways';
 import { PayoutFigures } from '@/components/payouts/PayoutFigures';
 import { RepaymentTerms } from '@/components/payouts/RepaymentTerms';
 import { useToday } from '@/hooks/useClock';
-import { usePayoutForm, type Way } from '@/hooks/usePayoutForm';
+import { usePayoutForm } from '@/hooks/usePayoutForm';
 import { useMoney } from '@/hooks/useSession';
 import { DisbursePage, type DisburseProps } from './DisbursePage';
 
@@ -22,18 +23,6 @@ const CHANNELS = (['mobile_money', 'bank', 'cash'] as const).map((value) => ({
   value,
   label: CHANNEL_LABELS[value],
 }));
-
-const WAYS: Option<Way>[] = [
-  { value: 'staff', label: 'Send now' },
-  { value: 'customer', label: 'Customer confirms' },
-  { value: 'outside', label: 'Already sent' },
-];
-
-const WAY_HINTS: Partial<Record<Way, string>> = {
-  staff: 'The money goes at once.',
-  customer: 'The money goes when the customer accepts these figures in the app.',
-  outside: 'Record a transfer that was made outside the app.',
-};
 
 export function PayoutForm({ loan, read }: DisburseProps): ReactElement {
   const { money } = useMoney();

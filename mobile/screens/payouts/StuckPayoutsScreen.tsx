@@ -33,7 +33,7 @@ export function StuckPayoutsScreen(): ReactElement {
             onPress={() =>
               payout.applicationId
                 ? go.open('Disburse', { applicationId: payout.applicationId })
-                : go.open('Client', { id: payout.clientId })
+                : go.open('PotWithdrawal', { id: payout.id })
             }
           />
         )}

@@ -3,10 +3,12 @@ import sumBy from 'lodash/sumBy';
 import {
   hasRole,
   MANAGERS,
+  memberRoutes,
   type Payment,
   paymentRoutes,
   paymentSchema,
   type RecordPaymentBody,
+  totalOfPots,
 } from '@lending/core';
 import { type Failure, isWorthRetrying, type Outcome } from '@/services/failure';
 import { callOf, UNREACHABLE } from '@/services/http';
@@ -61,11 +63,17 @@ export async function keepCash(item: QueuedCash): Promise<boolean> {
 const receiptSchema = paymentSchema.pick({ id: true, accountId: true, amount: true, receiptNo: true });
 
 /** Succeeds only on the server's own record of this payment, whatever else may answer 200. */
-export async function postPayment(accountId: string, body: RecordPaymentBody): Promise<Outcome<Payment>> {
-  const outcome = await perform(store, callOf(paymentRoutes.record, { params: { id: accountId }, body }));
+export async function postPayment(
+  { accountId: id, pot }: Pick<QueuedCash, 'accountId' | 'pot'>,
+  body: RecordPaymentBody,
+): Promise<Outcome<Payment>> {
+  const call = pot
+    ? callOf(memberRoutes.pay, { params: { id, pot }, body })
+    : callOf(paymentRoutes.record, { params: { id }, body });
+  const outcome = await perform(store, call);
   if (!outcome.ok) return outcome;
   const receipt = receiptSchema.safeParse(outcome.reply).data;
-  if (receipt?.id !== body.id || receipt.accountId !== accountId || receipt.amount !== body.amount) {
+  if (receipt?.id !== body.id || receipt.accountId !== (pot ? null : id) || receipt.amount !== body.amount) {
     return { ok: false, failure: UNREACHABLE };
   }
   const payment = outcome.reply as Payment;
@@ -80,13 +88,14 @@ export async function postPayment(accountId: string, body: RecordPaymentBody): P
 
 /** Returns the failure that pauses the queue, if there is one. */
 async function sendItem(item: QueuedCash): Promise<Failure | null> {
-  const { id, accountId, amount, paidOn, reference, takenBy, fees, clientName, accountNo } = item;
+  const { id, amount, pots, paidOn, reference, takenBy, fees, clientName, accountNo } = item;
   const feeCheckIds = fees.map((fee) => fee.id);
-  const outcome = await postPayment(accountId, {
+  const outcome = await postPayment(item, {
     id,
     channel: 'cash',
     reference,
-    amount,
+    amount: amount + totalOfPots(pots),
+    pots,
     paidOn,
     feeCheckIds,
     takenBy,

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { type CopiedAccount, type CopyPart, unpackAccount } from '@lending/core';
+import sortBy from 'lodash/sortBy';
+import { type CopiedAccount, type CopyPart, unpackAccount, unpackMember } from '@lending/core';
 import type { QueuedCash } from '@/services/storedQueue';
 import type { SessionState } from '../sessionSlice';
 import type { StoreState } from '../store';
@@ -31,6 +32,16 @@ export function accountsIn(part: CopyPart): CopiedAccount[] {
   unpacked.set(part, accounts);
   return accounts;
 }
+
+/** By name. */
+export const selectCopiedMembers = createSelector(
+  [(state: StoreState) => state.offlineCopy.copy?.parts],
+  (parts = []) =>
+    sortBy(
+      parts.flatMap(({ members = [] }) => members.map(unpackMember)),
+      'clientName',
+    ),
+);
 
 /** Newest first. */
 export const selectCopiedAccounts = createSelector(

@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import type { RecordPaymentBody } from '@lending/core';
+import { type Pot, type RecordPaymentBody, totalOfPots } from '@lending/core';
 import { type Failure, isWorthRetrying, type Outcome } from '@/services/failure';
 import { type QueuedCash, removeQueued } from '@/services/storedQueue';
 import type { ShownAccount } from '@/utils/unsynced';
@@ -11,6 +11,11 @@ import { isWaiting, selectOwnCash } from './selectors';
 import { queueSlice } from './slices';
 
 type Body = RecordPaymentBody & { paidOn: string };
+
+/** An account, or with `pot` a member: `id` is then the client's, and the others are the pot's. */
+export type Payable = Pick<ShownAccount, 'id' | 'accountNo' | 'clientName' | 'balance' | 'unpaidFees'> & {
+  pot?: Pot;
+};
 
 const failed = (message: string): { ok: false; failure: Failure } => ({
   ok: false,
@@ -37,14 +42,19 @@ export function nextPosition(): number {
 
 /** Null where nobody is signed in. */
 export function asQueued(
-  account: ShownAccount,
-  { id, amount, paidOn, reference, feeCheckIds, payOff }: Body,
+  account: Payable,
+  { id, amount: whole, pots, paidOn, reference, feeCheckIds, payOff }: Body,
 ): QueuedCash | null {
   const { session } = store.getState();
   const { me, serverAddress } = session;
   if (!me || serverAddress === null) return null;
+  const { pot, balance } = account;
+  const amount = whole - totalOfPots(pots);
+  const left = payOff ? 0 : Math.max(0, balance - amount);
   return {
-    version: 1,
+    version: pots ? 2 : 1,
+    pot,
+    pots,
     id,
     position: nextPosition(),
     serverAddress,
@@ -62,13 +72,13 @@ export function asQueued(
     paidOn,
     reference,
     payOff,
-    balanceAfter: payOff ? 0 : Math.max(0, account.balance - amount),
+    balanceAfter: pot ? balance + (pots?.[pot] ?? 0) : left,
     refusal: null,
   };
 }
 
 async function sendOrQueue(
-  account: ShownAccount,
+  account: Payable,
   body: Body,
   isFormOpen: () => boolean,
 ): Promise<Outcome<'stored' | 'queued'>> {
@@ -76,7 +86,7 @@ async function sendOrQueue(
   const item = asQueued(account, body);
   if (!item) return failed('You were signed out. Sign in and try again.');
   const { id, channel, amount } = body;
-  const attempt = `${channel} ${amount}`;
+  const attempt = JSON.stringify([channel, amount, body.pots]);
   const cash = channel === 'cash';
   // The server would refuse a changed payment for ever, and nothing can be taken out of the queue.
   const canQueue = cash && (inDoubt.get(id) ?? attempt) === attempt;
@@ -86,7 +96,7 @@ async function sendOrQueue(
 
   if (state.network.online && !behindOthers) {
     keptAhead = canQueue && (await keepCash({ ...item, writtenAhead: true }));
-    const outcome = await postPayment(account.id, body);
+    const outcome = await postPayment(item, body);
     // Refused cash is dropped only where the officer is there to be told.
     if (outcome.ok || (!isWorthRetrying(outcome.failure) && (isFormOpen() || !canQueue))) {
       if (canQueue && !outcome.ok) await removeQueued(id).catch(noop);
@@ -113,7 +123,7 @@ async function sendOrQueue(
  * under the same id if it gets no definite answer.
  */
 export async function takePayment(
-  account: ShownAccount,
+  account: Payable,
   body: Body,
   isFormOpen: () => boolean,
 ): ReturnType<typeof sendOrQueue> {

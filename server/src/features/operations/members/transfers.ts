@@ -164,7 +164,7 @@ export async function askTransfer(
     entity: 'pot_transfer',
     entityId: id,
     parentId: clientId,
-    action: 'requested',
+    action: 'asked_for',
     after,
   });
   await text(

@@ -3,7 +3,9 @@ import {
   found,
   type Page,
   type PageQuery,
+  type PotAmounts,
   provisionalCodeOf,
+  totalOfPots,
   type RefusedCash,
 } from '@lending/core';
 import type { SelectQueryBuilder } from 'kysely';
@@ -69,6 +71,7 @@ function present(row: RefusedCashRow): RefusedCash {
   return {
     ...row,
     amount: row.amount + row.feesIncluded,
+    forPots: totalOfPots(JSON.parse(row.pots ?? '{}') as Partial<PotAmounts>),
     outcome: outcomeOf(row),
     counted: row.countId !== null,
     provisionalCode: provisionalCodeOf(row.id),

@@ -5,11 +5,14 @@ import {
   packAccount,
   packDues,
   type PackedAccount,
+  type PackedMember,
+  packMember,
 } from '@lending/core';
 import { sql } from 'kysely';
 import { inBranches, inScope, type Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
 import { REFUSED_CASH } from '../../books/accounts/queries';
+import { POT_BALANCES, selectMembers } from '../../books/savings/members';
 import { IS_OPEN } from '../../books/loans/balance';
 import { LATEST_PROMISE } from '../../operations/notes/queries';
 
@@ -81,6 +84,18 @@ export async function readOpenAccounts(db: Db, scope: Scope, limit: number): Pro
       nationalIdEnd: row.nationalIdKey.slice(-NATIONAL_ID_END_LENGTH),
     }),
   );
+}
+
+/** Newest first, each after the number that places it in a part. */
+export async function readMembers(db: Db, scope: Scope, limit: number): Promise<[number, PackedMember][]> {
+  const rows = await selectMembers(db, scope)
+    .select(['clients.id', 'clients.number', ...POT_BALANCES])
+    .where('members.orgId', '=', scope.orgId)
+    .where('leftOn', 'is', null)
+    .orderBy('clients.number', 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map((row) => [row.number, packMember(row)]);
 }
 
 export async function countOpenAccounts(db: Db, scope: Scope): Promise<number> {
