@@ -70,6 +70,12 @@ export async function repay(
   );
 }
 
+/** These were not collected, so undoing them takes nothing off that total. */
+const UNDONE_AS: Partial<Record<Entry['kind'], Entry['kind']>> = {
+  recovery: 'recovery_reversed',
+  sale_deposit: 'sale_deposit',
+};
+
 /**
  * Mirrors the entries that one payment made on an account, each on `dayOf` it. The instalments lose their latest
  * money, which need not be this payment's, so any difference between the two splits is a further entry, dated today.
@@ -86,9 +92,8 @@ export async function undoRepayments(
   const entries: AccountEntry[] = [];
   let { recoverable } = account;
   for (const entry of repayments) {
-    const recovered = entry.kind === 'recovery';
-    if (recovered) recoverable += entry.amount;
-    const kind = recovered ? 'recovery_reversed' : 'reversal';
+    if (entry.kind === 'recovery') recoverable += entry.amount;
+    const kind = UNDONE_AS[entry.kind] ?? 'reversal';
     entries.push(await mirrorOf(change, entry, { kind, happenedOn: dayOf(entry) }));
   }
   const principal = total('principalChange') - split.principal;

@@ -29,6 +29,14 @@ const undoing =
 
 const NEW_TERMS = { instalmentCount: 5, monthlyRatePct: 2 };
 
+const sell: Action['lend'] = (scene) =>
+  scene.lendOn({ product: 'credit_sale', penalty: PENALTY }, { itemDescription: 'Sofa', deposit: 15_000 });
+const TAKEN_BACK = { condition: 'Scratched' };
+
+async function approveTopUp({ lender }: Changing, { id, clientId }: Json): Promise<string> {
+  return `/applications/${(await lender.approve({ clientId, settlesAccountId: id })).id}`;
+}
+
 const ACTIONS: Action[] = [
   { name: 'a penalty', prepare: changing('penalties', { amount: 5_000 }) },
   { name: 'a waiver', prepare: changing('waivers', { amount: 20_000 }) },
@@ -62,6 +70,42 @@ const ACTIONS: Action[] = [
     prepare: undoing((scene, account) => scene.change(account, 'reschedule', NEW_TERMS)),
   },
   { name: 'undoing a write-off', prepare: undoing((scene, account) => scene.writeOff(account)) },
+  {
+    name: 'a top-up',
+    async prepare(scene, account) {
+      const path = await approveTopUp(scene, account);
+      const payout = { id: randomUUID(), channel: 'bank', reference: account.id, charge: 0 };
+      return () => scene.lender.manager.try.post(`${path}/disburse`, payout);
+    },
+  },
+  {
+    name: 'declining a top-up',
+    async prepare(scene, account) {
+      const { manager, customer } = scene.lender;
+      const path = await approveTopUp(scene, account);
+      const offer = { id: randomUUID(), channel: 'mobile_money', confirmBy: 'customer' };
+      const { net } = await manager.post(`${path}/payout-quote`, offer);
+      await manager.post(`${path}/disburse`, { ...offer, net });
+      return () => customer(account.clientId).try.post(`/withdrawals/${offer.id}/decline`);
+    },
+  },
+  { name: 'a cancellation', unpaid: true, prepare: changing('cancel') },
+  { name: 'a return', lend: sell, prepare: changing('return', { kept: 2_000 }) },
+  { name: 'a repossession', lend: sell, prepare: changing('repossess', TAKEN_BACK) },
+  {
+    name: 'a sale of goods',
+    lend: sell,
+    async prepare(scene, account) {
+      await scene.change(account, 'repossess', TAKEN_BACK);
+      return () =>
+        scene.tryChange(account, 'proceeds', { price: 230_000, channel: 'bank', reference: account.id });
+    },
+  },
+  {
+    name: 'undoing a return',
+    lend: sell,
+    prepare: undoing((scene, account) => scene.change(account, 'return')),
+  },
 ];
 
 const [EARLIER, RIVAL] = [10_000, 60_000];

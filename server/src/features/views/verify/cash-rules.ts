@@ -7,7 +7,7 @@ async function paymentFaults(db: Db): Promise<string[]> {
     select * from (
       select id, case when "reversedAt" is null then amount + "feesIncluded" else 0 end as taken,
         (select coalesce(sum(amount), 0) from "cashMovements" where "sourceId" = payments.id and "staffId" = "recordedBy") as expected
-      from payments where channel = 'cash'
+      from payments where channel = 'cash' and purpose is distinct from 'returned'
     ) as cash where taken <> expected`.execute(db);
   return rows.map(
     ({ id, taken, expected }) =>
