@@ -3,7 +3,7 @@ import type { Db, Row } from '../../../db/tables';
 import { readChanges } from '../loans/changes';
 import { readPenalties } from '../loans/penalties';
 
-type Entry = Pick<Row<'journal'>, 'kind' | 'sourceId' | 'reverses'>;
+type Entry = Pick<Row<'journal'>, 'kind' | 'sourceId' | 'reverses'> & Pick<Row<'payments'>, 'purpose'>;
 
 /** Gives the words for an entry of this account that is a penalty or a change. */
 export async function readLineWords(
@@ -14,7 +14,9 @@ export async function readLineWords(
     (await readChanges(db, accountNumber)).map(({ id, kind }) => [id, LOAN_CHANGE_LABELS[kind]]),
   );
   const penalties = new Map((await readPenalties(db, accountNumber)).map((penalty) => [penalty.id, penalty]));
-  return ({ kind, sourceId, reverses }) => {
+  return ({ kind, sourceId, reverses, purpose }) => {
+    if (purpose === 'proceeds' && (kind === 'payment' || kind === 'recovery'))
+      return 'Proceeds of a sale, less costs';
     if (kind === 'penalty_held') return 'Paid on a withdrawn penalty, and now held for you';
     const [label, penalty] = [labels.get(sourceId ?? ''), penalties.get(sourceId ?? '')];
     if (label && reverses) return `Undone: ${label}`;

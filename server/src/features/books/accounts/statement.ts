@@ -67,7 +67,7 @@ export async function getStatement(db: Db, scope: Scope, id: string, today: Day)
     .leftJoin('payments', 'payments.id', 'journal.paymentId')
     .select(['kind', 'happenedOn', 'enteredOn', 'paymentId', 'balanceChange', 'paidChange'])
     .select(['sourceId', 'reverses', 'journal.amount'])
-    .select(['payments.number', 'payments.channel'])
+    .select(['payments.number', 'payments.channel', 'payments.purpose'])
     .where('journal.accountNumber', '=', row.number)
     .orderBy('journal.number')
     .execute();
