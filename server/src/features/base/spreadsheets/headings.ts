@@ -10,6 +10,8 @@ export interface ColumnSpec {
   preferred?: readonly string[];
   /** Failing those, any heading that matches. */
   like?: RegExp;
+  /** Failing that too, any column whose values all match. For one that it would be dangerous to overlook. */
+  holds?: RegExp;
   hint?: string;
   /** It holds money, so its heading must not name another currency or thousands. */
   isAmount?: true;
@@ -86,6 +88,26 @@ export function placesIn<C extends string>(
     if (place !== undefined) places[column] = place;
   }
   return places;
+}
+
+/** Adds the columns that are known only by what the rows under the headings hold. */
+export function placesByValues<C extends string>(
+  { cells, places, choice }: { cells: string[]; places: Places<C>; choice: [C, string | null][] },
+  rows: string[][],
+  specs: ColumnSpecs<C>,
+): Places<C> {
+  const found = { ...places };
+  for (const column of columnsOf(specs)) {
+    const { holds } = specs[column];
+    if (!holds || column in found || choice.some(([chosen]) => chosen === column)) continue;
+    const place = cells.findIndex((_, index) => {
+      const values = rows.flatMap((row) => row[index]?.trim() || []);
+      const isFree = !Object.values(found).includes(index);
+      return isFree && values.length > 0 && values.every((value) => holds.test(value));
+    });
+    if (place >= 0) found[column] = place;
+  }
+  return found;
 }
 
 /** Of two columns with one heading, nobody can tell which was meant. */

@@ -6,6 +6,7 @@ import {
   type ColumnSpecs,
   looksLikeHeading,
   type Places,
+  placesByValues,
   placesIn,
   requireDistinct,
   requireOwnMoney,
@@ -87,10 +88,13 @@ function headerOf<C extends string>(
   return best;
 }
 
+function valuesUnder({ sheet, row: headerRow }: Pick<Header<string>, 'sheet' | 'row'>): string[][] {
+  return topRowsOf(sheet).flatMap(([row, cells]) => (row > headerRow ? [cells] : []));
+}
+
 function describe<C extends string>(header: Header<C>, specs: ColumnSpecs<C>): ColumnChoice {
-  const below = topRowsOf(header.sheet).filter(([row]) => row > header.row);
-  const exampleAt = (place: number): string =>
-    below.map(([, cells]) => cells[place]?.trim()).find(Boolean) ?? '';
+  const below = valuesUnder(header);
+  const exampleAt = (place: number): string => below.map((cells) => cells[place]?.trim()).find(Boolean) ?? '';
   return {
     headings: header.cells
       .map((cell, place) => ({ heading: cell.trim().slice(0, 200), example: exampleAt(place).slice(0, 40) }))
@@ -164,6 +168,7 @@ export async function openTable<C extends string>(
   if (!header) throw fileRefusal(`This file has no row of column names. Add one above its ${purpose}.`);
   if (next?.missing.length === 0)
     throw fileRefusal(`Several sheets hold ${purpose}. Put them on one sheet, or in a file each.`);
+  header.places = placesByValues(header, valuesUnder(header), specs);
   requireColumns(header, specs);
 
   const used = Object.entries(header.places) as [C, number][];

@@ -37,12 +37,14 @@ const COLUMNS = {
     hint: 'Says Credit or Debit, where all amounts are in one column with no sign.',
     headings: split('Credit/Debit, Debit/Credit, Cr/Dr, Dr/Cr, C/D, D/C, In/Out'),
     like: /direction|indicator/i,
+    holds: /^(?:c|d|cr|dr|credit|debit)$/i,
   },
   status: {
     name: 'Status',
     hint: 'Says whether the transfer went through.',
     headings: split('Transaction status, State, Result'),
     like: /status/i,
+    holds: /^(?:transaction )?(?:success|complete|fail|declin|pending|revers|cancel)[a-z]*$/i,
   },
   accountText: {
     name: 'Account text',

@@ -71,6 +71,7 @@ describe('reading', () => {
     for (const rows of [
       [signed, `71,2027-02-01 09:00:00,Successful,${payer},8000`, '72,2027-02-01,Successful,,-500'],
       [signed, `71,2027-01-31T22:00:00Z,SUCCESS,${payer},"UGX 8,000"`, signed, '72,1 Feb 2027,OK,,(500)'],
+      ['Id,Date,Hali,From,Amount', `71,2027-02-01,Completed,${payer},8000`, '72,2027-02-01,Failed,,500'],
       [
         'Shop, Main Street, Kampala',
         'Transaction ID;Transaction Date;Description;Transaction Amount;Credit/Debit',
@@ -86,6 +87,7 @@ describe('reading', () => {
       ['7.1E+10,2027-02-01,Successful,,8000', /Row 2: Id is "7.1E\+10". Excel shortened/],
       ['71,2027-02-01,Successful,,8.000', /Row 2: Amount .* thousands or decimals/],
       ['71,2027-02-01,Successful,,8,000', /Row 2 has more values than columns/],
+      ['71,2027-02-01,Successful,,', /Row 2: Amount is empty/],
       ['71,01/25/2027,Successful,,8000', /Row 2: Date .* day first/],
       ['71,02/03/2027,Successful,,8000', /Row 2: Date .* in the future/],
       ['71,2027-02-01,Imekamilika,,8000', /Row 2: Status .* Completed or Failed/],

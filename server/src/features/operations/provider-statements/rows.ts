@@ -1,5 +1,5 @@
 import { type Day, keyOf, type Organization, type Parsed } from '@lending/core';
-import { readDigits } from '../../base/spreadsheets/cells';
+import { bad, readDigits } from '../../base/spreadsheets/cells';
 import { fileRefusal } from '../../base/spreadsheets/sheet';
 import type { Table, TableRow } from '../../base/spreadsheets/table';
 import type { LineTexts } from '../payers/known';
@@ -62,12 +62,14 @@ export function readMovement(
   const figured = need('moneyIn', figure('moneyIn'));
   if (headings.status && (figured > 0 || cells.status) && !need('status', wentThrough(cells.status)))
     return { ...others, amount: 0, fee: 0 };
+  if (!headings.moneyOut && !cells.moneyIn && others.fee === 0)
+    need('moneyIn', bad('Enter the amount, or remove the row'));
   if (figured <= 0) return { ...others, amount: figured - out };
 
   const isIn = headings.direction
     ? isMoneyIn(cells.direction)
     : (isMoneyIn(cells.type) ?? !OUTGOING_TYPE.test(cells.type));
-  if (isIn === null) need('direction', { ok: false, message: 'Write Credit or Debit' });
+  if (isIn === null) need('direction', bad('Write Credit or Debit'));
   if (!isIn) return { ...others, amount: -figured };
 
   const digits = (column: Column): string => tidy(need(column, readDigits(cells[column])));
