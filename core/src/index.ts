@@ -101,3 +101,7 @@ export * from './pay-by-code';
 export * from './api/goods';
 export * from './goods';
 export * from './round';
+export * from './api/cover';
+export * from './api/member-returns';
+export * from './cover';
+export * from './member-returns';

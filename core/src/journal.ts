@@ -90,8 +90,11 @@ export const ENTRY_KINDS = {
   /** The provider took a withdrawal back, so the money is in its pot again. */
   pot_withdrawal_returned: 'neither',
   share_transfer: 'neither',
-  /** A member's own savings repay their loan. */
+  /** A member's own savings repay their loan, or after a default the deposits that covered it do. */
   pot_applied: 'collected',
+  /** A dividend or interest, into one member's savings. */
+  member_return: 'neither',
+  member_return_reversed: 'neither',
   /** A shortfall that a manager gave up. Negative for an excess that the lender kept. */
   cash_written_off: 'neither',
   /** These six are the lender's own money, recorded by an administrator. */

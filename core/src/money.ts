@@ -111,3 +111,17 @@ export function percentOf(amount: number, ratePct: number, times = 1): number {
 export function sharePct(part: number, whole: number): number | null {
   return whole === 0 ? null : Math.round((part / whole) * 10_000) / 100;
 }
+
+/** Divides `amount` by the weights, rounding down. The spare units go to the largest remainders, so the parts add up. */
+export function shareOut(amount: number, weights: readonly number[]): number[] {
+  const whole = weights.reduce((total, weight) => total + BigInt(weight), 0n);
+  if (whole === 0n) return weights.map(() => 0);
+  const shares = weights.map((weight) => {
+    const exact = BigInt(amount) * BigInt(weight);
+    return { part: Number(exact / whole), remainder: exact % whole };
+  });
+  const spare = amount - sum(shares.map(({ part }) => part));
+  const byRemainder = [...shares].sort((a, b) => Number(b.remainder - a.remainder));
+  for (const share of byRemainder.slice(0, spare)) share.part += 1;
+  return shares.map(({ part }) => part);
+}

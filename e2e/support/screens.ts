@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
+import { addDays, startOfMonth } from '../../core/src/calendar';
 import * as groups from '../../core/src/roles';
 import type { Lender } from './lender';
 
@@ -48,6 +49,11 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
   const saved = { channel: 'cash', amount: 20_000 };
   await officer.post(`${member}/pots/savings/payments`, { ...saved, id: randomUUID(), amount: 50_000 });
   const request = await officer.post(`${member}/pots/savings/withdrawals`, { ...saved, id: randomUUID() });
+  const to = addDays(startOfMonth(request.createdAt.slice(0, 10)), -1);
+  await officer.post(`${member}/pots/shares/payments`, { ...saved, id: randomUUID(), paidOn: to });
+  const pool = { id: randomUUID(), pot: 'shares', basis: 'pool', from: startOfMonth(to), to, pool: 5000 };
+  await admin.post('/member-returns', pool);
+  await manager.post(`/member-returns/${pool.id}/post`);
   const unsent = '00000000-0000-4000-8000-000000000000?phoneEnd=006&who=customer';
   return {
     accounts: account.id,
@@ -57,6 +63,7 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
     clients: account.clientId,
     members: account.clientId,
     pots: 'savings',
+    returns: pool.id,
     requests: request.id,
     payments: payment,
     receipts: payment,

@@ -23,6 +23,8 @@ export function membershipFromCopy(organization: Organization, member: CopiedMem
     depositDue: 0,
     locked: 0,
     owed: 0,
+    canBorrow: null,
+    guarantees: [],
     pots: POTS.filter((pot) => !isPotHidden(organization, pot)).map((pot) => ({
       ...unknown,
       pot,

@@ -53,6 +53,14 @@ export const guaranteeSchema = z.object({
   id: z.string(),
   amount: z.int(),
   answer: guarantorSchema.shape.answer,
+  /** The whole loan, and how it is repaid. */
+  principal: z.int(),
+  termWords: z.string(),
+  /** Its application awaits approval, so the answer can still be given or changed. */
+  open: z.boolean(),
+  /** The loan goes by deposits, and `locked` is what it holds of the guarantor's. */
+  pledged: z.boolean(),
+  locked: z.int(),
   standing: z.enum(['applied', 'running', 'overdue', 'defaulted', 'written_off']),
   /** These three are null for a borrower in a branch that the caller cannot see. */
   borrowerName: z.string().nullable(),

@@ -3,6 +3,7 @@ import { EVERYONE, MANAGERS, STAFF } from '../roles';
 import { POTS } from '../savings';
 import { keyOf } from '../text';
 import { amountOrZeroField, dayField, idParams, pageOf, pageQuery, searchField, textField } from './fields';
+import { guaranteeSchema } from './guarantors';
 import { paymentSchema, recordPaymentBody } from './payments';
 import { reportRangeSchema } from './reports';
 import { route } from './route';
@@ -48,6 +49,9 @@ export const membershipSchema = z.object({
   locked: z.int(),
   /** From reversed payments. It is kept back from what can be taken out. */
   owed: z.int(),
+  /** Null where no loan type goes by deposits. */
+  canBorrow: z.int().nullable(),
+  guarantees: z.array(guaranteeSchema),
   /** Without those that are hidden and empty. */
   pots: z.array(potStandingSchema),
 });

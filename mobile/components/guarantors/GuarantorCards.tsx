@@ -10,7 +10,7 @@ const ANSWERS: Record<GuarantorAnswer, BadgeProps> = {
   declined: { label: 'Declined', tone: 'bad' },
 };
 
-export const STANDINGS: Record<Guarantee['standing'], BadgeProps> = {
+const STANDINGS: Record<Guarantee['standing'], BadgeProps> = {
   applied: { label: 'Not started', tone: 'neutral' },
   running: { label: 'Up to date', tone: 'good' },
   overdue: { label: 'Overdue', tone: 'warning' },
@@ -53,6 +53,7 @@ export function GuaranteesCard({ guarantees }: { guarantees: Guarantee[] }): Rea
         <MoneyRow
           key={guarantee.id}
           title={guarantee.borrowerName ?? 'A client of another branch'}
+          note={guarantee.locked > 0 ? `${amount(guarantee.locked)} is locked` : null}
           amount={amount(guarantee.amount)}
           badge={guarantee.answer === 'declined' ? ANSWERS.declined : STANDINGS[guarantee.standing]}
           onPress={openerOf(guarantee)}

@@ -57,6 +57,13 @@ export function PotsCard({
         );
       })}
       {member.pots.length > 1 && <StatementRow label="In all" value={money(totalOfPots(member))} />}
+      {member.canBorrow !== null && (
+        <StatementRow
+          label="Could borrow"
+          note="Guarantors cover what deposits do not"
+          value={money(member.canBorrow)}
+        />
+      )}
       {children}
     </Card>
   );

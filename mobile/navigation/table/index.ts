@@ -11,6 +11,7 @@ import { importsScreens } from './imports';
 import { loanTypesScreens } from './loan-types';
 import { membersScreens } from './members';
 import { offlineScreens } from './offline';
+import { memberReturnScreens } from './member-returns';
 import { papersScreens } from './papers';
 import { payoutsScreens } from './payouts';
 import { reportsScreens } from './reports';
@@ -28,6 +29,7 @@ export const screenTable: ScreenTable = {
   ...loanTypesScreens,
   ...membersScreens,
   ...offlineScreens,
+  ...memberReturnScreens,
   ...papersScreens,
   ...payoutsScreens,
   ...reportsScreens,

@@ -19,6 +19,7 @@ import { acceptsMoney, takesPayments, unpaidOutWords } from '@/components/accoun
 import { Button, Loaded, Notice, Page } from '@/components/base';
 import { AccountCollateral, ReleasePrompts } from '@/components/collateral/AccountCollateral';
 import { ChangesCard, PenaltiesCard } from '@/components/loan-changes/LoanLifeCards';
+import { CoverCard } from '@/components/cover/CoverCard';
 import { GuarantorsCard } from '@/components/guarantors/GuarantorCards';
 import { AddNoteButton } from '@/components/notes/AddNoteButton';
 import { NotesCard } from '@/components/notes/NotesCard';
@@ -138,6 +139,7 @@ function AccountBody({ account, staff, collateral, guarantors, notes }: BodyProp
           clearedAccountId={isRepaid(account) ? accountId : undefined}
         />
       )}
+      {staff && Boolean(account.terms?.savingsMultiple) && <CoverCard accountId={accountId} />}
       <GuarantorsCard guarantors={guarantors} />
       <AccountCollateral items={collateral} />
       <TermsCard account={account} />

@@ -8,6 +8,7 @@ import { HistoryCard } from '@/components/audit/HistoryCard';
 import { Card, IconButton, Loaded, Notice, Page, Text } from '@/components/base';
 import { ChecksCards } from '@/components/checks/ChecksCards';
 import { CollateralRow } from '@/components/collateral/CollateralRow';
+import { AwaitedAnswers } from '@/components/cover/AwaitedAnswers';
 import { GuarantorsCard } from '@/components/guarantors/GuarantorCards';
 import { PaperLinks } from '@/components/papers/PaperLinks';
 import { useGo } from '@/hooks/useGo';
@@ -24,6 +25,7 @@ function Review({ application }: { application: ApplicationReview }): ReactEleme
         title={`Why it was ${application.withdrawn ? 'withdrawn' : 'rejected'}`}
         message={application.rejectReason}
       />
+      <AwaitedAnswers application={application} />
       <ApplicationFacts application={application} />
       {status !== 'draft' && (
         <PaperLinks

@@ -3,6 +3,7 @@ import { type CustomerHome, potWordsOf, homeRoutes, isBeingChecked, PRODUCT_LABE
 import { BankDetailsCard } from '@/components/accounts/AccountFacts';
 import { takesPayments } from '@/components/accounts/standing';
 import { Card, EmptyState, EntryCard, IconButton, Loaded, MoneyRow, Notice, Page } from '@/components/base';
+import { GuaranteeRequests, OwnGuarantees } from '@/components/cover/OwnGuarantees';
 import { ProgressCard } from '@/components/customer-home/ProgressCard';
 import { RequestToPayCard } from '@/components/customer-home/RequestToPayCard';
 import { PotsCard } from '@/components/members/PotsCard';
@@ -75,6 +76,7 @@ function Waiting({ home }: { home: CustomerHome }): ReactElement {
           onPress={() => go.open('Withdrawal', { id: withdrawal.id })}
         />
       ))}
+      <GuaranteeRequests guarantees={home.membership?.guarantees} />
       {home.requests.map((request) => (
         <RequestToPayCard key={request.id} request={request} />
       ))}
@@ -113,6 +115,7 @@ function Accounts({
         <ProgressCard key={account.id} account={account} />
       ))}
       {membership && <PotsCard member={membership} title="Your savings" />}
+      <OwnGuarantees guarantees={membership?.guarantees} />
       {accounts.length === 0 && !membership && (
         <EmptyState
           icon="checkmark-circle"

@@ -85,6 +85,13 @@ export const MORE_SECTIONS: { heading: string; entries: MenuEntry[] }[] = [
         to: ['Members'],
         when: keepsSavings,
       },
+      {
+        title: 'Dividends',
+        description: 'Interest and share-outs too',
+        icon: 'gift',
+        to: ['MemberReturns'],
+        when: keepsSavings,
+      },
       { title: 'Batches', description: 'Payroll lists and meetings', icon: 'layers', to: ['Batches'] },
       {
         title: 'Find a reference',

@@ -51,10 +51,14 @@ import { unmatchedMoneyEndpoints } from './operations/unmatched-money/routes';
 import { noteEndpoints } from './operations/notes/routes';
 import { payCodeEndpoints } from './people/pay-codes/routes';
 import { messageEndpoints } from './views/messages/routes';
+import { coverEndpoints } from './operations/cover/routes';
+import { memberReturnEndpoints } from './operations/member-returns/routes';
 
 /** Every feature's routes. */
 export const endpoints: Endpoint[] = [
   ...collateralEndpoints,
+  ...coverEndpoints,
+  ...memberReturnEndpoints,
   ...paperEndpoints,
   ...paperViewEndpoints,
   ...planEndpoints,

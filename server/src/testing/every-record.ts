@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Json } from './api';
+import { makeCoverRecords } from './cover-records';
 import type { TestLender } from './lender';
 import { makeBulkRecords } from './statements';
 
@@ -92,6 +93,7 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
     ...(await makeBulkRecords(lender, otherAccount.id)),
     potWithdrawal: await fromSavings('withdrawals', { channel: 'cash' }),
     potTransfer: await fromSavings('transfers', { accountId: account.id }),
+    ...(await makeCoverRecords(lender, clientId)),
     paidOff,
     attachment,
     client,

@@ -11,6 +11,7 @@ import { createLoanChangeTables } from './loan-changes';
 import { addLoanTerms } from './loan-terms';
 import { createNumberRuns } from './number-runs';
 import { extendPayouts } from './payouts';
+import { createCoverAndReturns } from './member-returns';
 import { createPaperTables } from './papers';
 import { replayIntoJournal } from './replay';
 import { createSavingsTables } from './savings';
@@ -37,6 +38,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   createPaperTables,
   createAuthenticators,
   createReportTables,
+  createCoverAndReturns,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {

@@ -1,6 +1,7 @@
 import { signedBy } from '@lending/core';
 import type { Insertable } from 'kysely';
 import type { Change } from '../../../change';
+import { insertMany } from '../../../db/bulk';
 import { prepared } from '../../../db/prepared';
 import type { Row, Tables } from '../../../db/tables';
 import { putInWords, readWordings, type SmsWords } from './wordings';
@@ -53,4 +54,17 @@ export async function queueSms(change: Change, ...messages: OutgoingSms[]): Prom
   );
   await insertRows(change.tx, rows);
   for (const { kind } of messages) change.wake(kind === 'security_code' ? SECURITY_SMS_JOB : SMS_JOB);
+}
+
+/** The same for thousands of like messages. They wait with the reminders, so that they hold up no receipt. */
+export async function queueManySms(
+  change: Change,
+  messages: readonly (OutgoingSms & { text: string })[],
+): Promise<void> {
+  const rows = messages.map((message) => ({
+    ...outboxRowOf(change, message),
+    priority: SMS_PRIORITY.reminder,
+  }));
+  await insertMany(change.tx, 'sms', rows).execute();
+  change.wake(SMS_JOB);
 }

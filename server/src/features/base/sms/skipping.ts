@@ -12,8 +12,9 @@ export function skipped(reason: string): Pick<Message, 'status' | 'nextAttemptAt
 }
 
 /** Logs as skipped the reminders that were switched off or paid while they waited, and returns the rest. */
-export async function skipUnwanted(tx: Db, reminders: Message[]): Promise<Message[]> {
-  if (reminders.length === 0) return [];
+export async function skipUnwanted(tx: Db, messages: Message[]): Promise<Message[]> {
+  const reminders = messages.filter(({ kind }) => kind === 'reminder');
+  if (reminders.length === 0) return messages;
   const accounts = await tx
     .selectFrom('accounts')
     .innerJoin('clients', 'clients.id', 'accounts.clientId')
@@ -38,5 +39,5 @@ export async function skipUnwanted(tx: Db, reminders: Message[]): Promise<Messag
     if (numbers.length > 0)
       await tx.updateTable('sms').set(skipped(reason)).where('number', 'in', numbers).execute();
   }
-  return reminders.filter((row) => !reasonToSkip(row));
+  return messages.filter((row) => row.kind !== 'reminder' || !reasonToSkip(row));
 }

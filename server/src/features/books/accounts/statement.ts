@@ -54,6 +54,8 @@ const LINE_KINDS: Record<EntryKind, StatementLine['kind'] | null> = {
   pot_withdrawal: null,
   pot_withdrawal_returned: null,
   share_transfer: null,
+  member_return: null,
+  member_return_reversed: null,
   pot_applied: 'payment',
 };
 

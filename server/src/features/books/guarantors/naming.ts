@@ -113,3 +113,7 @@ export async function replaceGuarantors(
 export function withoutConsent(guarantor: Guarantor): Guarantor {
   return guarantor.answer === 'declined' ? guarantor : { ...guarantor, answer: null };
 }
+
+export async function setAnswer(tx: Db, id: string, answer: Guarantor['answer']): Promise<void> {
+  await tx.updateTable('guarantors').set({ answer }).where('id', '=', id).execute();
+}

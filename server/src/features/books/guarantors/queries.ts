@@ -1,4 +1,4 @@
-import type { Day, Guarantee, Guarantor } from '@lending/core';
+import { type Day, type Guarantee, type Guarantor, termsWords } from '@lending/core';
 import { sql } from 'kysely';
 import type { Scope } from '../../../db/scope';
 import type { Db, Row } from '../../../db/tables';
@@ -39,7 +39,7 @@ function standingOf(
 export async function readGuarantees(
   db: Db,
   scope: Scope,
-  client: Pick<Row<'clients'>, 'id' | 'nationalIdKey'>,
+  client: { id: string; nationalIdKey: string | null },
   today: Day,
 ): Promise<Guarantee[]> {
   const rows = await db
@@ -52,6 +52,15 @@ export async function readGuarantees(
     .select(['guarantors.id', 'amount', 'answer', 'guarantors.applicationId', 'accounts.id as accountId'])
     .select(['fullName', 'applications.orgId', 'applications.branchId'])
     .select(['accounts.status', 'closedAs', 'bookedOn', 'oldestUnpaidDue'])
+    .select(['applications.status as stage', 'applications.principal', 'applications.savingsMultiple'])
+    .select(['applications.frequency', 'applications.instalmentCount', 'applications.termMonths'])
+    .select(({ selectFrom }) =>
+      selectFrom('covers')
+        .select('held')
+        .whereRef('covers.applicationId', '=', 'applications.id')
+        .where('covers.clientId', '=', client.id)
+        .as('held'),
+    )
     .where((eb) =>
       eb('guarantors.clientId', '=', client.id).or('guarantors.nationalIdKey', '=', client.nationalIdKey),
     )
@@ -65,6 +74,11 @@ export async function readGuarantees(
       id,
       amount,
       answer,
+      principal: loan.principal,
+      termWords: termsWords({ ...loan, instalmentCount: loan.instalmentCount ?? loan.termMonths }),
+      open: loan.stage === 'submitted',
+      pledged: loan.savingsMultiple !== null,
+      locked: loan.held ?? 0,
       standing: standingOf(loan, today),
       ...((scope.branchIds?.includes(branchId) ?? true)
         ? { borrowerName: fullName, applicationId, accountId }

@@ -6,6 +6,7 @@ import { prepared } from '../../../db/prepared';
 import { inScope, type Scope } from '../../../db/scope';
 import type { Db, Row, Tables } from '../../../db/tables';
 import { type Entry, type NewEntry, postEntry } from '../journal/post';
+import { reviewCover } from '../savings/cover';
 
 type Account = Row<'accounts'>;
 
@@ -55,6 +56,7 @@ export async function editAccount<A extends Account>(
   const changed = Object.entries(edits).filter(([name, value]) => account[name as keyof Account] !== value);
   if (changed.length > 0)
     await updateAccount(tx, { number: account.number, edits: Object.fromEntries(changed) });
+  if (account.savingsMultiple && changed.length > 0) await reviewCover(tx, account.applicationId);
   return { ...account, ...edits };
 }
 

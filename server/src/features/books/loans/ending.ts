@@ -31,7 +31,7 @@ export async function readPayoff(db: Db, account: Account, day: Day): Promise<Pa
 export async function grantRebate(
   change: Change,
   account: LockedAccount,
-  payment: { id: string; amount: number; paidOn: Day; payoffOn: Day },
+  payment: { id?: string; amount: number; paidOn: Day; payoffOn: Day },
 ): Promise<LockedAccount> {
   const instalments = await readInstalments(change.tx, account.number);
   const { amount, rebate } = payoffFrom(account, instalments, payment.payoffOn);

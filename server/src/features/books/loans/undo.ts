@@ -34,6 +34,11 @@ export async function undoRefusal(db: Db, account: Account, record: ChangeRow): 
     return refuse('The loan has been changed again since. Undo the later change first.');
   }
   const entries = await readStandingEntries(db, { accountNumber: account.number });
+  const fromPots = entries.some(
+    ({ number, kind, paymentId }) =>
+      number > record.entryNumber && !paymentId && (kind === 'pot_applied' || kind === 'recovery'),
+  );
+  if (fromPots) return refuse("A member's savings have been paid to this account since");
   const paid = entries.some(
     ({ number, paymentId, amount, paidChange }) =>
       number > record.entryNumber && paymentId && (amount || paidChange),

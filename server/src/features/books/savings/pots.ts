@@ -61,19 +61,20 @@ export async function readPots(db: Db, clientId: string): Promise<Record<Pot, Po
 async function shift(
   { tx }: Change,
   { clientId, pot }: PotRef,
-  { balance = 0, setAside = 0, locked = 0 },
+  { balance = 0, setAside = 0 },
 ): Promise<void> {
   const { numUpdatedRows } = await tx
     .updateTable('pots')
     .set((row) => ({
       balance: row('balance', '+', balance),
       setAside: row('setAside', '+', setAside),
-      locked: row('locked', '+', locked),
     }))
     .where('clientId', '=', clientId)
     .where('pot', '=', pot)
     .executeTakeFirst();
   assert(numUpdatedRows === 1n, 'only a member has pots');
+  // A lock that the pot was too small for has first call on whatever becomes free.
+  if (pot === 'deposits' && balance > setAside) await settleLock(tx, clientId);
 }
 
 export async function requireFree(
@@ -95,14 +96,14 @@ export async function payIn(change: Change, to: PotRef, amount: number): Promise
 }
 
 /**
- * From what is free, which is refused where there is too little; from what was set aside or locked for this; or,
+ * From what is free, which is refused where there is too little; from what was set aside for this; or,
  * as `forced`, from whatever is neither set aside nor locked.
  */
 export async function takeOut(
   change: Change,
   from: PotRef,
   amount: number,
-  part: 'free' | 'setAside' | 'locked' | 'forced' = 'free',
+  part: 'free' | 'setAside' | 'forced' = 'free',
 ): Promise<Posting> {
   assert(amount >= 0, 'money is taken out');
   if (part === 'free') await requireFree(change, from, amount);
@@ -116,10 +117,25 @@ export async function setAside(change: Change, from: PotRef, amount: number): Pr
   await shift(change, from, { setAside: amount });
 }
 
-/** Locks free money as cover for a loan, or with a negative amount releases it. */
-export async function lock(change: Change, from: PotRef, amount: number): Promise<void> {
-  if (amount > 0) await requireFree(change, from, amount);
-  await shift(change, from, { locked: amount });
+/** Makes the lock on a member's deposits what their covers hold, as far as the pot reaches once `taking` has left it. */
+export async function settleLock(tx: Db, clientId: string, taking = 0): Promise<void> {
+  const held = sql<number>`(select coalesce(sum(held), 0) from covers where covers."clientId" = pots."clientId")`;
+  const room = sql<number>`balance - ${taking} - "setAside"`;
+  await tx
+    .updateTable('pots')
+    .set({
+      balance: sql`balance - ${taking}`,
+      locked: sql`case when ${held} < ${room} then ${held} else ${room} end`,
+    })
+    .where('clientId', '=', clientId)
+    .where('pot', '=', 'deposits')
+    .execute();
+}
+
+/** From deposits that covered a loan, whose cover has just been lowered for it. */
+export async function takeCovering({ tx }: Change, clientId: string, amount: number): Promise<Posting> {
+  await settleLock(tx, clientId, amount);
+  return { book: 'deposits', clientId, amount };
 }
 
 /**

@@ -17,8 +17,10 @@ import {
 } from '@lending/core';
 import { sql } from 'kysely';
 import { mapPage, readPage } from '../../../db/paging';
-import type { Scope } from '../../../db/scope';
+import { type Scope, wholeOrganization } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
+import { readGuarantees } from '../guarantors/queries';
+import { readCanBorrow } from './borrowing';
 import { findMember, type Member } from './members';
 import { owedBy, type PotRef, readPots } from './pots';
 
@@ -35,7 +37,11 @@ async function depositedThisMonth(db: Db, clientId: string, today: Day): Promise
 
 export async function presentMembership(
   db: Db,
-  { organization, today }: { organization: Organization; today: Day },
+  {
+    organization,
+    today,
+    scope = wholeOrganization(organization.id),
+  }: { organization: Organization; today: Day; scope?: Scope },
   member: Member,
 ): Promise<Membership> {
   const { clientId, monthlyDeposit, leftOn } = member;
@@ -49,6 +55,8 @@ export async function presentMembership(
     savings: pots.savings.balance,
     locked: sum(POTS.map((pot) => pots[pot].locked)),
     owed: await owedBy(db, clientId),
+    canBorrow: leftOn ? null : await readCanBorrow(db, { ...member, deposits: pots.deposits }),
+    guarantees: await readGuarantees(db, scope, { id: clientId, nationalIdKey: null }, today),
     pots: POTS.filter((pot) => !isPotHidden(organization, pot) || pots[pot].balance > 0).map((pot) => ({
       ...pots[pot],
       pot,
@@ -76,6 +84,9 @@ const LINE_LABELS: Partial<Record<EntryKind, string>> = {
   pot_withdrawal_returned: 'Withdrawal returned',
   share_transfer: 'Transfer of shares',
   pot_applied: 'Paid to loan',
+  recovery: 'Paid to loan',
+  member_return: 'Dividend or interest',
+  member_return_reversed: 'Dividend or interest reversed',
 };
 
 /** Lines follow the order recorded, so each balance is the one on its receipt, however it was dated. */
@@ -102,7 +113,8 @@ export async function listPotLines(
     ...row,
     id: String(row.entryNumber),
     // The member is told of a reversal on the day that it is made, whichever day it corrects.
-    day: row.kind === 'pot_reversal' ? row.enteredOn : row.happenedOn,
+    day:
+      row.kind === 'pot_reversal' || row.kind === 'member_return_reversed' ? row.enteredOn : row.happenedOn,
     description: [
       row.kind === 'pot_payment' && row.channel
         ? CHANNEL_LABELS[row.channel]

@@ -3,6 +3,7 @@ import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
 import { requireAsSeen } from '../../../seen';
+import { bindCover } from './cover';
 import { requireMayBorrow, requireRateAllowed, requireSerialFree } from './guards';
 import { makersOf, readManagers } from './makers';
 import { pledgedIds, requirePledgeable } from './pledges';
@@ -26,6 +27,7 @@ export function approveApplication(
     await requirePledgeable(tx, application, await pledgedIds(tx, id));
     requireRateAllowed(change, application);
     await requireSerialFree(change, application);
+    await bindCover(change, application);
     const walletPhone = application.clientPhone;
     await moveApplication(
       change,

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Change } from '../../../change';
 import type { Db, Row } from '../../../db/tables';
 import { type AuditEvent, recordAudit } from '../../base/audit/record';
+import { reviewCover } from '../../books/savings/cover';
 import { makersAfterChange } from './makers';
 
 const WHERE_IT_STANDS: Record<ApplicationStatus, string> = {
@@ -33,6 +34,7 @@ export async function moveApplication(
   event: Pick<AuditEvent, 'action' | 'reason' | 'after'>,
 ): Promise<void> {
   await change.tx.updateTable('applications').set(edits).where('id', '=', application.id).execute();
+  if (application.savingsMultiple) await reviewCover(change.tx, application.id);
   await auditApplication(change, application, {
     ...event,
     before: { status: application.status },
@@ -40,7 +42,7 @@ export async function moveApplication(
   });
 }
 
-/** Drops any decision. */
+/** Drops any decision, and frees any deposits that it locked. */
 export async function reopenApplication(
   change: Change,
   application: Row<'applications'>,
@@ -61,6 +63,7 @@ export async function reopenApplication(
     })
     .where('id', '=', application.id)
     .execute();
+  if (application.savingsMultiple) await reviewCover(change.tx, application.id);
 }
 
 /** An application's branch follows its client, who is locked. */

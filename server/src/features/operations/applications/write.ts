@@ -17,6 +17,7 @@ import {
 import { readGuarantors } from '../../books/guarantors/queries';
 import { loanTermsOf, storedTerms } from '../../books/loans/terms';
 import { lockClient } from '../../people/clients/queries';
+import { offerCover } from './cover';
 import { requireMayBorrow, requireSerialFree } from './guards';
 import { requireMayTakeOver } from './makers';
 import { addPledges, pledgedIds, replacePledges, requirePledgeable } from './pledges';
@@ -50,6 +51,7 @@ export function createApplication(
     await requireSettleable(change, { ...terms, clientId });
     await requirePledgeable(tx, { clientId }, collateralIds);
     const named = await describeGuarantors(change, caller.scope, clientId, guarantors);
+    if (!fields.draft) await offerCover(change, { ...terms, id, clientId }, named);
     const status = fields.draft ? 'draft' : 'submitted';
     await tx
       .insertInto('applications')
@@ -138,6 +140,7 @@ export function editApplication(
     await replacePledges(tx, id, collateralIds);
     await replaceGuarantors(tx, id, named);
     await reopenApplication(change, application, status);
+    if (status === 'submitted') await offerCover(change, { ...application, ...terms }, named);
     const submission = application.status === 'draft' ? 'submitted' : 'resubmitted';
     await auditApplication(change, application, {
       action: status === 'draft' ? 'edited' : submission,

@@ -16,6 +16,7 @@ import type { Db, Row } from '../../../db/tables';
 import { requireAsSeen } from '../../../seen';
 import { lockApplication, type LockedApplication } from '../applications/queries';
 import { moveApplication } from '../applications/steps';
+import { requireCoverStands } from '../applications/cover';
 import { requireMayBorrow } from '../applications/guards';
 import type { LockedAccount } from '../../books/loans/balance';
 import { createAccount } from '../../books/loans/opening';
@@ -152,6 +153,7 @@ async function attempt(
   const deductions = await readDeductions(change, application);
   const attempts = await countAttempts(tx, applicationId);
   requireAsSeen({ ...application, attempts, refinanced: deductions.refinanced }, request.seen);
+  await requireCoverStands(change, application);
   const open = async (id?: string): Promise<LockedAccount> => ({
     ...(existing ?? (await openAccount(change, application, id))),
     phone,

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import {
   awaitsApproval,
   fieldRefusal,
@@ -143,6 +144,17 @@ async function approve(
   if (quote.net !== approval.net) return 'changed';
   await startTransfer(change, caller, [member, priced], party, approval);
   return 'done';
+}
+
+/** Approves one that was asked for in cash, which needs no price from a gateway. */
+export async function payWithdrawalInCash(
+  change: Change,
+  caller: Caller,
+  id: string,
+  approval: Pick<WithdrawalApproval, 'net' | 'handedOverBy'>,
+): Promise<void> {
+  const step = await approve(change, caller, id, { ...approval, confirmBy: 'staff' });
+  assert(step === 'done', 'the withdrawal is in cash');
 }
 
 export async function approveWithdrawal(

@@ -2,6 +2,7 @@ import { accountNoOf, receiptNoOf } from '@lending/core';
 import type { Context } from '../../../context';
 import { accountFaults } from './account-rules';
 import { cashBreaches } from './cash-rules';
+import { coverBreaches } from './cover-rules';
 import { bookTotals, groupedBy } from './groups';
 import { journalBreaches } from './journal-rules';
 import { loanChangeBreaches } from './loan-change-rules';
@@ -56,7 +57,11 @@ export function findBreaches({ store }: Pick<Context, 'store'>): Promise<string[
     .setIsolationLevel('repeatable read')
     .execute(async (snapshot) => {
       const breaches = [...(await journalBreaches(snapshot)), ...(await cashBreaches(snapshot))];
-      breaches.push(...(await potBreaches(snapshot)), ...(await loanChangeBreaches(snapshot)));
+      breaches.push(
+        ...(await potBreaches(snapshot)),
+        ...(await coverBreaches(snapshot)),
+        ...(await loanChangeBreaches(snapshot)),
+      );
       for await (const batch of readBook(snapshot)) breaches.push(...breachesIn(batch));
       return breaches;
     });
