@@ -6,7 +6,7 @@ import { formOf } from './multipart';
 import type { Upload } from './upload';
 
 export const TIMEOUT_MS = 20_000;
-const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+const FILE_TIMEOUT_MS = 10 * 60_000;
 
 export interface CallInput {
   params?: unknown;
@@ -52,12 +52,14 @@ export async function exchange(call: Call): Promise<Outcome<unknown>> {
     data: call.body ?? (call.method === 'GET' || call.method === 'DELETE' ? undefined : {}),
     responseType: call.binary ? 'arraybuffer' : 'json',
   };
+  // A whole book takes minutes to arrive on a slow line.
+  if (call.path.startsWith('/exports/')) config.timeout = FILE_TIMEOUT_MS;
   if (call.file) {
     const form = await formOf(call.file);
     for (const [name, value] of Object.entries(call.file.fields ?? {})) form.append(name, value);
     config.data = form;
     config.headers = { 'Content-Type': 'multipart/form-data' };
-    config.timeout = UPLOAD_TIMEOUT_MS;
+    config.timeout = FILE_TIMEOUT_MS;
     config.onUploadProgress = ({ progress }) => call.onProgress?.(progress ?? 0);
   }
   try {

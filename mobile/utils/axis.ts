@@ -12,10 +12,18 @@ export function shortFigure(value: number): string {
 }
 
 /** The smallest round step of which `levels` reach `highest`. */
-export function roundStep(highest: number, levels: number): number {
+function roundStep(highest: number, levels: number): number {
   const least = Math.max(1, highest / levels);
   const magnitude = 10 ** Math.floor(Math.log10(least));
   return Math.ceil(
     ([1, 1.5, 2, 2.5, 3, 4, 5, 6, 8].find((step) => step * magnitude >= least) ?? 10) * magnitude,
   );
+}
+
+/** An axis through zero that reaches every value, in about `levels` round steps. At least one is above zero. */
+export function axisFor(values: number[], levels: number): { step: number; above: number; below: number } {
+  const [highest, lowest] = [Math.max(0, ...values), Math.min(0, ...values)];
+  const step = roundStep(highest - lowest, levels);
+  const below = Math.ceil(Math.abs(lowest) / step);
+  return { step, below, above: Math.max(1, Math.ceil(highest / step), levels - below) };
 }

@@ -28,7 +28,7 @@ const MEDIA_TYPES = {
 export type ExportFormat = keyof typeof MEDIA_TYPES;
 export const EXPORT_FORMATS = Object.keys(MEDIA_TYPES) as ExportFormat[];
 
-export interface ExportRoute extends Route {
+export interface ExportRoute extends Pick<Route, 'path' | 'summary'> {
   method: 'GET';
   roles: typeof MANAGERS;
   query: typeof reportRangeSchema;

@@ -15,6 +15,8 @@ const staffHomeSchema = z.object({
   collectedToday: z.number(),
   atRisk: z.number(),
   par30Pct: z.number().nullable(),
+  /** Null for an officer. */
+  earnedThisMonth: z.number().nullable(),
   /** The last seven days, oldest first. */
   recentDays: z.array(z.object({ day: z.string(), collected: z.number() })),
   latestCollections: z.array(collectionSchema),

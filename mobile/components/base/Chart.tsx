@@ -4,7 +4,7 @@ import { BarChart, CurveType, LineChart } from 'react-native-gifted-charts';
 import { currencyDigits } from '@lending/core';
 import { useMoney } from '@/hooks/useSession';
 import { colors, fontFamily, space, tones } from '@/theme';
-import { roundStep, shortFigure } from '@/utils/axis';
+import { axisFor, shortFigure } from '@/utils/axis';
 import { Button } from './Button';
 import { DividedRows } from './Card';
 import { StatementRow } from './StatementRow';
@@ -19,6 +19,8 @@ interface ChartPoint {
   value: number;
   /** For a line chart with a legend. */
   secondValue?: number;
+  /** Opens what adds up to it, from the list of figures. */
+  onPress?: () => void;
 }
 
 const HEIGHT = 160;
@@ -31,18 +33,20 @@ export function Chart({
   kind = 'line',
   points,
   legend,
+  startsListed = false,
   empty = 'Nothing to show.',
 }: {
   kind?: 'line' | 'bar';
   points: ChartPoint[];
   /** Names the two lines, where there are two. */
   legend?: [string, string];
+  startsListed?: boolean;
   /** In place of a chart whose every figure is zero. */
   empty?: string;
 }): ReactElement {
   const { currency, money, amount } = useMoney();
   const [width, setWidth] = useState(0);
-  const [listed, setListed] = useState(false);
+  const [listed, setListed] = useState(startsListed);
   if (points.every(({ value, secondValue }) => !value && !secondValue)) {
     return <Text variant="caption">{empty}</Text>;
   }
@@ -81,10 +85,11 @@ export function Chart({
       />
       {listed && (
         <DividedRows>
-          {points.map(({ label, longLabel = label, value, secondValue = 0 }, index) => (
+          {points.map(({ label, longLabel = label, value, secondValue = 0, onPress }, index) => (
             <StatementRow
               key={index}
               dense
+              onPress={onPress}
               label={longLabel}
               value={
                 legend ? `${legend[0]} ${amount(value)}\n${legend[1]} ${amount(secondValue)}` : money(value)
@@ -108,12 +113,17 @@ function Plot({
   width: number;
   scale: number;
 }): ReactElement {
-  // A day of reversals can be below zero. It is drawn at zero, and the list gives its figure.
-  const data = points.map(({ value }) => ({ value: Math.max(0, value) / scale }));
+  const data = points.map(({ value }) => ({
+    value: value / scale,
+    ...(value < 0 && { frontColor: tones.bad.ink }),
+  }));
   const secondData = points.flatMap(({ secondValue }) =>
-    secondValue === undefined ? [] : [{ value: Math.max(0, secondValue) / scale }],
+    secondValue === undefined ? [] : [{ value: secondValue / scale }],
   );
-  const step = roundStep(Math.max(...[...data, ...secondData].map(({ value }) => value)), LEVELS);
+  const { step, above, below } = axisFor(
+    [...data, ...secondData].map(({ value }) => value),
+    LEVELS,
+  );
   const slot = width / points.length;
   const labelEvery = Math.ceil((LABEL_WIDTH - space.xs) / slot);
   const labelWidth = slot * labelEvery;
@@ -121,10 +131,15 @@ function Plot({
   const axes = {
     data,
     width,
-    height: HEIGHT,
-    maxValue: step * LEVELS,
-    noOfSections: LEVELS,
-    yAxisLabelTexts: Array.from({ length: LEVELS + 1 }, (_, level) => shortFigure(level * step)),
+    // The library's height is of the part above zero.
+    height: (HEIGHT * above) / (above + below),
+    maxValue: step * above,
+    noOfSections: above,
+    mostNegativeValue: -step * below,
+    noOfSectionsBelowXAxis: below,
+    yAxisLabelTexts: Array.from({ length: above + below + 1 }, (_, level) =>
+      shortFigure((level - below) * step),
+    ),
     yAxisLabelWidth: AXIS_WIDTH,
     yAxisTextStyle: styles.axis,
     allowFontScaling: false,

@@ -17,6 +17,7 @@ import { useGo } from '@/hooks/useGo';
 import { useHomeStanding } from '@/hooks/useHomeStanding';
 import { useRead } from '@/hooks/useRead';
 import { useHasRole, useMe } from '@/hooks/useSession';
+import { EarnedCard } from './EarnedCard';
 import { HomeFigures } from './HomeFigures';
 import { WaitingCard } from './WaitingCard';
 
@@ -44,6 +45,7 @@ export function StaffHomeScreen(): ReactElement {
               <>
                 <HomeFigures home={data} standing={standing ?? data} whose={whose} />
                 <WaitingCard waiting={data.waiting} branchId={branchId} />
+                <EarnedCard home={data} filter={whose} />
                 <RecentCollections home={data} whose={whose} />
               </>
             )

@@ -1,43 +1,91 @@
 import type { ReactElement } from 'react';
-import { formatDay, type Portfolio, REPORT_FIGURES } from '@lending/core';
-import { Card, Chart, DividedRows, Stack, StatementRow, SummaryStrip, Text } from '@/components/base';
+import {
+  formatDay,
+  OVERDUE_BANDS,
+  PAR_DAYS,
+  type Portfolio,
+  REPORT_FIGURES,
+  type ReportFilter,
+} from '@lending/core';
+import { Card, Chart, StatementRow, SummaryStrip } from '@/components/base';
+import { Definitions, ImportNotice } from '@/components/reports/ReportNotes';
+import { useGo } from '@/hooks/useGo';
 import { useMoney } from '@/hooks/useSession';
+import type { ScreenParams } from '@/navigation/screen';
 import { formatPct } from '@/utils/percent';
 import { periodsOf } from '@/utils/periods';
 import { countOf } from '@/utils/plural';
 
-const { disbursed, collected, outstanding, par30Pct, defaultRatePct } = REPORT_FIGURES;
+const { disbursed, collected, outstanding, principal, par30Pct, defaultRatePct, rescheduled } =
+  REPORT_FIGURES;
 
-export function ReportCards({ portfolio }: { portfolio: Portfolio }): ReactElement {
+export function ReportCards({
+  portfolio,
+  filter,
+}: {
+  portfolio: Portfolio;
+  filter: ReportFilter;
+}): ReactElement {
   const { money } = useMoney();
+  const go = useGo();
+  const { to, rescheduledCount } = portfolio;
+  const entries = (figure: 'disbursed' | 'collected') => (): void =>
+    go.open('ReportEntries', { ...filter, from: portfolio.from ?? undefined, to, figure });
+  const loans = (which?: ScreenParams['ReportLoans']) => (): void =>
+    go.open('ReportLoans', { ...filter, to, ...which });
   return (
     <>
+      <ImportNotice importedOn={portfolio.importedOn} />
       <Card>
         <SummaryStrip
           figures={[
-            { label: disbursed.label, value: money(portfolio.disbursed), tone: 'accent' },
-            { label: collected.label, value: money(portfolio.collected), tone: 'good' },
+            {
+              label: disbursed.label,
+              value: money(portfolio.disbursed),
+              tone: 'accent',
+              onPress: entries('disbursed'),
+            },
+            {
+              label: collected.label,
+              value: money(portfolio.collected),
+              tone: 'good',
+              onPress: entries('collected'),
+            },
           ]}
         />
       </Card>
       <Card rows title={`On ${formatDay(portfolio.to)}`}>
-        <DividedRows>
+        <StatementRow
+          label={outstanding.label}
+          note={countOf(portfolio.openCount, 'open account')}
+          value={money(portfolio.outstanding)}
+          onPress={loans()}
+        />
+        <StatementRow
+          label={principal.label}
+          value={money(portfolio.principalOutstanding)}
+          onPress={loans({ figure: 'principal' })}
+        />
+        <StatementRow
+          label={par30Pct.label}
+          note={`${money(portfolio.atRisk)} at risk`}
+          value={formatPct(portfolio.par30Pct)}
+          onPress={loans({ fromDays: String(PAR_DAYS + 1) })}
+        />
+        <StatementRow
+          label={defaultRatePct.label}
+          note={countOf(portfolio.defaultedCount, 'defaulted account')}
+          value={formatPct(portfolio.defaultRatePct)}
+          onPress={loans({ defaulted: 'true' })}
+        />
+        {rescheduledCount > 0 && (
           <StatementRow
-            label={outstanding.label}
-            note={countOf(portfolio.openCount, 'open account')}
-            value={money(portfolio.outstanding)}
+            label={rescheduled.label}
+            note={countOf(rescheduledCount, 'open account')}
+            value={money(portfolio.rescheduledBalance)}
+            onPress={loans({ rescheduled: 'true' })}
           />
-          <StatementRow
-            label={par30Pct.label}
-            note={`${money(portfolio.atRisk)} at risk`}
-            value={formatPct(portfolio.par30Pct)}
-          />
-          <StatementRow
-            label={defaultRatePct.label}
-            note={countOf(portfolio.defaultedCount, 'defaulted account')}
-            value={formatPct(portfolio.defaultRatePct)}
-          />
-        </DividedRows>
+        )}
       </Card>
       <Card title="Disbursed and collected">
         <Chart
@@ -54,22 +102,28 @@ export function ReportCards({ portfolio }: { portfolio: Portfolio }): ReactEleme
         <Chart
           kind="bar"
           empty="Nothing is overdue."
-          points={portfolio.arrears.map(({ label, count, balance }) => ({
+          points={portfolio.arrears.map(({ label, count, balance }, index) => ({
             label: label.replace(' days', ''),
             longLabel: `${label}, ${countOf(count, 'account')}`,
             value: balance,
+            onPress: loans({
+              fromDays: OVERDUE_BANDS[index]?.fromDays.toString(),
+              toDays: OVERDUE_BANDS[index]?.toDays?.toString(),
+            }),
           }))}
         />
       </Card>
-      <Card title="What these mean">
-        <Stack>
-          {Object.values(REPORT_FIGURES).map(({ label, definition }) => (
-            <Text key={label} variant="caption">
-              {label}: {definition}
-            </Text>
-          ))}
-        </Stack>
-      </Card>
+      <Definitions
+        figures={[
+          disbursed,
+          collected,
+          outstanding,
+          principal,
+          par30Pct,
+          defaultRatePct,
+          ...(rescheduledCount > 0 ? [rescheduled] : []),
+        ]}
+      />
     </>
   );
 }

@@ -1,70 +1,34 @@
 import { type ReactElement, useState } from 'react';
-import {
-  addMonths,
-  type Day,
-  endOfMonth,
-  monthOf,
-  MINUTE_MS,
-  reportRoutes,
-  startOfMonth,
-} from '@lending/core';
-import {
-  Button,
-  Card,
-  FilterPills,
-  Loaded,
-  MonthStepper,
-  Notice,
-  Page,
-  Stack,
-  Text,
-} from '@/components/base';
-import { BranchFilter, DayBox } from '@/components/form';
-import { useToday } from '@/hooks/useClock';
+import { exportNameOf, memberRoutes, type ReportFilter, reportRoutes } from '@lending/core';
+import { Button, Loaded, Notice, Page } from '@/components/base';
+import { PotTotals } from '@/components/reports/PotTotals';
+import { PeriodPicker, WhoseLoans } from '@/components/reports/ReportFilters';
 import { useShareFile } from '@/hooks/useFile';
 import { useRead } from '@/hooks/useRead';
+import { REPORT_READ, useReportPeriod } from '@/hooks/useReportPeriod';
+import { useMe } from '@/hooks/useSession';
 import { ReportCards } from './ReportCards';
 
-const PERIODS = [
-  { value: 'month', label: 'By month' },
-  { value: 'custom', label: 'Choose dates' },
-] as const;
-
 export function ReportsScreen(): ReactElement {
-  const today = useToday();
-  const [period, setPeriod] = useState<'month' | 'custom'>('month');
-  const [month, setMonth] = useState(monthOf(today));
-  const [from, setFrom] = useState<Day | null>(addMonths(startOfMonth(today), -11));
-  const [to, setTo] = useState<Day | null>(today);
-  const [branchId, setBranchId] = useState<string>();
-  const range =
-    period === 'month'
-      ? { from: `${month}-01`, to: endOfMonth(`${month}-01`) }
-      : { from: from ?? undefined, to: to ?? undefined };
-  const query = { ...range, branchId };
-  const report = useRead(reportRoutes.portfolio, { query }, { pollMs: 5 * MINUTE_MS });
+  const period = useReportPeriod();
+  const [filter, setFilter] = useState<ReportFilter>({});
+  const query = { ...period.range, ...filter };
+  const report = useRead(reportRoutes.portfolio, { query }, REPORT_READ);
+  const { savingsOn } = useMe().organization;
+  const pots = useRead(memberRoutes.totals, { query }, { ...REPORT_READ, skip: !savingsOn });
   const csv = useShareFile(reportRoutes.portfolioCsv);
 
   return (
-    <Page title="Reports" reads={[report]}>
-      <BranchFilter value={branchId} onChange={setBranchId} />
-      <FilterPills label="Period" options={PERIODS} value={period} onChange={setPeriod} />
-      {period === 'month' ? (
-        <MonthStepper month={month} latest={monthOf(today)} onChange={setMonth} />
-      ) : (
-        <Card compact>
-          <Stack>
-            <Text variant="label">First day</Text>
-            <DayBox label="First day" value={from} max={today} onChange={setFrom} />
-            <Text variant="label">Last day</Text>
-            <DayBox label="Last day" value={to} max={today} onChange={setTo} />
-          </Stack>
-        </Card>
-      )}
+    <Page title="Reports" reads={savingsOn ? [report, pots] : [report]}>
+      <WhoseLoans value={filter} onChange={setFilter} />
+      <PeriodPicker period={period} />
       <Loaded read={report}>
         {(portfolio) => (
           <>
-            <ReportCards portfolio={portfolio} />
+            <ReportCards portfolio={portfolio} filter={filter} />
+            {savingsOn && (
+              <Loaded read={pots}>{(totals) => <PotTotals totals={totals} query={query} />}</Loaded>
+            )}
             <Notice tone="bad" message={csv.failure?.message} />
             <Button
               kind="outlined"
@@ -72,7 +36,10 @@ export function ReportsScreen(): ReactElement {
               label="Export CSV"
               needsConnection
               busy={csv.busy}
-              onPress={() => csv.share({ query }, `portfolio-${portfolio.to}.csv`)}
+              onPress={() => {
+                const branchName = portfolio.branches.find(({ id }) => id === filter.branchId)?.name;
+                return csv.share({ query }, exportNameOf('portfolio', 'csv', { ...portfolio, branchName }));
+              }}
             />
           </>
         )}

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { dayIn, FREQUENCIES, INTEREST_METHODS } from '@lending/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { expectReportsToAgree, expectSlippingToAgree, readExport } from '../../../testing/agreement';
 import { netsOf } from '../../../testing/book';
 import { startLender, type TestLender } from '../../../testing/lender';
 import {
@@ -27,6 +28,7 @@ import {
   reversePayment,
 } from '../../../testing/plain-payments';
 import { plainScheduleOf, type PlainTerms } from '../../../testing/plain-schedule';
+import { ageingOf, exportedLoansOf } from '../../../testing/plain-reports';
 import { findBreaches } from '../../views/verify/service';
 
 const SEED = Number(process.env.SIMULATION_SEED ?? 20_270_115);
@@ -268,6 +270,7 @@ async function compareReports({ lender, loans }: World, range: PlainRange) {
     earned: interest + fees,
   });
 
+  expect((await manager.get(`/reports/ageing?${query}`)).items, query).toMatchObject(ageingOf(loans, range));
   expect(await netsOf(lender, dateOf(to)), query).toEqual(booksOf(loans, { from: 0, to }));
 }
 
@@ -299,6 +302,23 @@ async function compare(world: World) {
   await compareReports(world, { from: between(everything.from, to), to, branchId });
 }
 
+/** Slower, so it is done only now and then. */
+async function compareListsAndExports({ lender: { manager, branches }, loans, today, between, pick }: World) {
+  const first = dayNumberOf(FIRST_DAY);
+  const past = between(first, today);
+  const ranges = [
+    { from: first, to: today },
+    { from: between(first, past), to: past, branchId: pick(branches)!.id },
+  ];
+  for (const range of ranges as PlainRange[]) {
+    const query = { from: dateOf(range.from), to: dateOf(range.to), branchId: range.branchId };
+    await expectReportsToAgree(manager, query);
+    const open = (await readExport(manager, 'loans', query)).filter(({ Balance }) => Balance !== '0');
+    expect(open, JSON.stringify(query)).toMatchObject(exportedLoansOf(loans, range));
+  }
+  await expectSlippingToAgree(manager, dateOf(past));
+}
+
 const ACTIONS: ((world: World) => Promise<void>)[] = [
   ...[passDays, passDays, passDays, lend, lend, pay, pay, pay, pay],
   ...[repeat, reverse, markDefault, clearDefault, payByPrompt, payByPrompt, endVerifying],
@@ -326,6 +346,7 @@ test(
     for (let step = 1; step <= STEPS; step++) {
       await world.pick(ACTIONS)!(world);
       if (step % 5 === 0 || step === STEPS) await compare(world);
+      if (step % 100 === 0 || step === STEPS) await compareListsAndExports(world);
     }
     expect(await findBreaches(world.lender.demo.context)).toEqual([]);
   },

@@ -69,7 +69,7 @@ async function* readLoans({ db, scope, range: { from, to } }: Source): AsyncGene
         join accounts on accounts.number = owing.number
         join clients on clients.id = accounts."clientId"
         join applications on applications.id = accounts."applicationId"
-      where owing.balance > 0 or "bookedOn" is not null and "cancelledAt" is null and exists (
+      where owing.balance > 0 or "bookedOn" is not null and exists (
         select 1 from journal where "accountNumber" = owing.number and day >= ${from} and day <= ${to})
       order by owing.number`.execute(db);
     yield rows;

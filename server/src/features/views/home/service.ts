@@ -1,4 +1,14 @@
-import { addDays, hasRole, MANAGERS, type PortfolioFilter, type StaffHome, sum } from '@lending/core';
+import {
+  addDays,
+  EARNING_BOOKS,
+  earningsOf,
+  startOfMonth,
+  hasRole,
+  MANAGERS,
+  type PortfolioFilter,
+  type StaffHome,
+  sum,
+} from '@lending/core';
 import type { Caller } from '../../../caller';
 import { todayOf } from '../../../change';
 import type { Context } from '../../../context';
@@ -7,6 +17,7 @@ import { accountTotals } from '../../books/accounts/list';
 import { countAttention } from '../attention/service';
 import { narrowScope } from '../../people/portfolios/queries';
 import { collectedByDay, listCollections } from '../collections/queries';
+import { readNets } from '../reports/books';
 import { positionsNow } from '../reports/queries';
 import { standingFigures } from '../reports/standing';
 
@@ -36,8 +47,11 @@ export async function readStaffHome(
   const scope = await narrowScope(db, caller.scope, filter);
   const today = todayOf(context, caller);
   const recent = { from: addDays(today, 1 - RECENT_DAYS), to: today };
-  const [positions, due, collected, latest, waiting] = await Promise.all([
+  const [positions, nets, due, collected, latest, waiting] = await Promise.all([
     positionsNow(reader, scope, today),
+    hasRole(caller.role, MANAGERS)
+      ? readNets(reader, scope, EARNING_BOOKS, { from: startOfMonth(today), to: today })
+      : null,
     accountTotals(db, scope, { filter: 'due_today' }, today),
     collectedByDay(db, scope, recent),
     listCollections(db, scope, recent, { limit: LATEST_COLLECTIONS }),
@@ -52,6 +66,7 @@ export async function readStaffHome(
     dueToday: due.amount,
     dueTodayCount: due.count,
     collectedToday: collectedOn(today),
+    earnedThisMonth: nets && earningsOf(nets).earned,
     recentDays: days.map((day) => ({ day, collected: collectedOn(day) })),
     latestCollections: latest.items,
     waiting,
