@@ -89,7 +89,12 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
   const fromSavings = (what: string, to: object): Promise<Json> =>
     officer.post(`/clients/${clientId}/pots/savings/${what}`, { id: randomUUID(), amount: 1000, ...to });
 
+  const penalized = await lender.lend({ clientId });
+  const loanChange = { id: randomUUID(), amount: 700, reason: 'Private cause' };
+  await manager.post(`/accounts/${penalized.id}/penalties`, loanChange);
+
   const records = {
+    loanChange,
     ...(await makeBulkRecords(lender, otherAccount.id)),
     potWithdrawal: await fromSavings('withdrawals', { channel: 'cash' }),
     potTransfer: await fromSavings('transfers', { accountId: account.id }),

@@ -103,13 +103,15 @@ export async function undoRepayments(
   return (await postToAccount(change, account, entries, { ...progress, recoverable })).account;
 }
 
-/** Whether any money was ever applied to the account, even if it was reversed since. */
-export async function wasRepaid(db: Db, { number }: Pick<LockedAccount, 'number'>): Promise<boolean> {
+/** Whether the account was ever repaid, penalized or changed, even if that was undone since. */
+export async function hasMovedOn(db: Db, { number }: Pick<LockedAccount, 'number'>): Promise<boolean> {
   const entry = await db
     .selectFrom('journal')
     .select('number')
     .where('accountNumber', '=', number)
-    .where('paidChange', '!=', 0)
+    .where((eb) =>
+      eb('paidChange', '!=', 0).or('kind', 'in', ['penalty', 'waiver', 'reschedule', 'write_off']),
+    )
     .limit(1)
     .executeTakeFirst();
   return entry !== undefined;

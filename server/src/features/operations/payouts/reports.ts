@@ -4,7 +4,7 @@ import type { Row } from '../../../db/tables';
 import { postStrayPayout } from '../../books/journal/stray-payouts';
 import type { LockedAccount } from '../../books/loans/balance';
 import { suspendAccount } from '../../books/loans/opening';
-import { wasRepaid } from '../../books/loans/repayments';
+import { hasMovedOn } from '../../books/loans/repayments';
 import { isMember, type Payee } from '../../books/payments/payee';
 import type { TransferHandler } from '../../base/transfers/record';
 import { arrivedLateText, notSentText, takenBackText, textClient } from './messages';
@@ -68,7 +68,7 @@ async function takeFailure(
 /** Nobody owes on money that was taken back. Once repayments or penalties have begun, only a manager can put it right. */
 async function takeBack(change: Change, account: LockedAccount, payout: Payout): Promise<void> {
   const spare = await findSecondArrival(change, account);
-  if (spare || !(account.defaultedAt || (await wasRepaid(change.tx, account)))) {
+  if (spare || !(account.defaultedAt || (await hasMovedOn(change.tx, account)))) {
     const edits = { status: 'failed', failureReason: REVERSED, problem: null, endedAt: change.now } as const;
     await editPayout(change, payout, edits, { action: 'reversed' });
     if (spare) {
