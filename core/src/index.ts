@@ -73,6 +73,7 @@ export * from './api/members';
 export * from './api/pot-transfers';
 export * from './api/pot-withdrawals';
 export * from './api/server-status';
+export * from './api/checklist';
 export * from './api/loan-terms';
 export * from './api/loan-types';
 export * from './loan-terms';

@@ -14,6 +14,8 @@ export interface Context {
   sms: SmsSender | null;
   /** Where gateways and people reach this server, without a closing slash. Null means no callbacks. */
   publicUrl: string | null;
+  /** Whose disk is watched. */
+  dataDir?: string;
   /** Set only in the demo. */
   describeDemo?: () => Promise<Demo>;
   /** Emitting a job's name runs it now instead of at its next turn. */

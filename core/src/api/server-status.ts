@@ -2,7 +2,29 @@ import { z } from 'zod';
 import { ADMINS } from '../roles';
 import { route } from './route';
 
+export const SUBJECT_LABELS = {
+  backup: 'Backup',
+  copy: 'Copy of the backup',
+  books: 'The books',
+  sms: 'SMS',
+  gateway: 'Payment gateway',
+  checks: 'Check provider',
+  disk: 'Disk',
+  clock: 'Clock',
+};
+export const SUBJECTS = Object.keys(SUBJECT_LABELS) as (keyof typeof SUBJECT_LABELS)[];
+
+const findingSchema = z.object({
+  subject: z.enum(SUBJECTS),
+  state: z.enum(['good', 'unused', 'bad']),
+  words: z.string(),
+  /** For whoever runs the server. */
+  cure: z.string().nullable(),
+});
+export type Finding = z.output<typeof findingSchema>;
+
 const serverStatusSchema = z.object({
+  findings: z.array(findingSchema),
   backup: z.object({
     /** The latest that succeeded, daily or by hand. */
     takenAt: z.string().nullable(),
@@ -19,7 +41,7 @@ export const serverStatusRoutes = {
   get: route({
     method: 'GET',
     path: '/server-status',
-    summary: 'When the last backup was taken, and whether any records are dated in the future',
+    summary: 'How the backups, the books, SMS, the providers, the disk and the clock stand',
     roles: ADMINS,
     reply: serverStatusSchema,
   }),

@@ -1,4 +1,4 @@
-import { EVERYONE, MANAGERS, STAFF } from '@lending/core';
+import { ADMINS, EVERYONE, MANAGERS, STAFF } from '@lending/core';
 import { AuditScreen } from '@/screens/audit/AuditScreen';
 import { HistoryScreen } from '@/screens/audit/HistoryScreen';
 import { ActivateScreen } from '@/screens/auth/ActivateScreen';
@@ -15,6 +15,7 @@ import { DevicesScreen } from '@/screens/security/DevicesScreen';
 import { SetupScreen } from '@/screens/setup/SetupScreen';
 import { NewStaffScreen, StaffMemberScreen } from '@/screens/staff/StaffFormScreens';
 import { StaffScreen } from '@/screens/staff/StaffScreen';
+import { SystemScreen } from '@/screens/system/SystemScreen';
 import type { ScreenTable } from '../screen';
 
 declare module '../screen' {
@@ -30,6 +31,7 @@ declare module '../screen' {
     Staff: undefined;
     NewStaff: undefined;
     StaffMember: { id: string };
+    System: undefined;
     Audit: undefined;
     History: { entityId: string };
     Devices: undefined;
@@ -51,6 +53,7 @@ export const accessScreens: ScreenTable = {
   Staff: { component: StaffScreen, path: 'staff', roles: MANAGERS },
   NewStaff: { component: NewStaffScreen, path: 'staff/new', roles: MANAGERS },
   StaffMember: { component: StaffMemberScreen, path: 'staff/:id', roles: MANAGERS },
+  System: { component: SystemScreen, path: 'system', roles: ADMINS },
   Audit: { component: AuditScreen, path: 'audit', roles: MANAGERS },
   History: { component: HistoryScreen, path: 'history/:entityId', roles: STAFF },
   Devices: { component: DevicesScreen, path: 'devices', roles: EVERYONE },

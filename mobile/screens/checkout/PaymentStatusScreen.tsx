@@ -28,7 +28,7 @@ import { paymentParts } from '@/utils/paymentPapers';
 export function PaymentStatusScreen({ route: { params } }: ScreenProps<'PaymentStatus'>): ReactElement {
   const { read, slow } = usePaymentStatus(params.id);
   const payment = read.data;
-  const cutOff = read.failure !== undefined && !isOutOfReach(read.failure);
+  const cutOff = !useOnline() || (read.failure !== undefined && !isOutOfReach(read.failure));
   const unknown = !payment || payment.status === 'pending';
   return (
     <Page

@@ -3,6 +3,7 @@ import moment from 'moment';
 import {
   type CopyFilter,
   formatDay,
+  ADMINS,
   homeRoutes,
   MANAGERS,
   type PortfolioFilter,
@@ -18,11 +19,13 @@ import { useHomeStanding } from '@/hooks/useHomeStanding';
 import { useRead } from '@/hooks/useRead';
 import { useHasRole, useMe } from '@/hooks/useSession';
 import { EarnedCard } from './EarnedCard';
+import { AdministratorCards } from './AdministratorCards';
 import { HomeFigures } from './HomeFigures';
 import { WaitingCard } from './WaitingCard';
 
 export function StaffHomeScreen(): ReactElement {
   const { organization } = useMe();
+  const administrator = useHasRole(ADMINS);
   const manager = useHasRole(MANAGERS);
   const [branchId, setBranchId] = useState<string>();
   const [portfolio, setPortfolio] = useState<PortfolioFilter>({});
@@ -34,6 +37,7 @@ export function StaffHomeScreen(): ReactElement {
     <Page title="Home" subtitle={organization.name} reads={[home]}>
       <QueueNotice />
       <ResolvedCashNotices />
+      {administrator && <AdministratorCards />}
       {manager && <BranchFilter value={branchId} onChange={setBranchId} />}
       <PortfolioPicker value={portfolio} onChange={setPortfolio} />
       {standing && !home.data ? (

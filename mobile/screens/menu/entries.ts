@@ -170,6 +170,7 @@ export const MORE_SECTIONS: { heading: string; entries: MenuEntry[] }[] = [
         to: ['Messages'],
       },
       { title: 'Plan and billing', description: 'Checks included and used', icon: 'card', to: ['Plan'] },
+      { title: 'System', description: 'Backups, SMS and providers', icon: 'pulse', to: ['System'] },
     ],
   },
   {

@@ -3,7 +3,9 @@ import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { dayIn, MINUTE_MS } from '@lending/core';
 import type { Context } from '../context';
+import { readOutcome } from '../db/outcomes';
 import type { Job } from '../worker/job';
+import { copyBackup, type CopyCommand } from './copy';
 import { removeUnfinished, takeAndRecordBackup } from './service';
 import type { BackupSource } from './sources';
 
@@ -14,10 +16,29 @@ interface DailyBackups {
   folder: string;
   /** How many of the newest to keep. Backups made by hand are never removed. */
   keep: number;
+  copy?: CopyCommand;
+}
+
+function todaysName({ clock }: Context, source: BackupSource): string {
+  return `daily-${dayIn(clock.now(), 'UTC')}.${source.extension}`;
+}
+
+/** Tried again at each turn until it succeeds. The other machine being away does not make this one unhealthy. */
+async function copyToday(context: Context, { source, folder, copy }: DailyBackups): Promise<void> {
+  const file = join(folder, todaysName(context, source));
+  if (!copy || !existsSync(file)) return;
+  const [taken, copied] = [
+    await readOutcome(context.store.db, 'taken'),
+    await readOutcome(context.store.db, 'copied'),
+  ];
+  if (copied && copied.at >= (taken?.at ?? '')) return;
+  await copyBackup(context, copy, file).catch((error: unknown) =>
+    context.log.error({ err: error }, 'the backup was not copied'),
+  );
 }
 
 async function backUpToday(context: Context, { source, folder, keep }: DailyBackups): Promise<void> {
-  const name = `daily-${dayIn(context.clock.now(), 'UTC')}.${source.extension}`;
+  const name = todaysName(context, source);
   const target = join(folder, name);
   if (existsSync(target)) return;
   // An empty database, such as one started after a loss, must never push good backups out.
@@ -42,6 +63,7 @@ export function dailyBackupJob(backups: DailyBackups): Job {
         if (context.store.engine === 'sqlite') throw error;
         context.log.error({ err: error }, 'the daily backup failed');
       });
+      await copyToday(context, backups);
       return false;
     },
   };

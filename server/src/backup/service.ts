@@ -4,7 +4,7 @@ import { mkdir, open, readdir, rename, rm, stat, statfs } from 'node:fs/promises
 import { basename, dirname, join } from 'node:path';
 import { DAY_MS } from '@lending/core';
 import type { Context } from '../context';
-import { type BackupOutcome, writeBackupOutcome } from '../db/backup-outcomes';
+import { type Outcome, writeOutcome } from '../db/outcomes';
 import type { BackupSource } from './sources';
 
 const UNFINISHED = '.unfinished';
@@ -64,8 +64,8 @@ export async function takeAndRecordBackup(
   requireUnusedName(target);
   const at = clock.now().toISOString();
   // A database that cannot be written to is the one most in need of a copy. Without the note, a backup reads as overdue.
-  const record = (outcome: BackupOutcome): Promise<void> =>
-    store.transact((tx) => writeBackupOutcome(tx, outcome)).catch(() => {});
+  const record = (outcome: Outcome): Promise<void> =>
+    store.transact((tx) => writeOutcome(tx, outcome)).catch(() => {});
   try {
     await takeBackup(source, target);
   } catch (error) {

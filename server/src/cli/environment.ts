@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
+import type { CopyCommand } from '../backup/copy';
 import { type BackupSource, postgresSource, sqliteSource } from '../backup/sources';
 import { systemClock } from '../clock';
 import type { Context } from '../context';
@@ -42,6 +43,7 @@ const environmentSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
     .optional(),
+  BACKUP_COMMAND: z.string().optional(),
   BACKUP_DIR: z.string().optional(),
   BACKUP_KEEP: wholeNumber.default(14),
   PUBLIC_URL: webAddress.optional(),
@@ -75,6 +77,11 @@ export function backupFolderOf(dataDir: string): string {
   return readEnvironment().BACKUP_DIR ?? backupFolder(dataDir);
 }
 
+export function readCopyCommand(): CopyCommand | undefined {
+  const command = readEnvironment().BACKUP_COMMAND;
+  return command ? { command, env: process.env } : undefined;
+}
+
 async function openSmsSender(): Promise<SmsSender | null> {
   const { SMS_SENDER_FILE: file, SMS_URL: url, SMS_USERNAME, SMS_PASSWORD, SMS_FROM } = readEnvironment();
   const account = { username: SMS_USERNAME, password: SMS_PASSWORD, from: SMS_FROM };
@@ -102,6 +109,7 @@ export async function openContext(dataDir: string): Promise<Context> {
     clock: systemClock,
     log: openLog(settings.LOG_LEVEL),
     sms,
+    dataDir,
     publicUrl: settings.PUBLIC_URL?.replace(/\/$/, '') ?? null,
     wake: new EventEmitter(),
   };

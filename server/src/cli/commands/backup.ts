@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { Command } from 'commander';
+import { copyBackup } from '../../backup/copy';
 import { describeRedo } from '../../backup/redo';
 import { restoreBackup } from '../../backup/restore';
 import { restoreDump } from '../../backup/restore-postgres';
@@ -9,7 +10,13 @@ import { systemClock } from '../../clock';
 import { existingDatabaseFile } from '../../db/folder';
 import { connect } from '../../db/open';
 import { prepareRestored } from '../../features/operations/recovery/restored';
-import { backupFolderOf, backupSourceOf, readPostgresAccess, withContext } from '../environment';
+import {
+  backupFolderOf,
+  backupSourceOf,
+  readCopyCommand,
+  readPostgresAccess,
+  withContext,
+} from '../environment';
 import { dataOption } from '../options';
 
 export const backupCommand = new Command('backup')
@@ -25,8 +32,14 @@ export const backupCommand = new Command('backup')
     const isFolder = !path || path.endsWith('/') || statSync(path, { throwIfNoEntry: false })?.isDirectory();
     const name = `lending-${stampOf(new Date())}.${source.extension}`;
     const target = isFolder ? join(path ?? backupFolderOf(data), name) : path;
-    await takeAndRecordBackup({ store, clock: systemClock }, source, target).finally(store.close);
-    console.log(`Backed up to ${target}`);
+    const [context, copy] = [{ store, clock: systemClock }, readCopyCommand()];
+    try {
+      await takeAndRecordBackup(context, source, target);
+      console.log(`Backed up to ${target}`);
+      if (copy) await copyBackup(context, copy, target).then(() => console.log('BACKUP_COMMAND copied it'));
+    } finally {
+      await store.close();
+    }
   });
 
 interface RestoreOptions {

@@ -7,6 +7,7 @@ import { markMoved } from '../../db/purpose';
 import { openAlone } from '../../db/sqlite-file';
 import { readEnvironment } from '../environment';
 import { dataOption } from '../options';
+import { findBreaches } from '../../features/views/verify/service';
 import { reportBreaches } from './verify';
 
 async function move({ data: dataDir }: { data: string }): Promise<void> {
@@ -25,7 +26,7 @@ async function move({ data: dataDir }: { data: string }): Promise<void> {
     await sql`vacuum`.execute(store.db);
     for (const { table, rows } of moved) console.log(`${String(rows).padStart(10)}  ${table}`);
     console.log('Every count and total is equal on both sides. Serve with DATABASE_URL set from now on.');
-    await reportBreaches({ store });
+    reportBreaches(await findBreaches({ store }));
   } finally {
     source.close();
     await store.close();

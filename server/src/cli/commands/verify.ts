@@ -1,15 +1,14 @@
 import { Command } from 'commander';
+import { verifyAndRecord } from '../../backup/verify-job';
 import type { Context } from '../../context';
 import { existingDatabaseFile } from '../../db/folder';
 import { readSetting } from '../../db/settings';
 import { listOrganizations } from '../../features/base/organizations/queries';
 import { findFutureEntries } from '../../features/views/health/status';
-import { findBreaches } from '../../features/views/verify/service';
 import { readEnvironment, withContext } from '../environment';
 import { dataOption } from '../options';
 
-export async function reportBreaches(context: Pick<Context, 'store'>): Promise<void> {
-  const breaches = await findBreaches(context);
+export function reportBreaches(breaches: string[]): void {
   for (const breach of breaches) console.log(breach);
   console.log(breaches.length === 0 ? 'The books add up.' : `Breaches found: ${breaches.length}`);
   if (breaches.length > 0) process.exitCode = 1;
@@ -32,5 +31,9 @@ export const verifyCommand = new Command('verify')
   .addOption(dataOption())
   .action(({ data }: { data: string }) => {
     if (!readEnvironment().DATABASE_URL) existingDatabaseFile(data);
-    return withContext(data, (context) => reportFutureEntries(context).then(() => reportBreaches(context)));
+    return withContext(data, (context) =>
+      reportFutureEntries(context)
+        .then(() => verifyAndRecord(context))
+        .then(reportBreaches),
+    );
   });

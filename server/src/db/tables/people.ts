@@ -4,6 +4,8 @@ import type { Instant, Json } from './columns';
 
 export interface PeopleTables {
   settings: { key: string; value: string };
+  /** What a new lender has not skipped. Whether a step is done is read from their records. */
+  checklistSteps: { orgId: string; step: string };
   plans: {
     id: string;
     name: string;

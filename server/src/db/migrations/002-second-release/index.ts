@@ -1,6 +1,7 @@
 import type { Ddl } from '../../ddl';
 import { addReadOnlyFlag } from './auditors';
 import { createAuthenticators } from './authenticators';
+import { createChecklist } from './checklist';
 import { recordCashMovements } from './cash';
 import { keepWhatWasApproved } from './approvals';
 import { createCollectionTables } from './collections';
@@ -39,6 +40,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   createAuthenticators,
   createReportTables,
   createCoverAndReturns,
+  createChecklist,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {

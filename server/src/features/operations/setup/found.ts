@@ -11,6 +11,7 @@ import { addBranch } from '../../people/branches/service';
 import { insertOrganization } from '../../people/organization/create';
 import { listOrganizations } from '../../base/organizations/queries';
 import { hireStaff } from '../../people/staff/service';
+import { startChecklist } from './checklist';
 import { requirePlace } from './places';
 
 /** An organization with its first branch and an administrator who has no password yet. */
@@ -34,6 +35,7 @@ export async function foundOrganization(
     action: 'created',
     after: details,
   });
+  await startChecklist(tx, organization.id);
   await addBranch(change, { name: typed.branchName, code: typed.branchCode });
   await hireStaff(
     change,

@@ -18,9 +18,7 @@ const health = route({
 });
 
 export const serverStatusEndpoints: Endpoint[] = [
-  endpoint(serverStatusRoutes.get, (context, { caller }) =>
-    readServerStatus(context, caller.organization.id),
-  ),
+  endpoint(serverStatusRoutes.get, (context, { caller }) => readServerStatus(context, caller.organization)),
 ];
 
 export function healthEndpoint(worker: Worker): Endpoint {

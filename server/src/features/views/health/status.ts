@@ -1,8 +1,10 @@
-import { HOUR_MS, type ServerStatus } from '@lending/core';
+import { HOUR_MS, type Organization, type ServerStatus, SUBJECTS } from '@lending/core';
 import { futureFrom } from '../../../clock';
 import type { Context } from '../../../context';
-import { readBackupOutcome } from '../../../db/backup-outcomes';
+import { readOutcome } from '../../../db/outcomes';
 import type { Db } from '../../../db/tables';
+import { examineLender } from './lender-findings';
+import { examineServer } from './server-findings';
 
 /** One is taken early in each day, and may take a while. */
 const BACKUP_OVERDUE_MS = 26 * HOUR_MS;
@@ -29,17 +31,21 @@ export async function findFutureEntries(
     .executeTakeFirstOrThrow();
 }
 
-export async function readServerStatus({ store, clock }: Context, orgId: string): Promise<ServerStatus> {
+export async function readServerStatus(context: Context, organization: Organization): Promise<ServerStatus> {
+  const { store, clock } = context;
   const now = clock.now();
-  const takenAt = (await readBackupOutcome(store.db, 'taken'))?.at ?? null;
-  const failure = await readBackupOutcome(store.db, 'failed');
-  return {
-    backup: {
-      takenAt,
-      overdue: !takenAt || now.getTime() - Date.parse(takenAt) > BACKUP_OVERDUE_MS,
-      failure:
-        failure && failure.at > (takenAt ?? '') ? { at: failure.at, message: CAUSES[failure.cause] } : null,
-    },
-    futureEntries: await findFutureEntries(store.reader, orgId, now),
+  const takenAt = (await readOutcome(store.db, 'taken'))?.at ?? null;
+  const failure = await readOutcome(store.db, 'failed');
+  const backup = {
+    takenAt,
+    overdue: !takenAt || now.getTime() - Date.parse(takenAt) > BACKUP_OVERDUE_MS,
+    failure:
+      failure && failure.at > (takenAt ?? '') ? { at: failure.at, message: CAUSES[failure.cause] } : null,
   };
+  const futureEntries = await findFutureEntries(store.reader, organization.id, now);
+  const verdicts = {
+    ...(await examineServer(context, organization, backup)),
+    ...(await examineLender(context, organization.id, futureEntries)),
+  };
+  return { backup, futureEntries, findings: SUBJECTS.map((subject) => ({ subject, ...verdicts[subject] })) };
 }
