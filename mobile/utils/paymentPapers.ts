@@ -89,6 +89,11 @@ export function describeLine({ kind, words, receiptNo, channel, amount }: Statem
   return `${CHANNEL_LABELS[channel ?? 'cash']} ${receiptNo}${kind === 'recovery' ? ', toward what was written off' : ''}`;
 }
 
+/** A minus sign would read as a penalty being taken off. */
+export function amountOfLine({ words, amount }: StatementLine, currency: string): string {
+  return words && amount < 0 ? `${formatAmount(-amount, currency)} added` : formatAmount(amount, currency);
+}
+
 export function statementFacts({ account, startingBalance }: Statement, currency: string): Fact[] {
   const money = (amount: number): string => formatMoney(amount, currency);
   return [
@@ -119,7 +124,7 @@ function cellsOf(line: StatementLine, currency: string): string[] {
   return [
     formatDay(line.day),
     describeLine(line),
-    formatAmount(line.amount, currency),
+    amountOfLine(line, currency),
     formatAmount(line.balance, currency),
   ];
 }

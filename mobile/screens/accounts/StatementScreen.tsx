@@ -8,7 +8,13 @@ import { usePhonePayments } from '@/hooks/useOffline';
 import { useRead } from '@/hooks/useRead';
 import { useMe, useMoney } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
-import { describeLine, statementAsHtml, statementAsText, statementFacts } from '@/utils/paymentPapers';
+import {
+  amountOfLine,
+  describeLine,
+  statementAsHtml,
+  statementAsText,
+  statementFacts,
+} from '@/utils/paymentPapers';
 import { describeStatementGap } from '@/utils/statementGap';
 
 const LINE_ICONS: Partial<Record<StatementLine['kind'], IconName>> = {
@@ -48,7 +54,7 @@ export function StatementScreen({ route: { params } }: ScreenProps<'Statement'>)
                   icon={LINE_ICONS[line.kind] ?? (line.channel ? CHANNEL_ICONS[line.channel] : 'albums')}
                   title={formatDay(line.day)}
                   note={describeLine(line)}
-                  amount={amount(line.amount)}
+                  amount={amountOfLine(line, currency)}
                   amountTone={line.amount < 0 ? 'bad' : 'good'}
                   amountNote={`${amount(line.balance)} left`}
                 />
