@@ -50,6 +50,9 @@ test('a payment goes to what has fallen due, then to penalties, and then ahead',
     expect(after).toEqual({ instalments: allocate(owed.instalments, paid), penaltiesDue });
     expect(
       standingAfterPaying({ ...standingOf(owed.instalments, today), penaltiesDue: 10_000 }, amount),
-    ).toEqual(standingOf(after.instalments, today));
+    ).toEqual({
+      ...standingOf(after.instalments, today, after.penaltiesDue),
+      penaltiesDue: after.penaltiesDue,
+    });
   }
 });

@@ -19,6 +19,19 @@ export default (r: Json): Expectations => {
         given: async ({ officer }) => void (await officer.post(`/accounts/${r.account.id}/default`, reason)),
       },
     ],
-    'POST /loan-changes/:id/undo': ['ma', of(r.loanChange, reason)],
+    'POST /loan-changes/:id/undo': [
+      'ma',
+      {
+        ...of(r.loanChange, reason),
+        async given(lender) {
+          const { id } = await lender.lend();
+          const { changes } = await lender.manager.post(
+            `/accounts/${id}/penalties`,
+            change({ amount: 700 }).body,
+          );
+          return { id: changes[0].id };
+        },
+      },
+    ],
   };
 };
