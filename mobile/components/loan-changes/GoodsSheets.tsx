@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { type Goods, goodsRoutes, payoutRoutes, proceedsOf } from '@lending/core';
 import { Card, Notice, Sheet, StatementRow, toast } from '@/components/base';
@@ -134,9 +134,11 @@ export function RepossessSheet({ account, goods, onClose, onSaved }: Props): Rea
   );
 }
 
-export function SaleSheet({ account, goods: { forSale }, onClose, onSaved }: Props): ReactElement {
+export function SaleSheet({ account, goods, onClose, onSaved }: Props): ReactElement {
   const { money } = useMoney();
   const [id] = useAttemptId();
+  // Kept, so that a retry after a lost reply names the same item.
+  const [forSale] = useState(goods.forSale);
   const owed = account.balance + (account.recoverable ?? 0);
   const form = useRouteForm(goodsRoutes.sell, {
     params: { id: account.id },

@@ -37,6 +37,9 @@ export interface ChangingLoan {
   penalties: PlainPenalty[];
   receipts: PlainReceipt[];
   writtenOff: { day: number; owed: number; principal: number } | null;
+  /** By a top-up, a cancellation or a return, which added this much to income. */
+  ended: { interest: number; penalties: number; held: number } | null;
+  repossessedDay: number | null;
 }
 
 const sumOf = <T>(items: T[], figure: (item: T) => number): number =>
@@ -88,7 +91,7 @@ function paidRows(loan: ChangingLoan): Row[] {
 export const interestPaidOn = (loan: ChangingLoan): number => sumOf(paidRows(loan), (row) => row.interest);
 
 export function owedOn(loan: ChangingLoan): Record<'balance' | 'principalBalance' | 'penaltiesDue', number> {
-  if (loan.writtenOff) return { balance: 0, principalBalance: 0, penaltiesDue: 0 };
+  if (loan.writtenOff || loan.ended) return { balance: 0, principalBalance: 0, penaltiesDue: 0 };
   const penaltiesDue =
     sumOf(loan.penalties, (one) => one.amount - one.waived) - receivedFor(loan, 'penalties');
   return {
@@ -100,7 +103,7 @@ export function owedOn(loan: ChangingLoan): Record<'balance' | 'principalBalance
 
 export function unpaidThrough(loan: ChangingLoan, day: number): number {
   const due = sumOf(loan.rows, (row) => (row.due <= day ? sizeOf(row) : 0));
-  return loan.writtenOff ? 0 : Math.max(0, due - receivedFor(loan, 'instalments'));
+  return loan.writtenOff || loan.ended ? 0 : Math.max(0, due - receivedFor(loan, 'instalments'));
 }
 
 export function earnedOn(loan: ChangingLoan, today: number): number {
@@ -170,14 +173,14 @@ function movePaidPenalties(loan: ChangingLoan, amount: number, to: 'instalments'
 
 /** Sets every penalty by rule from the days that the standing payments were paid on. */
 export function judge(loan: ChangingLoan, today: number): void {
-  if (!loan.penalty || loan.writtenOff) return;
+  if (!loan.penalty || loan.writtenOff || loan.ended) return;
   const { pct, graceDays } = loan.penalty;
   let through = 0;
   for (const row of loan.rows) {
     through += sizeOf(row);
     const [day, rule] = [row.due + graceDays + 1, { due: row.due, size: sizeOf(row), through }];
     const known = loan.penalties.some((one) => one.rule?.due === row.due);
-    if (!known && day <= today && row.due > loan.startDay)
+    if (!known && day <= (loan.repossessedDay ?? today) && row.due > loan.startDay)
       loan.penalties.push({ day, amount: 0, waived: 0, rule });
   }
   let [paid, freed] = [receivedFor(loan, 'penalties'), 0];

@@ -27,6 +27,9 @@ export async function undoRefusal(db: Db, account: Account, record: ChangeRow): 
   const refuse = (message: string): Refusal => new Refusal('conflict', message);
   if (record.paymentId) return refuse('This came with a payment. Reversing that payment undoes it.');
   if (record.kind === 'top_up') return refuse('A top-up is undone by cancelling the new loan');
+  if (record.kind === 'cancel' && (JSON.parse(record.details ?? '{}') as { final?: boolean }).final) {
+    return refuse('Cancelling it also undid a deposit or a top-up. Disburse its application again instead.');
+  }
   if (account.frozenOn) return refuse('A top-up is on its way to settle this account');
   const later = ({ entryNumber, undoneOn }: ChangeRow): boolean =>
     !undoneOn && entryNumber > record.entryNumber;

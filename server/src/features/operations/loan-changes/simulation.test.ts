@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Json } from '../../../testing/api';
@@ -13,6 +14,9 @@ const OPEN_AT_ONCE = 4;
 interface Loan extends plain.ChangingLoan {
   account: Json;
   defaulted: boolean;
+  /** The loan that its payout settled. */
+  settled?: Loan;
+  proceedsId?: string;
   /** Those that stand, each with the way to take it back. */
   changes: { kind: string; paymentId?: string; undo: () => void }[];
 }
@@ -30,20 +34,37 @@ type Step = (world: World, loan: Loan) => Promise<unknown>;
 const balanceOf = (loan: Loan) => plain.owedOn(loan).balance;
 const recoverableOn = (loan: Loan) => (loan.writtenOff?.owed ?? 0) - plain.receivedFor(loan, 'recovered');
 
-async function lend(world: World) {
+async function lend(world: World, settled?: Loan) {
   const { between, today } = world;
-  const [principal, rate, count] = [between(100_000, 900_000), between(0, 9), between(1, 6)];
+  const [principal, rate, count] = [
+    between(100_000, 900_000) + (settled ? balanceOf(settled) : 0),
+    between(0, 9),
+    between(1, 6),
+  ];
   const terms = {
     rebate: between(0, 2) > 0,
     penalty: between(0, 4) ? { pct: between(1, 5), graceDays: between(0, 5) } : null,
   };
+  const product = settled || between(0, 1) ? 'cash_loan' : 'credit_sale';
+  const topUp = settled && { clientId: settled.account.clientId, settlesAccountId: settled.account.id };
   const account = await world.lendOn(
-    { ...terms, monthlyRatePct: rate },
-    { principal, instalmentCount: count },
+    { ...terms, product, monthlyRatePct: rate },
+    { principal, instalmentCount: count, itemDescription: 'Sofa', ...topUp },
   );
   const rows = plain.flatRows(principal, rate, count, today);
   const fresh = { penalties: [], receipts: [], changes: [], writtenOff: null, defaulted: false };
-  world.loans.push({ ...terms, ...fresh, account, principal, rate, rows, startDay: today });
+  world.loans.push({
+    ...terms,
+    ...fresh,
+    ended: null,
+    repossessedDay: null,
+    settled,
+    account,
+    principal,
+    rate,
+    rows,
+    startDay: today,
+  });
 }
 
 /** Notes how to put the loan back, before the plain book is changed. */
@@ -58,6 +79,8 @@ function remember(
     rate: loan.rate,
     startDay: loan.startDay,
     writtenOff: null,
+    ended: null,
+    repossessedDay: loan.repossessedDay,
   });
   const waived = new Map(loan.penalties.map((penalty) => [penalty, penalty.waived]));
   function undo() {
@@ -109,7 +132,7 @@ const reverse: Step = async (world, loan) => {
   if (!receipt) return;
   const restedOn = loan.changes
     .slice(receipt.after)
-    .some(({ kind }) => kind !== 'penalty' && kind !== 'waiver');
+    .some(({ kind }) => !['penalty', 'waiver', 'repossession'].includes(kind));
   expect((await world.reverse(receipt)).status).toBe(restedOn ? 409 : 200);
   if (restedOn) return;
   loan.receipts = loan.receipts.filter((one) => one !== receipt);
@@ -159,11 +182,51 @@ const writeOff: Step = async (world, loan) => {
   Object.assign(loan, { defaulted: true, writtenOff: { day: world.today, owed, principal } });
 };
 
+const topUp: Step = async (world, loan) => {
+  const { principalBalance, penaltiesDue: penalties } = plain.owedOn(loan);
+  const interest = plain.payoffOn(loan, world.today) - principalBalance - penalties;
+  await leavingThePast(world, () => lend(world, loan));
+  remember(world, loan, 'top_up');
+  loan.ended = { interest, penalties, held: 0 };
+};
+
+const cancel: Step = async (world, loan) => {
+  await world.change(loan.account, 'cancel');
+  remember(world, loan, 'cancel');
+  loan.ended = { interest: 0, penalties: 0, held: 0 };
+  loan.settled?.changes.pop()?.undo();
+};
+
+const takeReturn: Step = async (world, loan) => {
+  const penalties = plain.receivedFor(loan, 'penalties');
+  const paid = plain.receivedFor(loan, 'instalments') + penalties;
+  const kept = world.between(0, paid);
+  await change(world, loan, 'return', { kept });
+  remember(world, loan, 'return');
+  loan.ended = { interest: -plain.interestPaidOn(loan), penalties: -penalties, held: paid - kept };
+};
+
+const repossess: Step = async (world, loan) => {
+  await change(world, loan, 'repossess', { condition: 'Worn' });
+  remember(world, loan, 'repossession');
+  loan.repossessedDay = world.today;
+};
+
+const sell: Step = async (world, loan) => {
+  const [id, net] = [randomUUID(), world.between(1, balanceOf(loan))];
+  await change(world, loan, 'proceeds', { id, price: net + 500, costs: 500 });
+  loan.receipts.push({ ...plain.split(loan, net, world.today), id, after: loan.changes.length });
+  loan.proceedsId = id;
+  world.done.add('proceeds');
+};
+
 const undo: Step = async (world, loan) => {
   const latest = (await world.read(loan.account)).changes?.find(({ undoneOn }: Json) => !undoneOn);
   if (loan.receipts.some(({ after }) => after === loan.changes.length)) expect(latest?.undoable).toBeFalsy();
   if (!latest?.undoable) return;
-  await leavingThePast(world, async () => expect((await world.undo(loan.account)).status).toBe(200));
+  const act = async () => expect((await world.undo(loan.account)).status).toBe(200);
+  // A cancellation, and so its undoing, belongs to the day that the loan started.
+  await (latest.kind === 'cancel' ? act() : leavingThePast(world, act));
   loan.changes.pop()?.undo();
   world.done.add('undo');
 };
@@ -177,14 +240,14 @@ async function compare(world: World, loans: Loan[]) {
       overdueAmount: plain.unpaidThrough(loan, world.today - 1),
       payoff: balanceOf(loan) && plain.payoffOn(loan, world.today),
       recoverable: recoverableOn(loan),
-      heldForClient: plain.receivedFor(loan, 'held'),
+      heldForClient: plain.receivedFor(loan, 'held') + (loan.ended?.held ?? 0),
     });
   }
   const total = (figure: (loan: Loan) => number) => world.loans.reduce((sum, loan) => sum + figure(loan), 0);
   const { interest = 0, penalties = 0, recoveries = 0, write_offs: lost = 0 } = await netsOf(world.lender);
   expect([0 - interest, 0 - penalties, 0 - recoveries, lost]).toEqual([
-    total(plain.interestPaidOn),
-    total((loan) => plain.receivedFor(loan, 'penalties')),
+    total((loan) => plain.interestPaidOn(loan) + (loan.ended?.interest ?? 0)),
+    total((loan) => plain.receivedFor(loan, 'penalties') + (loan.ended?.penalties ?? 0)),
     total((loan) => plain.receivedFor(loan, 'recovered')),
     total((loan) => loan.writtenOff?.principal ?? 0),
   ]);
@@ -193,6 +256,11 @@ async function compare(world: World, loans: Loan[]) {
 const running = (loan: Loan) => balanceOf(loan) > 0;
 const payable = (loan: Loan) => running(loan) || recoverableOn(loan) > 0;
 const always = () => true;
+const untouched = (loan: Loan) => running(loan) && loan.receipts.length + loan.changes.length === 0;
+const hasGoods = (loan: Loan) =>
+  running(loan) && loan.account.product === 'credit_sale' && !loan.repossessedDay;
+const forSale = (loan: Loan) =>
+  running(loan) && !!loan.repossessedDay && !loan.receipts.some(({ id }) => id === loan.proceedsId);
 
 const STEP_KINDS: [Step, (loan: Loan) => boolean][] = [
   ...[passDays, passDays, passDays, passDays].map((step): [Step, typeof always] => [step, always]),
@@ -201,6 +269,11 @@ const STEP_KINDS: [Step, (loan: Loan) => boolean][] = [
     step,
     running,
   ]),
+  [topUp, running],
+  [cancel, untouched],
+  [takeReturn, hasGoods],
+  [repossess, hasGoods],
+  [sell, forSale],
   ...[reverse, reverse, reverse, undo, undo, undo].map((step): [Step, typeof always] => [step, always]),
 ];
 
@@ -223,17 +296,18 @@ test(
     for (let count = 0; count < STEPS; count++) {
       if (world.loans.slice(-2 * OPEN_AT_ONCE).filter(running).length < OPEN_AT_ONCE) await lend(world);
       const [step, applies] = pick(STEP_KINDS)!;
-      const loan = pick(world.loans.slice(-2 * OPEN_AT_ONCE).filter(applies))!;
+      const loan = pick(world.loans.slice(-2 * OPEN_AT_ONCE).filter(applies));
+      if (!loan) continue;
       await step(world, loan);
       for (const each of world.loans) plain.judge(each, world.today);
-      await compare(world, [loan]).catch((error: Error) => {
+      await compare(world, loan.settled ? [loan, loan.settled] : [loan]).catch((error: Error) => {
         throw new Error(`After step ${count}, ${step.name}: ${JSON.stringify({ ...loan, account: null })}`, {
           cause: error,
         });
       });
     }
     await compare(world, world.loans);
-    expect(world.done.size).toBe(8);
+    expect(world.done.size).toBe(13);
     await world.expectSound();
   },
 );

@@ -83,6 +83,7 @@ export async function cancelStarted(change: Change, locked: LockedAccount, reaso
     edits: { cancelledAt: change.now },
     details: {
       payoutId: payout?.id,
+      final: Boolean(deposit ?? payout?.refinanced),
       ...(await cancelApplication(change, account, imported ? 'rejected' : 'approved', reason)),
     },
     text: (name) => `Your ${name} was recorded by mistake and has been cancelled. You owe nothing on it.`,
@@ -95,7 +96,7 @@ export async function cancelStarted(change: Change, locked: LockedAccount, reaso
     { action: 'cancelled', reason },
   );
   await moveLoanCash(change, payout, record, 'loan_cancelled', reason);
-  await reopenEarlier(change, account, payout, reason);
+  await reopenEarlier(change, account, payout, reason, start.day);
 }
 
 export async function undoCancel(
@@ -109,12 +110,6 @@ export async function undoCancel(
     revision: number;
   };
   const [, payout] = payoutId ? await lockPayout(change, payoutId) : [];
-  if (account.deposit > 0 || payout?.refinanced) {
-    throw new Refusal(
-      'conflict',
-      'Cancelling it also undid a deposit or a top-up. Disburse its application again instead.',
-    );
-  }
   await restoreApplication(change, account, revision, reason);
   if (payout) {
     await editPayout(change, payout, { status: 'sent', failureReason: null }, { action: 'restored', reason });

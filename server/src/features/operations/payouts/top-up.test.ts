@@ -117,7 +117,9 @@ test('a top-up goes ahead only on the figure shown, and one that arrives late ow
 test('cancelling a top-up that was paid in cash opens the earlier loan again', async () => {
   const { lender, topUp, earlier } = await startTopUp();
   const { accountId } = await topUp({ channel: 'cash', net: 680_000 });
+  await lender.moveTo('2027-01-20');
   await lender.manager.post(`/accounts/${accountId}/cancel`, { reason });
+  expect(await netsOf(lender, '2027-01-16')).toEqual({ loans: 250_000, bank: -250_000 });
   expect((await earlier()).balance).toBe(300_000);
   expect(await netsOf(lender)).toEqual({ loans: 250_000, bank: -250_000 });
 });

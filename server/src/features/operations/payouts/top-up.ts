@@ -140,22 +140,23 @@ export async function reopenEarlier(
   loan: LockedAccount,
   payout: Payout,
   reason: string,
+  happenedOn = change.today,
 ): Promise<void> {
-  const { tx, today, organization } = change;
+  const { tx, organization } = change;
   const earlier = await lockEarlier(change, loan.applicationId);
   if (!earlier) return;
   for (const entry of await readStandingEntries(tx, {
     sourceId: loan.applicationId,
     kind: 'top_up_difference',
   })) {
-    await postEntry(change, await mirrorOf(change, entry, { kind: entry.kind, happenedOn: today }));
+    await postEntry(change, await mirrorOf(change, entry, { kind: entry.kind, happenedOn }));
   }
   const details = JSON.stringify({ accountId: loan.id });
   const record = (await readChanges(tx, earlier.number)).find(
     (one) => one.details === details && !one.undoneOn,
   );
   if (!record) return;
-  const reopened = await undoChange(change, earlier, record, { reason });
+  const reopened = await undoChange(change, earlier, record, { reason, happenedOn });
   const balance = formatMoney(reopened.balance, organization.currency);
   await tellClient(
     change,
