@@ -338,6 +338,13 @@ test.describe('a live server with an empty database', () => {
     const linkReads: string[] = [];
     page.on('request', (request) => request.url().includes('/setup?') && linkReads.push(request.url()));
     await button(page, 'Create and sign in').click();
+    await button(page, 'Skip: Add loan types').click();
+    await expect(button(page, /^Skip: /)).toHaveCount(4);
+    await snap(page, 'checklist');
+    await button(page, 'See why').click();
+    await expect(page.getByText('Set SMS_SENDER_FILE or SMS_URL.')).toBeVisible();
+    await snap(page, 'system');
+    await button(page, 'Back').click();
     await tab(page, 'More').click();
     await expect(page.getByText('Administrator • Tumaini Sacco')).toBeVisible();
     expect(linkReads).toEqual([]);

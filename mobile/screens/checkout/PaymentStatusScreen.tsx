@@ -20,7 +20,7 @@ import { paymentBadge } from '@/components/payments/paymentLook';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGo } from '@/hooks/useGo';
 import { type FollowedPayment, usePaymentStatus } from '@/hooks/usePaymentStatus';
-import { useHasRole, useMe, useMoney } from '@/hooks/useSession';
+import { useHasRole, useMe, useMoney, useOnline } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/screen';
 import { isOutOfReach } from '@/services/failure';
 import { paymentParts } from '@/utils/paymentPapers';
