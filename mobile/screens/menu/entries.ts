@@ -118,6 +118,27 @@ export const MORE_SECTIONS: { heading: string; entries: MenuEntry[] }[] = [
     heading: 'Reports and books',
     entries: [
       { title: 'Reports', description: 'How the loans are doing', icon: 'stats-chart', to: ['Reports'] },
+      { title: 'Earnings', description: 'By month and branch', icon: 'trending-up', to: ['Earnings'] },
+      {
+        title: 'Who is slipping',
+        description: 'Due against collected, and arrears',
+        icon: 'trending-down',
+        to: ['Slipping'],
+      },
+      { title: 'Ageing', description: 'Days overdue, and provisions', icon: 'hourglass', to: ['Ageing'] },
+      {
+        title: 'The books',
+        description: 'Profit, balance sheet and trial balance',
+        icon: 'book',
+        to: ['Books'],
+      },
+      {
+        title: 'Capital and expenses',
+        description: 'Your own money in and out',
+        icon: 'wallet',
+        to: ['BookEntries'],
+      },
+      { title: 'Exports', description: 'Your records as spreadsheets', icon: 'download', to: ['Exports'] },
       {
         title: 'Close the books',
         description: 'Keep past reports as they are',

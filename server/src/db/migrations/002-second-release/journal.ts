@@ -23,7 +23,15 @@ async function addColumns({ run, index, engine }: Ddl): Promise<void> {
 
   await run('drop index "accounts_orgId_oldestUnpaidDue_number_branchId_balance_status_t"');
   // Wide, so that arrears are added up without reading the accounts themselves.
-  const owed = ['branchId', 'balance', 'status', 'principalBalance', 'oldestUnpaidSeq', 'bookedOn'];
+  const owed = [
+    'branchId',
+    'balance',
+    'status',
+    'principalBalance',
+    'oldestUnpaidSeq',
+    'bookedOn',
+    'lastEntry',
+  ];
   await index('accounts', ['orgId', 'oldestUnpaidDue', 'number', ...owed]);
 }
 

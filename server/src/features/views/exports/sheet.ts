@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 /** A day is `YYYY-MM-DD`, and money is in minor units. */
 export type ColumnType = 'text' | 'day' | 'money' | 'number';
 export type Cell = string | number | null;
@@ -22,7 +24,10 @@ export const BATCH_ROWS = 500;
 
 export function sheetOf<R>(columns: Column<R>[], batches: AsyncIterable<R[]>): Sheet {
   async function* cells(): AsyncGenerator<Cell[][]> {
-    for await (const rows of batches) yield rows.map((row) => columns.map(({ of }) => of(row)));
+    // One batch ahead, so that the database reads the next while this one is written.
+    for await (const rows of Readable.from(batches, { highWaterMark: 1 }) as AsyncIterable<R[]>) {
+      yield rows.map((row) => columns.map(({ of }) => of(row)));
+    }
   }
   return { headings: columns, batches: cells() };
 }

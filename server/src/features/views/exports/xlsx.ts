@@ -1,7 +1,7 @@
 import { DAY_MS, toMajor } from '@lending/core';
-import { Zip, ZipDeflate } from 'fflate';
 import type { Cell, ColumnType, Sheet } from './sheet';
 import { closingParts, openingParts, SHEET_END, sheetPathOf, sheetStart, STYLES } from './xlsx-parts';
+import { startZip, type ZipFile } from './zip';
 
 /** The most that a spreadsheet program opens, headings included. The rest go on another sheet. */
 const SHEET_ROWS = 2 ** 20;
@@ -36,41 +36,36 @@ export async function* writeXlsx(
   { headings, batches }: Sheet,
   { title, currency, sheetRows = SHEET_ROWS }: { title: string; currency: string; sheetRows?: number },
 ): AsyncGenerator<Uint8Array> {
-  const written: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    written.push(chunk);
-  });
-  function startFile(path: string, text: string, whole = false): ZipDeflate {
-    const file = new ZipDeflate(path, { level: 1 });
-    zip.add(file);
-    file.push(Buffer.from(text), whole);
+  const zip = startZip();
+  const addParts = (parts: Record<string, string>): void =>
+    Object.entries(parts).forEach(([path, text]) => zip.startFile(path).end(text));
+  function startSheet(place: number): ZipFile {
+    const file = zip.startFile(`xl/${sheetPathOf(place)}`);
+    file.write(top);
     return file;
   }
-  const addParts = (parts: Record<string, string>): void =>
-    Object.entries(parts).forEach(([path, text]) => startFile(path, text, true));
   const top =
     sheetStart(headings.map((heading) => Math.max(WIDTHS[heading.type], heading.title.length + 2))) +
     `<row r="1">${headings.map((heading) => textCell(heading.title, STYLES.heading)).join('')}</row>`;
 
   addParts(openingParts(currency));
   let [sheetCount, rowCount] = [1, 1];
-  let sheet = startFile(`xl/${sheetPathOf(sheetCount)}`, top);
+  let sheet = startSheet(sheetCount);
   for await (const rows of batches) {
     if (rowCount + rows.length > sheetRows) {
-      sheet.push(Buffer.from(SHEET_END), true);
-      sheet = startFile(`xl/${sheetPathOf(++sheetCount)}`, top);
+      sheet.end(SHEET_END);
+      sheet = startSheet(++sheetCount);
       rowCount = 1;
     }
     const lines = rows.map(
       (row) =>
         `<row r="${++rowCount}">${row.map((cell, index) => cellOf(cell, headings[index]?.type, currency)).join('')}</row>`,
     );
-    sheet.push(Buffer.from(lines.join('')));
-    yield* written.splice(0);
+    sheet.write(lines.join(''));
+    yield* zip.take();
   }
-  sheet.push(Buffer.from(SHEET_END), true);
+  sheet.end(SHEET_END);
   addParts(closingParts(title, sheetCount));
   zip.end();
-  yield* written;
+  yield* zip.take();
 }

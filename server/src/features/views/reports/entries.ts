@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import {
   accountNoOf,
   type Book,
+  CLIENT_BOOKS,
   EARNING_BOOKS,
   type EntryFigure,
   entryLabelOf,
@@ -53,7 +54,14 @@ function selectLines(
   const accountFits = sql<boolean>`exists (select 1 from accounts where accounts.number = journal."accountNumber" and ${fits})`;
   if (figure === 'disbursed' || figure === 'collected') {
     return selectCounted(db, scope, range, figure)
-      .select(['day', 'number', sql.lit(0).as('line'), sql.lit(null).as('book'), 'amount', 'clientId'])
+      .select([
+        'day',
+        'number',
+        sql.lit(0).as('line'),
+        sql.lit(null).as('book'),
+        'amount',
+        sql.lit(null).as('clientId'),
+      ])
       .$if(fits !== null, (entries) => entries.where(accountFits));
   }
   const { books, sign } = booksOf(figure);
@@ -64,7 +72,8 @@ function selectLines(
       'line',
       'book',
       sql<number>`amount * (${sql.lit(sign)})`.as('amount'),
-      'clientId',
+      // Not in the index, so it is read only where it can be set.
+      books.some((book) => CLIENT_BOOKS.includes(book)) ? 'clientId' : sql.lit(null).as('clientId'),
     ])
     .$if(fits !== null, (postings) =>
       postings.where(

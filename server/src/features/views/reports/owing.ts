@@ -5,7 +5,7 @@ import { IS_RUNNING } from '../../books/loans/balance';
 
 /**
  * Loans as they stood at the end of a day. Each query here gives the same columns: number, branchId, balance,
- * principal, paid (to instalments), due (the oldest unpaid date) and defaulted.
+ * principal, due (the oldest unpaid date) and defaulted.
  */
 export type Owing = RawBuilder<unknown>;
 export type Condition = RawBuilder<SqlBool>;
@@ -15,8 +15,7 @@ export const ALWAYS: Condition = sql`1 = 1`;
 /** Stops either engine from merging a query into the one around it, which would repeat its look-ups at each mention. */
 const KEEP_APART = sql`limit ${sql.lit(Number.MAX_SAFE_INTEGER)} offset 0`;
 
-const FIGURES_NOW = sql`balance, "principalBalance" as principal,
-  "totalDue" + "penaltiesDue" - balance as paid, "oldestUnpaidDue" as due`;
+const FIGURES_NOW = sql`balance, "principalBalance" as principal, "oldestUnpaidDue" as due`;
 
 export function wasRescheduled(number: string, day: Day): Condition {
   return sql`${sql.ref(number)} in (
@@ -62,7 +61,9 @@ export function arrearsOn(day: Day): RawBuilder<number> {
     day,
     (rows) => sql`select max("dueThrough") from ${rows} and "dueDate" < ${day}`,
   );
-  return sql`case when owing.due < ${day} then ${dueThrough} - owing.paid else 0 end`;
+  const paid = sql`(
+    select cast(sum("paidChange") as bigint) from journal where "accountNumber" = owing.number and day <= ${day})`;
+  return sql`case when owing.due < ${day} then ${dueThrough} - ${paid} else 0 end`;
 }
 
 /** The place among `bands` of a `due` date, as it was on `day`. Penalties alone have no due date. */
@@ -90,22 +91,22 @@ function defaultedOn(day: Day): Condition {
     select "accountNumber" from "defaultPeriods" where "fromDay" <= ${day} and ("clearedOn" is null or "clearedOn" > ${day}))`;
 }
 
-/** From their entries, for the accounts that fit and had started. Those that had ended are there only with `ended`. */
+/** From their entries, with what was `paid`, for the accounts that fit and had started. Those that had ended are there only with `ended`. */
 export function rebuiltOn(scope: Scope, day: Day, fits: Condition, { ended = false } = {}): Owing {
   const due = inScheduleOn(
     day,
     (rows) => sql`select "dueDate" from ${rows} and "dueThrough" > owing.paid order by seq limit 1`,
   );
   const total = (column: string): RawBuilder<number> => sql`cast(sum(${sql.ref(column)}) as bigint)`;
-  // A cross join keeps SQLite to this order of tables.
+  const branch = sql`(select ${branchOn(day)} from accounts where accounts.number = owing.number)`;
   return sql`
-    select number, "branchId", balance, principal, paid, ${due} as due, ${defaultedOn(day)} as defaulted
+    select number, ${branch} as "branchId", balance, principal, paid, ${due} as due, ${defaultedOn(day)} as defaulted
     from (
-      select accounts.number, ${branchOn(day)} as "branchId", ${total('balanceChange')} as balance,
+      select "accountNumber" as number, ${total('balanceChange')} as balance,
         ${total('principalChange')} as principal, ${total('paidChange')} as paid
-      from accounts cross join journal
-      where ${fits} and ${inScopeOn(scope, day)} and journal."accountNumber" = accounts.number and journal.day <= ${day}
-      group by accounts.number
+      from journal
+      where "accountNumber" in (select number from accounts where ${fits} and ${inScopeOn(scope, day)}) and day <= ${day}
+      group by "accountNumber"
       having ${ended ? ALWAYS : sql`sum("balanceChange") > 0`}
     ) as owing
     ${KEEP_APART}`;
@@ -117,17 +118,21 @@ export function rebuiltOn(scope: Scope, day: Day, fits: Condition, { ended = fal
  */
 export function openOn(scope: Scope, day: Day, today: Day, fits = ALWAYS): Owing[] {
   if (day >= today) return [openNow(scope, fits)];
-  // The sum keeps either engine from walking the whole journal in the order of its numbers.
-  const firstLater = sql`(
-    select coalesce(min(number + 0), ${sql.lit(Number.MAX_SAFE_INTEGER)}) from journal
+  // The `+ 0` keeps either engine from walking the whole journal in the order of its numbers.
+  const later = sql`with later as materialized (
+    select coalesce(min(number + 0), ${sql.lit(Number.MAX_SAFE_INTEGER)}) as first from journal
     where "orgId" = ${scope.orgId} and day > ${day})`;
+  const unchanged = sql<SqlBool>`"lastEntry" < (select first from later)`;
   return [0, 1].map((half) => {
     const mine = sql<SqlBool>`accounts.number % 2 = ${sql.lit(half)} and ${fits}`;
-    return sql`
+    return sql`select * from (
+      ${later}
       select number, ${branchOn(day)} as "branchId", ${FIGURES_NOW}, ${defaultedOn(day)} as defaulted
       from accounts
-      where ${mine} and "lastEntry" < ${firstLater} and ${IS_RUNNING} and ${inScopeOn(scope, day)}
+      where ${mine} and ${unchanged} and ${IS_RUNNING} and ${inScopeOn(scope, day)}
       union all
-      select * from (${rebuiltOn(scope, day, sql`${mine} and "lastEntry" >= ${firstLater}`)}) as rebuilt`;
+      select number, "branchId", balance, principal, due, defaulted
+      from (${rebuiltOn(scope, day, sql`${mine} and not ${unchanged}`)}) as rebuilt
+    ) as half`;
   });
 }

@@ -1,6 +1,7 @@
 import { accountNoOf, receiptNoOf } from '@lending/core';
 import type { Context } from '../../../context';
 import { accountFaults } from './account-rules';
+import { bookEntryBreaches } from './book-entry-rules';
 import { cashBreaches } from './cash-rules';
 import { coverBreaches } from './cover-rules';
 import { bookTotals, groupedBy } from './groups';
@@ -58,6 +59,7 @@ export function findBreaches({ store }: Pick<Context, 'store'>): Promise<string[
     .execute(async (snapshot) => {
       const breaches = [...(await journalBreaches(snapshot)), ...(await cashBreaches(snapshot))];
       breaches.push(
+        ...(await bookEntryBreaches(snapshot)),
         ...(await potBreaches(snapshot)),
         ...(await coverBreaches(snapshot)),
         ...(await loanChangeBreaches(snapshot)),
