@@ -7,6 +7,11 @@ export const CHANNEL_LABELS: Record<PaymentChannel, string> = {
   mobile_money: 'Mobile money',
 };
 
+/** A repayment from a member's own pot comes by no channel. */
+export function paidByLabel(channel: PaymentChannel | null): string {
+  return channel ? CHANNEL_LABELS[channel] : 'From savings';
+}
+
 const PAYMENT_STATUS_LABELS: Record<Payment['status'], string> = {
   pending: 'Waiting for approval',
   received_verifying: 'Received – being verified',

@@ -7,6 +7,7 @@ import {
   type Organization,
   type Payment,
   type PaymentPurpose,
+  paidByLabel,
   potNameOf,
   type PotNames,
   POTS,
@@ -86,7 +87,7 @@ export function describeLine({ kind, words, receiptNo, channel, amount }: Statem
   if (words) return words;
   if (kind === 'opening') return 'Paid earlier';
   if (amount < 0) return `Reversal of ${receiptNo}`;
-  return `${CHANNEL_LABELS[channel ?? 'cash']} ${receiptNo}${kind === 'recovery' ? ', toward what was written off' : ''}`;
+  return `${paidByLabel(channel)}${receiptNo ? ` ${receiptNo}` : ''}${kind === 'recovery' ? ', toward what was written off' : ''}`;
 }
 
 /** A minus sign would read as a penalty being taken off. */

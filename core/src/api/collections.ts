@@ -12,8 +12,9 @@ export const collectionSchema = z.object({
   /** Negative for a reversal. */
   amount: z.int(),
   day: z.string(),
-  channel: z.enum(['cash', 'bank', 'mobile_money']),
-  receiptNo: z.string(),
+  /** These two are null where a member's pot paid, and then there is no payment either. */
+  channel: z.enum(PAYMENT_CHANNELS).nullable(),
+  receiptNo: z.string().nullable(),
   /** These two are null once the client has moved out of the caller's branches. */
   paymentId: z.string().nullable(),
   clientName: z.string().nullable(),
@@ -26,7 +27,7 @@ export const NO_RECORDER = 'none';
 const collectedShareSchema = z.object({
   recordedBy: z.string(),
   recordedByName: z.string().nullable(),
-  channel: z.enum(PAYMENT_CHANNELS),
+  channel: z.enum(PAYMENT_CHANNELS).nullable(),
   amount: z.int(),
 });
 export type CollectedShare = z.output<typeof collectedShareSchema>;

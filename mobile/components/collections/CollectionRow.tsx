@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { CHANNEL_LABELS, type Collection, formatDay } from '@lending/core';
+import { type Collection, formatDay, paidByLabel } from '@lending/core';
 import { MoneyRow } from '@/components/base';
 import { CHANNEL_ICONS } from '@/components/payments/paymentLook';
 import { useGo } from '@/hooks/useGo';
@@ -12,9 +12,9 @@ export function CollectionRow({ collection }: { collection: Collection }): React
   const reversal = kind === 'reversal';
   return (
     <MoneyRow
-      icon={reversal ? 'arrow-undo' : CHANNEL_ICONS[channel]}
+      icon={reversal ? 'arrow-undo' : channel ? CHANNEL_ICONS[channel] : 'wallet'}
       title={collection.clientName ?? 'Client now in another branch'}
-      meta={`${reversal ? 'Reversed' : CHANNEL_LABELS[channel]} • ${formatDay(collection.day)}`}
+      meta={`${reversal ? 'Reversed' : paidByLabel(channel)} • ${formatDay(collection.day)}`}
       amount={`${reversal ? '' : '+'}${amount(collection.amount)}`}
       amountTone={reversal ? 'bad' : 'good'}
       onPress={paymentId ? () => go.open('Receipt', { id: paymentId }) : undefined}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
-import { CHANNEL_LABELS, type CollectedShare, sum } from '@lending/core';
+import { type CollectedShare, paidByLabel, sum } from '@lending/core';
 import { Card, StatementRow } from '@/components/base';
 import { useMoney } from '@/hooks/useSession';
 
@@ -26,7 +26,7 @@ export function SharesCard({ shares, onChoose }: Props): ReactElement | null {
     id,
     name: theirs[0]?.recordedByName ?? 'Customers themselves',
     total: sum(theirs.map((share) => share.amount)),
-    channels: theirs.map((share) => `${CHANNEL_LABELS[share.channel]} ${amount(share.amount)}`).join(' • '),
+    channels: theirs.map((share) => `${paidByLabel(share.channel)} ${amount(share.amount)}`).join(' • '),
   }));
   const shown = orderBy(people, 'total', 'desc').slice(0, whole ? undefined : PEOPLE_AT_FIRST);
   return (

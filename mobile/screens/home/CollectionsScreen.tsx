@@ -1,6 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CHANNEL_LABELS, collectionRoutes, type PaymentChannel, type PortfolioFilter } from '@lending/core';
+import {
+  CHANNEL_LABELS,
+  collectionRoutes,
+  paidByLabel,
+  type PaymentChannel,
+  type PortfolioFilter,
+} from '@lending/core';
 import { Card, FilterPills, Notice, Page, PagedList, StatementRow } from '@/components/base';
 import { CollectionRow } from '@/components/collections/CollectionRow';
 import { type Recorder, SharesCard } from '@/components/collections/SharesCard';
@@ -54,7 +60,7 @@ export function CollectionsScreen({ route: { params } }: ScreenProps<'Collection
             { title: 'Client', width: 2, value: ({ clientName }) => clientName },
             {
               title: 'Paid by',
-              value: ({ kind, channel }) => (kind === 'reversal' ? 'Reversed' : CHANNEL_LABELS[channel]),
+              value: ({ kind, channel }) => (kind === 'reversal' ? 'Reversed' : paidByLabel(channel)),
             },
             { title: 'Day', kind: 'day', value: (row) => row.day },
             { title: 'Amount', kind: 'money', value: ({ amount }) => amount },

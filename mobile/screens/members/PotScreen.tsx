@@ -31,9 +31,7 @@ function Standing({ member, shown }: PotProps): ReactElement {
   return (
     <>
       <Card>
-        <Text variant="caption" center>
-          Balance
-        </Text>
+        <Text variant="caption">Balance</Text>
         <MainAmount value={money(shown.balance)} />
         {parts.length > 0 && (
           <DividedRows>

@@ -170,6 +170,10 @@ test("savings repay the member's own loan: at once on their word, and otherwise 
   await manager.post(`/pot-transfers/${id}/approve`);
   expect(await netsOf(lender)).not.toHaveProperty('savings');
   expect((await manager.get('/home')).collectedToday).toBe(400_000);
+  expect(await manager.get('/collections?recordedBy=none')).toMatchObject({
+    items: [{ amount: 100_000, channel: null }, { amount: 300_000 }],
+    shares: [{ amount: 400_000 }],
+  });
   expect((await manager.get(`/accounts/${account.id}/statement`)).lines).toHaveLength(2);
 });
 

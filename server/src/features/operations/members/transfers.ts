@@ -17,6 +17,8 @@ import { findIdUse, idReused } from '../../base/ids/id-use';
 import { queueSms } from '../../base/sms/outbox';
 import { postEntry } from '../../books/journal/post';
 import { lockAccount, type LockedAccount } from '../../books/loans/balance';
+import { changeRefusal } from '../../books/loans/changes';
+import { catchUpPenalties } from '../../books/loans/penalties';
 import { repay } from '../../books/loans/repayments';
 import { type LockedMember, lockMember } from '../../books/savings/members';
 import { payIn, readPots, setAside, takeOut } from '../../books/savings/pots';
@@ -59,10 +61,13 @@ async function lockLoan(
   { clientId, accountId, amount }: Asked,
 ): Promise<LockedAccount> {
   if (!accountId) throw fieldRefusal('accountId', 'Choose the loan to repay');
-  const account = await lockAccount(change.tx, { ...scope, clientId }, accountId);
-  const refusal = await paymentRefusal(change, account, { amount, paidOn: change.today });
+  const account = await catchUpPenalties(
+    change,
+    await lockAccount(change.tx, { ...scope, clientId }, accountId),
+  );
+  const refusal =
+    changeRefusal(account) ?? (await paymentRefusal(change, account, { amount, paidOn: change.today }));
   if (refusal) throw refusal;
-  if (amount > account.balance) throw fieldRefusal('accountId', 'This account is closed', 'conflict');
   return account;
 }
 

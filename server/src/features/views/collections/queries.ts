@@ -64,7 +64,7 @@ const RECORDER = sql<string>`coalesce(payments."recordedBy", ${sql.lit(NO_RECORD
 
 export function collectedShares(db: Db, scope: Scope, range: DayRange): Promise<CollectedShare[]> {
   return selectCounted(db, scope, range, 'collected')
-    .innerJoin('payments', 'payments.id', 'journal.paymentId')
+    .leftJoin('payments', 'payments.id', 'journal.paymentId')
     .leftJoin('staff', 'staff.id', 'payments.recordedBy')
     .select([RECORDER.as('recordedBy'), 'staff.name as recordedByName', 'payments.channel'])
     .select(sql<number>`sum(journal.amount)`.as('amount'))
@@ -82,12 +82,15 @@ export async function listCollections(
   // The page is cut from the journal's index before anything is joined to it.
   let numbers = selectCounted(db, scope, range, 'collected').select(['journal.day', 'journal.number']);
   if (recordedBy || channel) {
-    numbers = numbers.where(({ exists, selectFrom }) => {
+    numbers = numbers.where(({ exists, selectFrom, eb }) => {
       let payment = selectFrom('payments')
         .select('payments.id')
         .whereRef('payments.id', '=', 'journal.paymentId');
       if (recordedBy) payment = payment.where(RECORDER, '=', recordedBy);
-      return exists(channel ? payment.where('payments.channel', '=', channel) : payment);
+      if (channel) return exists(payment.where('payments.channel', '=', channel));
+      return recordedBy === NO_RECORDER
+        ? eb('journal.paymentId', 'is', null).or(exists(payment))
+        : exists(payment);
     });
   }
   const { items, nextCursor } = await readPage(
@@ -99,8 +102,8 @@ export async function listCollections(
   if (items.length === 0) return { items: [], nextCursor };
   const rows = await db
     .selectFrom('journal')
-    .innerJoin('payments', 'payments.id', 'journal.paymentId')
-    .innerJoin('clients', 'clients.id', 'payments.clientId')
+    .leftJoin('payments', 'payments.id', 'journal.paymentId')
+    .innerJoin('clients', 'clients.id', 'journal.clientId')
     .select(['journal.number', 'journal.amount', 'journal.day', 'journal.paymentId', 'payments.channel'])
     .select(['payments.number as paymentNumber', 'clients.fullName', 'clients.branchId'])
     .where(
@@ -118,7 +121,7 @@ export async function listCollections(
       return {
         ...entry,
         kind: entry.amount < 0 ? 'reversal' : 'payment',
-        receiptNo: receiptNoOf(paymentNumber),
+        receiptNo: paymentNumber === null ? null : receiptNoOf(paymentNumber),
         paymentId: visible ? paymentId : null,
         clientName: visible ? fullName : null,
       };
