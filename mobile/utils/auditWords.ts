@@ -46,6 +46,7 @@ const WHOLE_TITLES: Record<string, string> = {
   deposits_taken: 'Deposits taken for a defaulted loan',
   deposits_released: 'Locked deposits released',
   wording_changed: 'Agreement wording changed',
+  exported: 'Records exported',
   books_closed: 'Books closed',
   books_reopened: 'Books reopened',
   providers_set: 'Provider settings changed',
@@ -87,6 +88,7 @@ const FIELD_LABELS: Record<string, string> = {
   skipWeekdays: 'No payment on',
   termMonths: 'Months',
   termRatePct: 'Rate for the term %',
+  toChannel: 'To',
   timezone: 'Time zone',
 };
 
@@ -95,7 +97,7 @@ const VALUE_LABELS: Record<string, string> = {
   received_verifying: 'Received – being verified',
 };
 const CODED_FIELDS =
-  /^(status|role|channel|product|custody|type|kind|result|source|frequency|method|confirmBy|pot)$/;
+  /^(status|role|channel|toChannel|product|custody|type|kind|result|source|frequency|method|confirmBy|pot)$/;
 const PLAIN_NUMBERS = /^(termMonths|.*Pct|.*Instalments|.*Days|savingsMultiple|score|.*PerMonth|.*[cC]ount)$/;
 const OTHER_IDS = /^(?!branch|national).*(Ids?|By)$/;
 

@@ -23,7 +23,7 @@ export function EarnedCard({
   return (
     <Card rows>
       <StatementRow
-        icon="trending-up"
+        icon={earnedThisMonth < 0 ? 'trending-down' : 'trending-up'}
         label={current ? 'Earned this month' : `Earned in ${month.format('MMMM')}`}
         value={money(earnedThisMonth)}
         tone={earnedThisMonth < 0 ? 'bad' : 'good'}
