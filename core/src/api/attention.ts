@@ -7,6 +7,8 @@ const attentionSchema = z.object({
   total: z.int(),
   potWithdrawals: z.int(),
   potTransfers: z.int(),
+  /** Those of `/member-returns` that wait to be posted. */
+  declaredReturns: z.int(),
   stuckPayouts: z.int(),
   strayPayouts: z.int(),
   refusedCash: z.int(),

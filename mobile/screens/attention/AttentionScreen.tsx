@@ -29,6 +29,13 @@ const KINDS: Kind[] = [
     to: ['MemberRequests', { kind: 'transfers' }],
   },
   {
+    count: 'declaredReturns',
+    title: 'Dividends to post',
+    note: 'Declared, and waiting for a second person',
+    icon: 'gift',
+    to: ['MemberReturns'],
+  },
+  {
     count: 'stuckPayouts',
     title: 'Payouts to check',
     note: 'Failed, slow or not as asked',

@@ -25,8 +25,8 @@ export interface PaperTables {
     id: string;
     applicationId: string;
     kind: AttachmentKind;
-    /** SHA-256 of the bytes, by which a retry is known. */
-    digest: string;
+    /** SHA-256 of the bytes, by which a retry is known. Null once the picture has been deleted. */
+    digest: string | null;
     createdBy: string;
     createdAt: Instant;
     mediaType: string;

@@ -28,6 +28,8 @@ export interface SavingsTables {
     taken: number;
     released: boolean;
   };
+  /** Each time that a manager took deposits for an account. Its entry's `sourceId` is this id. */
+  coverTakings: { id: string; accountId: string; reason: string };
   memberReturns: {
     number: Generated<number>;
     id: string;

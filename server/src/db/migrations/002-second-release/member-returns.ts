@@ -16,6 +16,12 @@ export async function createCoverAndReturns({ table, index }: Ddl): Promise<void
   );
   await index('covers', ['clientId', 'held']);
 
+  await table(
+    'coverTakings',
+    { id: 'text', accountId: 'text references accounts (id)', reason: 'text' },
+    { key: ['id'] },
+  );
+
   await table('memberReturns', {
     number: 'serial',
     id: 'text unique',

@@ -32,7 +32,7 @@ export async function createPaperTables({ table, index, appendOnly }: Ddl): Prom
     id: 'text unique',
     applicationId: 'text references applications (id)',
     kind: 'text',
-    digest: 'text',
+    digest: 'text?',
     createdBy: 'text references staff (id)',
     createdAt: 'text',
     mediaType: 'text',

@@ -9,8 +9,9 @@ import {
 } from '@lending/core';
 import type { Change } from '../../../change';
 import { type Scope, wholeOrganization } from '../../../db/scope';
+import type { Row } from '../../../db/tables';
 import { requireAsSeen } from '../../../seen';
-import { recordAudit } from '../../base/audit/record';
+import { differences, recordAudit } from '../../base/audit/record';
 import { findIdUse, idReused } from '../../base/ids/id-use';
 import { queueSms } from '../../base/sms/outbox';
 import { lockAccount, type LockedAccount } from '../../books/loans/balance';
@@ -71,13 +72,13 @@ async function tell(
   });
 }
 
-async function isRepeat({ tx }: Change, account: LockedAccount, id: string): Promise<boolean> {
+async function isRepeat({ tx }: Change, taking: Row<'coverTakings'>): Promise<boolean> {
   const first = await tx
-    .selectFrom('journal')
-    .select('accountNumber')
-    .where('sourceId', '=', id)
+    .selectFrom('coverTakings')
+    .selectAll()
+    .where('id', '=', taking.id)
     .executeTakeFirst();
-  if ((first && first.accountNumber !== account.number) || (await findIdUse(tx, id))) throw idReused();
+  if (first ? differences(first, taking) : await findIdUse(tx, taking.id)) throw idReused();
   return first !== undefined;
 }
 
@@ -89,14 +90,15 @@ export async function takeCover(
 ): Promise<Cover> {
   const { tx, today } = change;
   const locked = await lockAccount(tx, scope, accountId);
-  if (await isRepeat(change, locked, id)) return readCover(tx, locked, today);
+  const { reason } = decision;
+  if (await isRepeat(change, { id, accountId, reason })) return readCover(tx, locked, today);
   const parties = await lockParties(change, locked);
   const account = await catchUpPenalties(change, locked);
   const { takeable, items } = await readFrozenCover(change, account, decision);
   if (takeable === 0) throw new Refusal('conflict', 'There are no deposits left to take for this account');
 
+  await tx.insertInto('coverTakings').values({ id, accountId, reason }).execute();
   const postings: Posting[] = [];
-  const { reason } = decision;
   for (const { cover, member } of parties) {
     const amount = items.find(({ clientId }) => clientId === cover.clientId)?.takeable;
     if (!amount) continue;

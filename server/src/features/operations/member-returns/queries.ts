@@ -128,3 +128,12 @@ export async function listLines(
     .where(sql<boolean>`(${condition} or members."memberNoKey" = ${keyOf(search)})`);
   return readPage(lines, page, { 'clients.searchName': 'text', 'clients.number': 'int' }, 'asc');
 }
+
+export async function countDeclaredReturns(db: Db, orgId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('memberReturns')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where((eb) => eb.and({ orgId, status: 'declared' }))
+    .executeTakeFirstOrThrow();
+  return count;
+}

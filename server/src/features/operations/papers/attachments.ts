@@ -18,12 +18,16 @@ import { lockApplication } from '../applications/queries';
 import { auditApplication } from '../applications/steps';
 
 /** The caller has checked the application's scope. */
-export function readAttachments(db: Db, applicationId: string): Promise<(Attachment & { digest: string })[]> {
+export function readAttachments(
+  db: Db,
+  applicationId: string,
+): Promise<(Attachment & { digest: string | null })[]> {
   return db
     .selectFrom('attachments')
     .innerJoin('staff', 'staff.id', 'attachments.createdBy')
     .select(['attachments.id', 'kind', 'digest', 'attachments.createdAt', 'staff.name as createdByName'])
     .where('applicationId', '=', applicationId)
+    .where('digest', 'is not', null)
     .orderBy('attachments.number')
     .execute();
 }
@@ -74,18 +78,16 @@ export function removeAttachment(
 ): Promise<Record<string, never>> {
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
-    const { applicationId } = await getAttachment(tx, caller.scope, id);
+    const { applicationId, kind } = await getAttachment(tx, caller.scope, id);
     const application = await lockApplication(tx, caller.scope, applicationId);
-    const removed = await tx
-      .deleteFrom('attachments')
+    const { numUpdatedRows } = await tx
+      .updateTable('attachments')
+      .set({ digest: null, bytes: Buffer.alloc(0) })
       .where('id', '=', id)
-      .returning('kind')
+      .where('digest', 'is not', null)
       .executeTakeFirst();
-    await auditApplication(change, application, {
-      action: 'photo_removed',
-      reason,
-      before: found(removed, 'Photo'),
-    });
+    if (numUpdatedRows > 0n)
+      await auditApplication(change, application, { action: 'photo_removed', reason, before: { kind } });
     return {};
   });
 }

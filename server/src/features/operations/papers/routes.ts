@@ -1,4 +1,4 @@
-import { MAX_PHOTO_MB, paperRoutes } from '@lending/core';
+import { MAX_PHOTO_MB, paperRoutes, Refusal } from '@lending/core';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import { readUpload } from '../../../http/upload';
 import { getApplication } from '../applications/queries';
@@ -18,7 +18,8 @@ export const paperEndpoints: Endpoint[] = [
     return attachPhoto(context, caller, params.id, { kind: query.kind, bytes });
   }),
   endpoint(paperRoutes.photo, async ({ store }, { caller, params, http }) => {
-    const { mediaType, bytes } = await getAttachment(store.db, caller.scope, params.id);
+    const { digest, mediaType, bytes } = await getAttachment(store.db, caller.scope, params.id);
+    if (!digest) throw new Refusal('not_found', 'This photo was deleted');
     http.reply.type(mediaType);
     return bytes;
   }),

@@ -5,6 +5,7 @@ import { countStuckPayments } from '../../operations/checkout/stuck';
 import { countHeldMoney } from '../../operations/held-money/queries';
 import { countRepeatedReferences } from '../../operations/payments/references';
 import { countStrayPayouts } from '../../operations/payouts/strays';
+import { countDeclaredReturns } from '../../operations/member-returns/queries';
 import { countWaitingTransfers } from '../../operations/members/transfer-queries';
 import { countWaitingWithdrawals } from '../../operations/payouts/pot-queries';
 import { countStuckPayouts } from '../../operations/payouts/stuck';
@@ -20,6 +21,7 @@ export async function countAttention({ store: { db }, clock }: Context, caller: 
   const counts = {
     potWithdrawals: await countWaitingWithdrawals(db, scope),
     potTransfers: await countWaitingTransfers(db, scope),
+    declaredReturns: await countDeclaredReturns(db, scope.orgId),
     stuckPayouts: await countStuckPayouts(db, scope, clock.now()),
     strayPayouts: await countStrayPayouts(db, scope),
     refusedCash: await countRefusedCash(db, scope),
