@@ -30,13 +30,14 @@ export async function makeChange<T>(
   context: Context,
   { organization, actor }: Author,
   work: (change: Change) => Promise<T>,
+  length?: 'long',
 ): Promise<T> {
   const jobs = new Set<string>();
   const result = await context.store.transact((tx) => {
     const instant = context.clock.now();
     const today = dayIn(instant, organization.timezone);
     return work({ tx, organization, actor, now: instant.toISOString(), today, wake: (job) => jobs.add(job) });
-  });
+  }, length);
   for (const job of jobs) context.wake.emit(job);
   return result;
 }

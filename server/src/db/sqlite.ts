@@ -89,11 +89,14 @@ export function openSqlite(file: string, log?: Logger): Store {
     }
   }
 
-  const transact: Store['transact'] = (work) =>
-    new Promise((resolve, reject) => {
-      if (waiting.length === 0) setImmediate(commitWaiting);
-      waiting.push({ work: (tx) => work(tx).then((value) => () => resolve(value)), reject });
-    });
+  // Sharing a commit takes a savepoint, inside which each statement costs more than the one before.
+  const transact: Store['transact'] = (work, length) =>
+    length === 'long'
+      ? db.transaction().execute(work)
+      : new Promise((resolve, reject) => {
+          if (waiting.length === 0) setImmediate(commitWaiting);
+          waiting.push({ work: (tx) => work(tx).then((value) => () => resolve(value)), reject });
+        });
 
   return {
     engine: 'sqlite',

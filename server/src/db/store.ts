@@ -10,9 +10,9 @@ export interface Store {
   reader: Db;
   /**
    * Runs `work` atomically and resolves once it is on disk. `work` may run again after losing a race,
-   * so it must await nothing but `tx`.
+   * so it must await nothing but `tx`. Work of hundreds of statements says that it is `long`.
    */
-  transact<T>(work: (tx: Db) => Promise<T>): Promise<T>;
+  transact<T>(work: (tx: Db) => Promise<T>, length?: 'long'): Promise<T>;
   /** The same for work that is one statement, which spares PostgreSQL a begin and a commit. */
   transactOne<T>(statement: (tx: Db) => Promise<T>): Promise<T>;
   /** False while the disk is known to be too full for a write. */

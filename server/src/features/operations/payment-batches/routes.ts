@@ -19,13 +19,13 @@ async function sheetFor(context: Context, caller: Caller, query: SheetQuery): Pr
 
 export const paymentBatchEndpoints: Endpoint[] = [
   endpoint(routes.post, async (context, { caller, body }) => {
-    await makeChange(context, caller, (change) => postBatch(change, caller, body));
+    await makeChange(context, caller, (change) => postBatch(change, caller, body), 'long');
     return getBatch(context.store.db, caller, body.id);
   }),
   endpoint(routes.list, ({ store }, { caller, query }) => listBatches(store.reader, caller, query)),
   endpoint(routes.get, ({ store }, { caller, params }) => getBatch(store.db, caller, params.id)),
   endpoint(routes.reverse, async (context, { caller, params, body }) => {
-    await makeChange(context, caller, (change) => reverseBatch(change, caller, params.id, body));
+    await makeChange(context, caller, (change) => reverseBatch(change, caller, params.id, body), 'long');
     return getBatch(context.store.db, caller, params.id);
   }),
   endpoint(routes.sheet, async (context, { caller, query }) => ({

@@ -69,7 +69,7 @@ async function work(
     const some = lines.slice(done, done + LINES_AT_A_TIME);
     const decisions = dryRun
       ? await decideLines(context.store.db, directory, channel, some, planned)
-      : await makeChange(context, author, (change) => postLines(change, directory, channel, some));
+      : await makeChange(context, author, (change) => postLines(change, directory, channel, some), 'long');
     for (const decision of decisions) addUp(result, decision);
     await onProgress?.(done + some.length, lines.length);
     await sleep(PAUSE_MS);
