@@ -52,6 +52,8 @@ export function ProviderStatementScreen(): ReactElement {
 
   return (
     <Page
+      // The result starts at its top, however far the columns were scrolled.
+      key={picking ? 'columns' : 'result'}
       title="Post a statement"
       subtitle={file.fileName && `${CHANNEL_LABELS[channel]} • ${file.fileName}`}
       footer={action && <Button {...action} busy={busy} needsConnection />}
