@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import Database from 'better-sqlite3';
 import { runLending, startLending } from '../../server/src/testing/command';
 import { type JsonApi, jsonApi } from './api';
 import { credentialsOf, type Who } from './people';
@@ -64,6 +65,12 @@ export async function startLender(options: LenderOptions) {
       if (!sessions.has(key)) sessions.set(key, await newSession(who));
       return sessions.get(key)!;
     },
+
+    /** Makes the demo a lender with no gateway, until it is restarted. */
+    disconnectGateway: () =>
+      new Database(join(data, 'lending.db'))
+        .exec('update organizations set "gatewaySettings" = null')
+        .close(),
 
     stop: () => server.stop(),
     async restart(changes: LenderOptions = {}) {

@@ -28,9 +28,9 @@ test('lists and Home follow an officer and a group, and access stays by branch',
   const person = { fullName: 'New Person', phone: '0701999777', nationalId: 'NEW1', dob: '1990-01-01' };
   expect(await officer.post('/clients', { ...person, branchId: mine.branchId })).toMatchObject({ officerId });
 
-  const elsewhere = { from: { officerId }, officerId: staffIds.otherOfficer };
+  const elsewhere = { from: { officerId }, officerId: staffIds.secondOfficer };
   expect((await manager.try.post('/portfolios/reassign', elsewhere)).body.message).toContain('does not work');
-  const [branchId] = (await lender.otherOfficer.get('/me')).branchIds;
+  const [branchId] = (await lender.secondOfficer.get('/me')).branchIds;
   expect(await manager.patch(`/clients/${mine.clientId}`, { branchId })).toMatchObject({
     officerId: null,
     groupId,
