@@ -200,3 +200,37 @@ test('A sofa is returned, the return is undone, and it is then repossessed and s
   });
   await snap(page, 'statement-goods');
 });
+
+test('A payout that came back after a payment is listed until it is sent again', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  await lender.standIn.script({ payoutCharge: 1500 });
+  const loan = await approveFor(lender, 'Ruth Akello', { principal: 100_000 });
+  const manager = await lender.as('manager');
+  const { id, accountId } = await manager.post(`/applications/${loan.id}/disburse`, {
+    id: crypto.randomUUID(),
+    channel: 'mobile_money',
+    net: 98_500,
+  });
+  await manager.post(`/accounts/${accountId}/payments`, {
+    id: crypto.randomUUID(),
+    channel: 'cash',
+    amount: 5000,
+  });
+  await lender.standIn.endPayout(loan.clientPhone, 0, 'reverse');
+  await expect.poll(async () => (await manager.get('/attention')).stuckPayouts).toBe(1);
+  await manager.post(`/payouts/${id}/settle`, { note: 'Her wallet was closed' });
+
+  await signInAs(page, 'manager', 'attention');
+  await text(page, 'Payouts to put right').click();
+  await text(page, 'Ruth Akello').click();
+  await snap(page, 'stray-payout');
+  await button(page, 'Record that it was sent again').click();
+  await fill(page, { 'Reference or note': 'MP-90012' });
+  await snap(page, 'stray-payout-sheet');
+  await button(page, 'Record it').click();
+  await expect(text(page, 'Recorded')).toBeVisible();
+  expect((await manager.get('/attention')).total).toBe(0);
+});

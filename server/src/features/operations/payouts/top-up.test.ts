@@ -156,3 +156,20 @@ test('1,000,000 recorded for 100,000 is cancelled out of disbursed and the cash 
   await disburse({ channel: 'cash', net: 100_000, disbursedOn: '2027-01-15' });
   expect(await standing()).toEqual([100_000, -100_000, 'disbursed']);
 });
+
+test('a cancelled import leaves the books, and its application is rejected', async () => {
+  const { lender } = await startPayoutScene();
+  const { admin, manager, branches } = lender;
+  const rows = [
+    'Loan no,Full name,Phone,National ID,Date of birth,Branch,Principal,Monthly rate %,Term months,Disbursed on,Paid to date',
+    `L-1,Zoe Atim,0772555001,CF77,1990-01-02,${branches[0].name},100000,5,4,2026-12-01,30000`,
+  ];
+  const payload = new FormData();
+  payload.set('file', new Blob([rows.join('\n')]), 'book.csv');
+  await admin.request({ method: 'POST', url: '/imports', payload });
+  const [{ id, applicationId }] = (await manager.get('/accounts')).items;
+  await manager.post(`/accounts/${id}/cancel`, { reason });
+  expect(await netsOf(lender)).toEqual({});
+  expect(await manager.get('/reports/portfolio')).toMatchObject({ disbursed: 0, outstanding: 0 });
+  expect((await manager.get(`/applications/${applicationId}`)).status).toBe('rejected');
+});
