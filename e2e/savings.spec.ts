@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, snap, test } from './support';
-import { lendTo, loginFor } from './support/accounts';
+import { approveFor, lendTo, loginFor } from './support/accounts';
 import { button, field, fill, text } from './support/locators';
 
 const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click();
@@ -108,4 +109,59 @@ test('A member saves by every route, repays from savings and withdraws', async (
   await expect(text(page, 'Money sent')).toBeVisible();
   await snap(page, 'savings-sent');
   expect(await lender.standIn.payouts(customer.phone)).toMatchObject([{ amount: 99_000 }]);
+});
+
+test('A member transfers shares and leaves, each on a second person’s word', async ({
+  page,
+  lender,
+  signInAs,
+}) => {
+  const [admin, officer] = [await lender.as('admin'), await lender.as('officer')];
+  await admin.patch('/organization', { savingsOn: true });
+  const [{ clientId }, other] = [
+    await approveFor(lender, 'Grace Nakato'),
+    await approveFor(lender, 'Peter Wasswa'),
+  ];
+  for (const id of [clientId, other.clientId]) await officer.post(`/clients/${id}/membership`, {});
+  const paid = { id: randomUUID(), channel: 'cash', amount: 50_000, pots: { savings: 30_000 } };
+  await officer.post(`/clients/${clientId}/pots/shares/payments`, paid);
+
+  await signInAs(page, 'officer', `members/${clientId}/pots/shares`);
+  await button(page, 'Transfer').click();
+  await page.getByRole('dialog').getByRole('textbox').first().fill('Peter');
+  await page.getByRole('radio', { name: /Peter Wasswa/ }).click();
+  await fill(page, { Amount: '5,000' });
+  await snap(page, 'savings-transfer');
+  await button(page, 'Ask for approval').click();
+  await expect(text(page, 'Waiting to go out')).toBeVisible();
+
+  await signInAs(page, 'manager', 'attention');
+  await text(page, 'Transfers to approve').click();
+  await expect(button(page, 'Approve')).toBeVisible();
+  await snap(page, 'savings-transfers');
+  await button(page, 'Approve').click();
+  await button(page, 'Yes, move it').click();
+  await expect(text(page, 'No transfer is waiting')).toBeVisible();
+
+  await page.goto(`members/${clientId}/leave`);
+  await choose(page, 'Cash');
+  await snap(page, 'savings-leave');
+  await button(page, 'Continue').click();
+  // The first reply is lost, and asking again finds the same request.
+  await page.route('**/membership/leave', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Ask for UGX 45,000').click();
+  await expect(button(page, 'Change')).toBeDisabled();
+  await expect(text(page, /may already be saved/)).toBeVisible();
+  await button(page, 'Ask for UGX 45,000').click();
+  await expect(button(page, 'Cancel this request')).toBeVisible();
+
+  await signInAs(page, 'admin', 'requests');
+  await text(page, 'Grace Nakato').click();
+  await expect(text(page, 'Paying this ends the membership.')).toBeVisible();
+  await snap(page, 'savings-cash');
+  await button(page, 'Pay out UGX 45,000').click();
+  await expect(text(page, 'The membership has ended.')).toBeVisible();
+  await page.goto('members');
+  await expect(text(page, 'Left')).toBeVisible();
+  await snap(page, 'savings-members');
 });
