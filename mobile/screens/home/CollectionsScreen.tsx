@@ -1,12 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  CHANNEL_LABELS,
-  collectionRoutes,
-  paidByLabel,
-  type PaymentChannel,
-  type PortfolioFilter,
-} from '@lending/core';
+import { collectionRoutes, paidByLabel, type PaymentChannel, type PortfolioFilter } from '@lending/core';
 import { Card, FilterPills, Notice, Page, PagedList, StatementRow } from '@/components/base';
 import { CollectionRow } from '@/components/collections/CollectionRow';
 import { type Recorder, SharesCard } from '@/components/collections/SharesCard';
