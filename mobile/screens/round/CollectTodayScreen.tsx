@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { formatDay, formatPhone, groupThousands, type PortfolioFilter, sum } from '@lending/core';
 import { Card, IconButton, Page, PagedList, Stack, SummaryStrip, Text, toast } from '@/components/base';
+import type { EmptyProps } from '@/components/base/States';
 import { BranchFilter, PortfolioPicker } from '@/components/form';
 import { LeftOutNotice } from '@/components/offline/CopyCard';
 import { reasonFor, StopRow } from '@/components/round/StopRow';
@@ -8,16 +9,26 @@ import { useToday } from '@/hooks/useClock';
 import { useOneTapCash } from '@/hooks/useOneTapCash';
 import { usePortfolios } from '@/hooks/usePortfolios';
 import { type RoundStop, useRound } from '@/hooks/useRound';
-import { useMe, useMoney, useOnline } from '@/hooks/useSession';
-import { UNREACHABLE } from '@/services/http';
+import { useMe, useMoney } from '@/hooks/useSession';
 import { printHtml } from '@/services/sharing';
 import { syncSoon } from '@/store/offline/sync';
 import { type Column, tableAsHtml } from '@/utils/table';
 
+const NOBODY: EmptyProps = {
+  icon: 'checkmark-circle',
+  title: 'Nobody to visit today',
+  message: 'Clients appear here when they are due, overdue, or have promised to pay.',
+};
+const NO_COPY: EmptyProps = {
+  icon: 'cloud-download',
+  title: 'Getting your accounts',
+  message:
+    'This needs a connection the first time. If it takes long, look under More, then Offline payments.',
+};
+
 export function CollectTodayScreen(): ReactElement {
   const me = useMe();
   const today = useToday();
-  const online = useOnline();
   const { money, currency } = useMoney();
   const { officers, groups } = usePortfolios();
   const [branchId, setBranchId] = useState<string>();
@@ -33,9 +44,9 @@ export function CollectTodayScreen(): ReactElement {
     listed.filter((stop, index) => grouped && stop.groupName !== listed[index - 1]?.groupName),
   );
   const list = {
-    data: stops,
-    failure: stops || online ? undefined : UNREACHABLE,
-    fetching: !stops && online,
+    data: listed,
+    failure: undefined,
+    fetching: false,
     fetchedAt: copiedAt,
     refresh: async () => syncSoon(),
   };
@@ -71,11 +82,7 @@ export function CollectTodayScreen(): ReactElement {
       <PagedList
         list={list}
         keyOf={({ account }) => account.id}
-        empty={{
-          icon: 'checkmark-circle',
-          title: 'Nobody to visit today',
-          message: 'Clients appear here when they are due, overdue, or have promised to pay.',
-        }}
+        empty={stops ? NOBODY : NO_COPY}
         header={
           <>
             <BranchFilter value={branchId} onChange={setBranchId} />
