@@ -49,7 +49,8 @@ export async function startChanging() {
       const { id } = (await read(account)).changes.find(({ undoneOn }: Json) => !undoneOn);
       return manager.try.post(`/loan-changes/${id}/undo`, why);
     },
-    reverse: ({ id }: Json) => manager.try.post(`/payments/${id}/reverse`, why),
+    /** By someone who recorded none of the payments. */
+    reverse: ({ id }: Json) => admin.try.post(`/payments/${id}/reverse`, why),
     /** Sends the customer a prompt. `answer` gives the provider's word on it. */
     async prompt(account: Json, choice = {}) {
       const customer = lender.customer(account.clientId);
