@@ -82,6 +82,9 @@ export const ENTRY_KINDS = {
   /** Takes the money out of `unmatched`, beside the payment that it becomes. */
   unmatched_assigned: 'neither',
   unmatched_returned: 'neither',
+  /** What a member held when they were imported. */
+  pot_opening: 'neither',
+  pot_opening_undone: 'neither',
   /** The parts of a payment that go to a member's pots. */
   pot_payment: 'neither',
   /** Undoes a `pot_payment`. What a provider takes back and the pot no longer has is owed by the client. */

@@ -86,6 +86,11 @@ export function ratioOfPct(ratePct: number): Ratio {
   return ratio(Math.round(ratePct * 10_000), 1_000_000);
 }
 
+/** The lowest rate of four decimals that gives at least this much interest. */
+export function termRateAtLeast(principal: number, interest: number): number {
+  return partRoundedUp(1_000_000, ratio(interest, principal)) / 10_000;
+}
+
 export function productOf(...factors: Ratio[]): Ratio {
   return factors.reduce(([a, b], [c, d]) => [a * c, b * d]);
 }

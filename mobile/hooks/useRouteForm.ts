@@ -94,6 +94,9 @@ export function useUnguardedForm<R extends FormRoute, Saved = Reply<R>>(
     const { body, messages } = checkBody(route.body, whole);
     for (const [name, message] of Object.entries(check?.(whole) ?? {}))
       if (message) messages[name] ??= message;
+    // What an imported record never had does not stand in the way of other edits.
+    for (const [name, stored] of Object.entries(editing?.record ?? {}))
+      if (stored === '' && (whole as FieldValues)[name] === '') delete messages[name];
     return { body: body as Values, messages };
   }
 

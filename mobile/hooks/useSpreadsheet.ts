@@ -16,6 +16,8 @@ import { useAttemptId, useSend } from './useSend';
 
 const POLL_MS = 1000;
 
+type Query = Record<string, string | undefined>;
+
 export interface Spreadsheet<Result> {
   fileName: string | undefined;
   result: Result | undefined;
@@ -31,19 +33,24 @@ export interface Spreadsheet<Result> {
   changeColumns: () => void;
   /** Another dry run, with these columns. */
   readWith: (columns: ChosenColumns) => Promise<void>;
+  /** Another dry run, with these added to the query from now on. */
+  askWith: (choices: Query) => Promise<void>;
+  /** What `askWith` has added for this file. */
+  choices: Query;
   confirm: () => Promise<void>;
 }
 
 /** For an upload route whose query extends `spreadsheetQuery` and whose reply has a `columnChoice`. */
 export function useSpreadsheet<R extends Route & { upload: true }>(
   route: R,
-  query: Record<string, string | undefined> = {},
+  query: Query = {},
 ): Spreadsheet<Reply<R>> {
   const [file, setFile] = useState<Upload>();
   const [result, setResult] = useState<Reply<R>>();
   const [problem, setProblem] = useState<string>();
   const [picking, setPicking] = useState<ColumnChoice>();
   const [known, setKnown] = useState<ColumnChoice>();
+  const [choices, setChoices] = useState<Query>({});
   const [unfinished, setUnfinished] = useState(false);
   const [id, renewId] = useAttemptId();
   const sender = useSend(route);
@@ -51,10 +58,10 @@ export function useSpreadsheet<R extends Route & { upload: true }>(
   const rows = useRead(spreadsheetRoutes.progress, { params: { id } }, { skip: !sent, pollMs: POLL_MS }).data
     ?.rows;
 
-  async function run(chosen: Upload, dryRun: boolean): Promise<void> {
+  async function run(chosen: Upload, dryRun: boolean, added: Query): Promise<void> {
     setProblem(undefined);
     setUnfinished(!dryRun);
-    const input = { file: chosen, query: { ...query, id, dryRun: String(dryRun) } };
+    const input = { file: chosen, query: { ...query, ...added, id, dryRun: String(dryRun) } };
     const outcome = await sender.send(input as unknown as SendInput<R>);
     renewId();
     if (outcome.ok) {
@@ -70,10 +77,11 @@ export function useSpreadsheet<R extends Route & { upload: true }>(
     if (failure.kind === 'refusal' && failure.columnChoice) setPicking(failure.columnChoice as ColumnChoice);
   }
 
-  async function check(chosen: Upload): Promise<void> {
+  async function check(chosen: Upload, added: Query): Promise<void> {
+    setChoices(added);
     setFile(chosen);
     setResult(undefined);
-    await run(chosen, true);
+    await run(chosen, true, added);
   }
 
   async function choose(): Promise<void> {
@@ -86,7 +94,7 @@ export function useSpreadsheet<R extends Route & { upload: true }>(
     if ((picked.size ?? 0) > IMPORT_LIMITS.fileMb * 2 ** 20)
       return setProblem(`This file is over ${IMPORT_LIMITS.fileMb} MB. Use a smaller one.`);
     setPicking(undefined);
-    await check(picked);
+    await check(picked, {});
   }
 
   const progress =
@@ -105,7 +113,10 @@ export function useSpreadsheet<R extends Route & { upload: true }>(
     picking,
     choose,
     changeColumns: () => setPicking(known),
-    readWith: async (columns) => file && check({ ...file, fields: { columns: JSON.stringify(columns) } }),
-    confirm: async () => file && run(file, false),
+    readWith: async (columns) =>
+      file && check({ ...file, fields: { columns: JSON.stringify(columns) } }, choices),
+    askWith: async (more) => file && check(file, { ...choices, ...more }),
+    choices,
+    confirm: async () => file && run(file, false, choices),
   };
 }

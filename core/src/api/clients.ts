@@ -32,6 +32,7 @@ export const clientSchema = z.object({
   fullName: z.string(),
   phone: z.string(),
   email: z.string().nullable(),
+  /** Either may be empty for an imported client, until their next application. */
   nationalId: z.string(),
   dob: z.string(),
   address: z.string(),
@@ -96,6 +97,18 @@ export type ClientDetail = z.output<typeof clientDetailSchema>;
 /** What is wrong with a date of birth, or null. */
 export function birthDateProblem(dob: Day, today: Day): string | null {
   return dob > today ? 'A date of birth cannot be in the future' : null;
+}
+
+/** What an imported client's record lacks, such as "date of birth", or null. */
+export function lackedBy({ nationalId, dob }: Pick<Client, 'nationalId' | 'dob'>): string | null {
+  const lacked = [nationalId === '' && 'national ID', dob === '' && 'date of birth'];
+  return lacked.filter(Boolean).join(' and ') || null;
+}
+
+/** Why they cannot apply or be checked yet, or null. */
+export function incompleteProblem(client: Pick<Client, 'nationalId' | 'dob'>): string | null {
+  const lacked = lackedBy(client);
+  return lacked && `Edit this client and add their ${lacked} before an application or a check.`;
 }
 
 const clientsQuery = pageQuery.extend({

@@ -76,7 +76,11 @@ export function ClientList({ title, startBranchId, choosingFor, onChoose }: Prop
           <EntryCard
             title={client.fullName}
             note={formatPhone(client.phone)}
-            meta={client.employer || client.address}
+            meta={
+              client.dob === '' || client.nationalId === ''
+                ? 'Details to complete'
+                : client.employer || client.address
+            }
             onPress={() => onChoose(client)}
           />
         )}

@@ -16,8 +16,12 @@ export function ClientProfile({ client }: { client: ClientDetail }): ReactElemen
         <StatementRow dense label="Full name" value={client.fullName} />
       )}
       <StatementRow dense label="Phone" value={formatPhone(client.phone)} />
-      <StatementRow dense label="National ID" value={client.nationalId || 'Shown when online'} />
-      <StatementRow dense label="Date of birth" value={formatDay(client.dob)} />
+      <StatementRow
+        dense
+        label="National ID"
+        value={client.nationalId === '' ? 'Missing' : client.nationalId || 'Shown when online'}
+      />
+      <StatementRow dense label="Date of birth" value={client.dob ? formatDay(client.dob) : 'Missing'} />
       {client.address !== '' && <StatementRow dense label="Address" value={client.address} />}
       {client.employer !== '' && <StatementRow dense label="Employer or business" value={client.employer} />}
       {officer && <StatementRow dense label="Officer" value={officer.name} />}

@@ -1,23 +1,13 @@
-import { type ReactElement, useState } from 'react';
-import { groupThousands, type ImportResult } from '@lending/core';
-import {
-  Button,
-  Card,
-  DividedRows,
-  Notice,
-  Stack,
-  StatementRow,
-  SummaryStrip,
-  Text,
-} from '@/components/base';
-import { useMoney } from '@/hooks/useSession';
+import type { ReactElement } from 'react';
+import { groupThousands, type ImportResult, isPotHidden, potNameOf, POTS } from '@lending/core';
+import { Card, DividedRows, Notice, StatementRow, SummaryStrip } from '@/components/base';
+import { useMe, useMoney } from '@/hooks/useSession';
 import { countOf } from '@/utils/plural';
-
-const ROWS_AT_A_TIME = 50;
+import { ImportFaults } from './ImportFaults';
 
 export function ImportOutcome({ result }: { result: ImportResult }): ReactElement {
   const { money } = useMoney();
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const { organization } = useMe();
   const { dryRun, accepted, alreadyImported, rejected } = result;
   return (
     <>
@@ -34,7 +24,7 @@ export function ImportOutcome({ result }: { result: ImportResult }): ReactElemen
           ]}
         />
       </Card>
-      {accepted > 0 && (
+      {result.loans > 0 && (
         <Card rows title="Balance by branch">
           <DividedRows>
             {result.branches.map((branch, index) => (
@@ -49,26 +39,23 @@ export function ImportOutcome({ result }: { result: ImportResult }): ReactElemen
           <StatementRow total label="Total" value={money(result.totalBalance)} />
         </Card>
       )}
+      {result.members > 0 && (
+        <Card rows title={`Opening balances of ${countOf(result.members, 'member')}`}>
+          {POTS.filter((pot) => !isPotHidden(organization, pot)).map((pot) => (
+            <StatementRow key={pot} label={potNameOf(organization, pot)} value={money(result.pots[pot])} />
+          ))}
+        </Card>
+      )}
+      {result.incomplete > 0 && (
+        <Notice
+          tone="neutral"
+          message={`A national ID or date of birth is missing for ${countOf(result.incomplete, 'client')}. Add it before their next application.`}
+        />
+      )}
       {result.notes.map((note) => (
         <Notice key={note} tone="warning" message={note} />
       ))}
-      {rejected.length > 0 && (
-        <Card title="Rows left out">
-          <Stack>
-            {rejected.slice(0, shown).map(({ row, message }) => (
-              <Text key={row} variant="caption">
-                <Text variant="label" tone="bad">
-                  Row {row}.{' '}
-                </Text>
-                {message}
-              </Text>
-            ))}
-            {rejected.length > shown && (
-              <Button small kind="text" label="Show more" onPress={() => setShown(shown + ROWS_AT_A_TIME)} />
-            )}
-          </Stack>
-        </Card>
-      )}
+      {rejected.length > 0 && <ImportFaults rejected={rejected} faults={result.faults} />}
     </>
   );
 }

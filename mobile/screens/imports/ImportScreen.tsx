@@ -1,18 +1,18 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 import { type ImportResult, importRoutes } from '@lending/core';
-import { Button, Card, Notice, Page, ProgressBar, Stack, Text } from '@/components/base';
+import { Button, Card, Notice, Page, Stack, Text } from '@/components/base';
+import { SpreadsheetState } from '@/components/spreadsheets/SpreadsheetState';
 import { useShareFile } from '@/hooks/useFile';
 import { useGo } from '@/hooks/useGo';
-import { useImport } from '@/hooks/useImport';
-import { countOf } from '@/utils/plural';
+import { useMe } from '@/hooks/useSession';
+import { useSpreadsheet } from '@/hooks/useSpreadsheet';
+import { ImportChoices } from './ImportChoices';
 import { ImportOutcome } from './ImportOutcome';
+import { contentsOf } from './importWords';
+import { PastImports } from './PastImports';
 
-function standingOf(
-  { dryRun, accepted }: ImportResult,
-  unfinished: boolean,
-  busy: boolean,
-): ComponentProps<typeof Notice> {
-  if (!dryRun) return { tone: 'good', message: `Imported ${countOf(accepted, 'loan')}.` };
+function standingOf(result: ImportResult, unfinished: boolean, busy: boolean): ComponentProps<typeof Notice> {
+  if (!result.dryRun) return { tone: 'good', message: `Imported ${contentsOf(result)}.` };
   if (!unfinished)
     return { tone: 'accent', message: 'Nothing is saved yet. Compare the balances with your own sheet.' };
   const state = busy
@@ -26,7 +26,11 @@ function standingOf(
 
 export function ImportScreen(): ReactElement {
   const go = useGo();
-  const { fileName, result, problem, unfinished, progress, choose, confirm } = useImport();
+  const { savingsOn } = useMe().organization;
+  const file = useSpreadsheet(importRoutes.run);
+  const { fileName, unfinished, progress, picking, choose, confirm } = file;
+  const [undoneId, setUndoneId] = useState<string>();
+  const result = undoneId && file.result?.id === undoneId ? undefined : file.result;
   const template = useShareFile(importRoutes.template);
   const busy = progress !== null;
   const ready = result?.dryRun && result.accepted > 0;
@@ -34,7 +38,7 @@ export function ImportScreen(): ReactElement {
 
   const footer = ready ? (
     <Button
-      label={unfinished && !busy ? 'Import again' : `Import ${countOf(result.accepted, 'loan')}`}
+      label={unfinished && !busy ? 'Import again' : `Import ${contentsOf(result)}`}
       busy={busy}
       needsConnection
       onPress={confirm}
@@ -46,22 +50,22 @@ export function ImportScreen(): ReactElement {
   );
 
   return (
-    <Page title="Import loans" subtitle={fileName} footer={footer}>
-      <Notice tone="bad" message={problem ?? template.failure?.message} />
-      {progress && (
-        <Card title={progress.label}>
-          <ProgressBar label={progress.label} share={progress.share} />
-        </Card>
-      )}
+    <Page
+      title={savingsOn ? 'Import loans and members' : 'Import loans'}
+      subtitle={fileName}
+      footer={picking ? undefined : footer}
+    >
+      <Notice tone="bad" message={template.failure?.message} />
+      <SpreadsheetState file={file} />
       {result && <Notice {...standingOf(result, unfinished, busy)} />}
-      {result ? (
-        <ImportOutcome result={result} />
-      ) : (
+      {result?.dryRun && !unfinished && <ImportChoices result={result} file={file} />}
+      {result && <ImportOutcome result={result} />}
+      {!result && !picking && !busy && (
         <Card title="Bring in your loan book">
           <Stack>
             <Text>
-              Choose a .csv or .xlsx file with one loan on each row. You see what it holds before anything is
-              saved.
+              Choose your own .csv or .xlsx sheet, with one {savingsOn ? 'loan or member' : 'loan'} on each
+              row. You see what it holds before anything is saved.
             </Text>
             <Text variant="caption">
               No money moves and no SMS is sent. A loan that is in already is left as it is, so you can mend a
@@ -78,9 +82,13 @@ export function ImportScreen(): ReactElement {
           </Stack>
         </Card>
       )}
-      {(ready || done) && (
+      {result?.dryRun && !unfinished && (
+        <Button kind="outlined" label="Change the columns" disabled={busy} onPress={file.changeColumns} />
+      )}
+      {(ready || done || picking) && (
         <Button kind="outlined" label="Choose another file" disabled={busy} onPress={choose} />
       )}
+      {!result?.dryRun && !picking && !busy && <PastImports onUndone={setUndoneId} />}
     </Page>
   );
 }

@@ -135,5 +135,17 @@ export async function makeEveryRecord(lender: TestLender): Promise<Json> {
       branchIds: [client.branchId],
     }),
   };
-  return { ...records, branchId: client.branchId, newDraft: () => apply({ draft: true }) };
+  const book =
+    'Name,Phone,Branch,Date issued,Amount,Monthly rate,Months,Paid\nPrivate Borrower,0772999001,Kampala,2020-01-10,1000,5,2,0';
+  const { body: imported } = await admin.request({
+    method: 'POST',
+    url: '/imports',
+    payload: uploadOf(book),
+  });
+  return {
+    imported,
+    ...records,
+    branchId: client.branchId,
+    newDraft: () => apply({ draft: true }),
+  };
 }

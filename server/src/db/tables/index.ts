@@ -4,6 +4,7 @@ import type { CashTables } from './cash';
 import type { CheckoutTables } from './checkout';
 import type { CollateralTables } from './collateral';
 import type { CollectionTables } from './collections';
+import type { ImportTables } from './imports';
 import type { JournalTables } from './journal';
 import type { LendingTables } from './lending';
 import type { LoanChangeTables } from './loan-changes';
@@ -30,6 +31,7 @@ export interface Tables
     MoneyTables,
     NumberTables,
     JournalTables,
+    ImportTables,
     LoanChangeTables,
     CashTables,
     CollectionTables,

@@ -111,8 +111,9 @@ export interface LendingTables {
       disbursedBranchId: string;
       /** The day it enters reports and starts taking payments: its disbursement or its import. */
       bookedOn: Day | null;
-      /** The lender's own number for an imported loan; null for any other. */
+      /** The lender's own number for an imported loan, or empty where it had none. Null for any other loan. */
       loanNo: string | null;
+      loanNoKey: string | null;
       cancelledAt: Instant | null;
       /** Null when nothing is unpaid. */
       oldestUnpaidDue: Day | null;

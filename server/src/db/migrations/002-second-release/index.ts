@@ -7,6 +7,7 @@ import { keepWhatWasApproved } from './approvals';
 import { createCollectionTables } from './collections';
 import { extendGatewayTables } from './gateways';
 import { holdEarlierServers, shutOutEarlierServers } from './earlier-servers';
+import { createImportTables } from './imports';
 import { createJournalTables } from './journal';
 import { createLoanChangeTables } from './loan-changes';
 import { addLoanTerms } from './loan-terms';
@@ -41,6 +42,7 @@ const STEPS: ((ddl: Ddl) => Promise<void>)[] = [
   createReportTables,
   createCoverAndReturns,
   createChecklist,
+  createImportTables,
 ];
 
 export async function secondRelease(ddl: Ddl): Promise<void> {

@@ -13,10 +13,10 @@ function searchTextOf(text: string): string {
     .trim();
 }
 
-const keyOf = (text: string): string => searchTextOf(text).replaceAll(' ', '').toUpperCase();
+export const keyOf = (text: string): string => searchTextOf(text).replaceAll(' ', '').toUpperCase();
 
 /** Where `from` holds anything outside `plain`, sets `to` by a rule that SQL cannot express. */
-async function rewrite(
+export async function rewrite(
   { db, engine }: Ddl,
   { table, from, to, plain }: Record<'table' | 'from' | 'to' | 'plain', string>,
   rule: (text: string) => string | null,
@@ -84,7 +84,9 @@ async function rekeyClients(ddl: Ddl): Promise<void> {
   const first = `select id from clients as earlier where earlier."nationalIdKey" = clients."nationalIdKey"
     and earlier."orgId" = clients."orgId" and earlier.number < clients.number order by earlier.number limit 1`;
   await run(`update clients set "repeatsClientId" = (${first}) where exists (${first})`);
-  await index('clients', ['orgId', 'nationalIdKey'], { unique: true, where: '"repeatsClientId" is null' });
+  // An imported client may have no ID yet.
+  const identified = `"repeatsClientId" is null and "nationalIdKey" <> ''`;
+  await index('clients', ['orgId', 'nationalIdKey'], { unique: true, where: identified });
   await index('clients', ['orgId', 'repeatsClientId'], { where: '"repeatsClientId" is not null' });
   for (const scope of ['orgId', 'branchId'])
     await index('clients', [scope, 'searchName', 'number', 'phone', 'nationalIdKey']);

@@ -36,21 +36,6 @@ export function topRowsOf({ batches }: Sheet): SheetRow[] {
   return top;
 }
 
-/** The first row, under any title, that `read` takes for the column names. */
-export function findHeader<Header>(
-  { batches }: Sheet,
-  read: (cells: string[]) => Header | null,
-): { header: Header; headerRow: number } | null {
-  for (const batch of batches) {
-    for (const [row, cells] of JSON.parse(batch) as SheetRow[]) {
-      if (row > MAX_TITLE_ROWS) return null;
-      const header = read(cells);
-      if (header) return { header, headerRow: row };
-    }
-  }
-  return null;
-}
-
 export function fileRefusal(message: string): Refusal {
   return fieldRefusal('file', message);
 }

@@ -23,7 +23,10 @@ export async function accountMatches(
   const named = await accounts
     .where('number', 'in', serial ? await numbersShownAs(store.db, run, serial) : [0])
     .union(
-      accounts.where('orgId', '=', organization.id).where('loanNo', 'in', [search, search.toUpperCase()]),
+      accounts
+        .where('orgId', '=', organization.id)
+        .where('loanNoKey', '=', keyOf(search))
+        .where('cancelledAt', 'is', null),
     )
     .union(
       store.db

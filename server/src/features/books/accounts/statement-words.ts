@@ -20,6 +20,7 @@ export async function readLineWords(
     if (kind === 'penalty_held') return 'Paid on a withdrawn penalty, and now held for you';
     const [label, penalty] = [labels.get(sourceId ?? ''), penalties.get(sourceId ?? '')];
     if (label && reverses) return `Undone: ${label}`;
+    if (!label && kind === 'waiver') return 'Waived before the import';
     if (!penalty) return label;
     const what = kind === 'penalty_withdrawn' ? 'Penalty withdrawn' : 'Penalty';
     return `${what}: ${penalty.dueDate ? `instalment due ${formatDay(penalty.dueDate)}` : penalty.reason}`;

@@ -49,6 +49,8 @@ const LINE_KINDS: Record<EntryKind, StatementLine['kind'] | null> = {
   opening_cash: null,
   transfer: null,
   book_entry_reversed: null,
+  pot_opening: null,
+  pot_opening_undone: null,
   pot_payment: null,
   pot_reversal: null,
   pot_withdrawal: null,

@@ -78,6 +78,8 @@ export async function findMembership(
 
 /** How each kind of entry that touches a pot reads on its statement. */
 const LINE_LABELS: Partial<Record<EntryKind, string>> = {
+  pot_opening: 'Opening balance',
+  pot_opening_undone: 'Opening balance undone',
   pot_payment: 'Paid in',
   pot_reversal: 'Reversal',
   pot_withdrawal: 'Withdrawal',

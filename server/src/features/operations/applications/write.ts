@@ -1,4 +1,11 @@
-import { allowsStep, type Application, type ApplicationEdits, type NewApplication } from '@lending/core';
+import {
+  allowsStep,
+  type Application,
+  type ApplicationEdits,
+  type NewApplication,
+  incompleteProblem,
+  Refusal,
+} from '@lending/core';
 import type { Caller } from '../../../caller';
 import { makeChange } from '../../../change';
 import type { Context } from '../../../context';
@@ -34,7 +41,8 @@ export function createApplication(
   const { id = newId(), clientId, collateralIds = [], guarantors = [] } = fields;
   return makeChange(context, caller, async (change) => {
     const { tx } = change;
-    const { orgId, branchId, dob } = await lockClient(tx, caller.scope, clientId);
+    const client = await lockClient(tx, caller.scope, clientId);
+    const { orgId, branchId, dob } = client;
     const first = await tx.selectFrom('applications').selectAll().where('id', '=', id).executeTakeFirst();
     if (first) {
       const saved = { ...first, draft: first.status === 'draft', pledged: (await pledgedIds(tx, id)).join() };
@@ -46,6 +54,8 @@ export function createApplication(
     }
 
     const terms = await newTerms(change, fields);
+    const incomplete = incompleteProblem(client);
+    if (incomplete) throw new Refusal('conflict', incomplete);
     await requireMayBorrow(change, caller.scope, branchId, dob);
     await requireSerialFree(change, { ...terms, id });
     await requireSettleable(change, { ...terms, clientId });

@@ -5,7 +5,7 @@ import { launch } from '../../../testing/command';
 import { inRealTime } from '../../../testing/lender';
 import { payOverHttp, serveForTest, startLenderOn, tokenOf } from '../../../testing/served';
 import { findBreaches } from '../../views/verify/service';
-import { COLUMNS } from './columns';
+import { TEMPLATE_HEADINGS } from './template';
 
 const LOANS = 15_000;
 
@@ -17,7 +17,7 @@ test('on SQLite, an import killed half way is finished by a second run while a s
   const file = join(dataDir, 'book.csv');
   const row = (_, n) =>
     `N${n},Zoe Akelo,0772000001,CF9${n},1990-04-12,,,Kampala,,,1000000,5,4,2024-10-02,300000,900000`;
-  writeFileSync(file, [Object.values(COLUMNS), ...Array.from({ length: LOANS }, row)].join('\n'));
+  writeFileSync(file, [TEMPLATE_HEADINGS, ...Array.from({ length: LOANS }, row)].join('\n'));
   function startImport() {
     const run = launch(['import', file, '--data', dataDir], {});
     onTestFinished(() => void run.child.kill('SIGKILL'));

@@ -1,21 +1,36 @@
-import { formatDay, formatMoney, type Organization, searchTextOf } from '@lending/core';
-import type { Db, Row } from '../../../db/tables';
+import { keyOf, POTS, searchTextOf } from '@lending/core';
+import type { Db } from '../../../db/tables';
 import { newId } from '../../../ids';
-import type { Column } from './columns';
-import { type LoanRow, type Rejection, rejection } from './loan-row';
+import { totalIn } from '../../books/savings/opening';
+import { branchProblem } from '../../people/clients/guards';
+import type { Fault, Rejection } from './faults';
+import type { Loan } from './loan-row';
+import type { Membership } from './person-row';
+import type { Reading } from './reading';
+import { callRoster, type KnownClient, NO_POTS, type Roster } from './roster';
+import { type ImportRow, nameKeyOf } from './rows';
+import {
+  findImported,
+  madeInApp,
+  otherTerms,
+  readStoredLoans,
+  readTakenNumbers,
+  type StoredLoan,
+  withNamesake,
+} from './stored-loans';
 
-export type KnownClient = Pick<Row<'clients'>, 'id' | 'fullName' | 'dob' | 'phone' | 'branchId'>;
-
-export interface MatchedLoan extends LoanRow {
+/** Its `loan` and `membership` are null where they are in already. */
+export interface MatchedRow extends ImportRow {
   owner: KnownClient;
   isNewClient: boolean;
+  isNewMember: boolean;
 }
 
 export interface Matches {
-  fresh: MatchedLoan[];
+  fresh: MatchedRow[];
   alreadyImported: number;
-  /** Some of those have another balance here than in the file. */
-  balancesDiffer: boolean;
+  /** The loans that were in already, beside what the file says of them. */
+  repeats: [Loan, StoredLoan][];
   rejected: Rejection[];
 }
 
@@ -23,127 +38,161 @@ export interface Matches {
 function isSamePerson(a: Pick<KnownClient, 'fullName' | 'dob'>, b: typeof a): boolean {
   const [ours, theirs] = [searchTextOf(a.fullName).split(' '), searchTextOf(b.fullName).split(' ')];
   const shared = ours.filter((word) => theirs.includes(word)).length;
-  return shared >= (a.dob === b.dob ? 1 : Math.min(ours.length, theirs.length));
+  return shared >= (a.dob && a.dob === b.dob ? 1 : Math.min(ours.length, theirs.length));
 }
 
-/** A spreadsheet that saves a file again turns loan 00123 into 123. */
-const loanKey = (nationalIdKey: string | undefined, loanNo: string | null): string =>
-  `${nationalIdKey} ${loanNo?.replace(/^0+(?=\d+$)/, '')}`;
-
-type StoredLoan = Pick<
-  Row<'accounts'>,
-  'principal' | 'monthlyRatePct' | 'termMonths' | 'disbursedOn' | 'product' | 'balance'
->;
-
-async function readStoredLoans(db: Db, keyOfClient: Map<string, string>): Promise<Map<string, StoredLoan>> {
-  if (keyOfClient.size === 0) return new Map();
-  const accounts = await db
-    .selectFrom('accounts')
-    .select([
-      'clientId',
-      'loanNo',
-      'principal',
-      'monthlyRatePct',
-      'termMonths',
-      'disbursedOn',
-      'product',
-      'balance',
-    ])
-    .where('clientId', 'in', [...keyOfClient.keys()])
-    .execute();
-  return new Map(
-    accounts.map((account) => [loanKey(keyOfClient.get(account.clientId), account.loanNo), account]),
-  );
-}
-
-/** Other terms under a number that is in already are a correction or a second loan, and neither may pass unseen. */
-function otherTerms(
-  { row, loanNo, terms, disbursedOn }: LoanRow,
-  stored: StoredLoan,
-  currency: string,
-): Rejection | null {
-  function differs<T>(column: Column, was: T, is: T, show: (value: T) => string): Rejection | null {
-    if (was === is) return null;
-    return rejection(
-      row,
-      column,
-      `${loanNo} was already imported with ${show(was)}, not ${show(is)}. Nothing was changed. If this is another loan, give it its own Loan no.`,
-    );
+/** By national ID, by member number, or else by name and phone together. Null for someone new. */
+function findOwner(row: ImportRow, roster: Roster): KnownClient | Fault | null {
+  const { client, nationalIdKey, membership } = row;
+  const [byId] = roster.withId(nationalIdKey);
+  if (byId && !isSamePerson(byId, client))
+    return {
+      column: 'nationalId',
+      cause: `This ID belongs to ${byId.fullName}.`,
+      kind: 'This ID belongs to someone else.',
+    };
+  const byNumber = membership?.memberNo ? roster.withMemberNo(membership.memberNo) : undefined;
+  if (byNumber) {
+    const hasOtherId = nationalIdKey && byNumber.nationalIdKey && nationalIdKey !== byNumber.nationalIdKey;
+    if ((byId ?? byNumber) === byNumber && !hasOtherId && isSamePerson(byNumber, client)) return byNumber;
+    return {
+      column: 'memberNo',
+      cause: `This number belongs to ${byNumber.fullName}.`,
+      kind: 'This number belongs to someone else.',
+    };
   }
-  return (
-    differs('principal', stored.principal, terms.principal, (amount) => formatMoney(amount, currency)) ??
-    differs('monthlyRatePct', stored.monthlyRatePct, terms.monthlyRatePct, (rate) => `${rate}%`) ??
-    differs('termMonths', stored.termMonths, terms.termMonths, String) ??
-    differs('disbursedOn', stored.disbursedOn ?? disbursedOn, disbursedOn, formatDay) ??
-    differs('product', stored.product, terms.product, (product) => product.replace('_', ' '))
-  );
+  if (byId) return byId;
+  const [alike, another] = roster.like(row);
+  return another
+    ? { column: 'nationalId', cause: 'Several clients have this name and phone. Give the national ID.' }
+    : (alike ?? null);
 }
 
-/**
- * Sorts rows into new loans, loans that are in already, and clashes. `planned` holds the clients
- * that a dry run would have made by now.
- */
-export async function matchLoans(
-  db: Db,
-  { id: orgId, currency }: Organization,
-  loans: LoanRow[],
-  planned: ReadonlyMap<string, KnownClient>,
-): Promise<Matches> {
-  const imported = await db
-    .selectFrom('accounts')
-    .select('loanNo')
-    .where('accounts.orgId', '=', orgId)
-    .where('loanNo', 'is not', null)
-    .where(
-      'loanNo',
-      'in',
-      loans.map(({ loanNo }) => loanNo),
-    )
-    .execute();
-  const stored = await db
-    .selectFrom('clients')
-    .select(['id', 'fullName', 'dob', 'phone', 'branchId', 'nationalIdKey'])
-    .where('orgId', '=', orgId)
-    .where(
-      'nationalIdKey',
-      'in',
-      loans.map(({ nationalIdKey }) => nationalIdKey),
-    )
-    .orderBy('number', 'desc')
-    .forShare()
-    .execute();
-  const taken = new Set(imported.map(({ loanNo }) => loanNo));
-  const clients = new Map<string, KnownClient>(stored.map((client) => [client.nationalIdKey, client]));
-  // Where the first release stored one ID on two clients, a loan may be with either.
-  const keyOfClient = new Map(stored.map(({ id, nationalIdKey }) => [id, nationalIdKey]));
-  const storedLoans = await readStoredLoans(db, keyOfClient);
+/** Whether the row adds anything to a membership, or why it cannot. */
+function addsMembership({ memberNo, pots }: Membership, { member }: KnownClient): boolean | Fault {
+  if (!member) return true;
+  if (memberNo && member.memberNo && keyOf(memberNo) !== keyOf(member.memberNo))
+    return {
+      column: 'memberNo',
+      cause: `This client is already member ${member.memberNo}.`,
+      kind: 'This client already has another number.',
+    };
+  const differing = POTS.find((pot) => pots[pot] !== member.opening[pot]);
+  if (!differing || totalIn(pots) === 0) return false;
+  const refuse = (cause: string): Fault => ({ column: differing, cause });
+  if (totalIn(member.opening) > 0)
+    return refuse(
+      'This member has other opening balances, from an earlier row or import. Nothing was changed.',
+    );
+  if (member.hasLeft) return refuse('This member has left.');
+  return member.hasMoved
+    ? refuse(
+        'Money has been recorded for this member in the app, and an opening balance could count it twice.',
+      )
+    : true;
+}
 
-  const matches: Matches = { fresh: [], alreadyImported: 0, balancesDiffer: false, rejected: [] };
-  for (const loan of loans) {
-    const { nationalIdKey } = loan;
-    const { fullName, dob, branchId } = loan.client;
-    const known = clients.get(nationalIdKey) ?? planned.get(nationalIdKey);
-    const storedLoan = storedLoans.get(loanKey(nationalIdKey, loan.loanNo));
-    const clash = storedLoan && otherTerms(loan, storedLoan, currency);
-    if (clash) matches.rejected.push(clash);
-    else if (storedLoan) {
-      matches.alreadyImported++;
-      matches.balancesDiffer ||= storedLoan.balance !== loan.balance;
-    } else if (taken.has(loan.loanNo)) {
-      matches.rejected.push(
-        rejection(
-          loan.row,
-          'loanNo',
-          `${loan.loanNo} was already imported for a client with another national ID.`,
-        ),
-      );
-    } else if (known && !isSamePerson(known, loan.client)) {
-      matches.rejected.push(rejection(loan.row, 'nationalId', `This ID belongs to ${known.fullName}.`));
-    } else {
-      const owner = known ?? { id: newId(), fullName, dob, branchId, phone: loan.client.phone };
-      clients.set(nationalIdKey, owner);
-      matches.fresh.push({ ...loan, owner, isNewClient: !known });
+interface Stored {
+  roster: Roster;
+  loansOf(clients: KnownClient[]): StoredLoan[];
+  namesakesOf(row: ImportRow): KnownClient[];
+  taken: Set<string | null>;
+}
+
+/** The same loan where it is in already, null for a new one, or why it is neither. */
+function matchLoan(
+  row: ImportRow,
+  loan: Loan,
+  owner: KnownClient,
+  stored: Stored,
+  currency: string,
+): StoredLoan | Fault | null {
+  const own = stored.loansOf([owner, ...stored.roster.withId(row.nationalIdKey)]);
+  const same = findImported(loan, own);
+  if (same) return otherTerms(loan, same, currency) ?? same;
+  if (loan.loanNo && stored.taken.has(loan.loanNo)) {
+    const cause = 'was already imported for a client with another national ID, name or phone.';
+    return { column: 'loanNo', cause: `${loan.loanNo} ${cause}`, kind: `This ${cause}` };
+  }
+  const theirs = row.nationalIdKey ? [] : stored.loansOf(stored.namesakesOf(row));
+  return madeInApp(loan, [...own, ...theirs]) ?? withNamesake(loan, theirs);
+}
+
+async function readStored(db: Db, orgId: string, rows: ImportRow[], roster: Roster): Promise<Stored> {
+  const clients = await callRoster(db, orgId, rows, roster);
+  const loans = await readStoredLoans(
+    db,
+    clients.map(({ id }) => id),
+  );
+  const named = clients.map((client) => ({ client, nameKey: nameKeyOf(client.fullName) }));
+  const loanNos = rows.flatMap(({ loan }) => loan?.loanNo || []);
+  return {
+    roster,
+    loansOf: (some) => some.flatMap(({ id }) => loans.get(id) ?? []),
+    namesakesOf: (row) => named.filter(({ nameKey }) => nameKey === row.nameKey).map(({ client }) => client),
+    taken: await readTakenNumbers(db, orgId, loanNos),
+  };
+}
+
+const isFault = (outcome: unknown): outcome is Fault =>
+  typeof outcome === 'object' && outcome !== null && 'cause' in outcome;
+
+function closedBranch({ branchId }: KnownClient, { branches }: Reading): Fault | null {
+  const branch = branches.find(({ id }) => id === branchId);
+  const problem = branch && branchProblem(branch);
+  return problem ? { column: 'branch', cause: `This client is in another branch. ${problem}.` } : null;
+}
+
+/** Sorts rows into what is new, what is in already, and clashes. The roster learns of those who are new. */
+export async function matchRows(
+  db: Db,
+  reading: Reading,
+  rows: ImportRow[],
+  roster: Roster,
+): Promise<Matches> {
+  const { id: orgId, currency } = reading.organization;
+  const stored = await readStored(db, orgId, rows, roster);
+  const matches: Matches = { fresh: [], alreadyImported: 0, repeats: [], rejected: [] };
+  for (const row of rows) {
+    const known = findOwner(row, roster);
+    if (isFault(known)) {
+      matches.rejected.push({ row: row.row, faults: [known] });
+      continue;
     }
+    const { fullName, dob, phone, branchId, officerId } = row.client;
+    const details = { fullName, dob, phone, branchId, officerId, nationalIdKey: row.nationalIdKey };
+    const owner = known ?? { ...details, id: newId(), groupId: null, member: null };
+    const same = row.loan && matchLoan(row, row.loan, owner, stored, currency);
+    const adds = row.membership && addsMembership(row.membership, owner);
+    const [loan, membership] = [same ? null : row.loan, adds === true ? row.membership : null];
+    const faults = [same, adds, (loan ?? membership) && closedBranch(owner, reading)].filter(isFault);
+    if (faults.length > 0) {
+      matches.rejected.push({ row: row.row, faults });
+      continue;
+    }
+    if (row.loan && same && !isFault(same)) matches.repeats.push([row.loan, same]);
+    if (!loan && !membership) {
+      matches.alreadyImported++;
+      continue;
+    }
+    matches.fresh.push({
+      ...row,
+      loan,
+      membership,
+      owner,
+      isNewClient: !known,
+      isNewMember: !!membership && !owner.member,
+    });
+    if (membership) {
+      const member = owner.member ?? {
+        memberNo: membership.memberNo,
+        hasLeft: false,
+        hasMoved: false,
+        opening: NO_POTS,
+      };
+      owner.member = { ...member, opening: membership.pots };
+    }
+    roster.add(owner);
   }
   return matches;
 }

@@ -1,4 +1,4 @@
-import { keyOf, type Organization, parseAccountNo } from '@lending/core';
+import { type Organization, parseAccountNo } from '@lending/core';
 import { sql } from 'kysely';
 import { checkedLast } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
@@ -27,26 +27,18 @@ export function addTo<K, V>(lists: Map<K, V[]>, key: K, value: V): void {
   else lists.set(key, [value]);
 }
 
-const PLAIN = /^[\w/ .-]*$/;
-
 export async function openDirectory(reader: Db, organization: Organization): Promise<Directory> {
   const orgId = organization.id;
   const loans = await reader
     .selectFrom('accounts')
-    .select(['number', 'loanNo'])
+    .select(['number', 'loanNoKey'])
     .where('orgId', '=', orgId)
-    .where('loanNo', 'is not', null)
-    .$narrowType<{ loanNo: string }>()
+    .where('loanNoKey', 'is not', null)
+    .where('cancelledAt', 'is', null)
+    .$narrowType<{ loanNoKey: string }>()
     .execute();
   const loanNumbers = new Map<string, number[]>();
-  for (const { number, loanNo } of loans) {
-    // The same key, ten times faster, for a book of 100,000.
-    addTo(
-      loanNumbers,
-      PLAIN.test(loanNo) ? loanNo.replace(/[\W_]/g, '').toUpperCase() : keyOf(loanNo),
-      number,
-    );
-  }
+  for (const { number, loanNoKey } of loans) addTo(loanNumbers, loanNoKey, number);
   const bases = [...new Set(await numbersShownAs(reader, { orgId, kind: 'accounts' }, 0))];
   return { organization, loanNumbers, bases };
 }

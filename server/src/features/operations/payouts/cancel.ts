@@ -56,7 +56,12 @@ async function moveLoanCash(
 }
 
 /** A loan that was recorded by mistake never happened, so it leaves the books on the day that it entered them. */
-export async function cancelStarted(change: Change, locked: LockedAccount, reason: string): Promise<void> {
+export async function cancelStarted(
+  change: Change,
+  locked: LockedAccount,
+  reason: string,
+  { quietly = false } = {},
+): Promise<void> {
   const { tx } = change;
   const payout = await findLivePayout(tx, locked.id);
   const refusal = await cancelRefusal(tx, locked);
@@ -86,7 +91,9 @@ export async function cancelStarted(change: Change, locked: LockedAccount, reaso
       final: Boolean(deposit ?? payout?.refinanced),
       ...(await cancelApplication(change, account, imported ? 'rejected' : 'approved', reason)),
     },
-    text: (name) => `Your ${name} was recorded by mistake and has been cancelled. You owe nothing on it.`,
+    text: quietly
+      ? undefined
+      : (name) => `Your ${name} was recorded by mistake and has been cancelled. You owe nothing on it.`,
   });
   if (!payout) return;
   await editPayout(
@@ -109,6 +116,9 @@ export async function undoCancel(
     payoutId?: string;
     revision: number;
   };
+  // Its row may have been imported again since.
+  if (account.loanNo !== null)
+    throw new Refusal('conflict', 'This loan was imported. Import its row again instead.');
   const [, payout] = payoutId ? await lockPayout(change, payoutId) : [];
   await restoreApplication(change, account, revision, reason);
   if (payout) {

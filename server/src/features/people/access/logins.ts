@@ -67,7 +67,13 @@ async function selectLogins(
       ...organization
     } = owner;
     const person: Person = { kind: role ? 'staff' : 'client', id: personId };
-    const details = { role: role ?? ('customer' as const), name: personName, phone, email, nationalId };
+    const details = {
+      role: role ?? ('customer' as const),
+      name: personName,
+      phone,
+      email,
+      nationalId: nationalId || null,
+    };
     const secrets = { passwordHash, setupCodeHash, setupCodeExpiresAt, hasAuthenticator: confirmed === true };
     return active === false ? [] : [{ id: loginId, organization, person, ...details, ...secrets }];
   });

@@ -8,6 +8,7 @@ import {
   type NewCheck,
   type Quota,
   Refusal,
+  incompleteProblem,
 } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { type Change, makeChange } from '../../../change';
@@ -65,6 +66,8 @@ async function reserve(
   if (first && (first.result || first.createdAt >= reservationCutOff(now))) return first;
   if (first) await dropReservation(tx, id);
 
+  const incomplete = incompleteProblem(client);
+  if (incomplete) throw new Refusal('conflict', incomplete);
   if (!quota.connected) throw new Refusal('not_connected', CHECKS_NOT_CONNECTED);
   const limit = limitRefusal(quota);
   if (limit) throw limit;

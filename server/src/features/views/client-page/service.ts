@@ -1,4 +1,4 @@
-import { applicantProblem, type ClientDetail, found } from '@lending/core';
+import { applicantProblem, type ClientDetail, found, incompleteProblem } from '@lending/core';
 import type { Caller } from '../../../caller';
 import { todayOf } from '../../../change';
 import type { Context } from '../../../context';
@@ -32,7 +32,8 @@ export async function getClientDetail(
     listClientChecks(context, caller, clientId, { limit: 5 }),
   ]);
   const home = found(branch, 'Branch');
-  const applicationProblem = branchProblem(home) ?? applicantProblem(client.dob, today);
+  const applicationProblem =
+    branchProblem(home) ?? incompleteProblem(client) ?? applicantProblem(client.dob, today);
   return {
     ...client,
     branchName: home.name,

@@ -83,7 +83,7 @@ export function clientsSheet(source: Source): Sheet {
       column('Full name', 'text', ({ fullName }) => fullName),
       column('Phone', 'text', ({ phone }) => phone),
       column('National ID', 'text', ({ nationalId }) => nationalId),
-      column('Date of birth', 'day', ({ dob }) => dob),
+      column('Date of birth', 'day', ({ dob }) => dob || null),
       column('E-mail', 'text', ({ email }) => email),
       column('Address', 'text', ({ address }) => address),
       column('Employer', 'text', ({ employer }) => employer),

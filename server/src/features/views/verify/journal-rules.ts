@@ -42,6 +42,8 @@ const BOOKS_OF: Record<EntryKind, Book[]> = {
   unmatched_received: ['unmatched', ...MONEY],
   unmatched_assigned: ['unmatched', ...MONEY],
   unmatched_returned: ['unmatched', ...MONEY],
+  pot_opening: ['opening', ...POTS],
+  pot_opening_undone: ['opening', ...POTS],
   pot_payment: [...MONEY, ...POTS],
   pot_reversal: [...MONEY, ...POTS, 'owed_by_clients'],
   pot_withdrawal: [...POTS, ...MONEY, 'owed_by_clients'],
