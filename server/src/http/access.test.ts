@@ -70,7 +70,7 @@ test('every route, as each kind of person, gives what it should and nothing more
       for (const { name: who, role, login, outsider } of people) {
         [caller, outside] = [lender.signIn(...login), outsider];
         const reply = await call(caller);
-        const ownsNothing = path.startsWith('/imports') && !path.endsWith('/undo');
+        const ownsNothing = /^\/(imports|uploads)/.test(path) && !path.endsWith('/undo');
         const targeted =
           !ownsNothing && (attempt.id !== undefined || namesARecord.test(JSON.stringify(attempt)));
         // A filter may also answer with an empty list, and a customer's Home takes no branch.

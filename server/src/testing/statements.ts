@@ -41,27 +41,19 @@ export async function makeBulkRecords({ manager, officer }: TestLender, accountI
   const lines = [{ id: randomUUID(), accountId, amount: 70 }];
   const body = { id: randomUUID(), channel: 'bank', reference: 'PRIVATE-BATCH', total: 70, lines };
   const batch = await officer.post('/payment-batches', body);
-  const statement: StatementLine[] = [
-    ['PRIVATE-BATCH', 80, ''],
-    ['PRIVATE-1', 30, 'Private stall'],
-    ['PRIVATE-2', 40, 'Private rent'],
-  ];
-  const { paidOn } = batch;
-  const dated = statement.map(([reference, amount, text]): StatementLine => [
-    reference,
-    amount,
-    text,
-    '',
-    paidOn,
-  ]);
-  await sendStatement(manager, dated, { channel: 'bank' });
-  const [assigned, unmatched] = (await manager.get('/unmatched-money')).items;
-  await manager.post(`/unmatched-money/${assigned.id}/assign`, { accountId, remember: true });
+  const post = (reference: string, amount: number, text: string): Promise<Reply> =>
+    sendStatement(manager, [[reference, amount, text, '', batch.paidOn]], { channel: 'bank' });
   const first = async (path: string): Promise<Json> => (await manager.get(path)).items[0];
-  return {
-    batch,
-    unmatched,
-    knownPayer: await first('/known-payers'),
-    difference: await first('/amount-differences'),
-  };
+  async function newKnownPayer(): Promise<string> {
+    const reference = randomUUID();
+    await post(reference, 30, `Private stall ${reference.replace(/\d/g, 'z')}`);
+    const { id } = await first(`/unmatched-money?search=${reference}`);
+    await manager.post(`/unmatched-money/${id}/assign`, { accountId, remember: true });
+    return (await first('/known-payers')).id;
+  }
+  await newKnownPayer();
+  await post('PRIVATE-BATCH', 80, '');
+  await post('PRIVATE-2', 40, 'Private rent');
+  const [unmatched, difference] = [await first('/unmatched-money'), await first('/amount-differences')];
+  return { batch, unmatched, difference, newKnownPayer };
 }

@@ -15,7 +15,7 @@ export default (r: Json): Expectations => ({
   'POST /unmatched-money/:id/refund': ['ma', once(of(r.unmatched, reference))],
   'POST /unmatched-money/:id/dismiss': ['ma', once(of(r.unmatched, reason))],
   'GET /known-payers': ['ma', {}],
-  'DELETE /known-payers/:id': ['ma', once(of(r.knownPayer))],
+  'DELETE /known-payers/:id': ['ma', once({ id: r.newKnownPayer })],
   'GET /amount-differences': ['ma', {}],
   'POST /amount-differences/:id/accept': ['ma', once(of(r.difference))],
   'GET /references': ['oma', { query: { search: 'PRIVATE-REF' } }],
@@ -28,8 +28,5 @@ export default (r: Json): Expectations => ({
   'POST /payment-batches/:id/reverse': ['ma', once(of(r.batch, reason))],
   'GET /collection-sheet': ['oma', {}, inBranch(r)],
   'GET /collection-sheet.csv': ['oma', {}, inBranch(r)],
-  'POST /collection-sheet/read': [
-    'oma',
-    asksOnly({ body: spreadsheetOf(`Account,Amount\n${r.account.accountNo},10`) }),
-  ],
+  'POST /collection-sheet/read': ['oma', asksOnly({ body: spreadsheetOf('Account,Amount\nA19999,10') })],
 });
