@@ -129,7 +129,7 @@ test("neither sends nor changes another person's, another server's, damaged or n
   await storeItems(
     { id: 'a', takenBy: 'officer-2' },
     { id: 'b', serverAddress: 'https://other.test' },
-    { id: 'c', version: 2 },
+    { id: 'c', version: 99 },
     { id: 'mine' },
   );
   await AsyncStorage.setItem('queue:d', '{"version":1,"id');
