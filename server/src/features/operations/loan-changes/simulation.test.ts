@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { expectReportsToAgree, expectSlippingToAgree } from '../../../testing/agreement';
 import type { Json } from '../../../testing/api';
 import { netsOf } from '../../../testing/book';
 import { type Changing, startChanging } from '../../../testing/loan-changes';
@@ -307,6 +308,9 @@ test(
       });
     }
     await compare(world, world.loans);
+    const earlier = dateOf(world.today - 45);
+    for (const query of [{}, { to: earlier }]) await expectReportsToAgree(world.lender.manager, query);
+    await expectSlippingToAgree(world.lender.manager, earlier);
     expect(world.done.size).toBe(13);
     await world.expectSound();
   },

@@ -43,6 +43,43 @@ test('ageing puts whole principals in bands, whose rates are a setting that clos
   expect(await bandsOn('2027-03-01')).toEqual([[1_750_000, 35_000]]);
 });
 
+test('a report of a time before an import says so, and old instalments are arrears but were never due here', async () => {
+  const { admin, branches, moveTo } = await startLender();
+  const form = new FormData();
+  const header =
+    'Loan no,Full name,Phone,National ID,Date of birth,Branch,Principal,Monthly rate %,Term months,Disbursed on,Paid to date';
+  form.set(
+    'file',
+    new File(
+      [`${header}\nL-1,Zoe Akelo,0772000001,CF900001,1990-04-12,Kampala,1000000,5,4,2026-10-02,300000`],
+      'book.csv',
+    ),
+  );
+  await admin.request({ method: 'POST', url: '/imports', payload: form });
+  await moveTo('2027-02-10');
+  const importedOn = async (path) => (await admin.get(`/reports/${path}`)).importedOn;
+  for (const name of ['portfolio', 'earnings', 'income-and-costs', 'slipping']) {
+    expect(
+      [await importedOn(`${name}?from=2027-01-14`), await importedOn(`${name}?from=2027-01-15`)],
+      name,
+    ).toEqual(['2027-01-15', null]);
+  }
+  for (const name of ['ageing', 'trial-balance', 'balance-sheet']) {
+    expect(
+      [await importedOn(`${name}?to=2027-01-14`), await importedOn(`${name}?to=2027-01-15`)],
+      name,
+    ).toEqual(['2027-01-15', null]);
+  }
+  expect(await importedOn(`portfolio?branchId=${branches[1].id}`)).toBeNull();
+  expect((await admin.get('/reports/slipping?from=2026-12-01')).total).toMatchObject({
+    due: 300_000,
+    duePaid: 0,
+    arrears: 900_000,
+  });
+  await expectSlippingToAgree(admin, '2026-12-01');
+  await expectReportsToAgree(admin, { to: '2027-01-20' });
+});
+
 test('who is slipping, with rescheduled and written-off loans, agrees with every other report', async () => {
   const { lend, pay, manager, officer, moveTo } = await startLender();
   const [good, late, changed, lost] = [await lend(), await lend(), await lend(), await lend()];

@@ -29,8 +29,9 @@ export async function importAfter(db: Db, scope: Scope, day: Day): Promise<Day |
   const { rows } = await sql<{ day: Day }>`
     select day from postings
     where "orgId" = ${scope.orgId} and book = 'opening' and day > ${day} and ${inBranches(scope, 'branchId')}
-      and exists (select 1 from journal where number = "entryNumber" and kind = 'import' and reverses is null)
-      and not exists (select 1 from journal where reverses = "entryNumber")
+      and exists (
+        select 1 from journal join accounts on accounts.number = "accountNumber"
+        where journal.number = "entryNumber" and kind = 'import' and "cancelledAt" is null)
     order by day desc limit 1`.execute(db);
   return rows[0]?.day ?? null;
 }
