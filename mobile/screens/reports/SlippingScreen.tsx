@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   addDays,
   arrearsRoutes,
@@ -19,6 +20,7 @@ import {
   Page,
   PagedList,
   Sheet,
+  Stack,
 } from '@/components/base';
 import { WhoseLoans } from '@/components/reports/ReportFilters';
 import { daysInWords, Definitions, ImportNotice } from '@/components/reports/ReportNotes';
@@ -144,7 +146,7 @@ function Totals({ slipping, filter }: { slipping: Slipping; filter: ReportFilter
   const [explained, setExplained] = useState(false);
   const range = { from: slipping.from, to: slipping.to };
   return (
-    <>
+    <Stack style={styles.totals}>
       <ImportNotice importedOn={slipping.importedOn} />
       <Card rows title={daysInWords(range)}>
         <SlippingRows figures={slipping.total} loans={filter} range={range} onOpen={go.open} />
@@ -168,6 +170,9 @@ function Totals({ slipping, filter }: { slipping: Slipping; filter: ReportFilter
       {explained && (
         <Definitions figures={[due, duePaid, collected, arrears, par30Pct, outstanding, rescheduled]} />
       )}
-    </>
+    </Stack>
   );
 }
+
+// A wide window sets a list's header in a row, where these need a line of their own.
+const styles = StyleSheet.create({ totals: { width: '100%' } });
