@@ -28,7 +28,8 @@ import { paymentParts } from '@/utils/paymentPapers';
 export function PaymentStatusScreen({ route: { params } }: ScreenProps<'PaymentStatus'>): ReactElement {
   const { read, slow } = usePaymentStatus(params.id);
   const payment = read.data;
-  const cutOff = !useOnline() || (read.failure !== undefined && !isOutOfReach(read.failure));
+  const online = useOnline();
+  const cutOff = !online || (read.failure !== undefined && !isOutOfReach(read.failure));
   const unknown = !payment || payment.status === 'pending';
   return (
     <Page

@@ -26,6 +26,7 @@ test('every route, as each kind of person, gives what it should and nothing more
       role: 'a',
       login: ['staffId', rival.staffIds.admin],
       outsider: true,
+      otherLender: true,
     },
     { name: 'the customer', role: 'c', login: ['clientId', records.client.id] },
     { name: 'the officer', role: 'o', login: ['staffId', lender.staffIds.officer] },
@@ -43,10 +44,12 @@ test('every route, as each kind of person, gives what it should and nothing more
   const recordIds = Object.values(records)
     .flatMap((record) => record.id ?? record.quoteId ?? [])
     .filter((id) => id.length > 10);
-  const secrets = new RegExp(
-    ['private', records.client.phone.slice(-9), records.account.accountNo, ...recordIds].join('|'),
-    'i',
-  );
+  // These belong to the lender, not to a branch or a client.
+  const lenderWideIds = [records.loanType.id, records.group.id, records.payCode.id];
+  const secretsBeside = (ids) =>
+    new RegExp(['private', records.client.phone.slice(-9), records.account.accountNo, ...ids].join('|'), 'i');
+  const secrets = secretsBeside(recordIds);
+  const branchSecrets = secretsBeside(recordIds.filter((id) => !lenderWideIds.includes(id)));
   const namesARecord = new RegExp([records.branchId, ...recordIds].join('|'));
   const faults = [];
 
@@ -67,10 +70,10 @@ test('every route, as each kind of person, gives what it should and nothing more
       }
       if (allowed === 'public') continue;
 
-      for (const { name: who, role, login, outsider } of people) {
+      for (const { name: who, role, login, outsider, otherLender } of people) {
         [caller, outside] = [lender.signIn(...login), outsider];
         const reply = await call(caller);
-        const ownsNothing = /^\/(imports|uploads)/.test(path) && !path.endsWith('/undo');
+        const ownsNothing = attempt.ownerless || (!otherLender && lenderWideIds.includes(attempt.id));
         const targeted =
           !ownsNothing && (attempt.id !== undefined || namesARecord.test(JSON.stringify(attempt)));
         // A filter may also answer with an empty list, and a customer's Home takes no branch.
@@ -83,7 +86,7 @@ test('every route, as each kind of person, gives what it should and nothing more
           right =
             [200, 400, 409].includes(reply.status) ||
             (role === 'c' && attempt.query?.branchId && reply.status === 404);
-        if (!right || (outsider && secrets.test(JSON.stringify(reply.body))))
+        if (!right || (outsider && (otherLender ? secrets : branchSecrets).test(JSON.stringify(reply.body))))
           faults.push(describe(who, reply));
       }
     }

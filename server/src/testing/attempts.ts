@@ -9,6 +9,8 @@ export interface Attempt {
   body?: object;
   /** Sets the scene in which the call succeeds. It may return what to change in the attempt, and who calls. */
   given?: (lender: TestLender) => Promise<(Attempt & { by?: Api }) | void>;
+  /** Its `:id` names nobody's record, so everyone who may call it gets an answer of their own. */
+  ownerless?: true;
   /** Why this edit or decision needs no `seen`. */
   unseen?: string;
   /** Why a repeat of this write may have an effect of its own. */

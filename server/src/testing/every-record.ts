@@ -16,7 +16,7 @@ export function uploadOf(content: Buffer | string = Buffer.from(ONE_PIXEL_PNG, '
 export const TERMS = { product: 'cash_loan', principal: 1_000_000, termMonths: 4, monthlyRatePct: 5 };
 
 export const LOAN_TYPE = {
-  name: 'Private loan',
+  name: 'Market loan',
   product: 'cash_loan',
   frequency: 'weekly',
   method: 'flat',

@@ -4,7 +4,7 @@ import { asksOnly, type Expectations, fresh, inBranch, of, once, reason, referen
 import { spreadsheetOf, statementOf } from '../statements';
 
 export default (r: Json): Expectations => ({
-  'GET /uploads/:id/progress': ['oma', { id: randomUUID() }],
+  'GET /uploads/:id/progress': ['oma', { id: randomUUID(), ownerless: true }],
   'POST /provider-statements': [
     'ma',
     { query: { channel: 'bank' }, body: spreadsheetOf(statementOf([['FT-77', 10, 'Nobody']])) },

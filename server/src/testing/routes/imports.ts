@@ -7,6 +7,6 @@ export default (records: Json): Expectations => ({
   'POST /imports': ['a', { body: uploadOf('Not a book'), repeats: 'Its own tests import a book twice' }],
   'GET /imports': ['a', {}],
   'POST /imports/:id/undo': ['a', once(of(records.imported, reason))],
-  'GET /imports/:id/progress': ['a', { id: randomUUID() }],
+  'GET /imports/:id/progress': ['a', { id: randomUUID(), ownerless: true }],
   'GET /imports/template.csv': ['a', {}],
 });

@@ -17,6 +17,7 @@ export default (r: Json): Expectations => ({
     'a',
     {
       id: 'reversal',
+      ownerless: true,
       body: { wording: 'Risiti {receipt} ya {amount} imefutwa. Salio la {account}: {balance}.' },
     },
   ],
