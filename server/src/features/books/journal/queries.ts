@@ -3,7 +3,7 @@ import type { Entry } from './post';
 
 /** An account or a source must be named, because only those have an index. */
 type EntryFilter = ({ accountNumber: number } | { sourceId: string }) &
-  Partial<Pick<Entry, 'kind' | 'paymentId' | 'accountNumber' | 'clientId'>>;
+  Partial<Pick<Entry, 'kind' | 'paymentId' | 'accountNumber'>>;
 
 /** The entries that match, have not been mirrored and mirror nothing, oldest first. */
 export function readStandingEntries(db: Db, filter: EntryFilter): Promise<Entry[]> {

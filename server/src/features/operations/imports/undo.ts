@@ -6,6 +6,7 @@ import type { Context } from '../../../context';
 import type { Scope } from '../../../db/scope';
 import type { Db, Row } from '../../../db/tables';
 import { inLendersTurn } from '../../base/spreadsheets/turns';
+import type { Entry } from '../../books/journal/post';
 import { readStandingEntries } from '../../books/journal/queries';
 import { lockAccount } from '../../books/loans/balance';
 import { getMember, lockMember } from '../../books/savings/members';
@@ -49,7 +50,8 @@ function loanStep(scope: Scope, id: string, reason: string): Step {
   };
 }
 
-function memberStep(scope: Scope, clientId: string, importId: string): Step {
+function memberStep(scope: Scope, entry: Entry & { clientId: string }): Step {
+  const { clientId } = entry;
   async function check(db: Db): Promise<void> {
     if (!(await restsOnOpening(db, clientId))) return;
     const { memberNo } = await getMember(db, scope, clientId);
@@ -59,14 +61,10 @@ function memberStep(scope: Scope, clientId: string, importId: string): Step {
     check,
     async undo(change) {
       await lockMember(change.tx, scope, clientId);
-      const [entry] = await readStandingEntries(change.tx, {
-        clientId,
-        kind: 'pot_opening',
-        sourceId: importId,
-      });
-      if (!entry) return;
+      const mirror = change.tx.selectFrom('journal').select('number').where('reverses', '=', entry.number);
+      if (await mirror.executeTakeFirst()) return;
       await check(change.tx);
-      await undoOpening(change, { ...entry, clientId });
+      await undoOpening(change, entry);
     },
   };
 }
@@ -84,7 +82,9 @@ async function readSteps(db: Db, scope: Scope, id: string, reason: string): Prom
   const openings = await readStandingEntries(db, { sourceId: id, kind: 'pot_opening' });
   return [
     ...accounts.map((account) => loanStep(scope, account.id, reason)),
-    ...openings.flatMap(({ clientId }) => (clientId ? memberStep(scope, clientId, id) : [])),
+    ...openings.flatMap(({ clientId, ...entry }) =>
+      clientId ? memberStep(scope, { ...entry, clientId }) : [],
+    ),
   ];
 }
 
