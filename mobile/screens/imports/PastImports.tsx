@@ -33,7 +33,7 @@ export function PastImports({ onUndone }: { onUndone: (id: string) => void }): R
           route={importRoutes.undo}
           options={{ params: { id: undoing.id }, onSaved: ({ id }) => onUndone(id) }}
           title={`Undo the import of ${contentsOf(undoing)}?`}
-          message="Its loans are cancelled and its opening balances taken back, so that the file can be imported again. Clients stay, and nobody is texted. It is refused once a payment rests on it."
+          message="Its loans are cancelled and its opening balances taken back, so that the file can be imported again. Clients stay, and only members are texted. It is refused once a payment rests on it."
           action="Undo import"
           danger
           done="Import undone"

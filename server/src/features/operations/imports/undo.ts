@@ -90,7 +90,7 @@ async function readSteps(db: Db, scope: Scope, id: string, reason: string): Prom
 
 /**
  * Checks everything first, and then goes a batch at a time, so that other work carries on. If it is interrupted, or
- * a payment arrives meanwhile, asking again does the rest. Clients and member numbers stay, and nobody is texted.
+ * a payment arrives meanwhile, asking again does the rest. Clients and member numbers stay, and only members are texted.
  */
 export function undoImport(
   context: Context,
