@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statfsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { expect, test } from 'vitest';
 import { databaseFile } from '../db/folder';
 import { runLending } from '../testing/command';
+import { addMember } from '../testing/members';
 import { expectSafeRestore } from '../testing/restore';
 import { scratchLocation, serveForTest, startLenderOn } from '../testing/served';
 import { dailyBackupJob } from './job';
@@ -85,12 +87,23 @@ test('--replace sets the old database aside, even a damaged one', async () => {
 test('--replace lists what the old database held that the backup does not', async () => {
   const { lender, account, backup } = await lenderWithBackup();
   const { receiptNo } = await lender.pay(account.id, 700);
+  await addMember(lender, { savings: 900 }, account.clientId);
+  const withdrawal = { id: randomUUID(), amount: 400, channel: 'cash' };
+  await lender.officer.post(`/clients/${account.clientId}/pots/savings/withdrawals`, withdrawal);
+  await lender.manager.post(`/pot-withdrawals/${withdrawal.id}/approve`, { net: 400 });
   await lender.admin.patch(`/staff/${lender.staffIds.secondManager}`, { active: false });
   const data = await scratchFolder();
   await runLending(['backup', databaseFile(data), '--data', lender.location.dataDir]);
   expect((await restore(backup, data, '--replace')).output).toMatch(
     new RegExp(
-      `also held:\n.*manager, deactivated\n.*${receiptNo}.*${account.accountNo}, UGX 700, cash, received\nEveryone`,
+      [
+        'also held:',
+        '.*manager, deactivated',
+        '.*Payout: .*savings, UGX 400, cash, sent',
+        `.*${receiptNo}.*${account.accountNo}, UGX 700, cash, received`,
+        '.*savings, UGX 900, cash, received',
+        'Everyone',
+      ].join('\n'),
     ),
   );
 });

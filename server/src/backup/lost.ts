@@ -4,7 +4,8 @@ import { codeOf } from '../db/faults';
 
 interface Money {
   number: number;
-  accountNumber: number;
+  /** Null for a member's pots. */
+  accountNumber: number | null;
   fullName: string;
   channel: string;
   amount: number;
@@ -19,7 +20,7 @@ const changedSince = (table: 'payments' | 'payouts', amount: string): string => 
   from replaced.${table} row
   join replaced.clients on clients.id = row.clientId
   join replaced.organizations on organizations.id = row.orgId
-  join replaced.accounts on accounts.id = row.accountId
+  left join replaced.accounts on accounts.id = row.accountId
   where not exists (select 1 from main.${table} kept where kept.id = row.id and kept.status = row.status)
   order by row.number`;
 
@@ -36,7 +37,8 @@ function describeMoney({
   channel,
   status,
 }: Money): string {
-  return `${createdAt}, ${fullName}, ${accountNoOf(accountNumber)}, ${formatMoney(amount, currency)}, ${channel}, ${status}`;
+  const place = accountNumber === null ? 'savings' : accountNoOf(accountNumber);
+  return `${createdAt}, ${fullName}, ${place}, ${formatMoney(amount, currency)}, ${channel}, ${status}`;
 }
 
 /** What a SQLite database holds that the backup replacing it does not. Empty where it is too damaged to say. */

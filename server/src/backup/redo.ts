@@ -3,11 +3,12 @@ import type { RestoredLender } from '../features/operations/recovery/restored';
 
 const STEPS = [
   'Everyone has been signed out, and setup codes no longer work. Redo what happened after the backup:',
-  '  1. Before anyone else signs in, deactivate staff who have left, and redo changes of role, phone and password.',
-  '  2. Add the clients, loans and imports that are missing.',
+  '  1. Before anyone else signs in, deactivate staff who have left, and redo changes of role, phone, password and authenticator.',
+  '  2. Add the clients, loans and imports that are missing. Give missing members their own numbers before adding new ones.',
   "  3. Enter the later payments from their SMS receipts, the officers' counts and the providers' statements.",
   "  4. Look for each loan listed above in the provider's statement and the cash book. It needs approving again.",
   '     Record one that was paid out as a transfer made outside the app, so that it is not sent twice.',
+  "  5. Record the members' withdrawals, share-outs and refunds that were paid since. Until then that money shows as still theirs.",
 ];
 
 function describeLender({

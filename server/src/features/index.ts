@@ -32,6 +32,7 @@ import { checkoutEndpoints } from './operations/checkout/routes';
 import { paymentRequestEndpoints } from './operations/payment-requests/routes';
 import { heldMoneyEndpoints } from './operations/held-money/routes';
 import { attentionEndpoints } from './views/attention/routes';
+import { approvalEndpoints } from './operations/approvals/routes';
 import { checkEndpoints } from './people/checks/routes';
 import { applicationReviewEndpoints } from './views/application-review/routes';
 import { clientEditEndpoints } from './operations/client-edits/routes';
@@ -68,6 +69,7 @@ export const endpoints: Endpoint[] = [
   ...messageEndpoints,
   ...loanTypeEndpoints,
   ...checkEndpoints,
+  ...approvalEndpoints,
   ...heldMoneyEndpoints,
   ...paymentRequestEndpoints,
   ...checkoutEndpoints,

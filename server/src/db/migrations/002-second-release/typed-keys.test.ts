@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { countRepeatedReferences } from '../../../features/operations/payments/references';
 import { identityOf } from '../../../features/people/clients/keys';
@@ -35,4 +36,16 @@ test("the first release's IDs and references that now collide are all kept, and 
   expect(await db.selectFrom('checks').select('identity').execute()).toEqual([
     { identity: identityOf(checked) },
   ]);
+});
+
+test("a first-release check matches nobody where its client's identity was edited after it", async () => {
+  const store = connect(await firstReleaseDatabase('version-1.sql'));
+  onTestFinished(store.close);
+  await store.transact((tx) =>
+    sql`insert into audit ("orgId", "actorKind", entity, "entityId", action, "after", at)
+      select "orgId", 'staff', 'client', "clientId", 'edited', '{"dob":"1991-04-12"}', '2027-02-01T00:00:00.000Z'
+      from checks`.execute(tx),
+  );
+  await migrate(store);
+  expect(await store.db.selectFrom('checks').select('identity').execute()).toEqual([{ identity: '' }]);
 });

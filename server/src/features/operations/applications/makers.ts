@@ -12,6 +12,7 @@ export async function readManagers(db: Db, orgId: string): Promise<string[]> {
     .where('orgId', '=', orgId)
     .where('role', '!=', 'officer')
     .where('active', '=', true)
+    .where('readOnly', '=', false)
     .execute();
   return managers.map(({ id }) => id);
 }

@@ -31,6 +31,23 @@ test("another name, national ID or birth date undoes the client's approvals and 
   });
 });
 
+test('an ID check that fails after an approval undoes it, and a failed credit check does not', async () => {
+  const lender = await startLender();
+  const { manager, staffIds } = lender;
+  const { id, clientId } = await lender.approve();
+  const path = `/applications/${id}`;
+  async function fail(kind) {
+    await lender.standIn('/script', { nextCheck: 'fail' });
+    await manager.post(`/clients/${clientId}/checks`, { id: randomUUID(), kind });
+    return manager.get(path);
+  }
+  expect((await fail('credit')).status).toBe('approved');
+  expect(await fail('id')).toMatchObject({ status: 'submitted', createdBy: staffIds.admin });
+  expect((await manager.try.post(`${path}/disburse`, { id: randomUUID(), ...BY_BANK })).status).toBe(409);
+  await manager.post(`${path}/approve`);
+  await manager.post(`${path}/disburse`, { id: randomUUID(), ...BY_BANK });
+});
+
 test('a loan whose collateral was changed or released is not paid out until it is approved again', async () => {
   const lender = await startLender();
   const { manager } = lender;
@@ -75,4 +92,13 @@ test('a withdrawal that waits for the customer ends when their identity changes'
   expect((await offer()).status).toBe(200);
   await lender.officer.patch(`/clients/${clientId}`, { nationalId: 'OTHER1' });
   expect((await offer()).body.message).toContain('have it approved again');
+
+  await lender.standIn('/script', { nextCheck: 'fail' });
+  await manager.post(`/clients/${clientId}/checks`, { id: randomUUID(), kind: 'id' });
+  const { accountId } = await manager.get(`/applications/${id}`);
+  await manager.post(`/accounts/${accountId}/cancel`, { reason: 'Details changed' });
+  expect(await manager.get(`/applications/${id}`)).toMatchObject({
+    status: 'submitted',
+    createdBy: lender.staffIds.officer,
+  });
 });

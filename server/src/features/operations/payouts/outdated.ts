@@ -22,9 +22,10 @@ export async function outdatePayouts(
     .select('id')
     .where('clientId', '=', clientId)
     .where('status', '<>', 'closed');
+  // A change that is no staff member's must not clear the name of one who may not approve.
   const outdated = await tx
     .updateTable('payouts')
-    .set({ outdatedReason: reason, outdatedBy: actor.kind === 'staff' ? actor.id : null })
+    .set({ outdatedReason: reason, ...(actor.kind === 'staff' && { outdatedBy: actor.id }) })
     .where('clientId', '=', clientId)
     .where('accountId', 'in', applicationId ? open.where('applicationId', '=', applicationId) : open)
     .returningAll()

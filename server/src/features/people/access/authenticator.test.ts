@@ -1,6 +1,8 @@
 import { createHmac } from 'node:crypto';
+import { MINUTE_MS } from '@lending/core';
 import { Secret } from 'otpauth';
 import { expect, test } from 'vitest';
+import { shiftedBy } from '../../../clock';
 import { DEMO_PASSWORD as password } from '../../../demo/people';
 import { startLender } from '../../../testing/lender';
 import { beginSignIn, signIn, textsTo } from '../../../testing/sign-in';
@@ -83,6 +85,18 @@ test('neither a setup code nor a login that shares the phone and password gets r
   expect(challenge.byAuthenticator).toBe(true);
   const chosen = { ...challenge, code: codeOf(lender, secret, 1), password: 'mango boda sunrise' };
   expect((await lender.nobody.post('/auth/set-password', chosen)).role).toBe('manager');
+});
+
+test('guesses at an authenticator count after the SMS code of a login that shares its phone has lapsed', async () => {
+  const lender = await startLender();
+  const { recoveryCodes } = await enrol(lender, lender.manager);
+  await lender.customer((await lender.addClient({ phone: MANAGER })).id).get('/me');
+  const { challengeId } = await beginSignIn(lender, MANAGER);
+  await lender.moveTo(shiftedBy(lender.demo.clock.now(), 6 * MINUTE_MS));
+  const statuses = [];
+  for (const code of [...Array(5).fill('000000'), recoveryCodes[0]])
+    statuses.push((await lender.nobody.try.post('/auth/verify-code', { challengeId, code })).status);
+  expect(statuses).toEqual(Array(6).fill(401));
 });
 
 test('an administrator can require it of managers, and remove a lost one', async () => {

@@ -141,7 +141,7 @@ async function holdChallenge(attempt: Attempt, challengeId: string): Promise<Ope
   return { row, logins, counters, shared: ids.length > 1 };
 }
 
-/** Checks a security code. A returned refusal has been counted as a failure. */
+/** Checks a security code. A refusal is returned, not thrown, so that the failure stays counted. */
 export async function answerChallenge(
   attempt: Attempt,
   purpose: Purpose,
@@ -161,7 +161,12 @@ export async function answerChallenge(
     });
   }
   if (shiftedBy(row.sentAt, CODE_LIFE_MS) <= attempt.now) {
-    throw incorrectDetails({ fields: { code: 'This code is too old. Ask for a new one.' } });
+    const fields = { code: 'This code is too old. Ask for a new one.' };
+    // Where a login with an authenticator shares the challenge, it was a guess at that one's code all the same.
+    const guessedAt = logins.filter((login) => login !== texted && !alsoTexted.includes(login));
+    const theirs = counters.filter(({ subject }) => guessedAt.some(({ id }) => id === subject));
+    await countFailure(attempt, theirs, guessedAt);
+    return incorrectDetails({ fields });
   }
   if (row.codeHash === hashCode(challengeId, code)) return { ...challenge, logins: [texted, ...alsoTexted] };
   return countFailure(attempt, counters, logins, {

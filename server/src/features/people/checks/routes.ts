@@ -2,7 +2,6 @@ import { checkRoutes } from '@lending/core';
 import { endpoint, type Endpoint } from '../../../http/endpoint';
 import { getClient } from '../clients/queries';
 import { listClientChecks } from './queries';
-import { runCheck } from './run';
 import { waiveFee } from './waive';
 
 export const checkEndpoints: Endpoint[] = [
@@ -10,9 +9,6 @@ export const checkEndpoints: Endpoint[] = [
     const client = await getClient(context.store.db, caller.scope, params.id);
     return listClientChecks(context, caller, client.id, query);
   }),
-  endpoint(checkRoutes.run, (context, { caller, params, body }) =>
-    runCheck(context, caller, params.id, body),
-  ),
   endpoint(checkRoutes.waiveFee, (context, { caller, params, body }) =>
     waiveFee(context, caller, params.id, body.reason),
   ),

@@ -25,6 +25,8 @@ import { presentCheck } from './queries';
 import { countChecks, noteProviderLimit, readPlan, readQuota, reservationCutOff } from '../plan/quota';
 
 type CheckRow = Row<'checks'>;
+/** Called in the transaction that saves the result. */
+type OnFailedId = (change: Change, clientId: string) => Promise<void>;
 
 function findCheck(tx: Db, id: string): Promise<CheckRow | undefined> {
   return tx.selectFrom('checks').selectAll().where('id', '=', id).executeTakeFirst();
@@ -90,6 +92,7 @@ async function saveOutcome(
   change: Change,
   id: string,
   outcome: Exclude<CheckOutcome, { result: 'limit_reached' }>,
+  onFailedId: OnFailedId,
 ): Promise<CheckRow> {
   const { tx, now } = change;
   const plan = await readPlan(tx, change.organization.id, 'lock');
@@ -110,6 +113,7 @@ async function saveOutcome(
     action: 'run',
     after: { kind: check.kind, result: edits.result, fee: edits.fee },
   });
+  if (check.kind === 'id' && edits.result === 'fail') await onFailedId(change, check.clientId);
   return { ...check, ...edits };
 }
 
@@ -118,6 +122,7 @@ export async function runCheck(
   caller: Caller,
   clientId: string,
   request: NewCheck,
+  onFailedId: OnFailedId,
 ): Promise<Check> {
   const { store, log } = context;
   const { id, kind } = request;
@@ -139,6 +144,6 @@ export async function runCheck(
     });
   }
   if (outcome.result === 'error') log.warn({ checkId: id, reason: outcome.reason }, 'check failed');
-  const saved = await makeChange(context, caller, (change) => saveOutcome(change, id, outcome));
+  const saved = await makeChange(context, caller, (change) => saveOutcome(change, id, outcome, onFailedId));
   return presentCheck({ ...client, ...saved });
 }
