@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { type Day, type Payoff, paymentRoutes, repaymentRefusal, totalOfPots } from '@lending/core';
 import { toast } from '@/components/base/toast';
-import { type Payable, takePayment } from '@/store/offline/takePayment';
+import { type Payable, type Taken, takePayment } from '@/store/offline/takePayment';
 import { store, useStoreState } from '@/store/store';
 import type { Outcome } from '@/services/failure';
 import { withPotParts } from '@/utils/potParts';
@@ -30,8 +30,8 @@ function useSuggestedAmount(toCollect: number): [amount: number, keep: (amount: 
 }
 
 interface Taking {
-  deliver: (body: BodyOf<typeof paymentRoutes.record>) => Promise<Outcome<'stored' | 'queued'>>;
-  onSaved: () => void;
+  deliver: (body: BodyOf<typeof paymentRoutes.record>) => Promise<Outcome<Taken>>;
+  onSaved: (taken: Taken) => void;
 }
 
 /** The options that send a form's payment or queue it, and then show its receipt. */
@@ -50,7 +50,9 @@ export function useTakingPayment(payable: Payable, id: string): Taking {
         { ...paymentRoutes.record.body.parse(body), paidOn: body.paidOn ?? today },
         () => open.current,
       ),
-    onSaved: () => {
+    onSaved: (taken) => {
+      if (taken === 'storedBefore')
+        toast.error('Your first try was saved, without your later changes. A manager can correct it.');
       if (!store.getState().session.me)
         toast.success('The payment is saved on this phone. Sign in to send it.');
       else go.replace('Receipt', { id });

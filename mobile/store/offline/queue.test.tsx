@@ -13,6 +13,7 @@ import { store } from '../store';
 import { refreshCopy } from './copy';
 import { loadQueue, sendQueue } from './queue';
 import { queueSlice } from './slices';
+import { takePayment } from './takePayment';
 
 const PAY = 'POST /accounts/account-1/payments';
 const [SAMPLE] = Object.values(sample);
@@ -242,6 +243,29 @@ test('cash saved online is on the phone before the answer, but is neither shown 
   await answer(receiptFor);
   await waitFor(async () => expect(await storedKeys()).toEqual([]));
   expect(server.sent(PAY)).toHaveLength(1);
+});
+
+test('a retry with another reference learns that the first try stands', async () => {
+  const server = await openApp({ link: 'queue' });
+  const payable = { ...COPIED_ACCOUNT, id: 'account-1', balance: 1_200_000, unpaidFees: [] };
+  async function save(body) {
+    let outcome;
+    await act(async () => {
+      store.dispatch(networkSlice.actions.reached(true));
+      outcome = await takePayment(payable, body, () => true);
+    });
+    return outcome;
+  }
+  for (const [reference, reply] of [
+    ['FT1', 'stored'],
+    ['FT2', 'storedBefore'],
+  ]) {
+    const body = { id: reply, channel: 'bank', amount: 1_000, paidOn: '2027-03-01', reference: 'FT1' };
+    server.replies[PAY] = timedOut;
+    expect((await save(body)).ok).toBe(false);
+    server.replies[PAY] = () => ({ ...receiptFor({ body }), feesIncluded: 0 });
+    expect(await save({ ...body, reference })).toEqual({ ok: true, reply });
+  }
 });
 
 test('cash that is refused on the form is dropped', async () => {

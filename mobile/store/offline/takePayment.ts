@@ -1,5 +1,6 @@
 import noop from 'lodash/noop';
-import { type Pot, type RecordPaymentBody, totalOfPots } from '@lending/core';
+import sumBy from 'lodash/sumBy';
+import { type Payment, type Pot, type RecordPaymentBody, totalOfPots } from '@lending/core';
 import { type Failure, isWorthRetrying, type Outcome } from '@/services/failure';
 import { type QueuedCash, removeQueued } from '@/services/storedQueue';
 import type { ShownAccount } from '@/utils/unsynced';
@@ -16,6 +17,9 @@ type Body = RecordPaymentBody & { paidOn: string };
 export type Payable = Pick<ShownAccount, 'id' | 'accountNo' | 'clientName' | 'balance' | 'unpaidFees'> & {
   pot?: Pot;
 };
+
+/** `storedBefore` where an earlier try, whose reply was lost, stored it with another date, reference or fees. */
+export type Taken = 'stored' | 'storedBefore' | 'queued';
 
 const failed = (message: string): { ok: false; failure: Failure } => ({
   ok: false,
@@ -77,11 +81,15 @@ export function asQueued(
   };
 }
 
-async function sendOrQueue(
-  account: Payable,
-  body: Body,
-  isFormOpen: () => boolean,
-): Promise<Outcome<'stored' | 'queued'>> {
+function isStoredAsTyped(stored: Payment, { paidOn, reference, fees }: QueuedCash): boolean {
+  return (
+    stored.paidOn === paidOn &&
+    stored.reference === (reference ?? '') &&
+    stored.feesIncluded === sumBy(fees, 'fee')
+  );
+}
+
+async function sendOrQueue(account: Payable, body: Body, isFormOpen: () => boolean): Promise<Outcome<Taken>> {
   const state = store.getState();
   const item = asQueued(account, body);
   if (!item) return failed('You were signed out. Sign in and try again.');
@@ -100,9 +108,13 @@ async function sendOrQueue(
     // Refused cash is dropped only where the officer is there to be told.
     if (outcome.ok || (!isWorthRetrying(outcome.failure) && (isFormOpen() || !canQueue))) {
       if (canQueue && !outcome.ok) await removeQueued(id).catch(noop);
-      inDoubt.delete(id);
+      const retried = inDoubt.delete(id);
       store.dispatch(networkSlice.actions.readsOutdated());
-      return outcome.ok ? { ok: true, reply: 'stored' } : outcome;
+      if (!outcome.ok) return outcome;
+      return {
+        ok: true,
+        reply: retried && !isStoredAsTyped(outcome.reply, item) ? 'storedBefore' : 'stored',
+      };
     }
     if (!inDoubt.has(id)) inDoubt.set(id, attempt);
     if (!cash) return outcome;
