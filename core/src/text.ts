@@ -30,7 +30,8 @@ export function searchTextOf(text: string): string {
  * "mp 2703.10-12" and "MP27031012" have one key. Keys are stored, so changing this takes a migration.
  */
 export function keyOf(text: string): string {
-  return searchTextOf(text).replaceAll(' ', '').toUpperCase();
+  // Most are letters and digits already, and a statement has several on each line.
+  return (/^[a-zA-Z0-9]*$/.test(text) ? text : searchTextOf(text).replaceAll(' ', '')).toUpperCase();
 }
 
 /** A national ID as it is shown and sent to providers. It is compared by its `keyOf`. */

@@ -10,12 +10,16 @@ export interface Actor {
 export interface Author {
   organization: Organization;
   actor: Actor;
+  /** True where the request's session found no message reworded, which spares each SMS a read. */
+  hasStandardWordings?: boolean;
 }
 
 /** A signed-in person. */
 export interface Caller extends Author {
   /** The staff member's or the client's id. */
   id: string;
+  /** A staff member's name, where it came with their session. */
+  staffName?: string | null;
   role: Role;
   readOnly: boolean;
   /** Present for a manager who must add an authenticator app before anything else. */

@@ -28,7 +28,7 @@ export function timeOf(
 /** A throw rolls everything back. `work` may run twice, so it awaits nothing but `change.tx`. */
 export async function makeChange<T>(
   context: Context,
-  { organization, actor }: Author,
+  { organization, actor, hasStandardWordings }: Author,
   work: (change: Change) => Promise<T>,
   length?: 'long',
 ): Promise<T> {
@@ -36,7 +36,8 @@ export async function makeChange<T>(
   const result = await context.store.transact((tx) => {
     const instant = context.clock.now();
     const today = dayIn(instant, organization.timezone);
-    return work({ tx, organization, actor, now: instant.toISOString(), today, wake: (job) => jobs.add(job) });
+    const now = instant.toISOString();
+    return work({ tx, organization, actor, hasStandardWordings, now, today, wake: (job) => jobs.add(job) });
   }, length);
   for (const job of jobs) context.wake.emit(job);
   return result;

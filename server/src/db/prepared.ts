@@ -23,7 +23,7 @@ function shapeOf(input: unknown, values: unknown[]): string {
     return '?';
   }
   let shape = '(';
-  for (const [name, part] of Object.entries(input)) shape += name + shapeOf(part, values);
+  for (const name of Object.keys(input)) shape += name + shapeOf(input[name as keyof typeof input], values);
   return `${shape})`;
 }
 

@@ -5,9 +5,10 @@ import type { Db } from './tables';
 /** A counter in a row would make PostgreSQL's writers wait for each other's commits. SQLite's do anyway. */
 export const hasSequences = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
 
+// The inner select hides the count from the planner, which would otherwise plan afresh for each call.
 const selectNext = prepared((db, { name, count }: { name: string; count: number }) =>
   db
-    .selectFrom(sql`generate_series(1, ${count}::integer)`.as('series'))
+    .selectFrom(sql`generate_series(1, (select ${count}::integer))`.as('series'))
     .select(sql<number>`nextval(to_regclass(${name}))`.as('value'))
     .where(sql<boolean>`to_regclass(${name}) is not null`),
 );

@@ -58,7 +58,7 @@ function addEndpoint(app: FastifyInstance, context: Context, { route, handle }: 
         body: request.body,
         caller: request.caller,
       };
-      return handle(context, { ...call, http: { request, reply: response } } as never);
+      return handle(context, { http: { request, reply: response }, ...call } as never);
     },
   });
 }

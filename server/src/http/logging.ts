@@ -18,8 +18,9 @@ export class RequestLog extends LogController {
       route: routeOptions.url,
       status: reply.statusCode,
       ms: Math.round(reply.elapsedTime),
+      by: caller?.id,
     };
     const isRoutine = line.route === '/health' && line.status === 200;
-    request.log[isRoutine ? 'debug' : 'info']({ ...line, by: caller?.id, ...(err && { err }) }, 'request');
+    request.log[isRoutine ? 'debug' : 'info'](err ? { ...line, err } : line, 'request');
   }
 }

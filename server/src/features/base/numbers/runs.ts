@@ -55,7 +55,7 @@ const countOn = prepared((tx, { orgId, kind, count }: RunKey & { count: number }
 /** Empty until the run has been opened. */
 async function draw(tx: Db, key: RunKey, count: number): Promise<number[]> {
   if (hasSequences(tx)) return nextInSequence(tx, sequenceOf(key), count);
-  const [run] = await countOn(tx, { ...key, count });
+  const [run] = await countOn(tx, { count, ...key });
   return run ? Array.from({ length: count }, (_, index) => run.last - count + 1 + index) : [];
 }
 

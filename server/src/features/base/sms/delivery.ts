@@ -28,7 +28,7 @@ const MAX_ATTEMPTS = 80;
 function outcomeOf(message: Message, result: SmsResult, now: Date): Partial<Message> {
   const attempts = message.attempts + 1;
   const ended = { attempts, nextAttemptAt: null, ...(isSecret(message) && { text: null }) };
-  if (result.outcome === 'sent') return { ...ended, status: 'sent', failureReason: null };
+  if (result.outcome === 'sent') return { status: 'sent', failureReason: null, ...ended };
   const failureReason = result.reason;
   if (result.outcome === 'failed' || attempts >= MAX_ATTEMPTS)
     return { ...ended, status: 'failed', failureReason };

@@ -4,7 +4,8 @@ import type { Change } from '../../../change';
 import { insertMany } from '../../../db/bulk';
 import { prepared } from '../../../db/prepared';
 import type { Row, Tables } from '../../../db/tables';
-import { putInWords, readWordings, type SmsWords } from './wordings';
+import { extend } from '../../../extend';
+import { putInWords, type SmsWords, wordingsFor } from './wordings';
 
 export const SMS_JOB = 'sms';
 /** Security messages have a job of their own, so they never wait for another message to finish sending. */
@@ -32,8 +33,7 @@ export function outboxRowOf(
   change: Change,
   message: OutgoingSms & { text: string },
 ): Insertable<Tables['sms']> {
-  return {
-    ...message,
+  return extend(message, {
     orgId: change.organization.id,
     text: signedBy(change.organization.name, message.text),
     priority: SMS_PRIORITY[message.kind],
@@ -41,14 +41,14 @@ export function outboxRowOf(
     attempts: 0,
     nextAttemptAt: change.now,
     createdAt: change.now,
-  };
+  });
 }
 
 const insertRows = prepared((tx, rows: Insertable<Tables['sms']>[]) => tx.insertInto('sms').values(rows));
 
 /** Saves messages in the change's own transaction, so each exists exactly when what it reports does. */
 export async function queueSms(change: Change, ...messages: OutgoingSms[]): Promise<void> {
-  const wordings = await readWordings(change.tx, change.organization.id);
+  const wordings = await wordingsFor(change);
   const rows = messages.map((message) =>
     outboxRowOf(change, { ...message, text: putInWords(message.text, wordings) }),
   );

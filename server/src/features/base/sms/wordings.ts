@@ -24,6 +24,10 @@ const selectOwn = prepared((db, orgId: string) =>
   db.selectFrom('messageWordings').select(['kind', 'wording']).where('orgId', '=', orgId),
 );
 
+const STANDARD_WORDINGS = Object.fromEntries(
+  MESSAGE_KINDS.map((kind) => [kind, MESSAGES[kind].standard]),
+) as Wordings;
+
 /** A wording that lacks a figure which a later release added gives way to the standard one. */
 export async function readWordings(db: Db, orgId: string): Promise<Wordings> {
   const own = await selectOwn(db, orgId);
@@ -32,6 +36,10 @@ export async function readWordings(db: Db, orgId: string): Promise<Wordings> {
     return [kind, wording && !wordingProblem(kind, wording) ? wording : MESSAGES[kind].standard];
   });
   return Object.fromEntries(entries) as Wordings;
+}
+
+export async function wordingsFor({ tx, organization, hasStandardWordings }: Change): Promise<Wordings> {
+  return hasStandardWordings ? STANDARD_WORDINGS : readWordings(tx, organization.id);
 }
 
 export function putInWords(words: SmsWords, wordings: Wordings): string {

@@ -119,6 +119,6 @@ export async function postToAccount<A extends Account>(
   }
   const [first, last] = [entries[0], entries.at(-1)];
   assert(first && last, 'there is an entry to post');
-  const figures = { ...figuresAfter(account, entries, edits.totalDue), lastEntry: last.number };
-  return { account: await editAccount(change.tx, account, { ...figures, ...edits }), entry: first };
+  const figures = { lastEntry: last.number, ...figuresAfter(account, entries, edits.totalDue), ...edits };
+  return { account: await editAccount(change.tx, account, figures), entry: first };
 }

@@ -3,6 +3,7 @@ import { type OwedLoan, spreadOldestFirst, sum } from '@lending/core';
 import type { Change } from '../../../change';
 import { wholeOrganization } from '../../../db/scope';
 import type { Row } from '../../../db/tables';
+import { extend } from '../../../extend';
 import { newId } from '../../../ids';
 import { lockAccount, type LockedAccount } from '../../books/loans/balance';
 import { readInstalments } from '../../books/loans/instalments';
@@ -76,15 +77,18 @@ type Arrived = Pick<Row<'payments'>, 'id' | 'channel' | 'reference' | 'reference
 /** The first payment takes the id. */
 export async function payShares(change: Change, shares: readonly Share[], money: Arrived): Promise<void> {
   for (const [index, { payee, amount, deposits }] of shares.entries()) {
-    await receivePayment(change, payee, {
-      ...money,
-      id: index === 0 ? money.id : newId(),
-      paidOn: allowedDay(money.paidOn, payee, change.today),
-      amount,
-      deposits,
-      charge: 0,
-      feesIncluded: 0,
-      recordedOffline: false,
-    });
+    await receivePayment(
+      change,
+      payee,
+      extend(money, {
+        id: index === 0 ? money.id : newId(),
+        paidOn: allowedDay(money.paidOn, payee, change.today),
+        amount,
+        deposits,
+        charge: 0,
+        feesIncluded: 0,
+        recordedOffline: false,
+      }),
+    );
   }
 }

@@ -52,6 +52,7 @@ async function recordersOf(
     throw new Refusal('forbidden', "Only a manager can hand in someone else's cash");
   }
   const read = async (id: string): Promise<Person> => {
+    if (id === caller.id && caller.staffName) return { id, name: caller.staffName };
     const [person] = await selectPerson(tx, { id, orgId: caller.scope.orgId });
     return found(person, 'Staff member');
   };
@@ -157,18 +158,18 @@ async function record(
   if (account && body.payOff && !recordedOffline) await requirePayoff(change, account, taken);
 
   const payment = await receivePayment(change, payee, {
+    channel,
     ...taken,
     ...(channel !== 'cash' &&
-      (await checkReference(change, payee, { ...taken, channel, amount: amount + taken.feesIncluded }))),
-    channel,
+      (await checkReference(change, payee, { channel, ...taken, amount: amount + taken.feesIncluded }))),
     payoffOn: body.payOff ? paidOn : null,
     source: 'staff',
     charge: 0,
     recordedOffline,
   });
   return presentPayment(caller, {
-    ...payment,
     accountNumber: account?.number ?? null,
+    ...payment,
     clientName: payee.clientName,
     recordedByName: taker.name,
     handedInByName: handedInBy?.name ?? null,

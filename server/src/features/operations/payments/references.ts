@@ -17,6 +17,7 @@ import { mapPage, readPage } from '../../../db/paging';
 import { prepared } from '../../../db/prepared';
 import { type Scope, wholeOrganization } from '../../../db/scope';
 import type { Db, Row, Tables } from '../../../db/tables';
+import { extend } from '../../../extend';
 import { recordAudit } from '../../base/audit/record';
 import { acceptRepeat, notePayment } from '../../books/payments/edits';
 import { accountOf, lockPayee, parentOf, type Payee } from '../../books/payments/payee';
@@ -69,7 +70,7 @@ export async function checkReference(
     const message = `This reference is already on receipt ${receiptNoOf(here.number)}`;
     throw fieldRefusal('reference', message, 'duplicate');
   }
-  await replaceUnmatchedCopy(change, { ...typed, referenceKey });
+  await replaceUnmatchedCopy(change, extend(typed, { referenceKey }));
   return { referenceKey, repeatsPaymentId: uses[0]?.id ?? null };
 }
 

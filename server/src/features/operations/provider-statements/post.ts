@@ -27,7 +27,7 @@ async function pay(
   const most = toDeposits && payer.by === 'member number' ? due : undefined;
   const shares = await lockShares(change, { clientId, accounts, toDeposits, most }, amount);
   const money = { id, channel, reference, referenceKey, paidOn };
-  await payShares(change, shares, { ...money, source: 'statement', recordedBy: change.actor.id });
+  await payShares(change, shares, { source: 'statement', recordedBy: change.actor.id, ...money });
 }
 
 export const differs = ({ line, recorded }: Extract<Decision, { kind: 'repeated' }>): boolean =>

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { type Day, keyOf } from '@lending/core';
+import { extend } from '../../../extend';
 import { dateOrderIn, possibleOrders } from '../../base/spreadsheets/dates';
 import { unitOf } from '../../base/spreadsheets/headings';
 import { fileRefusal } from '../../base/spreadsheets/sheet';
@@ -81,7 +82,7 @@ export async function readStatement(table: Table<Column>, reading: Reading): Pro
       if (!paid) return [];
       const line = { row, amount, ...paid };
       const reference = line.reference || makeReference(line);
-      return { ...line, reference, referenceKey: keyOf(reference) };
+      return extend(line, { reference, referenceKey: keyOf(reference) });
     })
     .sort((a, b) => Number(a.paidOn > b.paidOn) - Number(a.paidOn < b.paidOn));
 

@@ -82,5 +82,5 @@ export function readMovement(
     payer: digits('payer'),
     payerName: tidy(cells.payerName),
   };
-  return { ...others, amount: figured, paid };
+  return { amount: figured, ...others, paid };
 }

@@ -69,11 +69,18 @@ const selectSession = prepared((db, { tokenHash, now }: { tokenHash: string; now
     .select([
       'logins.staffId',
       'logins.clientId',
+      'staff.name as staffName',
       'staff.role',
       'staff.branchIds',
       'staff.active',
       'staff.readOnly',
     ])
+    .select(({ selectFrom, fn }) =>
+      selectFrom('messageWordings')
+        .select(fn.countAll<number>().as('count'))
+        .whereRef('messageWordings.orgId', '=', 'organizations.id')
+        .as('reworded'),
+    )
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', now),
 );
@@ -87,8 +94,9 @@ export async function authenticate(
   const [row] = await selectSession(store.db, { tokenHash: hashSecret(token), now: now.toISOString() });
   if (!row) return null;
 
-  const { sessionId, loginId, keepSignedIn, lastSeenAt, passwordEnteredAt, ...person } = row;
-  const { staffId, clientId, role, branchIds, active, readOnly, confirmed, ...organization } = person;
+  const { sessionId, loginId, keepSignedIn, lastSeenAt, passwordEnteredAt, reworded, ...person } = row;
+  const { staffId, staffName, clientId, role, branchIds, active, readOnly, confirmed, ...organization } =
+    person;
   const id = staffId ?? clientId;
   const idleMs = now.getTime() - Date.parse(lastSeenAt);
   if (!id || active === false || (!keepSignedIn && idleMs > SESSION_IDLE_MS)) return null;
@@ -108,6 +116,7 @@ export async function authenticate(
   }
   return {
     id,
+    staffName,
     role: role ?? 'customer',
     readOnly: readOnly ?? false,
     ...(organization.managersNeedAuthenticator &&
@@ -115,6 +124,7 @@ export async function authenticate(
       role !== 'officer' &&
       !confirmed && { needsAuthenticator: true }),
     organization,
+    hasStandardWordings: reworded === 0,
     actor: { kind: staffId ? 'staff' : 'customer', id },
     scope: {
       orgId: organization.id,
