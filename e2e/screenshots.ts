@@ -14,10 +14,15 @@ try {
   for (const [name, who, path] of [
     ['staff-home', 'manager', ''],
     ['account', 'officer', `accounts/${accounts}`],
+    ['wide-accounts', 'manager', 'accounts?filter=overdue'],
     ['customer-home', 'customer', ''],
     ['checkout', 'customer', `accounts/${accounts}/checkout`],
   ] as const) {
-    const page = await browser.newPage({ viewport, locale, timezoneId });
+    const page = await browser.newPage({
+      viewport: name.startsWith('wide') ? { width: 1366, height: 768 } : viewport,
+      locale,
+      timezoneId,
+    });
     await signInQuickly(page, lender, who, path);
     await page.waitForLoadState('networkidle');
     await drawn(page);
