@@ -10,7 +10,7 @@ import { useOnline } from './useSession';
  */
 export function usePayoff(account: ShownAccount, day: Day): (Payoff & { early: boolean }) | undefined {
   const online = useOnline();
-  const differs = day < useToday() && account.terms?.rebate === true;
+  const differs = day < useToday() && (account.terms?.rebate === true || account.penaltiesDue > 0);
   const query = { params: { id: account.id }, query: { on: day } };
   const earlier = useRead(loanChangeRoutes.payoff, query, { skip: !differs });
   const payoff = online && account.payoff && (differs ? earlier.data : account.payoff);

@@ -17,6 +17,8 @@ export const checkoutQuoteSchema = z.object({
   penalties: z.int().optional(),
   /** Present where it pays the loan off: the interest that this saves. */
   rebate: z.int().optional(),
+  /** Present while a top-up is on its way to settle the account: the money is held, and the balance stays. */
+  heldForTopUp: z.boolean().optional(),
   fees: z.array(z.object({ id: z.string(), kind: z.enum(['credit', 'id']), day: z.string(), fee: z.int() })),
   feesIncluded: z.int(),
   charge: z.int(),

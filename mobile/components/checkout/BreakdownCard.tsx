@@ -20,6 +20,8 @@ export function BreakdownCard({ quote, changed, label }: Props): ReactElement {
   const notes = [
     quote.penalties && `Includes ${money(quote.penalties)} in penalties.`,
     quote.rebate && `Saves ${money(quote.rebate)} in interest.`,
+    quote.heldForTopUp &&
+      'A top-up is settling this loan, so this money will be held. It pays the loan only if the top-up does not go ahead.',
     quote.roundedOver && `Rounded up. ${money(quote.roundedOver)} will be owed back.`,
   ];
   return (

@@ -35,11 +35,22 @@ export function SettlementCard({ account, paying, paidOn, payoff }: Props): Reac
       </Card>
     );
   }
-  if (payoff?.rebate && paying === payoff.amount) {
+  if (payoff && paying === payoff.amount && left > 0) {
+    const withdrawn = left - payoff.rebate;
     return (
       <Card rows title="This pays off the loan">
         <StatementRow dense label="Owed now" value={money(account.balance)} />
-        <StatementRow dense label="Interest saved" note="For paying early" value={money(-payoff.rebate)} />
+        {payoff.rebate > 0 && (
+          <StatementRow dense label="Interest saved" note="For paying early" value={money(-payoff.rebate)} />
+        )}
+        {withdrawn > 0 && (
+          <StatementRow
+            dense
+            label="Penalties withdrawn"
+            note="Added after it was paid"
+            value={money(-withdrawn)}
+          />
+        )}
         <StatementRow label="Balance after" note="This closes the account" value={money(0)} />
       </Card>
     );

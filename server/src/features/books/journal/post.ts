@@ -12,7 +12,11 @@ type EntryRow = Omit<Entry, 'number'>;
 /** What is left out is 0, null or today. An entry that moves no money, such as a waiver, has no postings. */
 export type NewEntry = Pick<Entry, 'kind' | 'branchId' | 'amount'> &
   Partial<Pick<Entry, 'happenedOn' | 'clientId' | 'accountNumber' | 'balanceChange' | 'paidChange'>> &
-  Partial<Pick<Entry, 'paymentId' | 'sourceId' | 'reverses'>> & { postings: readonly Posting[] };
+  Partial<Pick<Entry, 'paymentId' | 'sourceId' | 'reverses'>> & {
+    postings: readonly Posting[];
+    /** It corrects an earlier entry and takes its day, as a mirror may, even where a wrong clock put that ahead. */
+    amends?: boolean;
+  };
 
 /** Only a past day can be closed, so today's entries need not ask. */
 async function firstOpenDay(change: Change, entries: readonly NewEntry[]): Promise<Day | null> {
@@ -32,7 +36,7 @@ export function entryRowOf(
     amounts.every(Number.isSafeInteger) && sum(amounts) === 0,
     'the postings of an entry add up to zero',
   );
-  assert(happenedOn <= today, 'an entry is not dated in the future');
+  assert(happenedOn <= today || entry.reverses || entry.amends, 'a new entry is not dated in the future');
   const principalChange = sum(postings.filter(({ book }) => book === 'loans').map(({ amount }) => amount));
   assert(accountNumber !== null || principalChange === 0, 'principal belongs to an account');
   return {

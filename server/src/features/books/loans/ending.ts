@@ -6,13 +6,16 @@ import {
   paidPartsOf,
   type Payoff,
   payoffOf,
+  sum,
   withLessInterest,
+  withUnpaid,
 } from '@lending/core';
 import type { Change } from '../../../change';
 import type { Db, Row } from '../../../db/tables';
 import { editAccount, type LockedAccount } from './balance';
 import { type Changed, changeLoan, type NewChange } from './changes';
 import { type Instalment, readInstalments } from './instalments';
+import { readPenalties } from './penalties';
 
 type Account = Row<'accounts'>;
 
@@ -22,9 +25,17 @@ export function payoffFrom(account: Account, instalments: readonly Instalment[],
   return payoffOf({ balance: account.balance, rebate: account.rebate, startedOn }, instalments, day);
 }
 
-/** What ends a paid-out loan on `day`. It is the principal, the penalties, and for the rest interest. */
-export async function readPayoff(db: Db, account: Account, day: Day): Promise<Payoff> {
-  return payoffFrom(account, await readInstalments(db, account.number), day);
+/**
+ * What ends a paid-out loan on `day`. It is the principal, the penalties, and for the rest interest. Where `today` is
+ * later, it leaves out the penalties by rule since, which a payment of that day withdraws.
+ */
+export async function readPayoff(db: Db, account: Account, day: Day, today = day): Promise<Payoff> {
+  const payoff = payoffFrom(account, await readInstalments(db, account.number), day);
+  if (day >= today || account.penaltiesDue === 0) return payoff;
+  const since = withUnpaid(await readPenalties(db, account.number), account.penaltiesDue).filter(
+    (penalty) => penalty.dueDate && penalty.day > day,
+  );
+  return { ...payoff, amount: payoff.amount - sum(since.map(({ unpaid }) => unpaid)) };
 }
 
 /** Takes off the interest that a payment about to be posted saves, provided that it is enough to end the loan. */
@@ -33,14 +44,13 @@ export async function grantRebate(
   account: LockedAccount,
   payment: { id?: string; amount: number; paidOn: Day; payoffOn: Day },
 ): Promise<LockedAccount> {
-  const instalments = await readInstalments(change.tx, account.number);
-  const { amount, rebate } = payoffFrom(account, instalments, payment.payoffOn);
+  const { amount, rebate } = await readPayoff(change.tx, account, payment.payoffOn, change.today);
   if (rebate === 0 || payment.amount < amount) return account;
   const changed = await changeLoan(change, account, {
     kind: 'payoff',
     asked: {},
     entry: { kind: 'rebate', amount: rebate, happenedOn: payment.paidOn, postings: [] },
-    schedule: withLessInterest(instalments, rebate),
+    schedule: withLessInterest(await readInstalments(change.tx, account.number), rebate),
     paymentId: payment.id,
   });
   return changed.account;

@@ -31,8 +31,12 @@ async function readMoneyByDay(db: Db, account: Account): Promise<{ day: Day; amo
     .where('accountId', '=', account.id)
     .execute();
   const byId = new Map<string | null, (typeof payments)[number]>(payments.map((row) => [row.id, row]));
-  return entries.map(({ kind, happenedOn, paidChange, paymentId }) => {
+  return entries.map(({ kind, happenedOn, amount, paidChange, paymentId }) => {
     const payment = byId.get(paymentId);
+    // Interest that a payoff saved was not owed after its day.
+    if (kind === 'rebate') return { day: happenedOn, amount };
+    // It was counted with its own payment, so only what went to penalties comes off.
+    if (kind === 'held_applied' && payment) return { day: payment.paidOn, amount: paidChange - amount };
     return {
       day: kind === 'resplit' ? (payment?.paidOn ?? happenedOn) : happenedOn,
       amount: paidChange + (kind === 'payment' ? (payment?.held ?? 0) : 0),
@@ -47,7 +51,7 @@ async function findCorrections(
   stored: PenaltyRow[],
   today: Day,
 ): Promise<Correction[]> {
-  const { number: accountNumber, principal, penaltyPct } = account;
+  const { number: accountNumber, principal, penaltyPct, repossessedOn } = account;
   const instalments = await db
     .selectFrom('instalments')
     .select(['dueDate', 'amountDue', 'dueThrough'])
@@ -64,7 +68,7 @@ async function findCorrections(
   const wanted = [...stored.filter(({ dueDate }) => dueDate), ...absent].map((penalty) => {
     const paid = sum(money.filter(({ day }) => day < penalty.day).map(({ amount }) => amount));
     const overdue = Math.max(0, Math.min(penalty.amountDue ?? 0, (penalty.dueThrough ?? 0) - paid));
-    const byRule = percentOf(overdue, penaltyPct ?? 0);
+    const byRule = repossessedOn && penalty.day > repossessedOn ? 0 : percentOf(overdue, penaltyPct ?? 0);
     // One that a manager has waived, even in part, never grows back.
     const amount = penalty.waived > 0 ? Math.max(penalty.waived, Math.min(byRule, penalty.amount)) : byRule;
     return { ...penalty, was: penalty.amount, overdue, amount };
@@ -141,9 +145,10 @@ async function postCorrection(
   const kind = rise > 0 ? 'penalty' : 'penalty_withdrawn';
   const latest = (await readStandingEntries(change.tx, { sourceId: id })).at(-1);
   const ownDay = latest?.day ?? day;
-  const happenedOn = dating === 'own_day' && ownDay < change.today ? ownDay : change.today;
+  // One that a wrong clock dated ahead is corrected on that day, or the days until then would lack it twice.
+  const happenedOn = dating === 'own_day' || ownDay > change.today ? ownDay : change.today;
   const entry = { kind, happenedOn, amount: rise, balanceChange: rise, sourceId: id, postings: [] } as const;
-  const posted = await postToAccount(change, account, [entry]);
+  const posted = await postToAccount(change, account, [{ ...entry, amends: latest !== undefined }]);
   await savePenalty(change.tx, { ...penalty, entryNumber: penalty.entryNumber || posted.entry.number });
   await recordAudit(change, {
     entity: 'penalty',

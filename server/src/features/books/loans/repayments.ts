@@ -110,7 +110,13 @@ export async function hasMovedOn(db: Db, { number }: Pick<LockedAccount, 'number
     .select('number')
     .where('accountNumber', '=', number)
     .where((eb) =>
-      eb('paidChange', '!=', 0).or('kind', 'in', ['penalty', 'waiver', 'reschedule', 'write_off']),
+      eb('paidChange', '!=', 0).or('kind', 'in', [
+        'penalty',
+        'waiver',
+        'reschedule',
+        'write_off',
+        'refinanced',
+      ]),
     )
     .limit(1)
     .executeTakeFirst();

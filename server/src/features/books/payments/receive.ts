@@ -8,6 +8,7 @@ import { recordAudit } from '../../base/audit/record';
 import { takeNumbers } from '../../base/numbers/runs';
 import { queueSms } from '../../base/sms/outbox';
 import { moveCash, wasCounted } from '../cash/movements';
+import { markPaidOff } from '../loans/ending';
 import { readPots } from '../savings/pots';
 import { holdMoney } from './held-money';
 import { receiptText } from './messages';
@@ -62,8 +63,11 @@ async function count(
   });
   const text = receiptText(change, paid, payment, pots);
   await queueSms(change, { kind: 'receipt', phone, clientId, text });
-  if (!paid?.account.penaltyPct || paidOn >= change.today) return payment;
-  await reviewPenalties(change, paid.account, 'own_day');
+  if (!paid?.account.penaltyPct) return payment;
+  // After a clock that ran ahead, days still to come have been judged already.
+  if (paidOn >= change.today && paidOn >= paid.account.penalizedThrough) return payment;
+  const reviewed = await reviewPenalties(change, paid.account, 'own_day');
+  if (money.payoffOn && paid.account.balance > 0) await markPaidOff(change.tx, reviewed);
   return change.tx.selectFrom('payments').selectAll().where('id', '=', paymentId).executeTakeFirstOrThrow();
 }
 

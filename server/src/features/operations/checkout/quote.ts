@@ -89,7 +89,8 @@ async function billForAccount(
     amount,
     fees,
     feesIncluded,
-    balanceAfter: Math.max(owed - amount, 0),
+    heldForTopUp: account.frozenOn ? true : undefined,
+    balanceAfter: account.frozenOn ? owed : Math.max(owed - amount, 0),
     roundedOver: Math.max(amount - owed, 0),
   };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import type { Json } from '../../../testing/api';
 import { netsOf } from '../../../testing/book';
+import { PENALTY, startChanging } from '../../../testing/loan-changes';
 import { startPayoutScene } from '../../../testing/payouts';
 
 const SOFA = {
@@ -112,4 +113,15 @@ test('cancelling a hand-over reverses its deposit', async () => {
   expect((await act('cancel')).body.stage).toBe('ready');
   expect(await netsOf(lender)).toEqual({});
   expect((await disburse()).status).toBe(200);
+});
+
+test('a repossession that is entered late withdraws the penalties since its day, until it is undone', async () => {
+  const { lender, lendOn, change, undo, read, expectSound } = await startChanging();
+  const sale = await lendOn({ product: 'credit_sale', penalty: PENALTY }, { itemDescription: 'Sofa' });
+  await lender.moveTo('2027-05-20');
+  await change(sale, 'repossess', { condition: 'Scratched', repossessedOn: '2027-05-01' });
+  expect((await read(sale)).penaltiesDue).toBe(3_250);
+  await undo(sale);
+  expect((await read(sale)).penaltiesDue).toBe(6_500);
+  await expectSound();
 });

@@ -185,6 +185,37 @@ describe('paying off', () => {
     await expectSound();
   });
 
+  test.each([
+    [4, false],
+    [1, true],
+  ])(
+    'a payoff that is entered late bears no penalty since: %i instalments, offline %s',
+    async (instalmentCount, recordedOffline) => {
+      const { lender, lendOn, read, reverse, expectSound } = await startChanging();
+      const account = await lendOn({ penalty: PENALTY, rebate: true }, { instalmentCount });
+      const paidOn = '2027-04-05';
+      await lender.moveTo(paidOn);
+      const { amount } = await lender.officer.get(`/accounts/${account.id}/payoff`);
+      await lender.moveTo('2027-04-15');
+      const before = await read(account);
+      expect(before.penaltiesDue).toBeGreaterThan(0);
+      expect(await lender.officer.get(`/accounts/${account.id}/payoff?on=${paidOn}`)).toMatchObject({
+        amount,
+      });
+
+      const payment = await lender.pay(account.id, amount, { payOff: true, paidOn, recordedOffline });
+      expect(await read(account)).toMatchObject({ balance: 0, closedAs: 'paid_off' });
+      expect(await netsOf(lender)).toEqual({ bank: -200_000, cash: 212_581, interest: -12_581 });
+      await expectSound();
+      await reverse(payment);
+      expect(await read(account)).toMatchObject({
+        balance: before.balance,
+        penaltiesDue: before.penaltiesDue,
+      });
+      await expectSound();
+    },
+  );
+
   test('a customer pays the figure that they confirmed, even if they answer on the next day', async () => {
     const { lender, lendOn, read, prompt, expectSound } = await startChanging();
     const [account, raced] = [await lendOn(...SIX_MONTHS), await lendOn(...SIX_MONTHS)];

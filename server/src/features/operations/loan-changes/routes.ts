@@ -21,7 +21,7 @@ export const loanChangeEndpoints: Endpoint[] = [
       const account = await getAccountRow(db, caller.scope, params.id);
       if (!account.bookedOn) throw new Refusal('conflict', 'This account has not been paid out yet');
       if (on > today) throw fieldRefusal('on', 'The date cannot be in the future');
-      return readPayoff(db, account, on);
+      return readPayoff(db, account, on, today);
     }),
   ),
   endpoint(loanChangeRoutes.addPenalty, loanChangeHandler('penalty', addPenalty)),

@@ -45,7 +45,8 @@ export async function requirePayoff(
 ): Promise<void> {
   const refusal = changeRefusal(account);
   if (refusal) throw refusal;
-  const { amount } = await readPayoff(change.tx, await catchUpPenalties(change, account), payment.paidOn);
+  const current = await catchUpPenalties(change, account);
+  const { amount } = await readPayoff(change.tx, current, payment.paidOn, change.today);
   if (payment.amount - totalOfPots(payment) === amount) return;
   const message = `Paying off now takes ${formatMoney(amount, change.organization.currency)}`;
   throw fieldRefusal('amount', message, 'conflict');

@@ -65,10 +65,10 @@ async function takeFailure(
   else if (payout.confirmBy === 'customer') await textClient(change, account, notSentText(change, payout));
 }
 
-/** Nobody owes on money that was taken back. Once repayments or penalties have begun, only a manager can put it right. */
+/** Nobody owes on money that was taken back. Once repayments, penalties or a top-up have begun, only a manager can put it right. */
 async function takeBack(change: Change, account: LockedAccount, payout: Payout): Promise<void> {
   const spare = await findSecondArrival(change, account);
-  if (spare || !(account.defaultedAt || (await hasMovedOn(change.tx, account)))) {
+  if (spare || !(account.defaultedAt || account.frozenOn || (await hasMovedOn(change.tx, account)))) {
     const edits = { status: 'failed', failureReason: REVERSED, problem: null, endedAt: change.now } as const;
     await editPayout(change, payout, edits, { action: 'reversed' });
     if (spare) {

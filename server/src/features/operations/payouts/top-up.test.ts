@@ -79,6 +79,10 @@ test.each(['declined', 'failed', 'cancelled', 'taken back'])(
   async (ending) => {
     const { lender, customer, old, topUp, earlier, held, endAttempt, waitMinutes } = await startTopUp();
     const { id, accountId } = await topUp({ confirmBy: 'customer' });
+    expect(await customer.post('/checkout/quote', { accountId: old.id })).toMatchObject({
+      heldForTopUp: true,
+      balanceAfter: 300_000,
+    });
     await lender.pay(old.id, 75_000);
     expect([(await earlier()).balance, await held()]).toEqual([300_000, [75_000]]);
 
@@ -172,4 +176,56 @@ test('a cancelled import leaves the books, and its application is rejected', asy
   expect(await netsOf(lender)).toEqual({});
   expect(await manager.get('/reports/portfolio')).toMatchObject({ disbursed: 0, outstanding: 0 });
   expect((await manager.get(`/applications/${applicationId}`)).status).toBe('rejected');
+});
+
+test('money that was held during a top-up counts once against a penalty', async () => {
+  const { lender, client, customer } = await startPayoutScene();
+  const { admin, manager } = lender;
+  const type = await admin.post('/loan-types', { ...TYPE, penalty: { pct: 5, graceDays: 3 } });
+  const old = await lender.lendOn(type, { clientId: client.id, principal: 250_000, instalmentCount: 4 });
+  await lender.moveTo('2027-02-16');
+  const path = `/applications/${(await lender.approve({ clientId: client.id, settlesAccountId: old.id })).id}`;
+  const offer = { id: randomUUID(), channel: 'mobile_money', confirmBy: 'customer', net: 698_500 };
+  await manager.post(`${path}/disburse`, offer);
+  await lender.pay(old.id, 35_000);
+  await lender.moveTo('2027-02-20');
+  await customer.post(`/withdrawals/${offer.id}/decline`);
+  expect(await manager.get(`/accounts/${old.id}`)).toMatchObject({ balance: 267_000, penaltiesDue: 2_000 });
+});
+
+test.each(['staff', 'customer'])(
+  'a payout that comes back after a top-up confirmed by %s has begun leaves both loans alone, and reaches a manager',
+  async (confirmBy) => {
+    const { lender, client, disburse, endAttempt, waitMinutes, stuck } = await startPayoutScene();
+    const { manager } = lender;
+    const { accountId } = (await disburse()).body;
+    const { id } = await lender.approve({ clientId: client.id, settlesAccountId: accountId });
+    const offer = { id: randomUUID(), channel: 'mobile_money', confirmBy, net: 878_500 };
+    await manager.post(`/applications/${id}/disburse`, offer);
+    const { balance, disbursedOn } = await manager.get(`/accounts/${accountId}`);
+    await endAttempt(0, 'reverse');
+    await waitMinutes(120);
+    expect(await manager.get(`/accounts/${accountId}`)).toMatchObject({ balance, disbursedOn });
+    expect(await stuck()).toMatchObject([
+      { accountId, problem: expect.stringContaining('took this money back') },
+    ]);
+  },
+);
+
+test('the loans of closed days export the same after a top-up is cancelled and a payoff is reversed', async () => {
+  const { lender, topUp } = await startTopUp();
+  const { admin, manager } = lender;
+  const { accountId } = await topUp({ channel: 'cash', net: 680_000 });
+  const { id, balance } = await lender.lend();
+  const payoff = await lender.pay(id, balance, { payOff: true });
+  await lender.moveTo('2027-02-21');
+  await admin.post('/books/close', { through: '2027-02-20' });
+  const exported = async (): Promise<string> =>
+    (await manager.try.get('/exports/loans.csv?to=2027-02-20')).body;
+  const before = await exported();
+  expect(before).toMatch(/Refinanced[^]*Paid off/);
+
+  await manager.post(`/accounts/${accountId}/cancel`, { reason });
+  await manager.post(`/payments/${payoff.id}/reverse`, { reason });
+  expect(await exported()).toBe(before);
 });

@@ -6,6 +6,7 @@ import { DEMO_PASSWORD } from '../../../demo/people';
 import { runLendingOn } from '../../../testing/restore';
 import { inRealTime, startLender } from '../../../testing/lender';
 import { textsTo } from '../../../testing/sign-in';
+import { findBreaches } from '../../views/verify/service';
 
 test.each([
   ['an hour', HOUR_MS],
@@ -55,3 +56,32 @@ test.each([
     expect((await runLendingOn(lender.location, 'verify')).output).toContain('dated in the future: 1');
   },
 );
+
+test('a penalty that the clock added early goes with a payment in time, and a payment dated ahead can be reversed', async () => {
+  let [nowMs, errorMs] = [Date.now(), 0];
+  const lender = await startLender({ baseClock: { now: () => new Date(++nowMs + errorMs) } });
+  const terms = {
+    name: 'Monthly',
+    product: 'cash_loan',
+    frequency: 'monthly',
+    method: 'flat',
+    monthlyRatePct: 5,
+  };
+  const type = await lender.admin.post('/loan-types', { ...terms, penalty: { pct: 5, graceDays: 3 } });
+  const { id } = await lender.lendOn(type, { principal: 1_000_000, instalmentCount: 4 });
+  const other = await lender.lend();
+  const manager = () => lender.signIn('staffId', lender.staffIds.manager);
+
+  errorMs = 40 * DAY_MS;
+  await lender.work();
+  const early = await lender.pay(other.id, 100);
+  expect((await manager().get(`/accounts/${id}`)).penaltiesDue).toBe(15_000);
+
+  errorMs = 0;
+  await manager().post(`/payments/${early.id}/reverse`, { reason: 'The clock was wrong' });
+  await manager().post(`/accounts/${id}/payments`, { id: randomUUID(), channel: 'cash', amount: 300_000 });
+  expect(await manager().get(`/accounts/${id}`)).toMatchObject({ balance: 900_000, penaltiesDue: 0 });
+  await lender.moveTo('2027-01-20');
+  expect(await manager().get('/reports/portfolio?to=2027-01-19')).toMatchObject({ outstanding: 2_100_000 });
+  expect(await findBreaches(lender.demo.context)).toEqual([]);
+});

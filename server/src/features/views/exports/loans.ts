@@ -5,9 +5,9 @@ import {
   FREQUENCY_LABELS,
   METHOD_LABELS,
   PRODUCT_LABELS,
-  type ClosedAs,
+  type LoanChangeKind,
 } from '@lending/core';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Row } from '../../../db/tables';
 import { arrearsOn, inScheduleOn, rebuiltOn, wasRescheduled } from '../reports/owing';
 import { BATCH_ROWS, column, type Sheet, sheetOf } from './sheet';
@@ -25,26 +25,50 @@ type Loan = Pick<
   | 'frequency'
   | 'method'
   | 'disbursedOn'
-  | 'closedAs'
 > &
   Pick<Row<'clients'>, 'fullName' | 'phone' | 'nationalId' | 'officerId' | 'groupId'> &
   Record<'balance' | 'principalLeft' | 'paid' | 'arrears' | 'defaulted' | 'rescheduled', number> & {
     loanTypeId: string | null;
     due: Day | null;
     lastDue: Day | null;
+    ending: Ending | null;
   };
 
-const ENDINGS: Record<ClosedAs, string> = {
-  repaid: 'Repaid',
-  paid_off: 'Paid off',
-  refinanced: 'Refinanced',
-  written_off: 'Written off',
-  cancelled: 'Cancelled',
-};
+/** The changes that drop what is unpaid of a schedule. */
+const DROPPED = {
+  top_up: 'Refinanced',
+  write_off: 'Written off',
+  cancel: 'Cancelled',
+  return: 'Cancelled',
+} as const satisfies Partial<Record<LoanChangeKind, string>>;
+const ENDINGS = { ...DROPPED, payoff: 'Paid off' };
+type Ending = keyof typeof ENDINGS;
 
-function statusOf({ balance, defaulted, closedAs }: Loan): string {
+/** How `owing` had ended by `day`. The account itself says only how it stands now, and it may have opened again. */
+function endingOn(day: Day): RawBuilder<Ending | null> {
+  return sql`case when owing.balance <= 0 then coalesce((
+    select kind from "loanChanges"
+    where "accountNumber" = owing.number and kind in (${sql.join(Object.keys(DROPPED))})
+      and day <= ${day} and ("undoneOn" is null or "undoneOn" > ${day})
+    order by "entryNumber" desc limit 1
+  ), (
+    select case when sum("balanceChange") < 0 then 'payoff' end
+    from journal join payments on payments.id = journal."paymentId"
+    where "accountNumber" = owing.number and day <= ${day} and "payoffOn" is not null
+  )) end`;
+}
+
+function statusOf({ balance, defaulted, ending, paid }: Loan): string {
   if (balance > 0) return defaulted ? 'Defaulted' : 'Active';
-  return closedAs ? ENDINGS[closedAs] : 'Closed';
+  if (ending) return ENDINGS[ending];
+  return paid > 0 ? 'Repaid' : 'Closed';
+}
+
+/** A loan that had ended had nothing late, and no last due date if its schedule was dropped. */
+function asEnded(loan: Loan): Loan {
+  if (loan.balance > 0) return loan;
+  const lastDue = loan.ending && loan.ending in DROPPED ? null : loan.lastDue;
+  return { ...loan, due: null, arrears: 0, lastDue };
 }
 
 async function* readLoans({ db, scope, range: { from, to } }: Source): AsyncGenerator<Loan[]> {
@@ -61,10 +85,10 @@ async function* readLoans({ db, scope, range: { from, to } }: Source): AsyncGene
     });
     const { rows } = await sql<Loan>`
       select owing.number, owing."branchId", owing.balance, owing.principal as "principalLeft", paid, due, defaulted,
-        ${arrearsOn(to)} as arrears, ${wasRescheduled('owing.number', to)} as rescheduled,
+        ${arrearsOn(to)} as arrears, ${wasRescheduled('owing.number', to)} as rescheduled, ${endingOn(to)} as ending,
         ${inScheduleOn(to, (instalments) => sql`select max("dueDate") from ${instalments}`)} as "lastDue",
         "loanNo", accounts.product, accounts.principal, accounts."monthlyRatePct", accounts."termMonths", accounts.frequency,
-        accounts.method, "disbursedOn", "closedAs", "loanTypeId", "fullName", phone, "nationalId", "officerId", "groupId"
+        accounts.method, "disbursedOn", "loanTypeId", "fullName", phone, "nationalId", "officerId", "groupId"
       from (${owing}) as owing
         join accounts on accounts.number = owing.number
         join clients on clients.id = accounts."clientId"
@@ -72,7 +96,7 @@ async function* readLoans({ db, scope, range: { from, to } }: Source): AsyncGene
       where owing.balance > 0 or "bookedOn" is not null and exists (
         select 1 from journal where "accountNumber" = owing.number and day >= ${from} and day <= ${to})
       order by owing.number`.execute(db);
-    yield rows;
+    yield rows.map(asEnded);
     after = batch.last;
   }
 }

@@ -1,4 +1,4 @@
-import { allocate, unpaidSplitOf } from '@lending/core';
+import { addDays, allocate, unpaidSplitOf } from '@lending/core';
 import type { Row } from '../../../db/tables';
 import { dueDateSumOf, progressOf } from '../../books/loans/instalments';
 import { type BookTotal, totalOf } from './groups';
@@ -6,6 +6,17 @@ import type { Entry } from './queries';
 
 type Account = Row<'accounts'>;
 type Instalment = Row<'instalments'>;
+
+/** The instalments that would explain the whole difference alone, by having had a real day between their neighbours'. */
+function suspectsOf(instalments: Instalment[], difference: number): number[] {
+  return instalments.flatMap(({ seq, dueDate }, index) => {
+    const digits = String(Number(dueDate.replaceAll('-', '')) - difference / seq);
+    const was = digits.replace(/^(\d{4})(\d{2})(\d{2})$/, '$1-$2-$3');
+    const isDay = was !== digits && !Number.isNaN(Date.parse(was)) && addDays(was, 0) === was;
+    const [earlier, later] = [instalments[index - 1]?.dueDate ?? was, instalments[index + 1]?.dueDate ?? was];
+    return isDay && earlier <= was && was <= later ? seq : [];
+  });
+}
 
 function* scheduleFaults(account: Account, instalments: Instalment[]): Generator<string> {
   const scheduled = totalOf(instalments, 'amountDue');
@@ -22,8 +33,11 @@ function* scheduleFaults(account: Account, instalments: Instalment[]): Generator
     }
     dueBefore = dueThrough;
   }
-  if (dueDateSumOf(instalments) !== account.dueDateSum) {
-    yield 'the due dates of its instalments are not the ones that were recorded';
+  const difference = dueDateSumOf(instalments) - account.dueDateSum;
+  if (difference !== 0) {
+    const suspects = suspectsOf(instalments, difference);
+    const hint = suspects.length > 0 ? `; look at instalment ${suspects.join(' or ')}` : '';
+    yield `the due dates of its instalments are not the ones that were recorded${hint}`;
   }
 }
 

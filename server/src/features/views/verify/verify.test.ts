@@ -76,7 +76,7 @@ test.each([
     'dueDate',
     `'2030-01-01'`,
     instalment(4),
-    /A10001 .*due dates of its instalments are not the ones/,
+    /A10001 .*due dates of its instalments are not the ones.*look at instalment 4$/,
   ],
   ['payments', 'amount', '1', 'number = 2', /R1000002 .*1 was received, which is not repayments 150000/],
   ['payments', 'feesIncluded', '0', FIRST, /R1000001 .*which is not repayments 300000 \+ fees 5000/],
