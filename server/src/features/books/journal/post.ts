@@ -79,7 +79,7 @@ export async function postEntry(change: Change, entry: NewEntry): Promise<Entry>
   const row = entryRowOf(change, entry, await firstOpenDay(change, [entry]));
   const [saved] = await insertEntry(change.tx, row);
   assert(saved, 'an insert returns its row');
-  const posted = { ...row, number: saved.number };
+  const posted = { number: saved.number, ...row };
   const postings = postingRowsOf(posted, entry.postings);
   if (postings.length > 0) await insertPostings(change.tx, postings);
   return posted;
@@ -93,7 +93,7 @@ export async function postEntries(change: Change, entries: readonly NewEntry[]):
   const saved = await insertMany(change.tx, 'journal', rows).returning('number').execute();
   // Numbers rise in the order of the rows, whatever order they are returned in.
   const numbers = saved.map(({ number }) => number).sort((a, b) => a - b);
-  const posted = rows.map((row, index) => ({ ...row, number: numbers[index] as number }));
+  const posted = rows.map((row, index) => ({ number: numbers[index] as number, ...row }));
   const postings = posted.flatMap((entry, index) => postingRowsOf(entry, entries[index]?.postings ?? []));
   if (postings.length > 0) await insertMany(change.tx, 'postings', postings).execute();
   return posted;

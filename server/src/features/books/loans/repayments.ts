@@ -1,6 +1,7 @@
 import { credit, type Day, debit, sum } from '@lending/core';
 import type { Change } from '../../../change';
 import type { Db } from '../../../db/tables';
+import { extend } from '../../../extend';
 import { type Entry, mirrorOf } from '../journal/post';
 import { type AccountEntry, type LockedAccount, type Posted, postToAccount } from './balance';
 import { paidOf, shiftPaid } from './instalments';
@@ -65,7 +66,7 @@ export async function repay(
   return postToAccount(
     change,
     account,
-    [{ ...entry, postings, balanceChange: -amount, paidChange }],
+    [extend(entry, { postings, balanceChange: -amount, paidChange })],
     progress,
   );
 }

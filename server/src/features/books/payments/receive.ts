@@ -4,6 +4,7 @@ import type { Insertable } from 'kysely';
 import type { Change } from '../../../change';
 import { prepared } from '../../../db/prepared';
 import type { Row, Tables } from '../../../db/tables';
+import { extend } from '../../../extend';
 import { recordAudit } from '../../base/audit/record';
 import { takeNumbers } from '../../base/numbers/runs';
 import { queueSms } from '../../base/sms/outbox';
@@ -49,7 +50,7 @@ async function count(
         balanceAfter: sum(potsIn(parts).map((pot) => pots?.[pot].balance ?? 0)),
         entryNumber: potEntry?.number ?? null,
       };
-  const payment = await save({ ...posted, countedAt: change.now, branchId });
+  const payment = await save({ countedAt: change.now, branchId, ...posted });
   const { charge, status, held, balanceAfter: balance } = payment;
   if (held > 0) await holdMoney(change, payment);
 
@@ -83,7 +84,7 @@ export async function insertPayment(
   const { orgId, branchId, clientId } = payee;
   const accountId = accountOf(payee)?.id ?? null;
   const [number] = await takeNumbers(change, 'payments', 1);
-  const row = { ...payment, number, orgId, branchId, clientId, accountId, createdAt: change.now };
+  const row = extend(payment, { number, orgId, branchId, clientId, accountId, createdAt: change.now });
   const [saved] = await insertRow(change.tx, row);
   assert(saved, 'an insert returns its row');
   return saved;
@@ -100,7 +101,7 @@ export async function receivePayment(change: Change, payee: Payee, payment: NewP
   const writtenOffOn = accountOf(payee)?.writtenOffOn;
   const paidOn = writtenOffOn && payment.paidOn < writtenOffOn ? writtenOffOn : payment.paidOn;
   return count(change, payee, { ...payment, paidOn }, (counted) =>
-    insertPayment(change, payee, { ...payment, ...counted, paidOn, status: 'received' }),
+    insertPayment(change, payee, extend(payment, { status: 'received', ...counted, paidOn })),
   );
 }
 

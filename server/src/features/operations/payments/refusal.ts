@@ -27,7 +27,7 @@ export async function paymentRefusal(
   const account = accountOf(payee);
   const saved = totalOfPots(payment);
   const refusal =
-    account && repaymentRefusal(account, { amount: amount - saved, paidOn }, { ...organization, today });
+    account && repaymentRefusal(account, { amount: amount - saved, paidOn }, { today, ...organization });
   if (refusal || saved === 0) return refusal;
   const member = await findMember(tx, wholeOrganization(organization.id), payee.clientId);
   return potPaymentRefusal(
