@@ -35,6 +35,10 @@ const DUE = {
   ...OWING,
 };
 
+const CODE = { code: always('The six digits', '482913') };
+const codeWords = (purpose: string): string =>
+  `Your code to ${purpose} is {code}. It lasts 5 minutes. Never share it, even with our staff.`;
+
 export const MESSAGES = {
   receipt: {
     label: 'Receipt',
@@ -96,6 +100,17 @@ export const MESSAGES = {
       account,
       ...OWING,
     },
+  },
+  sign_in_code: { label: 'Code to sign in', standard: codeWords('sign in'), figures: CODE },
+  set_password_code: {
+    label: 'Code to choose a password',
+    standard: codeWords('choose your password'),
+    figures: CODE,
+  },
+  change_phone_code: {
+    label: 'Code for a new number',
+    standard: codeWords('confirm your new number'),
+    figures: CODE,
   },
 } satisfies Record<string, { label: string; standard: string; figures: Record<string, MessageFigure> }>;
 

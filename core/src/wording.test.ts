@@ -25,6 +25,17 @@ test.each([
   expect(wordingProblem('receipt', wording)).toContain(problem);
 });
 
+test.each([
+  ['Your code is ready', 'must hold {code}'],
+  ['Namba yako ni {code}', 'the word "code"'],
+  ['Your code{code}', 'Put a space'],
+  ['Code {code}, not 123456', 'no other number'],
+  ['Code {code}. Read it to 0772 123-456', 'no other number'],
+  ['Code {code} １２３４５６', 'no other number'],
+])('a security code cannot be worded as %s', (wording, problem) => {
+  expect(wordingProblem('sign_in_code', wording)).toContain(problem);
+});
+
 test('a value stays text, and a part with a blank figure is left out', () => {
   const values = { name: '{total} [x] $&', fees: '', total: '5' };
   expect(fillWording('Hi { Name }.[ Fees {fees}.][ Total {total}.]', values)).toBe(

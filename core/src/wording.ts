@@ -11,6 +11,16 @@ export function figuresOf(kind: MessageKind): Map<string, MessageFigure> {
   return new Map(Object.entries<MessageFigure>(MESSAGES[kind].figures));
 }
 
+/** People, and phones that fill the code in, find it by that word and by its being the only long number. */
+function codeProblem(wording: string): string | null {
+  if (/\p{L}\{|\}\p{L}/u.test(wording)) return 'Put a space between {code} and the word beside it';
+  const words = wording.replace(FIGURE, '#');
+  if (!/\bcode\b/i.test(words)) return 'The message must keep the word "code"';
+  return /\p{N}(?:[^\p{L}\p{N}]*\p{N}){5}/u.test(words)
+    ? 'The message may hold no other number of six digits or more'
+    : null;
+}
+
 /** Why a wording cannot be used, or null. One that passes always holds every figure that its message must. */
 export function wordingProblem(kind: MessageKind, wording: string): string | null {
   const figures = figuresOf(kind);
@@ -31,7 +41,7 @@ export function wordingProblem(kind: MessageKind, wording: string): string | nul
 
   const kept = new Set([...namesIn(outside), ...sections.flat()]);
   const missing = [...figures].find(([name, { need }]) => need !== 'optional' && !kept.has(name));
-  if (!missing) return null;
+  if (!missing) return figures.has('code') ? codeProblem(wording) : null;
   return `The message must hold {${missing[0]}}${mayBeBlank(missing[0]) ? ' in' : ' outside'} [ ]`;
 }
 

@@ -18,7 +18,7 @@ export const UNMATCHED_WHY = {
   several: 'It could be from more than one client',
   no_account: 'The client has no account that takes payments',
   before_payout: 'It is dated before the loan was paid out',
-  before_import: 'It is dated before the loan was imported, so it may be counted already',
+  before_import: "It is dated before the client's balance was imported, so it may be counted already",
 } as const;
 export type UnmatchedWhy = keyof typeof UNMATCHED_WHY;
 

@@ -157,7 +157,7 @@ export function LimitFields({ control }: Props): ReactElement {
       />
       <RateField control={control} name="maxRatePct" label="Highest rate" />
       {savingsOn && (
-        <RateField control={control} name="savingsMultiple" label="Most times a member's savings" end="×" />
+        <RateField control={control} name="savingsMultiple" label="Most times a member's deposits" end="×" />
       )}
     </>
   );

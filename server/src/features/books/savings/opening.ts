@@ -1,7 +1,10 @@
-import { credit, type Day, debit, type Pot, POTS, Refusal, sum } from '@lending/core';
+import { addDays, credit, type Day, debit, type Pot, POTS, Refusal, sum } from '@lending/core';
 import type { Change } from '../../../change';
+import { wholeOrganization } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
+import { queueManySms } from '../../base/sms/outbox';
 import { type Entry, mirrorOf, postEntries } from '../journal/post';
+import { getMember } from './members';
 import { movePots, readPots } from './pots';
 
 export type PotAmounts = Record<Pot, number>;
@@ -68,6 +71,27 @@ export async function readOpenings(
   return found;
 }
 
+/** By client, the last day whose money their imported balances may hold. As for a loan, the import's own day is not one. */
+export async function readCountedThrough(db: Db, clientIds: string[]): Promise<Map<string, Day>> {
+  if (clientIds.length === 0) return new Map();
+  const openings = await db
+    .selectFrom('journal')
+    .innerJoin('imports', 'imports.id', 'journal.sourceId')
+    .select(['clientId', 'day', 'importedOn'])
+    .where('clientId', 'in', clientIds)
+    .where('accountNumber', 'is', null)
+    .where('kind', '=', 'pot_opening')
+    .where('undoneOn', 'is', null)
+    .$narrowType<{ clientId: string }>()
+    .execute();
+  return new Map(
+    openings.map(({ clientId, day, importedOn }) => [
+      clientId,
+      day < importedOn ? day : addDays(importedOn, -1),
+    ]),
+  );
+}
+
 /** Whether money has gone in or out since the opening balances, or some of them is set aside or locked. */
 export async function restsOnOpening(db: Db, clientId: string): Promise<boolean> {
   const pots = await readPots(db, clientId);
@@ -84,4 +108,10 @@ export async function undoOpening(change: Change, entry: Entry & { clientId: str
     if (short.length > 0) throw new Refusal('conflict', 'A member no longer has their opening balance');
   }
   await postEntries(change, [mirror]);
+  const { clientId } = entry;
+  const { phone } = await getMember(change.tx, wholeOrganization(change.organization.id), clientId);
+  // It names no figure, because a wrong phone number may be the mistake.
+  const text =
+    'The opening balances that we entered for you were a mistake, and have been taken out. Please check your statement with us.';
+  await queueManySms(change, [{ kind: 'receipt', phone, clientId, text }]);
 }

@@ -160,6 +160,35 @@ test("locks freeze at default, and a manager takes the borrower's deposits and t
   await expectSound();
 });
 
+test('whoever marked the default cannot take the deposits, even after writing the loan off', async () => {
+  const { lender, manager, secondManager, terms, deposits } = await start();
+  const path = `/accounts/${(await lender.lend(terms)).id}`;
+  const take = async (by) => (await by.try.post(`${path}/cover/take`, { id: randomUUID(), reason })).status;
+  await manager.post(`${path}/default`, { reason });
+  expect(await take(manager)).toBe(403);
+  await manager.post(`${path}/write-off`, { reason });
+  expect([await take(manager), await deposits()]).toEqual([403, [50_000, 80_000, 40_000]]);
+  expect(await take(secondManager)).toBe(200);
+});
+
+test('a standing pledge stops a member leaving, though the pot is empty or they had already asked', async () => {
+  const { lender, officer, manager, ann, ben, terms, withdraw } = await start();
+  const account = await lender.lend(terms);
+  const repayment = await lender.pay(account.id, 150_000);
+  const leave = (clientId, id = randomUUID()) =>
+    officer.try.post(`/clients/${clientId}/membership/leave`, { id, channel: 'cash' });
+  await manager.post(`/pot-withdrawals/${(await withdraw(ben, 40_000)).body.id}/approve`, { net: 40_000 });
+  const id = randomUUID();
+  expect((await leave(ann, id)).status).toBe(200);
+
+  await manager.post(`/payments/${repayment.id}/reverse`, { reason });
+  for (const refused of [
+    await leave(ben),
+    await manager.try.post(`/pot-withdrawals/${id}/approve`, { net: 80_000 }),
+  ])
+    expect(refused.body.message).toContain('cover a loan cannot leave');
+});
+
 test('taking charges nobody for interest that is not yet earned', async () => {
   const { lender, officer, manager, clientId, terms, deposits, take, expectSound } = await start({
     monthlyRatePct: 2,

@@ -21,6 +21,7 @@ import { repay } from '../../books/loans/repayments';
 import { type CoverRow, editCover, readCovers } from '../../books/savings/cover';
 import { type LockedMember, lockMember } from '../../books/savings/members';
 import { takeCovering } from '../../books/savings/pots';
+import { hasOtherManager } from '../../people/staff/managers';
 import { readCover } from './queries';
 
 interface Party {
@@ -96,6 +97,9 @@ export async function takeCover(
   const account = await catchUpPenalties(change, locked);
   const { takeable, items } = await readFrozenCover(change, account, decision);
   if (takeable === 0) throw new Refusal('conflict', 'There are no deposits left to take for this account');
+  const { defaultedBy, orgId } = account;
+  if (defaultedBy && defaultedBy === change.actor.id && (await hasOtherManager(tx, orgId, [defaultedBy])))
+    throw new Refusal('forbidden', 'You marked this default, so another manager must take the deposits');
 
   await tx.insertInto('coverTakings').values({ id, accountId, reason }).execute();
   const postings: Posting[] = [];

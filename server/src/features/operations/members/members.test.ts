@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { netsOf } from '../../../testing/book';
 import { startCheckout } from '../../../testing/checkout';
+import { uploadOf } from '../../../testing/every-record';
 import { startLender } from '../../../testing/lender';
 import { addMember, payInto } from '../../../testing/members';
 import { textsTo } from '../../../testing/sign-in';
@@ -175,6 +176,18 @@ test("savings repay the member's own loan: at once on their word, and otherwise 
     shares: [{ amount: 400_000 }],
   });
   expect((await manager.get(`/accounts/${account.id}/statement`)).lines).toHaveLength(2);
+});
+
+test('a member is texted once when their imported balances are undone', async () => {
+  const lender = await startLender();
+  const { admin } = lender;
+  await admin.patch('/organization', { savingsOn: true });
+  const payload = uploadOf(
+    'Member no,Full name,Phone,Branch,Deposits\nM01,Auma Rose,0772300001,Kampala,5000',
+  );
+  const { body } = await admin.request({ method: 'POST', url: '/imports', payload });
+  for (const _ of [1, 2]) await admin.post(`/imports/${body.id}/undo`, { reason });
+  expect(await textsTo(lender, '+256772300001')).toEqual([expect.stringContaining('have been taken out')]);
 });
 
 test('verify names a pot that differs from its book, or from what waits', async () => {

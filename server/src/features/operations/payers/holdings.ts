@@ -2,6 +2,7 @@ import { type Day, found, isPotHidden, type Organization, type UnmatchedWhy } fr
 import { checkedLast, inScope } from '../../../db/scope';
 import type { Db, Row } from '../../../db/tables';
 import type { Viewer } from '../../books/payments/queries';
+import { readCountedThrough } from '../../books/savings/opening';
 
 export type HeldAccount = Pick<
   Row<'accounts'>,
@@ -17,6 +18,8 @@ export interface Holdings {
   accounts: HeldAccount[];
   /** Set for a member whose deposits take money. */
   memberNo: string | null;
+  /** The last day whose money a member's imported balances may hold. */
+  countedThrough?: Day;
 }
 
 export function takesDeposits(organization: Organization): boolean {
@@ -38,9 +41,15 @@ export async function readHoldings(
     .select(['clients.id as clientId', 'fullName as clientName', 'branchId', 'memberNo'])
     .where('clients.id', 'in', ids)
     .execute();
+  const counted = await readCountedThrough(db, takesDeposits(organization) ? ids : []);
   for (const client of clients) {
     const memberNo = takesDeposits(organization) ? client.memberNo : null;
-    holdings.set(client.clientId, { ...client, memberNo, accounts: [] });
+    holdings.set(client.clientId, {
+      ...client,
+      memberNo,
+      countedThrough: counted.get(client.clientId),
+      accounts: [],
+    });
   }
   const accounts = await db
     .selectFrom('accounts')
@@ -61,6 +70,7 @@ export function obstacleTo(holdings: Holdings, accountId: string | null, paidOn:
   const meant = holdings.accounts.filter(({ id, cancelledAt }) => !cancelledAt && id === (accountId ?? id));
   if (meant.some(({ loanNo, bookedOn }) => loanNo !== null && bookedOn !== null && bookedOn > paidOn))
     return 'before_import';
+  if (!accountId && holdings.countedThrough && paidOn <= holdings.countedThrough) return 'before_import';
   if (meant.some(takesMoneyOf(paidOn)) || (!accountId && holdings.memberNo)) return null;
   return meant.length > 0 ? 'before_payout' : 'no_account';
 }

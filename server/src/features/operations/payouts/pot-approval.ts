@@ -24,7 +24,7 @@ import { textClient } from './messages';
 import { approvedText } from './pot-messages';
 import { dropWithdrawal, potOutcomes } from './pot-outcomes';
 import { getPotWithdrawal } from './pot-queries';
-import { requireNoOpenLoan } from './pot-requests';
+import { requireFreeToLeave } from './pot-requests';
 import { chargeChanged, type Party, partyOf, quoteTo } from './quote';
 import { payoutHandler } from './reports';
 import { editPayout } from './steps';
@@ -130,7 +130,7 @@ async function approve(
     throw new Refusal('forbidden', 'You asked for this withdrawal, so another manager must approve it');
   }
   await requireNoWithdrawalInDoubt(change.tx, member.clientId);
-  if (payout.leaving) await requireNoOpenLoan(change.tx, member.clientId);
+  if (payout.leaving) await requireFreeToLeave(change.tx, member.clientId);
   if (payout.source === 'outside' || approval.reference) {
     await payByHand(change, caller, [member, payout], approval);
     return 'done';

@@ -150,17 +150,18 @@ export async function askWithdrawal(
   return getPayout(db, caller.scope, request.id);
 }
 
-export async function requireNoOpenLoan(db: Db, clientId: string): Promise<void> {
+export async function requireFreeToLeave(db: Db, clientId: string): Promise<void> {
   const open = db.selectFrom('accounts').select('id').where('clientId', '=', clientId).where(IS_OPEN);
   if (await open.executeTakeFirst()) throw new Refusal('conflict', 'A member with an open loan cannot leave');
+  // A pledge stands even where the pot is too small to lock it.
+  const held = db.selectFrom('covers').select('held').where('clientId', '=', clientId).where('held', '>', 0);
+  if (await held.executeTakeFirst())
+    throw new Refusal('conflict', 'A member whose deposits cover a loan cannot leave');
 }
 
 async function partsOnLeaving(db: Db, { clientId }: Member): Promise<PotAmounts> {
-  await requireNoOpenLoan(db, clientId);
+  await requireFreeToLeave(db, clientId);
   const pots = await readPots(db, clientId);
-  if (POTS.some((pot) => pots[pot].locked > 0)) {
-    throw new Refusal('conflict', 'A member whose deposits cover a loan cannot leave');
-  }
   if (POTS.some((pot) => pots[pot].free < pots[pot].balance)) {
     throw new Refusal(
       'conflict',

@@ -168,6 +168,27 @@ test('no line goes to a client on a near match, or to a loan that has counted it
   await expectSound();
 });
 
+test("money that a member's imported balance holds is not deposited again", async () => {
+  const { admin, post, waiting, expectSound } = await start();
+  await admin.patch('/organization', { savingsOn: true });
+  const sheet = [
+    'Member no,Full name,Phone,Branch,Deposits,Savings as at',
+    'M0001,Auma Rose,0772300001,Kampala,5000,2026-12-31',
+    'M0002,Byaru Tom,0772300002,Kampala,5000,',
+  ];
+  await admin.request({ method: 'POST', url: '/imports', payload: uploadOf(sheet.join('\n')) });
+  const lines = [
+    ['OLD1', 1, 'M0001', '', '2026-12-31'],
+    ['NEW1', 20, 'M0001', '', '2027-01-01'],
+    ['OLD2', 300, '', '0772300002', '2027-01-14'],
+    ['NEW2', 4000, '', '0772300002', '2027-01-15'],
+  ];
+  expect(await post(lines)).toEqual([2, 2, 0, 0, 4321]);
+  expect(await waiting()).toMatchObject([{ why: 'before_import' }, { why: 'before_import' }]);
+  expect((await admin.get('/reports/savings')).total).toBe(14_020);
+  await expectSound();
+});
+
 test('overlapping statements leave the same books in any order, twice, at once or after a fault', async () => {
   async function booksAfter(run) {
     const { lender, lend, addClient, post, paidTo, moveTo, expectSound } = await start();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { startLender } from '../../../testing/lender';
-import { textsTo } from '../../../testing/sign-in';
+import { beginSignIn, textsTo } from '../../../testing/sign-in';
 import { createWorker } from '../../../worker/worker';
 import { reminderJob } from './job';
 
@@ -166,4 +166,18 @@ test("a lender's own words go in its messages, and in no other lender's", async 
   expect((await lender.admin.get('/messages')).sentThisMonth.receipt).toBe(3);
   await lender.moveTo('2027-02-01');
   expect((await lender.admin.get('/messages')).sentThisMonth.receipt).toBe(0);
+});
+
+test("a security code in the lender's words signs in, and is kept nowhere", async () => {
+  const lender = await startLender();
+  const reword = (wording: string) =>
+    lender.admin.request({ method: 'PUT', url: '/messages/sign_in_code', payload: { wording } });
+  expect((await reword('Code {code} au 123456')).status).toBe(400);
+  await reword('Namba ya siri (code ya kuingia) ni {code}. Ni ya dakika 5.');
+  const { phone } = await lender.officer.get('/me');
+  const answer = await beginSignIn(lender, phone);
+  expect((await textsTo(lender, phone)).at(-1)).toContain(`kuingia) ni ${answer.code}. Ni ya dakika 5.`);
+  expect(await lender.nobody.post('/auth/verify-code', answer)).toMatchObject({ role: 'officer' });
+  const stored = lender.demo.context.store.db.selectFrom('sms').select(['kind', 'text', 'priority']);
+  expect(await stored.execute()).toEqual([{ kind: 'security_code', text: null, priority: 0 }]);
 });

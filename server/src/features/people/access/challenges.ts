@@ -18,12 +18,6 @@ type Logins = [Login, ...Login[]];
 /** Any customer can ask to change to any number, so that alone must not use up its owner's sign-ins. */
 const CODES_PER_HOUR: Record<Purpose, number> = { sign_in: 10, set_password: 10, change_phone: 5 };
 
-const PURPOSE_WORDS: Record<Purpose, string> = {
-  sign_in: 'sign in',
-  set_password: 'choose your password',
-  change_phone: 'confirm your new number',
-};
-
 export interface OpenChallenge {
   row: Row<'challenges'>;
   logins: Logins;
@@ -74,7 +68,7 @@ async function sendSecurityCode(
   const code = randomDigits(6);
   await textPerson(attempt.changeBy(login), login.person, {
     phone,
-    text: `Your code to ${PURPOSE_WORDS[purpose]} is ${code}. It lasts 5 minutes. Never share it, even with our staff.`,
+    text: [{ kind: `${purpose}_code`, values: { code } }],
     expiresAt: shiftedBy(attempt.now, CODE_LIFE_MS),
   });
   return hashCode(challengeId, code);

@@ -6,6 +6,7 @@ import { hashSecret, newId } from '../../../ids';
 import { type AuditEvent, recordAudit } from '../../base/audit/record';
 import { ORGANIZATION_COLUMNS } from '../../base/organizations/queries';
 import { queueSms } from '../../base/sms/outbox';
+import type { SmsWords } from '../../base/sms/wordings';
 
 /** A staff member or a client. */
 export interface Person {
@@ -159,7 +160,7 @@ export function auditPerson(
 export function textPerson(
   change: Change,
   person: Person,
-  message: { phone: string; text: string; expiresAt?: string },
+  message: { phone: string; text: SmsWords; expiresAt?: string },
 ): Promise<void> {
   return queueSms(change, { kind: 'security_code', [ownerColumn(person)]: person.id, ...message });
 }
