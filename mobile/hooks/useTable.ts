@@ -8,6 +8,7 @@ import type { Listed } from './useRead';
 import { useMe } from './useSession';
 
 export const ROWS_IN_VIEW = 20;
+const PAUSE_MS = 100;
 const WORKBOOK = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 export interface TableState<T> {
@@ -60,10 +61,13 @@ export function useTable<T>(list: Listed<T>, { name, columns }: TableShape<T>): 
   const needsWhole = sort !== undefined && list.hasMore === true;
   // The whole list is read again whenever its first page is, so that a sorted table stays as fresh as any other.
   useEffect(() => {
-    let wanted = needsWhole;
-    if (wanted) void readToSort(() => wanted);
+    if (!needsWhole) return;
+    let wanted = true;
+    // After a pause, so that a run of changes reads it once.
+    const timer = setTimeout(() => void readToSort(() => wanted), PAUSE_MS);
     return () => {
       wanted = false;
+      clearTimeout(timer);
     };
   }, [needsWhole, list.selection, list.fetchedAt]);
 

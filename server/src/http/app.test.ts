@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import manifest from '../../../mobile/package.json';
+import manifest from '../../../package.json';
 import { startLender } from '../testing/lender';
 
 test('an officer sees their own branch and a manager sees both, a page at a time', async () => {

@@ -51,7 +51,8 @@ export function receiptText(
     );
   }
 
-  const loanPart = account && repayment + payment.feesIncluded > 0 && forLoan(account);
+  const onlyPots = totalOfPots(payment) > 0 && repayment + payment.feesIncluded === 0;
+  const loanPart = account && !onlyPots && forLoan(account);
   return wordsOf([
     loanPart,
     paid?.rebate && `The loan is paid off early, which saved you ${money(paid.rebate)} in interest.`,

@@ -94,7 +94,7 @@ test('an application keeps the terms that it copied, and a retired type takes no
   const lender = await start();
   const { admin, officer } = lender;
   const apply = await applying(lender);
-  const extras = { fee: { pct: 2, flat: 500 }, penalty: { pct: 5, graceDays: 3 }, savingsMultiple: 3 };
+  const extras = { fee: { pct: 2, flat: 500 }, penalty: { pct: 5, graceDays: 3 } };
   const type = await admin.post('/loan-types', { ...MARKET, ...extras });
   const body = { id: randomUUID(), loanTypeId: type.id, principal: 300_000, instalmentCount: 30 };
   const copied = { ...extras, frequency: 'daily', termRatePct: 20, rebate: false, termMonths: 1 };

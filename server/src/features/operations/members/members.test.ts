@@ -107,7 +107,7 @@ test("members are in the phone's copy, and offline cash is kept for a manager wh
 
   await admin.patch('/organization', { depositsName: null });
   const cash = { id: randomUUID(), channel: 'cash', amount: 4000, recordedOffline: true };
-  for (const _ of [1, 2])
+  for (let tries = 0; tries < 2; tries++)
     expect((await post(officer, 'deposits', 'payments', cash)).body.code).toBe('refused_cash');
   expect((await manager.get('/refused-cash')).items).toMatchObject([
     { clientId: client.id, amount: 4000, forPots: 4000 },
