@@ -214,6 +214,8 @@ test("a customer declines an officer's request, then approves another", async ({
   await button(theirs, 'Done').click();
   await expect(shown(theirs, 'UGX 900,000 left')).toBeVisible();
   await expect(shown(theirs, 'Request to pay')).toBeHidden();
+  await page.goto(`history/${account.id}`);
+  await expect(shown(page, 'Payment requested')).toHaveCount(2);
 });
 
 test('a manager prompts face to face, records a wrong amount, and refunds what is held', async ({
@@ -232,6 +234,9 @@ test('a manager prompts face to face, records a wrong amount, and refunds what i
   await expect(page.getByRole('status').filter({ hasText: 'Paid – being checked' })).toBeVisible();
   await snap(page, 'payment-being-checked');
 
+  await page.goto('./');
+  await page.getByRole('radio', { name: 'Mbarara' }).click();
+  await expect(page.getByRole('button', { name: /Needs attention.*In all branches/ })).toBeVisible();
   await page.goto('stuck-payments');
   await expect(shown(page, 'The provider reports UGX 156,000')).toBeVisible();
   await snap(page, 'stuck-payments');
