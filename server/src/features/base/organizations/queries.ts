@@ -22,6 +22,13 @@ export const ORGANIZATION_COLUMNS = [
   'organizations.maxMonthlyRatePct',
 ] as const;
 
+const FIELDS = ORGANIZATION_COLUMNS.map((column) => column.split('.')[1] as keyof Organization);
+
+/** Those columns alone, from a row that has others too. */
+export function organizationIn(row: Organization): Organization {
+  return Object.fromEntries(FIELDS.map((field) => [field, row[field]])) as Organization;
+}
+
 export function listOrganizations(db: Db): Promise<Organization[]> {
   return db.selectFrom('organizations').select(ORGANIZATION_COLUMNS).orderBy('createdAt').execute();
 }

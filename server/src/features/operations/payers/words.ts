@@ -54,6 +54,8 @@ export function wordsIn(text: string, country: string): Word[] {
 
 /** The payer's number, where it is shown whole: "FRI:256772123456/MSISDN". */
 export function payerPhoneIn(payer: string, country: string): string | null {
+  // Most are a bare number, which need not be read a second time as a sentence.
+  if (/^\+?\d+$/.test(payer)) return phoneOf(payer, country);
   const words = [wholeWord(payer, country), ...wordsIn(payer, country)];
   const phones = new Set(words.flatMap((word) => [word, ...word.parts]).flatMap(({ phone }) => phone ?? []));
   return phones.size === 1 ? ([...phones][0] ?? null) : null;

@@ -5,7 +5,7 @@ import { storageFaultOf } from '../../../db/faults';
 import { prepared } from '../../../db/prepared';
 import type { Db } from '../../../db/tables';
 import { hashSecret, newId, newSecret } from '../../../ids';
-import { ORGANIZATION_COLUMNS } from '../../base/organizations/queries';
+import { ORGANIZATION_COLUMNS, organizationIn } from '../../base/organizations/queries';
 
 const LIFE_MS = 12 * HOUR_MS;
 const KEPT_LIFE_MS = 7 * DAY_MS;
@@ -94,9 +94,9 @@ export async function authenticate(
   const [row] = await selectSession(store.db, { tokenHash: hashSecret(token), now: now.toISOString() });
   if (!row) return null;
 
-  const { sessionId, loginId, keepSignedIn, lastSeenAt, passwordEnteredAt, reworded, ...person } = row;
-  const { staffId, staffName, clientId, role, branchIds, active, readOnly, confirmed, ...organization } =
-    person;
+  const { sessionId, loginId, keepSignedIn, lastSeenAt, passwordEnteredAt, reworded } = row;
+  const { staffId, staffName, clientId, role, branchIds, active, readOnly, confirmed } = row;
+  const organization = organizationIn(row);
   const id = staffId ?? clientId;
   const idleMs = now.getTime() - Date.parse(lastSeenAt);
   if (!id || active === false || (!keepSignedIn && idleMs > SESSION_IDLE_MS)) return null;
