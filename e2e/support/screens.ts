@@ -27,7 +27,7 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
   const [customer, manager] = [await lender.as('customer'), await lender.as('manager')];
   const first = async (api, path) => (await api.get(path)).items[0].id;
   const home = await customer.get('/home');
-  const account = home.accounts.find(({ awaitingPayout }) => !awaitingPayout);
+  const account = home.accounts.find(({ awaitingPayout, status }) => !awaitingPayout && status !== 'closed');
   const payment = home.recentPayments[0].id;
   const officer = await lender.as('officer');
   const admin = await lender.as('admin');
@@ -59,7 +59,7 @@ export async function demoRecords(lender: Pick<Lender, 'as'>) {
     accounts: account.id,
     history: account.id,
     agreements: account.applicationId,
-    clearances: await first(manager, '/accounts?filter=closed'),
+    clearances: await first(customer, '/accounts?filter=closed'),
     clients: account.clientId,
     members: account.clientId,
     pots: 'savings',

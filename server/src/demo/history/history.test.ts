@@ -30,7 +30,7 @@ async function soundYear(
 }
 
 test('the lender has daily, weekly and monthly loans, and some that ended otherwise', async () => {
-  const { manager, officer, accounts, organization } = await soundYear('lender');
+  const { manager, officer, customer, accounts, organization } = await soundYear('lender');
   expect(organization).toMatchObject({ country: 'UG', currency: 'UGX', timezone: 'Africa/Kampala' });
   const home = await manager.get('/home');
   expect(home).toMatchObject({ today: '2027-03-31', waiting: { toDisburse: 2, needsAttention: 1 } });
@@ -44,6 +44,9 @@ test('the lender has daily, weekly and monthly loans, and some that ended otherw
   expect(accounts.filter(({ rescheduledOn }) => rescheduledOn)).toHaveLength(1);
   const earnings = await manager.get('/reports/earnings?from=2026-03-01');
   for (const kind of ['interest', 'fees', 'penalties']) expect(earnings[kind], kind).toBeGreaterThan(0);
+
+  const grace = customer(accounts.find(({ clientPhone }) => clientPhone === '+256700000006').clientId);
+  expect((await grace.get('/accounts?filter=closed')).items).toMatchObject([{ closedAs: 'repaid' }]);
 
   const { officers, groups } = await manager.get('/portfolios');
   expect(officers).toHaveLength(2);
