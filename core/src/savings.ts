@@ -80,9 +80,11 @@ export function potPaymentRefusal(
   return null;
 }
 
-/** The number after "M0412" is "M0413". */
-export function memberNoAfter(highest = 'M0000'): string {
-  return highest.replace(/\d{1,9}$/, (digits) => String(Number(digits) + 1).padStart(digits.length, '0'));
+/** The number after "M0412" is "M0413", unless numbers have been skipped beyond it. */
+export function memberNoAfter(highest = 'M0000', skippedThrough = 0): string {
+  return highest.replace(/\d{1,9}$/, (digits) =>
+    String(Math.max(Number(digits), skippedThrough) + 1).padStart(digits.length, '0'),
+  );
 }
 
 /** The digits that a member number ends in, which say how far the lender's numbering has come. */

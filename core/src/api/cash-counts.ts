@@ -25,6 +25,8 @@ export const CASH_MOVEMENT_LABELS = {
   loan_cancelled: 'Loan cancelled',
   stray_payout: 'Payout put right',
   withdrawal: 'Withdrawal paid',
+  refund: 'Held money refunded',
+  refund_recovered: 'Refund paid back',
   float: 'Given to lend',
   float_back: 'Taken back unlent',
 } as const;

@@ -61,6 +61,8 @@ export interface PeopleTables {
     fullName: string;
     searchName: string;
     phone: string;
+    /** The staff member who last changed a number that was in use. The client's own change leaves it. */
+    phoneChangedBy: string | null;
     email: string | null;
     nationalId: string;
     nationalIdKey: string;

@@ -14,6 +14,8 @@ export interface SavingsTables {
     joinedOn: Day;
     leftOn: Day | null;
   };
+  /** After a restore, automatic member numbers carry on above this serial. */
+  memberSkips: { orgId: string; through: number };
   /** Three for each member. The database refuses a balance below what is set aside and locked. */
   pots: { clientId: string; pot: Pot; orgId: string; balance: number; setAside: number; locked: number };
   /** One member's part in covering one loan, from its approval. */

@@ -42,6 +42,8 @@ export async function createSavingsTables(ddl: Ddl): Promise<void> {
     savingsName: "text? default 'Savings'",
   });
 
+  await addColumns('clients', { phoneChangedBy: 'text?' });
+
   await table(
     'members',
     {
@@ -58,6 +60,11 @@ export async function createSavingsTables(ddl: Ddl): Promise<void> {
   );
   await index('members', ['orgId', 'memberNoKey'], { unique: true });
   await index('members', ['orgId', 'serial']);
+  await table(
+    'memberSkips',
+    { orgId: 'text references organizations (id)', through: 'int' },
+    { key: ['orgId'] },
+  );
 
   await table(
     'pots',

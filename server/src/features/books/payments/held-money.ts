@@ -5,6 +5,7 @@ import type { Db, Row } from '../../../db/tables';
 import { newId } from '../../../ids';
 import { recordAudit } from '../../base/audit/record';
 import { queueSms } from '../../base/sms/outbox';
+import { moveCash, type NewMovement } from '../cash/movements';
 import { type Entry, type NewEntry, postEntry } from '../journal/post';
 import { readStandingEntries } from '../journal/queries';
 import type { LockedAccount } from '../loans/balance';
@@ -31,6 +32,16 @@ function originOf(tx: Db, { paymentId }: Held): Promise<{ channel: Book; branchI
     .select(['channel', 'branchId'])
     .where('id', '=', paymentId)
     .executeTakeFirstOrThrow();
+}
+
+/** Cash passes through the hands of whoever records it. One hold can be refunded twice, so each has its own id. */
+async function moveOwnCash(
+  change: Change,
+  movement: Omit<NewMovement, 'staffId' | 'sourceId'>,
+): Promise<void> {
+  const { actor } = change;
+  assert(actor.kind === 'staff' && actor.id, 'a staff member handles the cash');
+  await moveCash(change, { ...movement, staffId: actor.id, sourceId: newId() });
 }
 
 /** The record of what the payment's entry put in the `held` book. */
@@ -131,6 +142,7 @@ export async function refundHeldMoney(change: Change, held: Held, reference: str
   const { channel, branchId } = await originOf(change.tx, held);
   const postings = [debit('held', amount), credit(channel, amount)];
   await postEntry(change, { ...namesOf(held), kind: 'held_refunded', branchId, amount, postings });
+  if (channel === 'cash') await moveOwnCash(change, { kind: 'refund', amount: -amount, note: reference });
   const edits = { amount: 0, refunded: held.refunded + amount, refundReference: reference };
   await editHeld(change.tx, held, edits);
   return edits;
@@ -142,6 +154,7 @@ export async function recoverRefundedMoney(change: Change, held: Held): Promise<
   const { channel, branchId } = await originOf(change.tx, held);
   const postings = [debit(channel, amount), credit('owed_by_clients', amount)];
   await postEntry(change, { ...namesOf(held), kind: 'refund_recovered', branchId, amount, postings });
+  if (channel === 'cash') await moveOwnCash(change, { kind: 'refund_recovered', amount });
   const edits = { owedByClient: 0 };
   await editHeld(change.tx, held, edits);
   return edits;

@@ -71,7 +71,18 @@ export async function nextMemberNo({ tx, organization }: Change): Promise<string
     .orderBy('serial', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return memberNoAfter(highest?.memberNo);
+  const skips = tx.selectFrom('memberSkips').select('through').where('orgId', '=', organization.id);
+  return memberNoAfter(highest?.memberNo, (await skips.executeTakeFirst())?.through);
+}
+
+/** Leaves out this many automatic numbers. They can still be typed, for the members who were given them. */
+export async function skipMemberNumbers(change: Change, count: number): Promise<void> {
+  const through = (memberSerialOf(await nextMemberNo(change)) ?? 1) - 1 + count;
+  await change.tx
+    .insertInto('memberSkips')
+    .values({ orgId: change.organization.id, through })
+    .onConflict((conflict) => conflict.column('orgId').doUpdateSet({ through }))
+    .execute();
 }
 
 export async function requireUnusedNumber(change: Change, clientId: string, memberNo: string): Promise<void> {

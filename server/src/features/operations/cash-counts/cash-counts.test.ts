@@ -225,3 +225,18 @@ test('Collections adds up, and narrows, by person and channel', async () => {
   });
   expect((await lender.manager.get('/collections?recordedBy=none')).items).toEqual([]);
 });
+
+test("held cash that is refunded comes off the refunder's count, and returns to it when paid back", async () => {
+  const { lender, id, refuse, reverse } = await setUp();
+  const { manager, staffIds } = lender;
+  const { balance } = await manager.get(`/accounts/${id}`);
+  await manager.post(`${await refuse(balance + 5000)}/apply`);
+  const [held] = (await manager.get('/held-money')).items;
+  const expected = async () => (await manager.get(`/staff/${staffIds.manager}/cash`)).expected;
+  await Promise.all([1, 2].map(() => manager.post(`/held-money/${held.id}/refund`, { reference: 'TILL-1' })));
+  expect(await expected()).toBe(-5000);
+  await reverse(held.paymentId);
+  await manager.post(`/held-money/${held.id}/recover`, { reference: 'TILL-2' });
+  expect(await expected()).toBe(0);
+  expect(await findBreaches(lender.demo.context)).toEqual([]);
+});

@@ -22,6 +22,7 @@ import { catchUpPenalties } from '../../books/loans/penalties';
 import { repay } from '../../books/loans/repayments';
 import { type LockedMember, lockMember } from '../../books/savings/members';
 import { payIn, readPots, setAside, takeOut } from '../../books/savings/pots';
+import { requireNotPhoneChanger } from '../../people/clients/guards';
 import { paymentRefusal } from '../payments/refusal';
 import { getTransfer, IS_WAITING } from './transfer-queries';
 
@@ -192,6 +193,7 @@ export async function approveTransfer(change: Change, caller: Caller, id: string
   if (transfer.askedBy === caller.id) {
     throw new Refusal('forbidden', 'You asked for this transfer, so another manager must approve it');
   }
+  await requireNotPhoneChanger(change.tx, member.clientId, caller.id);
   return carryOut(change, member, transfer);
 }
 

@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import {
   awaitsApproval,
   fieldRefusal,
+  formatMoney,
   hasRole,
   MANAGERS,
   type Payout,
@@ -18,6 +19,7 @@ import { sendTransfer } from '../../base/transfers/follow';
 import { saveTransfer } from '../../base/transfers/record';
 import { moveCash } from '../../books/cash/movements';
 import { type LockedMember, lockMember } from '../../books/savings/members';
+import { requireNotPhoneChanger } from '../../people/clients/guards';
 import { holderOf } from './by-hand';
 import { requireNoWithdrawalInDoubt } from './guards';
 import { textClient } from './messages';
@@ -46,6 +48,11 @@ function repriced(payout: Stored, net: number): Partial<Stored> {
   return { net, charge: payout.gross - net, offeredNet: payout.offeredNet ?? payout.net };
 }
 
+/** A member who asked agreed to a figure, and gets no less without seeing it. */
+function leastAgreed({ createdBy, offeredNet, net }: Stored): number {
+  return createdBy ? 0 : (offeredNet ?? net);
+}
+
 async function payByHand(
   change: Change,
   caller: Caller,
@@ -60,6 +67,10 @@ async function payByHand(
     throw fieldRefusal('confirmBy', 'The member cannot confirm a payment that was already made');
   if (cash ? net !== payout.gross : net > payout.gross) {
     throw fieldRefusal('net', 'The amount received must be the withdrawal less any charge');
+  }
+  if (net < leastAgreed(payout)) {
+    const agreed = formatMoney(leastAgreed(payout), change.organization.currency);
+    throw fieldRefusal('net', `The member agreed to receive ${agreed}, so cannot be paid less`);
   }
   const handedOverBy = cash ? await holderOf(change, caller, approval) : null;
   const approved = await editPayout(
@@ -88,9 +99,7 @@ async function startTransfer(
   approval: WithdrawalApproval,
 ): Promise<void> {
   const { id, net, charge } = payout;
-  // A member who asked agreed to a figure, and gets no less without seeing it.
-  const lessThanAgreed = !payout.createdBy && net < (payout.offeredNet ?? net);
-  if (approval.confirmBy === 'customer' || lessThanAgreed) {
+  if (approval.confirmBy === 'customer' || net < leastAgreed(payout)) {
     await editPayout(
       change,
       payout,
@@ -129,6 +138,7 @@ async function approve(
   if (payout.createdBy === caller.id) {
     throw new Refusal('forbidden', 'You asked for this withdrawal, so another manager must approve it');
   }
+  await requireNotPhoneChanger(change.tx, member.clientId, caller.id);
   await requireNoWithdrawalInDoubt(change.tx, member.clientId);
   if (payout.leaving) await requireFreeToLeave(change.tx, member.clientId);
   if (payout.source === 'outside' || approval.reference) {

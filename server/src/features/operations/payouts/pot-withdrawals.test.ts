@@ -83,6 +83,30 @@ test('a charge that rose after the member agreed goes back to them', async () =>
   expect(await arrived()).toEqual([38_000]);
 });
 
+test('a transfer made outside the app pays no less than the member agreed to', async () => {
+  const { ask, approve } = await start();
+  const { id } = (await ask({ net: 38_500 })).body;
+  const { body } = await approve(id, { net: 38_499, reference: 'FT-1' });
+  expect(body.fields.net).toContain('UGX 38,500');
+  expect((await approve(id, { net: 38_500, reference: 'FT-1' })).body).toMatchObject({ status: 'sent' });
+});
+
+test("whoever changed a member's number approves nothing out of their pots", async () => {
+  const { lender, path, client, ask, approve } = await start();
+  const { manager, admin, officer } = lender;
+  await payInto(lender, client.id, 'shares', 5000);
+  const transfer = { id: randomUUID(), amount: 5000, toClientId: await addMember(lender) };
+  await officer.post(`${path}/pots/shares/transfers`, transfer);
+  await manager.patch(path, { phone: '0772555111' });
+  const { id } = (await ask({ channel: 'cash' }, officer)).body;
+  const approveBoth = async (by) => [
+    (await approve(id, { net: 40_000 }, by)).status,
+    (await by.try.post(`/pot-transfers/${transfer.id}/approve`)).status,
+  ];
+  expect(await approveBoth(manager)).toEqual([403, 403]);
+  expect(await approveBoth(admin)).toEqual([200, 200]);
+});
+
 test('a new phone number or a restore ends whatever waits', async () => {
   const { lender, path, client, ask, approve } = await start();
   const { manager, officer } = lender;
@@ -98,6 +122,16 @@ test('a new phone number or a restore ends whatever waits', async () => {
     { withdrawalsInDoubt: [{ gross: 40_000 }] },
   ]);
   expect(await store.db.selectFrom('pots').select('pot').where('setAside', '>', 0).execute()).toEqual([]);
+});
+
+test("after a restore, a lost member's number is given only when it is typed", async () => {
+  const { lender } = await start();
+  const { store, clock } = lender.demo.context;
+  const [lost, fresh] = [await lender.addClient(), await lender.addClient()];
+  await prepareRestored(store, clock.now());
+  const officer = lender.signIn('staffId', lender.staffIds.officer);
+  await officer.post(`/clients/${lost.id}/membership`, { memberNo: 'M0002' });
+  expect((await officer.post(`/clients/${fresh.id}/membership`)).memberNo).toMatch(/^M1\d{5}$/);
 });
 
 test('shares come out only on leaving, which needs no open loan and pays all three pots as one', async () => {

@@ -186,6 +186,16 @@ test("money that a member's imported balance holds is not deposited again", asyn
   expect(await post(lines)).toEqual([2, 2, 0, 0, 4321]);
   expect(await waiting()).toMatchObject([{ why: 'before_import' }, { why: 'before_import' }]);
   expect((await admin.get('/reports/savings')).total).toBe(14_020);
+
+  const [{ id: clientId }] = (await admin.get('/clients?search=Auma')).items;
+  const cash = { channel: 'cash', amount: 7, paidOn: '2026-12-31' };
+  const type = (fields = {}) =>
+    admin.try.post(`/clients/${clientId}/pots/deposits/payments`, { id: randomUUID(), ...cash, ...fields });
+  expect((await type()).body.fields.paidOn).toContain('opening balance');
+  await type({ recordedOffline: true });
+  expect((await admin.get('/refused-cash')).items).toMatchObject([{ amount: 7 }]);
+  expect((await type({ paidOn: '2027-01-01' })).status).toBe(200);
+  expect((await admin.get('/reports/savings')).total).toBe(14_027);
   await expectSound();
 });
 

@@ -9,6 +9,7 @@ import { skipNumbers } from '../../base/numbers/runs';
 import { listOrganizations } from '../../base/organizations/queries';
 import { dropWaitingMessages } from '../../base/sms/recovery';
 import { stopSendingTransfers } from '../../base/transfers/recovery';
+import { skipMemberNumbers } from '../../books/savings/members';
 import { endAllAccess } from '../../people/access/recovery';
 import { outdateApprovals } from '../approvals/outdate';
 import { dropWaitingTransfers } from '../members/transfers';
@@ -61,6 +62,7 @@ async function prepareLender(change: Change, skip: number): Promise<RestoredLend
   for (const { id } of await dropWaitingWithdrawals(change, REASON))
     withdrawalsInDoubt.push(await getPayout(tx, wholeOrganization(organization.id), id));
   await dropWaitingTransfers(change, REASON);
+  if (organization.savingsOn) await skipMemberNumbers(change, skip);
   const last = await tx
     .selectFrom('payments')
     .select(['number', 'createdAt'])

@@ -28,9 +28,11 @@ export async function editDetails(
   return { ...client, ...columns };
 }
 
-/** Only the column. `changeClientPhone` does all that goes with it. */
-export async function saveClientPhone({ tx }: Change, id: string, phone: string): Promise<void> {
-  await tx.updateTable('clients').set({ phone }).where('id', '=', id).execute();
+/** Only the row. `changeClientPhone` does all that goes with it. */
+export async function saveClientPhone({ tx, actor }: Change, id: string, phone: string): Promise<void> {
+  // Whoever holds the new number can change it again as the client, so that must not clear their name.
+  const columns = { phone, ...(actor.kind === 'staff' && { phoneChangedBy: actor.id }) };
+  await tx.updateTable('clients').set(columns).where('id', '=', id).execute();
 }
 
 /** The caller moves their applications and accounts in the same change. */

@@ -1,4 +1,4 @@
-import { birthDateProblem, type Branch, type Day, fieldRefusal, found, keyOf } from '@lending/core';
+import { birthDateProblem, type Branch, type Day, fieldRefusal, found, keyOf, Refusal } from '@lending/core';
 import type { Scope } from '../../../db/scope';
 import type { Db } from '../../../db/tables';
 import { findBranch } from '../branches/queries';
@@ -45,4 +45,19 @@ export async function isPhoneProtected(db: Db, clientId: string): Promise<boolea
     .limit(1)
     .executeTakeFirst();
   return use !== undefined;
+}
+
+/** Whoever set a client's number can sign in as them, so is no second person to what the client asks for. */
+export async function requireNotPhoneChanger(db: Db, clientId: string, staffId: string): Promise<void> {
+  const changed = await db
+    .selectFrom('clients')
+    .select('fullName')
+    .where('id', '=', clientId)
+    .where('phoneChangedBy', '=', staffId)
+    .executeTakeFirst();
+  if (!changed) return;
+  throw new Refusal(
+    'forbidden',
+    `You changed the phone number of ${changed.fullName}, so another manager must approve money leaving their pots`,
+  );
 }
