@@ -45,6 +45,9 @@ export async function openApp({ role = 'officer', replies = {}, link = null, tab
     'GET /me': meAs(role),
     // Asked in the background. With no answer the app would go offline in the middle of a test.
     'POST /offline-copy/changes': refusal('unavailable', 'No copy in this test'),
+    'GET /portfolios': { officers: [], groups: [] },
+    'GET /server-status': refusal('unavailable', 'No status in this test'),
+    'GET /checklist': { stepsLeft: [] },
     ...replies,
   });
   await restored;
