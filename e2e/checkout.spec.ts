@@ -166,7 +166,7 @@ test('a payment that the gateway is slow to report is pointed out, and listed if
   await shown(page, 'Repeated references').click();
   await expect(shown(page, 'Reported by the provider')).toBeVisible();
   await snap(page, 'repeated-by-gateway');
-  await shown(page, /^Typed in by /).click();
+  await shown(page, /^Entered by /).click();
   await expect(button(page, 'Reverse payment')).toBeVisible();
 });
 

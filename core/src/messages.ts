@@ -19,7 +19,7 @@ const balance = always('The balance afterwards', 900_000);
 const date = always('The due date', '15 Feb 2027');
 
 const OWING = {
-  name: optional("The client's name", 'Sarah Namubiru'),
+  name: optional("The client's name", 'Sarah Kirabo'),
   penalties: sometimes('Unpaid penalties', 15_000),
   fees: sometimes('Unpaid check fees', 5000),
   total: sometimes('Everything added up, where there is more than one amount', 470_000),

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import uniqBy from 'lodash/uniqBy';
 import { type Day, formatDay } from '@lending/core';
 import { Card, Notice, Stack, Text } from '@/components/base';
 
@@ -10,7 +11,7 @@ export function Definitions({
   return (
     <Card title="What these mean">
       <Stack>
-        {figures.map(({ label, definition }) => (
+        {uniqBy(figures, 'label').map(({ label, definition }) => (
           <Text key={label} variant="caption">
             {label}: {definition}
           </Text>
