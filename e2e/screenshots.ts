@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
 import config from './playwright.config';
 import { startLender } from './support/lender';
-import { demoRecords, drawn } from './support/screens';
+import { drawn } from './support/screens';
 import { signInQuickly } from './support/signIn';
 
 // Draws the README's pictures from the demo. A fixed day keeps them the same from one run to the next.
@@ -10,7 +10,8 @@ const { launchOptions, viewport, locale, timezoneId } = config.use!;
 const browser = await chromium.launch(launchOptions);
 const lender = await startLender({ kind: 'demo', now: '2027-01-06T11:00:00Z' });
 try {
-  const { accounts } = await demoRecords(lender);
+  const { items } = await (await lender.as('customer')).get('/accounts?filter=open');
+  const accounts = items.find((account) => !account.awaitingPayout).id;
   for (const [name, who, path] of [
     ['staff-home', 'manager', ''],
     ['account', 'officer', `accounts/${accounts}`],

@@ -1,4 +1,5 @@
 import { memo, type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import {
   ACCOUNT_FILTER_LABELS,
@@ -17,6 +18,7 @@ import { useAccounts } from '@/hooks/useAccounts';
 import { useGo } from '@/hooks/useGo';
 import { useUnsyncedAmount } from '@/hooks/useOffline';
 import { useMoney } from '@/hooks/useSession';
+import { useWide } from '@/hooks/useWide';
 import type { ScreenParams, ScreenProps } from '@/navigation/screen';
 import type { ListedAccount } from '@/utils/unsynced';
 
@@ -64,6 +66,7 @@ const Filters = memo(function Filters({
 export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): ReactElement {
   const go = useGo();
   const { money } = useMoney();
+  const wide = useWide();
   const { setParams } = useNavigation<Choosing>();
   const filter: AccountFilter = ACCOUNT_FILTERS.find((known) => known === params?.filter) ?? 'open';
   const { branchId, officerId, groupId } = params ?? {};
@@ -123,7 +126,7 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
             <PortfolioPicker value={{ officerId, groupId }} onChange={setParams} />
             {accounts.fromCopy && <LeftOutNotice />}
             {totals && totals.count > 0 && (
-              <Card compact>
+              <Card compact style={wide && styles.totals}>
                 <SummaryStrip
                   figures={[
                     { label: 'Accounts', value: groupThousands(totals.count) },
@@ -142,3 +145,5 @@ export function AccountsScreen({ route: { params } }: ScreenProps<'Accounts'>): 
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ totals: { minWidth: 420 } });

@@ -3,9 +3,9 @@ import { type Finding, SUBJECT_LABELS } from '@lending/core';
 import { Badge, type BadgeProps, Card, Loaded, Notice, Page, Text } from '@/components/base';
 import { useServerStatus } from '@/hooks/useServerStatus';
 
-const BADGES: Record<Finding['state'], BadgeProps> = {
+const BADGES: Record<Finding['state'], BadgeProps | null> = {
   good: { label: 'Good', tone: 'good', icon: 'checkmark-circle' },
-  unused: { label: 'Not in use' },
+  unused: null,
   bad: { label: 'Needs attention', tone: 'bad', icon: 'alert-circle' },
 };
 
@@ -21,7 +21,7 @@ export function SystemScreen(): ReactElement {
                 key={subject}
                 compact
                 title={SUBJECT_LABELS[subject]}
-                right={<Badge {...BADGES[state]} />}
+                right={BADGES[state] && <Badge {...BADGES[state]} />}
               >
                 <Text variant="caption">{words}</Text>
                 <Notice title="For whoever runs your server" message={cure?.replaceAll('`', '')} />
