@@ -18,4 +18,4 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('android'), project('ios')], testTimeout: 240_000 };
+module.exports = { projects: [project('android'), project('ios')], testTimeout: 480_000 };

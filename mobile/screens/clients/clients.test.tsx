@@ -31,7 +31,7 @@ test('searching for a client offline leads to the accounts saved on the phone', 
 });
 
 test('so does a Clients tab that is first opened offline', async () => {
-  await openApp({ link: 'clients' });
+  await openApp({ link: 'clients', replies: { 'GET /portfolios': unreachable } });
   await press('Find their account');
   expect(await screen.findByLabelText('Name, phone, ID or account number')).toBeVisible();
 });
