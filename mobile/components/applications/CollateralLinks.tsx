@@ -25,12 +25,10 @@ export function CollateralLinks({ control, clientId }: Props): ReactElement {
   const { field, fieldState } = useField({ control, name: 'collateralIds' });
   const chosen = field.value ?? [];
   const isOffered = (item: Collateral): boolean => chosen.includes(item.id) || item.custody === 'held';
-  const options = (collateral.data ?? [])
-    .filter(isOffered)
-    .map((item) => ({
-      value: item.id,
-      label: `${item.description} • ${amount(item.estimatedValue)}${item.inUse ? ` • backs ${amount(item.totalBacked)}` : ''}`,
-    }));
+  const options = (collateral.data ?? []).filter(isOffered).map((item) => ({
+    value: item.id,
+    label: `${item.description} • ${amount(item.estimatedValue)}${item.inUse ? ` • backs ${amount(item.totalBacked)}` : ''}`,
+  }));
   const awaited = useRef(new Set<string>());
   useEffect(() => {
     const arrived = options.map(({ value }) => value).filter((id) => awaited.current.delete(id));

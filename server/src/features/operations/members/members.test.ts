@@ -186,7 +186,7 @@ test('a member is texted once when their imported balances are undone', async ()
     'Member no,Full name,Phone,Branch,Deposits\nM01,Auma Rose,0772300001,Kampala,5000',
   );
   const { body } = await admin.request({ method: 'POST', url: '/imports', payload });
-  for (const _ of [1, 2]) await admin.post(`/imports/${body.id}/undo`, { reason });
+  for (let tries = 0; tries < 2; tries++) await admin.post(`/imports/${body.id}/undo`, { reason });
   expect(await textsTo(lender, '+256772300001')).toEqual([expect.stringContaining('have been taken out')]);
 });
 
